@@ -1,0 +1,10 @@
+/** 1/8000 mm represents both 0.001 mm and 1/64 in exactly, and 10 m fits an int32. */
+export const UNITS_PER_MM = 8000;
+
+export function convertMmToUnits(lengthMm: number): number {
+  return Math.round(lengthMm * UNITS_PER_MM);
+}
+
+export function convertUnitsToMm(lengthUnits: number): number {
+  return lengthUnits / UNITS_PER_MM;
+}

@@ -1,0 +1,90 @@
+import { convertMmToUnits, convertUnitsToMm } from "../geometry/fixedPoint";
+import type { CuttingJob, Edge, JobPart, JobRemnant, JobSheet, MaterialSpec } from "./job";
+import type { Rectangle, StockReference } from "./layout";
+import { getMaterialKey } from "./materialKey";
+
+/** A stock sheet or remnant in layout coordinates, where x follows the grain. */
+export interface Stock extends StockReference, MaterialSpec {
+  materialKey: string;
+  /** The untrimmed sheet, in mm. */
+  bounds: Rectangle;
+  /** The region inside the trim, in mm. */
+  usableBounds: Rectangle;
+  kerfMm: number;
+  hasGrain: boolean;
+  qty: number | null;
+  pricePerSheet: number | null;
+}
+
+type StockSource = Pick<CuttingJob, "sheets" | "remnants" | "useRemnants">;
+
+function getEdgeTrimUnits(sheet: JobSheet, edge: Edge): number {
+  return convertMmToUnits(sheet.edgeTrimsMm?.[edge] ?? sheet.trimMm);
+}
+
+function getUsableBounds(sheet: JobSheet): Rectangle {
+  const left = getEdgeTrimUnits(sheet, "left");
+  const top = getEdgeTrimUnits(sheet, "top");
+  const right = convertMmToUnits(sheet.lengthMm) - getEdgeTrimUnits(sheet, "right");
+  const bottom = convertMmToUnits(sheet.widthMm) - getEdgeTrimUnits(sheet, "bottom");
+  return {
+    x: convertUnitsToMm(left),
+    y: convertUnitsToMm(top),
+    w: convertUnitsToMm(right - left),
+    h: convertUnitsToMm(bottom - top),
+  };
+}
+
+function alignWithGrain({ x, y, w, h }: Rectangle, sheet: JobSheet): Rectangle {
+  return sheet.grain === "width" ? { x: y, y: x, w: h, h: w } : { x, y, w, h };
+}
+
+function convertSheetToStock(sheet: JobSheet): Stock {
+  return {
+    stockSheetId: sheet.id,
+    remnantId: null,
+    material: sheet.material,
+    thicknessMm: sheet.thicknessMm,
+    materialKey: getMaterialKey(sheet),
+    bounds: alignWithGrain({ x: 0, y: 0, w: sheet.lengthMm, h: sheet.widthMm }, sheet),
+    usableBounds: alignWithGrain(getUsableBounds(sheet), sheet),
+    kerfMm: sheet.kerfMm,
+    hasGrain: sheet.grain !== "none",
+    qty: sheet.qty,
+    pricePerSheet: sheet.pricePerSheet,
+  };
+}
+
+/** A remnant is free, has no trim and takes the largest kerf of `matchingSheets`. */
+function convertRemnantToStock(remnant: JobRemnant, matchingSheets: Stock[]): Stock {
+  const stock = convertSheetToStock({
+    ...remnant,
+    kerfMm: Math.max(...matchingSheets.map((sheet) => sheet.kerfMm)),
+    trimMm: 0,
+    edgeTrimsMm: null,
+    qty: 1,
+    pricePerSheet: 0,
+  });
+  return { ...stock, stockSheetId: null, remnantId: remnant.id };
+}
+
+/** Returns the remnants that match a sheet's material key, if `useRemnants` is on, then the sheets. */
+export function listStock(job: StockSource): Stock[] {
+  const sheets = job.sheets.map(convertSheetToStock);
+  if (!job.useRemnants) return sheets;
+
+  const remnants = job.remnants.flatMap((remnant) => {
+    const materialKey = getMaterialKey(remnant);
+    const matchingSheets = sheets.filter((sheet) => sheet.materialKey === materialKey);
+    return matchingSheets.length > 0 ? [convertRemnantToStock(remnant, matchingSheets)] : [];
+  });
+  return [...remnants, ...sheets];
+}
+
+export function findStock(stockList: readonly Stock[], reference: StockReference): Stock | undefined {
+  return stockList.find((stock) => stock.stockSheetId === reference.stockSheetId && stock.remnantId === reference.remnantId);
+}
+
+export function canRotatePart(part: Pick<JobPart, "grainLocked" | "rotationAllowed">, stock: Stock): boolean {
+  return part.rotationAllowed && !(part.grainLocked && stock.hasGrain);
+}
