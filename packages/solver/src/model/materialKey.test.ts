@@ -3,7 +3,9 @@ import { findMaterialKeys, getMaterialKey } from "./materialKey";
 
 describe("getMaterialKey", () => {
   it("ignores case, surrounding whitespace and Unicode composition", () => {
-    expect(getMaterialKey({ material: " CHE\u0302NE ", thicknessMm: 18 })).toBe(getMaterialKey({ material: "chêne", thicknessMm: 18 }));
+    expect(getMaterialKey({ material: " CHE\u0302NE ", thicknessMm: 18 })).toBe(
+      getMaterialKey({ material: "chêne", thicknessMm: 18 }),
+    );
   });
 });
 
@@ -21,7 +23,12 @@ describe("findMaterialKeys", () => {
     ["", 6, ["birch|6"]],
     ["Birch", null, ["birch|18", "birch|6"]],
     ["Oak", 18, []],
-  ])("matches material %j and thickness %j to %j", (material, thicknessMm, expected) => {
-    expect(findMaterialKeys({ material, thicknessMm }, sheets)).toEqual(expected);
-  });
+  ])(
+    "matches material %j and thickness %j to %j",
+    (material, thicknessMm, expected) => {
+      expect(findMaterialKeys({ material, thicknessMm }, sheets)).toEqual(
+        expected,
+      );
+    },
+  );
 });

@@ -13,7 +13,10 @@ export function getMaterialKey(spec: MaterialSpec): string {
  * Returns the distinct material keys of `sheets` that `part` can mean. A blank
  * material or thickness matches any. A part is solvable with exactly one key.
  */
-export function findMaterialKeys(part: MaterialSpec, sheets: readonly MaterialSpec[]): string[] {
+export function findMaterialKeys(
+  part: MaterialSpec,
+  sheets: readonly MaterialSpec[],
+): string[] {
   const partKey = getMaterialKey(part);
   if (sheets.some((sheet) => getMaterialKey(sheet) === partKey)) {
     return [partKey];

@@ -1,6 +1,11 @@
 import type { Pattern } from "./layout";
 
-export const STOP_REASONS = ["optimal", "converged", "timeout", "cancelled"] as const;
+export const STOP_REASONS = [
+  "optimal",
+  "converged",
+  "timeout",
+  "cancelled",
+] as const;
 export type StopReason = (typeof STOP_REASONS)[number];
 
 export const DEFAULT_TIME_LIMIT_MS = 20_000;

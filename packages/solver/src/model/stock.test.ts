@@ -8,29 +8,55 @@ function createStock(overrides) {
 
 describe("listStock", () => {
   it("subtracts the trim from every edge", () => {
-    expect(createStock({ trimMm: 10 }).usableBounds).toEqual({ x: 10, y: 10, w: 2420, h: 1200 });
+    expect(createStock({ trimMm: 10 }).usableBounds).toEqual({
+      x: 10,
+      y: 10,
+      w: 2420,
+      h: 1200,
+    });
   });
 
   it("prefers edgeTrimsMm to trimMm", () => {
     const edgeTrimsMm = { top: 5, bottom: 15, left: 0, right: 0 };
-    expect(createStock({ edgeTrimsMm }).usableBounds).toEqual({ x: 0, y: 5, w: 2440, h: 1200 });
+    expect(createStock({ edgeTrimsMm }).usableBounds).toEqual({
+      x: 0,
+      y: 5,
+      w: 2440,
+      h: 1200,
+    });
   });
 
   it("aligns the x axis with a grain that runs along the width", () => {
-    expect(createStock({ grain: "width" }).bounds).toMatchObject({ w: 1220, h: 2440 });
+    expect(createStock({ grain: "width" }).bounds).toMatchObject({
+      w: 1220,
+      h: 2440,
+    });
   });
 
   it("gives a remnant the largest kerf of its material", () => {
-    const sheets = [createJobSheet({ kerfMm: 3 }), createJobSheet({ id: "s2", kerfMm: 5 })];
-    const [remnant] = listStock(createJob({ sheets, remnants: [createJobRemnant()] }));
+    const sheets = [
+      createJobSheet({ kerfMm: 3 }),
+      createJobSheet({ id: "s2", kerfMm: 5 }),
+    ];
+    const [remnant] = listStock(
+      createJob({ sheets, remnants: [createJobRemnant()] }),
+    );
     expect(remnant).toMatchObject({ remnantId: "r1", kerfMm: 5 });
   });
 
   it.each([
-    ["of another thickness", { remnants: [createJobRemnant({ thicknessMm: 6 })] }],
-    ["when useRemnants is off", { remnants: [createJobRemnant()], useRemnants: false }],
+    [
+      "of another thickness",
+      { remnants: [createJobRemnant({ thicknessMm: 6 })] },
+    ],
+    [
+      "when useRemnants is off",
+      { remnants: [createJobRemnant()], useRemnants: false },
+    ],
   ])("omits a remnant %s", (_description, overrides) => {
-    expect(listStock(createJob(overrides))).toMatchObject([{ stockSheetId: "s1" }]);
+    expect(listStock(createJob(overrides))).toMatchObject([
+      { stockSheetId: "s1" },
+    ]);
   });
 });
 
@@ -40,7 +66,12 @@ describe("canRotatePart", () => {
     [true, true, "none", true],
     [true, true, "length", false],
     [false, false, "none", false],
-  ])("with rotationAllowed %s, grainLocked %s and grain %s returns %s", (rotationAllowed, grainLocked, grain, expected) => {
-    expect(canRotatePart({ rotationAllowed, grainLocked }, createStock({ grain }))).toBe(expected);
-  });
+  ])(
+    "with rotationAllowed %s, grainLocked %s and grain %s returns %s",
+    (rotationAllowed, grainLocked, grain, expected) => {
+      expect(
+        canRotatePart({ rotationAllowed, grainLocked }, createStock({ grain })),
+      ).toBe(expected);
+    },
+  );
 });

@@ -1,5 +1,12 @@
 import { convertMmToUnits, convertUnitsToMm } from "../geometry/fixedPoint";
-import type { CuttingJob, Edge, JobPart, JobRemnant, JobSheet, MaterialSpec } from "./job";
+import type {
+  CuttingJob,
+  Edge,
+  JobPart,
+  JobRemnant,
+  JobSheet,
+  MaterialSpec,
+} from "./job";
 import type { Rectangle, StockReference } from "./layout";
 import { getMaterialKey } from "./materialKey";
 
@@ -25,8 +32,10 @@ function getEdgeTrimUnits(sheet: JobSheet, edge: Edge): number {
 function getUsableBounds(sheet: JobSheet): Rectangle {
   const left = getEdgeTrimUnits(sheet, "left");
   const top = getEdgeTrimUnits(sheet, "top");
-  const right = convertMmToUnits(sheet.lengthMm) - getEdgeTrimUnits(sheet, "right");
-  const bottom = convertMmToUnits(sheet.widthMm) - getEdgeTrimUnits(sheet, "bottom");
+  const right =
+    convertMmToUnits(sheet.lengthMm) - getEdgeTrimUnits(sheet, "right");
+  const bottom =
+    convertMmToUnits(sheet.widthMm) - getEdgeTrimUnits(sheet, "bottom");
   return {
     x: convertUnitsToMm(left),
     y: convertUnitsToMm(top),
@@ -46,7 +55,10 @@ function convertSheetToStock(sheet: JobSheet): Stock {
     material: sheet.material,
     thicknessMm: sheet.thicknessMm,
     materialKey: getMaterialKey(sheet),
-    bounds: alignWithGrain({ x: 0, y: 0, w: sheet.lengthMm, h: sheet.widthMm }, sheet),
+    bounds: alignWithGrain(
+      { x: 0, y: 0, w: sheet.lengthMm, h: sheet.widthMm },
+      sheet,
+    ),
     usableBounds: alignWithGrain(getUsableBounds(sheet), sheet),
     kerfMm: sheet.kerfMm,
     hasGrain: sheet.grain !== "none",
@@ -56,7 +68,10 @@ function convertSheetToStock(sheet: JobSheet): Stock {
 }
 
 /** A remnant is free, has no trim and takes the largest kerf of `matchingSheets`. */
-function convertRemnantToStock(remnant: JobRemnant, matchingSheets: Stock[]): Stock {
+function convertRemnantToStock(
+  remnant: JobRemnant,
+  matchingSheets: Stock[],
+): Stock {
   const stock = convertSheetToStock({
     ...remnant,
     kerfMm: Math.max(...matchingSheets.map((sheet) => sheet.kerfMm)),
@@ -75,16 +90,30 @@ export function listStock(job: StockSource): Stock[] {
 
   const remnants = job.remnants.flatMap((remnant) => {
     const materialKey = getMaterialKey(remnant);
-    const matchingSheets = sheets.filter((sheet) => sheet.materialKey === materialKey);
-    return matchingSheets.length > 0 ? [convertRemnantToStock(remnant, matchingSheets)] : [];
+    const matchingSheets = sheets.filter(
+      (sheet) => sheet.materialKey === materialKey,
+    );
+    return matchingSheets.length > 0
+      ? [convertRemnantToStock(remnant, matchingSheets)]
+      : [];
   });
   return [...remnants, ...sheets];
 }
 
-export function findStock(stockList: readonly Stock[], reference: StockReference): Stock | undefined {
-  return stockList.find((stock) => stock.stockSheetId === reference.stockSheetId && stock.remnantId === reference.remnantId);
+export function findStock(
+  stockList: readonly Stock[],
+  reference: StockReference,
+): Stock | undefined {
+  return stockList.find(
+    (stock) =>
+      stock.stockSheetId === reference.stockSheetId &&
+      stock.remnantId === reference.remnantId,
+  );
 }
 
-export function canRotatePart(part: Pick<JobPart, "grainLocked" | "rotationAllowed">, stock: Stock): boolean {
+export function canRotatePart(
+  part: Pick<JobPart, "grainLocked" | "rotationAllowed">,
+  stock: Stock,
+): boolean {
   return part.rotationAllowed && !(part.grainLocked && stock.hasGrain);
 }
