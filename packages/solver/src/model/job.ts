@@ -1,6 +1,13 @@
 export const CUT_TYPES = ["guillotine", "multistage", "nested"] as const;
 export type CutType = (typeof CUT_TYPES)[number];
 
+const MULTISTAGE_MAX_STAGE = 3;
+
+/** Returns the highest `stage` that a cut of `cutType` may have. */
+export function getMaxStage(cutType: CutType): number {
+  return cutType === "multistage" ? MULTISTAGE_MAX_STAGE : Infinity;
+}
+
 export const GRAINS = ["none", "length", "width"] as const;
 export type Grain = (typeof GRAINS)[number];
 

@@ -1,0 +1,123 @@
+import {
+  type Axis,
+  type Box,
+  getCrossAxis,
+  type Interval,
+} from "../geometry/box";
+import type { SheetGeometry } from "../geometry/sheetGeometry";
+import { createPiece, type Piece, splitPiece } from "./pieceTree";
+import { hasGap } from "./sheetPlan";
+import {
+  type Block,
+  findStrips,
+  mergeAlignedStrips,
+  type Strip,
+} from "./strips";
+
+const TRIM_STAGE = 0;
+const TRIM_AXIS_ORDER = ["y", "x"] as const;
+
+export interface SplitStrategy {
+  /** The axis that the cuts of stage 1 divide. */
+  firstAxis: Axis;
+  maxStage: number;
+  /** Merging saves cuts. Not merging gives the fewest stages possible for `firstAxis`. */
+  mergesStrips: boolean;
+}
+
+export type PieceTreeResult =
+  | { root: Piece }
+  /** `blocks` lie on one piece that the strategy cannot cut any further. */
+  | { root: null; blocks: readonly Block[] };
+
+/** A piece that holds `blocks` and whose next cuts divide `axis`. */
+interface PendingPiece {
+  piece: Piece;
+  blocks: readonly Block[];
+  axis: Axis;
+  stage: number;
+}
+
+/** Cuts the trimmed edges off `root` and returns the usable piece. */
+function cutTrim(root: Piece, usableBox: Box): Piece {
+  let piece = root;
+  for (const axis of TRIM_AXIS_ORDER) {
+    const { start, end } = usableBox[axis];
+    if (hasGap(piece.box[axis].start, start)) {
+      piece = splitPiece(piece, axis, start, TRIM_STAGE).after;
+    }
+    if (hasGap(end, piece.box[axis].end)) {
+      piece = splitPiece(piece, axis, end, TRIM_STAGE).before;
+    }
+  }
+  return piece;
+}
+
+/** Cuts `piece` at both ends of every strip and returns the strips' pieces. */
+function cutStrips(
+  { piece, axis, stage }: PendingPiece,
+  strips: readonly Strip[],
+): PendingPiece[] {
+  const stripPieces: PendingPiece[] = [];
+  let remainder = piece;
+  for (const { start, end, blocks } of strips) {
+    if (hasGap(remainder.box[axis].start, start)) {
+      remainder = splitPiece(remainder, axis, start, stage).after;
+    }
+    let stripPiece = remainder;
+    if (hasGap(end, remainder.box[axis].end)) {
+      const split = splitPiece(remainder, axis, end, stage);
+      stripPiece = split.before;
+      remainder = split.after;
+    }
+    stripPieces.push({
+      piece: stripPiece,
+      blocks,
+      axis: getCrossAxis(axis),
+      stage: stage + 1,
+    });
+  }
+  return stripPieces;
+}
+
+function fillsInterval(inner: Interval, outer: Interval): boolean {
+  return !hasGap(outer.start, inner.start) && !hasGap(inner.end, outer.end);
+}
+
+function fillsPiece({ box }: Block, piece: Piece): boolean {
+  return fillsInterval(box.x, piece.box.x) && fillsInterval(box.y, piece.box.y);
+}
+
+/** Frees the disjoint `blocks` with edge-to-edge cuts, alternating the axis at each stage. */
+export function buildPieceTree(
+  sheet: SheetGeometry,
+  blocks: readonly Block[],
+  strategy: SplitStrategy,
+): PieceTreeResult {
+  const root = createPiece(sheet.sheetBox);
+  const usablePiece = cutTrim(root, sheet.usableBox);
+  const stack: PendingPiece[] = [
+    { piece: usablePiece, blocks, axis: strategy.firstAxis, stage: 1 },
+  ];
+
+  for (let pending = stack.pop(); pending; pending = stack.pop()) {
+    const { piece, axis } = pending;
+    if (pending.blocks.length === 1 && fillsPiece(pending.blocks[0], piece)) {
+      piece.placementIndex = pending.blocks[0].placementIndex;
+      continue;
+    }
+
+    const strips = findStrips(pending.blocks, axis);
+    const stripPieces = cutStrips(
+      pending,
+      strategy.mergesStrips
+        ? mergeAlignedStrips(strips, piece.box[getCrossAxis(axis)])
+        : strips,
+    );
+    if (!piece.split || pending.stage > strategy.maxStage) {
+      return { root: null, blocks: pending.blocks };
+    }
+    for (const stripPiece of stripPieces) stack.push(stripPiece);
+  }
+  return { root };
+}

@@ -1,0 +1,61 @@
+import type { Box } from "../geometry/box";
+import { convertMmToUnits } from "../geometry/fixedPoint";
+import { findFreeBoxes, subtractObstacle } from "../geometry/freeBoxes";
+import {
+  convertBoxToRectangle,
+  type SheetGeometry,
+} from "../geometry/sheetGeometry";
+import type { Rectangle } from "../model/layout";
+
+/** An offcut can be kept as a remnant when both of its sides have this length. */
+export const MIN_REUSABLE_OFFCUT_MM = 100;
+
+/** Returns the area of `offcut` in mm², or 0 when it is too small to keep. */
+export function getReusableArea({ w, h }: Rectangle): number {
+  return Math.min(w, h) >= MIN_REUSABLE_OFFCUT_MM ? w * h : 0;
+}
+
+export function getReusableBoxArea(box: Box, kerf: number): number {
+  return getReusableArea(convertBoxToRectangle(box, kerf));
+}
+
+function getMinPaddedSide(kerf: number): number {
+  return convertMmToUnits(MIN_REUSABLE_OFFCUT_MM) + kerf;
+}
+
+function sortByDescendingArea(boxes: Box[], kerf: number): Box[] {
+  return boxes.sort(
+    (first, second) =>
+      getReusableBoxArea(second, kerf) - getReusableBoxArea(first, kerf),
+  );
+}
+
+/** Returns the maximal reusable regions that hold no part, largest first. They can overlap. */
+export function listOffcutCandidates(
+  { usableBox, kerf }: SheetGeometry,
+  partBoxes: readonly Box[],
+): Box[] {
+  return sortByDescendingArea(
+    findFreeBoxes(usableBox, partBoxes, getMinPaddedSide(kerf)),
+    kerf,
+  );
+}
+
+/** Returns disjoint reusable regions by repeatedly taking the largest one. */
+export function selectDisjointOffcuts(
+  sheet: SheetGeometry,
+  partBoxes: readonly Box[],
+): Box[] {
+  const minSide = getMinPaddedSide(sheet.kerf);
+  const offcutBoxes: Box[] = [];
+  let candidates = listOffcutCandidates(sheet, partBoxes);
+  while (candidates.length > 0) {
+    const [largest] = candidates;
+    offcutBoxes.push(largest);
+    candidates = sortByDescendingArea(
+      subtractObstacle(candidates, largest, minSide),
+      sheet.kerf,
+    );
+  }
+  return offcutBoxes;
+}

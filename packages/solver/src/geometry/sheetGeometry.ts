@@ -1,0 +1,54 @@
+/*
+ * Cut planning and validation use padded boxes: every rectangle, the sheet
+ * included, is one kerf longer at its right and bottom edges. Parts that are one
+ * kerf apart then touch, and a cut at position p removes [p - kerf, p).
+ */
+import type { JobPart } from "../model/job";
+import type { Placement, Rectangle } from "../model/layout";
+import type { Stock } from "../model/stock";
+import { type Box, getLength } from "./box";
+import { convertMmToUnits, convertUnitsToMm } from "./fixedPoint";
+
+/** A stock sheet or remnant as padded boxes. */
+export interface SheetGeometry {
+  kerf: number;
+  sheetBox: Box;
+  usableBox: Box;
+}
+
+export function convertRectangleToBox(rectangle: Rectangle, kerf: number): Box {
+  const x = convertMmToUnits(rectangle.x);
+  const y = convertMmToUnits(rectangle.y);
+  return {
+    x: { start: x, end: x + convertMmToUnits(rectangle.w) + kerf },
+    y: { start: y, end: y + convertMmToUnits(rectangle.h) + kerf },
+  };
+}
+
+export function convertBoxToRectangle(box: Box, kerf: number): Rectangle {
+  return {
+    x: convertUnitsToMm(box.x.start),
+    y: convertUnitsToMm(box.y.start),
+    w: convertUnitsToMm(getLength(box.x) - kerf),
+    h: convertUnitsToMm(getLength(box.y) - kerf),
+  };
+}
+
+export function getSheetGeometry(stock: Stock): SheetGeometry {
+  const kerf = convertMmToUnits(stock.kerfMm);
+  return {
+    kerf,
+    sheetBox: convertRectangleToBox(stock.bounds, kerf),
+    usableBox: convertRectangleToBox(stock.usableBounds, kerf),
+  };
+}
+
+/** Returns the region that `part` covers at `placement`, in mm and without kerf. */
+export function getPlacementRectangle(
+  { x, y, rotated }: Placement,
+  part: Pick<JobPart, "lengthMm" | "widthMm">,
+): Rectangle {
+  return rotated
+    ? { x, y, w: part.widthMm, h: part.lengthMm }
+    : { x, y, w: part.lengthMm, h: part.widthMm };
+}
