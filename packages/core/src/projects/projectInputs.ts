@@ -1,0 +1,31 @@
+import type { Part } from "../records/part";
+import type { Project } from "../records/project";
+import type { StockSheet } from "../records/stockSheet";
+
+/** A project with its live sheets and parts, each in list order. */
+export interface ProjectInputs {
+  project: Project;
+  sheets: StockSheet[];
+  parts: Part[];
+}
+
+interface SortableRecord {
+  id: string;
+  sortIndex: number;
+}
+
+/** Two devices can assign the same `sortIndex`; the ID then gives both the same order. */
+export function sortRecords<T extends SortableRecord>(
+  records: readonly T[],
+): T[] {
+  return [...records].sort(
+    (a, b) => a.sortIndex - b.sortIndex || (a.id < b.id ? -1 : 1),
+  );
+}
+
+export function getNextSortIndex(records: readonly SortableRecord[]): number {
+  return records.reduce(
+    (nextIndex, record) => Math.max(nextIndex, record.sortIndex + 1),
+    0,
+  );
+}

@@ -1,0 +1,32 @@
+import type { Collection } from "./entities";
+
+export const WORKSPACE_SETTINGS: Collection<"workspaceSettings"> = {
+  entityType: "workspaceSettings",
+  parentId: null,
+};
+export const MATERIALS: Collection<"material"> = {
+  entityType: "material",
+  parentId: null,
+};
+export const SYNC_CONFLICTS: Collection<"syncConflict"> = {
+  entityType: "syncConflict",
+  parentId: null,
+};
+export const PROJECTS: Collection<"project"> = {
+  entityType: "project",
+  parentId: null,
+};
+
+export function getSheetCollection(
+  projectId: string,
+): Collection<"stockSheet"> {
+  return { entityType: "stockSheet", parentId: projectId };
+}
+
+export function getPartCollection(projectId: string): Collection<"part"> {
+  return { entityType: "part", parentId: projectId };
+}
+
+export function getRunCollection(projectId: string): Collection<"run"> {
+  return { entityType: "run", parentId: projectId };
+}

@@ -1,0 +1,30 @@
+import { EDGES } from "@sheetwright/solver/model/job";
+import { z } from "zod";
+import {
+  grainSchema,
+  kerfMmSchema,
+  lengthMmSchema,
+  optionalNameSchema,
+  priceSchema,
+  thicknessMmSchema,
+  trimMmSchema,
+  widthMmSchema,
+} from "./fields";
+import { deletableSchema, type RecordMetadata } from "./recordMetadata";
+
+/** A purchasable sheet in the workspace library. Adding it to a project copies these values. */
+export const materialValuesSchema = deletableSchema.extend({
+  material: optionalNameSchema,
+  thicknessMm: thicknessMmSchema.nullable(),
+  lengthMm: lengthMmSchema,
+  widthMm: widthMmSchema,
+  kerfMm: kerfMmSchema,
+  trimMm: trimMmSchema,
+  /** Replaces `trimMm` when not null. */
+  edgeTrimsMm: z.record(z.enum(EDGES), trimMmSchema).nullable(),
+  grain: grainSchema,
+  pricePerSheet: priceSchema.nullable(),
+});
+
+export type MaterialValues = z.infer<typeof materialValuesSchema>;
+export type Material = MaterialValues & RecordMetadata;

@@ -1,0 +1,54 @@
+import { EDGES } from "@sheetwright/solver/model/job";
+import { z } from "zod";
+import {
+  idSchema,
+  lengthMmSchema,
+  optionalNameSchema,
+  qtySchema,
+  thicknessMmSchema,
+  widthMmSchema,
+} from "./fields";
+import { deletableSchema, type RecordMetadata } from "./recordMetadata";
+
+export const RECTANGLE_SHAPE_ID = 1;
+const MAX_SHAPE_ID = 45;
+
+/** The band that the project's `bandPricePerM` prices. */
+export const PROJECT_BAND_ID = "project";
+
+const bandIdSchema = z.union([z.literal(PROJECT_BAND_ID), idSchema]);
+
+export const partValuesSchema = deletableSchema.extend({
+  /** A to Z without I and O, then AA. It identifies the part in lists, diagrams and reports. */
+  code: z.string().regex(/^[A-HJ-NP-Z]{1,5}$/),
+  name: optionalNameSchema,
+  /** A cabinet or room; empty when the part is in no group. */
+  groupName: optionalNameSchema,
+  material: optionalNameSchema,
+  thicknessMm: thicknessMmSchema.nullable(),
+  lengthMm: lengthMmSchema,
+  widthMm: widthMmSchema,
+  qty: qtySchema,
+  shapeId: z.int().min(RECTANGLE_SHAPE_ID).max(MAX_SHAPE_ID),
+  /** The shape's lengths in mm, by parameter key. */
+  shapeParams: z.record(
+    z.string().regex(/^[a-z][a-zA-Z]{0,31}$/),
+    z.number().nonnegative(),
+  ),
+  grainLocked: z.boolean(),
+  rotationAllowed: z.boolean(),
+  /** The band on each edge; null on an edge without one. */
+  bandEdges: z.record(z.enum(EDGES), bandIdSchema.nullable()),
+  sortIndex: z.number(),
+});
+
+export type PartValues = z.infer<typeof partValuesSchema>;
+export type Part = PartValues & RecordMetadata;
+export type BandEdges = PartValues["bandEdges"];
+
+export const NO_BAND_EDGES: BandEdges = {
+  top: null,
+  bottom: null,
+  left: null,
+  right: null,
+};

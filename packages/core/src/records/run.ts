@@ -1,0 +1,32 @@
+import { STOP_REASONS } from "@sheetwright/solver/model/solution";
+import { z } from "zod";
+import { cutTypeSchema, idSchema } from "./fields";
+import { deletableSchema, type RecordMetadata } from "./recordMetadata";
+
+const figureSchema = z.number().nonnegative();
+const countSchema = z.int32().nonnegative();
+
+/** A run's summary. Its snapshot and layouts are a `RunContent`, which loads on demand. */
+export const runValuesSchema = deletableSchema.extend({
+  /** Provisional until the server assigns it on upload. */
+  number: z.int32().positive(),
+  kind: z.enum(["computed", "edited"]),
+  parentRunId: idSchema.nullable(),
+  /** See `hashInputs`. */
+  inputsHash: z.string().regex(/^[0-9a-z]{1,64}$/),
+  cutType: cutTypeSchema,
+  stopReason: z.enum(STOP_REASONS),
+  isSheetCountMinimal: z.boolean(),
+  /** Physical sheets, remnants included. */
+  sheetsUsed: countSchema,
+  unplacedCount: countSchema,
+  yieldPct: figureSchema,
+  wasteAreaMm2: figureSchema,
+  cutLengthMm: figureSchema,
+  bandLengthMm: figureSchema,
+  /** Sheets plus band; null when nothing has a price. */
+  totalCost: figureSchema.nullable(),
+});
+
+export type RunValues = z.infer<typeof runValuesSchema>;
+export type Run = RunValues & RecordMetadata;

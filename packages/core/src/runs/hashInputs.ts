@@ -1,0 +1,55 @@
+import hashText from "@emotion/hash";
+import { EDGES } from "@sheetwright/solver/model/job";
+import type { ProjectInputs } from "../projects/projectInputs";
+import type { Part } from "../records/part";
+import type { StockSheet } from "../records/stockSheet";
+
+// Tuples make the hash independent of key order, which PostgreSQL's jsonb does not keep.
+
+function listSheetInputs(sheet: StockSheet): unknown[] {
+  return [
+    sheet.material,
+    sheet.thicknessMm,
+    sheet.lengthMm,
+    sheet.widthMm,
+    sheet.kerfMm,
+    EDGES.map((edge) => sheet.edgeTrimsMm?.[edge] ?? sheet.trimMm),
+    sheet.grain,
+    sheet.qty,
+    sheet.pricePerSheet,
+  ];
+}
+
+function listPartInputs(part: Part): unknown[] {
+  return [
+    part.code,
+    part.name,
+    part.groupName,
+    part.material,
+    part.thicknessMm,
+    part.lengthMm,
+    part.widthMm,
+    part.qty,
+    part.shapeId,
+    Object.entries(part.shapeParams).sort(),
+    part.grainLocked,
+    part.rotationAllowed,
+    EDGES.map((edge) => part.bandEdges[edge]),
+  ];
+}
+
+/**
+ * Returns a hash of everything that a run's layout and cost depend on. It leaves out
+ * the project's name, display unit, labour and margin, and the remnant library.
+ */
+export function hashInputs({ project, sheets, parts }: ProjectInputs): string {
+  return hashText(
+    JSON.stringify([
+      project.cutType,
+      project.useRemnants,
+      project.bandPricePerM,
+      sheets.map(listSheetInputs),
+      parts.map(listPartInputs),
+    ]),
+  );
+}

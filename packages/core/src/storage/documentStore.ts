@@ -1,0 +1,171 @@
+import { Mutex } from "async-mutex";
+import type { KeyValueStore } from "./keyValueStore";
+import { StorageError } from "./storageError";
+
+const STORAGE_FORMAT_VERSION = 1;
+
+/** At most 480 KB in UTF-8. Android writes a value over about 2 MB but cannot read it back. */
+const MAX_CHUNK_LENGTH = 160_000;
+const CHUNK_KEY_SEPARATOR = "#";
+
+/** The value under a document's own key: the document itself, or the address of its chunks. */
+interface DocumentHeader {
+  version: number;
+  value?: unknown;
+  chunks?: { generation: number; count: number };
+}
+
+function splitIntoChunks(text: string): string[] {
+  const chunks: string[] = [];
+  let start = 0;
+  while (start < text.length) {
+    const maxEnd = start + MAX_CHUNK_LENGTH;
+    const splitsSurrogatePair = (text.codePointAt(maxEnd - 1) ?? 0) > 0xffff;
+    const end = splitsSurrogatePair ? maxEnd - 1 : maxEnd;
+    chunks.push(text.slice(start, end));
+    start = end;
+  }
+  return chunks;
+}
+
+function listChunkKeys(
+  key: string,
+  chunks: DocumentHeader["chunks"],
+): string[] {
+  if (!chunks) return [];
+  return Array.from(
+    { length: chunks.count },
+    (_, index) => `${key}${CHUNK_KEY_SEPARATOR}${chunks.generation}.${index}`,
+  );
+}
+
+/**
+ * Stores versioned JSON documents of any size. A write is atomic: a large
+ * document's chunks go to new keys, and one header write then switches to them.
+ * Calls run one at a time, in order, and reject with a `StorageError`.
+ */
+export class DocumentStore {
+  private readonly storage: KeyValueStore;
+  private readonly mutex = new Mutex();
+
+  constructor(storage: KeyValueStore) {
+    this.storage = storage;
+  }
+
+  /** Resolves to null only when no document exists under `key`. */
+  readDocument<T>(key: string): Promise<T | null> {
+    return this.runExclusive("read", key, async () => {
+      const header = await this.readHeader(key);
+      if (!header) return null;
+      if (!header.chunks) return header.value as T;
+
+      const chunks = await Promise.all(
+        listChunkKeys(key, header.chunks).map((chunkKey) =>
+          this.storage.getItem(chunkKey),
+        ),
+      );
+      if (chunks.includes(null)) {
+        throw new Error(
+          `Chunk ${chunks.indexOf(null)} of ${chunks.length} is missing`,
+        );
+      }
+      return JSON.parse(chunks.join("")) as T;
+    });
+  }
+
+  writeDocument(key: string, value: unknown): Promise<void> {
+    return this.runExclusive("write", key, async () => {
+      const oldChunks = (await this.readHeader(key))?.chunks;
+      const json = JSON.stringify(value);
+      if (json.length <= MAX_CHUNK_LENGTH) {
+        await this.writeHeader(key, { value });
+      } else {
+        await this.writeChunks(key, json, (oldChunks?.generation ?? 0) + 1);
+      }
+      if (oldChunks)
+        await this.storage.removeItems(listChunkKeys(key, oldChunks));
+    });
+  }
+
+  removeDocument(key: string): Promise<void> {
+    return this.runExclusive("write", key, async () => {
+      const chunks = (await this.readHeader(key))?.chunks;
+      await this.storage.removeItems([key]);
+      if (chunks) await this.storage.removeItems(listChunkKeys(key, chunks));
+    });
+  }
+
+  /** Removes every document whose key starts with `prefix`, readable or not. Not atomic. */
+  removeDocuments(prefix: string): Promise<void> {
+    return this.runExclusive("write", prefix, async () => {
+      const keys = await this.storage.listKeys();
+      await this.storage.removeItems(
+        keys.filter((key) => key.startsWith(prefix)),
+      );
+    });
+  }
+
+  /** Returns the document keys that start with `prefix`, sorted. */
+  listDocumentKeys(prefix: string): Promise<string[]> {
+    return this.runExclusive("read", prefix, async () => {
+      const keys = await this.storage.listKeys();
+      return keys
+        .filter(
+          (key) => key.startsWith(prefix) && !key.includes(CHUNK_KEY_SEPARATOR),
+        )
+        .sort();
+    });
+  }
+
+  private async readHeader(key: string): Promise<DocumentHeader | null> {
+    const json = await this.storage.getItem(key);
+    if (json === null) return null;
+
+    const header: DocumentHeader = JSON.parse(json);
+    if (header.version > STORAGE_FORMAT_VERSION)
+      throw new StorageError("newerFormat", key);
+    if (header.version !== STORAGE_FORMAT_VERSION) {
+      throw new Error(
+        `Expected format version ${STORAGE_FORMAT_VERSION}, received ${header.version}`,
+      );
+    }
+    return header;
+  }
+
+  private writeHeader(
+    key: string,
+    content: Omit<DocumentHeader, "version">,
+  ): Promise<void> {
+    return this.storage.setItem(
+      key,
+      JSON.stringify({ version: STORAGE_FORMAT_VERSION, ...content }),
+    );
+  }
+
+  private async writeChunks(
+    key: string,
+    json: string,
+    generation: number,
+  ): Promise<void> {
+    const chunkTexts = splitIntoChunks(json);
+    const chunks = { generation, count: chunkTexts.length };
+    for (const [index, chunkKey] of listChunkKeys(key, chunks).entries()) {
+      await this.storage.setItem(chunkKey, chunkTexts[index]);
+    }
+    await this.writeHeader(key, { chunks });
+  }
+
+  private async runExclusive<T>(
+    failure: "read" | "write",
+    key: string,
+    task: () => Promise<T>,
+  ): Promise<T> {
+    try {
+      return await this.mutex.runExclusive(task);
+    } catch (error) {
+      throw error instanceof StorageError
+        ? error
+        : new StorageError(failure, key, error);
+    }
+  }
+}
