@@ -38,7 +38,7 @@ export function selectRecords<T extends EntityType>(
   collection: Collection<T>,
 ): readonly EntityRecord<T>[] | undefined {
   return state.loadedCollections[getCollectionKey(collection)]?.records as
-    | EntityRecord<T>[]
+    | readonly EntityRecord<T>[]
     | undefined;
 }
 
@@ -48,7 +48,8 @@ export function selectRecords<T extends EntityType>(
  * storage write has succeeded, so nothing on screen is lost in a kill.
  */
 export class RecordStore {
-  readonly namespace: string;
+  /** Distinguishes this store from one opened earlier on the same namespace. */
+  readonly instanceId: string;
   readonly storage: RecordStorage;
   readonly createId: () => string;
   readonly state: StoreApi<RecordState> = createStore<RecordState>(() => ({
@@ -64,7 +65,7 @@ export class RecordStore {
     userId,
     createId,
   }: RecordStoreOptions) {
-    this.namespace = namespace;
+    this.instanceId = createId();
     this.storage = new RecordStorage(documents, namespace);
     this.userId = userId;
     this.createId = createId;

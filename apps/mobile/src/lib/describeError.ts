@@ -1,0 +1,15 @@
+import { StorageError } from "@sheetwright/core/storage/storageError";
+
+const STORAGE_MESSAGES: Record<StorageError["failure"], string> = {
+  read: "Your saved work could not be read. Nothing has been changed or deleted.",
+  write:
+    "That was not saved. Free up some storage on this device and try again.",
+  newerFormat:
+    "Your work was saved by a newer Sheetwright. Update the app to open it.",
+};
+
+/** Returns the message that users see for `error`. */
+export function describeError(error: unknown): string {
+  if (error instanceof StorageError) return STORAGE_MESSAGES[error.failure];
+  return "Something went wrong. Please try again.";
+}

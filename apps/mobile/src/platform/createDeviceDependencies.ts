@@ -1,0 +1,11 @@
+import { DocumentStore } from "@sheetwright/core/storage/documentStore";
+import type { AppDependencies } from "@/dependencies";
+import { deviceStorage } from "@/platform/deviceStorage";
+import { createSolverHost } from "@/platform/solverHost/createSolverHost";
+
+export function createDeviceDependencies(): AppDependencies {
+  return {
+    documents: new DocumentStore(deviceStorage),
+    solverHost: createSolverHost(),
+  };
+}
