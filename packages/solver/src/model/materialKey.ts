@@ -30,3 +30,16 @@ export function findMaterialKeys(
   );
   return [...new Set(matchingSheets.map(getMaterialKey))];
 }
+
+/** Returns `findMaterialKeys` for `sheets`, memoized for jobs with thousands of parts. */
+export function createMaterialMatcher(
+  sheets: readonly MaterialSpec[],
+): (part: MaterialSpec) => string[] {
+  const cache = new Map<string, string[]>();
+  return (part) => {
+    const partKey = getMaterialKey(part);
+    const materialKeys = cache.get(partKey) ?? findMaterialKeys(part, sheets);
+    cache.set(partKey, materialKeys);
+    return materialKeys;
+  };
+}

@@ -117,3 +117,13 @@ export function canRotatePart(
 ): boolean {
   return part.rotationAllowed && !(part.grainLocked && stock.hasGrain);
 }
+
+/** Returns whether `part` fits inside the trim in an allowed orientation. Ignores the material. */
+export function canFitPart(part: JobPart, stock: Stock): boolean {
+  const length = convertMmToUnits(part.lengthMm);
+  const width = convertMmToUnits(part.widthMm);
+  const sizeX = convertMmToUnits(stock.usableBounds.w);
+  const sizeY = convertMmToUnits(stock.usableBounds.h);
+  if (length <= sizeX && width <= sizeY) return true;
+  return canRotatePart(part, stock) && width <= sizeX && length <= sizeY;
+}

@@ -1,7 +1,7 @@
 import { getPlacementRectangle } from "../geometry/sheetGeometry";
 import type { CutType, CuttingJob, JobPart } from "../model/job";
 import type { Pattern, Placement, Rectangle } from "../model/layout";
-import { findMaterialKeys, getMaterialKey } from "../model/materialKey";
+import { createMaterialMatcher } from "../model/materialKey";
 import type { UnplacedPart } from "../model/solution";
 import {
   canRotatePart,
@@ -27,15 +27,12 @@ function resolveParts({
   parts,
   sheets,
 }: CuttingJob): Map<string, ResolvedPart> {
-  const materialKeyCache = new Map<string, string[]>();
+  const matchMaterial = createMaterialMatcher(sheets);
   return new Map(
-    parts.map((part) => {
-      const partKey = getMaterialKey(part);
-      const materialKeys =
-        materialKeyCache.get(partKey) ?? findMaterialKeys(part, sheets);
-      materialKeyCache.set(partKey, materialKeys);
-      return [part.id, { ...part, materialKeys }];
-    }),
+    parts.map((part) => [
+      part.id,
+      { ...part, materialKeys: matchMaterial(part) },
+    ]),
   );
 }
 
