@@ -1,12 +1,19 @@
-import type { Part } from "../records/part";
-import type { Project } from "../records/project";
-import type { StockSheet } from "../records/stockSheet";
+import type { Part, PartValues } from "../records/part";
+import type { Project, ProjectValues } from "../records/project";
+import type { StockSheet, StockSheetValues } from "../records/stockSheet";
 
 /** A project with its live sheets and parts, each in list order. */
 export interface ProjectInputs {
   project: Project;
   sheets: StockSheet[];
   parts: Part[];
+}
+
+/** `ProjectInputs` without record metadata: enough to create or to hash a project. */
+export interface ProjectInputValues {
+  project: ProjectValues;
+  sheets: StockSheetValues[];
+  parts: PartValues[];
 }
 
 interface SortableRecord {
