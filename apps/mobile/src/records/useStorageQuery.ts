@@ -7,13 +7,17 @@ export interface StorageQuery<T> {
   retry: () => void;
 }
 
+export function getStorageQueryKey(queryKey: unknown[]): unknown[] {
+  return ["storage", ...queryKey];
+}
+
 /** Reads from device storage once per `queryKey`, whether or not the device is online. */
 export function useStorageQuery<T>(
   queryKey: unknown[],
   read: (() => Promise<T>) | SkipToken,
 ): StorageQuery<T> {
   const { data, error, refetch } = useQuery({
-    queryKey: ["storage", ...queryKey],
+    queryKey: getStorageQueryKey(queryKey),
     queryFn: read,
     networkMode: "always",
     staleTime: Number.POSITIVE_INFINITY,

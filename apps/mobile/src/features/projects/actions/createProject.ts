@@ -1,0 +1,70 @@
+import { loadProjectInputs } from "@sheetwright/core/projects/loadProjectInputs";
+import { buildProjectChanges } from "@sheetwright/core/projects/projectChanges";
+import { PROJECT_DEFAULTS } from "@sheetwright/core/projects/projectDefaults";
+import type { ProjectInputValues } from "@sheetwright/core/projects/projectInputs";
+import { findRecentUnit } from "@sheetwright/core/projects/projectList";
+import { suggestCopyName } from "@sheetwright/core/projects/projectNames";
+import { SAMPLE_KITCHEN } from "@sheetwright/core/projects/sampleKitchen";
+import { buildCreateChange } from "@sheetwright/core/records/changes";
+import {
+  PROJECTS,
+  WORKSPACE_SETTINGS,
+} from "@sheetwright/core/records/collections";
+import type { Project } from "@sheetwright/core/records/project";
+import { isLiveRecord } from "@sheetwright/core/records/recordMetadata";
+import type { RecordStore } from "@sheetwright/core/records/recordStore";
+import { WORKSPACE_SETTINGS_ID } from "@sheetwright/core/records/workspaceSettings";
+import { getDeviceCurrency, getDeviceLengthUnit } from "@/lib/deviceLocale";
+
+/** Stores `inputs` as a new project and returns its ID. The first one fixes the workspace's currency. */
+async function insertProject(
+  store: RecordStore,
+  inputs: ProjectInputValues,
+): Promise<string> {
+  const projectId = store.createId();
+  const changes = buildProjectChanges(projectId, inputs, store.createId);
+
+  const settings = await store.loadRecords(WORKSPACE_SETTINGS);
+  if (settings.length === 0) {
+    changes.unshift(
+      buildCreateChange(WORKSPACE_SETTINGS, WORKSPACE_SETTINGS_ID, {
+        currency: getDeviceCurrency(),
+      }),
+    );
+  }
+  await store.commitChanges(changes);
+  return projectId;
+}
+
+/** Creates an empty project and returns its ID. */
+export async function createEmptyProject(
+  store: RecordStore,
+  name: string,
+): Promise<string> {
+  const unit =
+    findRecentUnit(await store.loadRecords(PROJECTS)) ?? getDeviceLengthUnit();
+  return insertProject(store, {
+    project: { ...PROJECT_DEFAULTS, name, unit },
+    sheets: [],
+    parts: [],
+  });
+}
+
+/** Creates the sample kitchen, without a run, and returns its ID. */
+export function createSampleProject(store: RecordStore): Promise<string> {
+  return insertProject(store, SAMPLE_KITCHEN);
+}
+
+/** Copies the settings, sheets and parts of `project`, but not its runs, and returns the copy's ID. */
+export async function duplicateProject(
+  store: RecordStore,
+  project: Project,
+): Promise<string> {
+  const projects = await store.loadRecords(PROJECTS);
+  const name = suggestCopyName(project.name, projects.filter(isLiveRecord));
+  const inputs = await loadProjectInputs(store, project);
+  return insertProject(store, {
+    ...inputs,
+    project: { ...project, name, isSample: false },
+  });
+}

@@ -1,0 +1,13 @@
+import type { Href } from "expo-router";
+
+export function getEditorRoute(projectId: string): Href {
+  return `/projects/${projectId}`;
+}
+
+export function getCalculatingRoute(projectId: string): Href {
+  return `/projects/${projectId}/calculating`;
+}
+
+export function getResultRoute(projectId: string, runId: string): Href {
+  return `/projects/${projectId}/runs/${runId}`;
+}

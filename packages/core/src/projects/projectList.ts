@@ -1,0 +1,64 @@
+import { differenceInCalendarISOWeeks } from "date-fns/differenceInCalendarISOWeeks";
+import { format } from "date-fns/format";
+import { isSameYear } from "date-fns/isSameYear";
+import type { Project } from "../records/project";
+import type { LengthUnit } from "../units/lengthUnit";
+
+export const PROJECT_SORT_KEYS = ["updatedAt", "createdAt", "name"] as const;
+export type ProjectSortKey = (typeof PROJECT_SORT_KEYS)[number];
+
+export interface ProjectGroup {
+  title: string;
+  projects: Project[];
+}
+
+const NAME_COLLATOR = new Intl.Collator(undefined, {
+  numeric: true,
+  sensitivity: "base",
+});
+
+/** Sorts names ascending and timestamps descending. */
+function sortProjects(
+  projects: readonly Project[],
+  sortKey: ProjectSortKey,
+): Project[] {
+  return [...projects].sort((a, b) =>
+    sortKey === "name"
+      ? NAME_COLLATOR.compare(a.name, b.name)
+      : Date.parse(b[sortKey]) - Date.parse(a[sortKey]),
+  );
+}
+
+function formatPeriod(timestamp: string, now: Date): string {
+  // Negative when `timestamp` comes from a clock that is ahead of this device's.
+  const weekCount = differenceInCalendarISOWeeks(now, timestamp);
+  if (weekCount <= 0) return "This week";
+  if (weekCount === 1) return "Last week";
+  return format(timestamp, isSameYear(timestamp, now) ? "MMMM" : "MMMM yyyy");
+}
+
+/** Sorts `projects` and groups them by the week or month of `sortKey`. Names form one group. */
+export function groupProjects(
+  projects: readonly Project[],
+  sortKey: ProjectSortKey,
+  now: Date,
+): ProjectGroup[] {
+  const groups: ProjectGroup[] = [];
+  for (const project of sortProjects(projects, sortKey)) {
+    const title =
+      sortKey === "name" ? "A to Z" : formatPeriod(project[sortKey], now);
+    const lastGroup = groups.at(-1);
+    if (lastGroup?.title === title) lastGroup.projects.push(project);
+    else groups.push({ title, projects: [project] });
+  }
+  return groups;
+}
+
+/** Returns the unit of the last changed project. The sample's unit is not the user's choice. */
+export function findRecentUnit(
+  projects: readonly Project[],
+): LengthUnit | undefined {
+  return sortProjects(projects, "updatedAt").find(
+    (project) => !project.isSample,
+  )?.unit;
+}
