@@ -1,0 +1,55 @@
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import { useFonts } from "expo-font";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { type ReactElement, type ReactNode, useEffect } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { FONT_FAMILIES } from "@/lib/designTokens";
+import type { Appearance } from "@/lib/theme";
+import { OverlayHost } from "./overlay/OverlayHost";
+import { ThemeProvider } from "./ThemeProvider";
+import { ToastHost } from "./ToastHost";
+
+const FONT_SOURCES = {
+  [FONT_FAMILIES.regular]: Inter_400Regular,
+  [FONT_FAMILIES.medium]: Inter_500Medium,
+  [FONT_FAMILIES.semibold]: Inter_600SemiBold,
+  [FONT_FAMILIES.bold]: Inter_700Bold,
+};
+
+interface AppProvidersProps {
+  appearance?: Appearance;
+  children: ReactNode;
+}
+
+/** Provides what the design system needs, and hosts its sheets, dialogs and toasts. */
+export function AppProviders({
+  appearance = "system",
+  children,
+}: AppProvidersProps): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  // If a font fails to load, the app starts with the system font.
+  const isReady = areFontsLoaded || fontError !== null;
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+  if (!isReady) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <ThemeProvider appearance={appearance}>
+            <OverlayHost>{children}</OverlayHost>
+            <ToastHost />
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

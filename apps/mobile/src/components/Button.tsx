@@ -1,0 +1,112 @@
+import type { Palette } from "@sheetwright/core/theme/palette";
+import type { ReactElement } from "react";
+import { ActivityIndicator, type PressableProps } from "react-native";
+import { twMerge } from "tailwind-merge";
+import { useThemeColors } from "@/lib/theme";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+import type { IconComponent } from "./types";
+
+interface VariantStyle {
+  /** Null for a button without a pill. */
+  pillClassName: string | null;
+  getColor: (colors: Palette) => string;
+}
+
+const VARIANTS = {
+  primary: {
+    pillClassName: "bg-accent-9",
+    getColor: (colors) => colors.accentContrast,
+  },
+  secondary: {
+    pillClassName: "border border-gray-6 bg-card active:bg-gray-2",
+    getColor: (colors) => colors.gray[12],
+  },
+  soft: {
+    pillClassName: "bg-accent-3",
+    getColor: (colors) => colors.accent[11],
+  },
+  destructive: { pillClassName: "bg-error", getColor: (colors) => colors.card },
+  text: { pillClassName: null, getColor: (colors) => colors.accent[11] },
+  destructiveText: { pillClassName: null, getColor: (colors) => colors.error },
+} satisfies Record<string, VariantStyle>;
+
+const SIZES = {
+  regular: {
+    className: "min-h-[52px] gap-2 px-5",
+    textVariant: "body",
+    iconSize: 18,
+    hitSlop: 0,
+  },
+  compact: {
+    className: "min-h-9 gap-1.5 px-3.5",
+    textVariant: "footnote",
+    iconSize: 15,
+    hitSlop: 4,
+  },
+} as const;
+
+interface ButtonProps extends Omit<PressableProps, "children" | "onPress"> {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  size?: keyof typeof SIZES;
+  icon?: IconComponent;
+  iconPosition?: "start" | "end";
+  iconWeight?: "bold" | "fill";
+  /** Shows a spinner in place of the icon and ignores presses. */
+  loading?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = "primary",
+  size = "regular",
+  icon: Icon,
+  iconPosition = "start",
+  iconWeight = "bold",
+  loading = false,
+  disabled,
+  className,
+  ...pressableProps
+}: ButtonProps): ReactElement {
+  const colors = useThemeColors();
+  const { pillClassName, getColor } = VARIANTS[variant];
+  const sizeStyle = SIZES[size];
+  const color = disabled ? colors.gray[9] : getColor(colors);
+  const fillClassName = disabled ? "bg-gray-3" : pillClassName;
+
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={loading}
+      disabled={disabled || loading}
+      hitSlop={sizeStyle.hitSlop}
+      onPress={() => onPress()}
+      className={twMerge(
+        "items-center justify-center rounded-full py-1",
+        iconPosition === "start" ? "flex-row" : "flex-row-reverse",
+        sizeStyle.className,
+        pillClassName
+          ? fillClassName
+          : "min-h-11 min-w-11 px-2 active:opacity-60",
+        className,
+      )}
+      {...pressableProps}
+    >
+      {loading && <ActivityIndicator color={color} />}
+      {Icon && !loading && (
+        <Icon size={sizeStyle.iconSize} weight={iconWeight} color={color} />
+      )}
+      <Text
+        variant={sizeStyle.textVariant}
+        weight="semibold"
+        className="shrink text-center"
+        style={{ color }}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useThemeColors } from "@/lib/theme";
+import { Text } from "./Text";
+import type { IconComponent } from "./types";
+
+interface GroupHeaderProps {
+  title: string;
+  /** A count or total, shown on the right. */
+  detail?: string | number;
+  icon?: IconComponent;
+}
+
+export function GroupHeader({
+  title,
+  detail,
+  icon: Icon,
+}: GroupHeaderProps): ReactElement {
+  const { gray } = useThemeColors();
+
+  return (
+    <View className="border-gray-4 bg-gray-2 min-h-8 flex-row items-center gap-2 border-y px-4 py-1">
+      {Icon && <Icon size={14} color={gray[10]} />}
+      <Text
+        role="heading"
+        variant="caption"
+        weight="medium"
+        numberOfLines={1}
+        className="text-gray-11 flex-1"
+      >
+        {title}
+      </Text>
+      <Text variant="caption" className="text-gray-10">
+        {detail}
+      </Text>
+    </View>
+  );
+}

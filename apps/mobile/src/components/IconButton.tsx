@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+import { twMerge } from "tailwind-merge";
+import { useThemeColors } from "@/lib/theme";
+import { Touchable } from "./Touchable";
+import type { IconComponent } from "./types";
+
+interface IconButtonProps {
+  icon: IconComponent;
+  /** The name that screen readers announce. */
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+  color?: string;
+  iconSize?: number;
+  weight?: "regular" | "bold" | "fill";
+  className?: string;
+}
+
+export function IconButton({
+  icon: Icon,
+  label,
+  onPress,
+  disabled,
+  color,
+  iconSize = 22,
+  weight = "regular",
+  className,
+}: IconButtonProps): ReactElement {
+  const { gray } = useThemeColors();
+
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={twMerge(
+        "active:bg-gray-4 h-11 w-11 items-center justify-center rounded-full",
+        className,
+      )}
+    >
+      <Icon
+        size={iconSize}
+        weight={weight}
+        color={disabled ? gray[7] : (color ?? gray[12])}
+      />
+    </Touchable>
+  );
+}

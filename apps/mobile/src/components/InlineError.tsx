@@ -1,0 +1,24 @@
+import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useThemeColors } from "@/lib/theme";
+import { Text } from "./Text";
+
+/** The error below a field or a row of fields. */
+export function InlineError({ message }: { message: string }): ReactElement {
+  const colors = useThemeColors();
+
+  return (
+    <View
+      accessible
+      role="alert"
+      aria-live="polite"
+      className="flex-row gap-1 px-1"
+    >
+      <WarningCircleIcon size={16} weight="fill" color={colors.error} />
+      <Text variant="caption" weight="medium" className="text-error flex-1">
+        {message}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Text } from "./Text";
+
+const VALUE_VARIANTS = {
+  compact: "body",
+  regular: "headline",
+  large: "display",
+} as const;
+
+interface MetricProps {
+  label: string;
+  value: string | number;
+  unit?: string;
+  size?: keyof typeof VALUE_VARIANTS;
+  className?: string;
+}
+
+export function Metric({
+  label,
+  value,
+  unit,
+  size = "regular",
+  className,
+}: MetricProps): ReactElement {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={unit ? `${label}: ${value} ${unit}` : `${label}: ${value}`}
+      className={className}
+    >
+      <Text variant="caption" className="text-gray-10">
+        {label}
+      </Text>
+      <View className="flex-row flex-wrap items-baseline gap-x-0.5">
+        <Text
+          variant={VALUE_VARIANTS[size]}
+          weight={size === "large" ? "bold" : "semibold"}
+          className="shrink"
+        >
+          {value}
+        </Text>
+        {unit ? (
+          <Text variant="footnote" className="text-gray-10">
+            {unit}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}

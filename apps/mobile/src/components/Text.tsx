@@ -1,0 +1,78 @@
+import { clsx } from "clsx";
+import { createContext, type ReactElement, use } from "react";
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from "react-native";
+import { twMerge } from "tailwind-merge";
+
+const WEIGHT_CLASSES = {
+  regular: "font-normal",
+  medium: "font-medium",
+  semibold: "font-semibold",
+  bold: "font-bold",
+};
+
+// `maxScale` limits the system's text scaling: large styles grow less, as the platforms' own do.
+const VARIANTS = {
+  readout: { className: "text-readout", weight: "bold", maxScale: 1 },
+  display: { className: "text-display", weight: "bold", maxScale: 1.4 },
+  title: { className: "text-title", weight: "semibold", maxScale: 1.6 },
+  headline: { className: "text-headline", weight: "semibold", maxScale: 2 },
+  body: { className: "text-body", weight: "regular", maxScale: 2 },
+  label: { className: "text-label", weight: "regular", maxScale: 2 },
+  footnote: { className: "text-footnote", weight: "regular", maxScale: 2 },
+  caption: { className: "text-caption", weight: "regular", maxScale: 2 },
+  overline: {
+    className: "text-overline uppercase",
+    weight: "medium",
+    maxScale: 2,
+  },
+  micro: { className: "text-micro", weight: "regular", maxScale: 2 },
+} as const;
+
+const TABULAR_STYLE: TextStyle = { fontVariant: ["tabular-nums"] };
+
+const IsNestedTextContext = createContext(false);
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof VARIANTS;
+  weight?: keyof typeof WEIGHT_CLASSES;
+  /** Gives all digits one width, for columns and timers. */
+  tabular?: boolean;
+}
+
+/** Text in the type scale: `body` in gray-12 by default. A nested Text inherits what it does not set. */
+export function Text({
+  variant,
+  weight,
+  tabular,
+  className,
+  style,
+  children,
+  ...textProps
+}: TextProps): ReactElement {
+  const isNested = use(IsNestedTextContext);
+  const typeStyle =
+    isNested && !variant ? undefined : VARIANTS[variant ?? "body"];
+  const fontWeight = weight ?? typeStyle?.weight;
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={typeStyle?.maxScale}
+      className={clsx(
+        typeStyle?.className,
+        twMerge(
+          !isNested && "text-gray-12",
+          fontWeight && WEIGHT_CLASSES[fontWeight],
+          className,
+        ),
+      )}
+      style={tabular ? [TABULAR_STYLE, style] : style}
+      {...textProps}
+    >
+      <IsNestedTextContext value={true}>{children}</IsNestedTextContext>
+    </NativeText>
+  );
+}

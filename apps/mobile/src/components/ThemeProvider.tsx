@@ -1,0 +1,59 @@
+import {
+  DARK_PALETTE,
+  LIGHT_PALETTE,
+  type Palette,
+} from "@sheetwright/core/theme/palette";
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { colorScheme, vars } from "nativewind";
+import { type ReactElement, type ReactNode, useEffect, useMemo } from "react";
+import { useColorScheme, View } from "react-native";
+import { getColorTokens } from "@/lib/designTokens";
+import { type Appearance, getRgbChannels, PaletteContext } from "@/lib/theme";
+
+interface ThemeProviderProps {
+  appearance: Appearance;
+  children: ReactNode;
+}
+
+function createColorVariables(palette: Palette): Record<string, string> {
+  const variables = Object.entries(getColorTokens(palette)).map(
+    ([name, color]) => [`--${name}`, getRgbChannels(color).join(" ")],
+  );
+  return vars(Object.fromEntries(variables));
+}
+
+/** Supplies the palette to token classes, to `useThemeColors` and to the system's own views. */
+export function ThemeProvider({
+  appearance,
+  children,
+}: ThemeProviderProps): ReactElement {
+  const systemScheme = useColorScheme();
+  const isDark =
+    (appearance === "system" ? systemScheme : appearance) === "dark";
+  const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
+  const colorVariables = useMemo(
+    () => createColorVariables(palette),
+    [palette],
+  );
+
+  useEffect(() => {
+    colorScheme.set(appearance);
+  }, [appearance]);
+
+  useEffect(() => {
+    void setBackgroundColorAsync(palette.background);
+  }, [palette]);
+
+  return (
+    <PaletteContext value={palette}>
+      <StatusBar style={isDark ? "light" : "dark"} />
+      <View
+        className="bg-background flex-1 overflow-hidden"
+        style={colorVariables}
+      >
+        {children}
+      </View>
+    </PaletteContext>
+  );
+}

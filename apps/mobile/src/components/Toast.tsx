@@ -1,0 +1,58 @@
+import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { SHADOWS } from "@/lib/designTokens";
+import { useThemeColors } from "@/lib/theme";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+import type { LabeledAction } from "./types";
+
+export interface ToastOptions {
+  variant?: "default" | "error";
+  action?: Pick<LabeledAction, "label" | "onPress">;
+}
+
+export function Toast({
+  message,
+  variant,
+  action,
+}: ToastOptions & { message: string }): ReactElement {
+  const colors = useThemeColors();
+
+  return (
+    <View className="flex-row justify-center px-4">
+      <View
+        role="status"
+        className="bg-gray-12 min-h-12 max-w-[480px] shrink flex-row items-center gap-2 rounded-3xl px-5"
+        style={SHADOWS.floating}
+      >
+        {variant === "error" && (
+          <View>
+            <WarningCircleIcon
+              size={20}
+              weight="fill"
+              color={colors.errorSurface}
+            />
+          </View>
+        )}
+        <Text
+          variant="label"
+          weight="medium"
+          className="text-gray-1 shrink py-2.5"
+        >
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            onPress={action.onPress}
+            className="-mr-3 min-h-11 justify-center rounded-full px-3"
+          >
+            <Text variant="label" weight="bold" className="text-accent-5">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </View>
+  );
+}

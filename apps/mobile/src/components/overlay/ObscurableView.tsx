@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { View, type ViewProps } from "react-native";
+
+interface ObscurableViewProps extends ViewProps {
+  isObscured: boolean;
+}
+
+/** Fills its parent. While `isObscured`, touches, keyboard focus and screen readers skip it. */
+export function ObscurableView({
+  isObscured,
+  ...viewProps
+}: ObscurableViewProps): ReactElement {
+  return (
+    <View
+      aria-hidden={isObscured}
+      inert={isObscured}
+      collapsable={false}
+      className="absolute inset-0"
+      style={{ pointerEvents: isObscured ? "none" : "auto" }}
+      {...viewProps}
+    />
+  );
+}

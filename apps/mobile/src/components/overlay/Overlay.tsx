@@ -1,0 +1,36 @@
+import { type ReactNode, useId, useLayoutEffect } from "react";
+import { Keyboard } from "react-native";
+import { closeOverlay, upsertOverlay } from "./overlayStore";
+import { useBridgedContent } from "./useBridgedContent";
+
+interface OverlayProps {
+  /** Called on a backdrop press, Android's back action and the Escape key. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * Shows `children` in OverlayHost, above the app and earlier overlays, while mounted.
+ * It replaces Modal, which iOS cannot present while another Modal is being dismissed.
+ *
+ * `children` receive the contexts above OverlayHost and those in useBridgedContent.
+ * Pass route parameters as props.
+ */
+export function Overlay({ onClose, children }: OverlayProps): null {
+  const id = useId();
+  const content = useBridgedContent(children);
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => {
+      Keyboard.dismiss();
+      closeOverlay(id);
+    };
+  }, [id]);
+
+  useLayoutEffect(() => {
+    upsertOverlay({ id, content, onClose, isOpen: true });
+  }, [id, content, onClose]);
+
+  return null;
+}

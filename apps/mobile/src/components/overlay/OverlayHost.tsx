@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from "react";
+import { ObscurableView } from "./ObscurableView";
+import { OverlayLayer } from "./OverlayLayer";
+import { useOverlayStore } from "./overlayStore";
+
+/** Renders `children` with every overlay stacked above them. Only the top layer is interactive. */
+export function OverlayHost({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const entries = useOverlayStore((state) => state.entries);
+  const topEntry = entries.filter((entry) => entry.isOpen).at(-1);
+
+  return (
+    <>
+      <ObscurableView isObscured={topEntry !== undefined}>
+        {children}
+      </ObscurableView>
+      {entries.map((entry) => (
+        <OverlayLayer key={entry.id} entry={entry} isTop={entry === topEntry} />
+      ))}
+    </>
+  );
+}
