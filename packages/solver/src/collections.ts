@@ -1,0 +1,34 @@
+export function sumBy<Item>(
+  items: readonly Item[],
+  getValue: (item: Item) => number,
+): number {
+  let sum = 0;
+  for (const item of items) sum += getValue(item);
+  return sum;
+}
+
+/** Groups are in the order of their first item. */
+export function groupBy<Item, Key>(
+  items: readonly Item[],
+  getKey: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Returns a sorted copy. `getKey` is called once per item, so it may be random. */
+export function sortDescending<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => number,
+): Item[] {
+  return items
+    .map((item) => ({ item, key: getKey(item) }))
+    .sort((first, second) => second.key - first.key)
+    .map(({ item }) => item);
+}

@@ -1,0 +1,84 @@
+import { groupBy, sortDescending } from "../collections";
+import { convertMmToUnits, convertUnitsToMm } from "../geometry/fixedPoint";
+import type { JobPart } from "../model/job";
+import type { Pattern, Placement } from "../model/layout";
+import type { Packing, PlacedPart } from "../packing/packing";
+import type { Problem, StockType } from "../problem/problem";
+
+/** A part with the number of its instances that have no placement yet. */
+interface OpenPart {
+  part: JobPart;
+  openCount: number;
+}
+
+function getPackingKey(packing: Packing): string {
+  const partKeys = packing
+    .listPlacedParts()
+    .map(
+      ({ x, y, footprint }) =>
+        `${footprint.partType.index},${footprint.width},${x},${y}`,
+    );
+  return `${packing.stockType.index}:${partKeys.sort().join(";")}`;
+}
+
+function createPlacement(
+  { x, y, footprint }: PlacedPart,
+  part: JobPart,
+  { source, kerf }: StockType,
+): Placement {
+  return {
+    partId: part.id,
+    x: convertUnitsToMm(convertMmToUnits(source.usableBounds.x) + x),
+    y: convertUnitsToMm(convertMmToUnits(source.usableBounds.y) + y),
+    rotated: footprint.width - kerf !== convertMmToUnits(part.lengthMm),
+  };
+}
+
+/** Assigns parts from `openPartsByType` to as many of `maxCount` copies of `packing` as can be identical. */
+function takePattern(
+  packing: Packing,
+  maxCount: number,
+  openPartsByType: OpenPart[][],
+): Pattern {
+  const usedCounts = new Map<OpenPart, number>();
+  const placements = packing.listPlacedParts().map((placedPart) => {
+    const openParts = openPartsByType[placedPart.footprint.partType.index];
+    while (openParts[0].openCount === 0) openParts.shift();
+    const [openPart] = openParts;
+    openPart.openCount--;
+    usedCounts.set(openPart, (usedCounts.get(openPart) ?? 0) + 1);
+    return createPlacement(placedPart, openPart.part, packing.stockType);
+  });
+
+  let repeatCount = maxCount - 1;
+  for (const [{ openCount }, usedCount] of usedCounts)
+    repeatCount = Math.min(repeatCount, Math.floor(openCount / usedCount));
+  for (const [openPart, usedCount] of usedCounts)
+    openPart.openCount -= repeatCount * usedCount;
+
+  const { stockSheetId, remnantId } = packing.stockType.source;
+  return { stockSheetId, remnantId, count: 1 + repeatCount, placements };
+}
+
+/** Converts packings to patterns in mm, fullest first, with identical sheets merged. */
+export function exportPatterns(
+  problem: Problem,
+  packings: readonly Packing[],
+): Pattern[] {
+  const openPartsByType = problem.partTypes.map(({ parts }) =>
+    parts.map((part) => ({ part, openCount: part.qty })),
+  );
+  const groups = sortDescending(
+    [...groupBy(packings, getPackingKey).values()],
+    ([packing]) => packing.partArea / packing.stockType.area,
+  );
+  const patterns: Pattern[] = [];
+  for (const group of groups) {
+    for (let openCount = group.length; openCount > 0;) {
+      const pattern = takePattern(group[0], openCount, openPartsByType);
+      patterns.push(pattern);
+      openCount -= pattern.count;
+    }
+  }
+  return patterns;
+}

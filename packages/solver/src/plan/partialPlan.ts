@@ -1,0 +1,52 @@
+import type { Packing } from "../packing/packing";
+import type { PartType, Problem, StockType } from "../problem/problem";
+
+/** A plan under construction, with the demand and the supply that remain. */
+export class PartialPlan {
+  /** One entry per physical sheet. */
+  readonly packings: Packing[] = [];
+  readonly demands: Int32Array;
+  readonly supplies: Float64Array;
+
+  constructor(private readonly problem: Problem) {
+    this.demands = Int32Array.from(
+      problem.partTypes,
+      (partType) => partType.demand,
+    );
+    this.supplies = Float64Array.from(
+      problem.stockTypes,
+      (stockType) => stockType.supply,
+    );
+  }
+
+  listOpenPartTypes(): PartType[] {
+    return this.problem.partTypes.filter(
+      ({ index }) => this.demands[index] > 0,
+    );
+  }
+
+  listAvailableStockTypes(): StockType[] {
+    return this.problem.stockTypes.filter(
+      ({ index }) => this.supplies[index] > 0,
+    );
+  }
+
+  /** Adds up to `maxCount` copies of `packing`, as far as demand and supply allow. */
+  addCopies(packing: Packing, maxCount: number): void {
+    const parts = packing.listParts();
+    const stockIndex = packing.stockType.index;
+    for (
+      let count = 0;
+      count < maxCount && parts.length > 0 && this.supplies[stockIndex] > 0;
+      count++
+    ) {
+      for (const { index } of parts) this.demands[index]--;
+      if (parts.some(({ index }) => this.demands[index] < 0)) {
+        for (const { index } of parts) this.demands[index]++;
+        return;
+      }
+      this.supplies[stockIndex]--;
+      this.packings.push(packing);
+    }
+  }
+}

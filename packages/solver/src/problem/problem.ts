@@ -1,0 +1,88 @@
+import type { CutType, JobPart } from "../model/job";
+import type { Stock } from "../model/stock";
+
+/*
+ * The search's view of one material. Lengths are fixed-point units. One kerf is
+ * added to each part and to each usable sheet, so that rectangles may touch.
+ */
+
+export interface Size {
+  readonly width: number;
+  readonly height: number;
+}
+
+/** Parts of equal size and equal rotation constraints. */
+export interface PartType {
+  readonly index: number;
+  readonly parts: readonly JobPart[];
+  readonly demand: number;
+  /** The sides and `area` include the smallest kerf of the material. */
+  readonly shortSide: number;
+  readonly longSide: number;
+  readonly area: number;
+  /** The area without kerf. */
+  readonly netArea: number;
+}
+
+/** One orientation of a part type, kerf included. */
+export interface Footprint extends Size {
+  readonly partType: PartType;
+}
+
+/** The footprints of all part types for one kerf and grain. */
+export interface FootprintTable {
+  readonly byPartType: readonly (readonly Footprint[])[];
+  readonly minWidth: number;
+  readonly minHeight: number;
+  readonly minArea: number;
+}
+
+export interface StockType extends Size {
+  readonly index: number;
+  readonly source: Stock;
+  readonly area: number;
+  readonly kerf: number;
+  /** The price, or the area in m² when a sheet of the material has no price. */
+  readonly cost: number;
+  /** Infinity for unlimited stock. */
+  readonly supply: number;
+  readonly isRemnant: boolean;
+  readonly footprints: FootprintTable;
+}
+
+/** Every part type fits at least one stock type, and vice versa. */
+export interface Problem {
+  readonly cutType: CutType;
+  readonly partTypes: readonly PartType[];
+  readonly stockTypes: readonly StockType[];
+}
+
+export function canContain(outer: Size, inner: Size): boolean {
+  return inner.width <= outer.width && inner.height <= outer.height;
+}
+
+export function getFootprints(
+  stockType: StockType,
+  partType: PartType,
+): readonly Footprint[] {
+  return stockType.footprints.byPartType[partType.index];
+}
+
+export function canFitStock(stockType: StockType, partType: PartType): boolean {
+  return getFootprints(stockType, partType).some((footprint) =>
+    canContain(stockType, footprint),
+  );
+}
+
+/** Returns false when a `width` × `height` rectangle is too small for every part type. */
+export function isUsableSize(
+  { footprints }: StockType,
+  width: number,
+  height: number,
+): boolean {
+  return (
+    width >= footprints.minWidth &&
+    height >= footprints.minHeight &&
+    width * height >= footprints.minArea
+  );
+}
