@@ -1,0 +1,3 @@
+import { createAppConfig } from "./config/createAppConfig";
+
+export default createAppConfig(__dirname);

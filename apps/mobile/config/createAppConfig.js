@@ -1,0 +1,67 @@
+const path = require("node:path");
+
+const APPLICATION_ID = "com.sheetwright.app";
+
+/**
+ * Returns the app's config with file paths relative to `projectRoot`, as Expo requires.
+ *
+ * @param {string} projectRoot
+ * @returns {import("expo/config").ExpoConfig}
+ */
+function createAppConfig(projectRoot) {
+  const resolveFile = (filePath) =>
+    `./${path.relative(projectRoot, path.join(__dirname, "..", filePath))}`;
+
+  return {
+    name: "Sheetwright",
+    slug: "sheetwright",
+    description: "Plan the cuts, price the job and follow it at the saw.",
+    version: "1.0.0",
+    scheme: "sheetwright",
+    platforms: ["ios", "android", "web"],
+    orientation: "default",
+    userInterfaceStyle: "automatic",
+    icon: resolveFile("assets/icon.png"),
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      supportsTablet: true,
+      config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        NSCameraUsageDescription:
+          "Sheetwright uses the camera to scan a part's label and show it in the layout.",
+      },
+    },
+    android: {
+      package: APPLICATION_ID,
+      permissions: ["android.permission.CAMERA"],
+      adaptiveIcon: {
+        foregroundImage: resolveFile("assets/adaptive-icon.png"),
+        monochromeImage: resolveFile("assets/adaptive-icon.png"),
+        backgroundColor: "#D64000",
+      },
+    },
+    web: { output: "single", favicon: resolveFile("assets/favicon.png") },
+    plugins: [
+      "expo-router",
+      "expo-font",
+      "expo-localization",
+      "expo-secure-store",
+      "expo-web-browser",
+      [
+        "expo-splash-screen",
+        {
+          image: resolveFile("assets/splash-light.png"),
+          imageWidth: 96,
+          backgroundColor: "#F5F4EF",
+          dark: {
+            image: resolveFile("assets/splash-dark.png"),
+            backgroundColor: "#121215",
+          },
+        },
+      ],
+      [resolveFile("plugins/withAsyncStorageSize.js"), { sizeMb: 256 }],
+    ],
+  };
+}
+
+module.exports = { createAppConfig };

@@ -1,0 +1,3 @@
+import { createAppConfig } from "@sheetwright/mobile/config/createAppConfig";
+
+export default createAppConfig(__dirname);

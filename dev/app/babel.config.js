@@ -1,0 +1,1 @@
+module.exports = require("@sheetwright/mobile/babel.config");

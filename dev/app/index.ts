@@ -1,0 +1,5 @@
+import "@expo/metro-runtime";
+import { createDeviceDependencies } from "@/platform/createDeviceDependencies";
+import { registerApp } from "@/registerApp";
+
+registerApp(createDeviceDependencies());

@@ -1,0 +1,5 @@
+const {
+  createMetroConfig,
+} = require("@sheetwright/mobile/config/createMetroConfig");
+
+module.exports = createMetroConfig(__dirname);
