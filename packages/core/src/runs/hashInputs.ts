@@ -1,12 +1,12 @@
 import hashText from "@emotion/hash";
 import { EDGES } from "@sheetwright/solver/model/job";
-import type { ProjectInputs } from "../projects/projectInputs";
-import type { Part } from "../records/part";
-import type { StockSheet } from "../records/stockSheet";
+import type { ProjectInputValues } from "../projects/projectInputs";
+import type { PartValues } from "../records/part";
+import type { StockSheetValues } from "../records/stockSheet";
 
 // Tuples make the hash independent of key order, which PostgreSQL's jsonb does not keep.
 
-function listSheetInputs(sheet: StockSheet): unknown[] {
+function listSheetInputs(sheet: StockSheetValues): unknown[] {
   return [
     sheet.material,
     sheet.thicknessMm,
@@ -20,7 +20,7 @@ function listSheetInputs(sheet: StockSheet): unknown[] {
   ];
 }
 
-function listPartInputs(part: Part): unknown[] {
+function listPartInputs(part: PartValues): unknown[] {
   return [
     part.code,
     part.name,
@@ -42,7 +42,11 @@ function listPartInputs(part: Part): unknown[] {
  * Returns a hash of everything that a run's layout and cost depend on. It leaves out
  * the project's name, display unit, labour and margin, and the remnant library.
  */
-export function hashInputs({ project, sheets, parts }: ProjectInputs): string {
+export function hashInputs({
+  project,
+  sheets,
+  parts,
+}: ProjectInputValues): string {
   return hashText(
     JSON.stringify([
       project.cutType,

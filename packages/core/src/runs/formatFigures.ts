@@ -1,0 +1,75 @@
+import { formatInteger } from "../units/formatQuantities";
+import { type LengthUnit, MM_PER_UNIT } from "../units/lengthUnit";
+import type { ResolvedLayout } from "./resolveLayouts";
+import { MM_PER_METRE } from "./runCosts";
+
+/** A formatted number and its unit, which screens set in different type sizes. */
+export interface Measure {
+  value: string;
+  suffix: string;
+}
+
+const METRE = { lengthMm: MM_PER_METRE, symbol: "m" };
+const FOOT = { lengthMm: 12 * MM_PER_UNIT.in, symbol: "ft" };
+
+/** The unit in which a project with each display unit shows sums of lengths and areas. */
+const TOTAL_UNITS = { mm: METRE, cm: METRE, in: FOOT };
+
+/** From this value on, decimals cost more room than they are worth. */
+const MIN_ROUNDED_VALUE = 1000;
+
+function formatDecimal(value: number, fractionDigitCount: number): string {
+  return value >= MIN_ROUNDED_VALUE
+    ? formatInteger(Math.round(value))
+    : value.toFixed(fractionDigitCount);
+}
+
+export function getYieldMeasure(yieldPct: number): Measure {
+  return { value: formatDecimal(yieldPct, 1), suffix: "%" };
+}
+
+export function getAreaMeasure(areaMm2: number, unit: LengthUnit): Measure {
+  const { lengthMm, symbol } = TOTAL_UNITS[unit];
+  return {
+    value: formatDecimal(areaMm2 / lengthMm ** 2, 2),
+    suffix: `${symbol}²`,
+  };
+}
+
+export function getCutLengthMeasure(
+  cutLengthMm: number,
+  unit: LengthUnit,
+): Measure {
+  const { lengthMm, symbol } = TOTAL_UNITS[unit];
+  return { value: formatDecimal(cutLengthMm / lengthMm, 1), suffix: symbol };
+}
+
+/** Band is priced by the metre, so its length is in metres in every project. */
+export function getBandLengthMeasure(bandLengthMm: number): Measure {
+  return {
+    value: formatDecimal(bandLengthMm / METRE.lengthMm, 2),
+    suffix: METRE.symbol,
+  };
+}
+
+/** Joins a measure for running text: `18.8 m`. */
+export function formatMeasure({ value, suffix }: Measure): string {
+  return `${value} ${suffix}`;
+}
+
+/** Formats a yield for running text: `80.1%`. */
+export function formatYield(yieldPct: number): string {
+  const { value, suffix } = getYieldMeasure(yieldPct);
+  return value + suffix;
+}
+
+/** Names the physical sheets of `layout`: `Sheet 1`, `Sheets 2–4` or `Remnant`. */
+export function formatSheetName({
+  remnantId,
+  firstSheetIndex,
+  count,
+}: ResolvedLayout): string {
+  if (remnantId !== null) return "Remnant";
+  if (count === 1) return `Sheet ${firstSheetIndex + 1}`;
+  return `Sheets ${firstSheetIndex + 1}–${firstSheetIndex + count}`;
+}

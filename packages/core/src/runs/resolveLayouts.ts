@@ -1,0 +1,64 @@
+import { getPlacementRectangle } from "@sheetwright/solver/geometry/sheetGeometry";
+import type { Rectangle, SheetLayout } from "@sheetwright/solver/model/layout";
+import {
+  findStock,
+  listStock,
+  type Stock,
+} from "@sheetwright/solver/model/stock";
+import type {
+  RunContent,
+  RunSnapshot,
+  SnapshotPart,
+} from "../records/runContent";
+
+export interface PlacedPart {
+  part: SnapshotPart;
+  rotated: boolean;
+  /** The bounding box on the sheet, in mm. */
+  bounds: Rectangle;
+}
+
+/** A layout joined with the stock and the parts that it references. */
+export interface ResolvedLayout extends SheetLayout {
+  stock: Stock;
+  /** In the order of `placements`. */
+  placedParts: PlacedPart[];
+  /** The zero-based index of the first of this layout's `count` physical sheets. */
+  firstSheetIndex: number;
+}
+
+/** Returns a lookup that throws a RangeError for a `partId` that is not in `snapshot`. */
+export function createPartLookup(
+  snapshot: RunSnapshot,
+): (partId: string) => SnapshotPart {
+  const partsById = new Map(snapshot.parts.map((part) => [part.id, part]));
+  return (partId) => {
+    const part = partsById.get(partId);
+    if (!part) throw new RangeError(`partId ${partId} is not in the snapshot`);
+    return part;
+  };
+}
+
+export function resolveLayouts({
+  snapshot,
+  layouts,
+}: Pick<RunContent, "snapshot" | "layouts">): ResolvedLayout[] {
+  const stockList = listStock(snapshot);
+  const getPart = createPartLookup(snapshot);
+  let sheetCount = 0;
+
+  return layouts.map((layout, layoutIndex) => {
+    const stock = findStock(stockList, layout);
+    if (!stock) {
+      throw new RangeError(`layouts[${layoutIndex}] references unknown stock`);
+    }
+    const placedParts = layout.placements.map((placement) => {
+      const part = getPart(placement.partId);
+      const bounds = getPlacementRectangle(placement, part);
+      return { part, rotated: placement.rotated, bounds };
+    });
+    const firstSheetIndex = sheetCount;
+    sheetCount += layout.count;
+    return { ...layout, stock, placedParts, firstSheetIndex };
+  });
+}

@@ -1,0 +1,42 @@
+import { buildCreateChange } from "../records/changes";
+import { getRunCollection } from "../records/collections";
+import type { RecordStore } from "../records/recordStore";
+import type { Run } from "../records/run";
+import type { RunContent } from "../records/runContent";
+import { findLatestRun } from "./findLatestRun";
+import { summarizeRun } from "./summarizeRun";
+
+/** A finished run that is not stored yet. */
+export interface UnsavedRun
+  extends Pick<
+    Run,
+    | "id"
+    | "kind"
+    | "parentRunId"
+    | "inputsHash"
+    | "stopReason"
+    | "isSheetCountMinimal"
+  > {
+  projectId: string;
+  content: RunContent;
+}
+
+/**
+ * Stores `run` as its project's next run. The content is written first, so a stored
+ * run always has one. After a `StorageError` the same call can be repeated.
+ */
+export async function saveRun(
+  store: RecordStore,
+  { id, projectId, content, ...values }: UnsavedRun,
+): Promise<void> {
+  const collection = getRunCollection(projectId);
+  await store.storage.writeRunContent(id, content);
+  const latestRun = findLatestRun(await store.loadRecords(collection));
+  await store.commitChanges([
+    buildCreateChange(collection, id, {
+      ...values,
+      ...summarizeRun(content),
+      number: (latestRun?.number ?? 0) + 1,
+    }),
+  ]);
+}
