@@ -1,16 +1,16 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { Stack } from "expo-router";
 import { type ReactElement, useState } from "react";
-import { AppProviders } from "@/components/AppProviders";
+import { RecoveryScreen } from "@/features/navigation/components/RecoveryScreen";
+import { RootNavigator } from "@/features/navigation/components/RootNavigator";
+
+export const ErrorBoundary = RecoveryScreen;
 
 export default function RootLayout(): ReactElement {
   const [queryClient] = useState(() => new QueryClient());
 
   return (
     <QueryClientProvider client={queryClient}>
-      <AppProviders>
-        <Stack screenOptions={{ headerShown: false }} />
-      </AppProviders>
+      <RootNavigator />
     </QueryClientProvider>
   );
 }

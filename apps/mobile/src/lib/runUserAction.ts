@@ -1,4 +1,4 @@
-import { toast } from "sonner-native";
+import { showToast } from "@/components/showToast";
 import { describeError } from "@/lib/describeError";
 import { logger } from "@/lib/logger";
 
@@ -11,7 +11,7 @@ export async function runUserAction(
     return true;
   } catch (error) {
     logger.warn("User action failed", error);
-    toast.error(describeError(error));
+    showToast(describeError(error), { variant: "error" });
     return false;
   }
 }

@@ -1,0 +1,3 @@
+import { WelcomeScreen } from "@/features/auth/components/WelcomeScreen";
+
+export default WelcomeScreen;

@@ -1,0 +1,13 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Logo } from "@/components/Logo";
+import { Text } from "@/components/Text";
+
+export function Wordmark({ logoSize }: { logoSize: number }): ReactElement {
+  return (
+    <View className="flex-row items-center gap-2.5">
+      <Logo size={logoSize} />
+      <Text variant="title">Sheetwright</Text>
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { PROJECTS } from "@sheetwright/core/records/collections";
+import { FolderSimpleIcon } from "phosphor-react-native/src/icons/FolderSimple";
+import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
+import type { IconComponent } from "@/components/types";
+import { useRestorableProjects } from "@/features/projects/hooks/useRestorableProjects";
+import { useRecords } from "@/records/useRecords";
+
+interface DrawerEntry {
+  path: string;
+  label: string;
+  icon: IconComponent;
+  count?: number;
+}
+
+/** Returns the drawer's destinations in display order. */
+export function useDrawerEntries(): DrawerEntry[] {
+  const projectCount = useRecords(PROJECTS).data?.length;
+  const deletedCount = useRestorableProjects().data?.length;
+
+  return [
+    {
+      path: "/",
+      label: "Projects",
+      icon: FolderSimpleIcon,
+      count: projectCount,
+    },
+    {
+      path: "/deleted",
+      label: "Recently deleted",
+      icon: TrashIcon,
+      count: deletedCount,
+    },
+  ];
+}

@@ -1,0 +1,101 @@
+import { nameSchema } from "@sheetwright/core/records/fields";
+import {
+  PROJECT_RETENTION_DAYS,
+  type Project,
+} from "@sheetwright/core/records/project";
+import { router } from "expo-router";
+import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
+import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
+import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
+import { type ReactElement, useState } from "react";
+import { ActionSheet } from "@/components/ActionSheet";
+import { showToast } from "@/components/showToast";
+import { TextPromptSheet } from "@/components/TextPromptSheet";
+import { duplicateProject } from "@/features/projects/actions/createProject";
+import {
+  deleteProject,
+  renameProject,
+  restoreProject,
+} from "@/features/projects/actions/updateProject";
+import { getEditorRoute } from "@/features/projects/projectRoutes";
+import { runUserAction } from "@/lib/runUserAction";
+import { useRecordStore } from "@/records/recordStoreContext";
+
+interface ProjectMenuProps {
+  project: Project;
+  visible: boolean;
+  onClose: () => void;
+  /** Called after the deletion is stored. */
+  onDeleted?: () => void;
+}
+
+/** Rename, duplicate and delete. Keep it mounted while not `visible`: it also shows the rename prompt. */
+export function ProjectMenu({
+  project,
+  visible,
+  onClose,
+  onDeleted,
+}: ProjectMenuProps): ReactElement {
+  const store = useRecordStore();
+  const [isRenaming, setIsRenaming] = useState(false);
+
+  async function handleDuplicate(): Promise<void> {
+    const copyId = await duplicateProject(store, project);
+    showToast("Project duplicated", {
+      action: {
+        label: "Open copy",
+        onPress: () => router.push(getEditorRoute(copyId)),
+      },
+    });
+  }
+
+  async function handleDelete(): Promise<void> {
+    await deleteProject(store, project);
+    onDeleted?.();
+    showToast("Project deleted", {
+      action: {
+        label: "Undo",
+        onPress: () => runUserAction(() => restoreProject(store, project.id)),
+      },
+    });
+  }
+
+  return (
+    <>
+      <ActionSheet
+        visible={visible}
+        onClose={onClose}
+        title={project.name}
+        actions={[
+          {
+            label: "Rename",
+            icon: PencilSimpleIcon,
+            onPress: () => setIsRenaming(true),
+          },
+          {
+            label: "Duplicate",
+            description: "Copies sheets, parts and settings",
+            icon: CopyIcon,
+            onPress: () => runUserAction(handleDuplicate),
+          },
+          {
+            label: "Delete",
+            description: `You can restore it for ${PROJECT_RETENTION_DAYS} days`,
+            icon: TrashIcon,
+            destructive: true,
+            onPress: () => runUserAction(handleDelete),
+          },
+        ]}
+      />
+      <TextPromptSheet
+        visible={isRenaming}
+        onClose={() => setIsRenaming(false)}
+        title="Rename project"
+        label="Project name"
+        initialValue={project.name}
+        schema={nameSchema}
+        onSubmit={(name) => renameProject(store, project, name)}
+      />
+    </>
+  );
+}

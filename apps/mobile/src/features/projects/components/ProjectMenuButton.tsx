@@ -1,0 +1,32 @@
+import type { Project } from "@sheetwright/core/records/project";
+import { router } from "expo-router";
+import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
+import { type ReactElement, useState } from "react";
+import { IconButton } from "@/components/IconButton";
+import { ProjectMenu } from "@/features/projects/components/ProjectMenu";
+
+/** The right header button of a project's screens. Deleting the project returns to Projects. */
+export function ProjectMenuButton({
+  project,
+}: {
+  project: Project;
+}): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <IconButton
+        icon={DotsThreeIcon}
+        weight="bold"
+        label="Project options"
+        onPress={() => setIsOpen(true)}
+      />
+      <ProjectMenu
+        project={project}
+        visible={isOpen}
+        onClose={() => setIsOpen(false)}
+        onDeleted={() => router.dismissTo("/")}
+      />
+    </>
+  );
+}
