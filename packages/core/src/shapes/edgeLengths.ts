@@ -1,7 +1,7 @@
 import { EDGES, type Edge } from "@sheetwright/solver/model/job";
 import { type BandEdges, RECTANGLE_SHAPE_ID } from "../records/part";
 import { buildOutline } from "./buildOutline";
-import type { ArcSegment, Segment } from "./outline";
+import { type ArcSegment, getDistance, type Segment } from "./outline";
 import type { PartGeometry } from "./shape";
 
 const SIMPSON_INTERVAL_COUNT = 64;
@@ -28,10 +28,9 @@ function getArcLength({
 }
 
 function getSegmentLength(segment: Segment): number {
-  const { start, end } = segment;
   return segment.kind === "arc"
     ? getArcLength(segment)
-    : Math.hypot(end.x - start.x, end.y - start.y);
+    : getDistance(segment.start, segment.end);
 }
 
 /** Returns each edge's length along the true outline; 0 for an edge that the shape lacks. */

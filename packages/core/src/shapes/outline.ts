@@ -41,3 +41,36 @@ export interface Outline {
 
 /** Lengths that differ by less than this are equal. It is below the stored resolution. */
 export const TOLERANCE_MM = 1e-6;
+
+export function getDistance(first: Point, second: Point): number {
+  return Math.hypot(second.x - first.x, second.y - first.y);
+}
+
+/** Returns the point at `fraction`, between 0 and 1, of a line's length or an arc's sweep. */
+export function getSegmentPoint(segment: Segment, fraction: number): Point {
+  if (segment.kind === "line") {
+    const { start, end } = segment;
+    return {
+      x: start.x + (end.x - start.x) * fraction,
+      y: start.y + (end.y - start.y) * fraction,
+    };
+  }
+  const angle = segment.startAngle + segment.sweepAngle * fraction;
+  return {
+    x: segment.center.x + segment.radiusX * Math.cos(angle),
+    y: segment.center.y + segment.radiusY * Math.sin(angle),
+  };
+}
+
+const CHORDS_PER_ARC = 16;
+
+/** Returns the vertices of a polygon that approximates `outline`. */
+export function flattenOutline({ segments }: Outline): Point[] {
+  return segments.flatMap((segment) =>
+    segment.kind === "line"
+      ? segment.start
+      : Array.from({ length: CHORDS_PER_ARC }, (_, index) =>
+          getSegmentPoint(segment, index / CHORDS_PER_ARC),
+        ),
+  );
+}

@@ -1,6 +1,7 @@
 import type { Edge } from "@sheetwright/solver/model/job";
 import {
   type ArcSegment,
+  getDistance,
   type Point,
   type Segment,
   TOLERANCE_MM,
@@ -92,7 +93,7 @@ export function traceSegments(commands: EdgeCommands): Segment[] {
   const segments: Segment[] = [];
   let start = path[path.length - 1].end;
   for (const { edge, end, curvature } of path) {
-    if (Math.hypot(end.x - start.x, end.y - start.y) >= TOLERANCE_MM) {
+    if (getDistance(start, end) >= TOLERANCE_MM) {
       segments.push(
         curvature
           ? createArc(edge, start, end, curvature)

@@ -1,10 +1,16 @@
 import type { Edge } from "@sheetwright/solver/model/job";
-import type { Outline, Point, Segment } from "./outline";
+import {
+  getDistance,
+  getSegmentPoint,
+  type Outline,
+  type Point,
+  type Segment,
+} from "./outline";
 
-const COORDINATE_PRECISION = 1000;
+const RESOLUTION = 1000;
 
 function roundCoordinate(value: number): number {
-  return Math.round(value * COORDINATE_PRECISION) / COORDINATE_PRECISION;
+  return Math.round(value * RESOLUTION) / RESOLUTION;
 }
 
 /**
@@ -12,48 +18,137 @@ function roundCoordinate(value: number): number {
  * visibly flattens a half circle, so radii round down.
  */
 function roundRadius(radius: number): number {
-  return Math.floor(radius * COORDINATE_PRECISION) / COORDINATE_PRECISION;
+  return Math.floor(radius * RESOLUTION) / RESOLUTION;
 }
 
-function formatPoint({ x, y }: Point): string {
-  return `${roundCoordinate(x)} ${roundCoordinate(y)}`;
+function formatOffset(origin: Point, point: Point): string {
+  return `${roundCoordinate(point.x - origin.x)} ${roundCoordinate(point.y - origin.y)}`;
 }
 
-/** Returns the path command of `segment` up to its end point. */
-function formatCommandPrefix(segment: Segment): string {
-  if (segment.kind === "line") return "L";
+function areConnected(first: Segment, second: Segment): boolean {
+  return getDistance(first.end, second.start) < 1 / RESOLUTION;
+}
+
+/** Returns how much of two lines a rounded corner between them replaces; 0 at other joints. */
+function getCornerSetback(
+  first: Segment,
+  second: Segment,
+  cornerRadius: number,
+): number {
+  if (
+    cornerRadius === 0 ||
+    first.kind === "arc" ||
+    second.kind === "arc" ||
+    !areConnected(first, second)
+  )
+    return 0;
+  return Math.min(
+    cornerRadius,
+    getDistance(first.start, first.end) / 2,
+    getDistance(second.start, second.end) / 2,
+  );
+}
+
+function getLinePoint(line: Segment, distanceFromStart: number): Point {
+  return getSegmentPoint(
+    line,
+    distanceFromStart / getDistance(line.start, line.end),
+  );
+}
+
+function formatSegmentCommand(
+  segment: Segment,
+  start: Point,
+  end: Point,
+): string {
+  if (segment.kind === "line") return `l${formatOffset(start, end)}`;
+  const radii = `${roundRadius(segment.radiusX)} ${roundRadius(segment.radiusY)}`;
   const sweepFlag = segment.sweepAngle > 0 ? 1 : 0;
-  return `A${roundRadius(segment.radiusX)} ${roundRadius(segment.radiusY)} 0 0 ${sweepFlag} `;
+  return `a${radii} 0 0 ${sweepFlag} ${formatOffset(start, end)}`;
 }
 
-/** Returns open SVG path data in which consecutive segments share a subpath. */
-export function formatSegmentsPath(segments: readonly Segment[]): string {
+/** Returns relative commands from `origin`. Connected segments share a subpath. */
+function formatRelativeCommands(
+  segments: readonly Segment[],
+  origin: Point,
+  cornerRadius: number,
+): string {
   let path = "";
-  let currentPoint = "";
-  for (const segment of segments) {
-    const start = formatPoint(segment.start);
-    if (start !== currentPoint) path += `M${start}`;
-    currentPoint = formatPoint(segment.end);
-    path += formatCommandPrefix(segment) + currentPoint;
-  }
+  let currentPoint = origin;
+  segments.forEach((segment, index) => {
+    const previous = segments[(index + segments.length - 1) % segments.length];
+    const next = segments[(index + 1) % segments.length];
+    if (index === 0 || !areConnected(previous, segment)) {
+      const startSetback = getCornerSetback(previous, segment, cornerRadius);
+      const start =
+        startSetback > 0 ? getLinePoint(segment, startSetback) : segment.start;
+      path += `m${formatOffset(currentPoint, start)}`;
+      currentPoint = start;
+    }
+
+    const setback = getCornerSetback(segment, next, cornerRadius);
+    if (setback === 0) {
+      path += formatSegmentCommand(segment, currentPoint, segment.end);
+      currentPoint = segment.end;
+      return;
+    }
+    const cornerStart = getLinePoint(
+      segment,
+      getDistance(segment.start, segment.end) - setback,
+    );
+    const cornerEnd = getLinePoint(next, setback);
+    path += formatSegmentCommand(segment, currentPoint, cornerStart);
+    path += `q${formatOffset(cornerStart, segment.end)} ${formatOffset(cornerStart, cornerEnd)}`;
+    currentPoint = cornerEnd;
+  });
   return path;
 }
 
+/** Returns the absolute move that positions a relative path. */
+export function formatMove({ x, y }: Point): string {
+  return `M${roundCoordinate(x)} ${roundCoordinate(y)}`;
+}
+
+/**
+ * Returns closed SVG path data relative to the top left corner of `outline.bounds`, so that
+ * one string serves every instance of a part. `cornerRadius` rounds corners between lines.
+ */
+export function formatRelativeOutlinePath(
+  outline: Outline,
+  cornerRadius: number = 0,
+): string {
+  return `${formatRelativeCommands(outline.segments, outline.bounds, cornerRadius)}z`;
+}
+
+/** Like `formatRelativeOutlinePath`, but open and limited to the segments of `edges`. */
+export function formatRelativeEdgesPath(
+  outline: Outline,
+  edges: readonly Edge[],
+  cornerRadius: number = 0,
+): string {
+  const segments = outline.segments.filter((segment) =>
+    edges.includes(segment.edge),
+  );
+  return formatRelativeCommands(segments, outline.bounds, cornerRadius);
+}
+
 /** Returns closed SVG path data. The paths of several outlines can be concatenated. */
-export function formatOutlinePath({ segments }: Outline): string {
-  let path = `M${formatPoint(segments[0].start)}`;
-  for (const segment of segments) {
-    path += formatCommandPrefix(segment) + formatPoint(segment.end);
-  }
-  return `${path}Z`;
+export function formatOutlinePath(
+  outline: Outline,
+  cornerRadius: number = 0,
+): string {
+  return (
+    formatMove(outline.bounds) +
+    formatRelativeOutlinePath(outline, cornerRadius)
+  );
 }
 
 /** Returns open SVG path data for the segments of `edges`; empty when there are none. */
 export function formatEdgesPath(
   outline: Outline,
   edges: readonly Edge[],
+  cornerRadius: number = 0,
 ): string {
-  return formatSegmentsPath(
-    outline.segments.filter((segment) => edges.includes(segment.edge)),
-  );
+  const relativePath = formatRelativeEdgesPath(outline, edges, cornerRadius);
+  return relativePath && formatMove(outline.bounds) + relativePath;
 }
