@@ -1,0 +1,73 @@
+import type { ReactElement } from "react";
+import { twMerge } from "tailwind-merge";
+import { SHADOWS } from "@/lib/designTokens";
+import { playHaptic } from "@/lib/haptics";
+import { useThemeColors } from "@/lib/theme";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+import type { LabeledAction } from "./types";
+
+const VARIANT_CLASSES = {
+  digit: "bg-card active:bg-gray-5",
+  symbol: "bg-gray-1 active:bg-gray-5",
+  selected: "border-accent-9 bg-accent-2 border",
+  next: "bg-gray-12",
+  submit: "bg-accent-9",
+};
+
+interface DimensionKeyProps extends LabeledAction {
+  variant: keyof typeof VARIANT_CLASSES;
+  /** The visible text, where it differs from `label`. */
+  caption?: string;
+}
+
+export function DimensionKey({
+  label,
+  caption = label,
+  icon: Icon,
+  variant,
+  disabled,
+  onPress,
+}: DimensionKeyProps): ReactElement {
+  const colors = useThemeColors();
+  const color = {
+    digit: colors.gray[12],
+    symbol: disabled ? colors.gray[7] : colors.gray[12],
+    selected: colors.accent[11],
+    next: colors.gray[1],
+    submit: colors.accentContrast,
+  }[variant];
+
+  function handlePress(): void {
+    playHaptic("selection");
+    onPress();
+  }
+
+  return (
+    <Touchable
+      aria-label={label}
+      // A hardware keyboard types directly, so Tab stops only on the submit key.
+      tabIndex={variant === "submit" ? 0 : -1}
+      disabled={disabled}
+      hitSlop={3}
+      onPress={handlePress}
+      className={twMerge(
+        "flex-1 items-center justify-center gap-0.5 rounded-xl",
+        VARIANT_CLASSES[variant],
+      )}
+      style={SHADOWS.raised}
+    >
+      {Icon && <Icon size={22} color={color} />}
+      {caption ? (
+        <Text
+          variant={variant === "digit" ? "title" : "body"}
+          weight={variant === "digit" ? "medium" : "semibold"}
+          maxFontSizeMultiplier={1.2}
+          style={{ color }}
+        >
+          {caption}
+        </Text>
+      ) : null}
+    </Touchable>
+  );
+}

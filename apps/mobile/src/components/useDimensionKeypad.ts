@@ -1,0 +1,134 @@
+import {
+  applyKey,
+  type KeypadKey,
+  type NumberFormat,
+} from "@sheetwright/core/editor/keypadKeys";
+import { useMemo, useRef, useState } from "react";
+import {
+  type FieldValues,
+  get,
+  type Path,
+  type PathValue,
+  type UseFormReturn,
+} from "react-hook-form";
+import type { TextInput, TextInputProps } from "react-native";
+
+export interface KeypadField {
+  label: string;
+  format: NumberFormat;
+  /** What an empty field means, such as "Unlimited". */
+  placeholder?: string;
+  /** Shown after the value. A length shows its unit by default. */
+  suffix?: string;
+  /** The field's share of its row; 1 by default. */
+  flex?: number;
+}
+
+export interface KeypadController<Name extends string = string> {
+  fields: Record<Name, KeypadField>;
+  /** The field that receives the keys. */
+  activeName: Name;
+  /** The selection in the active field; undefined leaves it to a hardware keyboard. */
+  selection: TextInputProps["selection"];
+  isTextFieldFocused: boolean;
+  /** Spread on the form's TextFields, so that the keypad gives way to the system keyboard. */
+  textFieldProps: TextInputProps;
+  getText(name: Name): string;
+  getError(name: Name): string | undefined;
+  registerInput(name: Name, input: TextInput | null): void;
+  /** Makes `name` the active field and selects its value. */
+  focusField(name: Name): void;
+  focusNextField(): void;
+  /** Takes text from a hardware keyboard or the clipboard. */
+  changeText(name: Name, text: string): void;
+  pressKey(key: KeypadKey): void;
+  submitForm(): void;
+}
+
+interface Cursor<Name> {
+  name: Name;
+  selection: "all" | "end" | "uncontrolled";
+}
+
+/**
+ * Connects the string values of `form` that `fields` names to DimensionFields and a DimensionKeypad.
+ * The order of `fields` is the order of the Next key, and the first one starts focused.
+ */
+export function useDimensionKeypad<
+  Values extends FieldValues,
+  Output,
+  Name extends Path<Values>,
+>(
+  form: UseFormReturn<Values, unknown, Output>,
+  fields: Record<Name, KeypadField>,
+  onSubmit: (output: Output) => unknown,
+): KeypadController<Name> {
+  const names = Object.keys(fields) as Name[];
+  const inputs = useRef(new Map<Name, TextInput | null>());
+  const [cursor, setCursor] = useState<Cursor<Name>>({
+    name: names[0],
+    selection: "all",
+  });
+  const [isTextFieldFocused, setIsTextFieldFocused] = useState(false);
+  const values = form.watch();
+  const { errors, isSubmitting } = form.formState;
+
+  const getText = (name: Name): string => get(values, name, "");
+  const activeName = names.includes(cursor.name) ? cursor.name : names[0];
+  const end = getText(activeName).length;
+  const selection = useMemo(() => {
+    if (cursor.selection === "uncontrolled") return undefined;
+    return { start: cursor.selection === "all" ? 0 : end, end };
+  }, [cursor, end]);
+
+  function moveCursor(
+    name: Name,
+    nextSelection: Cursor<Name>["selection"],
+  ): void {
+    inputs.current.get(name)?.focus();
+    setIsTextFieldFocused(false);
+    setCursor({ name, selection: nextSelection });
+  }
+
+  function setText(name: Name, text: string): void {
+    form.setValue(name, text as PathValue<Values, Name>, { shouldDirty: true });
+    form.clearErrors(name);
+  }
+
+  const validateAndSubmit = form.handleSubmit(onSubmit, (fieldErrors) => {
+    const invalidName = names.find((name) => get(fieldErrors, name));
+    if (invalidName) moveCursor(invalidName, "all");
+  });
+
+  return {
+    fields,
+    activeName,
+    selection,
+    isTextFieldFocused,
+    textFieldProps: {
+      enterKeyHint: "next",
+      onFocus: () => setIsTextFieldFocused(true),
+      onBlur: () => setIsTextFieldFocused(false),
+      onSubmitEditing: () => moveCursor(activeName, "all"),
+    },
+    getText,
+    getError: (name) => get(errors, name)?.message,
+    registerInput: (name, input) => void inputs.current.set(name, input),
+    focusField: (name) => moveCursor(name, "all"),
+    focusNextField() {
+      moveCursor(names[(names.indexOf(activeName) + 1) % names.length], "all");
+    },
+    changeText(name, text) {
+      setText(name, text);
+      setCursor({ name, selection: "uncontrolled" });
+    },
+    pressKey(key) {
+      const text = cursor.selection === "all" ? "" : getText(activeName);
+      setText(activeName, applyKey(text, key));
+      moveCursor(activeName, "end");
+    },
+    submitForm() {
+      if (!isSubmitting) void validateAndSubmit();
+    },
+  };
+}
