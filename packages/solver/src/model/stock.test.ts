@@ -1,6 +1,11 @@
 import { describe, expect, it } from "vitest";
-import { createJob, createJobRemnant, createJobSheet } from "../test/factories";
-import { canRotatePart, listStock } from "./stock";
+import {
+  createJob,
+  createJobPart,
+  createJobRemnant,
+  createJobSheet,
+} from "../test/factories";
+import { canFitPart, canRotatePart, listStock } from "./stock";
 
 function createStock(overrides) {
   return listStock(createJob({ sheets: [createJobSheet(overrides)] }))[0];
@@ -71,6 +76,25 @@ describe("canRotatePart", () => {
     (rotationAllowed, grainLocked, grain, expected) => {
       expect(
         canRotatePart({ rotationAllowed, grainLocked }, createStock({ grain })),
+      ).toBe(expected);
+    },
+  );
+});
+
+describe("canFitPart", () => {
+  it.each([
+    [2420, 1200, false, true],
+    [2420.001, 1200, true, false],
+    [1200, 2420, true, true],
+    [1200, 2420, false, false],
+  ])(
+    "for %d × %d mm with rotationAllowed %s returns %s",
+    (lengthMm, widthMm, rotationAllowed, expected) => {
+      expect(
+        canFitPart(
+          createJobPart({ lengthMm, widthMm, rotationAllowed }),
+          createStock(),
+        ),
       ).toBe(expected);
     },
   );

@@ -1,4 +1,11 @@
-import type { CuttingJob, JobPart, JobRemnant, JobSheet } from "../model/job";
+import type {
+  CutType,
+  CuttingJob,
+  JobPart,
+  JobRemnant,
+  JobSheet,
+} from "../model/job";
+import type { Pattern, Placement } from "../model/layout";
 
 export function createJobSheet(overrides: Partial<JobSheet> = {}): JobSheet {
   return {
@@ -53,5 +60,53 @@ export function createJob(overrides: Partial<CuttingJob> = {}): CuttingJob {
     remnants: [],
     parts: [createJobPart()],
     ...overrides,
+  };
+}
+
+export function createPlacement(overrides: Partial<Placement> = {}): Placement {
+  return { partId: "p1", x: 10, y: 10, rotated: false, ...overrides };
+}
+
+export function createPattern(overrides: Partial<Pattern> = {}): Pattern {
+  return {
+    stockSheetId: "s1",
+    remnantId: null,
+    count: 1,
+    placements: [createPlacement()],
+    ...overrides,
+  };
+}
+
+export type RectangleTuple = [x: number, y: number, w: number, h: number];
+
+export interface PlacedJob {
+  job: CuttingJob;
+  patterns: Pattern[];
+}
+
+/** Returns a job with one part per rectangle, placed on one sheet: by default 1000 × 1000 mm without kerf or trim. */
+export function createPlacedJob(
+  rectangles: RectangleTuple[],
+  {
+    cutType = "guillotine",
+    ...sheetOverrides
+  }: Partial<JobSheet> & { cutType?: CutType } = {},
+): PlacedJob {
+  const sheet = createJobSheet({
+    lengthMm: 1000,
+    widthMm: 1000,
+    kerfMm: 0,
+    trimMm: 0,
+    ...sheetOverrides,
+  });
+  const parts = rectangles.map(([, , lengthMm, widthMm], index) =>
+    createJobPart({ id: `p${index}`, lengthMm, widthMm, qty: 1 }),
+  );
+  const placements = rectangles.map(([x, y], index) =>
+    createPlacement({ partId: `p${index}`, x, y }),
+  );
+  return {
+    job: createJob({ cutType, sheets: [sheet], parts }),
+    patterns: [createPattern({ placements })],
   };
 }
