@@ -59,7 +59,7 @@ function createAppConfig(projectRoot) {
           },
         },
       ],
-      [resolveFile("plugins/withAsyncStorageSize.js"), { sizeMb: 256 }],
+      [resolveFile("config/withAsyncStorageSize.js"), { sizeMb: 256 }],
     ],
   };
 }

@@ -10,7 +10,7 @@ import { Overlay } from "./overlay/Overlay";
 import { Text } from "./Text";
 import type { LabeledAction } from "./types";
 
-const DIALOG_WIDTH = 480;
+const DEFAULT_DIALOG_WIDTH = 480;
 
 interface BottomSheetProps {
   visible: boolean;
@@ -29,6 +29,8 @@ interface BottomSheetProps {
   footer?: ReactNode;
   /** Overrides the footer's padding. A background extends under the home indicator. */
   footerClassName?: string;
+  /** The width in windows where the sheet is a dialog. */
+  dialogWidth?: number;
   children: ReactNode;
 }
 
@@ -44,6 +46,7 @@ export function BottomSheet({
   contentClassName,
   footer,
   footerClassName,
+  dialogWidth = DEFAULT_DIALOG_WIDTH,
   children,
 }: BottomSheetProps): ReactElement | null {
   const isCompact = useWindowSizeClass() === "compact";
@@ -101,7 +104,7 @@ export function BottomSheet({
         <CenteredPanel
           role="dialog"
           label={title}
-          width={DIALOG_WIDTH}
+          width={dialogWidth}
           className="bg-background pt-3"
         >
           {header}
