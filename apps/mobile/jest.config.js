@@ -1,0 +1,37 @@
+/** Prefixes of the packages that are published as ES modules, JSX or TypeScript. */
+const TRANSFORMED_PACKAGES = [
+  "@exodus/bytes",
+  "@expo",
+  "@noble/hashes",
+  "@react-native",
+  "@shopify/flash-list",
+  "expo",
+  "nativewind",
+  "phosphor-react-native",
+  "react-native",
+  "sonner-native",
+  "standard-navigation",
+];
+
+/** @param {"ios" | "android"} platform */
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/src/**/*.test.{ts,tsx}"],
+    moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/src/test/setup.ts"],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
+      "/node_modules/react-native-worklets/plugin/",
+      "/node_modules/@react-native/babel-preset/",
+    ],
+  };
+}
+
+module.exports = {
+  projects: [createProject("ios"), createProject("android")],
+  // With an empty cache, the first test of a file also transforms React Native and the routes.
+  testTimeout: 180_000,
+};

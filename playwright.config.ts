@@ -1,0 +1,35 @@
+import { defineConfig } from "@playwright/test";
+import { e2eSettings } from "./e2e/support/settings";
+
+const { chromiumPath, webDirectory, webPort } = e2eSettings;
+const baseURL = `http://localhost:${webPort}`;
+
+export default defineConfig({
+  testDir: "e2e",
+  outputDir: `test-results/${webPort}`,
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  reporter: "list",
+  // A calculation can take its full 20 s.
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  use: {
+    baseURL,
+    viewport: { width: 390, height: 844 },
+    deviceScaleFactor: 2,
+    isMobile: true,
+    hasTouch: true,
+    locale: "en-GB",
+    timezoneId: "Europe/London",
+    actionTimeout: 15_000,
+    screenshot: "only-on-failure",
+    launchOptions: {
+      executablePath: chromiumPath,
+      args: ["--disable-background-networking"],
+    },
+  },
+  webServer: {
+    command: `npx sirv "${webDirectory}" --single --dev --quiet --port ${webPort}`,
+    url: baseURL,
+  },
+});
