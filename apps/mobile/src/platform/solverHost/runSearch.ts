@@ -1,0 +1,83 @@
+import type { CuttingJob } from "@sheetwright/solver/model/job";
+import type {
+  Solution,
+  SolverOptions,
+  SolverProgress,
+  SolverResult,
+} from "@sheetwright/solver/model/solution";
+import type { SearchReport } from "./searchReport";
+import type { SolverConnection } from "./solverConnection";
+import type { SolveControl } from "./solverHost";
+import { startLocalSearch } from "./startLocalSearch";
+
+const INITIAL_PROGRESS: SolverProgress = {
+  elapsedMs: 0,
+  iterationCount: 0,
+  improvementCount: 0,
+  stopReason: null,
+};
+
+interface SearchControl extends SolveControl {
+  /** Pauses the search, and its time limit, until the returned promise resolves. */
+  waitUntilRunnable?(): Promise<void>;
+}
+
+/** Continues on the app's thread from `solution`, with the time that `earlier` has left. */
+function resumeLocally(
+  job: CuttingJob,
+  options: SolverOptions,
+  earlier: SolverProgress,
+  solution: Solution | null,
+): () => Promise<SearchReport> {
+  const advanceSearch = startLocalSearch(job, {
+    ...options,
+    timeLimitMs: Math.max(0, options.timeLimitMs - earlier.elapsedMs),
+    initialPatterns: solution?.patterns ?? options.initialPatterns,
+  });
+  return async () => {
+    const { progress, improvedSolution } = await advanceSearch();
+    return {
+      improvedSolution,
+      progress: {
+        elapsedMs: earlier.elapsedMs + progress.elapsedMs,
+        iterationCount: earlier.iterationCount + progress.iterationCount,
+        improvementCount: earlier.improvementCount + progress.improvementCount,
+        stopReason: progress.stopReason,
+      },
+    };
+  };
+}
+
+/** Solves `job` through `connection`, and finishes on the app's thread if the connection closes. */
+export async function runSearch(
+  connection: SolverConnection,
+  job: CuttingJob,
+  options: SolverOptions,
+  control: SearchControl,
+): Promise<SolverResult> {
+  const remoteSearch = connection.startSearch(job, options);
+  let advanceSearch = remoteSearch.advance;
+  let progress = INITIAL_PROGRESS;
+  let bestSolution: Solution | null = null;
+  try {
+    while (true) {
+      await control.waitUntilRunnable?.();
+      const report = await advanceSearch();
+      if (!report) {
+        advanceSearch = resumeLocally(job, options, progress, bestSolution);
+        continue;
+      }
+
+      progress = report.progress;
+      bestSolution = report.improvedSolution ?? bestSolution;
+      control.onProgress(progress, report.improvedSolution);
+      const stopReason =
+        progress.stopReason ?? (control.signal.aborted ? "cancelled" : null);
+      if (bestSolution && stopReason) {
+        return { ...bestSolution, elapsedMs: progress.elapsedMs, stopReason };
+      }
+    }
+  } finally {
+    remoteSearch.dispose();
+  }
+}
