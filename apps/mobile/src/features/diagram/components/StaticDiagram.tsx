@@ -1,0 +1,58 @@
+import {
+  buildDiagram,
+  type DiagramOptions,
+  fitDiagram,
+} from "@sheetwright/core/diagram/buildDiagram";
+import { drawSelection } from "@sheetwright/core/diagram/layers/selection";
+import { applyZoom, type Zoom } from "@sheetwright/core/diagram/transform";
+import type { ResolvedLayout } from "@sheetwright/core/runs/resolveLayouts";
+import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import type { Rectangle } from "@sheetwright/solver/model/layout";
+import { type ReactElement, useMemo } from "react";
+import { Drawing } from "@/components/Drawing";
+import { useThemeColors } from "@/lib/theme";
+import { FIT_ZOOM, type Size } from "../zoom";
+
+export interface DiagramProps extends Size {
+  layout: ResolvedLayout;
+  unit: LengthUnit;
+  /** The bounds of the selected part or offcut, in mm. */
+  selectedBounds?: Rectangle;
+}
+
+interface StaticDiagramProps extends DiagramProps {
+  labels?: DiagramOptions["labels"];
+  hasRulers?: boolean;
+  zoom?: Zoom;
+}
+
+/** One sheet, fitted to `width` × `height` and magnified by `zoom`. */
+export function StaticDiagram({
+  layout,
+  unit,
+  width,
+  height,
+  selectedBounds,
+  labels = "detailed",
+  hasRulers = false,
+  zoom = FIT_ZOOM,
+}: StaticDiagramProps): ReactElement {
+  const palette = useThemeColors();
+  const view = useMemo(() => {
+    const viewport = { x: 0, y: 0, w: width, h: height };
+    const transform = applyZoom(
+      fitDiagram(layout.stock.bounds, viewport, hasRulers),
+      zoom,
+    );
+    return { layout, transform, viewport, palette };
+  }, [layout, width, height, hasRulers, zoom, palette]);
+  const diagram = useMemo(
+    () => buildDiagram(view, { unit, labels, hasRulers }),
+    [view, unit, labels, hasRulers],
+  );
+  const primitives = selectedBounds
+    ? [...diagram, drawSelection(view, selectedBounds)]
+    : diagram;
+
+  return <Drawing primitives={primitives} width={width} height={height} />;
+}

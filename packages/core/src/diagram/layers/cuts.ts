@@ -1,0 +1,42 @@
+import type { Cut, Rectangle } from "@sheetwright/solver/model/layout";
+import { getDiagramColors } from "../diagramColors";
+import { formatLine } from "../paths";
+import type { PathPrimitive } from "../primitives";
+import { overlapsRectangle } from "../rectangles";
+import type { Scene } from "../scene";
+import { transformRectangle } from "../transform";
+
+export const CUT_STROKE_WIDTH = 0.75;
+
+function getCutBounds({ x1, y1, x2, y2 }: Cut): Rectangle {
+  return {
+    x: Math.min(x1, x2),
+    y: Math.min(y1, y2),
+    w: Math.abs(x2 - x1),
+    h: Math.abs(y2 - y1),
+  };
+}
+
+/** Draws each cut on the center of its kerf. The trim band stands for the trim cuts. */
+export function drawCuts({
+  layout,
+  transform,
+  viewport,
+  palette,
+}: Scene): PathPrimitive[] {
+  const data = layout.cuts
+    .filter((cut) => cut.stage > 0)
+    .map((cut) => transformRectangle(transform, getCutBounds(cut)))
+    .filter((line) => overlapsRectangle(line, viewport))
+    .map((line) => formatLine(line, line.w, line.h))
+    .join("");
+  if (data === "") return [];
+  return [
+    {
+      kind: "path",
+      data,
+      stroke: getDiagramColors(palette).cut,
+      strokeWidth: CUT_STROKE_WIDTH,
+    },
+  ];
+}

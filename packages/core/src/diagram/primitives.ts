@@ -1,0 +1,30 @@
+import type { Point } from "../shapes/outline";
+
+/* Primitives are in points, so strokes and text keep their size at every scale of the sheet. */
+
+export type FontWeight = "regular" | "medium" | "semibold" | "bold";
+
+/** Drawn with round caps and joins and the even-odd fill rule. An absent `fill` or `stroke` is not painted. */
+export interface PathPrimitive {
+  kind: "path";
+  /** SVG path data. */
+  data: string;
+  fill?: string;
+  stroke?: string;
+  strokeWidth?: number;
+  strokeOpacity?: number;
+}
+
+/** One line of text. `x` and `y` are the middle of its baseline. */
+export interface TextPrimitive extends Point {
+  kind: "text";
+  /** Unescaped; it can contain user input. */
+  text: string;
+  fontSize: number;
+  fontWeight: FontWeight;
+  fill: string;
+  /** Rotated 90° counterclockwise about (`x`, `y`). */
+  isUpward: boolean;
+}
+
+export type Primitive = PathPrimitive | TextPrimitive;

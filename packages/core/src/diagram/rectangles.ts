@@ -1,0 +1,57 @@
+import type { Rectangle } from "@sheetwright/solver/model/layout";
+import type { Point } from "../shapes/outline";
+
+export function getCenter({ x, y, w, h }: Rectangle): Point {
+  return { x: x + w / 2, y: y + h / 2 };
+}
+
+export function getShortSide({ w, h }: Rectangle): number {
+  return Math.min(w, h);
+}
+
+/** A negative `inset` enlarges the rectangle. */
+export function insetRectangle(
+  { x, y, w, h }: Rectangle,
+  inset: number,
+): Rectangle {
+  return { x: x + inset, y: y + inset, w: w - 2 * inset, h: h - 2 * inset };
+}
+
+/** The result has a side of 0 or less when the rectangles do not overlap. */
+export function intersectRectangles(
+  first: Rectangle,
+  second: Rectangle,
+): Rectangle {
+  const x = Math.max(first.x, second.x);
+  const y = Math.max(first.y, second.y);
+  return {
+    x,
+    y,
+    w: Math.min(first.x + first.w, second.x + second.w) - x,
+    h: Math.min(first.y + first.h, second.y + second.h) - y,
+  };
+}
+
+/** Also true for a line, given as a rectangle with a side of 0, that crosses `second`. */
+export function overlapsRectangle(
+  first: Rectangle,
+  second: Rectangle,
+): boolean {
+  return (
+    first.x < second.x + second.w &&
+    second.x < first.x + first.w &&
+    first.y < second.y + second.h &&
+    second.y < first.y + first.h
+  );
+}
+
+/** Returns 0 for a `point` inside the rectangle. */
+export function getDistanceToRectangle(
+  point: Point,
+  { x, y, w, h }: Rectangle,
+): number {
+  return Math.hypot(
+    Math.max(x - point.x, 0, point.x - x - w),
+    Math.max(y - point.y, 0, point.y - y - h),
+  );
+}
