@@ -1,11 +1,17 @@
+import { createRequire } from "node:module";
 import { expect, test } from "@playwright/test";
 import { createJob, createJobPart } from "@sheetwright/solver/test/factories";
 import { validateLayout } from "@sheetwright/solver/validation/validateLayout";
-import { solverResponseSchema } from "../apps/mobile/src/platform/solverHost/solverProtocol";
-import {
+
+// The app's package is CommonJS to Node, which cannot import its named exports.
+const require = createRequire(import.meta.url);
+const {
+  solverResponseSchema,
+} = require("../apps/mobile/src/platform/solverHost/solverProtocol");
+const {
   SOLVER_PAGE_HTML,
   SOLVER_WORKER_SCRIPT,
-} from "../apps/mobile/src/platform/solverHost/solverSources";
+} = require("../apps/mobile/src/platform/solverHost/solverSources");
 
 const JOB = createJob({
   parts: [
