@@ -17,7 +17,7 @@ import {
 const TRIM_STAGE = 0;
 const TRIM_AXIS_ORDER = ["y", "x"] as const;
 
-export interface SplitStrategy {
+interface SplitStrategy {
   /** The axis that the cuts of stage 1 divide. */
   firstAxis: Axis;
   maxStage: number;
@@ -25,7 +25,7 @@ export interface SplitStrategy {
   mergesStrips: boolean;
 }
 
-export type PieceTreeResult =
+type PieceTreeResult =
   | { root: Piece }
   /** `blocks` lie on one piece that the strategy cannot cut any further. */
   | { root: null; blocks: readonly Block[] };

@@ -19,7 +19,7 @@ export interface Piece {
 }
 
 /** An edge-to-edge cut at `position` on `axis`, and the two pieces that it produces. */
-export interface Split {
+interface Split {
   axis: Axis;
   position: number;
   stage: number;

@@ -15,7 +15,7 @@ import { type Block, createPartBlocks } from "./strips";
 const FIRST_AXES = ["y", "x"] as const;
 const MAX_OFFCUT_CANDIDATE_COUNT = 8;
 
-export interface GuillotinePlan extends SheetPlan {
+interface GuillotinePlan extends SheetPlan {
   root: Piece;
   largestOffcutArea: number;
   cutLength: number;

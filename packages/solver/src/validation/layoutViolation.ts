@@ -1,6 +1,6 @@
 import type { StockReference } from "../model/layout";
 
-export type PlacementViolationKind =
+type PlacementViolationKind =
   /** `partId` is not a part of the job. */
   | "unknownPart"
   /** The part's material key differs from the stock's. */
