@@ -1,0 +1,3 @@
+import { DeletedProjectsScreen } from "@/features/projects/components/DeletedProjectsScreen";
+
+export default DeletedProjectsScreen;

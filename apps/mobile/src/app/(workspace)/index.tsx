@@ -1,0 +1,3 @@
+import { ProjectsScreen } from "@/features/projects/components/ProjectsScreen";
+
+export default ProjectsScreen;

@@ -1,0 +1,64 @@
+import { SAMPLE_KITCHEN } from "@sheetwright/core/projects/sampleKitchen";
+import type { RunSnapshot } from "@sheetwright/core/records/runContent";
+import { buildRunContent } from "@sheetwright/core/runs/buildRunContent";
+import {
+  createPartLookup,
+  type ResolvedLayout,
+  resolveLayouts,
+} from "@sheetwright/core/runs/resolveLayouts";
+import type { Pattern, Placement } from "@sheetwright/solver/model/layout";
+import { getDeviceCurrency } from "@/lib/deviceLocale";
+
+interface StripPattern {
+  sheetIndex: number;
+  /** Each strip lists part codes. Its first part is its widest. */
+  strips: string[];
+}
+
+const STRIP_PATTERNS: StripPattern[] = [
+  { sheetIndex: 0, strips: ["AABH", "HHHHHH", "GGGF"] },
+  { sheetIndex: 0, strips: ["AAB", "CCCF", "DDD", "EEEE"] },
+  { sheetIndex: 1, strips: ["KKK", "LLL"] },
+  { sheetIndex: 0, strips: ["AABH", "GGGF", "JE", "E"] },
+];
+
+function buildPattern(
+  snapshot: RunSnapshot,
+  { sheetIndex, strips }: StripPattern,
+): Pattern {
+  const { id, trimMm, kerfMm } = snapshot.sheets[sheetIndex];
+  const getPart = createPartLookup(snapshot);
+  const placements: Placement[] = [];
+
+  let y = trimMm;
+  for (const strip of strips) {
+    let x = trimMm;
+    for (const partId of strip) {
+      placements.push({ partId, x, y, rotated: false });
+      x += getPart(partId).lengthMm + kerfMm;
+    }
+    y += getPart(strip[0]).widthMm + kerfMm;
+  }
+  return { stockSheetId: id, remnantId: null, count: 1, placements };
+}
+
+/**
+ * Returns a validated layout of the sample kitchen for Welcome's illustration.
+ * The arrangement is fixed, so that launching the app runs no search.
+ */
+export function buildWelcomeLayouts(): ResolvedLayout[] {
+  const { project, sheets, parts } = SAMPLE_KITCHEN;
+  const snapshot: RunSnapshot = {
+    ...project,
+    currency: getDeviceCurrency(),
+    sheets: sheets.map((sheet) => ({ ...sheet, id: sheet.material })),
+    remnants: [],
+    parts: parts.map((part) => ({ ...part, id: part.code })),
+  };
+  const patterns = STRIP_PATTERNS.map((pattern) =>
+    buildPattern(snapshot, pattern),
+  );
+  return resolveLayouts(
+    buildRunContent(snapshot, { patterns, unplacedParts: [] }),
+  );
+}

@@ -1,0 +1,117 @@
+import type { Project } from "@sheetwright/core/records/project";
+import { formatYield } from "@sheetwright/core/runs/formatFigures";
+import { formatDay } from "@sheetwright/core/text/formatDay";
+import { formatCount } from "@sheetwright/core/units/formatQuantities";
+import { sumBy } from "@sheetwright/solver/collections";
+import { useNavigation } from "expo-router";
+import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
+import type { ReactElement } from "react";
+import { Keyboard, View } from "react-native";
+import { IconButton } from "@/components/IconButton";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { openProject } from "@/features/projects/actions/openProject";
+import { ProjectBadge } from "@/features/projects/components/ProjectBadge";
+import { ProjectThumbnail } from "@/features/projects/components/ProjectThumbnail";
+import { playHaptic } from "@/lib/haptics";
+import { useThemeColors } from "@/lib/theme";
+import {
+  type ProjectDetails,
+  useProjectDetails,
+} from "@/records/useProjectDetails";
+
+export const PROJECT_ROW_HEIGHT = 84;
+
+interface ProjectRowProps {
+  project: Project;
+  now: Date;
+  onOpenMenu: (projectId: string) => void;
+}
+
+/** Describes the latest run or, without one, the last edit. */
+function describeProject(
+  { project, parts, latestRun }: ProjectDetails,
+  now: Date,
+): string {
+  if (latestRun) {
+    return `${formatDay(latestRun.createdAt, now)} · ${formatCount(latestRun.sheetsUsed, "sheet")}`;
+  }
+  const instanceCount = sumBy(parts, (part) => part.qty);
+  const partSummary =
+    instanceCount === 0 ? "No parts yet" : formatCount(instanceCount, "part");
+  return `${formatDay(project.updatedAt, now)} · ${partSummary}`;
+}
+
+export function ProjectRow({
+  project,
+  now,
+  onOpenMenu,
+}: ProjectRowProps): ReactElement {
+  const { gray } = useThemeColors();
+  const navigation = useNavigation();
+  const { data: details, error } = useProjectDetails(project.id);
+  const latestRun = details?.latestRun;
+
+  function handlePress(): void {
+    // The second press of a double tap would push the project's screens again.
+    if (!navigation.isFocused()) return;
+    Keyboard.dismiss();
+    openProject(project.id, details);
+  }
+
+  function handleLongPress(): void {
+    playHaptic("lightImpact");
+    onOpenMenu(project.id);
+  }
+
+  return (
+    <View
+      className="border-gray-4 grow border-b"
+      style={{ minHeight: PROJECT_ROW_HEIGHT }}
+    >
+      <Touchable
+        onPress={handlePress}
+        onLongPress={handleLongPress}
+        className="web:-outline-offset-2 active:bg-gray-3 grow flex-row items-center gap-3.5 px-4 py-2.5"
+      >
+        <ProjectThumbnail projectId={project.id} />
+        <View className="flex-1">
+          <View className="flex-row gap-2">
+            <Text weight="semibold" numberOfLines={2} className="flex-1">
+              {project.name}
+            </Text>
+            {latestRun && (
+              <Text weight="semibold" tabular>
+                {formatYield(latestRun.yieldPct)}
+              </Text>
+            )}
+          </View>
+          <View className="mb-1 flex-row gap-2">
+            <Text variant="caption" className="text-gray-10 flex-1">
+              {details
+                ? describeProject(details, now)
+                : formatDay(project.updatedAt, now)}
+            </Text>
+            {latestRun && (
+              <Text variant="caption" className="text-gray-10">
+                yield
+              </Text>
+            )}
+          </View>
+          <View className="min-h-5 pr-8">
+            <ProjectBadge details={details} isUnreadable={error !== null} />
+          </View>
+        </View>
+      </Touchable>
+      <IconButton
+        icon={DotsThreeIcon}
+        iconSize={20}
+        weight="bold"
+        color={gray[9]}
+        label={`Options for ${project.name}`}
+        onPress={() => onOpenMenu(project.id)}
+        className="absolute right-0.5 bottom-0"
+      />
+    </View>
+  );
+}

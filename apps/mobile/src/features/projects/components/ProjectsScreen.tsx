@@ -1,0 +1,104 @@
+import { PROJECTS } from "@sheetwright/core/records/collections";
+import { matchesQuery } from "@sheetwright/core/text/matchesQuery";
+import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
+import { type ReactElement, useMemo, useState } from "react";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { ErrorState } from "@/components/ErrorState";
+import { FloatingActionButton } from "@/components/FloatingActionButton";
+import { Screen } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { SearchField } from "@/components/SearchField";
+import { SkeletonRows } from "@/components/SkeletonRows";
+import { DrawerButton } from "@/features/navigation/components/DrawerButton";
+import { NewProjectPrompt } from "@/features/projects/components/NewProjectPrompt";
+import { NoProjectsState } from "@/features/projects/components/NoProjectsState";
+import { ProjectList } from "@/features/projects/components/ProjectList";
+import { PROJECT_ROW_HEIGHT } from "@/features/projects/components/ProjectRow";
+import { ProjectSortButton } from "@/features/projects/components/ProjectSortButton";
+import { useProjectSort } from "@/features/projects/hooks/useProjectSort";
+import { describeError } from "@/lib/describeError";
+import { useRecords } from "@/records/useRecords";
+
+export function ProjectsScreen(): ReactElement {
+  const { data: projects, error, retry } = useRecords(PROJECTS);
+  const { sortKey } = useProjectSort();
+  const [query, setQuery] = useState("");
+  const [isPromptOpen, setIsPromptOpen] = useState(false);
+  const hasProjects = projects !== undefined && projects.length > 0;
+  const matchingProjects = useMemo(
+    () => projects?.filter(({ name }) => matchesQuery(name, query)) ?? [],
+    [projects, query],
+  );
+
+  function openPrompt(): void {
+    // An active query would hide the new project.
+    setQuery("");
+    setIsPromptOpen(true);
+  }
+
+  function renderContent(): ReactElement {
+    if (error)
+      return (
+        <ErrorState
+          title="Couldn’t load your projects"
+          message={describeError(error)}
+          onRetry={retry}
+        />
+      );
+    if (!projects) return <SkeletonRows rowHeight={PROJECT_ROW_HEIGHT} />;
+    if (!hasProjects) return <NoProjectsState onNewProject={openPrompt} />;
+    if (matchingProjects.length === 0) {
+      return (
+        <EmptyState
+          icon={MagnifyingGlassIcon}
+          tone="neutral"
+          title="No matching projects"
+          message="Check the spelling, or search for a shorter part of the name."
+        >
+          <Button
+            label="Show all projects"
+            variant="secondary"
+            onPress={() => setQuery("")}
+          />
+        </EmptyState>
+      );
+    }
+    // The key returns the list to its top when the order changes.
+    return (
+      <ProjectList
+        key={sortKey}
+        projects={matchingProjects}
+        sortKey={sortKey}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Projects"
+        fade={false}
+        left={<DrawerButton />}
+        right={hasProjects && <ProjectSortButton />}
+      >
+        {hasProjects && (
+          <SearchField
+            value={query}
+            onChangeText={setQuery}
+            placeholder="Search projects"
+            className="mb-3"
+          />
+        )}
+      </ScreenHeader>
+      {renderContent()}
+      {hasProjects && (
+        <FloatingActionButton label="New project" onPress={openPrompt} />
+      )}
+      <NewProjectPrompt
+        visible={isPromptOpen}
+        onClose={() => setIsPromptOpen(false)}
+      />
+    </Screen>
+  );
+}
