@@ -1,11 +1,16 @@
 import type { ReactElement } from "react";
 import { useKeyboardState } from "react-native-keyboard-controller";
+import { FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toaster } from "sonner-native";
 
 const TOAST_DURATION_MS = 4000;
 /** Clears a BottomActionBar or a FloatingActionButton. */
 const BOTTOM_CLEARANCE = 88;
+const TOAST_ANIMATION = {
+  enter: FadeIn.duration(150),
+  exit: FadeOut.duration(150),
+};
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
@@ -17,6 +22,7 @@ export function ToastHost(): ReactElement {
       duration={TOAST_DURATION_MS}
       offset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE}
       gap={8}
+      animation={TOAST_ANIMATION}
       swipeToDismissDirection="left"
       fullWindowOverlay={false}
     />
