@@ -51,3 +51,19 @@ export function placeOutline(
 
   return { bounds: target, segments: outline.segments.map(placeSegment) };
 }
+
+/** Centres `outline` in `frame` at the largest size that keeps its proportions. */
+export function fitOutline(outline: Outline, frame: Rectangle): Outline {
+  const scale = Math.min(
+    frame.w / outline.bounds.w,
+    frame.h / outline.bounds.h,
+  );
+  const w = outline.bounds.w * scale;
+  const h = outline.bounds.h * scale;
+  return placeOutline(outline, {
+    x: frame.x + (frame.w - w) / 2,
+    y: frame.y + (frame.h - h) / 2,
+    w,
+    h,
+  });
+}

@@ -91,3 +91,7 @@ export function getShapeValues(
 export function formatParameterName({ label, symbol }: ShapeParameter): string {
   return `${label} ${symbol}`;
 }
+
+export function getSampleGeometry(shape: Shape): PartGeometry {
+  return { ...shape.sampleSize, shapeId: shape.id, shapeParams: {} };
+}

@@ -152,3 +152,9 @@ export function formatEdgesPath(
   const relativePath = formatRelativeEdgesPath(outline, edges, cornerRadius);
   return relativePath && formatMove(outline.bounds) + relativePath;
 }
+
+/** Returns open SVG path data for any selection of an outline's segments. */
+export function formatSegmentsPath(segments: readonly Segment[]): string {
+  const origin = { x: 0, y: 0 };
+  return formatMove(origin) + formatRelativeCommands(segments, origin, 0);
+}

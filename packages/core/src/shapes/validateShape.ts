@@ -5,7 +5,7 @@ import { type Comparison, findLimitViolation } from "./limits";
 import { formatParameterName, type PartGeometry } from "./shape";
 
 export interface ShapeIssue {
-  /** `lengthMm`, `widthMm` or a key of `shapeParams`. */
+  /** `widthMm` or a key of `shapeParams`. */
   fieldKey: string;
   /** Shown to users. */
   message: string;
@@ -25,7 +25,7 @@ function describeFix(comparison: Comparison, isWidth: boolean): string {
       return "Change it or choose another shape.";
     case "greaterThan":
     case "atLeast":
-      return "Increase it or make the part shorter.";
+      return `Increase it or ${isWidth ? "make the part shorter" : "choose another shape"}.`;
     case "lessThan":
     case "atMost":
       return `Reduce it or make the part ${isWidth ? "longer" : "larger"}.`;

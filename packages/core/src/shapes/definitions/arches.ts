@@ -49,6 +49,7 @@ export const ARCH_SHAPES: Shape[] = [
   defineShape({
     id: 25,
     name: "Gothic arch",
+    shortName: "Gothic",
     category: "Curves",
     sampleSize: PORTRAIT_SIZE,
     getWidthLimits: (lengthMm) => ({ greaterThan: lengthMm / 2 }),

@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { DimensionFieldRow } from "@/components/DimensionFieldRow";
+import type { ShapeForm } from "../hooks/useShapeForm";
+
+const MIN_FIELD_WIDTH = 92;
+/** Fits a value such as 35 13/16. */
+const MIN_INCH_FIELD_WIDTH = 105;
+
+interface ShapeFieldsProps {
+  form: ShapeForm;
+  width: number;
+}
+
+/** One row of fields, or the size above the parameters when they do not fit in `width`. */
+export function ShapeFields({ form, width }: ShapeFieldsProps): ReactElement {
+  const { shape, unit, keypad } = form;
+  const names = Object.keys(keypad.fields);
+  const minFieldWidth = unit === "in" ? MIN_INCH_FIELD_WIDTH : MIN_FIELD_WIDTH;
+  const secondRowNames =
+    names.length * minFieldWidth > width ? Object.keys(shape.parameters) : [];
+
+  return (
+    <>
+      <DimensionFieldRow
+        keypad={keypad}
+        names={names.filter((name) => !secondRowNames.includes(name))}
+      />
+      {secondRowNames.length > 0 && (
+        <DimensionFieldRow keypad={keypad} names={secondRowNames} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import type { PartGeometry } from "@sheetwright/core/shapes/shape";
+import type { DraftGeometry } from "@sheetwright/core/shapes/shapeForm";
+import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { type ReactElement, useState } from "react";
+import { useWindowDimensions } from "react-native";
+import { DiscardChangesDialog } from "@/components/DiscardChangesDialog";
+import { Overlay } from "@/components/overlay/Overlay";
+import { useWindowSizeClass } from "@/lib/useWindowSizeClass";
+import { useShapeForm } from "../hooks/useShapeForm";
+import { FullScreenPanel } from "./FullScreenPanel";
+import { SplitPickerLayout } from "./SplitPickerLayout";
+import { StackedPickerLayout } from "./StackedPickerLayout";
+
+interface ShapePickerProps {
+  /** The geometry that the picker opens with. */
+  value: DraftGeometry;
+  unit: LengthUnit;
+  partName: string;
+  /** Receives a valid geometry, whose size can differ from that of `value`. `onClose` is not called. */
+  onSelect: (geometry: PartGeometry) => void;
+  onClose: () => void;
+}
+
+/** The full-screen shape picker. It is open while mounted, above any open sheet. */
+export function ShapePicker({
+  value,
+  unit,
+  partName,
+  onSelect,
+  onClose,
+}: ShapePickerProps): ReactElement {
+  const form = useShapeForm(value, unit, onSelect);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { width, height } = useWindowDimensions();
+  const isStacked = useWindowSizeClass() === "compact" && height > width;
+  const Layout = isStacked ? StackedPickerLayout : SplitPickerLayout;
+
+  function requestClose(): void {
+    if (form.hasTypedText) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  return (
+    <>
+      <Overlay onClose={form.isKeypadVisible ? form.hideKeypad : requestClose}>
+        <FullScreenPanel label="Shape" onClose={requestClose}>
+          <Layout form={form} partName={partName} onClose={requestClose} />
+        </FullScreenPanel>
+      </Overlay>
+      <DiscardChangesDialog
+        visible={isConfirmingDiscard}
+        onClose={() => setIsConfirmingDiscard(false)}
+        onDiscard={onClose}
+      />
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { clsx } from "clsx";
+import type { ReactElement } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SHADOWS } from "@/lib/designTokens";
+import type { PickerLayoutProps } from "../types";
+import { AnimatedHeight } from "./AnimatedHeight";
+import { ShapeCatalog } from "./ShapeCatalog";
+import { ShapeFields } from "./ShapeFields";
+import { ShapeFormHeader } from "./ShapeFormHeader";
+import { ShapeKeypad } from "./ShapeKeypad";
+import { ShapePreview } from "./ShapePreview";
+import { ShapeSubmitButton } from "./ShapeSubmitButton";
+
+const FULL_PREVIEW_MIN_WINDOW_HEIGHT = 760;
+const DRAG_ACTIVATION_DISTANCE = 10;
+/** The grid continues behind the form's rounded corners. */
+const FORM_OVERLAP = 24;
+
+/** The form below the grid. The keypad pushes the form up over the grid. */
+export function StackedPickerLayout({
+  form,
+  partName,
+  onClose,
+}: PickerLayoutProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const { keypad, isKeypadVisible } = form;
+  const hasFullPreview =
+    isKeypadVisible || height >= FULL_PREVIEW_MIN_WINDOW_HEIGHT;
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
+    .onEnd(({ translationY }) => {
+      if (translationY > 0) form.hideKeypad();
+      else if (!isKeypadVisible) keypad.focusField("lengthMm");
+    });
+
+  return (
+    <>
+      <View
+        className="flex-1 overflow-hidden"
+        style={{ minHeight: insets.top + FORM_OVERLAP }}
+      >
+        <ShapeCatalog form={form} width={width} onClose={onClose} />
+      </View>
+      <View
+        className="border-gray-5 bg-background -mx-px shrink rounded-t-3xl border border-b-0"
+        style={[SHADOWS.sheet, { marginTop: -FORM_OVERLAP }]}
+      >
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            <View className="bg-gray-6 mt-2 h-1 w-10 self-center rounded-full" />
+            <ShapeFormHeader form={form} />
+          </View>
+        </GestureDetector>
+        <View className="shrink gap-2 px-4 pt-1 pb-3">
+          <ShapePreview
+            form={form}
+            partName={partName}
+            className={clsx("shrink", hasFullPreview ? "h-[214px]" : "h-32")}
+          />
+          <ShapeFields form={form} width={width} />
+        </View>
+        <AnimatedHeight>
+          {isKeypadVisible ? (
+            <ShapeKeypad keypad={keypad} />
+          ) : (
+            <ShapeSubmitButton onPress={keypad.submitForm} />
+          )}
+        </AnimatedHeight>
+      </View>
+    </>
+  );
+}
