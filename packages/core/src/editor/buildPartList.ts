@@ -1,0 +1,37 @@
+import { sortDescending } from "@sheetwright/solver/collections";
+import type { MaterialGroup, PartProblem } from "../checks/checkProject";
+import type { Part } from "../records/part";
+
+export type PartListItem =
+  | { type: "header" | "notice"; key: string; group: MaterialGroup }
+  | { type: "part"; key: string; part: Part; problem: PartProblem | undefined };
+
+function listGroupItems(group: MaterialGroup): PartListItem[] {
+  const { materialKey, parts, partProblems } = group;
+  const items: PartListItem[] = [
+    { type: "header", key: `header/${materialKey}`, group },
+  ];
+  if (group.materialProblem || group.missingSheetCount > 0) {
+    items.push({ type: "notice", key: `notice/${materialKey}`, group });
+  }
+  for (const part of sortDescending(parts, ({ id }) =>
+    Number(partProblems.has(id)),
+  )) {
+    items.push({
+      type: "part",
+      key: part.id,
+      part,
+      problem: partProblems.get(part.id),
+    });
+  }
+  return items;
+}
+
+/** Flattens `groups` into list rows. Groups and parts with a problem come first. */
+export function buildPartList(
+  groups: readonly MaterialGroup[],
+): PartListItem[] {
+  return sortDescending(groups, (group) =>
+    Number(group.partProblems.size > 0),
+  ).flatMap(listGroupItems);
+}
