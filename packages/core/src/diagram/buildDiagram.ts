@@ -11,7 +11,7 @@ import { drawRulers, RULER_MARGIN } from "./layers/rulers";
 import { drawTrim, MIN_TRIM_WIDTH } from "./layers/trim";
 import type { Primitive } from "./primitives";
 import { createScene, type DiagramView, type Scene } from "./scene";
-import { fitSheet, type SheetTransform } from "./transform";
+import { fitSheet, type SheetTransform, transformRectangle } from "./transform";
 
 export interface DiagramOptions {
   unit: LengthUnit;
@@ -33,6 +33,19 @@ export function fitDiagram(
     w: viewport.w - startMargin - MIN_TRIM_WIDTH,
     h: viewport.h - startMargin - MIN_TRIM_WIDTH,
   });
+}
+
+/** Returns the size that a diagram with rulers takes when it is fitted to `viewport`. */
+export function measureDiagram(
+  sheetBounds: Rectangle,
+  viewport: Rectangle,
+): { width: number; height: number } {
+  const { w, h } = transformRectangle(
+    fitDiagram(sheetBounds, viewport, true),
+    sheetBounds,
+  );
+  const margins = RULER_MARGIN + MIN_TRIM_WIDTH;
+  return { width: w + margins, height: h + margins };
 }
 
 function drawLabels(

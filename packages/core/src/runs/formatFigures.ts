@@ -6,7 +6,7 @@ import { MM_PER_METRE } from "./runCosts";
 /** A formatted number and its unit, which screens set in different type sizes. */
 export interface Measure {
   value: string;
-  suffix: string;
+  unit: string;
 }
 
 const METRE = { lengthMm: MM_PER_METRE, symbol: "m" };
@@ -25,14 +25,15 @@ function formatDecimal(value: number, fractionDigitCount: number): string {
 }
 
 export function getYieldMeasure(yieldPct: number): Measure {
-  return { value: formatDecimal(yieldPct, 1), suffix: "%" };
+  const value = yieldPct.toFixed(1);
+  return { value: value === "100.0" ? "100" : value, unit: "%" };
 }
 
 export function getAreaMeasure(areaMm2: number, unit: LengthUnit): Measure {
   const { lengthMm, symbol } = TOTAL_UNITS[unit];
   return {
     value: formatDecimal(areaMm2 / lengthMm ** 2, 2),
-    suffix: `${symbol}²`,
+    unit: `${symbol}²`,
   };
 }
 
@@ -41,26 +42,26 @@ export function getCutLengthMeasure(
   unit: LengthUnit,
 ): Measure {
   const { lengthMm, symbol } = TOTAL_UNITS[unit];
-  return { value: formatDecimal(cutLengthMm / lengthMm, 1), suffix: symbol };
+  return { value: formatDecimal(cutLengthMm / lengthMm, 1), unit: symbol };
 }
 
 /** Band is priced by the metre, so its length is in metres in every project. */
 export function getBandLengthMeasure(bandLengthMm: number): Measure {
   return {
     value: formatDecimal(bandLengthMm / METRE.lengthMm, 2),
-    suffix: METRE.symbol,
+    unit: METRE.symbol,
   };
 }
 
 /** Joins a measure for running text: `18.8 m`. */
-export function formatMeasure({ value, suffix }: Measure): string {
-  return `${value} ${suffix}`;
+export function formatMeasure({ value, unit }: Measure): string {
+  return `${value} ${unit}`;
 }
 
 /** Formats a yield for running text: `80.1%`. */
 export function formatYield(yieldPct: number): string {
-  const { value, suffix } = getYieldMeasure(yieldPct);
-  return value + suffix;
+  const { value, unit } = getYieldMeasure(yieldPct);
+  return value + unit;
 }
 
 /** Names the physical sheets of `layout`: `Sheet 1`, `Sheets 2–4` or `Remnant`. */

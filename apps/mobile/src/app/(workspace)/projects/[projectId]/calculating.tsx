@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { CalculatingScreen } from "@/features/calculation/components/CalculatingScreen";
+
+export default function CalculatingRoute(): ReactElement {
+  const { projectId } = useLocalSearchParams<{ projectId: string }>();
+  return <CalculatingScreen projectId={projectId} />;
+}

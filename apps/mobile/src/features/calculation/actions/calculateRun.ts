@@ -1,0 +1,65 @@
+import { saveRun, type UnsavedRun } from "@sheetwright/core/runs/saveRun";
+import { logger } from "@/lib/logger";
+import type { CalculationStatus } from "../calculationState";
+import { type SolveRequest, solveProject } from "./solveProject";
+
+interface CalculationRequest extends SolveRequest {
+  onStatusChange: (status: CalculationStatus) => void;
+}
+
+export interface CalculationControls {
+  /** Ends the search and saves the best layout so far. */
+  stop: () => void;
+  /** Ends the search and saves nothing. */
+  cancel: () => void;
+  /** Repeats the step that failed. After a failed save, the layout is not searched again. */
+  retry: () => void;
+}
+
+/** Starts to solve a project and to save the result as its next run. */
+export function calculateRun({
+  onStatusChange,
+  ...request
+}: CalculationRequest): CalculationControls {
+  let abortController = new AbortController();
+  let isCancelled = false;
+  let run: UnsavedRun | null = null;
+
+  async function solveAndSave(): Promise<void> {
+    try {
+      if (!run) {
+        onStatusChange({ phase: "searching" });
+        run = await solveProject(request, abortController.signal);
+      }
+      if (isCancelled) return;
+
+      onStatusChange({ phase: "finishing" });
+      await saveRun(request.store, run);
+      onStatusChange({ phase: "saved", runId: run.id });
+    } catch (error) {
+      logger.warn(
+        `Calculating project ${request.details.project.id} failed`,
+        error,
+      );
+      onStatusChange(
+        run ? { phase: "saveFailed", error } : { phase: "searchFailed" },
+      );
+    }
+  }
+
+  void solveAndSave();
+  return {
+    stop() {
+      onStatusChange({ phase: "finishing" });
+      abortController.abort();
+    },
+    cancel() {
+      isCancelled = true;
+      abortController.abort();
+    },
+    retry() {
+      abortController = new AbortController();
+      void solveAndSave();
+    },
+  };
+}

@@ -1,0 +1,79 @@
+import { WORKSPACE_SETTINGS } from "@sheetwright/core/records/collections";
+import type { RecordStore } from "@sheetwright/core/records/recordStore";
+import type { RunContent } from "@sheetwright/core/records/runContent";
+import { buildJob } from "@sheetwright/core/runs/buildJob";
+import { buildRunContent } from "@sheetwright/core/runs/buildRunContent";
+import { buildSnapshot } from "@sheetwright/core/runs/buildSnapshot";
+import { getInitialPatterns } from "@sheetwright/core/runs/getInitialPatterns";
+import type { UnsavedRun } from "@sheetwright/core/runs/saveRun";
+import { DEFAULT_TIME_LIMIT_MS } from "@sheetwright/solver/model/solution";
+import { getDeviceCurrency } from "@/lib/deviceLocale";
+import { logger } from "@/lib/logger";
+import type { SolverHost } from "@/platform/solverHost/solverHost";
+import type { ProjectDetails } from "@/records/useProjectDetails";
+import type { CalculationProgress } from "../calculationState";
+import { createProgressTracker } from "./createProgressTracker";
+
+export interface SolveRequest {
+  store: RecordStore;
+  solverHost: SolverHost;
+  details: ProjectDetails;
+  onProgress: (progress: CalculationProgress) => void;
+}
+
+/** Returns the latest run's content if the inputs are unchanged. An unreadable run must not block a new one. */
+async function readUnchangedRun(
+  store: RecordStore,
+  { latestRun, inputsHash }: ProjectDetails,
+): Promise<RunContent | null> {
+  if (latestRun?.inputsHash !== inputsHash) return null;
+  try {
+    return await store.storage.readRunContent(latestRun.id);
+  } catch (error) {
+    logger.warn(`Reading the content of run ${latestRun.id} failed`, error);
+    return null;
+  }
+}
+
+/** Searches for the project's best layout. Aborting `signal` returns the best one so far. */
+export async function solveProject(
+  { store, solverHost, details, onProgress }: SolveRequest,
+  signal: AbortSignal,
+): Promise<UnsavedRun> {
+  const settings = await store.loadRecords(WORKSPACE_SETTINGS);
+  const snapshot = buildSnapshot(
+    details,
+    settings.at(0)?.currency ?? getDeviceCurrency(),
+  );
+  const job = buildJob(snapshot);
+  const previousContent = await readUnchangedRun(store, details);
+  const trackProgress = createProgressTracker(snapshot);
+
+  const result = await solverHost.solveJob(
+    job,
+    {
+      // Each run of a project searches differently, and reproducibly.
+      seed: (details.latestRun?.number ?? 0) + 1,
+      timeLimitMs: DEFAULT_TIME_LIMIT_MS,
+      initialPatterns: previousContent
+        ? getInitialPatterns(job, previousContent)
+        : undefined,
+    },
+    {
+      signal,
+      onProgress: (progress, improvedSolution) =>
+        onProgress(trackProgress(progress, improvedSolution)),
+    },
+  );
+
+  return {
+    id: store.createId(),
+    projectId: details.project.id,
+    kind: "computed",
+    parentRunId: null,
+    inputsHash: details.inputsHash,
+    stopReason: result.stopReason,
+    isSheetCountMinimal: result.isSheetCountMinimal,
+    content: buildRunContent(snapshot, result),
+  };
+}

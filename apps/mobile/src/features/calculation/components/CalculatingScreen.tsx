@@ -1,0 +1,84 @@
+import {
+  type CalculationBlocker,
+  checkProject,
+} from "@sheetwright/core/checks/checkProject";
+import { describeBlocker } from "@sheetwright/core/checks/describeProblems";
+import { formatCount } from "@sheetwright/core/units/formatQuantities";
+import { router } from "expo-router";
+import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
+import { type ReactElement, useMemo, useState } from "react";
+import { BackButton } from "@/components/BackButton";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
+import { Screen } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { getEditorRoute } from "@/features/projects/projectRoutes";
+import {
+  type ProjectDetails,
+  useProjectDetails,
+} from "@/records/useProjectDetails";
+import { CalculationBody } from "./CalculationBody";
+
+function BlockedState({
+  projectId,
+  blocker,
+}: {
+  projectId: string;
+  blocker: CalculationBlocker;
+}): ReactElement {
+  const { title, hint } = describeBlocker(blocker);
+  return (
+    <EmptyState
+      icon={WarningIcon}
+      tone="warning"
+      title={title}
+      message={`${hint}.`}
+    >
+      <Button
+        label="Open the project"
+        onPress={() => router.dismissTo(getEditorRoute(projectId))}
+      />
+    </EmptyState>
+  );
+}
+
+function ProjectCalculation({
+  initialDetails,
+}: {
+  initialDetails: ProjectDetails;
+}): ReactElement {
+  // Later changes to the project, such as the new run itself, must not restart the search.
+  const [details] = useState(initialDetails);
+  const { blocker, instanceCount } = useMemo(
+    () => checkProject(details),
+    [details],
+  );
+  const { id, name } = details.project;
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Calculating"
+        subtitle={`${name} · ${formatCount(instanceCount, "part")}`}
+        left={<BackButton variant="close" fallbackHref={getEditorRoute(id)} />}
+        fade={false}
+      />
+      {blocker ? (
+        <BlockedState projectId={id} blocker={blocker} />
+      ) : (
+        <CalculationBody details={details} />
+      )}
+    </Screen>
+  );
+}
+
+export function CalculatingScreen({
+  projectId,
+}: {
+  projectId: string;
+}): ReactElement {
+  const query = useProjectDetails(projectId);
+  if (!query.data) return <ProjectFallbackScreen query={query} />;
+  return <ProjectCalculation key={projectId} initialDetails={query.data} />;
+}

@@ -1,0 +1,60 @@
+import { router } from "expo-router";
+import { type ReactElement, useEffect } from "react";
+import { ErrorState } from "@/components/ErrorState";
+import { DiagramScreenBody } from "@/features/diagram/components/DiagramScreenBody";
+import { getResultRoute } from "@/features/projects/projectRoutes";
+import { playHaptic } from "@/lib/haptics";
+import type { ProjectDetails } from "@/records/useProjectDetails";
+import { useRunContent } from "@/records/useRunContent";
+import { useCalculation } from "../hooks/useCalculation";
+import { useProgressVisibility } from "../hooks/useProgressVisibility";
+import { CalculationPanel } from "./CalculationPanel";
+import { PreviewSheets } from "./PreviewSheets";
+import { PreviewSkeleton } from "./PreviewSkeleton";
+
+/** Calculates `details`, then replaces the screen with the new run's Result. */
+export function CalculationBody({
+  details,
+}: {
+  details: ProjectDetails;
+}): ReactElement | null {
+  const { project, sheets } = details;
+  const calculation = useCalculation(details);
+  const { status, progress } = calculation;
+  const runId = status.phase === "saved" ? status.runId : undefined;
+  // With the content in the cache, Result's first frame is complete.
+  const content = useRunContent(runId);
+  const isResultReady = content.data !== undefined || content.error !== null;
+  const isProgressVisible = useProgressVisibility(isResultReady);
+
+  useEffect(() => {
+    if (!runId || !isResultReady || isProgressVisible) return;
+    playHaptic("success");
+    router.replace(getResultRoute(project.id, runId));
+  }, [project.id, runId, isResultReady, isProgressVisible]);
+
+  if (status.phase === "searchFailed") {
+    return (
+      <ErrorState
+        title="Couldn't calculate a layout"
+        message="Something went wrong during the search. Your sheets and parts are unchanged."
+        onRetry={calculation.retry}
+      />
+    );
+  }
+  if (!isProgressVisible) return null;
+
+  return (
+    <DiagramScreenBody panel={<CalculationPanel {...calculation} />}>
+      {progress.preview ? (
+        <PreviewSheets
+          preview={progress.preview}
+          iterationCount={progress.iterationCount}
+          unit={project.unit}
+        />
+      ) : (
+        <PreviewSkeleton sheet={sheets[0]} />
+      )}
+    </DiagramScreenBody>
+  );
+}

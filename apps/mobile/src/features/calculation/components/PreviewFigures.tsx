@@ -1,0 +1,92 @@
+import {
+  getCutLengthMeasure,
+  getYieldMeasure,
+} from "@sheetwright/core/runs/formatFigures";
+import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Badge } from "@/components/Badge";
+import { Text } from "@/components/Text";
+import { Figure, FigureGrid } from "@/features/diagram/components/Figure";
+import type { Improvement, Preview } from "../calculationState";
+
+const MAX_HISTORY_LENGTH = 3;
+
+function ImprovementHistory({
+  improvements,
+}: {
+  improvements: Improvement[];
+}): ReactElement {
+  return (
+    <View
+      role="list"
+      aria-label="Improvements"
+      className="border-gray-5 flex-row flex-wrap gap-x-2 gap-y-2 border-t pt-3"
+    >
+      {improvements
+        .slice(0, MAX_HISTORY_LENGTH)
+        .map(({ elapsedMs, description }, index) => (
+          <View
+            key={elapsedMs}
+            accessible
+            role="listitem"
+            className="max-w-full min-w-20"
+          >
+            <Text
+              variant="micro"
+              className="text-gray-10"
+            >{`At ${(Math.ceil(elapsedMs / 100) / 10).toFixed(1)} s`}</Text>
+            <Text
+              variant="footnote"
+              weight={index === 0 ? "semibold" : "regular"}
+              className={index === 0 ? "text-success" : "text-gray-10"}
+            >
+              {description}
+            </Text>
+          </View>
+        ))}
+    </View>
+  );
+}
+
+interface PreviewFiguresProps {
+  preview: Preview;
+  iterationCount: number;
+  unit: LengthUnit;
+  isBeside: boolean;
+}
+
+export function PreviewFigures({
+  preview: { figures, improvements },
+  iterationCount,
+  unit,
+  isBeside,
+}: PreviewFiguresProps): ReactElement {
+  return (
+    <>
+      <View className="gap-3">
+        <Badge
+          tone="accent"
+          icon={LightningIcon}
+          iconWeight="fill"
+          label="Best so far"
+        />
+        <FigureGrid>
+          <Figure
+            label="Total yield"
+            value={getYieldMeasure(figures.yieldPct)}
+            isLarge={isBeside}
+          />
+          <Figure label="Sheets" value={figures.sheetsUsed} />
+          <Figure
+            label="Cut length"
+            value={getCutLengthMeasure(figures.cutLengthMm, unit)}
+          />
+          <Figure label="Layouts tried" value={iterationCount} />
+        </FigureGrid>
+      </View>
+      <ImprovementHistory improvements={improvements} />
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { useEffect, useRef, useState } from "react";
+import { useDependencies } from "@/dependencies";
+import { useRecordStore } from "@/records/recordStoreContext";
+import type { ProjectDetails } from "@/records/useProjectDetails";
+import {
+  type CalculationControls,
+  calculateRun,
+} from "../actions/calculateRun";
+import {
+  type CalculationProgress,
+  type CalculationStatus,
+  INITIAL_PROGRESS,
+} from "../calculationState";
+
+export interface Calculation extends Omit<CalculationControls, "cancel"> {
+  status: CalculationStatus;
+  progress: CalculationProgress;
+}
+
+/** Calculates a run of `details`. Unmounting cancels it. */
+export function useCalculation(details: ProjectDetails): Calculation {
+  const store = useRecordStore();
+  const { solverHost } = useDependencies();
+  const [status, setStatus] = useState<CalculationStatus>({
+    phase: "searching",
+  });
+  const [progress, setProgress] = useState(INITIAL_PROGRESS);
+  const controlsRef = useRef<CalculationControls>(null);
+
+  useEffect(() => {
+    const controls = calculateRun({
+      store,
+      solverHost,
+      details,
+      onProgress: setProgress,
+      onStatusChange: setStatus,
+    });
+    controlsRef.current = controls;
+    return controls.cancel;
+  }, [store, solverHost, details]);
+
+  return {
+    status,
+    progress,
+    stop: () => controlsRef.current?.stop(),
+    retry: () => controlsRef.current?.retry(),
+  };
+}

@@ -1,0 +1,60 @@
+import { clsx } from "clsx";
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { SHADOWS } from "@/lib/designTokens";
+
+interface DiagramScreenBodyProps {
+  /** The content of the panel that describes the whole job. */
+  panel: ReactNode;
+  /** Centered on the panel's top edge. */
+  panelBadge?: ReactNode;
+  /** The sheet tabs and the sheet. */
+  children: ReactNode;
+}
+
+/**
+ * The body that Calculating and Result share, so that a sheet keeps its position from one
+ * to the other. The panel is below the sheet, or beside it in a landscape window.
+ */
+export function DiagramScreenBody({
+  panel,
+  panelBadge,
+  children,
+}: DiagramScreenBodyProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const isLandscape = width > height;
+  const bottomSpace = Math.max(insets.bottom, 12);
+
+  return (
+    <View className={isLandscape ? "flex-1 flex-row" : "flex-1 flex-col"}>
+      <View className="flex-1">{children}</View>
+      <View
+        className={
+          isLandscape
+            ? "border-gray-5 bg-card mt-3.5 mr-3 w-[280px] max-w-[42%] rounded-3xl border"
+            : "border-gray-5 bg-card max-h-[46%] rounded-t-3xl border-t"
+        }
+        style={
+          isLandscape
+            ? { marginBottom: bottomSpace }
+            : [SHADOWS.sheet, { paddingBottom: bottomSpace }]
+        }
+      >
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerClassName={clsx(
+            "min-h-[138px] w-full max-w-[640px] grow justify-between gap-3 self-center px-4 pt-4",
+            isLandscape && "pb-4",
+          )}
+        >
+          {panel}
+        </ScrollView>
+        <View className="pointer-events-none absolute inset-x-0 -top-[13px] items-center">
+          {panelBadge}
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,119 @@
+import {
+  formatSheetName,
+  formatYield,
+} from "@sheetwright/core/runs/formatFigures";
+import type { ResolvedLayout } from "@sheetwright/core/runs/resolveLayouts";
+import { formatInteger } from "@sheetwright/core/units/formatQuantities";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { clsx } from "clsx";
+import { type ReactElement, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+import { SheetThumbnail } from "@/components/LayoutThumbnail";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { playHaptic } from "@/lib/haptics";
+
+const MAX_TEXT_SCALE = 1.3;
+
+const styles = StyleSheet.create({ content: { paddingHorizontal: 13 } });
+
+interface SheetTabProps {
+  layout: ResolvedLayout;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function SheetTab({
+  layout,
+  isSelected,
+  onPress,
+}: SheetTabProps): ReactElement {
+  const name = formatSheetName(layout);
+  const sheetYield = formatYield(layout.yieldPct);
+  const nameClassName = isSelected ? "text-gray-1" : "text-gray-12";
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      aria-label={`${name}, ${sheetYield} yield`}
+      onPress={onPress}
+      className={clsx(
+        "mx-[3px] h-11 min-w-[85px] flex-row items-center gap-1.5 rounded-xl border px-[7px]",
+        isSelected ? "border-gray-12 bg-gray-12" : "border-gray-5 bg-card",
+      )}
+    >
+      <SheetThumbnail layout={layout} width={17} height={31} />
+      <View>
+        <Text
+          variant="caption"
+          weight="semibold"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          className={nameClassName}
+        >
+          {name}
+        </Text>
+        <Text
+          variant="micro"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          className={isSelected ? "text-gray-5" : "text-gray-10"}
+        >
+          {sheetYield}
+          {layout.count > 1 && (
+            <Text
+              weight="semibold"
+              className={nameClassName}
+            >{`  ×${formatInteger(layout.count)}`}</Text>
+          )}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+interface SheetTabsProps {
+  layouts: ResolvedLayout[];
+  selectedIndex: number;
+  onSelect: (layoutIndex: number) => void;
+}
+
+/** One tab for each distinct layout. */
+export function SheetTabs({
+  layouts,
+  selectedIndex,
+  onSelect,
+}: SheetTabsProps): ReactElement {
+  const listRef = useRef<FlashListRef<ResolvedLayout>>(null);
+
+  function selectTab(index: number): void {
+    playHaptic("selection");
+    onSelect(index);
+    void listRef.current?.scrollToIndex({
+      index,
+      viewPosition: 0.5,
+      animated: true,
+    });
+  }
+
+  return (
+    <View role="tablist" aria-label="Sheets" className="mt-2 h-11">
+      <FlashList
+        ref={listRef}
+        horizontal
+        data={layouts}
+        extraData={selectedIndex}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+        renderItem={({ item, index }) => (
+          <SheetTab
+            layout={item}
+            isSelected={index === selectedIndex}
+            onPress={() => selectTab(index)}
+          />
+        )}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import type { Rectangle } from "@sheetwright/solver/model/layout";
+import { clsx } from "clsx";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { arrangeSheetView } from "../arrangeSheetView";
+import type { Size } from "../zoom";
+
+interface SheetViewProps {
+  sheetBounds: Rectangle;
+  renderDiagram: (size: Size) => ReactNode;
+  renderFigures: (isBeside: boolean) => ReactNode;
+}
+
+function ArrangedSheet({
+  sheetBounds,
+  size,
+  renderDiagram,
+  renderFigures,
+}: SheetViewProps & { size: Size }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const { figurePosition, diagram, figures } = arrangeSheetView(
+    sheetBounds,
+    size,
+    fontScale,
+  );
+  const isBeside = figurePosition === "beside";
+
+  return (
+    <View
+      className={clsx(
+        "absolute inset-0 items-center",
+        isBeside ? "flex-row" : "flex-col",
+      )}
+    >
+      <View style={diagram}>{renderDiagram(diagram)}</View>
+      <View
+        style={figures}
+        className={clsx("pl-2.5", isBeside ? "pt-3.5" : "pt-2.5")}
+      >
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerClassName="grow justify-between gap-2.5"
+        >
+          {renderFigures(isBeside)}
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
+/** Fills its parent with one sheet's diagram and the figures beside or below it. */
+export function SheetView(props: SheetViewProps): ReactElement {
+  const [size, setSize] = useState<Size | null>(null);
+
+  return (
+    <View
+      testID="sheet-view"
+      className="mt-2 mr-4 mb-4 ml-2.5 flex-1"
+      onLayout={({ nativeEvent }) => {
+        // The website reports an empty layout for a screen that another one covers.
+        if (nativeEvent.layout.width > 0) setSize(nativeEvent.layout);
+      }}
+    >
+      {size && <ArrangedSheet {...props} size={size} />}
+    </View>
+  );
+}

@@ -1,0 +1,86 @@
+import type { Run } from "@sheetwright/core/records/run";
+import type { RunContent } from "@sheetwright/core/records/runContent";
+import { computeRunFigures } from "@sheetwright/core/runs/runFigures";
+import { router } from "expo-router";
+import { FileDashedIcon } from "phosphor-react-native/src/icons/FileDashed";
+import { type ReactElement, useMemo } from "react";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { ErrorState } from "@/components/ErrorState";
+import { SkeletonRows } from "@/components/SkeletonRows";
+import { DiagramScreenBody } from "@/features/diagram/components/DiagramScreenBody";
+import { getCalculatingRoute } from "@/features/projects/projectRoutes";
+import { describeError } from "@/lib/describeError";
+import type { ProjectDetails } from "@/records/useProjectDetails";
+import { useRunContent } from "@/records/useRunContent";
+import { useMissingSheets } from "../hooks/useMissingSheets";
+import { FewestSheetsBadge } from "./FewestSheetsBadge";
+import { ResultSheets } from "./ResultSheets";
+import { ResultSummary } from "./ResultSummary";
+
+interface ResultBodyProps {
+  details: ProjectDetails;
+  run: Run;
+}
+
+function LoadedResult({
+  details: { project, inputsHash },
+  run,
+  content,
+}: ResultBodyProps & { content: RunContent }): ReactElement {
+  const figures = useMemo(() => computeRunFigures(content), [content]);
+  const missingSheets = useMissingSheets(run.id, content);
+  const isOutOfDate = run.inputsHash !== inputsHash;
+  const isProvenMinimal =
+    run.isSheetCountMinimal && figures.unplacedCount === 0;
+
+  return (
+    <DiagramScreenBody
+      panel={
+        <ResultSummary
+          result={{
+            project,
+            run,
+            content,
+            figures,
+            missingSheets,
+            isOutOfDate,
+          }}
+        />
+      }
+      panelBadge={isProvenMinimal && <FewestSheetsBadge />}
+    >
+      <ResultSheets content={content} unit={project.unit} />
+    </DiagramScreenBody>
+  );
+}
+
+export function ResultBody({ details, run }: ResultBodyProps): ReactElement {
+  const { data: content, error, retry } = useRunContent(run.id);
+  if (content)
+    return <LoadedResult details={details} run={run} content={content} />;
+  if (error) {
+    return (
+      <ErrorState
+        title="Couldn't open this run"
+        message={describeError(error)}
+        onRetry={retry}
+      />
+    );
+  }
+  if (content === undefined) return <SkeletonRows />;
+
+  return (
+    <EmptyState
+      icon={FileDashedIcon}
+      tone="neutral"
+      title="This layout is not on this device"
+      message="The sheets and parts are, so you can calculate a new one."
+    >
+      <Button
+        label="Recalculate"
+        onPress={() => router.replace(getCalculatingRoute(details.project.id))}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,91 @@
+import type { DiagramTarget } from "@sheetwright/core/diagram/findTarget";
+import type { RunContent } from "@sheetwright/core/records/runContent";
+import { formatSheetName } from "@sheetwright/core/runs/formatFigures";
+import { countSheetParts } from "@sheetwright/core/runs/partCounts";
+import { resolveLayouts } from "@sheetwright/core/runs/resolveLayouts";
+import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { type ReactElement, useMemo, useState } from "react";
+import { Badge } from "@/components/Badge";
+import { BottomSheet } from "@/components/BottomSheet";
+import { SheetTabs } from "@/features/diagram/components/SheetTabs";
+import { SheetView } from "@/features/diagram/components/SheetView";
+import { ZoomableDiagram } from "@/features/diagram/components/ZoomableDiagram";
+import { playHaptic } from "@/lib/haptics";
+import { PartCountList } from "./PartCountList";
+import { SheetFigures } from "./SheetFigures";
+import { TargetDetailsSheet } from "./TargetDetailsSheet";
+
+/** The sheet tabs and the selected sheet, with its part list and its part and offcut details. */
+export function ResultSheets({
+  content,
+  unit,
+}: {
+  content: RunContent;
+  unit: LengthUnit;
+}): ReactElement | null {
+  const layouts = useMemo(() => resolveLayouts(content), [content]);
+  const [layoutIndex, setLayoutIndex] = useState(0);
+  const [target, setTarget] = useState<DiagramTarget | null>(null);
+  const [isPartListOpen, setIsPartListOpen] = useState(false);
+  const layout = layouts.at(layoutIndex);
+  if (!layout) return null;
+
+  function selectTarget(nextTarget: DiagramTarget): void {
+    playHaptic("selection");
+    setTarget(nextTarget);
+  }
+
+  return (
+    <>
+      <SheetTabs
+        layouts={layouts}
+        selectedIndex={layoutIndex}
+        onSelect={setLayoutIndex}
+      />
+      <SheetView
+        sheetBounds={layout.stock.bounds}
+        renderDiagram={({ width, height }) => (
+          <ZoomableDiagram
+            // A zoom belongs to one sheet at one size.
+            key={`${layoutIndex} ${width} ${height}`}
+            layout={layout}
+            unit={unit}
+            width={width}
+            height={height}
+            selectedBounds={target?.bounds}
+            onSelect={selectTarget}
+          />
+        )}
+        renderFigures={(isBeside) => (
+          <SheetFigures
+            layout={layout}
+            unit={unit}
+            isBeside={isBeside}
+            onOpenPartList={() => setIsPartListOpen(true)}
+          />
+        )}
+      />
+      {target && (
+        <TargetDetailsSheet
+          target={target}
+          layout={layout}
+          unit={unit}
+          onClose={() => setTarget(null)}
+        />
+      )}
+      {isPartListOpen && (
+        <BottomSheet
+          visible
+          onClose={() => setIsPartListOpen(false)}
+          title={
+            layout.count > 1 ? "Parts on each sheet" : "Parts on this sheet"
+          }
+          accessory={<Badge label={formatSheetName(layout)} />}
+          scrollable={false}
+        >
+          <PartCountList partCounts={countSheetParts(layout)} unit={unit} />
+        </BottomSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { DEFAULT_TIME_LIMIT_MS } from "@sheetwright/solver/model/solution";
+import { router } from "expo-router";
+import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
+import { StopCircleIcon } from "phosphor-react-native/src/icons/StopCircle";
+import { TimerIcon } from "phosphor-react-native/src/icons/Timer";
+import type { ComponentProps, ReactElement } from "react";
+import { Banner } from "@/components/Banner";
+import { getCalculatingRoute } from "@/features/projects/projectRoutes";
+import type { RunResult } from "../runResult";
+
+/** How a search ended no longer matters once its run is out of date. */
+function getNoticeProps({
+  project,
+  run,
+  isOutOfDate,
+}: RunResult): ComponentProps<typeof Banner> | null {
+  if (isOutOfDate) {
+    return {
+      tone: "warning",
+      icon: PencilSimpleIcon,
+      title: `Changed since run ${run.number}`,
+      action: {
+        label: "Recalculate",
+        onPress: () => router.replace(getCalculatingRoute(project.id)),
+      },
+    };
+  }
+  if (run.stopReason === "timeout") {
+    return {
+      icon: TimerIcon,
+      title: `Stopped at the ${DEFAULT_TIME_LIMIT_MS / 1000} s limit`,
+      message: "This is the best layout found in that time.",
+    };
+  }
+  if (run.stopReason === "cancelled") {
+    return {
+      tone: "neutral",
+      icon: StopCircleIcon,
+      title: "Stopped early",
+      message: "A full search may find a better layout.",
+    };
+  }
+  return null;
+}
+
+export function RunStatusNotice({
+  result,
+}: {
+  result: RunResult;
+}): ReactElement | null {
+  const noticeProps = getNoticeProps(result);
+  return noticeProps && <Banner {...noticeProps} className="py-2" />;
+}

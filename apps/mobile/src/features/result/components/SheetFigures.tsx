@@ -1,0 +1,100 @@
+import { describeThicknessAndKerf } from "@sheetwright/core/runs/describeStock";
+import {
+  getCutLengthMeasure,
+  getYieldMeasure,
+} from "@sheetwright/core/runs/formatFigures";
+import type { ResolvedLayout } from "@sheetwright/core/runs/resolveLayouts";
+import { computeSheetFigures } from "@sheetwright/core/runs/runFigures";
+import { formatMaterialName } from "@sheetwright/core/units/formatMaterial";
+import { formatInteger } from "@sheetwright/core/units/formatQuantities";
+import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { RecycleIcon } from "phosphor-react-native/src/icons/Recycle";
+import { StackIcon } from "phosphor-react-native/src/icons/Stack";
+import { type ReactElement, useMemo } from "react";
+import { View } from "react-native";
+import { Badge } from "@/components/Badge";
+import { Button } from "@/components/Button";
+import { Text } from "@/components/Text";
+import { Figure, FigureGrid } from "@/features/diagram/components/Figure";
+import { DiagramLegend } from "./DiagramLegend";
+
+interface SheetFiguresProps {
+  layout: ResolvedLayout;
+  unit: LengthUnit;
+  isBeside: boolean;
+  onOpenPartList: () => void;
+}
+
+function StockHeading({
+  layout,
+  unit,
+  isBeside,
+}: SheetFiguresProps): ReactElement {
+  return (
+    <View className={isBeside ? "gap-1.5" : "flex-1 flex-row gap-2"}>
+      <View accessible className="shrink">
+        <Text
+          variant="footnote"
+          weight="semibold"
+          numberOfLines={isBeside ? 3 : 1}
+        >
+          {formatMaterialName(layout.stock)}
+        </Text>
+        <Text variant="caption" className="text-gray-10">
+          {describeThicknessAndKerf(layout.stock, unit)}
+        </Text>
+      </View>
+      {layout.remnantId !== null && (
+        <Badge tone="success" icon={RecycleIcon} label="Remnant" />
+      )}
+      {layout.count > 1 && (
+        <Badge
+          tone="accent"
+          icon={StackIcon}
+          label={`Cut ×${formatInteger(layout.count)}`}
+        />
+      )}
+    </View>
+  );
+}
+
+/** The material, the figures and the legend of one physical sheet. */
+export function SheetFigures(props: SheetFiguresProps): ReactElement {
+  const { layout, unit, isBeside, onOpenPartList } = props;
+  const figures = useMemo(() => computeSheetFigures(layout), [layout]);
+  const partListButton = (
+    <Button
+      variant="secondary"
+      size="compact"
+      label="Part list"
+      onPress={onOpenPartList}
+    />
+  );
+
+  return (
+    <>
+      <View className="gap-3">
+        <View className={isBeside ? "flex-col" : "flex-row items-center gap-3"}>
+          <StockHeading {...props} />
+          {!isBeside && partListButton}
+        </View>
+        <FigureGrid>
+          <Figure
+            label="Sheet yield"
+            value={getYieldMeasure(figures.yieldPct)}
+            isLarge={isBeside}
+          />
+          <Figure label="Parts" value={figures.partCount} />
+          <Figure label="Cuts" value={figures.cutCount} />
+          <Figure
+            label="Cut length"
+            value={getCutLengthMeasure(figures.cutLengthMm, unit)}
+          />
+          <Figure label="Usable offcuts" value={figures.reusableOffcutCount} />
+        </FigureGrid>
+        {isBeside && partListButton}
+      </View>
+      <DiagramLegend layout={layout} unit={unit} isBeside={isBeside} />
+    </>
+  );
+}

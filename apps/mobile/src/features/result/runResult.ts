@@ -1,0 +1,16 @@
+import type { Project } from "@sheetwright/core/records/project";
+import type { Run } from "@sheetwright/core/records/run";
+import type { RunContent } from "@sheetwright/core/records/runContent";
+import type { RunFigures } from "@sheetwright/core/runs/runFigures";
+import type { MissingSheets } from "./hooks/useMissingSheets";
+
+/** Everything that Result shows about a whole run. */
+export interface RunResult {
+  project: Project;
+  run: Run;
+  content: RunContent;
+  figures: RunFigures;
+  missingSheets: MissingSheets | undefined;
+  /** True when the project's inputs differ from the run's. */
+  isOutOfDate: boolean;
+}
