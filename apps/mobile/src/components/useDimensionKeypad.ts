@@ -52,7 +52,7 @@ interface Cursor<Name> {
 
 /**
  * Connects the string values of `form` that `fields` names to DimensionFields and a DimensionKeypad.
- * The order of `fields` is the order of the Next key, and the first one starts focused.
+ * The order of `fields` is the order of the Next key. `initialName`, or else the first field, starts focused.
  */
 export function useDimensionKeypad<
   Values extends FieldValues,
@@ -62,16 +62,18 @@ export function useDimensionKeypad<
   form: UseFormReturn<Values, unknown, Output>,
   fields: Record<Name, KeypadField>,
   onSubmit: (output: Output) => unknown,
+  initialName?: NoInfer<Name>,
 ): KeypadController<Name> {
   const names = Object.keys(fields) as Name[];
   const inputs = useRef(new Map<Name, TextInput | null>());
   const [cursor, setCursor] = useState<Cursor<Name>>({
-    name: names[0],
+    name: initialName ?? names[0],
     selection: "all",
   });
   const [isTextFieldFocused, setIsTextFieldFocused] = useState(false);
   const values = form.watch();
-  const { errors, isSubmitting } = form.formState;
+  const { formState } = form;
+  const { isSubmitting } = formState;
 
   const getText = (name: Name): string => get(values, name, "");
   const activeName = names.includes(cursor.name) ? cursor.name : names[0];
@@ -112,7 +114,7 @@ export function useDimensionKeypad<
       onSubmitEditing: () => moveCursor(activeName, "all"),
     },
     getText,
-    getError: (name) => get(errors, name)?.message,
+    getError: (name) => form.getFieldState(name, formState).error?.message,
     registerInput: (name, input) => void inputs.current.set(name, input),
     focusField: (name) => moveCursor(name, "all"),
     focusNextField() {

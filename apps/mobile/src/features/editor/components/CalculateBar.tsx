@@ -1,0 +1,60 @@
+import type { ProjectCheck } from "@sheetwright/core/checks/checkProject";
+import { describeShortage } from "@sheetwright/core/checks/describeProblems";
+import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
+import type { ReactElement } from "react";
+import { BottomActionBar } from "@/components/BottomActionBar";
+import { Button } from "@/components/Button";
+import { ConfirmDialog } from "@/components/ConfirmDialog";
+import type { ProjectDetails } from "@/records/useProjectDetails";
+import { useCalculateRequest } from "../hooks/useCalculateRequest";
+import { CalculateStatus } from "./CalculateStatus";
+
+interface CalculateBarProps {
+  details: ProjectDetails;
+  check: ProjectCheck;
+  onShowBlocker: () => void;
+}
+
+export function CalculateBar({
+  details,
+  check,
+  onShowBlocker,
+}: CalculateBarProps): ReactElement {
+  const { project, latestRun } = details;
+  const request = useCalculateRequest(project.id, check);
+  const shortageMessages = request.shortages.map((group) =>
+    describeShortage(group, project.unit),
+  );
+
+  return (
+    <BottomActionBar
+      status={
+        <CalculateStatus
+          project={project}
+          latestRun={latestRun}
+          blocker={check.blocker}
+          onShowBlocker={onShowBlocker}
+        />
+      }
+    >
+      <Button
+        label="Calculate"
+        icon={LightningIcon}
+        iconWeight="fill"
+        disabled={check.blocker !== null}
+        onPress={request.requestCalculation}
+      />
+      <ConfirmDialog
+        visible={request.isConfirmingShortage}
+        title="Not enough sheets"
+        message={[
+          ...shortageMessages,
+          "Some parts will be left out of the layout.",
+        ].join(" ")}
+        confirmLabel="Calculate anyway"
+        onConfirm={request.confirmShortage}
+        onClose={request.cancelRequest}
+      />
+    </BottomActionBar>
+  );
+}

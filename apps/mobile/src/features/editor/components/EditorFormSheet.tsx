@@ -1,0 +1,73 @@
+import { createSheetDraft } from "@sheetwright/core/editor/sheetForm";
+import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
+import type { ReactElement } from "react";
+import { SelectSheet } from "@/components/SelectSheet";
+import { useRecordStore } from "@/records/recordStoreContext";
+import { setPartsMaterial } from "../actions/partActions";
+import { addSheet, deleteSheet, updateSheet } from "../actions/sheetActions";
+import type { EditorForm } from "../editorForm";
+import { getMaterialSelectProps } from "../materialSelectProps";
+import { AddPartForm } from "./parts/AddPartForm";
+import { EditPartForm } from "./parts/EditPartForm";
+import { StockSheetForm } from "./sheets/StockSheetForm";
+
+interface EditorFormSheetProps {
+  form: EditorForm;
+  inputs: ProjectInputs;
+  onClose: () => void;
+}
+
+export function EditorFormSheet({
+  form,
+  inputs,
+  onClose,
+}: EditorFormSheetProps): ReactElement {
+  const store = useRecordStore();
+  const { project, sheets } = inputs;
+
+  switch (form.type) {
+    case "addSheet":
+      return (
+        <StockSheetForm
+          draft={{
+            ...createSheetDraft(project.unit, sheets.at(-1)),
+            ...form.initialValues,
+          }}
+          unit={project.unit}
+          onSave={(draft) => addSheet(store, inputs, draft)}
+          onClose={onClose}
+        />
+      );
+    case "editSheet":
+      return (
+        <StockSheetForm
+          draft={form.sheet}
+          unit={project.unit}
+          onSave={(draft) => updateSheet(store, inputs, form.sheet, draft)}
+          recordActions={{
+            onDuplicate: (draft) => addSheet(store, inputs, draft),
+            onDelete: () => deleteSheet(store, project.id, form.sheet),
+          }}
+          onClose={onClose}
+        />
+      );
+    case "addPart":
+      return <AddPartForm inputs={inputs} onClose={onClose} />;
+    case "editPart":
+      return (
+        <EditPartForm inputs={inputs} part={form.part} onClose={onClose} />
+      );
+    case "chooseMaterial":
+      return (
+        <SelectSheet
+          visible
+          title="Cut these parts from"
+          value={null}
+          onClose={onClose}
+          {...getMaterialSelectProps(sheets, project.unit, (material) =>
+            setPartsMaterial(store, project.id, form.parts, material),
+          )}
+        />
+      );
+  }
+}

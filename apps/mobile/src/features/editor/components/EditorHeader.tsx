@@ -1,0 +1,95 @@
+import type { ProjectCheck } from "@sheetwright/core/checks/checkProject";
+import { formatCount } from "@sheetwright/core/units/formatQuantities";
+import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { BackButton } from "@/components/BackButton";
+import { Button } from "@/components/Button";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { UnitSwitch } from "@/components/UnitSwitch";
+import { ProjectMenuButton } from "@/features/projects/components/ProjectMenuButton";
+import { useRecordStore } from "@/records/recordStoreContext";
+import type { ProjectDetails } from "@/records/useProjectDetails";
+import { updateProjectSettings } from "../actions/updateProjectSettings";
+import type { EditorForm } from "../editorForm";
+
+const TABS = [
+  { value: "sheets", label: "Sheets" },
+  { value: "parts", label: "Parts" },
+  { value: "settings", label: "Settings" },
+] as const;
+
+export type EditorTab = (typeof TABS)[number]["value"];
+
+interface EditorHeaderProps {
+  details: ProjectDetails;
+  check: ProjectCheck;
+  tab: EditorTab;
+  onTabChange: (tab: EditorTab) => void;
+  onOpenForm: (form: EditorForm) => void;
+}
+
+function formatSubtitle(
+  { latestRun, inputsHash }: ProjectDetails,
+  { instanceCount, groups }: ProjectCheck,
+): string {
+  const partCount = formatCount(instanceCount, "part");
+  if (latestRun && latestRun.inputsHash !== inputsHash) {
+    return `${partCount} · changed since run ${latestRun.number}`;
+  }
+  return groups.length === 0
+    ? partCount
+    : `${partCount} · ${formatCount(groups.length, "material")}`;
+}
+
+export function EditorHeader({
+  details,
+  check,
+  tab,
+  onTabChange,
+  onOpenForm,
+}: EditorHeaderProps): ReactElement {
+  const store = useRecordStore();
+  const { project } = details;
+
+  return (
+    <ScreenHeader
+      title={project.name}
+      subtitle={formatSubtitle(details, check)}
+      left={<BackButton />}
+      right={<ProjectMenuButton project={project} />}
+      fade={tab !== "parts"}
+    >
+      {/* In a wide window the two rows share one line, which leaves more height for the list. */}
+      <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2.5">
+        <SegmentedControl
+          options={TABS}
+          value={tab}
+          onChange={onTabChange}
+          className="grow basis-[250px]"
+        />
+        {tab !== "settings" && (
+          <View className="grow basis-[264px] flex-row items-center justify-between gap-2">
+            <UnitSwitch
+              value={project.unit}
+              onChange={(unit) =>
+                updateProjectSettings(store, project, { unit })
+              }
+            />
+            <Button
+              label={tab === "sheets" ? "Add sheet" : "Add part"}
+              icon={PlusIcon}
+              variant="soft"
+              size="compact"
+              className="shrink"
+              onPress={() =>
+                onOpenForm({ type: tab === "sheets" ? "addSheet" : "addPart" })
+              }
+            />
+          </View>
+        )}
+      </View>
+    </ScreenHeader>
+  );
+}

@@ -1,0 +1,82 @@
+import { checkProject } from "@sheetwright/core/checks/checkProject";
+import type { PartListItem } from "@sheetwright/core/editor/buildPartList";
+import type { FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, useMemo, useRef, useState } from "react";
+import { View } from "react-native";
+import { Screen } from "@/components/Screen";
+import type { ProjectDetails } from "@/records/useProjectDetails";
+import type { EditorForm } from "../editorForm";
+import { CalculateBar } from "./CalculateBar";
+import { EditorFormSheet } from "./EditorFormSheet";
+import { EditorHeader, type EditorTab } from "./EditorHeader";
+import { PartsTab } from "./parts/PartsTab";
+import { SettingsTab } from "./settings/SettingsTab";
+import { SheetsTab } from "./sheets/SheetsTab";
+
+export function ProjectEditor({
+  details,
+}: {
+  details: ProjectDetails;
+}): ReactElement {
+  const [tab, setTab] = useState<EditorTab>(
+    details.sheets.length === 0 ? "sheets" : "parts",
+  );
+  const [openForm, setOpenForm] = useState<EditorForm | null>(null);
+  const partListRef = useRef<FlashListRef<PartListItem>>(null);
+  const check = useMemo(() => checkProject(details), [details]);
+
+  function showBlocker(): void {
+    const kind = check.blocker?.kind;
+    setTab(kind === "noSheets" || kind === "invalidTrim" ? "sheets" : "parts");
+    partListRef.current?.scrollToTop({ animated: true });
+  }
+
+  function startPartEntry(): void {
+    setTab("parts");
+    setOpenForm({ type: "addPart" });
+  }
+
+  return (
+    <Screen>
+      <EditorHeader
+        details={details}
+        check={check}
+        tab={tab}
+        onTabChange={setTab}
+        onOpenForm={setOpenForm}
+      />
+      <View className="flex-1">
+        {tab === "sheets" && (
+          <SheetsTab
+            inputs={details}
+            groups={check.groups}
+            onOpenForm={setOpenForm}
+            onContinue={startPartEntry}
+          />
+        )}
+        {tab === "parts" && (
+          <PartsTab
+            project={details.project}
+            sheets={details.sheets}
+            groups={check.groups}
+            listRef={partListRef}
+            onOpenForm={setOpenForm}
+          />
+        )}
+        {tab === "settings" && <SettingsTab project={details.project} />}
+      </View>
+      <CalculateBar
+        details={details}
+        check={check}
+        onShowBlocker={showBlocker}
+      />
+      {openForm && (
+        <EditorFormSheet
+          form={openForm}
+          inputs={details}
+          onClose={() => setOpenForm(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,112 @@
+import type { PartProblem } from "@sheetwright/core/checks/checkProject";
+import { describeFitProblem } from "@sheetwright/core/checks/describeFitProblem";
+import {
+  type FitProblem,
+  ROTATION_FIXES,
+} from "@sheetwright/core/checks/findFitProblem";
+import { findSheetOfMaterial } from "@sheetwright/core/editor/projectMaterials";
+import type { Part } from "@sheetwright/core/records/part";
+import type { Project } from "@sheetwright/core/records/project";
+import type { StockSheet } from "@sheetwright/core/records/stockSheet";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Text } from "@/components/Text";
+import type { LabeledAction } from "@/components/types";
+import { useRecordStore } from "@/records/recordStoreContext";
+import {
+  deletePart,
+  duplicatePart,
+  updatePart,
+} from "../../actions/partActions";
+import type { EditorForm } from "../../editorForm";
+import { PartRow } from "./PartRow";
+import { ProblemDetails } from "./ProblemDetails";
+import { SwipeableRow } from "./SwipeableRow";
+
+const ROTATION_FIX_LABELS = {
+  grain: "Unlock grain",
+  setting: "Allow rotation",
+};
+
+interface PartListRowProps<Problem> {
+  project: Project;
+  sheets: StockSheet[];
+  part: Part;
+  problem: Problem;
+  onOpenForm: (form: EditorForm) => void;
+}
+
+function FitProblemDetails({
+  project,
+  sheets,
+  part,
+  problem,
+  onOpenForm,
+}: PartListRowProps<FitProblem>): ReactElement {
+  const store = useRecordStore();
+  const { excess, reason } = describeFitProblem(problem, project.unit);
+  const { stock, rotationBlocker } = problem;
+  const initialValues = {
+    ...findSheetOfMaterial(sheets, stock.materialKey),
+    qty: null,
+    pricePerSheet: null,
+  };
+
+  const fixes: LabeledAction[] = [
+    {
+      label: "Edit size",
+      onPress: () => onOpenForm({ type: "editPart", part }),
+    },
+    {
+      label: "Add a larger sheet",
+      onPress: () => onOpenForm({ type: "addSheet", initialValues }),
+    },
+  ];
+  if (rotationBlocker) {
+    fixes.unshift({
+      label: ROTATION_FIX_LABELS[rotationBlocker],
+      onPress: () =>
+        updatePart(store, project.id, part, ROTATION_FIXES[rotationBlocker]),
+    });
+  }
+
+  return (
+    <ProblemDetails fixes={fixes}>
+      It is <Text weight="semibold">{excess}</Text>. {reason}
+    </ProblemDetails>
+  );
+}
+
+/** A part in the list, with its swipe actions and the fixes for its problem. */
+export function PartListRow(
+  props: PartListRowProps<PartProblem | undefined>,
+): ReactElement {
+  const { project, part, problem, onOpenForm } = props;
+  const store = useRecordStore();
+  const editPart = (): void => onOpenForm({ type: "editPart", part });
+
+  return (
+    <View className="border-gray-4 border-b">
+      <SwipeableRow
+        recordId={part.id}
+        onDuplicate={() => duplicatePart(store, project.id, part)}
+        onDelete={() => deletePart(store, project.id, part)}
+      >
+        <PartRow
+          part={part}
+          unit={project.unit}
+          problem={problem}
+          onPress={editPart}
+        />
+      </SwipeableRow>
+      {problem?.kind === "doesNotFit" && (
+        <FitProblemDetails {...props} problem={problem} />
+      )}
+      {problem?.kind === "invalidShape" && (
+        <ProblemDetails fixes={[{ label: "Edit part", onPress: editPart }]}>
+          {problem.message}
+        </ProblemDetails>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,92 @@
+import { getShapeName } from "@sheetwright/core/shapes/catalog";
+import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { Card } from "@/components/Card";
+import { Switch } from "@/components/Switch";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { ShapePicker } from "@/features/shapes/components/ShapePicker";
+import { useThemeColors } from "@/lib/theme";
+import type { PartForm } from "../../hooks/usePartForm";
+import { BandEdgePicker } from "./BandEdgePicker";
+
+const SWITCHES = [
+  { name: "grainLocked", label: "Grain lock" },
+  { name: "rotationAllowed", label: "Can rotate" },
+] as const;
+
+interface PartOptionsCardProps {
+  partForm: PartForm;
+  unit: LengthUnit;
+  tintIndex: number;
+}
+
+/** Banding, grain, rotation and shape. */
+export function PartOptionsCard({
+  partForm,
+  unit,
+  tintIndex,
+}: PartOptionsCardProps): ReactElement {
+  const { values, geometry, updateValues, updateGeometry } = partForm;
+  const { gray } = useThemeColors();
+  const [isPickingShape, setIsPickingShape] = useState(false);
+  const shapeName = getShapeName(values.shapeId);
+
+  return (
+    <Card className="flex-row rounded-xl">
+      <View className="flex-1 items-center justify-center py-2">
+        <BandEdgePicker
+          geometry={geometry}
+          tintIndex={tintIndex}
+          grainLocked={values.grainLocked}
+          value={values.bandEdges}
+          onChange={(bandEdges) => updateValues({ bandEdges })}
+        />
+        <Text variant="caption" className="text-gray-10 text-center">
+          Tap an edge to band it
+        </Text>
+      </View>
+      <View className="border-gray-4 w-1/2 min-w-[148px] border-l">
+        {SWITCHES.map(({ name, label }) => (
+          <View
+            key={name}
+            className="border-gray-4 min-h-11 flex-row items-center gap-1 border-b px-3"
+          >
+            <Text variant="label" weight="medium" className="flex-1">
+              {label}
+            </Text>
+            <Switch
+              label={label}
+              value={values[name]}
+              onValueChange={(value) => updateValues({ [name]: value })}
+            />
+          </View>
+        ))}
+        <Touchable
+          aria-label={`Shape, ${shapeName}`}
+          onPress={() => setIsPickingShape(true)}
+          className="web:-outline-offset-2 active:bg-gray-3 min-h-11 grow flex-row items-center gap-1 px-3"
+        >
+          <Text variant="label" weight="medium" className="flex-1">
+            {shapeName}
+          </Text>
+          <CaretRightIcon size={14} weight="bold" color={gray[10]} />
+        </Touchable>
+      </View>
+      {isPickingShape && (
+        <ShapePicker
+          value={geometry}
+          unit={unit}
+          partName={values.name}
+          onSelect={(selectedGeometry) => {
+            updateGeometry(selectedGeometry);
+            setIsPickingShape(false);
+          }}
+          onClose={() => setIsPickingShape(false)}
+        />
+      )}
+    </Card>
+  );
+}

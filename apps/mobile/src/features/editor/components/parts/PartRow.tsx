@@ -1,0 +1,92 @@
+import type { PartProblem } from "@sheetwright/core/checks/checkProject";
+import { PART_PROBLEM_LABELS } from "@sheetwright/core/checks/describeProblems";
+import {
+  describePart,
+  describePartOptions,
+} from "@sheetwright/core/editor/describePart";
+import type { Part } from "@sheetwright/core/records/part";
+import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { clsx } from "clsx";
+import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
+import type { ReactElement } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { useThemeColors } from "@/lib/theme";
+import { PartGlyph } from "./PartGlyph";
+import { PartSizeText } from "./PartSizeText";
+
+/** Below this window width, at the default text size, the size moves under the name. */
+const SIZE_COLUMN_MIN_WIDTH = 350;
+
+interface PartRowProps {
+  part: Part;
+  unit: LengthUnit;
+  problem: PartProblem | undefined;
+  onPress: () => void;
+}
+
+export function PartRow({
+  part,
+  unit,
+  problem,
+  onPress,
+}: PartRowProps): ReactElement {
+  const colors = useThemeColors();
+  const { width, fontScale } = useWindowDimensions();
+  const hasSizeColumn = width / fontScale >= SIZE_COLUMN_MIN_WIDTH;
+  const status = problem
+    ? PART_PROBLEM_LABELS[problem.kind]
+    : describePartOptions(part);
+  const sizeText = <PartSizeText size={part} unit={unit} problem={problem} />;
+
+  return (
+    <Touchable
+      aria-label={`Part ${part.code}, ${describePart(part, unit)}, quantity ${part.qty}, ${status}`}
+      onPress={onPress}
+      className={clsx(
+        "web:-outline-offset-2 active:bg-gray-3 min-h-[47px] flex-row items-center gap-2.5 px-4 py-1 active:opacity-100",
+        problem ? "bg-error-surface" : "bg-card",
+      )}
+    >
+      <PartGlyph part={part} hasProblem={problem !== undefined} />
+      <View className="flex-1">
+        <View className="flex-row gap-1.5">
+          <Text weight="bold" className="min-w-3.5">
+            {part.code}
+          </Text>
+          <Text weight="medium" numberOfLines={1} className="flex-1">
+            {part.name}
+          </Text>
+        </View>
+        {!hasSizeColumn && sizeText}
+        <View className="flex-row items-center gap-1">
+          {problem && (
+            <WarningCircleIcon size={13} weight="fill" color={colors.error} />
+          )}
+          <Text
+            variant="caption"
+            weight={problem ? "semibold" : "regular"}
+            numberOfLines={1}
+            className={clsx("flex-1", problem ? "text-error" : "text-gray-10")}
+          >
+            {status}
+          </Text>
+        </View>
+      </View>
+      <View className="flex-row items-center gap-1">
+        {hasSizeColumn && sizeText}
+        <View
+          className={clsx(
+            "min-h-6 min-w-9 items-center justify-center rounded-md px-1",
+            problem ? "bg-card" : "bg-gray-2",
+          )}
+        >
+          <Text variant="footnote" weight="semibold" tabular>
+            ×{part.qty}
+          </Text>
+        </View>
+      </View>
+    </Touchable>
+  );
+}

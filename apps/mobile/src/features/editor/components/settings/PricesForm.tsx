@@ -1,0 +1,93 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import {
+  getPricesFormValues,
+  type PriceField,
+  pricesFormSchema,
+} from "@sheetwright/core/editor/pricesForm";
+import type { Project } from "@sheetwright/core/records/project";
+import { CheckIcon } from "phosphor-react-native/src/icons/Check";
+import type { ReactElement } from "react";
+import { useController, useForm } from "react-hook-form";
+import { DimensionFieldRow } from "@/components/DimensionFieldRow";
+import { KeypadSheet } from "@/components/KeypadSheet";
+import { SegmentedControl } from "@/components/SegmentedControl";
+import { useDimensionKeypad } from "@/components/useDimensionKeypad";
+import { useRecordStore } from "@/records/recordStoreContext";
+import { useCurrency } from "@/records/useCurrency";
+import { updateProjectSettings } from "../../actions/updateProjectSettings";
+
+const LABOUR_BASIS_OPTIONS = [
+  { value: "hour", label: "Per hour" },
+  { value: "cut", label: "Per cut" },
+  { value: "metre", label: "Per metre" },
+] as const;
+
+interface PricesFormProps {
+  project: Project;
+  initialField: PriceField;
+  onClose: () => void;
+}
+
+export function PricesForm({
+  project,
+  initialField,
+  onClose,
+}: PricesFormProps): ReactElement {
+  const store = useRecordStore();
+  const currency = useCurrency();
+  const form = useForm({
+    defaultValues: getPricesFormValues(project),
+    resolver: zodResolver(pricesFormSchema),
+  });
+  const { field: labourBasis } = useController({
+    control: form.control,
+    name: "labourBasis",
+  });
+  const keypad = useDimensionKeypad(
+    form,
+    {
+      bandPricePerM: {
+        label: "Edge band",
+        format: "decimal",
+        placeholder: "No price",
+        suffix: `${currency} per metre`,
+      },
+      labourRate: {
+        label: "Labour",
+        format: "decimal",
+        placeholder: "No charge",
+        suffix: `${currency} per ${labourBasis.value}`,
+      },
+      marginPct: {
+        label: "Margin (added to cost)",
+        format: "decimal",
+        placeholder: "None",
+        suffix: "%",
+      },
+    },
+    async (prices) => {
+      if (await updateProjectSettings(store, project, prices)) onClose();
+    },
+    initialField,
+  );
+
+  return (
+    <KeypadSheet
+      title="Prices"
+      keypad={keypad}
+      submitLabel="Save"
+      submitIcon={CheckIcon}
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <DimensionFieldRow keypad={keypad} names={["bandPricePerM"]} />
+      <DimensionFieldRow keypad={keypad} names={["labourRate"]} />
+      <SegmentedControl
+        options={LABOUR_BASIS_OPTIONS}
+        value={labourBasis.value}
+        onChange={labourBasis.onChange}
+      />
+      <DimensionFieldRow keypad={keypad} names={["marginPct"]} />
+    </KeypadSheet>
+  );
+}

@@ -1,0 +1,101 @@
+import type { PriceField } from "@sheetwright/core/editor/pricesForm";
+import type { Project } from "@sheetwright/core/records/project";
+import { formatMoney } from "@sheetwright/core/units/formatQuantities";
+import { CUT_TYPES } from "@sheetwright/solver/model/job";
+import { type ReactElement, useState } from "react";
+import { ListRow } from "@/components/ListRow";
+import { ListSection } from "@/components/ListSection";
+import { ScreenScrollView } from "@/components/ScreenScrollView";
+import { Switch } from "@/components/Switch";
+import { useRecordStore } from "@/records/recordStoreContext";
+import { useCurrency } from "@/records/useCurrency";
+import { updateProjectSettings } from "../../actions/updateProjectSettings";
+import { CutTypeDrawing } from "./CutTypeDrawing";
+import { PricesForm } from "./PricesForm";
+
+const CUT_TYPE_TEXTS = {
+  guillotine: {
+    title: "Guillotine",
+    subtitle: "Edge to edge, for saws and glass",
+  },
+  multistage: {
+    title: "Multi-stage",
+    subtitle: "Simpler sawing, up to 3 stages",
+  },
+  nested: { title: "Nested", subtitle: "Free placement, for CNC" },
+};
+const RATE_SUFFIXES = { hour: "an hour", cut: "a cut", metre: "a metre" };
+
+export function SettingsTab({ project }: { project: Project }): ReactElement {
+  const store = useRecordStore();
+  const currency = useCurrency();
+  const [editedField, setEditedField] = useState<PriceField | null>(null);
+
+  function formatRate(
+    rate: number | null,
+    basis: Project["labourBasis"],
+  ): string {
+    return rate === null
+      ? "Not set"
+      : `${formatMoney(rate, currency)} ${RATE_SUFFIXES[basis]}`;
+  }
+
+  return (
+    <ScreenScrollView contentClassName="pt-5">
+      <ListSection title="Cut type">
+        {CUT_TYPES.map((cutType) => (
+          <ListRow
+            key={cutType}
+            {...CUT_TYPE_TEXTS[cutType]}
+            leading={<CutTypeDrawing cutType={cutType} />}
+            selected={cutType === project.cutType}
+            onPress={() => updateProjectSettings(store, project, { cutType })}
+            className="py-3.5"
+          />
+        ))}
+      </ListSection>
+      <ListSection title="Stock">
+        <ListRow
+          title="Use remnants first"
+          subtitle="When material and thickness match"
+          trailing={
+            <Switch
+              label="Use remnants first"
+              value={project.useRemnants}
+              onValueChange={(useRemnants) =>
+                updateProjectSettings(store, project, { useRemnants })
+              }
+            />
+          }
+        />
+      </ListSection>
+      <ListSection title="Prices">
+        <ListRow
+          title="Edge band"
+          value={formatRate(project.bandPricePerM, "metre")}
+          chevron
+          onPress={() => setEditedField("bandPricePerM")}
+        />
+        <ListRow
+          title="Labour"
+          value={formatRate(project.labourRate, project.labourBasis)}
+          chevron
+          onPress={() => setEditedField("labourRate")}
+        />
+        <ListRow
+          title="Margin (added to cost)"
+          value={`${project.marginPct}%`}
+          chevron
+          onPress={() => setEditedField("marginPct")}
+        />
+      </ListSection>
+      {editedField && (
+        <PricesForm
+          project={project}
+          initialField={editedField}
+          onClose={() => setEditedField(null)}
+        />
+      )}
+    </ScreenScrollView>
+  );
+}

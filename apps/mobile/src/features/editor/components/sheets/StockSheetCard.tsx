@@ -1,0 +1,114 @@
+import type { SheetDraft } from "@sheetwright/core/editor/sheetForm";
+import {
+  formatLengthValue,
+  formatSize,
+} from "@sheetwright/core/units/formatLength";
+import { formatMaterialName } from "@sheetwright/core/units/formatMaterial";
+import {
+  formatInteger,
+  formatMoney,
+} from "@sheetwright/core/units/formatQuantities";
+import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Card } from "@/components/Card";
+import { Metric } from "@/components/Metric";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { useThemeColors } from "@/lib/theme";
+import { useCurrency } from "@/records/useCurrency";
+import { GRAIN_TEXTS } from "./grainOptions";
+import { SheetDrawing } from "./SheetDrawing";
+
+const FIRST_CELL_CLASS = "w-1/3 min-w-[108px] py-2 pr-1 pl-4";
+const CELL_CLASS = "border-gray-4 flex-1 border-l py-2 pr-1 pl-3";
+
+interface StockSheetCardProps {
+  sheet: SheetDraft;
+  unit: LengthUnit;
+  /** The line below the size. */
+  caption: string;
+  onPress: () => void;
+}
+
+function getLengthMetric(
+  lengthMm: number | null,
+  unit: LengthUnit,
+): { value: string; unit?: string } {
+  return lengthMm === null
+    ? { value: "Not set" }
+    : { value: formatLengthValue(lengthMm, unit), unit };
+}
+
+export function StockSheetCard({
+  sheet,
+  unit,
+  caption,
+  onPress,
+}: StockSheetCardProps): ReactElement {
+  const { gray } = useThemeColors();
+  const currency = useCurrency();
+  const metricRows = [
+    [
+      { label: "Thickness", ...getLengthMetric(sheet.thicknessMm, unit) },
+      { label: "Blade kerf", ...getLengthMetric(sheet.kerfMm, unit) },
+      { label: "Edge trim", ...getLengthMetric(sheet.trimMm, unit) },
+    ],
+    [
+      { label: "Grain", value: GRAIN_TEXTS[sheet.grain].label },
+      {
+        label: "Quantity",
+        value: sheet.qty === null ? "Unlimited" : formatInteger(sheet.qty),
+      },
+      {
+        label: "Price each",
+        value:
+          sheet.pricePerSheet === null
+            ? "Not set"
+            : formatMoney(sheet.pricePerSheet, currency),
+      },
+    ],
+  ];
+
+  return (
+    <Touchable
+      accessibilityHint="Edits the sheet"
+      onPress={onPress}
+      className="rounded-2xl"
+    >
+      <Card>
+        <View className="flex-row items-center gap-3.5 p-4">
+          <SheetDrawing sheet={sheet} />
+          <View className="flex-1">
+            <Text weight="semibold" numberOfLines={2}>
+              {formatMaterialName(sheet)}
+            </Text>
+            <Text variant="label" className="text-gray-11">
+              {formatSize(sheet.lengthMm, sheet.widthMm, unit)}
+            </Text>
+            <Text variant="caption" className="text-gray-10">
+              {caption}
+            </Text>
+          </View>
+          <CaretRightIcon size={14} weight="bold" color={gray[10]} />
+        </View>
+        {metricRows.map((metrics) => (
+          <View
+            key={metrics[0].label}
+            className="border-gray-4 flex-row border-t"
+          >
+            {metrics.map((metric, index) => (
+              <Metric
+                key={metric.label}
+                size="compact"
+                className={index === 0 ? FIRST_CELL_CLASS : CELL_CLASS}
+                {...metric}
+              />
+            ))}
+          </View>
+        ))}
+      </Card>
+    </Touchable>
+  );
+}

@@ -1,0 +1,11 @@
+import type { SheetDraft } from "@sheetwright/core/editor/sheetForm";
+import type { Part } from "@sheetwright/core/records/part";
+import type { StockSheet } from "@sheetwright/core/records/stockSheet";
+
+/** A form that opens over the editor, with what it starts from. */
+export type EditorForm =
+  | { type: "addSheet"; initialValues?: Partial<SheetDraft> }
+  | { type: "editSheet"; sheet: StockSheet }
+  | { type: "addPart" }
+  | { type: "editPart"; part: Part }
+  | { type: "chooseMaterial"; parts: Part[] };

@@ -1,0 +1,42 @@
+import type {
+  MaterialGroup,
+  ProjectCheck,
+} from "@sheetwright/core/checks/checkProject";
+import { router } from "expo-router";
+import { useState } from "react";
+import { getCalculatingRoute } from "@/features/projects/projectRoutes";
+
+interface CalculateRequest {
+  /** The materials whose stock is certain to run out. */
+  shortages: MaterialGroup[];
+  isConfirmingShortage: boolean;
+  requestCalculation: () => void;
+  confirmShortage: () => void;
+  cancelRequest: () => void;
+}
+
+/** Handles a press of Calculate: everything that is decided before the Calculating screen opens. */
+export function useCalculateRequest(
+  projectId: string,
+  check: ProjectCheck,
+): CalculateRequest {
+  const [isConfirmingShortage, setIsConfirmingShortage] = useState(false);
+  const shortages = check.groups.filter((group) => group.missingSheetCount > 0);
+
+  function startCalculation(): void {
+    setIsConfirmingShortage(false);
+    // Unlike `push`, `navigate` opens the screen once after a double tap.
+    router.navigate(getCalculatingRoute(projectId));
+  }
+
+  return {
+    shortages,
+    isConfirmingShortage,
+    requestCalculation:
+      shortages.length > 0
+        ? () => setIsConfirmingShortage(true)
+        : startCalculation,
+    confirmShortage: startCalculation,
+    cancelRequest: () => setIsConfirmingShortage(false),
+  };
+}

@@ -1,0 +1,88 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { formatLengthText } from "@sheetwright/core/editor/fieldText";
+import {
+  createPartFormSchema,
+  type PartDraft,
+  type PartFormValues,
+  parseDraftGeometry,
+} from "@sheetwright/core/editor/partForm";
+import type { PartGeometry, PartSize } from "@sheetwright/core/shapes/shape";
+import type { DraftGeometry } from "@sheetwright/core/shapes/shapeForm";
+import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { useState } from "react";
+import { type UseFormReturn, useForm } from "react-hook-form";
+import {
+  type KeypadController,
+  useDimensionKeypad,
+} from "@/components/useDimensionKeypad";
+
+interface PartFormOptions {
+  unit: LengthUnit;
+  defaultValues: PartFormValues;
+  /** The stored size of the part that is edited. */
+  initialSize?: PartSize;
+  onSubmit: (draft: PartDraft) => Promise<void>;
+}
+
+export interface PartForm {
+  form: UseFormReturn<PartFormValues, unknown, PartDraft>;
+  keypad: KeypadController<"lengthMm" | "widthMm" | "qty">;
+  values: PartFormValues;
+  geometry: DraftGeometry;
+  updateValues: (values: Partial<PartFormValues>) => void;
+  updateGeometry: (geometry: PartGeometry) => void;
+}
+
+export function usePartForm({
+  unit,
+  defaultValues,
+  initialSize,
+  onSubmit,
+}: PartFormOptions): PartForm {
+  const [exactSize, setExactSize] = useState(initialSize);
+  const form = useForm({
+    defaultValues,
+    resolver: zodResolver(createPartFormSchema(unit, exactSize)),
+  });
+  const keypad = useDimensionKeypad(
+    form,
+    {
+      lengthMm: { label: "Length", format: unit },
+      widthMm: { label: "Width", format: unit },
+      qty: { label: "Qty", format: "integer", placeholder: "1", flex: 0.52 },
+    },
+    onSubmit,
+  );
+  const values = form.watch();
+
+  function updateValues(changedValues: Partial<PartFormValues>): void {
+    form.reset(
+      { ...form.getValues(), ...changedValues },
+      { keepDefaultValues: true },
+    );
+  }
+
+  function updateGeometry({
+    shapeId,
+    shapeParams,
+    lengthMm,
+    widthMm,
+  }: PartGeometry): void {
+    setExactSize({ lengthMm, widthMm });
+    updateValues({
+      shapeId,
+      shapeParams,
+      lengthMm: formatLengthText(lengthMm, unit),
+      widthMm: formatLengthText(widthMm, unit),
+    });
+  }
+
+  return {
+    form,
+    keypad,
+    values,
+    geometry: parseDraftGeometry(values, unit, exactSize),
+    updateValues,
+    updateGeometry,
+  };
+}

@@ -1,0 +1,101 @@
+import {
+  screen,
+  type userEvent,
+  waitFor,
+  within,
+} from "@testing-library/react-native";
+
+type User = ReturnType<typeof userEvent.setup>;
+
+/** Sizes are the text to enter, in the project's unit. An omitted field keeps its default. */
+interface SheetEntry {
+  material?: string;
+  length?: string;
+  width?: string;
+  thickness?: string;
+  kerf?: string;
+  trim?: string;
+  qty?: string;
+  price?: string;
+  grain?: "Lengthwise" | "Widthwise";
+}
+
+interface PartEntry {
+  name?: string;
+  length: string;
+  width: string;
+  qty?: string;
+  /** The labels of the options to toggle, such as "Grain lock" or "Band top edge". */
+  toggles?: string[];
+}
+
+export async function pressButton(user: User, name: string | RegExp) {
+  await user.press(await screen.findByRole("button", { name }));
+}
+
+export async function selectTab(
+  user: User,
+  name: "Sheets" | "Parts" | "Settings",
+) {
+  await user.press(await screen.findByRole("tab", { name }));
+}
+
+/** Presses keypad keys by their labels. A string is pressed character by character. */
+export async function pressKeys(user: User, keys: Iterable<string>) {
+  const keypad = within(screen.getByLabelText("Keypad"));
+  for (const key of keys) {
+    await user.press(keypad.getByLabelText(key === " " ? "space" : key));
+  }
+}
+
+export async function enterNumber(user: User, label: string, text: string) {
+  await user.press(screen.getByLabelText(label));
+  await pressKeys(user, text);
+}
+
+export async function waitUntilFormCloses() {
+  await waitFor(() => expect(screen.queryByLabelText("Keypad")).toBeNull());
+}
+
+/** Starts on any tab of the editor and ends on Sheets. */
+export async function addSheet(user: User, sheet: SheetEntry = {}) {
+  await selectTab(user, "Sheets");
+  await pressButton(user, "Add sheet");
+  if (sheet.material)
+    await user.paste(screen.getByLabelText("Material"), sheet.material);
+  if (sheet.grain) {
+    await pressButton(user, /^Grain,/);
+    await user.press(
+      screen.getByRole("radio", { name: new RegExp(sheet.grain) }),
+    );
+  }
+  const textsByLabel = {
+    Length: sheet.length,
+    Width: sheet.width,
+    Thickness: sheet.thickness,
+    "Blade kerf": sheet.kerf,
+    "Edge trim": sheet.trim,
+    Quantity: sheet.qty,
+    "Price each": sheet.price,
+  };
+  for (const [label, text] of Object.entries(textsByLabel)) {
+    if (text) await enterNumber(user, label, text);
+  }
+  await pressKeys(user, ["Add"]);
+  await waitUntilFormCloses();
+}
+
+/** Starts on any tab of the editor and ends on Parts. */
+export async function addPart(
+  user: User,
+  { name, length, width, qty = "", toggles = [] }: PartEntry,
+) {
+  await selectTab(user, "Parts");
+  await pressButton(user, "Add part");
+  if (name) await user.paste(screen.getByLabelText("Name"), name);
+  for (const label of toggles) await user.press(screen.getByLabelText(label));
+  await pressKeys(user, [...length, "Next", ...width, "Next", ...qty, "Add"]);
+  await screen.findByText(/^Added /);
+  await pressButton(user, "Done");
+  await waitUntilFormCloses();
+}
