@@ -4,9 +4,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { twMerge } from "tailwind-merge";
 import { useWindowSizeClass } from "@/lib/useWindowSizeClass";
 import { Button } from "./Button";
-import { BottomPanel } from "./overlay/BottomPanel";
-import { CenteredPanel } from "./overlay/CenteredPanel";
 import { Overlay } from "./overlay/Overlay";
+import { Panel } from "./overlay/Panel";
 import { Text } from "./Text";
 import type { LabeledAction } from "./types";
 
@@ -70,47 +69,38 @@ export function BottomSheet({
     </View>
   );
   const bodyClassName = twMerge("gap-2 px-4 pt-1 pb-3", contentClassName);
-  const body = (
-    <>
-      {scrollable ? (
-        <ScrollView
-          ref={scrollViewRef}
-          className="grow-0"
-          contentContainerClassName={bodyClassName}
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View className={twMerge("shrink", bodyClassName)}>{children}</View>
-      )}
-      <View
-        className={footer ? twMerge("px-4 pb-3", footerClassName) : undefined}
-      >
-        {footer}
-        {isCompact && <View style={{ height: insets.bottom }} />}
-      </View>
-    </>
-  );
 
   return (
     <Overlay onClose={onClose}>
-      {isCompact ? (
-        <BottomPanel label={title} header={header} onClose={onClose}>
-          {body}
-        </BottomPanel>
-      ) : (
-        <CenteredPanel
-          role="dialog"
-          label={title}
-          width={dialogWidth}
-          className="bg-background pt-3"
+      <Panel
+        role="dialog"
+        label={title}
+        position={isCompact ? "bottom" : "center"}
+        centeredWidth={dialogWidth}
+        header={header}
+        onClose={onClose}
+        className="bg-background"
+      >
+        {scrollable ? (
+          <ScrollView
+            ref={scrollViewRef}
+            className="grow-0"
+            contentContainerClassName={bodyClassName}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View className={twMerge("shrink", bodyClassName)}>{children}</View>
+        )}
+        <View
+          className={footer ? twMerge("px-4 pb-3", footerClassName) : undefined}
         >
-          {header}
-          {body}
-        </CenteredPanel>
-      )}
+          {footer}
+          {isCompact && <View style={{ height: insets.bottom }} />}
+        </View>
+      </Panel>
     </Overlay>
   );
 }

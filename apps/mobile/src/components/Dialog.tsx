@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { CenteredPanel } from "./overlay/CenteredPanel";
 import { Overlay } from "./overlay/Overlay";
+import { Panel } from "./overlay/Panel";
 import { Text } from "./Text";
 
 const DIALOG_WIDTH = 320;
@@ -26,14 +26,16 @@ export function Dialog({
 
   return (
     <Overlay onClose={onClose}>
-      <CenteredPanel
+      <Panel
         role="alertdialog"
         label={title}
-        width={DIALOG_WIDTH}
+        position="center"
+        centeredWidth={DIALOG_WIDTH}
+        onClose={onClose}
         className="bg-card"
       >
         <ScrollView
-          contentContainerClassName="gap-2 p-5 pt-6"
+          contentContainerClassName="gap-2 p-5 pt-3"
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
         >
@@ -45,7 +47,7 @@ export function Dialog({
           ) : null}
           <View className="mt-3 gap-2">{children}</View>
         </ScrollView>
-      </CenteredPanel>
+      </Panel>
     </Overlay>
   );
 }

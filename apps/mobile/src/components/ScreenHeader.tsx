@@ -57,6 +57,8 @@ export function ScreenHeader({
       {fade && (
         <LinearGradient
           colors={[background, applyAlpha(background, 0)]}
+          // The background stays opaque behind pinned controls.
+          locations={[children ? HEADER_FADE_INSET / FADE_HEIGHT : 0, 1]}
           style={styles.fade}
         />
       )}

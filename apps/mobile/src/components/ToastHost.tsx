@@ -3,6 +3,7 @@ import { useKeyboardState } from "react-native-keyboard-controller";
 import { FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toaster } from "sonner-native";
+import { useOverlayStore } from "./overlay/overlayStore";
 
 const TOAST_DURATION_MS = 4000;
 /** Clears a BottomActionBar or a FloatingActionButton. */
@@ -15,12 +16,18 @@ const TOAST_ANIMATION = {
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
+  const hasOpenOverlay = useOverlayStore((state) =>
+    state.entries.some((entry) => entry.isOpen),
+  );
+  const bottomOffset =
+    Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE;
 
   return (
     <Toaster
-      position="bottom-center"
+      // At the bottom, a toast would cover an open sheet's controls.
+      position={hasOpenOverlay ? "top-center" : "bottom-center"}
       duration={TOAST_DURATION_MS}
-      offset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE}
+      offset={hasOpenOverlay ? undefined : bottomOffset}
       gap={8}
       animation={TOAST_ANIMATION}
       swipeToDismissDirection="left"

@@ -43,7 +43,7 @@ export function UnitSwitch({ value, onChange }: UnitSwitchProps): ReactElement {
             <View
               className={clsx(
                 "flex-1 items-center justify-center rounded-full",
-                isSelected && "border-gray-4 bg-card border",
+                isSelected && "border-gray-6 bg-card border",
               )}
               style={isSelected && SHADOWS.raised}
             >

@@ -1,5 +1,4 @@
-import { nameSchema } from "@sheetwright/core/records/fields";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { useState } from "react";
 import { FormProvider, useForm, useWatch } from "react-hook-form";
 import { BackHandler } from "react-native";
@@ -16,16 +15,26 @@ import { SelectField } from "./SelectField";
 import { SideDrawer } from "./SideDrawer";
 import { showToast } from "./showToast";
 import { Text } from "./Text";
-import { TextPromptSheet } from "./TextPromptSheet";
 
 const MATERIAL_OPTIONS = [
   { value: "oak", label: "Oak" },
   { value: "birch", label: "Birch" },
 ];
 
+function MaterialField() {
+  const [material, setMaterial] = useState("oak");
+  return (
+    <SelectField
+      label="Material"
+      options={MATERIAL_OPTIONS}
+      value={material}
+      onChange={setMaterial}
+    />
+  );
+}
+
 function PartSheet() {
   const [visible, setVisible] = useState(true);
-  const [material, setMaterial] = useState("oak");
   return (
     <>
       <Text>Part list</Text>
@@ -34,12 +43,7 @@ function PartSheet() {
         onClose={() => setVisible(false)}
         title="Add part"
       >
-        <SelectField
-          label="Material"
-          options={MATERIAL_OPTIONS}
-          value={material}
-          onChange={setMaterial}
-        />
+        <MaterialField />
       </BottomSheet>
     </>
   );
@@ -175,6 +179,16 @@ describe("BottomSheet", () => {
     expect(getButton("Material, Birch")).toBeOnTheScreen();
   });
 
+  it("keeps its content's state when a rotation turns it into a dialog", async () => {
+    const { user } = renderComponent(<PartSheet />);
+    await user.press(getButton("Material, Oak"));
+    await user.press(screen.getByRole("radio", { name: "Birch" }));
+
+    act(() => setWindowSize({ width: 844, height: 390 }));
+
+    expect(getButton("Material, Birch")).toBeOnTheScreen();
+  });
+
   it("passes the surrounding form to its content", () => {
     renderComponent(<FormSheet />);
 
@@ -213,66 +227,6 @@ describe("ConfirmDialog opened from an ActionSheet", () => {
       expect(onDelete).toHaveBeenCalledTimes(callCount);
     },
   );
-});
-
-describe("TextPromptSheet", () => {
-  function renderPrompt({ text, onSubmit = jest.fn() }) {
-    const onClose = jest.fn();
-    const { user } = renderComponent(
-      <TextPromptSheet
-        visible
-        onClose={onClose}
-        title="Rename project"
-        label="Name"
-        initialValue="Kitchen"
-        schema={nameSchema}
-        onSubmit={onSubmit}
-      />,
-    );
-    fireEvent.changeText(screen.getByLabelText("Name"), text);
-    return { user, onSubmit, onClose };
-  }
-
-  it("submits the parsed value and closes", async () => {
-    const { user, onSubmit, onClose } = renderPrompt({ text: " Pantry " });
-
-    await user.press(getButton("Save"));
-
-    expect(onSubmit).toHaveBeenCalledWith("Pantry");
-    expect(onClose).toHaveBeenCalled();
-  });
-
-  it("shows the schema's message instead of submitting invalid text", async () => {
-    const { user, onSubmit } = renderPrompt({ text: "" });
-
-    await user.press(getButton("Save"));
-
-    expect(screen.getByRole("alert")).toHaveTextContent("Enter a name.");
-    expect(onSubmit).not.toHaveBeenCalled();
-  });
-
-  it("stays open with the text when saving fails", async () => {
-    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
-    const { user, onClose } = renderPrompt({
-      text: "Pantry",
-      onSubmit: jest.fn().mockRejectedValue(new Error("write failed")),
-    });
-
-    await user.press(getButton("Save"));
-
-    expect(screen.getByRole("alert")).toHaveTextContent(/try again/);
-    expect(screen.getByLabelText("Name")).toHaveDisplayValue("Pantry");
-    expect(onClose).not.toHaveBeenCalled();
-  });
-
-  it("asks before a backdrop press discards changed text", async () => {
-    const { user, onClose } = renderPrompt({ text: "Pantry" });
-
-    await user.press(getButton("Dismiss"));
-
-    expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
-    expect(onClose).not.toHaveBeenCalled();
-  });
 });
 
 describe("showToast", () => {

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { useSlidingPanel } from "./useSlidingPanel";
+import { usePanelMotion } from "./usePanelMotion";
 
 const CONTENT_WIDTH = 320;
 
@@ -19,7 +19,7 @@ export function LeftPanel({
   children,
 }: LeftPanelProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { dragGesture, panelStyle, measurePanel } = useSlidingPanel(
+  const { dragGesture, motionStyle, measurePanel } = usePanelMotion(
     "left",
     onClose,
   );
@@ -30,7 +30,7 @@ export function LeftPanel({
         onLayout={measurePanel}
         style={[
           { flex: 1, width: CONTENT_WIDTH + insets.left, maxWidth: "85%" },
-          panelStyle,
+          motionStyle,
         ]}
       >
         <View
