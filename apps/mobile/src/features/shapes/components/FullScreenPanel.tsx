@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
-import { useSlidingPanel } from "@/components/overlay/useSlidingPanel";
+import { usePanelMotion } from "@/components/overlay/usePanelMotion";
 import { Screen } from "@/components/Screen";
 
 interface FullScreenPanelProps {
@@ -16,7 +16,7 @@ export function FullScreenPanel({
   onClose,
   children,
 }: FullScreenPanelProps): ReactElement {
-  const { panelStyle, measurePanel } = useSlidingPanel("bottom", onClose);
+  const { panelStyle, measurePanel } = usePanelMotion("bottom", onClose);
 
   return (
     <Animated.View

@@ -33,6 +33,7 @@ export function ShapeCatalog({
     <>
       <ScreenHeader
         title="Shape"
+        fade={false}
         subtitle={`${shapes.length} shapes · sizes in ${form.unit === "in" ? "inches" : form.unit}`}
         left={<IconButton icon={XIcon} label="Close" onPress={onClose} />}
       >
@@ -40,8 +41,8 @@ export function ShapeCatalog({
           horizontal
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="always"
-          className="-mx-4 -my-1"
-          contentContainerClassName="gap-1.5 px-4 py-1"
+          className="-mx-4 -mt-1"
+          contentContainerClassName="gap-1.5 px-4 pt-1 pb-2"
         >
           {[null, ...SHAPE_CATEGORIES].map((option) => (
             <Chip

@@ -47,7 +47,7 @@ export function ShapeGrid({
       <View
         role="radiogroup"
         aria-label="Shapes"
-        className="flex-row flex-wrap px-[13px] pt-[9px] pb-12"
+        className="flex-row flex-wrap px-[13px] pb-8"
       >
         {shapes.map((shape) => (
           <View

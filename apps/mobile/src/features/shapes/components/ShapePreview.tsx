@@ -62,7 +62,7 @@ export function ShapePreview({
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const tint = previewGeometry
     ? getPartTint(colors, 0)
-    : { fill: colors.gray[3], stroke: colors.gray[9] };
+    : { fill: colors.gray[4], stroke: colors.gray[9] };
   const drawing =
     viewport.height >= MIN_DRAWING_HEIGHT &&
     buildDimensionedDrawing(
@@ -82,7 +82,7 @@ export function ShapePreview({
       >
         <DotGrid width={viewport.width} height={viewport.height} />
         {drawing && (
-          <>
+          <View className="absolute inset-0">
             <ShapeDrawing
               drawing={drawing}
               width={viewport.width}
@@ -91,7 +91,7 @@ export function ShapePreview({
               focusedFieldKey={keypad.activeName}
             />
             <PartName name={partName} outline={drawing.outline} />
-          </>
+          </View>
         )}
       </View>
     </Card>

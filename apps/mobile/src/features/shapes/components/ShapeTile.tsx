@@ -35,7 +35,7 @@ const ShapeIcon = memo(function ShapeIcon({
     >
       <Path
         d={formatOutlinePath(outline)}
-        fill={selected ? accent[4] : gray[2]}
+        fill={selected ? accent[4] : gray[3]}
         stroke={selected ? accent[11] : gray[11]}
         strokeWidth={1.5}
         strokeLinejoin="round"

@@ -23,6 +23,11 @@ export function SplitPickerLayout({
   const { keypad, isKeypadVisible } = form;
   const columnWidth = (width - insets.left - insets.right) / 2;
   const isKeypadInForm = height >= KEYPAD_IN_FORM_MIN_HEIGHT;
+  const keypadSlot = isKeypadInForm ? (
+    <ShapeKeypad keypad={keypad} />
+  ) : (
+    <View style={{ height: insets.bottom }} />
+  );
 
   return (
     <View className="flex-1 flex-row">
@@ -41,8 +46,8 @@ export function SplitPickerLayout({
           <ShapePreview form={form} partName={partName} className="flex-1" />
           <ShapeFields form={form} width={columnWidth} />
         </View>
-        {isKeypadVisible && isKeypadInForm ? (
-          <ShapeKeypad keypad={keypad} />
+        {isKeypadVisible ? (
+          keypadSlot
         ) : (
           <ShapeSubmitButton onPress={keypad.submitForm} />
         )}

@@ -1,7 +1,7 @@
-import { clsx } from "clsx";
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SHADOWS } from "@/lib/designTokens";
 import type { PickerLayoutProps } from "../types";
@@ -14,9 +14,22 @@ import { ShapePreview } from "./ShapePreview";
 import { ShapeSubmitButton } from "./ShapeSubmitButton";
 
 const FULL_PREVIEW_MIN_WINDOW_HEIGHT = 760;
+const PREVIEW_MIN_WINDOW_HEIGHT = 620;
 const DRAG_ACTIVATION_DISTANCE = 10;
 /** The grid continues behind the form's rounded corners. */
 const FORM_OVERLAP = 24;
+/** Above ScreenHeader. */
+const BACKDROP_Z_INDEX = 20;
+
+/** In a low window, the preview gives its height to the grid until the keypad is visible. */
+function getPreviewClassName(
+  windowHeight: number,
+  isKeypadVisible: boolean,
+): string {
+  if (isKeypadVisible || windowHeight >= FULL_PREVIEW_MIN_WINDOW_HEIGHT)
+    return "h-[214px] shrink";
+  return windowHeight >= PREVIEW_MIN_WINDOW_HEIGHT ? "h-32" : "hidden";
+}
 
 /** The form below the grid. The keypad pushes the form up over the grid. */
 export function StackedPickerLayout({
@@ -27,8 +40,6 @@ export function StackedPickerLayout({
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const { keypad, isKeypadVisible } = form;
-  const hasFullPreview =
-    isKeypadVisible || height >= FULL_PREVIEW_MIN_WINDOW_HEIGHT;
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
@@ -44,6 +55,19 @@ export function StackedPickerLayout({
         style={{ minHeight: insets.top + FORM_OVERLAP }}
       >
         <ShapeCatalog form={form} width={width} onClose={onClose} />
+        {isKeypadVisible && (
+          <Animated.View
+            entering={FadeIn}
+            style={[StyleSheet.absoluteFill, { zIndex: BACKDROP_Z_INDEX }]}
+          >
+            <Pressable
+              accessible={false}
+              tabIndex={-1}
+              onPress={form.hideKeypad}
+              className="flex-1 bg-black/40"
+            />
+          </Animated.View>
+        )}
       </View>
       <View
         className="border-gray-5 bg-background -mx-px shrink rounded-t-3xl border border-b-0"
@@ -59,7 +83,7 @@ export function StackedPickerLayout({
           <ShapePreview
             form={form}
             partName={partName}
-            className={clsx("shrink", hasFullPreview ? "h-[214px]" : "h-32")}
+            className={getPreviewClassName(height, isKeypadVisible)}
           />
           <ShapeFields form={form} width={width} />
         </View>

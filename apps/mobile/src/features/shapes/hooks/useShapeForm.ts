@@ -101,6 +101,11 @@ export function useShapeForm(
     keypad.focusField(name);
   }
 
+  function handleFocus(name: string): void {
+    setIsKeypadVisible(true);
+    keypad.handleFocus(name);
+  }
+
   function hideKeypad(): void {
     Keyboard.dismiss();
     setIsKeypadVisible(false);
@@ -137,6 +142,7 @@ export function useShapeForm(
           ? issue.message
           : keypad.getError(name),
       focusField,
+      handleFocus,
       submitForm,
     },
     isKeypadVisible,
