@@ -45,6 +45,10 @@ export function DimensionField<Name extends string>({
   const isActive = keypad.activeName === name && !keypad.isTextFieldFocused;
   const selectValue = (): void => keypad.focusField(name);
 
+  function handleFocus(): void {
+    if (!keypad.consumeFocusRequest(name) && !isActive) selectValue();
+  }
+
   return (
     <FieldFrame
       label={field.label}
@@ -73,7 +77,7 @@ export function DimensionField<Name extends string>({
           // react-native-web does not read `submitBehavior`.
           blurOnSubmit={false}
           maxFontSizeMultiplier={1.2}
-          onFocus={isActive ? undefined : selectValue}
+          onFocus={handleFocus}
           onPress={selectValue}
           onChangeText={(nextText) => keypad.changeText(name, nextText)}
           onSubmitEditing={keypad.submitForm}

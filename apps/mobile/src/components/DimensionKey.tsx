@@ -1,3 +1,4 @@
+import { DARK_PALETTE } from "@sheetwright/core/theme/palette";
 import type { ReactElement } from "react";
 import { twMerge } from "tailwind-merge";
 import { SHADOWS } from "@/lib/designTokens";
@@ -13,6 +14,12 @@ const VARIANT_CLASSES = {
   selected: "border-accent-9 bg-accent-2 border",
   next: "bg-gray-12",
   submit: "bg-accent-9",
+};
+
+/** In the dark theme `card` is darker than the keypad, so keys that stand out need other steps. */
+const DARK_VARIANT_CLASSES: Partial<typeof VARIANT_CLASSES> = {
+  digit: "bg-gray-6 active:bg-gray-7",
+  symbol: "bg-gray-4 active:bg-gray-7",
 };
 
 interface DimensionKeyProps extends LabeledAction {
@@ -54,10 +61,17 @@ export function DimensionKey({
       className={twMerge(
         "flex-1 items-center justify-center gap-0.5 rounded-xl",
         VARIANT_CLASSES[variant],
+        colors === DARK_PALETTE && DARK_VARIANT_CLASSES[variant],
       )}
       style={SHADOWS.raised}
     >
-      {Icon && <Icon size={22} color={color} />}
+      {Icon && (
+        <Icon
+          size={22}
+          weight={variant === "submit" ? "bold" : "regular"}
+          color={color}
+        />
+      )}
       {caption ? (
         <Text
           variant={variant === "digit" ? "title" : "body"}

@@ -44,7 +44,7 @@ export function DimensionKeypad({
 }: DimensionKeypadProps): ReactElement | null {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const keyHeight =
-    useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 42 : 48;
+    useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 44 : 48;
   if (keypad.isTextFieldFocused && isKeyboardVisible) return null;
 
   const hasInchKeys = Object.values(keypad.fields).some(
@@ -77,7 +77,7 @@ export function DimensionKeypad({
       className={twMerge("bg-gray-3 gap-1.5 p-2", className)}
     >
       {hasInchKeys && (
-        <View className="flex-row gap-1.5" style={{ height: keyHeight - 4 }}>
+        <View className="h-11 flex-row gap-1.5">
           {FRACTION_KEYS.map(renderKey)}
         </View>
       )}

@@ -11,7 +11,8 @@ import {
   type PathValue,
   type UseFormReturn,
 } from "react-hook-form";
-import type { TextInput, TextInputProps } from "react-native";
+import { Platform, type TextInput, type TextInputProps } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 
 export interface KeypadField {
   label: string;
@@ -39,6 +40,8 @@ export interface KeypadController<Name extends string = string> {
   /** Makes `name` the active field and selects its value. */
   focusField(name: Name): void;
   focusNextField(): void;
+  /** Returns whether the keypad itself caused the focus event that `name` just received. */
+  consumeFocusRequest(name: Name): boolean;
   /** Takes text from a hardware keyboard or the clipboard. */
   changeText(name: Name, text: string): void;
   pressKey(key: KeypadKey): void;
@@ -66,6 +69,8 @@ export function useDimensionKeypad<
 ): KeypadController<Name> {
   const names = Object.keys(fields) as Name[];
   const inputs = useRef(new Map<Name, TextInput | null>());
+  // The focus event of a `focus()` call can arrive after later key presses and must not undo them.
+  const pendingFocusNames = useRef(new Set<Name>());
   const [cursor, setCursor] = useState<Cursor<Name>>({
     name: initialName ?? names[0],
     selection: "all",
@@ -87,9 +92,20 @@ export function useDimensionKeypad<
     name: Name,
     nextSelection: Cursor<Name>["selection"],
   ): void {
-    inputs.current.get(name)?.focus();
+    const input = inputs.current.get(name);
+    if (input && !input.isFocused()) {
+      pendingFocusNames.current.add(name);
+      input.focus();
+    }
     setIsTextFieldFocused(false);
     setCursor({ name, selection: nextSelection });
+  }
+
+  function handleTextFieldBlur(): void {
+    setIsTextFieldFocused(false);
+    // Android leaves its keyboard open when the focus moves to an input that has none.
+    if (Platform.OS === "android")
+      void KeyboardController.dismiss({ keepFocus: true });
   }
 
   function setText(name: Name, text: string): void {
@@ -109,8 +125,9 @@ export function useDimensionKeypad<
     isTextFieldFocused,
     textFieldProps: {
       enterKeyHint: "next",
+      submitBehavior: "submit",
       onFocus: () => setIsTextFieldFocused(true),
-      onBlur: () => setIsTextFieldFocused(false),
+      onBlur: handleTextFieldBlur,
       onSubmitEditing: () => moveCursor(activeName, "all"),
     },
     getText,
@@ -120,6 +137,7 @@ export function useDimensionKeypad<
     focusNextField() {
       moveCursor(names[(names.indexOf(activeName) + 1) % names.length], "all");
     },
+    consumeFocusRequest: (name) => pendingFocusNames.current.delete(name),
     changeText(name, text) {
       setText(name, text);
       setCursor({ name, selection: "uncontrolled" });

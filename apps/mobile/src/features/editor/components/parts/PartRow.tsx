@@ -55,8 +55,12 @@ export function PartRow({
           <Text weight="bold" className="min-w-3.5">
             {part.code}
           </Text>
-          <Text weight="medium" numberOfLines={1} className="flex-1">
-            {part.name}
+          <Text
+            weight={part.name ? "medium" : "regular"}
+            numberOfLines={1}
+            className={clsx("flex-1", !part.name && "text-gray-9")}
+          >
+            {part.name || "Unnamed"}
           </Text>
         </View>
         {!hasSizeColumn && sizeText}

@@ -6,7 +6,7 @@ import {
 } from "@sheetwright/core/editor/pricesForm";
 import type { Project } from "@sheetwright/core/records/project";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { DimensionFieldRow } from "@/components/DimensionFieldRow";
 import { KeypadSheet } from "@/components/KeypadSheet";
@@ -35,8 +35,10 @@ export function PricesForm({
 }: PricesFormProps): ReactElement {
   const store = useRecordStore();
   const currency = useCurrency();
+  // Comparing with the project as it was opened saves only the fields that were edited here.
+  const [openedProject] = useState(project);
   const form = useForm({
-    defaultValues: getPricesFormValues(project),
+    defaultValues: getPricesFormValues(openedProject),
     resolver: zodResolver(pricesFormSchema),
   });
   const { field: labourBasis } = useController({
@@ -66,7 +68,7 @@ export function PricesForm({
       },
     },
     async (prices) => {
-      if (await updateProjectSettings(store, project, prices)) onClose();
+      if (await updateProjectSettings(store, openedProject, prices)) onClose();
     },
     initialField,
   );

@@ -1,5 +1,6 @@
 import type { PriceField } from "@sheetwright/core/editor/pricesForm";
 import type { Project } from "@sheetwright/core/records/project";
+import { CUT_TYPE_NAMES } from "@sheetwright/core/runs/cutTypeNames";
 import { formatMoney } from "@sheetwright/core/units/formatQuantities";
 import { CUT_TYPES } from "@sheetwright/solver/model/job";
 import { type ReactElement, useState } from "react";
@@ -13,16 +14,10 @@ import { updateProjectSettings } from "../../actions/updateProjectSettings";
 import { CutTypeDrawing } from "./CutTypeDrawing";
 import { PricesForm } from "./PricesForm";
 
-const CUT_TYPE_TEXTS = {
-  guillotine: {
-    title: "Guillotine",
-    subtitle: "Edge to edge, for saws and glass",
-  },
-  multistage: {
-    title: "Multi-stage",
-    subtitle: "Simpler sawing, up to 3 stages",
-  },
-  nested: { title: "Nested", subtitle: "Free placement, for CNC" },
+const CUT_TYPE_DESCRIPTIONS = {
+  guillotine: "Edge to edge, for saws and glass",
+  multistage: "Simpler sawing, up to 3 stages",
+  nested: "Free placement, for CNC",
 };
 const RATE_SUFFIXES = { hour: "an hour", cut: "a cut", metre: "a metre" };
 
@@ -46,7 +41,8 @@ export function SettingsTab({ project }: { project: Project }): ReactElement {
         {CUT_TYPES.map((cutType) => (
           <ListRow
             key={cutType}
-            {...CUT_TYPE_TEXTS[cutType]}
+            title={CUT_TYPE_NAMES[cutType]}
+            subtitle={CUT_TYPE_DESCRIPTIONS[cutType]}
             leading={<CutTypeDrawing cutType={cutType} />}
             selected={cutType === project.cutType}
             onPress={() => updateProjectSettings(store, project, { cutType })}

@@ -1,0 +1,298 @@
+import {
+  createPart,
+  createProject,
+  createSheet,
+} from "@sheetwright/core/test/factories";
+import { screen } from "@testing-library/react-native";
+import {
+  addPart,
+  addSheet,
+  enterNumber,
+  pressButton,
+  pressKeys,
+  selectTab,
+  waitUntilFormCloses,
+} from "@/test/editorSteps";
+import { setWindowSize } from "@/test/setWindowSize";
+import { renderEditor } from "./test/renderEditor";
+
+async function openPartEntry(
+  overrides: Parameters<typeof renderEditor>[0] = {},
+) {
+  const editor = await renderEditor({ parts: [], ...overrides });
+  await pressButton(editor.user, "Add part");
+  return editor;
+}
+
+async function openSheetForm() {
+  const editor = await renderEditor();
+  await selectTab(editor.user, "Sheets");
+  await editor.user.press(screen.getByText("Birch"));
+  return editor;
+}
+
+describe("part entry", () => {
+  it("stores an inch fraction exactly and shows it as entered", async () => {
+    const { user, readStoredInputs } = await openPartEntry({
+      project: createProject({ unit: "in" }),
+    });
+
+    await pressKeys(user, ["1", "2", "3/8", "Next", "9", "Add"]);
+
+    expect(await screen.findByText('Added 12 3/8 × 9"')).toBeOnTheScreen();
+    expect((await readStoredInputs()).parts).toMatchObject([
+      { lengthMm: 314.325, widthMm: 228.6, qty: 1 },
+    ]);
+  });
+
+  it("keeps the options and returns to the length after Add", async () => {
+    const { user, readStoredInputs } = await openPartEntry();
+    await user.press(screen.getByLabelText("Grain lock"));
+    await user.press(screen.getByLabelText("Band top edge"));
+
+    await pressKeys(user, ["6", "00", "Next", "4", "00", "Next", "2", "Add"]);
+    await pressKeys(user, ["5", "00", "Next", "3", "00", "Add"]);
+
+    await screen.findByText("Added 500 × 300 mm");
+    const options = {
+      grainLocked: true,
+      bandEdges: { top: "project", left: null },
+    };
+    expect((await readStoredInputs()).parts).toMatchObject([
+      { code: "A", lengthMm: 600, qty: 2, ...options },
+      { code: "B", lengthMm: 500, qty: 1, ...options },
+    ]);
+  });
+
+  it("takes a hardware keyboard, where Enter adds", async () => {
+    const { user } = await openPartEntry();
+
+    await user.type(screen.getByLabelText("Length"), "60cm");
+    await user.type(screen.getByLabelText("Width"), "400", {
+      submitEditing: true,
+    });
+
+    expect(await screen.findByText("Added 600 × 400 mm")).toBeOnTheScreen();
+  });
+
+  it("offers the project's materials", async () => {
+    const sheets = [
+      createSheet(),
+      createSheet({ material: "MDF", thicknessMm: 6, sortIndex: 1 }),
+    ];
+    const { user, readStoredInputs } = await openPartEntry({ sheets });
+
+    await pressButton(user, /^Material,/);
+    await user.press(screen.getByText("MDF · 6 mm"));
+    await pressKeys(user, ["9", "Next", "9", "Add"]);
+
+    await screen.findByText(/^Added/);
+    expect((await readStoredInputs()).parts).toMatchObject([
+      { material: "MDF", thicknessMm: 6 },
+    ]);
+  });
+
+  it("moves the keypad to a field that is missing", async () => {
+    const { user } = await openPartEntry();
+
+    await pressKeys(user, ["6", "Add"]);
+    await screen.findByText("Enter the width.");
+    await pressKeys(user, "4");
+
+    expect(screen.getByLabelText("Width")).toHaveDisplayValue("4");
+  });
+
+  it("keeps the input when the write fails", async () => {
+    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+    const { user, storage } = await openPartEntry();
+    storage.remainingWriteCount = 0;
+
+    await pressKeys(user, ["6", "Next", "4", "Add"]);
+
+    expect(await screen.findByText(/That was not saved/)).toBeOnTheScreen();
+    expect(screen.getByLabelText("Length")).toHaveDisplayValue("6");
+  });
+
+  it("asks before it discards typed text", async () => {
+    const { user } = await openPartEntry();
+
+    await pressKeys(user, "6");
+    await pressButton(user, "Done");
+    await pressButton(user, "Keep editing");
+
+    expect(screen.getByLabelText("Length")).toHaveDisplayValue("6");
+  });
+
+  it("works in landscape", async () => {
+    setWindowSize({ width: 844, height: 390 });
+    const { user } = await renderEditor({ parts: [] });
+
+    await addPart(user, {
+      name: "Door",
+      length: "716",
+      width: "396",
+      qty: "3",
+    });
+
+    expect(
+      screen.getByLabelText(/^Part A, Door, 716 × 396 mm, quantity 3/),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe("part editing", () => {
+  it("replaces a tapped value and rounds no other in another unit", async () => {
+    const { user, readStoredInputs } = await renderEditor({
+      project: createProject({ unit: "in" }),
+    });
+    await pressButton(user, /^Part A/);
+
+    await enterNumber(user, "Qty", "7");
+    await pressKeys(user, ["Save"]);
+
+    await waitUntilFormCloses();
+    expect((await readStoredInputs()).parts).toMatchObject([
+      { lengthMm: 600, widthMm: 400, qty: 7 },
+    ]);
+  });
+
+  it("closes an unchanged form without a question", async () => {
+    const { user } = await renderEditor();
+    await pressButton(user, /^Part A/);
+
+    await pressButton(user, "Cancel");
+
+    expect(screen.queryByText("Discard your changes?")).toBeNull();
+  });
+
+  it("asks before it discards a changed option", async () => {
+    const { user } = await renderEditor();
+    await pressButton(user, /^Part A/);
+
+    await user.press(screen.getByLabelText("Can rotate"));
+    await pressButton(user, "Cancel");
+
+    expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+  });
+
+  it("duplicates a part under the next code", async () => {
+    const { user } = await renderEditor({
+      parts: [createPart({ name: "Door" })],
+    });
+
+    await pressButton(user, /^Part A/);
+    await pressButton(user, "Duplicate");
+
+    expect(await screen.findByLabelText(/^Part B, Door/)).toBeOnTheScreen();
+  });
+
+  it("restores a deleted part with Undo", async () => {
+    const { user } = await renderEditor();
+    await pressButton(user, /^Part A/);
+    await pressButton(user, "Delete");
+    await screen.findByText("List your parts");
+
+    await pressButton(user, "Undo");
+
+    expect(await screen.findByLabelText(/^Part A,/)).toBeOnTheScreen();
+  });
+});
+
+describe("sheet form", () => {
+  it("stores every field", async () => {
+    const { user, readStoredInputs } = await renderEditor({ sheets: [] });
+
+    await addSheet(user, {
+      material: "Oak",
+      length: "2800",
+      width: "2070",
+      thickness: "19",
+      kerf: "4.4",
+      trim: "0",
+      qty: "5",
+      price: "86.5",
+      grain: "Widthwise",
+    });
+
+    expect((await readStoredInputs()).sheets).toMatchObject([
+      {
+        material: "Oak",
+        lengthMm: 2800,
+        widthMm: 2070,
+        thicknessMm: 19,
+        kerfMm: 4.4,
+        trimMm: 0,
+        qty: 5,
+        pricePerSheet: 86.5,
+        grain: "width",
+      },
+    ]);
+  });
+
+  it("shows the error of an invalid field", async () => {
+    const { user } = await openSheetForm();
+
+    await enterNumber(user, "Blade kerf", "21");
+    await pressKeys(user, ["Save"]);
+
+    expect(
+      await screen.findByText("Blade kerf must be between 0 and 20 mm."),
+    ).toBeOnTheScreen();
+  });
+
+  it("changes the thickness of the parts with that of their only sheet", async () => {
+    const { user, readStoredInputs } = await openSheetForm();
+
+    await enterNumber(user, "Thickness", "19");
+    await pressKeys(user, ["Save"]);
+
+    await waitUntilFormCloses();
+    expect((await readStoredInputs()).parts).toMatchObject([
+      { thicknessMm: 19 },
+    ]);
+  });
+
+  it("duplicates a sheet", async () => {
+    const { user } = await openSheetForm();
+
+    await pressButton(user, "Duplicate");
+
+    await waitUntilFormCloses();
+    expect(screen.getAllByText("Birch")).toHaveLength(2);
+  });
+
+  it("restores a deleted sheet with Undo", async () => {
+    const { user } = await openSheetForm();
+    await pressButton(user, "Delete");
+    await screen.findByText("Start with a sheet");
+
+    await pressButton(user, "Undo");
+
+    expect(await screen.findByText("Birch")).toBeOnTheScreen();
+  });
+});
+
+describe("settings", () => {
+  it("keeps the cut type after a restart", async () => {
+    const { user, restartApp, editorUrl } = await renderEditor();
+    await selectTab(user, "Settings");
+    await user.press(screen.getByText("Nested"));
+
+    const restartedApp = await restartApp(editorUrl);
+    await selectTab(restartedApp.user, "Settings");
+
+    expect(screen.getByRole("radio", { name: /Nested/ })).toBeChecked();
+  });
+
+  it("saves the labour rate with its basis", async () => {
+    const { user } = await renderEditor();
+    await selectTab(user, "Settings");
+
+    await pressButton(user, /Labour/);
+    await pressKeys(user, "1.5");
+    await user.press(screen.getByText("Per cut"));
+    await pressKeys(user, ["Save"]);
+
+    expect(await screen.findByText(/1\.50 a cut$/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,145 @@
+import { formatPartCode } from "@sheetwright/core/projects/partCode";
+import {
+  createPart,
+  createProjectInputs,
+  createSheet,
+} from "@sheetwright/core/test/factories";
+import { createUnsavedRun } from "@sheetwright/core/test/runFactories";
+import { screen, waitFor } from "@testing-library/react-native";
+import { addPart, pressButton, pressKeys } from "@/test/editorSteps";
+import { renderApp } from "@/test/renderApp";
+import { renderEditor } from "./test/renderEditor";
+
+function getCalculateButton() {
+  return screen.getByLabelText("Calculate");
+}
+
+describe("a part that does not fit", () => {
+  const parts = [createPart({ lengthMm: 2450 })];
+
+  it("says by how much and why", async () => {
+    await renderEditor({ parts });
+
+    expect(
+      screen.getByText(
+        "It is 30 mm too long. After 10 mm of trim on each edge, this sheet gives 2420 × 1200 mm.",
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it("blocks Calculate", async () => {
+    await renderEditor({ parts });
+
+    expect(screen.getByText("1 part does not fit")).toBeOnTheScreen();
+    expect(getCalculateButton()).toBeDisabled();
+  });
+
+  it("is fixed by a larger sheet of its material", async () => {
+    const { user } = await renderEditor({ parts });
+
+    await pressButton(user, "Add a larger sheet");
+    await pressKeys(user, [..."2800", "Add"]);
+
+    await waitFor(() => expect(getCalculateButton()).toBeEnabled());
+  });
+
+  it("is fixed by unlocking the grain when it fits rotated", async () => {
+    const { user } = await renderEditor({
+      sheets: [createSheet({ grain: "length" })],
+      parts: [createPart({ widthMm: 2000, grainLocked: true })],
+    });
+
+    await pressButton(user, "Unlock grain");
+
+    await waitFor(() => expect(getCalculateButton()).toBeEnabled());
+  });
+});
+
+describe("a material without a sheet", () => {
+  const parts = [
+    createPart({ material: "Oak" }),
+    createPart({ code: "B", material: "Oak" }),
+  ];
+
+  it("is fixed by adding its sheet", async () => {
+    const { user } = await renderEditor({ parts });
+
+    await pressButton(user, "Add its sheet");
+    await pressKeys(user, ["Add"]);
+
+    await waitFor(() => expect(getCalculateButton()).toBeEnabled());
+  });
+
+  it("is fixed by choosing another material for all its parts", async () => {
+    const { user } = await renderEditor({ parts });
+
+    await pressButton(user, "Choose material");
+    await user.press(screen.getByText("Birch · 18 mm"));
+
+    await waitFor(() => expect(getCalculateButton()).toBeEnabled());
+  });
+});
+
+describe("Calculate", () => {
+  it("asks first when the stock is certain to run out", async () => {
+    const { user, getPathname, editorUrl } = await renderEditor({
+      sheets: [createSheet({ qty: 1 })],
+      parts: [createPart({ qty: 30 })],
+    });
+
+    await user.press(getCalculateButton());
+
+    expect(
+      screen.getByText(/at least 2 more sheets of Birch · 18 mm/),
+    ).toBeOnTheScreen();
+    expect(getPathname()).toBe(editorUrl);
+  });
+});
+
+describe("after a run", () => {
+  const inputs = createProjectInputs();
+  const run = createUnsavedRun(inputs);
+
+  it("opens its result from the Calculate bar", async () => {
+    const { user, getPathname, editorUrl } = await renderEditor(inputs, [run]);
+
+    await pressButton(user, /View run 1/);
+
+    await waitFor(() =>
+      expect(getPathname()).toBe(`${editorUrl}/runs/${run.id}`),
+    );
+  });
+
+  it("marks the project as changed when a part is added", async () => {
+    const { user } = await renderEditor(inputs, [run]);
+
+    await addPart(user, { length: "50", width: "30" });
+
+    expect(screen.getByText("5 parts · changed since run 1")).toBeOnTheScreen();
+  });
+
+  it("does not mark the project as changed when the unit is switched", async () => {
+    const { user } = await renderEditor(inputs, [run]);
+
+    await user.press(screen.getByText("cm"));
+
+    await screen.findByLabelText(/60 × 40 cm/);
+    expect(screen.getByText("4 parts · 1 material")).toBeOnTheScreen();
+  });
+});
+
+it("renders only the visible rows of 5,000 parts", async () => {
+  const parts = Array.from({ length: 5000 }, (_, index) =>
+    createPart({ code: formatPartCode(index), sortIndex: index }),
+  );
+
+  await renderEditor({ parts });
+
+  expect(screen.getAllByLabelText(/^Part [A-Z]+,/).length).toBeLessThan(50);
+});
+
+it("explains a project that does not exist", async () => {
+  await renderApp({ initialUrl: "/projects/unknown" });
+
+  expect(await screen.findByText("This project is gone")).toBeOnTheScreen();
+});

@@ -1,0 +1,84 @@
+import { expect, test } from "@playwright/test";
+import {
+  addPart,
+  getField,
+  getPartRow,
+  selectTab,
+  selectUnit,
+  tapButton,
+  tapKeys,
+} from "./support/editorSteps";
+import { createProject, startAsGuest } from "./support/projectSteps";
+
+test.beforeEach(async ({ page }) => {
+  await startAsGuest(page);
+  await createProject(page);
+  await selectTab(page, "Parts");
+});
+
+test('a length of 12 3/8 inches is stored as 314.325 mm and shown as 12 3/8"', async ({
+  page,
+}) => {
+  await selectUnit(page, "in");
+  await tapButton(page, "Add part");
+  await tapKeys(page, ["1", "2", "3/8", "Next", "1", "0", "Next", "Add"]);
+  await tapButton(page, "Done");
+  await expect(getPartRow(page, "A")).toContainText('12 3/8"');
+
+  await page.reload();
+  await selectTab(page, "Parts");
+  await selectUnit(page, "mm");
+  await expect(getPartRow(page, "A")).toContainText("314.325");
+});
+
+test("a hardware keyboard enters parts with Tab and Enter", async ({
+  page,
+}) => {
+  await tapButton(page, "Add part");
+
+  for (const [length, width] of [
+    ["720", "560"],
+    ["564", "90"],
+  ]) {
+    await expect(getField(page, "Length")).toBeFocused();
+    for (const key of [...length, "Tab", ...width, "Tab", "2", "Enter"]) {
+      await page.keyboard.press(key);
+    }
+    await expect(page.getByText(`Added ${length} × ${width} mm`)).toBeVisible();
+  }
+});
+
+test("the keypad leaves the focus in the field", async ({ page }) => {
+  await tapButton(page, "Add part");
+
+  await tapKeys(page, ["6", "Next", "4"]);
+  await page.keyboard.type("5");
+  await tapKeys(page, "0");
+
+  await expect(getField(page, "Width")).toHaveValue("450");
+});
+
+test("typing replaces the value of a tapped field", async ({ page }) => {
+  await addPart(page, { length: "600", width: "400" });
+  await getPartRow(page, "A").tap();
+
+  await getField(page, "Width").tap();
+  await page.keyboard.type("350");
+
+  await expect(getField(page, "Width")).toHaveValue("350");
+});
+
+test("a swipe reveals Delete", async ({ page }) => {
+  await addPart(page, { length: "600", width: "400" });
+  const row = getPartRow(page, "A");
+
+  await row.dragTo(row, {
+    sourcePosition: { x: 350, y: 20 },
+    targetPosition: { x: 150, y: 20 },
+    steps: 10,
+    force: true,
+  });
+  await tapButton(page, "Delete");
+
+  await expect(page.getByText("List your parts")).toBeVisible();
+});
