@@ -34,12 +34,15 @@ export const PUSH_PATHS = {
 const entityTypeSchema = z.enum(Object.keys(ENTITIES) as EntityType[]);
 const fieldValuesSchema = z.record(z.string().regex(/^\w{1,64}$/), z.unknown());
 
+/** PostgreSQL returns UUIDs in lower case, and the server compares them as text. */
+const lowerCaseIdSchema = idSchema.lowercase();
+
 /** The server validates the values per operation, so that one bad value rejects only its own operation. */
 export const syncOperationSchema = z.object({
-  operationId: idSchema,
+  operationId: lowerCaseIdSchema,
   entityType: entityTypeSchema,
-  parentId: idSchema.nullable(),
-  entityId: idSchema,
+  parentId: lowerCaseIdSchema.nullable(),
+  entityId: lowerCaseIdSchema,
   previousValues: fieldValuesSchema.nullable(),
   changedValues: fieldValuesSchema,
 });

@@ -1,0 +1,59 @@
+import { secondsInDay } from "date-fns/constants";
+import { cors } from "hono/cors";
+import { secureHeaders } from "hono/secure-headers";
+import { listWebsiteOrigins } from "./config";
+import type { ServerDependencies } from "./dependencies";
+import { accountRoutes } from "./features/accounts/routes";
+import { appLinkRoutes } from "./features/appLinks/routes";
+import { authRoutes } from "./features/auth/routes";
+import { billingRoutes } from "./features/billing/routes";
+import { healthRoutes } from "./features/health/routes";
+import { invitationRoutes } from "./features/invitations/routes";
+import { oauthRoutes } from "./features/oauth/routes";
+import { planRoutes } from "./features/plans/routes";
+import { projectRoutes } from "./features/projects/routes";
+import { runRoutes } from "./features/runs/routes";
+import { syncRoutes } from "./features/sync/routes";
+import { workspaceRoutes } from "./features/workspaces/routes";
+import { limitBodySize } from "./http/bodyLimit";
+import { handleError, handleNotFound } from "./http/errorHandlers";
+import { logRequest } from "./http/requestLog";
+import { createRouter, type Router } from "./http/router";
+
+const FEATURE_ROUTERS = [
+  healthRoutes,
+  appLinkRoutes,
+  authRoutes,
+  oauthRoutes,
+  accountRoutes,
+  workspaceRoutes,
+  invitationRoutes,
+  projectRoutes,
+  syncRoutes,
+  runRoutes,
+  planRoutes,
+  billingRoutes,
+];
+
+export function createApp(dependencies: ServerDependencies): Router {
+  const app = createRouter();
+  app.use((context, next) => {
+    context.set("dependencies", dependencies);
+    return next();
+  });
+  app.use(
+    logRequest,
+    // The website's sign-in popup passes through the OAuth relay and must keep its opener.
+    secureHeaders({ crossOriginOpenerPolicy: false }),
+    cors({
+      origin: listWebsiteOrigins(dependencies.config),
+      exposeHeaders: ["Retry-After"],
+      maxAge: secondsInDay,
+    }),
+    limitBodySize,
+  );
+  for (const router of FEATURE_ROUTERS) app.route("/", router);
+  app.notFound(handleNotFound);
+  app.onError(handleError);
+  return app;
+}

@@ -1,0 +1,23 @@
+import { index, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { timestamptz } from "../../database/columns";
+import { authorReference } from "../accounts/tables";
+import { memberRole, workspaceReference } from "../workspaces/tables";
+
+/** Accepting or cancelling an invitation deletes its row. */
+export const invitations = pgTable(
+  "invitations",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    workspaceId: workspaceReference(),
+    email: text().notNull(),
+    role: memberRole().notNull(),
+    tokenHash: text().notNull().unique("invitations_token_hash_unique"),
+    invitedBy: authorReference(),
+    sentAt: timestamptz().notNull(),
+    expiresAt: timestamptz().notNull(),
+  },
+  (table) => [
+    uniqueIndex().on(table.workspaceId, table.email),
+    index().on(table.invitedBy),
+  ],
+);

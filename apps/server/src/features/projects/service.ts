@@ -1,0 +1,34 @@
+import type { FeedRecord } from "@sheetwright/core/api/sync";
+import { and, desc, eq, isNull, sql } from "drizzle-orm";
+import type { Database } from "../../database/database";
+import { runs } from "../runs/tables";
+import {
+  type JsonRecordRow,
+  parseRecordRow,
+  selectRecords,
+  unionAll,
+} from "../sync/recordQueries";
+import { buildFeedRecord } from "../sync/storedRecord";
+import { type MemberKey, requireMember } from "../workspaces/access";
+
+/** Resolves to the workspace's projects and the latest run of each: all that the project list shows. */
+export async function listProjectRecords(
+  database: Database,
+  member: MemberKey,
+): Promise<FeedRecord[]> {
+  await requireMember(database, member);
+
+  const { workspaceId } = member;
+  const latestRunIds = database
+    .selectDistinctOn([runs.parentId], { id: runs.id })
+    .from(runs)
+    .where(and(eq(runs.workspaceId, workspaceId), isNull(runs.deletedAt)))
+    .orderBy(runs.parentId, desc(runs.number));
+  const { rows } = await database.execute<JsonRecordRow>(
+    unionAll([
+      selectRecords("project", workspaceId, sql`true`),
+      selectRecords("run", workspaceId, sql`id in ${latestRunIds}`),
+    ]),
+  );
+  return rows.map((row) => buildFeedRecord(parseRecordRow(row)));
+}

@@ -1,0 +1,110 @@
+import { MAX_QTY } from "@sheetwright/core/records/fields";
+import { LABOUR_BASES } from "@sheetwright/core/records/project";
+import { CUT_TYPES } from "@sheetwright/solver/model/job";
+import { isNotNull } from "drizzle-orm";
+import {
+  bigint,
+  boolean,
+  check,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uniqueIndex,
+  uuid,
+} from "drizzle-orm/pg-core";
+import { decimal, isBetween } from "../../database/columns";
+import { lengthUnit } from "../accounts/tables";
+import { hasValidSize, panelColumns, sheetColumns } from "../materials/tables";
+import {
+  buildParentKey,
+  buildRecordConstraints,
+  recordColumns,
+} from "../sync/recordTable";
+import { workspaceReference } from "../workspaces/tables";
+
+export const cutType = pgEnum("cut_type", CUT_TYPES);
+export const labourBasis = pgEnum("labour_basis", LABOUR_BASES);
+
+export const projects = pgTable(
+  "projects",
+  {
+    ...recordColumns(),
+    name: text().notNull(),
+    unit: lengthUnit().notNull(),
+    cutType: cutType().notNull(),
+    useRemnants: boolean().notNull(),
+    bandPricePerM: decimal(),
+    labourRate: decimal(),
+    labourBasis: labourBasis().notNull(),
+    marginPct: decimal().notNull(),
+    isSample: boolean().notNull(),
+  },
+  (table) => [
+    ...buildRecordConstraints(table),
+    index().on(table.deletedAt).where(isNotNull(table.deletedAt)),
+  ],
+);
+
+export const stockSheets = pgTable(
+  "stock_sheets",
+  {
+    ...recordColumns(),
+    parentId: uuid("project_id").notNull(),
+    ...sheetColumns(),
+    qty: integer(),
+    sortIndex: doublePrecision().notNull(),
+  },
+  (table) => [
+    ...buildRecordConstraints(table),
+    buildParentKey("stock_sheets_project_fk", table, projects),
+    index().on(table.workspaceId, table.parentId),
+    check("stock_sheets_size_check", hasValidSize(table)),
+    check("stock_sheets_qty_check", isBetween(table.qty, 1, MAX_QTY)),
+  ],
+);
+
+export const parts = pgTable(
+  "parts",
+  {
+    ...recordColumns(),
+    parentId: uuid("project_id").notNull(),
+    code: text().notNull(),
+    name: text().notNull(),
+    groupName: text().notNull(),
+    ...panelColumns(),
+    qty: integer().notNull(),
+    shapeId: smallint().notNull(),
+    shapeParams: jsonb().notNull(),
+    grainLocked: boolean().notNull(),
+    rotationAllowed: boolean().notNull(),
+    bandEdges: jsonb().notNull(),
+    sortIndex: doublePrecision().notNull(),
+  },
+  (table) => [
+    ...buildRecordConstraints(table),
+    buildParentKey("parts_project_fk", table, projects),
+    index().on(table.workspaceId, table.parentId),
+    check("parts_size_check", hasValidSize(table)),
+    check("parts_qty_check", isBetween(table.qty, 1, MAX_QTY)),
+  ],
+);
+
+/** What remains of a purged project. The feed reports it, and its ID accepts no more operations. */
+export const projectTombstones = pgTable(
+  "project_tombstones",
+  {
+    workspaceId: workspaceReference(),
+    id: uuid().notNull(),
+    revision: bigint({ mode: "number" }).notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.workspaceId, table.id] }),
+    uniqueIndex().on(table.workspaceId, table.revision),
+  ],
+);

@@ -1,0 +1,27 @@
+import { PUSH_PATHS, RUN_UPLOAD_PATH } from "@sheetwright/core/api/sync";
+import type { MiddlewareHandler } from "hono";
+import { bodyLimit } from "hono/body-limit";
+import { ApiError } from "./apiError";
+
+const SYNC_PATHS = new Set<string>([
+  ...Object.values(PUSH_PATHS),
+  RUN_UPLOAD_PATH,
+]);
+
+function rejectBody(): never {
+  throw new ApiError(
+    "payload_too_large",
+    "This is too large to send to the server.",
+  );
+}
+
+const limitDefaultBody = bodyLimit({ maxSize: 64 * 1024, onError: rejectBody });
+const limitSyncBody = bodyLimit({
+  maxSize: 16 * 1024 * 1024,
+  onError: rejectBody,
+});
+
+export const limitBodySize: MiddlewareHandler = (context, next) =>
+  SYNC_PATHS.has(context.req.path)
+    ? limitSyncBody(context, next)
+    : limitDefaultBody(context, next);

@@ -1,0 +1,22 @@
+import { once } from "node:events";
+import type { AddressInfo } from "node:net";
+import { serve } from "@hono/node-server";
+
+interface HttpServer {
+  port: number;
+  /** Stops accepting connections and resolves when the requests in progress have been answered. */
+  close: () => Promise<void>;
+}
+
+export async function startHttpServer(
+  options: Parameters<typeof serve>[0],
+): Promise<HttpServer> {
+  const server = serve(options);
+  await once(server, "listening");
+  return {
+    port: (server.address() as AddressInfo).port,
+    close: async () => {
+      await once(server.close(), "close");
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import { existsSync } from "node:fs";
+import { userInfo } from "node:os";
+import { Client, escapeIdentifier } from "pg";
+
+/** Debian asks for a password over TCP, and trusts the current user on this socket. */
+const DEBIAN_SOCKET_DIRECTORY = "/var/run/postgresql";
+
+/** Returns `DATABASE_URL`, or else the address of a database on this machine, as the current user. */
+export function getLocalDatabaseUrl(): string {
+  if (process.env.DATABASE_URL) return process.env.DATABASE_URL;
+
+  const url = new URL("postgresql://localhost/sheetwright_dev");
+  url.username = userInfo().username;
+  if (existsSync(DEBIAN_SOCKET_DIRECTORY))
+    url.searchParams.set("host", DEBIAN_SOCKET_DIRECTORY);
+  return url.href;
+}
+
+export function replaceDatabaseName(
+  databaseUrl: string,
+  databaseName: string,
+): string {
+  const url = new URL(databaseUrl);
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}
+
+export function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+/** Runs `statement` in the maintenance database of the server of `databaseUrl`. Resolves to the row count. */
+async function runAdminStatement(
+  databaseUrl: string,
+  statement: string,
+  values: string[] = [],
+): Promise<number | null> {
+  const client = new Client(replaceDatabaseName(databaseUrl, "postgres"));
+  try {
+    await client.connect();
+    return (await client.query(statement, values)).rowCount;
+  } finally {
+    await client.end();
+  }
+}
+
+export async function createMissingDatabase(
+  databaseUrl: string,
+): Promise<void> {
+  const name = getDatabaseName(databaseUrl);
+  const rowCount = await runAdminStatement(
+    databaseUrl,
+    "select from pg_database where datname = $1",
+    [name],
+  );
+  if (rowCount === 0)
+    await runAdminStatement(
+      databaseUrl,
+      `create database ${escapeIdentifier(name)} template template0 encoding 'UTF8'`,
+    );
+}
+
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  const name = escapeIdentifier(getDatabaseName(databaseUrl));
+  await runAdminStatement(
+    databaseUrl,
+    `drop database if exists ${name} with (force)`,
+  );
+}
