@@ -47,14 +47,13 @@ export async function startMailServer(
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
     onData(stream, session, callback) {
-      parseMessage(stream, session.envelope.rcptTo[0].address).then(
-        (message) => {
+      parseMessage(stream, session.envelope.rcptTo[0].address)
+        .then((message) => {
           lastMessages.set(message.to, message);
           onMessage?.(message);
           callback();
-        },
-        callback,
-      );
+        })
+        .catch(callback);
     },
   });
   const listener = smtpServer.listen(port, "127.0.0.1");

@@ -20,10 +20,10 @@ import { TEST_LOGINS, type TestLogin } from "./testLogins";
 const PLAN_DAY_COUNT = 3650;
 
 function seedLogin(
-  { database }: ServerDependencies,
+  { database, getCurrentTime }: ServerDependencies,
   { email, displayName, plan }: TestLogin,
 ): Promise<ResolvedUser> {
-  const now = new Date();
+  const now = getCurrentTime();
   return database.transaction(async (transaction) => {
     const user = await findOrCreateUser(
       transaction,
@@ -46,8 +46,8 @@ async function seedTeam(
   adminId: string,
   memberId: string,
 ): Promise<void> {
-  const { database } = dependencies;
-  const now = new Date();
+  const { database, getCurrentTime } = dependencies;
+  const now = getCurrentTime();
   const { ownWorkspaceId: workspaceId } = await getAccount(
     database,
     adminId,

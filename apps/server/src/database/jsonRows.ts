@@ -3,7 +3,7 @@ import { toSnakeCase } from "drizzle-orm/casing";
 import { getTableConfig, type PgTable } from "drizzle-orm/pg-core";
 
 /** A row by its Drizzle property names. */
-export type Row = Record<string, unknown>;
+type Row = Record<string, unknown>;
 
 /**
  * Moves the rows of one table as JSON. Any number of rows then takes one statement with

@@ -23,10 +23,3 @@ export class ApiError extends Error {
     this.retryAfterSeconds = options.retryAfterSeconds;
   }
 }
-
-export function createValidationError({ issues }: z.ZodError): ApiError {
-  const [{ message, path }] = issues;
-  return new ApiError("invalid_request", message, {
-    field: path.join(".") || undefined,
-  });
-}

@@ -2,7 +2,7 @@ import type { HttpBindings } from "@hono/node-server";
 import { OpenAPIHono } from "@hono/zod-openapi";
 import type { z } from "zod";
 import type { ServerDependencies } from "../dependencies";
-import { createValidationError } from "./apiError";
+import { ApiError } from "./apiError";
 
 export interface AppEnv {
   Bindings: HttpBindings;
@@ -20,7 +20,11 @@ export const NO_CONTENT_RESPONSE = { 204: { description: "No content" } };
 export function createRouter(): Router {
   return new OpenAPIHono<AppEnv>({
     defaultHook: (result) => {
-      if (!result.success) throw createValidationError(result.error);
+      if (result.success) return;
+      const [{ message, path }] = result.error.issues;
+      throw new ApiError("invalid_request", message, {
+        field: path.join(".") || undefined,
+      });
     },
   });
 }

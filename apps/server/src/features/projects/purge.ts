@@ -23,15 +23,13 @@ async function purgeWorkspaceProjects(
     workspaceId,
     purgedProjects.length,
   );
-  await transaction
-    .insert(projectTombstones)
-    .values(
-      purgedProjects.map(({ id }, index) => ({
-        workspaceId,
-        id,
-        revision: firstRevision + index,
-      })),
-    );
+  await transaction.insert(projectTombstones).values(
+    purgedProjects.map(({ id }, index) => ({
+      workspaceId,
+      id,
+      revision: firstRevision + index,
+    })),
+  );
   return purgedProjects.length;
 }
 

@@ -5,7 +5,7 @@ import type {
   SyncOperation,
 } from "@sheetwright/core/records/operation";
 import type { z } from "zod";
-import { ApiError, createValidationError } from "../../http/apiError";
+import { ApiError } from "../../http/apiError";
 import {
   buildDeletionConflict,
   type Conflict,
@@ -40,8 +40,13 @@ function parseValues(
   values: FieldValues,
 ): FieldValues {
   const result = schema.safeParse(values);
-  if (!result.success) throw createValidationError(result.error);
-  return result.data;
+  if (result.success) return result.data;
+
+  // The rejection is stored, and deeper path segments can be any text that the client sent.
+  const [{ message, path }] = result.error.issues;
+  throw new ApiError("invalid_request", message, {
+    field: path[0]?.toString(),
+  });
 }
 
 function validateReferences(

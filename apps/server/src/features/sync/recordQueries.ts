@@ -1,7 +1,6 @@
 import type { EntityType } from "@sheetwright/core/records/entities";
 import { type SQL, sql } from "drizzle-orm";
 import type { Transaction } from "../../database/database";
-import type { Row } from "../../database/jsonRows";
 import { allocateRevisions } from "../workspaces/access";
 import { ENTITY_DEFINITIONS, ENTITY_TYPES } from "./entityDefinitions";
 import type { RecordKey, StoredRecord } from "./storedRecord";
@@ -91,19 +90,17 @@ export async function writeRecords(
     workspaceId,
     records.length,
   );
-  const rows = records.map(
-    ({ values, ...record }, index): Row => ({
-      ...values,
-      ...record,
-      workspaceId,
-      revision: firstRevision + index,
-    }),
-  );
+  const revisedRecords = records.map((record, index) => ({
+    ...record,
+    revision: firstRevision + index,
+  }));
   for (const entityType of ENTITY_TYPES) {
-    const entityRows = rows.filter((row) => row.entityType === entityType);
-    if (entityRows.length > 0) {
+    const rows = revisedRecords
+      .filter((record) => record.entityType === entityType)
+      .map((record) => ({ ...record, ...record.values, workspaceId }));
+    if (rows.length > 0) {
       await transaction.execute(
-        ENTITY_DEFINITIONS[entityType].codec.buildUpsert(entityRows),
+        ENTITY_DEFINITIONS[entityType].codec.buildUpsert(rows),
       );
     }
   }

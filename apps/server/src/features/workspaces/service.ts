@@ -23,14 +23,12 @@ export async function createOwnWorkspace(
       createdAt: now,
     })
     .returning();
-  await transaction
-    .insert(memberships)
-    .values({
-      workspaceId: workspace.id,
-      userId: user.id,
-      role: "admin",
-      joinedAt: now,
-    });
+  await transaction.insert(memberships).values({
+    workspaceId: workspace.id,
+    userId: user.id,
+    role: "admin",
+    joinedAt: now,
+  });
 }
 
 export function listWorkspaces(

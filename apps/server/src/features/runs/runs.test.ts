@@ -1,0 +1,134 @@
+import {
+  buildDeleteChange,
+  buildUpdateChange,
+} from "@sheetwright/core/records/changes";
+import { getRunCollection } from "@sheetwright/core/records/collections";
+import { createUnsavedRun } from "@sheetwright/core/test/runFactories";
+import { describe, expect, it } from "vitest";
+import { createRunUpload } from "../../test/factories";
+import { setUpTestServer } from "../../test/testServer";
+
+const server = setUpTestServer();
+
+async function createWorkspace() {
+  const user = await server.signIn();
+  const inputs = await user.pushProject();
+  return { user, inputs, run: createUnsavedRun(inputs) };
+}
+
+describe("POST /runs", () => {
+  it("numbers concurrent uploads of the same provisional number", async () => {
+    const { user, inputs } = await createWorkspace();
+
+    await Promise.all(
+      Array.from({ length: 3 }, () => user.uploadRun(createUnsavedRun(inputs))),
+    );
+
+    expect((await user.pullRecords("run")).map(({ number }) => number)).toEqual(
+      [1, 2, 3],
+    );
+  });
+
+  it("lets a teammate download the content unchanged", async () => {
+    const { user, run } = await createWorkspace();
+    const teammate = await server.addMember(user);
+    await user.uploadRun(run);
+
+    const { body } = await teammate.get(
+      `/runs/${run.id}/content?workspaceId=${user.workspaceId}`,
+    );
+
+    expect(body).toEqual(run.content);
+  });
+
+  it("answers a retry as it answered the upload", async () => {
+    const { user, run } = await createWorkspace();
+    const request = createRunUpload(user.workspaceId, run);
+    const { body } = await user.post("/runs", request);
+
+    expect((await user.post("/runs", request)).body).toEqual(body);
+    expect(await user.pullRecords("run")).toMatchObject([{ number: 1 }]);
+  });
+
+  it.each([
+    ["overlapping parts", ([first, , ...others]) => [first, first, ...others]],
+    ["a missing part", ([, ...others]) => others],
+    ["more than 20,000 parts", ([first]) => Array(20_001).fill(first)],
+  ])("rejects a layout with %s", async (_, changePlacements) => {
+    const { user, run } = await createWorkspace();
+    const [layout] = run.content.layouts;
+    layout.placements = changePlacements(layout.placements);
+
+    const { result } = await user.uploadRun(run);
+
+    expect(result).toMatchObject({ error: { code: "invalid_layout" } });
+  });
+
+  it("rejects a run of another workspace's project", async () => {
+    const { run } = await createWorkspace();
+
+    const { result } = await (await server.signIn()).uploadRun(run);
+
+    expect(result).toMatchObject({
+      error: { code: "not_found", field: "parentId" },
+    });
+  });
+
+  it("rejects an edit of another workspace's run", async () => {
+    const other = await createWorkspace();
+    await other.user.uploadRun(other.run);
+    const { user, run } = await createWorkspace();
+
+    const { result } = await user.uploadRun({
+      ...run,
+      kind: "edited",
+      parentRunId: other.run.id,
+    });
+
+    expect(result).toMatchObject({
+      error: { code: "not_found", field: "parentRunId" },
+    });
+  });
+});
+
+describe("a run in PUT /projects", () => {
+  async function createUploadedRun() {
+    const { user, run } = await createWorkspace();
+    await user.uploadRun(run);
+    const [record] = await user.pullRecords("run");
+    return { user, record, collection: getRunCollection(run.projectId) };
+  }
+
+  it("cannot be created without its content", async () => {
+    const { user, run } = await createWorkspace();
+    const { workspaceId, operation } = createRunUpload(user.workspaceId, run);
+
+    expect(
+      (await user.put("/projects", { workspaceId, operations: [operation] }))
+        .status,
+    ).toBe(400);
+  });
+
+  it("cannot be edited", async () => {
+    const { user, record, collection } = await createUploadedRun();
+
+    const results = await user.pushChanges([
+      buildUpdateChange(collection, record, { yieldPct: 99 }),
+    ]);
+
+    expect(results).toMatchObject([{ status: "rejected" }]);
+  });
+
+  it("is deleted under its provisional number without a conflict", async () => {
+    const { user, record, collection } = await createUploadedRun();
+
+    await user.pushChanges([
+      buildDeleteChange(collection, { ...record, number: 7 }, new Date()),
+    ]);
+
+    expect(await user.pullRecords("run")).toMatchObject([
+      { deletedAt: expect.any(String) },
+    ]);
+    expect(await user.pullRecords("syncConflict")).toEqual([]);
+  });
+});

@@ -1,0 +1,152 @@
+import { createProjectInputs } from "@sheetwright/core/test/factories";
+import { describe, expect, it } from "vitest";
+import { createEmail, createProjectOperations } from "../../test/factories";
+import { setUpTestServer } from "../../test/testServer";
+
+const server = setUpTestServer();
+
+const getMemberPath = ({ workspaceId, userId }) =>
+  `/workspaces/${workspaceId}/members/${userId}`;
+
+async function createTeam(role = "member") {
+  const admin = await server.signIn();
+  return {
+    admin,
+    workspaceId: admin.workspaceId,
+    member: await server.addMember(admin, role),
+  };
+}
+
+describe.each([
+  [
+    "rename the workspace",
+    (user, { workspaceId }) =>
+      user.patch(`/workspaces/${workspaceId}`, { name: "Oakline" }),
+  ],
+  [
+    "invite",
+    (user, { workspaceId }) =>
+      user.post("/invites", {
+        workspaceId,
+        email: createEmail(),
+        role: "member",
+      }),
+  ],
+  [
+    "resend an invitation",
+    async (user, { admin }) =>
+      user.post(`/invites/${(await server.invite(admin)).id}/resend`),
+  ],
+  [
+    "cancel an invitation",
+    async (user, { admin }) =>
+      user.delete(`/invites/${(await server.invite(admin)).id}`),
+  ],
+  [
+    "change a role",
+    (user, { member }) => user.patch(getMemberPath(member), { role: "admin" }),
+  ],
+  [
+    "remove another member",
+    async (user, { admin }) =>
+      user.delete(getMemberPath(await server.addMember(admin))),
+  ],
+])("permission to %s", (_, performAction) => {
+  it("is given to an admin", async () => {
+    const team = await createTeam();
+
+    expect((await performAction(team.admin, team)).errorCode).toBeNull();
+  });
+
+  it("is refused to a member", async () => {
+    const team = await createTeam();
+
+    expect((await performAction(team.member, team)).errorCode).toBe(
+      "admin_required",
+    );
+  });
+});
+
+describe("a team", () => {
+  it("appears in a member's account with its name, role and size", async () => {
+    const { admin, member, workspaceId } = await createTeam();
+    await admin.patch(`/workspaces/${workspaceId}`, { name: "Oakline" });
+
+    expect((await member.getAccount()).workspaces).toContainEqual({
+      id: workspaceId,
+      name: "Oakline",
+      role: "member",
+      memberCount: 2,
+      adminCount: 1,
+    });
+  });
+
+  it("lets a member leave", async () => {
+    const { admin, member } = await createTeam();
+
+    await member.delete(getMemberPath(member));
+
+    expect((await admin.getTeam()).members).toMatchObject([
+      { userId: admin.userId },
+    ]);
+  });
+
+  it("answers a removed member's push with not_member", async () => {
+    const { admin, member, workspaceId } = await createTeam();
+    await admin.delete(getMemberPath(member));
+
+    const response = await member.put("/projects", {
+      workspaceId,
+      operations: createProjectOperations(createProjectInputs()),
+    });
+
+    expect(response).toMatchObject({ status: 403, errorCode: "not_member" });
+  });
+
+  it("cancels the invitations of a removed admin", async () => {
+    const { admin, member } = await createTeam("admin");
+    await server.invite(member);
+
+    await admin.delete(getMemberPath(member));
+
+    expect((await admin.getTeam()).invitations).toEqual([]);
+  });
+
+  it("gives a new workspace to a user who leaves their own", async () => {
+    const { admin, workspaceId } = await createTeam("admin");
+
+    await admin.delete(getMemberPath(admin));
+
+    const { ownWorkspaceId, workspaces } = await admin.getAccount();
+    expect(ownWorkspaceId).not.toBe(workspaceId);
+    expect(workspaces).toMatchObject([{ id: ownWorkspaceId, role: "admin" }]);
+  });
+});
+
+describe("the last admin", () => {
+  it("cannot leave", async () => {
+    const { admin } = await createTeam();
+
+    expect((await admin.delete(getMemberPath(admin))).errorCode).toBe(
+      "last_admin",
+    );
+  });
+
+  it("cannot become a member", async () => {
+    const { admin } = await createTeam();
+
+    expect(
+      (await admin.patch(getMemberPath(admin), { role: "member" })).errorCode,
+    ).toBe("last_admin");
+  });
+
+  it("remains when two admins leave at once", async () => {
+    const { admin, member } = await createTeam("admin");
+
+    const responses = await Promise.all(
+      [admin, member].map((user) => user.delete(getMemberPath(user))),
+    );
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([204, 409]);
+  });
+});
