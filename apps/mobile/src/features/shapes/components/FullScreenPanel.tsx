@@ -16,12 +16,12 @@ export function FullScreenPanel({
   onClose,
   children,
 }: FullScreenPanelProps): ReactElement {
-  const { panelStyle, measurePanel } = usePanelMotion("bottom", onClose);
+  const { motionStyle, measurePanel } = usePanelMotion("bottom", onClose);
 
   return (
     <Animated.View
       onLayout={measurePanel}
-      style={[StyleSheet.absoluteFill, panelStyle]}
+      style={[StyleSheet.absoluteFill, motionStyle]}
     >
       <Screen role="dialog" aria-label={label} className="overflow-hidden">
         {children}

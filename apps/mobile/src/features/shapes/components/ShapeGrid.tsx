@@ -1,5 +1,5 @@
 import type { Shape } from "@sheetwright/core/shapes/shape";
-import { type ReactElement, useRef } from "react";
+import { memo, type ReactElement, useRef } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { ShapeTile } from "./ShapeTile";
 
@@ -13,8 +13,8 @@ interface ShapeGridProps {
   onSelect: (shape: Shape) => void;
 }
 
-/** A scrolling grid of ShapeTiles that opens with the selected one in view. */
-export function ShapeGrid({
+/** A scrolling grid of ShapeTiles that opens with the selected one in view. Memoized, so key presses skip it. */
+export const ShapeGrid = memo(function ShapeGrid({
   shapes,
   selectedShape,
   width,
@@ -65,4 +65,4 @@ export function ShapeGrid({
       </View>
     </ScrollView>
   );
-}
+});

@@ -3,7 +3,7 @@ import { fitOutline } from "@sheetwright/core/shapes/placeOutline";
 import { getSampleGeometry, type Shape } from "@sheetwright/core/shapes/shape";
 import { formatOutlinePath } from "@sheetwright/core/shapes/svgPath";
 import { clsx } from "clsx";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import Svg, { Path } from "react-native-svg";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
@@ -17,11 +17,7 @@ interface ShapeIconProps {
   selected: boolean;
 }
 
-// Memoized because every key press renders the grid again.
-const ShapeIcon = memo(function ShapeIcon({
-  shape,
-  selected,
-}: ShapeIconProps): ReactElement {
+function ShapeIcon({ shape, selected }: ShapeIconProps): ReactElement {
   const { accent, gray } = useThemeColors();
   const outline = fitOutline(
     buildOutline(getSampleGeometry(shape)),
@@ -42,7 +38,7 @@ const ShapeIcon = memo(function ShapeIcon({
       />
     </Svg>
   );
-});
+}
 
 interface ShapeTileProps extends ShapeIconProps {
   onSelect: (shape: Shape) => void;

@@ -10,7 +10,7 @@ import {
   suggestParameterTexts,
 } from "@sheetwright/core/shapes/shapeForm";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { Keyboard } from "react-native";
 import {
@@ -69,10 +69,11 @@ export function useShapeForm(
     () => schema.safeParse(values).data ?? null,
     [schema, values],
   );
-  const { issue, isIssueVisible, lastValidGeometry } = useShapeValidation(
+  const { issue, isIssueSettled, lastValidGeometry } = useShapeValidation(
     geometry,
     unit,
   );
+  const visibleIssue = isIssueSettled || !isKeypadVisible ? issue : null;
 
   const defaultTexts = suggestParameterTexts(
     shape,
@@ -106,10 +107,10 @@ export function useShapeForm(
     keypad.handleFocus(name);
   }
 
-  function hideKeypad(): void {
+  const hideKeypad = useCallback((): void => {
     Keyboard.dismiss();
     setIsKeypadVisible(false);
-  }
+  }, []);
 
   function submitForm(): void {
     if (!geometry) setIsKeypadVisible(true);
@@ -117,16 +118,20 @@ export function useShapeForm(
     else keypad.submitForm();
   }
 
-  function selectShape(nextShape: Shape): void {
-    hideKeypad();
-    if (nextShape === shape) return;
-    setShape(nextShape);
-    const { lengthMm, widthMm } = form.getValues();
-    form.reset(
-      { ...getShapeFormValues(nextShape, unit, draft), lengthMm, widthMm },
-      { keepDirty: true },
-    );
-  }
+  const { getValues, reset } = form;
+  const selectShape = useCallback(
+    (nextShape: Shape): void => {
+      hideKeypad();
+      if (nextShape === shape) return;
+      setShape(nextShape);
+      const { lengthMm, widthMm } = getValues();
+      reset(
+        { ...getShapeFormValues(nextShape, unit, draft), lengthMm, widthMm },
+        { keepDirty: true },
+      );
+    },
+    [shape, unit, draft, hideKeypad, getValues, reset],
+  );
 
   return {
     shape,
@@ -138,8 +143,8 @@ export function useShapeForm(
       activeName,
       getText,
       getError: (name) =>
-        isIssueVisible && issue?.fieldKey === name
-          ? issue.message
+        visibleIssue?.fieldKey === name
+          ? visibleIssue.message
           : keypad.getError(name),
       focusField,
       handleFocus,

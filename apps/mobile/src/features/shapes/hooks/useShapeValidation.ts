@@ -11,7 +11,8 @@ const ISSUE_DELAY_MS = 900;
 
 interface ShapeValidation {
   issue: ShapeIssue | null;
-  isIssueVisible: boolean;
+  /** False until `issue` has been unchanged for ISSUE_DELAY_MS. */
+  isIssueSettled: boolean;
   lastValidGeometry: PartGeometry | null;
 }
 
@@ -35,7 +36,7 @@ export function useShapeValidation(
 
   return {
     issue,
-    isIssueVisible: message === settledMessage,
+    isIssueSettled: message === settledMessage,
     lastValidGeometry,
   };
 }
