@@ -1,32 +1,33 @@
 import { expect, type Locator, type Page } from "@playwright/test";
+import { tapButton } from "./editorSteps";
 
 const CALCULATION_TIMEOUT_MS = 30_000;
 
 /** Opens the app on a new device and leaves Welcome without an account. */
 export async function startAsGuest(page: Page): Promise<void> {
   await page.goto("/");
-  await page.getByRole("button", { name: "Try once" }).tap();
+  await tapButton(page, /^Try once/);
   await expect(page.getByText("Create your first project")).toBeVisible();
 }
 
 /** Starts on Projects and ends in the editor. Without `name`, it accepts the suggested name. */
 export async function createProject(page: Page, name?: string): Promise<void> {
-  await page.getByRole("button", { name: "New project" }).tap();
+  await tapButton(page, "New project");
   if (name)
     await page.getByRole("textbox", { name: "Project name" }).fill(name);
-  await page.getByRole("button", { name: "Create project" }).tap();
+  await tapButton(page, "Create project");
   await expect(page).toHaveURL(/\/projects\/[^/]+$/);
 }
 
 /** Starts on the empty Projects screen and ends on the sample's Result. */
 export async function openSampleKitchen(page: Page): Promise<void> {
-  await page.getByRole("button", { name: "Open a sample kitchen" }).tap();
+  await tapButton(page, "Open a sample kitchen");
   await expect(page).toHaveURL(/\/runs\//, { timeout: CALCULATION_TIMEOUT_MS });
 }
 
 export async function navigateBack(page: Page): Promise<void> {
   const previousUrl = page.url();
-  await page.getByRole("button", { name: "Back", exact: true }).tap();
+  await tapButton(page, "Back");
   await expect(page).not.toHaveURL(previousUrl);
 }
 
@@ -34,7 +35,7 @@ export async function openDrawerEntry(
   page: Page,
   label: string,
 ): Promise<void> {
-  await page.getByRole("button", { name: "Open menu" }).tap();
+  await tapButton(page, "Open menu");
   await page
     .getByRole("dialog", { name: "Menu" })
     .getByRole("button", { name: label })
@@ -52,8 +53,6 @@ export async function selectProjectOption(
   name: string,
   option: "Rename" | "Duplicate" | "Delete",
 ): Promise<void> {
-  await page
-    .getByRole("button", { name: `Options for ${name}`, exact: true })
-    .tap();
+  await tapButton(page, `Options for ${name}`);
   await page.getByRole("dialog").getByRole("button", { name: option }).tap();
 }

@@ -1,7 +1,5 @@
-import { differenceInCalendarISOWeeks } from "date-fns/differenceInCalendarISOWeeks";
-import { format } from "date-fns/format";
-import { isSameYear } from "date-fns/isSameYear";
 import type { Project } from "../records/project";
+import { formatPeriod } from "../text/formatDate";
 import type { LengthUnit } from "../units/lengthUnit";
 
 export const PROJECT_SORT_KEYS = ["updatedAt", "createdAt", "name"] as const;
@@ -27,14 +25,6 @@ function sortProjects(
       ? NAME_COLLATOR.compare(a.name, b.name)
       : Date.parse(b[sortKey]) - Date.parse(a[sortKey]),
   );
-}
-
-function formatPeriod(timestamp: string, now: Date): string {
-  // Negative when `timestamp` comes from a clock that is ahead of this device's.
-  const weekCount = differenceInCalendarISOWeeks(now, timestamp);
-  if (weekCount <= 0) return "This week";
-  if (weekCount === 1) return "Last week";
-  return format(timestamp, isSameYear(timestamp, now) ? "MMMM" : "MMMM yyyy");
 }
 
 /** Sorts `projects` and groups them by the week or month of `sortKey`. Names form one group. */

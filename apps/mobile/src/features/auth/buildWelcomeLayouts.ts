@@ -11,7 +11,7 @@ import { getDeviceCurrency } from "@/lib/deviceLocale";
 
 interface StripPattern {
   sheetIndex: number;
-  /** Each strip lists part codes. Its first part is its widest. */
+  /** Part codes by strip, from left to right on an upright sheet. A strip's first part is its widest. */
   strips: string[];
 }
 
@@ -26,18 +26,18 @@ function buildPattern(
   snapshot: RunSnapshot,
   { sheetIndex, strips }: StripPattern,
 ): Pattern {
-  const { id, trimMm, kerfMm } = snapshot.sheets[sheetIndex];
+  const { id, widthMm, trimMm, kerfMm } = snapshot.sheets[sheetIndex];
   const getPart = createPartLookup(snapshot);
   const placements: Placement[] = [];
 
-  let y = trimMm;
+  let y = widthMm - trimMm + kerfMm;
   for (const strip of strips) {
+    y -= getPart(strip[0]).widthMm + kerfMm;
     let x = trimMm;
     for (const partId of strip) {
       placements.push({ partId, x, y, rotated: false });
       x += getPart(partId).lengthMm + kerfMm;
     }
-    y += getPart(strip[0]).widthMm + kerfMm;
   }
   return { stockSheetId: id, remnantId: null, count: 1, placements };
 }

@@ -28,7 +28,7 @@ export function WelcomeScreen(): ReactElement {
         alwaysBounceVertical={false}
       >
         <View className="min-h-[200px] flex-1">
-          <WelcomeIllustration />
+          <WelcomeIllustration fadeEdge={isLandscape ? "right" : "bottom"} />
         </View>
         <View
           className={clsx(

@@ -4,8 +4,8 @@ import {
   type ProjectSortKey,
 } from "@sheetwright/core/projects/projectList";
 import type { Project } from "@sheetwright/core/records/project";
-import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useMemo, useState } from "react";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type Ref, useMemo, useState } from "react";
 import { FLOATING_ACTION_CLEARANCE } from "@/components/FloatingActionButton";
 import { GroupHeader } from "@/components/GroupHeader";
 import { ProjectMenu } from "@/features/projects/components/ProjectMenu";
@@ -17,7 +17,10 @@ const COLUMN_COUNTS = { compact: 1, medium: 2, expanded: 3 };
 
 type ListItem = ProjectGroup | Project;
 
+export type ProjectListRef = FlashListRef<ListItem>;
+
 interface ProjectListProps {
+  ref: Ref<ProjectListRef>;
   projects: Project[];
   sortKey: ProjectSortKey;
 }
@@ -27,6 +30,7 @@ function isGroup(item: ListItem): item is ProjectGroup {
 }
 
 export function ProjectList({
+  ref,
   projects,
   sortKey,
 }: ProjectListProps): ReactElement {
@@ -56,6 +60,7 @@ export function ProjectList({
   return (
     <>
       <FlashList
+        ref={ref}
         data={items}
         renderItem={({ item }) =>
           isGroup(item) ? (

@@ -1,6 +1,6 @@
 import type { Project } from "@sheetwright/core/records/project";
 import { formatYield } from "@sheetwright/core/runs/formatFigures";
-import { formatDay } from "@sheetwright/core/text/formatDay";
+import { formatDay } from "@sheetwright/core/text/formatDate";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { sumBy } from "@sheetwright/solver/collections";
 import { useNavigation } from "expo-router";

@@ -2,6 +2,7 @@ import { getRunCollection } from "@sheetwright/core/records/collections";
 import { findLatestRun } from "@sheetwright/core/runs/findLatestRun";
 import { clsx } from "clsx";
 import type { ReactElement } from "react";
+import { ErrorBoundary } from "react-error-boundary";
 import { useWindowDimensions, View } from "react-native";
 import { LayoutThumbnail } from "@/components/LayoutThumbnail";
 import { useRecords } from "@/records/useRecords";
@@ -24,8 +25,7 @@ export function ProjectThumbnail({
   const size =
     width / fontScale < MIN_REGULAR_WINDOW_WIDTH ? NARROW_SIZE : REGULAR_SIZE;
 
-  if (content) return <LayoutThumbnail content={content} {...size} />;
-  return (
+  const placeholder = (
     <View
       className={clsx(
         "rounded",
@@ -33,5 +33,13 @@ export function ProjectThumbnail({
       )}
       style={size}
     />
+  );
+  if (!content) return placeholder;
+
+  // A run that cannot be drawn must not unmount the list.
+  return (
+    <ErrorBoundary fallback={placeholder} resetKeys={[content]}>
+      <LayoutThumbnail content={content} {...size} />
+    </ErrorBoundary>
   );
 }

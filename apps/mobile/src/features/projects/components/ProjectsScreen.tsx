@@ -1,7 +1,7 @@
 import { PROJECTS } from "@sheetwright/core/records/collections";
 import { matchesQuery } from "@sheetwright/core/text/matchesQuery";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useMemo, useRef, useState } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
@@ -13,7 +13,10 @@ import { SkeletonRows } from "@/components/SkeletonRows";
 import { DrawerButton } from "@/features/navigation/components/DrawerButton";
 import { NewProjectPrompt } from "@/features/projects/components/NewProjectPrompt";
 import { NoProjectsState } from "@/features/projects/components/NoProjectsState";
-import { ProjectList } from "@/features/projects/components/ProjectList";
+import {
+  ProjectList,
+  type ProjectListRef,
+} from "@/features/projects/components/ProjectList";
 import { PROJECT_ROW_HEIGHT } from "@/features/projects/components/ProjectRow";
 import { ProjectSortButton } from "@/features/projects/components/ProjectSortButton";
 import { useProjectSort } from "@/features/projects/hooks/useProjectSort";
@@ -23,6 +26,7 @@ import { useRecords } from "@/records/useRecords";
 export function ProjectsScreen(): ReactElement {
   const { data: projects, error, retry } = useRecords(PROJECTS);
   const { sortKey } = useProjectSort();
+  const listRef = useRef<ProjectListRef>(null);
   const [query, setQuery] = useState("");
   const [isPromptOpen, setIsPromptOpen] = useState(false);
   const hasProjects = projects !== undefined && projects.length > 0;
@@ -30,6 +34,11 @@ export function ProjectsScreen(): ReactElement {
     () => projects?.filter(({ name }) => matchesQuery(name, query)) ?? [],
     [projects, query],
   );
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    listRef.current?.scrollToTop();
+  }
 
   function openPrompt(): void {
     // An active query would hide the new project.
@@ -68,6 +77,7 @@ export function ProjectsScreen(): ReactElement {
     return (
       <ProjectList
         key={sortKey}
+        ref={listRef}
         projects={matchingProjects}
         sortKey={sortKey}
       />
@@ -85,7 +95,7 @@ export function ProjectsScreen(): ReactElement {
         {hasProjects && (
           <SearchField
             value={query}
-            onChangeText={setQuery}
+            onChangeText={changeQuery}
             placeholder="Search projects"
             className="mb-3"
           />

@@ -1,0 +1,97 @@
+import {
+  createProjectInputs,
+  openRecordStore,
+} from "@sheetwright/core/test/factories";
+import { createMemoryKeyValueStore } from "@sheetwright/core/test/memoryKeyValueStore";
+import { createUnsavedRun } from "@sheetwright/core/test/runFactories";
+import { screen } from "@testing-library/react-native";
+import { createProjectStorage } from "@/test/createProjectStorage";
+import { pressButton } from "@/test/editorSteps";
+import { renderApp } from "@/test/renderApp";
+
+describe("Welcome", () => {
+  it.each(["/", "/deleted"])(
+    "replaces %s without a session",
+    async (initialUrl) => {
+      await renderApp({ initialUrl, storage: createMemoryKeyValueStore() });
+
+      expect(
+        await screen.findByRole("button", { name: /Try once/ }),
+      ).toBeOnTheScreen();
+    },
+  );
+
+  it("starts a guest session that survives a restart", async () => {
+    const { user, restartApp } = await renderApp({
+      storage: createMemoryKeyValueStore(),
+    });
+    await pressButton(user, /Try once/);
+    await screen.findByText("Create your first project");
+
+    await restartApp();
+
+    expect(
+      await screen.findByText("Create your first project"),
+    ).toBeOnTheScreen();
+  });
+
+  it("reports a failed write of the session", async () => {
+    const { user, storage } = await renderApp({
+      storage: createMemoryKeyValueStore(),
+    });
+    storage.remainingWriteCount = 0;
+
+    await pressButton(user, /Try once/);
+
+    expect(await screen.findByText(/That was not saved/)).toBeOnTheScreen();
+  });
+});
+
+describe("recovery", () => {
+  // React logs every error that a boundary catches.
+  beforeEach(() => {
+    jest.spyOn(console, "error").mockImplementation();
+  });
+
+  it("opens the stored projects on a retry after a failed read", async () => {
+    const storage = await createProjectStorage([createProjectInputs()]);
+    jest
+      .spyOn(storage, "listKeys")
+      .mockRejectedValueOnce(new Error("I/O error"));
+    const { user } = await renderApp({ storage });
+    await screen.findByText("Couldn’t open your work");
+
+    await pressButton(user, "Try again");
+
+    expect(await screen.findByText("Kitchen")).toBeOnTheScreen();
+  });
+
+  it("returns to the intact project list after a run fails to render", async () => {
+    const inputs = createProjectInputs();
+    const run = createUnsavedRun(inputs);
+    const storage = await createProjectStorage([inputs], [run]);
+    const store = await openRecordStore(storage);
+    const snapshotWithoutParts = { ...run.content.snapshot, parts: [] };
+    await store.storage.writeRunContent(run.id, {
+      ...run.content,
+      snapshot: snapshotWithoutParts,
+    });
+    const { user } = await renderApp({ storage });
+    await user.press(await screen.findByText("Draft"));
+    await screen.findByText("Something went wrong");
+
+    await pressButton(user, "Try again");
+
+    expect(await screen.findByText("Draft")).toBeOnTheScreen();
+  });
+
+  it("leads from an unknown URL to Projects", async () => {
+    const { user } = await renderApp({ initialUrl: "/unknown" });
+
+    await pressButton(user, "Go to Projects");
+
+    expect(
+      await screen.findByText("Create your first project"),
+    ).toBeOnTheScreen();
+  });
+});
