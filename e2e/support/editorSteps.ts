@@ -1,26 +1,10 @@
 import { expect, type Locator, type Page } from "@playwright/test";
-
-/** Sizes are the text to enter, in the project's unit. An omitted field keeps its default. */
-interface SheetEntry {
-  material?: string;
-  length?: string;
-  width?: string;
-  thickness?: string;
-  kerf?: string;
-  trim?: string;
-  qty?: string;
-  price?: string;
-  grain?: "Lengthwise" | "Widthwise";
-}
-
-interface PartEntry {
-  name?: string;
-  length: string;
-  width: string;
-  qty?: string;
-  /** The labels of the options to toggle, such as "Grain lock" or "Band top edge". */
-  toggles?: string[];
-}
+import {
+  listPartKeys,
+  listSheetFields,
+  type PartEntry,
+  type SheetEntry,
+} from "@sheetwright/core/test/editorEntries";
 
 export async function tapButton(
   page: Page,
@@ -76,17 +60,7 @@ export async function addSheet(
     await tapButton(page, /^Grain,/);
     await page.getByRole("radio", { name: sheet.grain }).tap();
   }
-  const textsByLabel = {
-    Length: sheet.length,
-    Width: sheet.width,
-    Thickness: sheet.thickness,
-    "Blade kerf": sheet.kerf,
-    "Edge trim": sheet.trim,
-    Quantity: sheet.qty,
-    "Price each": sheet.price,
-  };
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    if (!text) continue;
+  for (const { label, text } of listSheetFields(sheet)) {
     await getField(page, label).tap();
     await tapKeys(page, text);
   }
@@ -95,16 +69,14 @@ export async function addSheet(
 }
 
 /** Starts on any tab of the editor and ends on Parts. */
-export async function addPart(
-  page: Page,
-  { name, length, width, qty = "", toggles = [] }: PartEntry,
-): Promise<void> {
+export async function addPart(page: Page, part: PartEntry): Promise<void> {
+  const { name, toggles = [] } = part;
   await selectTab(page, "Parts");
   await tapButton(page, "Add part");
   if (name) await getField(page, "Name").fill(name);
   for (const label of toggles)
     await page.getByLabel(label, { exact: true }).tap();
-  await tapKeys(page, [...length, "Next", ...width, "Next", ...qty, "Add"]);
+  await tapKeys(page, listPartKeys(part));
   await expect(page.getByText(/^Added /)).toBeVisible();
   await tapButton(page, "Done");
   await expect(page.getByLabel("Keypad")).toHaveCount(0);

@@ -1,4 +1,10 @@
 import {
+  listPartKeys,
+  listSheetFields,
+  type PartEntry,
+  type SheetEntry,
+} from "@sheetwright/core/test/editorEntries";
+import {
   screen,
   type userEvent,
   waitFor,
@@ -6,28 +12,6 @@ import {
 } from "@testing-library/react-native";
 
 type User = ReturnType<typeof userEvent.setup>;
-
-/** Sizes are the text to enter, in the project's unit. An omitted field keeps its default. */
-interface SheetEntry {
-  material?: string;
-  length?: string;
-  width?: string;
-  thickness?: string;
-  kerf?: string;
-  trim?: string;
-  qty?: string;
-  price?: string;
-  grain?: "Lengthwise" | "Widthwise";
-}
-
-interface PartEntry {
-  name?: string;
-  length: string;
-  width: string;
-  qty?: string;
-  /** The labels of the options to toggle, such as "Grain lock" or "Band top edge". */
-  toggles?: string[];
-}
 
 export async function pressButton(user: User, name: string | RegExp) {
   await user.press(await screen.findByRole("button", { name }));
@@ -69,32 +53,21 @@ export async function addSheet(user: User, sheet: SheetEntry = {}) {
       screen.getByRole("radio", { name: new RegExp(sheet.grain) }),
     );
   }
-  const textsByLabel = {
-    Length: sheet.length,
-    Width: sheet.width,
-    Thickness: sheet.thickness,
-    "Blade kerf": sheet.kerf,
-    "Edge trim": sheet.trim,
-    Quantity: sheet.qty,
-    "Price each": sheet.price,
-  };
-  for (const [label, text] of Object.entries(textsByLabel)) {
-    if (text) await enterNumber(user, label, text);
+  for (const { label, text } of listSheetFields(sheet)) {
+    await enterNumber(user, label, text);
   }
   await pressKeys(user, ["Add"]);
   await waitUntilFormCloses();
 }
 
 /** Starts on any tab of the editor and ends on Parts. */
-export async function addPart(
-  user: User,
-  { name, length, width, qty = "", toggles = [] }: PartEntry,
-) {
+export async function addPart(user: User, part: PartEntry) {
+  const { name, toggles = [] } = part;
   await selectTab(user, "Parts");
   await pressButton(user, "Add part");
   if (name) await user.paste(screen.getByLabelText("Name"), name);
   for (const label of toggles) await user.press(screen.getByLabelText(label));
-  await pressKeys(user, [...length, "Next", ...width, "Next", ...qty, "Add"]);
+  await pressKeys(user, listPartKeys(part));
   await screen.findByText(/^Added /);
   await pressButton(user, "Done");
   await waitUntilFormCloses();

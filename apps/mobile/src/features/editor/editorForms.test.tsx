@@ -4,6 +4,7 @@ import {
   createSheet,
 } from "@sheetwright/core/test/factories";
 import { screen } from "@testing-library/react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import {
   addPart,
   addSheet,
@@ -30,6 +31,10 @@ async function openSheetForm() {
   await editor.user.press(screen.getByText("Birch"));
   return editor;
 }
+
+beforeEach(() => {
+  jest.mocked(useKeyboardState).mockReturnValue(false);
+});
 
 describe("part entry", () => {
   it("stores an inch fraction exactly and shows it as entered", async () => {
@@ -121,6 +126,15 @@ describe("part entry", () => {
     await pressButton(user, "Keep editing");
 
     expect(screen.getByLabelText("Length")).toHaveDisplayValue("6");
+  });
+
+  it("hides the keypad while the system keyboard edits the name", async () => {
+    const { user } = await openPartEntry();
+    jest.mocked(useKeyboardState).mockReturnValue(true);
+
+    await user.type(screen.getByLabelText("Name"), "Door", { skipBlur: true });
+
+    expect(screen.queryByLabelText("Keypad")).toBeNull();
   });
 
   it("works in landscape", async () => {

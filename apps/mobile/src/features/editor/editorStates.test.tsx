@@ -6,6 +6,7 @@ import {
 } from "@sheetwright/core/test/factories";
 import { createUnsavedRun } from "@sheetwright/core/test/runFactories";
 import { screen, waitFor } from "@testing-library/react-native";
+import { createProjectStorage } from "@/test/createProjectStorage";
 import { addPart, pressButton, pressKeys } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { renderEditor } from "./test/renderEditor";
@@ -136,6 +137,26 @@ it("renders only the visible rows of 5,000 parts", async () => {
   await renderEditor({ parts });
 
   expect(screen.getAllByLabelText(/^Part [A-Z]+,/).length).toBeLessThan(50);
+});
+
+it("offers a retry when the project cannot be read", async () => {
+  const inputs = createProjectInputs();
+  const storage = await createProjectStorage([inputs]);
+  const { getItem } = storage;
+  storage.getItem = (key) =>
+    key.includes(inputs.project.id)
+      ? Promise.reject(new Error(`Cannot read key ${key}`))
+      : getItem(key);
+  const { user } = await renderApp({
+    initialUrl: `/projects/${inputs.project.id}`,
+    storage,
+  });
+  await screen.findByText("Couldn't open this project");
+
+  storage.getItem = getItem;
+  await pressButton(user, "Try again");
+
+  expect(await screen.findByLabelText(/^Part A,/)).toBeOnTheScreen();
 });
 
 it("explains a project that does not exist", async () => {

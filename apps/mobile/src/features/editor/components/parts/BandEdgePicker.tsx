@@ -8,6 +8,7 @@ import { buildOutline } from "@sheetwright/core/shapes/buildOutline";
 import { getShape } from "@sheetwright/core/shapes/catalog";
 import type { Outline } from "@sheetwright/core/shapes/outline";
 import { placeOutline } from "@sheetwright/core/shapes/placeOutline";
+import { getSampleGeometry } from "@sheetwright/core/shapes/shape";
 import type { DraftGeometry } from "@sheetwright/core/shapes/shapeForm";
 import {
   formatEdgesPath,
@@ -75,7 +76,7 @@ function buildPreviewOutline({
 }: DraftGeometry): Outline {
   const geometry =
     lengthMm === null || widthMm === null
-      ? { shapeId, shapeParams: {}, ...getShape(shapeId).sampleSize }
+      ? getSampleGeometry(getShape(shapeId))
       : { shapeId, shapeParams, lengthMm, widthMm };
   const bounds =
     shapeId === RECTANGLE_SHAPE_ID

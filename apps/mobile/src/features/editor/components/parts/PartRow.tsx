@@ -5,6 +5,7 @@ import {
   describePartOptions,
 } from "@sheetwright/core/editor/describePart";
 import type { Part } from "@sheetwright/core/records/part";
+import { formatLengthValue } from "@sheetwright/core/units/formatLength";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { clsx } from "clsx";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
@@ -16,14 +17,25 @@ import { useThemeColors } from "@/lib/theme";
 import { PartGlyph } from "./PartGlyph";
 import { PartSizeText } from "./PartSizeText";
 
-/** Below this window width, at the default text size, the size moves under the name. */
-const SIZE_COLUMN_MIN_WIDTH = 350;
+/** The width that a row needs, at the default text size, apart from the characters of its size. */
+const ROW_BASE_WIDTH = 300;
+const SIZE_CHARACTER_WIDTH = 6;
 
 interface PartRowProps {
   part: Part;
   unit: LengthUnit;
   problem: PartProblem | undefined;
   onPress: () => void;
+}
+
+/** In a narrower window the size moves under the name. */
+function estimateRowWidth(
+  { lengthMm, widthMm }: Part,
+  unit: LengthUnit,
+): number {
+  const sizeText =
+    formatLengthValue(lengthMm, unit) + formatLengthValue(widthMm, unit);
+  return ROW_BASE_WIDTH + sizeText.length * SIZE_CHARACTER_WIDTH;
 }
 
 export function PartRow({
@@ -34,7 +46,7 @@ export function PartRow({
 }: PartRowProps): ReactElement {
   const colors = useThemeColors();
   const { width, fontScale } = useWindowDimensions();
-  const hasSizeColumn = width / fontScale >= SIZE_COLUMN_MIN_WIDTH;
+  const hasSizeColumn = width / fontScale >= estimateRowWidth(part, unit);
   const status = problem
     ? PART_PROBLEM_LABELS[problem.kind]
     : describePartOptions(part);

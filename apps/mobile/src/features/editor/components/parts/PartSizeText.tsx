@@ -44,7 +44,7 @@ export function PartSizeText({
         weight="medium"
         tabular
         className={clsx(
-          unit === "in" ? "min-w-[58px]" : "min-w-[38px]",
+          unit === "in" ? "min-w-[66px]" : "min-w-[38px]",
           fitProblem?.excessWidthMm && "text-error",
         )}
       >
