@@ -28,7 +28,7 @@ const FULL_PADDING = 30;
 export const TWO_LINE_MIN_SIDE = 32;
 export const ONE_LINE_MIN_SIDE = 15;
 export const CODE_MIN_SIDE = 11;
-const TEXT_PADDING = 12;
+export const TEXT_PADDING = 12;
 const CODE_PADDING = 2;
 
 /** The measured texts that the instances of one part group share. */
@@ -137,6 +137,7 @@ export function fitPartLabel(texts: PartTexts, box: Rectangle): Label | null {
     fitFullLabel(texts, box) ??
     fitAlongLongSide([[inlineCode, ...name], [size]], box, TWO_LINE_MIN_SIDE) ??
     fitAlongLongSide([[inlineCode, size]], box, ONE_LINE_MIN_SIDE) ??
+    fitAlongLongSide([[inlineCode], [size]], box, TWO_LINE_MIN_SIDE) ??
     fitCodeLabel(texts, box)
   );
 }

@@ -6,7 +6,7 @@ const FIGURE_COLUMN_WIDTH = 106;
 /** From this width on, figures beside the sheet get two columns. */
 const TWO_COLUMN_MIN_WIDTH = 640;
 const FIGURES_BESIDE_MIN_HEIGHT = 490;
-const FIGURES_BELOW_HEIGHT = 160;
+const FIGURES_BELOW_HEIGHT = 126;
 const MAX_FONT_SCALE = 1.5;
 /** In less room the diagram is clipped, not shrunk. */
 const MIN_DIAGRAM_SIDE = 80;

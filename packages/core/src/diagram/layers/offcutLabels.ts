@@ -8,6 +8,7 @@ import {
   type Label,
   ONE_LINE_MIN_SIDE,
   SIZE_FONT_SIZE,
+  TEXT_PADDING,
   TWO_LINE_MIN_SIDE,
 } from "../labelForms";
 import { formatRectangle, mergePaths } from "../paths";
@@ -44,7 +45,10 @@ function placeLabel(
   const label =
     fitAlongLongSide([[TITLE], [size]], box, TWO_LINE_MIN_SIDE) ??
     fitAlongLongSide([[size]], box, ONE_LINE_MIN_SIDE);
-  return label ? [{ ...label, center: getCenter(box) }] : [];
+  if (!label) return [];
+
+  const isUpward = box.w < getBlockWidth(label.block) + TEXT_PADDING;
+  return [{ ...label, isUpward, center: getCenter(box) }];
 }
 
 function getBackgroundBox({ block, isUpward, center }: OffcutLabel): Rectangle {

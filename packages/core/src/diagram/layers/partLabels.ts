@@ -11,10 +11,12 @@ import { formatDoubleArrow, mergePaths } from "../paths";
 import type { PathPrimitive, Primitive, TextPrimitive } from "../primitives";
 import { getCenter, getShortSide, intersectRectangles } from "../rectangles";
 import { type PartGroup, placeGroupOutline, type Scene } from "../scene";
-import { drawTextBlock } from "../textBlock";
+import { drawTextBlock, getBlockWidth } from "../textBlock";
 
 /** From the part's edge to the middle of the size beside it. */
 const EDGE_SIZE_INSET = 11;
+/** From the left edge to the start of a name that nearly fills the part. */
+const EDGE_SIZE_CLEARANCE = 20;
 const GRAIN_ARROW_INSET = 13;
 const GRAIN_ARROW_LENGTH = 12;
 const GRAIN_ARROW_STROKE_WIDTH = 1.1;
@@ -52,10 +54,14 @@ function drawLabel(
   fill: string,
 ): TextPrimitive[] {
   const center = getCenter(box);
-  const primitives = drawTextBlock(block, center, isUpward, fill);
-  if (!edgeSizes) return primitives;
+  if (!edgeSizes) return drawTextBlock(block, center, isUpward, fill);
+
+  const x = Math.max(
+    center.x,
+    box.x + EDGE_SIZE_CLEARANCE + getBlockWidth(block) / 2,
+  );
   return [
-    ...primitives,
+    ...drawTextBlock(block, { x, y: center.y }, isUpward, fill),
     ...drawTextBlock(
       [[edgeSizes.top]],
       { x: center.x, y: box.y + EDGE_SIZE_INSET },

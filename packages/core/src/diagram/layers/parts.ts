@@ -29,6 +29,8 @@ export const THUMBNAIL_PART_STYLE: PartStyle = {
 
 const MIN_INSET_SIDE = 8;
 const STROKE_WIDTH = 0.5;
+/** On a narrower part the stroke would hide the tint. */
+const MIN_STROKED_SIDE = 2;
 /** No cut line follows a shape's outline, so its stroke is stronger. */
 const SHAPE_STROKE_OPACITY = 0.8;
 
@@ -44,9 +46,13 @@ function drawPartGroup(
     placeGroupOutline(group, inset),
     cornerRadius,
   );
+  const data = repeatPath(relativePath, group.boxes);
+  if (getShortSide(group.boxes[0]) < MIN_STROKED_SIDE) {
+    return { kind: "path", data, fill: group.tint.fill };
+  }
   return {
     kind: "path",
-    data: repeatPath(relativePath, group.boxes),
+    data,
     ...group.tint,
     strokeWidth: STROKE_WIDTH,
     strokeOpacity:

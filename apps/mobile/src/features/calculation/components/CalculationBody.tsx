@@ -8,7 +8,7 @@ import type { ProjectDetails } from "@/records/useProjectDetails";
 import { useRunContent } from "@/records/useRunContent";
 import { useCalculation } from "../hooks/useCalculation";
 import { useProgressVisibility } from "../hooks/useProgressVisibility";
-import { CalculationPanel } from "./CalculationPanel";
+import { CalculationButton, CalculationPanel } from "./CalculationPanel";
 import { PreviewSheets } from "./PreviewSheets";
 import { PreviewSkeleton } from "./PreviewSkeleton";
 
@@ -45,7 +45,10 @@ export function CalculationBody({
   if (!isProgressVisible) return null;
 
   return (
-    <DiagramScreenBody panel={<CalculationPanel {...calculation} />}>
+    <DiagramScreenBody
+      panel={<CalculationPanel {...calculation} />}
+      actions={<CalculationButton {...calculation} />}
+    >
       {progress.preview ? (
         <PreviewSheets
           preview={progress.preview}

@@ -85,34 +85,38 @@ function SearchProgress({
 export function CalculationPanel({
   status,
   progress,
+}: Calculation): ReactElement {
+  if (status.phase !== "saveFailed") return <SearchProgress {...progress} />;
+  return (
+    <Banner
+      tone="error"
+      title="Couldn't save this layout"
+      message={describeError(status.error)}
+    />
+  );
+}
+
+export function CalculationButton({
+  status,
+  progress,
   stop,
   retry,
 }: Calculation): ReactElement {
   if (status.phase === "saveFailed") {
     return (
-      <>
-        <Banner
-          tone="error"
-          title="Couldn't save this layout"
-          message={describeError(status.error)}
-        />
-        <Button label="Try again" icon={ArrowClockwiseIcon} onPress={retry} />
-      </>
+      <Button label="Try again" icon={ArrowClockwiseIcon} onPress={retry} />
     );
   }
 
   const isSearching = status.phase === "searching";
   return (
-    <>
-      <SearchProgress {...progress} />
-      <Button
-        label={isSearching ? "Stop and use this" : "Saving the layout"}
-        icon={StopIcon}
-        iconWeight="fill"
-        disabled={progress.preview === null}
-        loading={!isSearching}
-        onPress={stop}
-      />
-    </>
+    <Button
+      label={isSearching ? "Stop and use this" : "Saving the layout"}
+      icon={StopIcon}
+      iconWeight="fill"
+      disabled={progress.preview === null}
+      loading={!isSearching}
+      onPress={stop}
+    />
   );
 }

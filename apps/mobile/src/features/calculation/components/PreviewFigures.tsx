@@ -8,7 +8,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Badge } from "@/components/Badge";
 import { Text } from "@/components/Text";
-import { Figure, FigureGrid } from "@/features/diagram/components/Figure";
+import { FigureGrid } from "@/features/diagram/components/FigureGrid";
 import type { Improvement, Preview } from "../calculationState";
 
 const MAX_HISTORY_LENGTH = 3;
@@ -72,19 +72,15 @@ export function PreviewFigures({
           iconWeight="fill"
           label="Best so far"
         />
-        <FigureGrid>
-          <Figure
-            label="Total yield"
-            value={getYieldMeasure(figures.yieldPct)}
-            isLarge={isBeside}
-          />
-          <Figure label="Sheets" value={figures.sheetsUsed} />
-          <Figure
-            label="Cut length"
-            value={getCutLengthMeasure(figures.cutLengthMm, unit)}
-          />
-          <Figure label="Layouts tried" value={iterationCount} />
-        </FigureGrid>
+        <FigureGrid
+          isBeside={isBeside}
+          valuesByLabel={{
+            "Total yield": getYieldMeasure(figures.yieldPct),
+            Sheets: figures.sheetsUsed,
+            "Cut length": getCutLengthMeasure(figures.cutLengthMm, unit),
+            "Layouts tried": iterationCount,
+          }}
+        />
       </View>
       <ImprovementHistory improvements={improvements} />
     </>

@@ -1,4 +1,3 @@
-import { clsx } from "clsx";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,6 +8,8 @@ interface DiagramScreenBodyProps {
   panel: ReactNode;
   /** Centered on the panel's top edge. */
   panelBadge?: ReactNode;
+  /** Pinned at the bottom of the panel. */
+  actions: ReactNode;
   /** The sheet tabs and the sheet. */
   children: ReactNode;
 }
@@ -20,6 +21,7 @@ interface DiagramScreenBodyProps {
 export function DiagramScreenBody({
   panel,
   panelBadge,
+  actions,
   children,
 }: DiagramScreenBodyProps): ReactElement {
   const { width, height } = useWindowDimensions();
@@ -33,7 +35,7 @@ export function DiagramScreenBody({
       <View
         className={
           isLandscape
-            ? "border-gray-5 bg-card mt-3.5 mr-3 w-[280px] max-w-[42%] rounded-3xl border"
+            ? "border-gray-5 bg-card mt-3.5 mr-3 w-[300px] max-w-[42%] rounded-3xl border pb-4"
             : "border-gray-5 bg-card max-h-[46%] rounded-t-3xl border-t"
         }
         style={
@@ -42,15 +44,10 @@ export function DiagramScreenBody({
             : [SHADOWS.sheet, { paddingBottom: bottomSpace }]
         }
       >
-        <ScrollView
-          alwaysBounceVertical={false}
-          contentContainerClassName={clsx(
-            "min-h-[138px] w-full max-w-[640px] grow justify-between gap-3 self-center px-4 pt-4",
-            isLandscape && "pb-4",
-          )}
-        >
-          {panel}
-        </ScrollView>
+        <View className="min-h-[138px] w-full max-w-[640px] shrink grow gap-3 self-center px-4 pt-4">
+          <ScrollView alwaysBounceVertical={false}>{panel}</ScrollView>
+          {actions}
+        </View>
         <View className="pointer-events-none absolute inset-x-0 -top-[13px] items-center">
           {panelBadge}
         </View>

@@ -108,7 +108,7 @@ export function ZoomableDiagram({
           weight="bold"
           label="Show the whole sheet"
           onPress={resetZoom}
-          className="border-gray-6 bg-card absolute right-2 bottom-2 border"
+          className="border-gray-6 bg-card absolute top-2 right-2 border"
         />
       )}
     </View>

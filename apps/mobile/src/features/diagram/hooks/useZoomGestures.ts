@@ -33,6 +33,11 @@ export function useZoomGestures(
   const liveZoom = useSharedValue(FIT_ZOOM);
   const [settledZoom, setSettledZoom] = useState(FIT_ZOOM);
 
+  function settleZoom(): void {
+    "worklet";
+    scheduleOnRN(setSettledZoom, liveZoom.get());
+  }
+
   function animateZoom(zoom: Zoom): void {
     "worklet";
     liveZoom.set(withTiming({ ...zoom }, ZOOM_TIMING));
@@ -42,6 +47,7 @@ export function useZoomGestures(
   const pinch = Gesture.Pinch()
     .withTestId("diagram-pinch")
     .onChange(({ scaleChange, focalX, focalY }) => {
+      "worklet";
       liveZoom.set(
         scaleZoom(
           liveZoom.get(),
@@ -51,7 +57,7 @@ export function useZoomGestures(
         ),
       );
     })
-    .onEnd(() => scheduleOnRN(setSettledZoom, liveZoom.get()));
+    .onEnd(settleZoom);
 
   const pan = Gesture.Pan()
     .withTestId("diagram-pan")
@@ -59,17 +65,19 @@ export function useZoomGestures(
     // Until the sheet is magnified, one finger is left to the system's back gesture.
     .minPointers(settledZoom.scale > 1 ? 1 : 2)
     .onChange(({ changeX, changeY }) => {
+      "worklet";
       liveZoom.set(
         translateZoom(liveZoom.get(), { x: changeX, y: changeY }, limits),
       );
     })
-    .onEnd(() => scheduleOnRN(setSettledZoom, liveZoom.get()));
+    .onEnd(settleZoom);
 
   const doubleTap = Gesture.Tap()
     .withTestId("diagram-double-tap")
     .numberOfTaps(2)
     .maxDelay(DOUBLE_TAP_MAX_DELAY_MS)
     .onStart(({ x, y }) => {
+      "worklet";
       animateZoom(
         liveZoom.get().scale > 1
           ? FIT_ZOOM
@@ -80,7 +88,10 @@ export function useZoomGestures(
   const tap = Gesture.Tap()
     .withTestId("diagram-tap")
     .maxDistance(TAP_MAX_DISTANCE)
-    .onStart(({ x, y }) => scheduleOnRN(onTap, { x, y }, liveZoom.get()));
+    .onStart(({ x, y }) => {
+      "worklet";
+      scheduleOnRN(onTap, { x, y }, liveZoom.get());
+    });
 
   return {
     gesture: Gesture.Race(

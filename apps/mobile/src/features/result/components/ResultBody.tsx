@@ -15,6 +15,7 @@ import type { ProjectDetails } from "@/records/useProjectDetails";
 import { useRunContent } from "@/records/useRunContent";
 import { useMissingSheets } from "../hooks/useMissingSheets";
 import { FewestSheetsBadge } from "./FewestSheetsBadge";
+import { ResultActions } from "./ResultActions";
 import { ResultSheets } from "./ResultSheets";
 import { ResultSummary } from "./ResultSummary";
 
@@ -31,23 +32,14 @@ function LoadedResult({
   const figures = useMemo(() => computeRunFigures(content), [content]);
   const missingSheets = useMissingSheets(run.id, content);
   const isOutOfDate = run.inputsHash !== inputsHash;
+  const result = { project, run, content, figures, missingSheets, isOutOfDate };
   const isProvenMinimal =
     run.isSheetCountMinimal && figures.unplacedCount === 0;
 
   return (
     <DiagramScreenBody
-      panel={
-        <ResultSummary
-          result={{
-            project,
-            run,
-            content,
-            figures,
-            missingSheets,
-            isOutOfDate,
-          }}
-        />
-      }
+      panel={<ResultSummary result={result} />}
+      actions={<ResultActions result={result} />}
       panelBadge={isProvenMinimal && <FewestSheetsBadge />}
     >
       <ResultSheets content={content} unit={project.unit} />

@@ -29,15 +29,14 @@ function getNoticeProps({
     return {
       icon: TimerIcon,
       title: `Stopped at the ${DEFAULT_TIME_LIMIT_MS / 1000} s limit`,
-      message: "This is the best layout found in that time.",
+      message: "This is the best layout found.",
     };
   }
   if (run.stopReason === "cancelled") {
     return {
-      tone: "neutral",
       icon: StopCircleIcon,
       title: "Stopped early",
-      message: "A full search may find a better layout.",
+      message: "A full search may do better.",
     };
   }
   return null;

@@ -15,7 +15,7 @@ import { View } from "react-native";
 import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
-import { Figure, FigureGrid } from "@/features/diagram/components/Figure";
+import { FigureGrid } from "@/features/diagram/components/FigureGrid";
 import { DiagramLegend } from "./DiagramLegend";
 
 interface SheetFiguresProps {
@@ -78,20 +78,16 @@ export function SheetFigures(props: SheetFiguresProps): ReactElement {
           <StockHeading {...props} />
           {!isBeside && partListButton}
         </View>
-        <FigureGrid>
-          <Figure
-            label="Sheet yield"
-            value={getYieldMeasure(figures.yieldPct)}
-            isLarge={isBeside}
-          />
-          <Figure label="Parts" value={figures.partCount} />
-          <Figure label="Cuts" value={figures.cutCount} />
-          <Figure
-            label="Cut length"
-            value={getCutLengthMeasure(figures.cutLengthMm, unit)}
-          />
-          <Figure label="Usable offcuts" value={figures.reusableOffcutCount} />
-        </FigureGrid>
+        <FigureGrid
+          isBeside={isBeside}
+          valuesByLabel={{
+            "Sheet yield": getYieldMeasure(figures.yieldPct),
+            Parts: figures.partCount,
+            Cuts: figures.cutCount,
+            "Cut length": getCutLengthMeasure(figures.cutLengthMm, unit),
+            "Usable offcuts": figures.reusableOffcutCount,
+          }}
+        />
         {isBeside && partListButton}
       </View>
       <DiagramLegend layout={layout} unit={unit} isBeside={isBeside} />

@@ -1,0 +1,244 @@
+import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
+import {
+  createPart,
+  createProjectInputs,
+  createSheet,
+} from "@sheetwright/core/test/factories";
+import { createMemoryKeyValueStore } from "@sheetwright/core/test/memoryKeyValueStore";
+import { createRunContent } from "@sheetwright/core/test/runFactories";
+import {
+  act,
+  renderHook,
+  screen,
+  waitFor,
+} from "@testing-library/react-native";
+import { logger } from "@/lib/logger";
+import { createManualSolverHost } from "@/test/createManualSolverHost";
+import { createProjectStorage } from "@/test/createProjectStorage";
+import { addPart, addSheet, pressButton } from "@/test/editorSteps";
+import { renderApp } from "@/test/renderApp";
+import { layOutSheetView, waitForResult } from "@/test/resultSteps";
+import { createProgressTracker } from "./actions/createProgressTracker";
+import { useProgressVisibility } from "./hooks/useProgressVisibility";
+
+async function renderCalculating(overrides: Partial<ProjectInputs> = {}) {
+  const inputs = createProjectInputs(overrides);
+  const { solverHost, searches } = createManualSolverHost();
+  const editorUrl = `/projects/${inputs.project.id}`;
+  const app = await renderApp({
+    storage: await createProjectStorage([inputs]),
+    initialUrl: editorUrl,
+    dependencies: { solverHost },
+  });
+  await pressButton(app.user, "Calculate");
+  await screen.findByText("Placing the parts");
+  return { ...app, editorUrl, searches, search: searches[0] };
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+describe("the main flow", () => {
+  it("leads from Try once through a sheet and parts to a layout", async () => {
+    const { user } = await renderApp({ storage: createMemoryKeyValueStore() });
+    await pressButton(user, /Try once/);
+    await pressButton(user, "New project");
+    await pressButton(user, "Create project");
+    await user.press(await screen.findByRole("radio", { name: "mm" }));
+    await addSheet(user, { length: "2440", width: "1220" });
+    await addPart(user, { length: "600", width: "400", qty: "4" });
+
+    await pressButton(user, "Calculate");
+    await waitForResult();
+
+    expect(
+      screen.getByLabelText(
+        "Cutting layout, Sheet 1: 4 parts on 2440 × 1220 mm",
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it("returns from Result to the editor", async () => {
+    const { user, search, getPathname, editorUrl } = await renderCalculating();
+    await search.finish("optimal");
+    await waitForResult();
+
+    await pressButton(user, "Back");
+
+    expect(getPathname()).toBe(editorUrl);
+  });
+
+  it("keeps the run after a kill", async () => {
+    const { search, getPathname, restartApp } = await renderCalculating();
+    await search.finish("optimal");
+    await waitForResult();
+
+    await restartApp(getPathname());
+
+    expect(
+      await screen.findByLabelText("Total yield: 32.2 %"),
+    ).toBeOnTheScreen();
+  });
+
+  it("recalculates an unchanged project from its last layout with a new seed", async () => {
+    const { user, search, searches } = await renderCalculating();
+    await search.finish("converged");
+    await waitForResult();
+    await pressButton(user, "Back");
+
+    await pressButton(user, /alculate/);
+
+    await waitFor(() => expect(searches).toHaveLength(2));
+    expect(searches[1].options.initialPatterns).toEqual(search.result.patterns);
+    expect(searches[1].options.seed).not.toBe(search.options.seed);
+  });
+});
+
+describe("Calculating", () => {
+  it("disables Stop until there is a layout", async () => {
+    await renderCalculating();
+
+    expect(
+      screen.getByRole("button", { name: "Stop and use this" }),
+    ).toBeDisabled();
+  });
+
+  it("shows the best layout so far and the time used", async () => {
+    const { search } = await renderCalculating();
+
+    await search.reportSolution();
+    await layOutSheetView();
+
+    expect(
+      screen.getByLabelText(/^Cutting layout, Sheet 1: 4 parts/),
+    ).toBeOnTheScreen();
+    expect(screen.getByText("7 s of 20 s")).toBeOnTheScreen();
+  });
+
+  it("says when the stock runs out", async () => {
+    const { search } = await renderCalculating({
+      sheets: [createSheet({ qty: 1 })],
+      parts: [createPart({ lengthMm: 1300, widthMm: 700, qty: 3 })],
+    });
+
+    await search.reportSolution();
+
+    expect(screen.getByText("Not enough stock")).toBeOnTheScreen();
+  });
+
+  it("saves the best layout so far on Stop", async () => {
+    const { user, search } = await renderCalculating();
+    await search.reportSolution();
+
+    await pressButton(user, "Stop and use this");
+    await waitForResult();
+
+    expect(screen.getByText("Stopped early")).toBeOnTheScreen();
+  });
+
+  it("shows the notice after a timeout at 20 s", async () => {
+    const { search } = await renderCalculating();
+
+    await search.finish("timeout");
+    await waitForResult();
+
+    expect(search.options.timeLimitMs).toBe(20_000);
+    expect(screen.getByText("Stopped at the 20 s limit")).toBeOnTheScreen();
+  });
+
+  it("saves nothing when it is closed", async () => {
+    const { user, search, storage } = await renderCalculating();
+    await search.reportSolution();
+    const storedValues = new Map(storage.values);
+
+    await pressButton(user, "Close");
+    await act(() => jest.advanceTimersByTimeAsync(2000));
+
+    expect(storage.values).toEqual(storedValues);
+  });
+
+  it("saves the same layout on Try again after a failed save", async () => {
+    jest.spyOn(logger, "warn").mockImplementation();
+    const { user, search, searches, storage } = await renderCalculating();
+    storage.remainingWriteCount = 0;
+    await search.finish("optimal");
+    await screen.findByText("Couldn't save this layout");
+
+    storage.remainingWriteCount = Number.POSITIVE_INFINITY;
+    await pressButton(user, "Try again");
+    await waitForResult();
+
+    expect(searches).toHaveLength(1);
+  });
+
+  it("rejects an invalid layout from the solver", async () => {
+    jest.spyOn(logger, "warn").mockImplementation();
+    const { search } = await renderCalculating();
+
+    await search.finish("optimal", { patterns: [] });
+
+    expect(
+      await screen.findByText("Couldn't calculate a layout"),
+    ).toBeOnTheScreen();
+  });
+
+  it("names the problem when a link opens a project that cannot be calculated", async () => {
+    const inputs = createProjectInputs({ parts: [] });
+
+    await renderApp({
+      storage: await createProjectStorage([inputs]),
+      initialUrl: `/projects/${inputs.project.id}/calculating`,
+    });
+
+    expect(await screen.findByText("No parts yet")).toBeOnTheScreen();
+  });
+});
+
+describe("createProgressTracker", () => {
+  it("holds back a better layout until 500 ms after the previous one", () => {
+    jest.useFakeTimers();
+    const { snapshot, layouts } = createRunContent();
+    const solution = {
+      patterns: layouts,
+      unplacedParts: [],
+      isSheetCountMinimal: false,
+    };
+    const progress = {
+      elapsedMs: 0,
+      iterationCount: 0,
+      improvementCount: 1,
+      stopReason: null,
+    };
+    const trackProgress = createProgressTracker(snapshot);
+
+    const versions = [solution, solution, null, null, null].map(
+      (improvedSolution) => {
+        jest.advanceTimersByTime(200);
+        return trackProgress(progress, improvedSolution).preview?.version;
+      },
+    );
+
+    expect(versions).toEqual([1, 1, 1, 2, 2]);
+  });
+});
+
+describe("useProgressVisibility", () => {
+  it.each([
+    [200, 300, false],
+    [300, 800, true],
+    [300, 1000, false],
+  ])(
+    "for a task that ends at %d ms, at %d ms is %s",
+    (taskDurationMs, timeMs, expected) => {
+      jest.useFakeTimers();
+      const { result, rerender } = renderHook(useProgressVisibility, {
+        initialProps: false,
+      });
+      act(() => jest.advanceTimersByTime(taskDurationMs));
+
+      rerender(true);
+      act(() => jest.advanceTimersByTime(timeMs - taskDurationMs));
+
+      expect(result.current).toBe(expected);
+    },
+  );
+});
