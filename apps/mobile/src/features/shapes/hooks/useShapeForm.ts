@@ -102,11 +102,6 @@ export function useShapeForm(
     keypad.focusField(name);
   }
 
-  function handleFocus(name: string): void {
-    setIsKeypadVisible(true);
-    keypad.handleFocus(name);
-  }
-
   const hideKeypad = useCallback((): void => {
     Keyboard.dismiss();
     setIsKeypadVisible(false);
@@ -147,7 +142,6 @@ export function useShapeForm(
           ? visibleIssue.message
           : keypad.getError(name),
       focusField,
-      handleFocus,
       submitForm,
     },
     isKeypadVisible,
