@@ -9,6 +9,7 @@ import {
   getCollectionKey,
 } from "./entities";
 import type { OutboxEntry, RecordChange } from "./operation";
+import type { RecordMetadata } from "./recordMetadata";
 import { RecordStorage } from "./recordStorage";
 
 interface LoadedCollection {
@@ -37,9 +38,9 @@ export function selectRecords<T extends EntityType>(
   state: RecordState,
   collection: Collection<T>,
 ): readonly EntityRecord<T>[] | undefined {
-  return state.loadedCollections[getCollectionKey(collection)]?.records as
-    | readonly EntityRecord<T>[]
-    | undefined;
+  const records: readonly RecordMetadata[] | undefined =
+    state.loadedCollections[getCollectionKey(collection)]?.records;
+  return records as readonly EntityRecord<T>[] | undefined;
 }
 
 /**
