@@ -14,7 +14,7 @@ const PROPORTION_TOLERANCE_MM = 0.001;
 export type Comparison = keyof Limits | "equalTo";
 
 /** The value of `fieldKey` must be `comparison` `limitMm`, and is not. */
-export interface LimitViolation {
+interface LimitViolation {
   /** `widthMm` or a parameter key. */
   fieldKey: string;
   comparison: Comparison;

@@ -17,8 +17,7 @@ export type PartGeometry = PartSize &
   Pick<PartValues, "shapeId" | "shapeParams">;
 
 /** A part's size together with its shape parameters. */
-export type ShapeValues<Key extends string = string> = PartSize &
-  Record<Key, number>;
+type ShapeValues<Key extends string = string> = PartSize & Record<Key, number>;
 
 /** The valid range of one length, in mm. */
 export interface Limits {

@@ -1,6 +1,14 @@
 import { lineTo } from "../pathCommands";
-import { defineShape, type Shape } from "../shape";
+import { defineShape, type Shape, type ShapeParameter } from "../shape";
 import { getShortSideMm, LANDSCAPE_SIZE, SQUARE_SIZE } from "./shared";
+
+const INTERIOR_APEX: ShapeParameter<"apexMm"> = {
+  label: "Apex",
+  symbol: "A",
+  getDefaultMm: ({ lengthMm }) => lengthMm / 2,
+  getLimits: ({ lengthMm }) => ({ lessThan: lengthMm }),
+  getDimension: ({ apexMm }) => ["top", 0, apexMm],
+};
 
 export const ANGLE_SHAPES: Shape[] = [
   defineShape({
@@ -187,13 +195,7 @@ export const ANGLE_SHAPES: Shape[] = [
     category: "Angles",
     sampleSize: SQUARE_SIZE,
     parameters: {
-      apexMm: {
-        label: "Apex",
-        symbol: "A",
-        getDefaultMm: ({ lengthMm }) => lengthMm / 2,
-        getLimits: ({ lengthMm }) => ({ lessThan: lengthMm }),
-        getDimension: ({ apexMm }) => ["top", 0, apexMm],
-      },
+      apexMm: INTERIOR_APEX,
       sideMm: {
         label: "Side",
         symbol: "B",
@@ -220,13 +222,7 @@ export const ANGLE_SHAPES: Shape[] = [
     category: "Angles",
     sampleSize: LANDSCAPE_SIZE,
     parameters: {
-      apexMm: {
-        label: "Apex",
-        symbol: "A",
-        getDefaultMm: ({ lengthMm }) => lengthMm / 2,
-        getLimits: ({ lengthMm }) => ({ lessThan: lengthMm }),
-        getDimension: ({ apexMm }) => ["top", 0, apexMm],
-      },
+      apexMm: INTERIOR_APEX,
     },
     traceEdges: ({ lengthMm, widthMm, apexMm }) => ({
       top: [lineTo(lengthMm, widthMm / 2)],
