@@ -7,3 +7,12 @@
   outline: 2px solid rgb(var(--accent-9));
   outline-offset: 1px;
 }
+
+::selection {
+  background-color: rgb(var(--accent-5));
+}
+
+input,
+textarea {
+  caret-color: rgb(var(--accent-9));
+}

@@ -54,12 +54,12 @@ export function BottomSheet({
 
   const header = (
     <View className="min-h-10 flex-row items-center gap-2 pr-2 pl-4">
-      <View className="flex-1 flex-row items-center gap-2">
+      <View className="flex-1 flex-row items-center gap-2 py-1.5">
         <Text
           role="heading"
           variant="headline"
           numberOfLines={2}
-          className="max-w-full"
+          className="max-w-full shrink-0"
         >
           {title}
         </Text>

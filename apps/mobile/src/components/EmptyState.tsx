@@ -1,8 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { Text } from "./Text";
 import type { IconComponent } from "./types";
 import { type Tone, useToneColors } from "./useToneColors";
+
+/** In a shorter window, such as a phone in landscape, the drawing would push the buttons out of view. */
+const ILLUSTRATION_MIN_WINDOW_HEIGHT = 480;
 
 interface EmptyStateProps {
   illustration?: ReactNode;
@@ -24,6 +27,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { color, backgroundColor } = useToneColors(tone);
+  const { height } = useWindowDimensions();
 
   return (
     <ScrollView
@@ -32,17 +36,19 @@ export function EmptyState({
       alwaysBounceVertical={false}
     >
       <View className="grow" />
-      <View aria-hidden className="mb-6">
-        {illustration}
-        {Icon && (
-          <View
-            className="h-[72px] w-[72px] items-center justify-center rounded-full"
-            style={{ backgroundColor }}
-          >
-            <Icon size={32} color={color} />
-          </View>
-        )}
-      </View>
+      {height >= ILLUSTRATION_MIN_WINDOW_HEIGHT && (
+        <View aria-hidden className="mb-6">
+          {illustration}
+          {Icon && (
+            <View
+              className="h-[72px] w-[72px] items-center justify-center rounded-full"
+              style={{ backgroundColor }}
+            >
+              <Icon size={32} color={color} />
+            </View>
+          )}
+        </View>
+      )}
       <Text role="heading" variant="title" className="text-center">
         {title}
       </Text>

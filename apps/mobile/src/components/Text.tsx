@@ -64,7 +64,7 @@ export function Text({
       className={clsx(
         typeStyle?.className,
         twMerge(
-          !isNested && "text-gray-12",
+          !isNested && "web:min-w-0 text-gray-12",
           fontWeight && WEIGHT_CLASSES[fontWeight],
           className,
         ),

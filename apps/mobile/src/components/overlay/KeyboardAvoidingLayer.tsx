@@ -1,13 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 const TOP_MARGIN = 12;
-
-const styles = StyleSheet.create({
-  layer: { flex: 1, alignItems: "center", pointerEvents: "box-none" },
-});
 
 interface KeyboardAvoidingLayerProps {
   justifyContent: "center" | "flex-end";
@@ -26,10 +21,13 @@ export function KeyboardAvoidingLayer({
       behavior="padding"
       // Each panel reserves the bottom inset, which the keyboard covers.
       keyboardVerticalOffset={-insets.bottom}
-      style={[
-        styles.layer,
-        { justifyContent, paddingTop: insets.top + TOP_MARGIN },
-      ]}
+      pointerEvents="box-none"
+      style={{
+        flex: 1,
+        alignItems: "center",
+        justifyContent,
+        paddingTop: insets.top + TOP_MARGIN,
+      }}
     >
       {children}
     </KeyboardAvoidingView>
