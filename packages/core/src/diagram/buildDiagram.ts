@@ -16,7 +16,7 @@ import { fitSheet, type SheetTransform, transformRectangle } from "./transform";
 export interface DiagramOptions {
   unit: LengthUnit;
   /** `codes` leaves out names, sizes and offcut labels. */
-  labels: "detailed" | "codes";
+  labels: "detailed" | "codes" | "none";
   hasRulers: boolean;
 }
 
@@ -52,6 +52,7 @@ function drawLabels(
   scene: Scene,
   { unit, labels }: DiagramOptions,
 ): Primitive[] {
+  if (labels === "none") return [];
   if (labels === "codes") return drawPartLabels(scene, unit, fitCodeLabel);
   return [
     ...drawOffcutLabels(scene, unit),

@@ -6,7 +6,7 @@ import { overlapsRectangle } from "../rectangles";
 import type { Scene } from "../scene";
 import { transformRectangle } from "../transform";
 
-export const CUT_STROKE_WIDTH = 0.75;
+const CUT_STROKE_WIDTH = 0.75;
 
 function getCutBounds({ x1, y1, x2, y2 }: Cut): Rectangle {
   return {

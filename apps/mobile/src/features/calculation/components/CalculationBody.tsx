@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { type ReactElement, useEffect } from "react";
 import { ErrorState } from "@/components/ErrorState";
 import { DiagramScreenBody } from "@/features/diagram/components/DiagramScreenBody";
@@ -27,11 +27,14 @@ export function CalculationBody({
   const isResultReady = content.data !== undefined || content.error !== null;
   const isProgressVisible = useProgressVisibility(isResultReady);
 
+  // `replace` acts on the focused screen, which is another one after a deep link.
+  const canShowResult = useIsFocused() && isResultReady && !isProgressVisible;
+
   useEffect(() => {
-    if (!runId || !isResultReady || isProgressVisible) return;
+    if (!runId || !canShowResult) return;
     playHaptic("success");
     router.replace(getResultRoute(project.id, runId));
-  }, [project.id, runId, isResultReady, isProgressVisible]);
+  }, [project.id, runId, canShowResult]);
 
   if (status.phase === "searchFailed") {
     return (

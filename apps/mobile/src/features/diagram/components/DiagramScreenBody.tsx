@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SHADOWS } from "@/lib/designTokens";
+import { useHasSidePanel } from "../hooks/useHasSidePanel";
 
 interface DiagramScreenBodyProps {
   /** The content of the panel that describes the whole job. */
@@ -16,7 +17,7 @@ interface DiagramScreenBodyProps {
 
 /**
  * The body that Calculating and Result share, so that a sheet keeps its position from one
- * to the other. The panel is below the sheet, or beside it in a landscape window.
+ * to the other.
  */
 export function DiagramScreenBody({
   panel,
@@ -24,22 +25,21 @@ export function DiagramScreenBody({
   actions,
   children,
 }: DiagramScreenBodyProps): ReactElement {
-  const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const isLandscape = width > height;
+  const hasSidePanel = useHasSidePanel();
   const bottomSpace = Math.max(insets.bottom, 12);
 
   return (
-    <View className={isLandscape ? "flex-1 flex-row" : "flex-1 flex-col"}>
+    <View className={hasSidePanel ? "flex-1 flex-row" : "flex-1 flex-col"}>
       <View className="flex-1">{children}</View>
       <View
         className={
-          isLandscape
+          hasSidePanel
             ? "border-gray-5 bg-card mt-3.5 mr-3 w-[300px] max-w-[42%] rounded-3xl border pb-4"
-            : "border-gray-5 bg-card max-h-[46%] rounded-t-3xl border-t"
+            : "border-gray-5 bg-card max-h-[54%] rounded-t-3xl border-t"
         }
         style={
-          isLandscape
+          hasSidePanel
             ? { marginBottom: bottomSpace }
             : [SHADOWS.sheet, { paddingBottom: bottomSpace }]
         }

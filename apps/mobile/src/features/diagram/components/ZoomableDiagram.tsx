@@ -42,7 +42,7 @@ interface ZoomableDiagramProps extends DiagramProps {
  * A gesture only transforms views. When it ends, the visible region is drawn again at the
  * new scale, in a screen-sized SVG whose inverse transform cancels the gesture's, so the
  * exchange needs no synchronization with the UI thread. The fitted drawing stays beneath
- * it and fills what the next gesture uncovers.
+ * it, without labels, and fills what the next gesture uncovers.
  */
 export function ZoomableDiagram({
   onSelect,
@@ -86,7 +86,11 @@ export function ZoomableDiagram({
           style={{ width, height, borderRadius: isZoomed ? 12 : 0 }}
         >
           <Animated.View style={[styles.layer, liveStyle]}>
-            <StaticDiagram {...diagramProps} hasRulers />
+            <StaticDiagram
+              {...diagramProps}
+              hasRulers
+              labels={isZoomed ? "none" : "detailed"}
+            />
             {isZoomed && (
               <View
                 className="bg-background"

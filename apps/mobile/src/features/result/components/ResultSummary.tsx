@@ -12,6 +12,7 @@ import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Metric } from "@/components/Metric";
+import { useHasSidePanel } from "@/features/diagram/hooks/useHasSidePanel";
 import type { RunResult } from "../runResult";
 import { RunStatusNotice } from "./RunStatusNotice";
 import { UnplacedPartsNotice } from "./UnplacedPartsNotice";
@@ -32,8 +33,8 @@ function getCostTotal(
 
 function RunTotals({ result }: { result: RunResult }): ReactElement {
   const { project, content, figures } = result;
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const { width } = useWindowDimensions();
+  const hasSidePanel = useHasSidePanel();
   const totals = [
     { label: "Sheets", value: formatInteger(figures.sheetsUsed) },
     { label: "Total yield", ...getYieldMeasure(figures.yieldPct) },
@@ -48,7 +49,7 @@ function RunTotals({ result }: { result: RunResult }): ReactElement {
       aria-label="Totals"
       className={clsx(
         "flex-row flex-wrap gap-x-1.5 gap-y-2 pt-1",
-        !isLandscape && "justify-between",
+        !hasSidePanel && "justify-between",
       )}
     >
       {totals.map((total) => (
@@ -56,7 +57,7 @@ function RunTotals({ result }: { result: RunResult }): ReactElement {
           key={total.label}
           {...total}
           size={width < REGULAR_TOTALS_MIN_WIDTH ? "compact" : "regular"}
-          className={clsx(isLandscape && "min-w-[30%]")}
+          className={clsx(hasSidePanel && "min-w-[30%]")}
         />
       ))}
     </View>
