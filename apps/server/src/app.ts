@@ -50,8 +50,8 @@ export function createApp(dependencies: ServerDependencies): Router {
       exposeHeaders: ["Retry-After"],
       maxAge: secondsInDay,
     }),
-    limitBodySize,
   );
+  app.on(["POST", "PUT", "PATCH"], "*", limitBodySize);
   for (const router of FEATURE_ROUTERS) app.route("/", router);
   app.notFound(handleNotFound);
   app.onError(handleError);

@@ -12,7 +12,7 @@ const listSchema = z
 /** The settings of the worker and the commands. */
 const baseConfigSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
-  DATABASE_POOL_SIZE: countSchema.default(10),
+  DATABASE_POOL_SIZE: countSchema.default(20),
   LOG_LEVEL: z.enum(["info", "warn", "error", "silent"]).default("info"),
 });
 

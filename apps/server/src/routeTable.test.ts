@@ -102,10 +102,7 @@ describe("the route table", () => {
 
   it("holds every handler but the association files", () => {
     const handlerNames = server.app.routes
-      .filter(
-        ({ method, path }) =>
-          method !== "ALL" && !path.startsWith("/.well-known/"),
-      )
+      .filter(({ path }) => path !== "/*" && !path.startsWith("/.well-known/"))
       .map(
         ({ method, path }) => `${method} ${path.replace(/:(\w+)/g, "{$1}")}`,
       );

@@ -1,5 +1,6 @@
 import { addDays } from "date-fns/addDays";
-import { and, eq, gt } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
+import { cacheStatement } from "../../database/cacheStatement";
 import type { Database, Executor } from "../../database/database";
 import { sessions } from "./tables";
 import { generateToken, hashToken } from "./tokens";
@@ -12,6 +13,14 @@ export interface Session {
   /** Null for a guest. */
   userId: string | null;
 }
+
+const getSessionStatement = cacheStatement((database) =>
+  database
+    .select()
+    .from(sessions)
+    .where(eq(sessions.tokenHash, sql.placeholder("tokenHash")))
+    .prepare("select_session"),
+);
 
 /** Resolves to the session's token, of which only the hash is stored. */
 export async function createSession(
@@ -35,16 +44,10 @@ export async function resumeSession(
   token: string,
   now: Date,
 ): Promise<Session | null> {
-  const [session] = await database
-    .select()
-    .from(sessions)
-    .where(
-      and(
-        eq(sessions.tokenHash, hashToken(token)),
-        gt(sessions.expiresAt, now),
-      ),
-    );
-  if (!session) return null;
+  const [session] = await getSessionStatement(database).execute({
+    tokenHash: hashToken(token),
+  });
+  if (!session || session.expiresAt <= now) return null;
 
   if (session.expiresAt < addDays(now, SESSION_LIFETIME_DAYS - 1)) {
     await database

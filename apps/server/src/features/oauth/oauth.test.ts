@@ -114,13 +114,11 @@ describe("ID tokens", () => {
 
 describe("linking", () => {
   const verifyLastCode = (email, linkToken) =>
-    server
-      .createClient()
-      .post("/auth/verify", {
-        email,
-        code: server.getLastCode(email),
-        linkToken,
-      });
+    server.createClient().post("/auth/verify", {
+      email,
+      code: server.getLastCode(email),
+      linkToken,
+    });
 
   it("asks for a code before it opens an existing account", async () => {
     const { email } = await server.signIn();

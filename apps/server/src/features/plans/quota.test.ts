@@ -171,16 +171,14 @@ describe("fair use", () => {
       { email: user.email, plan: "pro", dayCount: 30 },
       calculatedAt,
     );
-    await database
-      .insert(calculations)
-      .values(
-        Array.from({ length: calculationCount }, () => ({
-          runId: randomUUID(),
-          userId: user.userId,
-          month: "2027-01",
-          calculatedAt,
-        })),
-      );
+    await database.insert(calculations).values(
+      Array.from({ length: calculationCount }, () => ({
+        runId: randomUUID(),
+        userId: user.userId,
+        month: "2027-01",
+        calculatedAt,
+      })),
+    );
     return user;
   }
 

@@ -7,11 +7,9 @@ describe("the limit per IP address", () => {
     settings: { RATE_LIMIT_IP_PER_MINUTE: "1", TRUSTED_PROXY_COUNT: "1" },
   });
   const requestGuestToken = (forwardedFor) =>
-    server
-      .createClient()
-      .sendRequest("POST", "/auth/guest", undefined, {
-        "X-Forwarded-For": forwardedFor,
-      });
+    server.createClient().sendRequest("POST", "/auth/guest", undefined, {
+      "X-Forwarded-For": forwardedFor,
+    });
 
   it("answers 429 with Retry-After", async () => {
     await requestGuestToken("192.0.2.1");

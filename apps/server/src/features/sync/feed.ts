@@ -1,6 +1,7 @@
 import type { FeedPage, FeedQuery } from "@sheetwright/core/api/sync";
 import type { EntityType } from "@sheetwright/core/records/entities";
 import { type SQL, sql } from "drizzle-orm";
+import { cacheStatement } from "../../database/cacheStatement";
 import type { Database } from "../../database/database";
 import { projectTombstones } from "../projects/tables";
 import { requireMember } from "../workspaces/access";
@@ -8,20 +9,11 @@ import { ENTITY_TYPES } from "./entityDefinitions";
 import { parseRecordRow, selectRecords, unionAll } from "./recordQueries";
 import { buildFeedRecord } from "./storedRecord";
 
-type FeedRow = {
-  /** Null for a project's tombstone. */
-  entityType: EntityType | null;
-  json: { id: string; revision: number };
-};
-
 /** One statement reads all tables in one snapshot, so a page never has a gap that a later commit fills. */
-function selectChanges(
-  workspaceId: string,
-  cursor: number,
-  rowLimit: number,
-): SQL {
-  const isChanged = sql`revision > ${cursor}`;
-  const firstRows = sql`order by revision limit ${rowLimit}`;
+function selectChanges(): SQL {
+  const workspaceId = sql.placeholder("workspaceId");
+  const isChanged = sql`revision > ${sql.placeholder("cursor")}`;
+  const firstRows = sql`order by revision limit ${sql.placeholder("rowLimit")}`;
   const queries = [
     ...ENTITY_TYPES.map((entityType) =>
       selectRecords(entityType, workspaceId, isChanged),
@@ -31,6 +23,18 @@ function selectChanges(
   return sql`${unionAll(queries.map((query) => sql`${query} ${firstRows}`))} ${firstRows}`;
 }
 
+const getChangesStatement = cacheStatement((database) =>
+  database
+    .select({
+      /** Null for a project's tombstone. */
+      entityType: sql<EntityType | null>`"entityType"`,
+      json: sql<{ id: string; revision: number }>`json`,
+    })
+    .from(sql`(${selectChanges()}) changes`)
+    .orderBy(sql`revision`)
+    .prepare("select_changes"),
+);
+
 export async function getFeedPage(
   database: Database,
   userId: string,
@@ -38,9 +42,11 @@ export async function getFeedPage(
 ): Promise<FeedPage> {
   await requireMember(database, { workspaceId, userId });
 
-  const { rows } = await database.execute<FeedRow>(
-    selectChanges(workspaceId, cursor, limit + 1),
-  );
+  const rows = await getChangesStatement(database).execute({
+    workspaceId,
+    cursor,
+    rowLimit: limit + 1,
+  });
   const page: FeedPage = {
     records: [],
     purgedProjectIds: [],

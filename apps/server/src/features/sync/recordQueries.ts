@@ -1,5 +1,5 @@
 import type { EntityType } from "@sheetwright/core/records/entities";
-import { type SQL, sql } from "drizzle-orm";
+import { type Placeholder, type SQL, sql } from "drizzle-orm";
 import type { Transaction } from "../../database/database";
 import { allocateRevisions } from "../workspaces/access";
 import { ENTITY_DEFINITIONS, ENTITY_TYPES } from "./entityDefinitions";
@@ -14,7 +14,7 @@ export type JsonRecordRow = {
 /** Returns a query that has the same columns for every entity type, so that `unionAll` can combine them. */
 export function selectRecords(
   entityType: EntityType,
-  workspaceId: string,
+  workspaceId: string | Placeholder,
   condition: SQL,
 ): SQL {
   const { table } = ENTITY_DEFINITIONS[entityType];
