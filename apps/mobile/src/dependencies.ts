@@ -1,10 +1,12 @@
 import type { DocumentStore } from "@sheetwright/core/storage/documentStore";
+import type { TabCoordinator } from "@sheetwright/core/storage/tabCoordinator";
 import { createContext, use } from "react";
 import type { SolverHost } from "@/platform/solverHost/solverHost";
 
 /** Everything that an entry point hands to the app. */
 export interface AppDependencies {
   documents: DocumentStore;
+  tabs: TabCoordinator;
   solverHost: SolverHost;
 }
 

@@ -1,5 +1,6 @@
 import path from "node:path";
 import { DocumentStore } from "@sheetwright/core/storage/documentStore";
+import { createSingleTabCoordinator } from "@sheetwright/core/storage/tabCoordinator";
 import {
   createMemoryKeyValueStore,
   type MemoryKeyValueStore,
@@ -33,6 +34,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
   const storage = options.storage ?? (await createGuestStorage());
   const appDependencies: AppDependencies = {
     documents: new DocumentStore(storage),
+    tabs: createSingleTabCoordinator(),
     solverHost: createTestSolverHost(),
     ...dependencies,
   };

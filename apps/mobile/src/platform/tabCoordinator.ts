@@ -1,0 +1,3 @@
+import { createSingleTabCoordinator } from "@sheetwright/core/storage/tabCoordinator";
+
+export const tabCoordinator = createSingleTabCoordinator();
