@@ -45,7 +45,7 @@ function createAppConfig(projectRoot) {
       "expo-router",
       "expo-font",
       "expo-localization",
-      "expo-secure-store",
+      ["expo-secure-store", { faceIDPermission: false }],
       "expo-web-browser",
       [
         "expo-splash-screen",
