@@ -9,13 +9,13 @@ import {
   createSnapshotRemnant,
 } from "@sheetwright/core/test/runFactories";
 import { formatMoney } from "@sheetwright/core/units/formatQuantities";
-import { act, screen, within } from "@testing-library/react-native";
-import { State } from "react-native-gesture-handler";
+import { screen, within } from "@testing-library/react-native";
 import {
-  fireGestureHandler,
-  getByGestureTestId,
-} from "react-native-gesture-handler/jest-utils";
-import { Text as SvgText } from "react-native-svg";
+  fireGesture,
+  listDiagramTexts,
+  pinchTopEdge,
+  tapDiagram,
+} from "@/test/diagramSteps";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { createStoredRun, renderResult } from "@/test/resultSteps";
@@ -39,38 +39,6 @@ const SHORT_OF_STOCK = {
   sheets: [createSheet({ qty: 1 })],
   parts: [createPart({ lengthMm: 1300, widthMm: 700, qty: 4 })],
 };
-
-async function fireGesture(
-  name: string,
-  events: Parameters<typeof fireGestureHandler>[1],
-) {
-  await act(async () => {
-    fireGestureHandler(getByGestureTestId(`diagram-${name}`), events);
-    await jest.advanceTimersByTimeAsync(0);
-  });
-}
-
-function tapDiagram({ y }: { y: number }) {
-  return fireGesture("tap", [{ state: State.ACTIVE, x: 130, y }]);
-}
-
-function pinchTopEdge(scale: number) {
-  const focalPoint = { focalX: 130, focalY: 19 };
-  return fireGesture(
-    "pinch",
-    [1, 1, scale, scale].map((eventScale) => ({
-      ...focalPoint,
-      scale: eventScale,
-    })),
-  );
-}
-
-function listDiagramTexts() {
-  const diagram = within(screen.getByLabelText(/^Cutting layout/));
-  return diagram
-    .UNSAFE_getAllByType(SvgText)
-    .map((text) => text.props.children);
-}
 
 describe("the summary", () => {
   it("shows the totals of the whole job", async () => {
