@@ -1,17 +1,13 @@
-const UNREACHABLE_LIMIT = "1000000";
+const HIGH_RATE_LIMIT = "1000000";
 
-export const HIGH_RATE_LIMITS = {
-  RATE_LIMIT_IP_PER_MINUTE: UNREACHABLE_LIMIT,
-  RATE_LIMIT_SESSION_PER_MINUTE: UNREACHABLE_LIMIT,
-  RATE_LIMIT_CODES_PER_HOUR: UNREACHABLE_LIMIT,
-  RATE_LIMIT_INVITATIONS_PER_HOUR: UNREACHABLE_LIMIT,
-};
-
-/** Every required setting but `DATABASE_URL`. */
+/** Every required setting but `DATABASE_URL`, and rate limits that a test suite does not reach. */
 export const TEST_SETTINGS = {
-  ...HIGH_RATE_LIMITS,
   PUBLIC_URL: "https://sheetwright.example",
   AUTH_SECRET: "a-secret-that-only-tests-use-0123456789",
   SMTP_URL: "smtp://smtp.invalid",
   MAIL_FROM: "Sheetwright <hello@sheetwright.example>",
+  RATE_LIMIT_IP_PER_MINUTE: HIGH_RATE_LIMIT,
+  RATE_LIMIT_SESSION_PER_MINUTE: HIGH_RATE_LIMIT,
+  RATE_LIMIT_CODES_PER_HOUR: HIGH_RATE_LIMIT,
+  RATE_LIMIT_INVITATIONS_PER_HOUR: HIGH_RATE_LIMIT,
 };
