@@ -29,7 +29,10 @@ export default defineConfig({
     },
   },
   webServer: {
-    command: `npx sirv "${webDirectory}" --single --dev --quiet --port ${webPort}`,
-    url: baseURL,
+    command: "node --import tsx dev/server/e2eMain.ts",
+    env: { PORT: String(webPort), WEB_DIRECTORY: webDirectory },
+    url: `${baseURL}/health`,
+    // The server drops its database on SIGTERM.
+    gracefulShutdown: { signal: "SIGTERM", timeout: 5_000 },
   },
 });

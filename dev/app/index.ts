@@ -1,5 +1,6 @@
 import "@expo/metro-runtime";
 import { createDeviceDependencies } from "@/platform/createDeviceDependencies";
 import { registerApp } from "@/registerApp";
+import { getDevServerUrl } from "./devServerUrl";
 
-registerApp(createDeviceDependencies());
+registerApp(createDeviceDependencies(getDevServerUrl()));

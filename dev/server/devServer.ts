@@ -13,6 +13,7 @@ import { fakeReceiptVerifier } from "../billing/fakeReceiptVerifier";
 import { startMailServer } from "./mailServer";
 import { createOpenIdProvider } from "./openIdProvider";
 import { seedTestLogins } from "./seed";
+import { createWebsiteRoutes } from "./websiteRoutes";
 
 /**
  * Starts the production app with stand-ins for mail, Apple, Google and the store. `settings`
@@ -46,8 +47,10 @@ export async function startDevServer(
 
   const app = new Hono()
     .route("/", mailServer.routes)
-    .route("/", openIdProvider.routes)
-    .mount("/", createApp(dependencies).fetch, { replaceRequest: false });
+    .route("/", openIdProvider.routes);
+  if (settings.WEB_DIRECTORY)
+    app.route("/", createWebsiteRoutes(settings.WEB_DIRECTORY));
+  app.mount("/", createApp(dependencies).fetch, { replaceRequest: false });
   const httpServer = await startHttpServer({
     fetch: app.fetch,
     port: config.PORT,

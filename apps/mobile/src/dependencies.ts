@@ -1,5 +1,7 @@
+import type { TokenStore } from "@sheetwright/core/session/tokenStore";
 import type { DocumentStore } from "@sheetwright/core/storage/documentStore";
 import type { TabCoordinator } from "@sheetwright/core/storage/tabCoordinator";
+import type { AxiosAdapter } from "axios";
 import { createContext, use } from "react";
 import type { SolverHost } from "@/platform/solverHost/solverHost";
 
@@ -8,6 +10,12 @@ export interface AppDependencies {
   documents: DocumentStore;
   tabs: TabCoordinator;
   solverHost: SolverHost;
+  tokenStore: TokenStore;
+  serverUrl: string;
+  /** Replaces axios's HTTP transport. */
+  httpAdapter?: AxiosAdapter;
+  termsUrl?: string;
+  privacyUrl?: string;
 }
 
 export const DependenciesContext = createContext<AppDependencies | null>(null);

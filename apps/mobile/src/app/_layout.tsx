@@ -1,16 +1,20 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { QueryClientProvider } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
+import { SessionProvider } from "@/features/auth/components/SessionProvider";
 import { RecoveryScreen } from "@/features/navigation/components/RecoveryScreen";
 import { RootNavigator } from "@/features/navigation/components/RootNavigator";
+import { createQueryClient } from "@/lib/queryClient";
 
 export const ErrorBoundary = RecoveryScreen;
 
 export default function RootLayout(): ReactElement {
-  const [queryClient] = useState(() => new QueryClient());
+  const [queryClient] = useState(createQueryClient);
 
   return (
     <QueryClientProvider client={queryClient}>
-      <RootNavigator />
+      <SessionProvider>
+        <RootNavigator />
+      </SessionProvider>
     </QueryClientProvider>
   );
 }

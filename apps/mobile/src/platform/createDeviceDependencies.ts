@@ -3,11 +3,16 @@ import type { AppDependencies } from "@/dependencies";
 import { deviceStorage } from "@/platform/deviceStorage";
 import { createSolverHost } from "@/platform/solverHost/createSolverHost";
 import { tabCoordinator } from "@/platform/tabCoordinator";
+import { tokenStore } from "@/platform/tokenStore";
 
-export function createDeviceDependencies(): AppDependencies {
+export function createDeviceDependencies(serverUrl: string): AppDependencies {
   return {
     documents: new DocumentStore(deviceStorage),
     tabs: tabCoordinator,
     solverHost: createSolverHost(),
+    tokenStore,
+    serverUrl,
+    termsUrl: process.env.EXPO_PUBLIC_TERMS_URL,
+    privacyUrl: process.env.EXPO_PUBLIC_PRIVACY_URL,
   };
 }

@@ -1,10 +1,18 @@
 import path from "node:path";
+import type { Account } from "@sheetwright/core/api/account";
+import { SessionStore } from "@sheetwright/core/session/sessionStore";
 import { DocumentStore } from "@sheetwright/core/storage/documentStore";
 import { createSingleTabCoordinator } from "@sheetwright/core/storage/tabCoordinator";
+import {
+  createAccount,
+  createTokenStore,
+} from "@sheetwright/core/test/accountFactories";
+import { FakeServer, USER_TOKEN } from "@sheetwright/core/test/fakeServer";
 import {
   createMemoryKeyValueStore,
   type MemoryKeyValueStore,
 } from "@sheetwright/core/test/memoryKeyValueStore";
+import { onlineManager } from "@tanstack/react-query";
 import { act, userEvent } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { type AppDependencies, DependenciesContext } from "@/dependencies";
@@ -12,11 +20,16 @@ import { createTestSolverHost } from "./createTestSolverHost";
 import { resetOverlays } from "./resetOverlays";
 
 const ROUTES_DIRECTORY = path.join(__dirname, "../app");
+const SERVER_URL = "https://sheetwright.example";
 
 interface RenderAppOptions {
   initialUrl?: string;
   /** The default holds a guest session. An empty store starts on Welcome. */
   storage?: MemoryKeyValueStore;
+  /** Signs this account in on `storage` before the app starts. */
+  account?: Account;
+  /** Pass one to set handlers before the app starts. */
+  server?: FakeServer;
   /** Replaces the in-memory defaults. */
   dependencies?: Partial<AppDependencies>;
 }
@@ -30,14 +43,26 @@ export async function createGuestStorage() {
 
 /** Renders the real routes with in-memory dependencies and fake timers. */
 export async function renderApp(options: RenderAppOptions = {}) {
-  const { initialUrl = "/", dependencies } = options;
+  const { initialUrl = "/", account, dependencies } = options;
+  const server = options.server ?? new FakeServer(account ?? createAccount());
   const storage = options.storage ?? (await createGuestStorage());
   const appDependencies: AppDependencies = {
     documents: new DocumentStore(storage),
     tabs: createSingleTabCoordinator(),
     solverHost: createTestSolverHost(),
+    tokenStore: createTokenStore(storage),
+    serverUrl: SERVER_URL,
+    httpAdapter: server.adapter,
     ...dependencies,
   };
+  if (account) {
+    const sessionStore = await SessionStore.open({
+      ...appDependencies,
+      baseUrl: SERVER_URL,
+    });
+    await sessionStore.startUserSession({ account, token: USER_TOKEN });
+  }
+  onlineManager.setOnline(server.isReachable);
   resetOverlays();
   const view = renderRouter(ROUTES_DIRECTORY, {
     initialUrl,
@@ -51,12 +76,23 @@ export async function renderApp(options: RenderAppOptions = {}) {
 
   return {
     storage,
+    server,
     user: userEvent.setup(),
     getPathname: view.getPathname,
+    /** Connects or disconnects the device. The state outlasts `restartApp`. */
+    setOnline(isOnline: boolean) {
+      server.isReachable = isOnline;
+      return act(async () => onlineManager.setOnline(isOnline));
+    },
     /** Unmounts the app and starts it again on the same storage, as after a kill. */
     restartApp(restartUrl = "/") {
       view.unmount();
-      return renderApp({ initialUrl: restartUrl, storage, dependencies });
+      return renderApp({
+        initialUrl: restartUrl,
+        storage,
+        server,
+        dependencies,
+      });
     },
   };
 }

@@ -1,5 +1,8 @@
+import { isActiveSession } from "@sheetwright/core/session/session";
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
+import { SignInRedirect } from "@/features/auth/components/SignInRedirect";
+import { useSession } from "@/features/auth/hooks/useSession";
 import { useSessionRecordStore } from "@/features/auth/hooks/useSessionRecordStore";
 import { RecordStoreContext } from "@/records/recordStoreContext";
 
@@ -7,7 +10,10 @@ import { RecordStoreContext } from "@/records/recordStoreContext";
 const FADE_OPTIONS = { animation: "fade" } as const;
 
 export default function WorkspaceLayout(): ReactElement | null {
-  const { data: store } = useSessionRecordStore();
+  const session = useSession();
+  const { data: store, error } = useSessionRecordStore();
+  if (!isActiveSession(session)) return <SignInRedirect />;
+  if (error) throw error;
   if (!store) return null;
 
   // The key discards screen state that belongs to the previous store.

@@ -1,4 +1,5 @@
 import { clsx } from "clsx";
+import { router } from "expo-router";
 import { ArrowRightIcon } from "phosphor-react-native/src/icons/ArrowRight";
 import type { ReactElement } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
@@ -7,18 +8,19 @@ import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
 import { WelcomeIllustration } from "@/features/auth/components/WelcomeIllustration";
-import { useSession } from "@/features/auth/hooks/useSession";
+import { useSessionStore } from "@/features/auth/sessionStoreContext";
 import { Wordmark } from "@/features/navigation/components/Wordmark";
 import { runUserAction } from "@/lib/runUserAction";
 
 export function WelcomeScreen(): ReactElement {
-  const session = useSession();
+  const sessionStore = useSessionStore();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
 
-  function startGuestSession(): Promise<void> {
-    return session.writeValue({ kind: "guest" });
+  async function startGuestSession(): Promise<void> {
+    await sessionStore.saveGuestSession();
+    router.dismissTo("/");
   }
 
   return (

@@ -1,14 +1,15 @@
-import { z } from "zod";
-import {
-  type StoredDocument,
-  useStoredDocument,
-} from "@/records/useStoredDocument";
+import type { Account } from "@sheetwright/core/api/account";
+import type { Session } from "@sheetwright/core/session/session";
+import { useStore } from "zustand";
+import { useSessionStore } from "@/features/auth/sessionStoreContext";
 
-const sessionSchema = z.object({ kind: z.literal("guest") });
+/** Returns null until the user has left Welcome, and after a sign-out. */
+export function useSession(): Session | null {
+  return useStore(useSessionStore().state, (state) => state.session);
+}
 
-type Session = z.infer<typeof sessionSchema>;
-
-/** Subscribes to the persisted session. `data` is null until the user has left Welcome. */
-export function useSession(): StoredDocument<Session> {
-  return useStoredDocument("session", sessionSchema);
+/** Returns the account that is cached on the device; null unless a user is signed in. */
+export function useAccount(): Account | null {
+  const session = useSession();
+  return session?.kind === "user" ? session.account : null;
 }

@@ -10,7 +10,7 @@ const GUEST_NAMESPACE = "guest";
 /** Opens the session's record store once for all callers. `data` is undefined without a session. */
 export function useSessionRecordStore(): StorageQuery<RecordStore> {
   const { documents } = useDependencies();
-  const { data: session } = useSession();
+  const session = useSession();
   const namespace = session ? GUEST_NAMESPACE : null;
 
   return useStorageQuery(

@@ -8,7 +8,7 @@ import { ScreenHeader } from "@/components/ScreenHeader";
 import { useSession } from "@/features/auth/hooks/useSession";
 
 export function NotFoundScreen(): ReactElement {
-  const { data: session } = useSession();
+  const session = useSession();
 
   return (
     <Screen>
@@ -20,7 +20,7 @@ export function NotFoundScreen(): ReactElement {
       >
         <Button
           label={session ? "Go to Projects" : "Get started"}
-          onPress={() => router.dismissTo(session ? "/" : "/welcome")}
+          onPress={() => router.dismissTo("/")}
         />
       </EmptyState>
     </Screen>

@@ -1,0 +1,4 @@
+/** The server hosts the website. */
+export function getServerUrl(): string {
+  return window.location.origin;
+}

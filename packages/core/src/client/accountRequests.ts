@@ -1,0 +1,39 @@
+import {
+  type Account,
+  accountSchema,
+  type DeleteAccountRequest,
+  type UpdateAccountRequest,
+} from "../api/account";
+import { type ApiClient, noContentSchema } from "./apiClient";
+
+export function fetchAccount(client: ApiClient): Promise<Account> {
+  return client.sendRequest({
+    method: "get",
+    path: "/me",
+    responseSchema: accountSchema,
+  });
+}
+
+export function updateAccount(
+  client: ApiClient,
+  body: UpdateAccountRequest,
+): Promise<Account> {
+  return client.sendRequest({
+    method: "patch",
+    path: "/me",
+    body,
+    responseSchema: accountSchema,
+  });
+}
+
+export function deleteAccount(
+  client: ApiClient,
+  body: DeleteAccountRequest,
+): Promise<void> {
+  return client.sendRequest({
+    method: "post",
+    path: "/me/delete",
+    body,
+    responseSchema: noContentSchema,
+  });
+}

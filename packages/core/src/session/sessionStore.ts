@@ -1,0 +1,208 @@
+import { Mutex } from "async-mutex";
+import { createStore, type StoreApi } from "zustand/vanilla";
+import type { Account } from "../api/account";
+import type { SignInResponse } from "../api/auth";
+import { fetchAccount } from "../client/accountRequests";
+import {
+  type ApiClient,
+  type ApiClientOptions,
+  createApiClient,
+} from "../client/apiClient";
+import { createGuestToken } from "../client/authRequests";
+import type { Entitlement } from "../plans/entitlement";
+import type { DocumentStore } from "../storage/documentStore";
+import type { TabCoordinator } from "../storage/tabCoordinator";
+import type { LengthUnit } from "../units/lengthUnit";
+import {
+  buildUserSession,
+  mergeAccount,
+  mergeEntitlement,
+  type Session,
+  type StoredSession,
+  storedSessionSchema,
+  type UserSession,
+} from "./session";
+import type { TokenStore } from "./tokenStore";
+
+const SESSION_KEY = "session";
+const GUEST_TOKEN_KEY = "token.guest";
+
+interface SessionState {
+  /** Null before the first sign-in or "Try once", and after a sign-out. */
+  session: Session | null;
+  /** The user's token; null for every other kind of session. */
+  token: string | null;
+}
+
+interface SessionStoreOptions
+  extends Pick<ApiClientOptions, "baseUrl" | "adapter"> {
+  documents: DocumentStore;
+  tokenStore: TokenStore;
+  tabs: TabCoordinator;
+}
+
+/** One key per user, so that a kill during sign-in cannot pair a session with another user's token. */
+function getTokenKey({ user }: Account): string {
+  return `token.${user.id}`;
+}
+
+/** The device's session with its cached account, and the API client that carries its token. */
+export class SessionStore {
+  readonly apiClient: ApiClient;
+  readonly state: StoreApi<SessionState> = createStore<SessionState>(() => ({
+    session: null,
+    token: null,
+  }));
+  private readonly options: SessionStoreOptions;
+  private readonly mutex = new Mutex();
+  private readonly guestTokenMutex = new Mutex();
+
+  private constructor(options: SessionStoreOptions) {
+    this.options = options;
+    this.apiClient = createApiClient({
+      baseUrl: options.baseUrl,
+      adapter: options.adapter,
+      getToken: () => this.state.getState().token,
+      onUnauthorized: () => void this.expireSession(),
+    });
+  }
+
+  static async open(options: SessionStoreOptions): Promise<SessionStore> {
+    const store = new SessionStore(options);
+    await store.reloadState();
+    return store;
+  }
+
+  /** Returns null unless a user is signed in. */
+  getAccount(): Account | null {
+    const { session } = this.state.getState();
+    return session?.kind === "user" ? session.account : null;
+  }
+
+  /** Returns the device's guest token, which the server issues on the first call. It outlives a sign-in. */
+  getGuestToken(): Promise<string> {
+    const { tokenStore } = this.options;
+    return this.guestTokenMutex.runExclusive(async () => {
+      const storedToken = await tokenStore.readToken(GUEST_TOKEN_KEY);
+      if (storedToken) return storedToken;
+
+      const token = await createGuestToken(this.apiClient);
+      await tokenStore.writeToken(GUEST_TOKEN_KEY, token);
+      return token;
+    });
+  }
+
+  /** Applies the session changes of the website's other tabs. Returns the function that unsubscribes. */
+  subscribeToOtherTabs(): () => void {
+    return this.options.tabs.subscribeToChanges(
+      SESSION_KEY,
+      () => void this.reloadState(),
+    );
+  }
+
+  private reloadState(): Promise<void> {
+    const { documents, tokenStore } = this.options;
+    return this.mutex.runExclusive(async () => {
+      const session = storedSessionSchema
+        .nullable()
+        .parse(await documents.readDocument(SESSION_KEY));
+      if (session?.kind !== "user") {
+        this.state.setState({ session, token: null });
+        return;
+      }
+      const token = await tokenStore.readToken(getTokenKey(session.account));
+      this.state.setState({
+        session: token ? session : { ...session, kind: "expired" },
+        token,
+      });
+    });
+  }
+
+  saveGuestSession(defaultUnit?: LengthUnit): Promise<void> {
+    return this.mutex.runExclusive(() =>
+      this.writeSession({ kind: "guest", defaultUnit }, null),
+    );
+  }
+
+  /** After an expired session, this reopens the workspace that was open. */
+  startUserSession({
+    account,
+    token,
+  }: Pick<SignInResponse, "account" | "token">): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const { session } = this.state.getState();
+      const workspaceId =
+        session?.kind === "expired" ? session.workspaceId : undefined;
+      await this.options.tokenStore.writeToken(getTokenKey(account), token);
+      await this.writeSession(buildUserSession(account, workspaceId), token);
+    });
+  }
+
+  /** Removes the session and its token from this device. */
+  clearSession(): Promise<void> {
+    const { documents, tokenStore, tabs } = this.options;
+    return this.mutex.runExclusive(async () => {
+      const account = this.getAccount();
+      if (account) await tokenStore.removeToken(getTokenKey(account));
+      await documents.removeDocument(SESSION_KEY);
+      this.state.setState({ session: null, token: null });
+      tabs.publishChange(SESSION_KEY);
+    });
+  }
+
+  async refreshAccount(): Promise<void> {
+    await this.saveAccount(await fetchAccount(this.apiClient));
+  }
+
+  saveAccount(receivedAccount: Account): Promise<void> {
+    return this.updateUserSession(({ account, workspaceId }) =>
+      buildUserSession(mergeAccount(account, receivedAccount), workspaceId),
+    );
+  }
+
+  saveEntitlement(entitlement: Entitlement): Promise<void> {
+    return this.updateUserSession(({ account, workspaceId }) =>
+      buildUserSession(mergeEntitlement(account, entitlement), workspaceId),
+    );
+  }
+
+  selectWorkspace(workspaceId: string): Promise<void> {
+    return this.updateUserSession(({ account }) =>
+      buildUserSession(account, workspaceId),
+    );
+  }
+
+  /** Does nothing once the user's session has ended. */
+  private updateUserSession(
+    update: (session: UserSession) => UserSession,
+  ): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const { session, token } = this.state.getState();
+      if (session?.kind === "user")
+        await this.writeSession(update(session), token);
+    });
+  }
+
+  private expireSession(): Promise<void> {
+    const refusedToken = this.state.getState().token;
+    return this.mutex.runExclusive(async () => {
+      const { session, token } = this.state.getState();
+      if (session?.kind !== "user" || token !== refusedToken) return;
+
+      this.state.setState({
+        session: { ...session, kind: "expired" },
+        token: null,
+      });
+      await this.options.tokenStore.removeToken(getTokenKey(session.account));
+    });
+  }
+
+  private async writeSession(
+    session: StoredSession,
+    token: string | null,
+  ): Promise<void> {
+    await this.options.documents.writeDocument(SESSION_KEY, session);
+    this.state.setState({ session, token });
+    this.options.tabs.publishChange(SESSION_KEY);
+  }
+}
