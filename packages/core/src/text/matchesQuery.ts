@@ -9,7 +9,8 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ı: "i",
 };
 
-function normalizeText(text: string): string {
+/** Lowercases `text` and removes its accents and apostrophes. */
+export function normalizeText(text: string): string {
   return text
     .toLowerCase()
     .normalize("NFD")
