@@ -1,3 +1,4 @@
+import type { ProjectInputs } from "../projects/projectInputs";
 import type { Collection } from "./entities";
 
 export type FieldValues = Record<string, unknown>;
@@ -21,5 +22,17 @@ export interface OutboxEntry {
   id: string;
   sequence: number;
   createdAt: string;
+  /** `issuedAt` of the entitlement that was cached at `createdAt`. It decides the month that a run is charged to. */
+  entitlementIssuedAt: string | null;
   operations: SyncOperation[];
+}
+
+/** Operations that the server rejected. They stay on the device until the user discards them. */
+export interface SyncFailure {
+  id: string;
+  /** The reason for the first rejection, written for users. */
+  message: string;
+  operations: SyncOperation[];
+  /** Their project as the user last saw it; null for records outside a project. */
+  localCopy: ProjectInputs | null;
 }

@@ -1,82 +1,146 @@
+import { dequal } from "dequal";
 import type { DocumentStore } from "../storage/documentStore";
+import { ignoreCorruption, isCorruptionError } from "../storage/storageError";
 import {
   type Collection,
   type EntityRecord,
+  type EntityType,
   getCollectionKey,
 } from "./entities";
-import type { OutboxEntry } from "./operation";
+import { OutboxStorage } from "./outboxStorage";
+import type { RecordMetadata } from "./recordMetadata";
 import type { RunContent } from "./runContent";
 
-const SEQUENCE_DIGIT_COUNT = 10;
+/** What the device has received from the server besides records. It is written after the records of each page. */
+export interface FeedState {
+  cursor: number;
+  /** False until a pull has reached the end of the feed. Until then a project can lack records. */
+  isComplete: boolean;
+  /** The runs whose content is still to be downloaded, oldest first. */
+  missingRunIds: string[];
+  /** Names the workspace after the user has been removed from it. */
+  workspaceName: string | null;
+  /** By user ID. Names the authors of a conflict offline. */
+  memberNames: Record<string, string>;
+}
 
 /** The key layout of one workspace's records on the device. All keys start with `namespace`. */
 export class RecordStorage {
+  readonly outbox: OutboxStorage;
   private readonly documents: DocumentStore;
   private readonly namespace: string;
+  /** By collection key. Valid while the stored cursor is that of `feedState`. */
+  private readonly cachedRecords = new Map<string, readonly RecordMetadata[]>();
+  private readonly corruptCollections = new Map<string, Collection>();
+  private feedState: FeedState | null = null;
 
   constructor(documents: DocumentStore, namespace: string) {
     this.documents = documents;
     this.namespace = namespace;
+    this.outbox = new OutboxStorage(documents, namespace);
   }
 
-  /** Returns the outbox, oldest entry first. */
-  async readOutbox(): Promise<OutboxEntry[]> {
-    const keys = await this.documents.listDocumentKeys(
-      `${this.namespace}/outbox/`,
-    );
-    const entries = await Promise.all(
-      keys.map((key) => this.documents.readDocument<OutboxEntry>(key)),
-    );
-    // Another browser tab may have removed an entry since the keys were listed.
-    return entries.filter((entry) => entry !== null);
+  /** Resolves to null when the feed must be pulled from its start. */
+  async readFeedState(): Promise<FeedState | null> {
+    const feedState = await this.documents
+      .readDocument<FeedState>(this.getKey("feed"))
+      .catch(ignoreCorruption);
+    if (feedState?.cursor !== this.feedState?.cursor)
+      this.cachedRecords.clear();
+    if (!dequal(feedState, this.feedState)) this.feedState = feedState;
+    return this.feedState;
   }
 
-  writeOutboxEntry(entry: OutboxEntry): Promise<void> {
-    return this.documents.writeDocument(this.getEntryKey(entry), entry);
+  async writeFeedState(feedState: FeedState): Promise<void> {
+    await this.documents.writeDocument(this.getKey("feed"), feedState);
+    this.feedState = feedState;
   }
 
-  removeOutboxEntry(entry: OutboxEntry): Promise<void> {
-    return this.documents.removeDocument(this.getEntryKey(entry));
+  async readServerRecords<T extends EntityType>(
+    collection: Collection<T>,
+  ): Promise<readonly EntityRecord<T>[]> {
+    const collectionKey = getCollectionKey(collection);
+    try {
+      const records =
+        this.cachedRecords.get(collectionKey) ??
+        (await this.documents.readDocument(this.getRecordsKey(collection)));
+      return (records ?? []) as readonly EntityRecord<T>[];
+    } catch (error) {
+      if (isCorruptionError(error))
+        this.corruptCollections.set(collectionKey, collection);
+      throw error;
+    }
   }
 
-  async readServerRecords(collection: Collection): Promise<EntityRecord[]> {
-    return (
-      (await this.documents.readDocument<EntityRecord[]>(
-        this.getRecordsKey(collection),
-      )) ?? []
-    );
-  }
-
-  writeServerRecords(
+  /** Like `readServerRecords`, and keeps the result in memory for later reads. */
+  async cacheServerRecords(
     collection: Collection,
-    records: EntityRecord[],
+  ): Promise<readonly EntityRecord[]> {
+    const records = await this.readServerRecords(collection);
+    this.cachedRecords.set(getCollectionKey(collection), records);
+    return records;
+  }
+
+  async writeServerRecords(
+    collection: Collection,
+    records: readonly RecordMetadata[],
   ): Promise<void> {
-    return this.documents.writeDocument(
-      this.getRecordsKey(collection),
-      records,
-    );
+    const key = this.getRecordsKey(collection);
+    if (records.length > 0) await this.documents.writeDocument(key, records);
+    else await this.documents.removeDocument(key);
+
+    const collectionKey = getCollectionKey(collection);
+    this.corruptCollections.delete(collectionKey);
+    if (this.cachedRecords.has(collectionKey))
+      this.cachedRecords.set(collectionKey, records);
+  }
+
+  /** Returns the collections that a read has found corrupt since they were last written. */
+  listCorruptCollections(): Collection[] {
+    return [...this.corruptCollections.values()];
   }
 
   /** Resolves to null when the run's content has not been downloaded. */
   readRunContent(runId: string): Promise<RunContent | null> {
-    return this.documents.readDocument(this.getRunContentKey(runId));
+    return this.documents.readDocument(this.getKey(`runs/${runId}`));
   }
 
   writeRunContent(runId: string, content: RunContent): Promise<void> {
-    return this.documents.writeDocument(this.getRunContentKey(runId), content);
+    return this.documents.writeDocument(this.getKey(`runs/${runId}`), content);
   }
 
-  /** Includes the entry's ID because two browser tabs can take the same sequence number. */
-  private getEntryKey(entry: OutboxEntry): string {
-    const sequence = String(entry.sequence).padStart(SEQUENCE_DIGIT_COUNT, "0");
-    return `${this.namespace}/outbox/${sequence}-${entry.id}`;
+  removeRunContent(runId: string): Promise<void> {
+    return this.documents.removeDocument(this.getKey(`runs/${runId}`));
+  }
+
+  async listStoredRunIds(): Promise<string[]> {
+    const prefix = this.getKey("runs/");
+    const keys = await this.documents.listDocumentKeys(prefix);
+    return keys.map((key) => key.slice(prefix.length));
+  }
+
+  /** Resolves to the ID of the run that was a guest's trial, if the workspace adopted one. */
+  readTrialRunId(): Promise<string | null> {
+    return this.documents
+      .readDocument<string>(this.getKey("trial"))
+      .catch(ignoreCorruption);
+  }
+
+  writeTrialRunId(runId: string): Promise<void> {
+    return this.documents.writeDocument(this.getKey("trial"), runId);
+  }
+
+  /** The cursor is removed first, so that it never outlives the records that it covers. */
+  async removeAllDocuments(): Promise<void> {
+    await this.documents.removeDocument(this.getKey("feed"));
+    await this.documents.removeDocuments(this.getKey(""));
   }
 
   private getRecordsKey(collection: Collection): string {
-    return `${this.namespace}/records/${getCollectionKey(collection)}`;
+    return this.getKey(`records/${getCollectionKey(collection)}`);
   }
 
-  private getRunContentKey(runId: string): string {
-    return `${this.namespace}/runs/${runId}`;
+  private getKey(path: string): string {
+    return `${this.namespace}/${path}`;
   }
 }

@@ -123,7 +123,7 @@ describe("RecordStore", () => {
     const { storage, store } = await openStoreWithProject();
     storage.values.set(`guest/records/part/${project.id}`, "corrupt");
     await expect(store.loadRecords(PARTS)).rejects.toMatchObject({
-      failure: "read",
+      failure: "corrupt",
     });
   });
 });

@@ -1,6 +1,11 @@
-import { Mutex } from "async-mutex";
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
 import type { DocumentStore } from "../storage/documentStore";
+import { ignoreCorruption } from "../storage/storageError";
+import {
+  createSingleTabCoordinator,
+  type TabCoordinator,
+} from "../storage/tabCoordinator";
 import { applyOutbox } from "./applyOutbox";
 import {
   type Collection,
@@ -9,28 +14,37 @@ import {
   getCollectionKey,
 } from "./entities";
 import type { OutboxEntry, RecordChange } from "./operation";
+import type { OutboxContents } from "./outboxStorage";
 import type { RecordMetadata } from "./recordMetadata";
-import { RecordStorage } from "./recordStorage";
+import { type FeedState, RecordStorage } from "./recordStorage";
+import { reuseArray, reuseRecords } from "./structuralSharing";
 
 interface LoadedCollection {
   collection: Collection;
-  /** Server records with the outbox applied, deleted ones included. */
+  serverRecords: readonly EntityRecord[];
+  /** `serverRecords` with the outbox applied, deleted ones included. */
   records: readonly EntityRecord[];
 }
 
-export interface RecordState {
-  outbox: readonly OutboxEntry[];
+export interface RecordState extends OutboxContents {
   /** By collection key. */
   loadedCollections: Readonly<Record<string, LoadedCollection>>;
+  /** The next sync replaces these by pulling the feed from its start. */
+  corruptCollections: readonly Collection[];
+  /** Null until the first pull, and for a guest. */
+  feed: FeedState | null;
 }
 
-interface RecordStoreOptions {
+export interface RecordStoreOptions {
   documents: DocumentStore;
   /** The prefix of this store's keys; distinct for each user and workspace. */
   namespace: string;
   /** Null for a guest. */
   userId: string | null;
   createId: () => string;
+  /** Required when another store can use `namespace` at the same time. */
+  tabs?: TabCoordinator;
+  getEntitlementIssuedAt?: () => string;
 }
 
 /** Returns the records of `collection`, deleted ones included; undefined until it is loaded. */
@@ -51,25 +65,30 @@ export function selectRecords<T extends EntityType>(
 export class RecordStore {
   /** Distinguishes this store from one opened earlier on the same namespace. */
   readonly instanceId: string;
+  readonly namespace: string;
+  readonly userId: string | null;
   readonly storage: RecordStorage;
   readonly createId: () => string;
   readonly state: StoreApi<RecordState> = createStore<RecordState>(() => ({
     outbox: [],
+    failures: [],
+    unreadableKeys: [],
     loadedCollections: {},
+    corruptCollections: [],
+    feed: null,
   }));
-  private readonly userId: string | null;
-  private readonly mutex = new Mutex();
+  private readonly tabs: TabCoordinator;
+  private readonly getEntitlementIssuedAt?: () => string;
+  private isDestroyed = false;
 
-  private constructor({
-    documents,
-    namespace,
-    userId,
-    createId,
-  }: RecordStoreOptions) {
-    this.instanceId = createId();
-    this.storage = new RecordStorage(documents, namespace);
-    this.userId = userId;
-    this.createId = createId;
+  private constructor(options: RecordStoreOptions) {
+    this.instanceId = options.createId();
+    this.namespace = options.namespace;
+    this.userId = options.userId;
+    this.storage = new RecordStorage(options.documents, options.namespace);
+    this.createId = options.createId;
+    this.tabs = options.tabs ?? createSingleTabCoordinator();
+    this.getEntitlementIssuedAt = options.getEntitlementIssuedAt;
   }
 
   static async open(options: RecordStoreOptions): Promise<RecordStore> {
@@ -79,13 +98,12 @@ export class RecordStore {
   }
 
   /** Returns the current records of `collection`, deleted ones included, and keeps them in `state`. */
-  async loadRecords<T extends EntityType>(
+  loadRecords<T extends EntityType>(
     collection: Collection<T>,
   ): Promise<readonly EntityRecord<T>[]> {
-    return this.mutex.runExclusive(async () => {
-      if (!selectRecords(this.state.getState(), collection)) {
-        await this.readCollections([collection], this.state.getState().outbox);
-      }
+    return this.tabs.runExclusive(this.namespace, async () => {
+      if (!selectRecords(this.state.getState(), collection))
+        await this.readCollection(collection);
       return selectRecords(this.state.getState(), collection) ?? [];
     });
   }
@@ -96,7 +114,7 @@ export class RecordStore {
       .filter((change) => Object.keys(change.changedValues).length > 0)
       .map((change) => ({ ...change, operationId: this.createId() }));
 
-    return this.mutex.runExclusive(async () => {
+    return this.runWrite(async () => {
       if (operations.length === 0) return;
 
       const { outbox, loadedCollections } = this.state.getState();
@@ -104,54 +122,138 @@ export class RecordStore {
         id: this.createId(),
         sequence: (outbox.at(-1)?.sequence ?? 0) + 1,
         createdAt: new Date().toISOString(),
+        entitlementIssuedAt: this.getEntitlementIssuedAt?.() ?? null,
         operations,
       };
-      await this.storage.writeOutboxEntry(entry);
+      await this.storage.outbox.writeEntry(entry);
 
       const updatedCollections = Object.values(loadedCollections).map(
-        ({ collection, records }) => ({
-          collection,
-          records: applyOutbox(collection, records, [entry], this.userId),
+        (loaded) => ({
+          ...loaded,
+          records: applyOutbox(
+            loaded.collection,
+            loaded.records,
+            [entry],
+            this.userId,
+          ),
         }),
       );
-      this.publishState([...outbox, entry], updatedCollections);
+      this.publishState({ outbox: [...outbox, entry] }, updatedCollections);
     });
   }
 
-  /** Reads the outbox and the loaded collections from storage again. */
+  /** Reads what other tabs have stored. Unchanged values keep their identity. */
   reloadState(): Promise<void> {
-    return this.mutex.runExclusive(async () => {
-      const collections = Object.values(
-        this.state.getState().loadedCollections,
-      ).map(({ collection }) => collection);
-      await this.readCollections(collections, await this.storage.readOutbox());
+    return this.tabs.runExclusive(this.namespace, () => this.readState());
+  }
+
+  /** Gives `update` exclusive access to the storage, then publishes its writes as one change of `state`. */
+  updateStorage<T>(
+    update: (storage: RecordStorage, state: RecordState) => Promise<T>,
+  ): Promise<T> {
+    return this.runWrite(async () => {
+      await this.readState();
+      try {
+        return await update(this.storage, this.state.getState());
+      } finally {
+        await this.readState();
+      }
     });
   }
 
-  private async readCollections(
-    collections: Collection[],
-    outbox: readonly OutboxEntry[],
-  ): Promise<void> {
-    const updatedCollections = await Promise.all(
-      collections.map(async (collection) => {
-        const serverRecords = await this.storage.readServerRecords(collection);
-        return {
-          collection,
-          records: applyOutbox(collection, serverRecords, outbox, this.userId),
-        };
-      }),
+  /** Removes the workspace from the device, unsynced work included. Later writes reject. */
+  destroyStorage(): Promise<void> {
+    return this.runWrite(async () => {
+      await this.storage.removeAllDocuments();
+      this.isDestroyed = true;
+    });
+  }
+
+  private async runWrite<T>(write: () => Promise<T>): Promise<T> {
+    const result = await this.tabs.runExclusive(this.namespace, async () => {
+      if (this.isDestroyed)
+        throw new Error(`Namespace "${this.namespace}" has been destroyed`);
+      return write();
+    });
+    this.tabs.publishChange(this.namespace);
+    return result;
+  }
+
+  private async readCollection(collection: Collection): Promise<void> {
+    try {
+      const serverRecords = await this.storage.cacheServerRecords(collection);
+      const { outbox } = this.state.getState();
+      const records = applyOutbox(
+        collection,
+        serverRecords,
+        outbox,
+        this.userId,
+      );
+      this.publishState({}, [{ collection, serverRecords, records }]);
+    } catch (error) {
+      this.publishState({
+        corruptCollections: this.storage.listCorruptCollections(),
+      });
+      throw error;
+    }
+  }
+
+  private async readState(): Promise<void> {
+    const oldState = this.state.getState();
+    const feed = await this.storage.readFeedState();
+    const contents = await this.storage.outbox.readContents();
+    const outbox = reuseArray(oldState.outbox, contents.outbox);
+
+    const updatedCollections: LoadedCollection[] = [];
+    for (const loaded of Object.values(oldState.loadedCollections)) {
+      const { collection } = loaded;
+      const serverRecords =
+        (await this.storage
+          .cacheServerRecords(collection)
+          .catch(ignoreCorruption)) ?? loaded.serverRecords;
+      if (serverRecords === loaded.serverRecords && outbox === oldState.outbox)
+        continue;
+      const records = reuseRecords(
+        loaded.records,
+        applyOutbox(collection, serverRecords, outbox, this.userId),
+      );
+      updatedCollections.push({ collection, serverRecords, records });
+    }
+
+    this.publishState(
+      {
+        feed,
+        outbox,
+        failures: reuseArray(oldState.failures, contents.failures),
+        unreadableKeys: reuseArray(
+          oldState.unreadableKeys,
+          contents.unreadableKeys,
+        ),
+        corruptCollections: reuseArray(
+          oldState.corruptCollections,
+          this.storage.listCorruptCollections(),
+        ),
+      },
+      updatedCollections,
     );
-    this.publishState(outbox, updatedCollections);
   }
 
   private publishState(
-    outbox: readonly OutboxEntry[],
-    updatedCollections: LoadedCollection[],
+    values: Partial<RecordState>,
+    updatedCollections: LoadedCollection[] = [],
   ): void {
-    const loadedCollections = { ...this.state.getState().loadedCollections };
-    for (const updated of updatedCollections) {
-      loadedCollections[getCollectionKey(updated.collection)] = updated;
+    const oldState = this.state.getState();
+    const newState = { ...oldState, ...values };
+    if (updatedCollections.length > 0) {
+      const entries = updatedCollections.map((loaded) => [
+        getCollectionKey(loaded.collection),
+        loaded,
+      ]);
+      newState.loadedCollections = {
+        ...oldState.loadedCollections,
+        ...Object.fromEntries(entries),
+      };
     }
-    this.state.setState({ outbox, loadedCollections });
+    if (!shallow(oldState, newState)) this.state.setState(newState);
   }
 }

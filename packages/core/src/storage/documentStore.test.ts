@@ -67,6 +67,26 @@ describe("DocumentStore", () => {
     expect(storage.values.size).toBe(0);
   });
 
+  it("replaces a corrupt document", async () => {
+    const { storage, documents } = createStores();
+    storage.values.set("key", "{");
+    await documents.writeDocument("key", "repaired");
+    expect(await documents.readDocument("key")).toBe("repaired");
+  });
+
+  it.each([0, 1, 2, 5])(
+    "completes a move that failed after %d writes",
+    async (writeCount) => {
+      const { storage, documents } = createStores();
+      await documents.writeDocument("a/key", LARGE_TEXT);
+      storage.remainingWriteCount = writeCount;
+      await expect(documents.moveDocuments("a/", "b/")).rejects.toThrow();
+      storage.remainingWriteCount = Number.POSITIVE_INFINITY;
+      await documents.moveDocuments("a/", "b/");
+      expect(await documents.readDocument("b/key")).toBe(LARGE_TEXT);
+    },
+  );
+
   it("lists document keys without chunk keys", async () => {
     const { documents } = createStores();
     await documents.writeDocument("a/2", LARGE_TEXT);
@@ -76,12 +96,12 @@ describe("DocumentStore", () => {
   });
 
   it.each([
-    ["corrupt JSON", '{"version":1,"val', "read"],
-    ["a value without a version", "{}", "read"],
+    ["corrupt JSON", '{"version":1,"val', "corrupt"],
+    ["a value without a version", "{}", "corrupt"],
     [
       "a missing chunk",
       '{"version":1,"chunks":{"generation":1,"count":1}}',
-      "read",
+      "corrupt",
     ],
     ["a newer format", '{"version":2,"value":1}', "newerFormat"],
   ])("rejects a read of %s", async (_description, storedValue, failure) => {

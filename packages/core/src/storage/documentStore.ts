@@ -1,6 +1,6 @@
 import { Mutex } from "async-mutex";
 import type { KeyValueStore } from "./keyValueStore";
-import { StorageError } from "./storageError";
+import { ignoreCorruption, StorageError } from "./storageError";
 
 const STORAGE_FORMAT_VERSION = 1;
 
@@ -13,6 +13,14 @@ interface DocumentHeader {
   version: number;
   value?: unknown;
   chunks?: { generation: number; count: number };
+}
+
+function parseJson<T>(key: string, json: string): T {
+  try {
+    return JSON.parse(json);
+  } catch (error) {
+    throw new StorageError("corrupt", key, error);
+  }
 }
 
 function splitIntoChunks(text: string): string[] {
@@ -64,18 +72,14 @@ export class DocumentStore {
           this.storage.getItem(chunkKey),
         ),
       );
-      if (chunks.includes(null)) {
-        throw new Error(
-          `Chunk ${chunks.indexOf(null)} of ${chunks.length} is missing`,
-        );
-      }
-      return JSON.parse(chunks.join("")) as T;
+      if (chunks.includes(null)) throw new StorageError("corrupt", key);
+      return parseJson<T>(key, chunks.join(""));
     });
   }
 
   writeDocument(key: string, value: unknown): Promise<void> {
     return this.runExclusive("write", key, async () => {
-      const oldChunks = (await this.readHeader(key))?.chunks;
+      const oldChunks = await this.readChunkAddress(key);
       const json = JSON.stringify(value);
       if (json.length <= MAX_CHUNK_LENGTH) {
         await this.writeHeader(key, { value });
@@ -89,7 +93,7 @@ export class DocumentStore {
 
   removeDocument(key: string): Promise<void> {
     return this.runExclusive("write", key, async () => {
-      const chunks = (await this.readHeader(key))?.chunks;
+      const chunks = await this.readChunkAddress(key);
       await this.storage.removeItems([key]);
       if (chunks) await this.storage.removeItems(listChunkKeys(key, chunks));
     });
@@ -102,6 +106,25 @@ export class DocumentStore {
       await this.storage.removeItems(
         keys.filter((key) => key.startsWith(prefix)),
       );
+    });
+  }
+
+  /**
+   * Replaces `sourcePrefix` with `targetPrefix` in every key, readable or not. Not atomic:
+   * after a failure, the same call completes the move.
+   */
+  moveDocuments(sourcePrefix: string, targetPrefix: string): Promise<void> {
+    return this.runExclusive("write", sourcePrefix, async () => {
+      const keys = await this.storage.listKeys();
+      for (const key of keys.filter((key) => key.startsWith(sourcePrefix))) {
+        const value = await this.storage.getItem(key);
+        if (value === null) continue;
+        await this.storage.setItem(
+          targetPrefix + key.slice(sourcePrefix.length),
+          value,
+        );
+        await this.storage.removeItems([key]);
+      }
     });
   }
 
@@ -121,15 +144,19 @@ export class DocumentStore {
     const json = await this.storage.getItem(key);
     if (json === null) return null;
 
-    const header: DocumentHeader = JSON.parse(json);
-    if (header.version > STORAGE_FORMAT_VERSION)
+    const header = parseJson<DocumentHeader | null>(key, json);
+    if (header && header.version > STORAGE_FORMAT_VERSION)
       throw new StorageError("newerFormat", key);
-    if (header.version !== STORAGE_FORMAT_VERSION) {
-      throw new Error(
-        `Expected format version ${STORAGE_FORMAT_VERSION}, received ${header.version}`,
-      );
-    }
+    if (header?.version !== STORAGE_FORMAT_VERSION)
+      throw new StorageError("corrupt", key);
     return header;
+  }
+
+  /** Tolerates a corrupt header, so that such a document can be replaced or removed. */
+  private async readChunkAddress(
+    key: string,
+  ): Promise<DocumentHeader["chunks"]> {
+    return (await this.readHeader(key).catch(ignoreCorruption))?.chunks;
   }
 
   private writeHeader(

@@ -1,0 +1,69 @@
+import { isRunUpload } from "../api/sync";
+import { listPendingCalculations } from "../plans/calculations";
+import { listRestorableProjects } from "../projects/deletedProjects";
+import { PROJECTS } from "../records/collections";
+import type { SyncOperation } from "../records/operation";
+import { isLiveRecord } from "../records/recordMetadata";
+import { RecordStore } from "../records/recordStore";
+import { GUEST_NAMESPACE } from "./namespaces";
+import { listOperations, removeOperations } from "./outboxOperations";
+import { findProjectId, loadAncestors } from "./projectOwnership";
+import type { SyncDevice } from "./syncSession";
+
+/** A guest has no server records: all of their work is in the outbox. */
+export function openGuestStore(device: SyncDevice): Promise<RecordStore> {
+  return RecordStore.open({
+    ...device,
+    namespace: GUEST_NAMESPACE,
+    userId: null,
+  });
+}
+
+/** Does for a guest what the server's purge does for a workspace. */
+export async function purgeExpiredGuestProjects(
+  store: RecordStore,
+  now: Date,
+): Promise<void> {
+  const expiredProjects = (await store.loadRecords(PROJECTS)).filter(
+    (project) =>
+      !isLiveRecord(project) &&
+      listRestorableProjects([project], now).length === 0,
+  );
+  if (expiredProjects.length === 0) return;
+
+  const expiredIds = new Set<string | null>(
+    expiredProjects.map(({ id }) => id),
+  );
+  const operations = listOperations(store.state.getState().outbox);
+  const state = await loadAncestors(store, operations);
+  const isExpired = (operation: SyncOperation): boolean =>
+    expiredIds.has(findProjectId(state, operation));
+
+  for (const { entityId } of operations.filter(isRunUpload).filter(isExpired)) {
+    await store.storage.removeRunContent(entityId);
+  }
+  // The projects go last, so that a repeat after a crash still finds their records.
+  await removeOperations(
+    store,
+    (operation) => operation.entityType !== "project" && isExpired(operation),
+  );
+  await removeOperations(store, isExpired);
+}
+
+/**
+ * Moves the guest's outbox and run contents to `namespace`, with the same IDs. It must complete
+ * before that workspace syncs. Repeating it after a crash completes the move and adds nothing.
+ */
+export async function adoptGuestWork(
+  device: SyncDevice,
+  namespace: string,
+): Promise<void> {
+  const guestStore = await openGuestStore(device);
+  await guestStore.updateStorage(async (storage, { outbox }) => {
+    const trial = listPendingCalculations(outbox).at(0);
+    if (trial) await storage.writeTrialRunId(trial.runId);
+    await device.tabs.runExclusive(namespace, () =>
+      device.documents.moveDocuments(`${GUEST_NAMESPACE}/`, `${namespace}/`),
+    );
+  });
+}

@@ -1,0 +1,98 @@
+import { dequal } from "dequal";
+import type { FeedPage } from "../api/sync";
+import type { EntityType } from "../records/entities";
+import { isLiveRecord } from "../records/recordMetadata";
+import type { FeedState, RecordStorage } from "../records/recordStorage";
+import { listOperations } from "./outboxOperations";
+import { mergeServerRecords, removePurgedProjects } from "./serverRecords";
+import type { SyncContext } from "./syncContext";
+
+const INITIAL_FEED_STATE: FeedState = {
+  cursor: 0,
+  isComplete: false,
+  missingRunIds: [],
+  workspaceName: null,
+  memberNames: {},
+};
+
+function listLiveIds(page: FeedPage, entityType: EntityType): string[] {
+  return page.records
+    .filter(
+      (item) => item.entityType === entityType && isLiveRecord(item.record),
+    )
+    .map(({ record }) => record.id);
+}
+
+async function listMissingRunIds(
+  storage: RecordStorage,
+  runIds: string[],
+): Promise<string[]> {
+  const storedIds = new Set(await storage.listStoredRunIds());
+  return [...new Set(runIds)].filter((id) => !storedIds.has(id));
+}
+
+/** Returns the state that follows `feed` once `page` is stored, apart from its `missingRunIds`. */
+async function advanceFeedState(
+  { id, api, session }: SyncContext,
+  feed: FeedState,
+  page: FeedPage,
+): Promise<FeedState> {
+  const hasConflicts = listLiveIds(page, "syncConflict").length > 0;
+  const summary = session
+    .getAccount()
+    .workspaces.find((workspace) => workspace.id === id);
+  return {
+    ...feed,
+    cursor: page.cursor,
+    isComplete: feed.isComplete || !page.hasMore,
+    workspaceName: summary?.name ?? feed.workspaceName,
+    memberNames: {
+      ...feed.memberNames,
+      ...(hasConflicts && (await api.fetchMemberNames())),
+    },
+  };
+}
+
+/**
+ * Stores the project list, so that a new device shows it at once, and sets the cursor to the
+ * start of the feed. Corrupt collections are emptied after that, and the pull fills them again.
+ */
+export async function restartFeed({ store, api }: SyncContext): Promise<void> {
+  const records = await api.fetchProjectList();
+  await store.updateStorage(async (storage, { corruptCollections }) => {
+    await storage.writeFeedState(INITIAL_FEED_STATE);
+    for (const collection of corruptCollections)
+      await storage.writeServerRecords(collection, []);
+    await mergeServerRecords(storage, records);
+  });
+}
+
+/** Stores the next page's records, then its cursor. Resolves to whether the device has caught up. */
+export async function pullPage(context: SyncContext): Promise<boolean> {
+  const { store, api, acknowledgedIds, batchSize } = context;
+  const oldFeed = store.state.getState().feed ?? INITIAL_FEED_STATE;
+  const page = await api.fetchFeedPage(oldFeed.cursor, batchSize);
+  const newFeed = await advanceFeedState(context, oldFeed, page);
+  if (dequal(newFeed, oldFeed)) return true;
+
+  return store.updateStorage(async (storage, { feed, outbox }) => {
+    // Another tab has removed the workspace during the request, as signing out does.
+    if (!feed)
+      throw new Error(`Namespace "${store.namespace}" has no feed state`);
+
+    // An edit made during the request is pushed first: its failure needs a copy of the purged project.
+    const hasUnsentOperations = listOperations(outbox).some(
+      ({ operationId }) => !acknowledgedIds.has(operationId),
+    );
+    if (hasUnsentOperations && page.purgedProjectIds.length > 0) return false;
+
+    await mergeServerRecords(storage, page.records);
+    await removePurgedProjects(storage, page.purgedProjectIds);
+    const missingRunIds = await listMissingRunIds(storage, [
+      ...feed.missingRunIds,
+      ...listLiveIds(page, "run"),
+    ]);
+    await storage.writeFeedState({ ...newFeed, missingRunIds });
+    return !page.hasMore;
+  });
+}
