@@ -11,6 +11,7 @@ const TRANSFORMED_PACKAGES = [
   "react-native",
   "sonner-native",
   "standard-navigation",
+  "uuid",
 ];
 
 /** @param {"ios" | "android"} platform */
