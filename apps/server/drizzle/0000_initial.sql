@@ -47,6 +47,36 @@ CREATE TABLE "purchases" (
 	CONSTRAINT "purchases_period_check" CHECK ("purchases"."starts_at" < "purchases"."expires_at")
 );
 --> statement-breakpoint
+CREATE TABLE "cut_marks" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"created_by" uuid,
+	"field_authors" jsonb NOT NULL,
+	"run_id" uuid NOT NULL,
+	"sheet_index" integer NOT NULL,
+	"cut_order" integer NOT NULL,
+	CONSTRAINT "cut_marks_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "run_progress" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"created_by" uuid,
+	"field_authors" jsonb NOT NULL,
+	"project_id" uuid NOT NULL,
+	"cut_count" integer NOT NULL,
+	"done_cut_count" integer NOT NULL,
+	CONSTRAINT "run_progress_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "invitations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"workspace_id" uuid NOT NULL,
@@ -200,6 +230,31 @@ CREATE TABLE "rate_limits" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "remnants" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"created_by" uuid,
+	"field_authors" jsonb NOT NULL,
+	"material" text NOT NULL,
+	"thickness_mm" numeric,
+	"length_mm" numeric NOT NULL,
+	"width_mm" numeric NOT NULL,
+	"grain" "grain" NOT NULL,
+	"location" text NOT NULL,
+	"source_project_id" uuid,
+	"source_run_id" uuid,
+	"reserved_project_id" uuid,
+	"used_by_project_id" uuid,
+	"used_by_run_id" uuid,
+	"used_sheet_index" integer,
+	CONSTRAINT "remnants_workspace_id_id_pk" PRIMARY KEY("workspace_id","id"),
+	CONSTRAINT "remnants_size_check" CHECK ("remnants"."length_mm" between 0 and 10000 and "remnants"."width_mm" between 0 and 10000)
+);
+--> statement-breakpoint
 CREATE TABLE "run_contents" (
 	"workspace_id" uuid NOT NULL,
 	"run_id" uuid NOT NULL,
@@ -293,6 +348,12 @@ CREATE TABLE "workspaces" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cut_marks" ADD CONSTRAINT "cut_marks_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cut_marks" ADD CONSTRAINT "cut_marks_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cut_marks" ADD CONSTRAINT "cut_marks_run_fk" FOREIGN KEY ("workspace_id","run_id") REFERENCES "public"."runs"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "run_progress" ADD CONSTRAINT "run_progress_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "run_progress" ADD CONSTRAINT "run_progress_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "run_progress" ADD CONSTRAINT "run_progress_project_fk" FOREIGN KEY ("workspace_id","project_id") REFERENCES "public"."projects"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "materials" ADD CONSTRAINT "materials_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -309,6 +370,8 @@ ALTER TABLE "projects" ADD CONSTRAINT "projects_created_by_users_id_fk" FOREIGN 
 ALTER TABLE "stock_sheets" ADD CONSTRAINT "stock_sheets_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_sheets" ADD CONSTRAINT "stock_sheets_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_sheets" ADD CONSTRAINT "stock_sheets_project_fk" FOREIGN KEY ("workspace_id","project_id") REFERENCES "public"."projects"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "remnants" ADD CONSTRAINT "remnants_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "remnants" ADD CONSTRAINT "remnants_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "run_contents" ADD CONSTRAINT "run_contents_run_fk" FOREIGN KEY ("workspace_id","run_id") REFERENCES "public"."runs"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "runs" ADD CONSTRAINT "runs_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -328,6 +391,12 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "purchases_store_original_transaction_id_index" ON "purchases" USING btree ("store","original_transaction_id");--> statement-breakpoint
 CREATE INDEX "purchases_user_id_index" ON "purchases" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "cut_marks_workspace_id_revision_index" ON "cut_marks" USING btree ("workspace_id","revision");--> statement-breakpoint
+CREATE INDEX "cut_marks_created_by_index" ON "cut_marks" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "cut_marks_workspace_id_run_id_sheet_index_cut_order_index" ON "cut_marks" USING btree ("workspace_id","run_id","sheet_index","cut_order");--> statement-breakpoint
+CREATE UNIQUE INDEX "run_progress_workspace_id_revision_index" ON "run_progress" USING btree ("workspace_id","revision");--> statement-breakpoint
+CREATE INDEX "run_progress_created_by_index" ON "run_progress" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "run_progress_workspace_id_project_id_index" ON "run_progress" USING btree ("workspace_id","project_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invitations_workspace_id_email_index" ON "invitations" USING btree ("workspace_id","email");--> statement-breakpoint
 CREATE INDEX "invitations_invited_by_index" ON "invitations" USING btree ("invited_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "materials_workspace_id_revision_index" ON "materials" USING btree ("workspace_id","revision");--> statement-breakpoint
@@ -344,6 +413,8 @@ CREATE INDEX "projects_deleted_at_index" ON "projects" USING btree ("deleted_at"
 CREATE UNIQUE INDEX "stock_sheets_workspace_id_revision_index" ON "stock_sheets" USING btree ("workspace_id","revision");--> statement-breakpoint
 CREATE INDEX "stock_sheets_created_by_index" ON "stock_sheets" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "stock_sheets_workspace_id_project_id_index" ON "stock_sheets" USING btree ("workspace_id","project_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "remnants_workspace_id_revision_index" ON "remnants" USING btree ("workspace_id","revision");--> statement-breakpoint
+CREATE INDEX "remnants_created_by_index" ON "remnants" USING btree ("created_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "runs_workspace_id_revision_index" ON "runs" USING btree ("workspace_id","revision");--> statement-breakpoint
 CREATE INDEX "runs_created_by_index" ON "runs" USING btree ("created_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "runs_workspace_id_project_id_number_index" ON "runs" USING btree ("workspace_id","project_id","number");--> statement-breakpoint

@@ -72,18 +72,21 @@ async function createFieldValues() {
   };
 }
 
-function createOperations(pushPath) {
+function createOperations(pushPath, parentId) {
   return Object.keys(PUSH_PATHS)
     .filter((entityType) => PUSH_PATHS[entityType] === pushPath)
     .map((entityType) =>
       createOperation(
-        buildRestoreChange({ entityType, parentId: null }, randomUUID()),
+        buildRestoreChange({ entityType, parentId }, randomUUID()),
       ),
     );
 }
 
 function callRoute(client, route, fieldValues) {
-  const values = { ...fieldValues, operations: createOperations(route.path) };
+  const values = {
+    ...fieldValues,
+    operations: createOperations(route.path, fieldValues.runId),
+  };
   const pickValues = (fields) => fields.map((field) => [field, values[field]]);
   const path = route.path.replace(/\{(\w+)\}/g, (_, field) => values[field]);
   const query = new URLSearchParams(pickValues(route.queryFields));
@@ -161,7 +164,10 @@ describe("the route table", () => {
         workspaceId: user.workspaceId,
       });
 
-      expect(response.errorCode).toBe("not_found");
+      // A push reports its errors per operation.
+      expect(response.errorCode ?? response.body.results[0].error.code).toBe(
+        "not_found",
+      );
     },
   );
 });

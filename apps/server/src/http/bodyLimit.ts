@@ -1,10 +1,12 @@
 import { PUSH_PATHS, RUN_UPLOAD_PATH } from "@sheetwright/core/api/sync";
 import type { MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
+import { routePath } from "hono/route";
 import { ApiError } from "./apiError";
 
+/** In Hono's notation for path parameters. */
 const SYNC_PATHS = new Set<string>([
-  ...Object.values(PUSH_PATHS),
+  ...Object.values(PUSH_PATHS).map((path) => path.replace("{runId}", ":runId")),
   RUN_UPLOAD_PATH,
 ]);
 
@@ -22,6 +24,6 @@ const limitSyncBody = bodyLimit({
 });
 
 export const limitBodySize: MiddlewareHandler = (context, next) =>
-  SYNC_PATHS.has(context.req.path)
+  SYNC_PATHS.has(routePath(context, -1))
     ? limitSyncBody(context, next)
     : limitDefaultBody(context, next);

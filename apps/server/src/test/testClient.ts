@@ -7,8 +7,8 @@ import {
 } from "@sheetwright/core/api/runs";
 import {
   feedPageSchema,
+  getPushPath,
   MAX_FEED_PAGE_SIZE,
-  PUSH_PATHS,
   pushResponseSchema,
 } from "@sheetwright/core/api/sync";
 import { teamSchema } from "@sheetwright/core/api/teams";
@@ -111,7 +111,7 @@ export class TestUser extends TestClient {
 
   /** A change that already has an `operationId` keeps it. */
   async pushChanges(changes: RecordChange[]) {
-    const { body } = await this.put(PUSH_PATHS[changes[0].entityType], {
+    const { body } = await this.put(getPushPath(changes[0]), {
       workspaceId: this.workspaceId,
       operations: changes.map(createOperation),
     });

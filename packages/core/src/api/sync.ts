@@ -1,5 +1,6 @@
 import { z } from "zod";
 import {
+  type Collection,
   ENTITIES,
   type EntityRecord,
   type EntityType,
@@ -24,11 +25,14 @@ export const RUN_UPLOAD_PATH = "/runs";
 export const PUSH_PATHS = {
   workspaceSettings: "/settings",
   material: "/materials",
+  remnant: "/remnants",
   syncConflict: "/conflicts",
   project: "/projects",
   stockSheet: "/projects",
   part: "/projects",
   run: "/projects",
+  runProgress: "/projects",
+  cutMark: "/runs/{runId}/cuts",
 } as const satisfies Record<EntityType, string>;
 
 const entityTypeSchema = z.enum(Object.keys(ENTITIES) as EntityType[]);
@@ -113,6 +117,11 @@ export type OperationResult = z.infer<typeof operationResultSchema>;
 export type FeedRecord = z.infer<typeof feedRecordSchema>;
 export type FeedQuery = z.infer<typeof feedQuerySchema>;
 export type FeedPage = z.infer<typeof feedPageSchema>;
+
+/** Returns the entry of `PUSH_PATHS` for `collection`, with its path parameter filled in. */
+export function getPushPath({ entityType, parentId }: Collection): string {
+  return PUSH_PATHS[entityType].replace("{runId}", String(parentId));
+}
 
 export function isRunUpload(
   operation: z.infer<typeof syncOperationSchema>,

@@ -14,6 +14,7 @@ const COUPLED_FIELD_NAMES = [
   ["shapeId", "shapeParams"],
   ["trimMm", "edgeTrimsMm"],
   ["labourRate", "labourBasis"],
+  ["usedByProjectId", "usedByRunId", "usedSheetIndex"],
 ];
 
 /** Returns `fieldName` together with the fields that are coupled to it. */

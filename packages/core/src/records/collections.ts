@@ -8,6 +8,10 @@ export const MATERIALS: Collection<"material"> = {
   entityType: "material",
   parentId: null,
 };
+export const REMNANTS: Collection<"remnant"> = {
+  entityType: "remnant",
+  parentId: null,
+};
 export const SYNC_CONFLICTS: Collection<"syncConflict"> = {
   entityType: "syncConflict",
   parentId: null,
@@ -29,4 +33,14 @@ export function getPartCollection(projectId: string): Collection<"part"> {
 
 export function getRunCollection(projectId: string): Collection<"run"> {
   return { entityType: "run", parentId: projectId };
+}
+
+export function getRunProgressCollection(
+  projectId: string,
+): Collection<"runProgress"> {
+  return { entityType: "runProgress", parentId: projectId };
+}
+
+export function getCutMarkCollection(runId: string): Collection<"cutMark"> {
+  return { entityType: "cutMark", parentId: runId };
 }

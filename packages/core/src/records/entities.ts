@@ -1,9 +1,12 @@
 import type { z } from "zod";
+import { cutMarkValuesSchema } from "./cutMark";
 import { materialValuesSchema } from "./material";
 import { partValuesSchema } from "./part";
 import { projectValuesSchema } from "./project";
 import type { RecordMetadata } from "./recordMetadata";
+import { remnantValuesSchema } from "./remnant";
 import { runValuesSchema } from "./run";
+import { runProgressValuesSchema } from "./runProgress";
 import { stockSheetValuesSchema } from "./stockSheet";
 import { syncConflictValuesSchema } from "./syncConflict";
 import { workspaceSettingsValuesSchema } from "./workspaceSettings";
@@ -15,11 +18,14 @@ export const ENTITIES = {
     parentType: null,
   },
   material: { schema: materialValuesSchema, parentType: null },
+  remnant: { schema: remnantValuesSchema, parentType: null },
   syncConflict: { schema: syncConflictValuesSchema, parentType: null },
   project: { schema: projectValuesSchema, parentType: null },
   stockSheet: { schema: stockSheetValuesSchema, parentType: "project" },
   part: { schema: partValuesSchema, parentType: "project" },
   run: { schema: runValuesSchema, parentType: "project" },
+  runProgress: { schema: runProgressValuesSchema, parentType: "project" },
+  cutMark: { schema: cutMarkValuesSchema, parentType: "run" },
 } as const;
 
 export type EntityType = keyof typeof ENTITIES;

@@ -4,8 +4,10 @@ import { deletableSchema } from "@sheetwright/core/records/recordMetadata";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { z } from "zod";
 import { createJsonRowCodec, type JsonRowCodec } from "../../database/jsonRows";
+import { cutMarks, runProgress } from "../cutMarks/tables";
 import { materials } from "../materials/tables";
 import { parts, projects, stockSheets } from "../projects/tables";
+import { remnants } from "../remnants/tables";
 import { runs } from "../runs/tables";
 import { workspaceSettings } from "../settings/tables";
 import type { RecordTable } from "./recordTable";
@@ -53,10 +55,13 @@ export const ENTITY_DEFINITIONS: Record<EntityType, EntityDefinition> = {
     "editable",
   ),
   material: defineEntity("material", materials, "editable"),
+  remnant: defineEntity("remnant", remnants, "editable"),
   project: defineEntity("project", projects, "editable"),
   stockSheet: defineEntity("stockSheet", stockSheets, "editable"),
   part: defineEntity("part", parts, "editable"),
   run: defineEntity("run", runs, "insertOnly"),
+  runProgress: defineEntity("runProgress", runProgress, "insertOnly"),
+  cutMark: defineEntity("cutMark", cutMarks, "insertOnly"),
   syncConflict: defineEntity("syncConflict", syncConflicts, "serverWritten"),
 };
 

@@ -3,6 +3,8 @@ import type { SyncOperation } from "@sheetwright/core/records/operation";
 import type { Transaction } from "../../database/database";
 import type { ServerDependencies } from "../../dependencies";
 import { ApiError } from "../../http/apiError";
+import { updateRunProgress } from "../cutMarks/updateRunProgress";
+import { findCutRemnantIds, omitLostClaim } from "../remnants/claims";
 import { lockWorkspace, requireMember } from "../workspaces/access";
 import { applyOperation, type PushContext } from "./applyOperation";
 import { buildConflictRecords } from "./conflictRecords";
@@ -52,12 +54,21 @@ export async function applyOperations(
     workspaceId,
     operations,
   );
+  const cutRemnantIds = await findCutRemnantIds(
+    transaction,
+    workspaceId,
+    operations,
+  );
 
   const newResults: OperationResult[] = [];
   const conflicts: Conflict[] = [];
   for (const operation of operations) {
     if (resultsById.has(operation.operationId)) continue;
-    const attempt = attemptOperation(workingSet, operation, context);
+    const attempt = attemptOperation(
+      workingSet,
+      omitLostClaim(operation, workingSet, cutRemnantIds),
+      context,
+    );
     resultsById.set(operation.operationId, attempt.result);
     newResults.push(attempt.result);
     conflicts.push(...attempt.conflicts);
@@ -73,6 +84,7 @@ export async function applyOperations(
     )),
   ];
   await writeRecords(transaction, workspaceId, changedRecords);
+  await updateRunProgress(transaction, workspaceId, changedRecords);
   await writeResults(transaction, workspaceId, newResults);
   return {
     results: operationIds.flatMap((id) => resultsById.get(id) ?? []),

@@ -2,11 +2,15 @@ import { createRoute } from "@hono/zod-openapi";
 import {
   feedPageSchema,
   feedQuerySchema,
+  getPushPath,
   isRunUpload,
   PUSH_PATHS,
   pushRequestSchema,
   pushResponseSchema,
 } from "@sheetwright/core/api/sync";
+import { idSchema } from "@sheetwright/core/records/fields";
+import { z } from "zod";
+import { ApiError } from "../../http/apiError";
 import {
   createRouter,
   describeJsonBody,
@@ -32,12 +36,29 @@ for (const path of new Set(Object.values(PUSH_PATHS))) {
       method: "put",
       path,
       middleware: requireAccount,
-      request: { body: describeJsonBody(requestSchema) },
+      request: {
+        params:
+          path === PUSH_PATHS.cutMark
+            ? z.object({ runId: idSchema })
+            : undefined,
+        body: describeJsonBody(requestSchema),
+      },
       responses: describeJsonResponse(pushResponseSchema),
     }),
     async (context) => {
       const { dependencies, userId } = context.var;
       const request = context.req.valid("json");
+      if (
+        request.operations.some(
+          (operation) => getPushPath(operation) !== context.req.path,
+        )
+      ) {
+        throw new ApiError(
+          "invalid_request",
+          "These cuts belong to another run.",
+          { field: "operations" },
+        );
+      }
       const results = await pushOperations(dependencies, userId, request);
       return context.json({ results });
     },

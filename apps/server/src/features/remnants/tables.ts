@@ -1,0 +1,24 @@
+import { check, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import { grain, hasValidSize, panelColumns } from "../materials/tables";
+import { buildRecordConstraints, recordColumns } from "../sync/recordTable";
+
+/** The project and run IDs have no foreign keys, because a remnant outlives a purge. */
+export const remnants = pgTable(
+  "remnants",
+  {
+    ...recordColumns(),
+    ...panelColumns(),
+    grain: grain().notNull(),
+    location: text().notNull(),
+    sourceProjectId: uuid(),
+    sourceRunId: uuid(),
+    reservedProjectId: uuid(),
+    usedByProjectId: uuid(),
+    usedByRunId: uuid(),
+    usedSheetIndex: integer(),
+  },
+  (table) => [
+    ...buildRecordConstraints(table),
+    check("remnants_size_check", hasValidSize(table)),
+  ],
+);
