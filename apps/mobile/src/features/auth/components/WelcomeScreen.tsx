@@ -1,27 +1,28 @@
 import { clsx } from "clsx";
-import { router } from "expo-router";
-import { ArrowRightIcon } from "phosphor-react-native/src/icons/ArrowRight";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Button } from "@/components/Button";
+import { BackButton } from "@/components/BackButton";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
+import { SignInOptions } from "@/features/auth/components/SignInOptions";
 import { WelcomeIllustration } from "@/features/auth/components/WelcomeIllustration";
-import { useSessionStore } from "@/features/auth/sessionStoreContext";
+import { describeSignInReason } from "@/features/auth/describeSignInReason";
+import { useSession } from "@/features/auth/hooks/useSession";
+import { useSignInParams } from "@/features/auth/hooks/useSignInParams";
 import { Wordmark } from "@/features/navigation/components/Wordmark";
-import { runUserAction } from "@/lib/runUserAction";
+import { SHADOWS } from "@/lib/designTokens";
 
 export function WelcomeScreen(): ReactElement {
-  const sessionStore = useSessionStore();
+  // Keeps the content still while the screen closes after the session has changed.
+  const [initialSession] = useState(useSession());
+  const { reason, returnTo } = useSignInParams();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
-
-  async function startGuestSession(): Promise<void> {
-    await sessionStore.saveGuestSession();
-    router.dismissTo("/");
-  }
+  const isDismissible =
+    initialSession?.kind === "guest" || reason === "invitation";
+  const { title, message } = describeSignInReason(initialSession, reason);
 
   return (
     <Screen>
@@ -29,7 +30,7 @@ export function WelcomeScreen(): ReactElement {
         contentContainerClassName={clsx("grow", isLandscape && "flex-row")}
         alwaysBounceVertical={false}
       >
-        <View className="min-h-[200px] flex-1">
+        <View className="min-h-[120px] flex-1">
           <WelcomeIllustration fadeEdge={isLandscape ? "right" : "bottom"} />
         </View>
         <View
@@ -37,27 +38,28 @@ export function WelcomeScreen(): ReactElement {
             "items-center justify-center px-6 pt-4",
             isLandscape && "w-1/2",
           )}
-          style={{ paddingBottom: insets.bottom + 20 }}
+          style={{ paddingBottom: Math.max(insets.bottom, 12) + 4 }}
         >
           <View className="w-full max-w-[400px]">
             <Wordmark logoSize={34} />
             <Text role="heading" variant="display" className="mt-4">
-              Get more parts{"\n"}from every sheet.
+              {title}
             </Text>
-            <Text className="text-gray-11 mt-2">
-              Plan the cuts, price the job and follow it at the saw, even
-              without a signal.
-            </Text>
-            <Button
-              label="Try once, no account"
-              icon={ArrowRightIcon}
-              iconPosition="end"
-              className="mt-6"
-              onPress={() => runUserAction(startGuestSession)}
+            <Text className="text-gray-11 mt-2">{message}</Text>
+            <SignInOptions
+              offersTrial={initialSession === null && !isDismissible}
             />
           </View>
         </View>
       </ScrollView>
+      {isDismissible && (
+        <View
+          className="bg-card absolute left-4 rounded-full"
+          style={[SHADOWS.floating, { top: Math.max(insets.top, 12) }]}
+        >
+          <BackButton variant="close" fallbackHref={returnTo} />
+        </View>
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,3 @@
+import { SignInLayout } from "@/features/auth/components/SignInLayout";
+
+export default SignInLayout;

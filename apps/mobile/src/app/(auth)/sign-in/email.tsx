@@ -1,0 +1,3 @@
+import { EmailScreen } from "@/features/auth/components/EmailScreen";
+
+export default EmailScreen;

@@ -1,0 +1,3 @@
+import { OAuthReturnScreen } from "@/features/auth/components/OAuthReturnScreen";
+
+export default OAuthReturnScreen;
