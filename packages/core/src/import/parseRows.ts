@@ -1,0 +1,139 @@
+import { MAX_NAME_LENGTH } from "../records/fields";
+import { hasSizeHeadings } from "./detection/findHeaderRow";
+import {
+  getDataRows,
+  getHeaderRow,
+  type ImportSettings,
+  type SizeKind,
+} from "./importSettings";
+import {
+  NUMBER_FIELDS,
+  type NumberField,
+  parseNumbers,
+  type RowNumbers,
+  type ValueProblem,
+} from "./rows/parseNumbers";
+import { createOptionsParser, type RowOptions } from "./rows/parseOptions";
+import { QUALIFIERS_BY_WORD } from "./vocabulary/qualifierWords";
+import {
+  type Cell,
+  formatCell,
+  getCell,
+  hasContent,
+  type Workbook,
+  type WorksheetRow,
+} from "./workbook";
+
+export type RowProblem = "total" | "disabled" | "extraCells" | "otherTable";
+export type RowIssue =
+  | { field: NumberField; problem: ValueProblem }
+  | { field: null; problem: RowProblem };
+
+export interface ImportRow extends RowOptions {
+  rowNumber: number;
+  name: string;
+  groupName: string;
+  material: string;
+  numbers: RowNumbers;
+  sizeKind: SizeKind;
+  /** Why the row is skipped; null for a row that is imported. */
+  issue: RowIssue | null;
+}
+
+/** The apostrophe with which CSV exporters keep text from running as a formula. */
+const FORMULA_ESCAPE_PATTERN = /^'(?=[=+\-@])/;
+
+/** Truncates a name to the limit and removes the characters that cannot be stored. */
+function parseName(cell: Cell): string {
+  return formatCell(cell)
+    .replace(FORMULA_ESCAPE_PATTERN, "")
+    .slice(0, MAX_NAME_LENGTH)
+    .replace(/[\0\p{Cs}]/gu, "")
+    .trim();
+}
+
+function isTotalRow({ cells }: WorksheetRow): boolean {
+  const label = formatCell(cells.find((cell) => cell !== "") ?? "");
+  return (
+    QUALIFIERS_BY_WORD.get(label.toLowerCase().replace(/^grand | ?:$/g, "")) ===
+    "total"
+  );
+}
+
+function findNumberIssue(numbers: RowNumbers): RowIssue | null {
+  for (const field of NUMBER_FIELDS) {
+    const { problem } = numbers[field];
+    if (problem) return { field, problem };
+  }
+  return null;
+}
+
+function repeatsHeader(
+  row: WorksheetRow,
+  headerRow: WorksheetRow | null,
+): boolean {
+  return (
+    headerRow !== null &&
+    row.cells.every((cell, index) => cell === getCell(headerRow, index))
+  );
+}
+
+function startsOtherTable(
+  row: WorksheetRow,
+  { length, width }: RowNumbers,
+): boolean {
+  return (
+    length.value === null &&
+    width.value === null &&
+    !/^\d/m.test(row.cells.map(formatCell).join("\n")) &&
+    hasSizeHeadings(row)
+  );
+}
+
+/** Parses each non-blank row below the header, except repetitions of the header. */
+export function parseRows(
+  workbook: Workbook,
+  settings: ImportSettings,
+): ImportRow[] {
+  const { columns, sizeKind } = settings;
+  const headerRow = getHeaderRow(workbook, settings);
+  const parseOptions = createOptionsParser(columns);
+  // In text, a cell beyond the header means that an unquoted delimiter shifted the columns.
+  const maxCellCount =
+    workbook.format === "text" && headerRow ? headerRow.cells.length : Infinity;
+  let isInOtherTable = false;
+
+  function findRowProblem(
+    row: WorksheetRow,
+    options: RowOptions,
+  ): RowProblem | null {
+    if (isInOtherTable) return "otherTable";
+    if (isTotalRow(row)) return "total";
+    if (hasContent(row.cells.slice(maxCellCount))) return "extraCells";
+    return options.isEnabled ? null : "disabled";
+  }
+
+  const rows: ImportRow[] = [];
+  for (const row of getDataRows(workbook, settings)) {
+    if (repeatsHeader(row, headerRow)) {
+      isInOtherTable = false;
+      continue;
+    }
+    const numbers = parseNumbers(row, settings);
+    const options = parseOptions(row);
+    isInOtherTable ||=
+      rows.length > 0 && headerRow !== null && startsOtherTable(row, numbers);
+    const problem = findRowProblem(row, options);
+    rows.push({
+      ...options,
+      rowNumber: row.rowNumber,
+      name: parseName(getCell(row, columns.name)),
+      groupName: parseName(getCell(row, columns.group)),
+      material: parseName(getCell(row, columns.material)),
+      numbers,
+      sizeKind,
+      issue: problem ? { field: null, problem } : findNumberIssue(numbers),
+    });
+  }
+  return rows;
+}

@@ -1,0 +1,107 @@
+import { partValuesSchema } from "../../records/part";
+import type { ImportSettings, SizeField } from "../importSettings";
+import { UNITS_BY_WORD } from "../vocabulary/qualifierWords";
+import { type Cell, formatCell, getCell, type WorksheetRow } from "../workbook";
+import {
+  type NumberProblem,
+  parseQtyCell,
+  parseSizeCell,
+  splitSizeCell,
+} from "./parseNumberCell";
+
+export const NUMBER_FIELDS = ["length", "width", "qty", "thickness"] as const;
+export type NumberField = (typeof NUMBER_FIELDS)[number];
+export type ValueProblem =
+  NumberProblem | "zero" | "negative" | "tooLarge" | "notInteger";
+
+export interface ParsedNumber {
+  /** The cell as the file has it. */
+  text: string;
+  /** In mm for a size. Null with a problem, and for a row without a thickness. */
+  value: number | null;
+  problem: ValueProblem | null;
+}
+
+export type RowNumbers = Record<NumberField, ParsedNumber>;
+
+const { lengthMm, widthMm, qty, thicknessMm } = partValuesSchema.shape;
+const SCHEMAS = {
+  length: lengthMm,
+  width: widthMm,
+  qty,
+  thickness: thicknessMm,
+};
+const NO_THICKNESS_PATTERN = /^([-–—?]*|0|n\/?a)$/i;
+
+function findRangeProblem(
+  field: NumberField,
+  value: number,
+): ValueProblem | null {
+  const issueCode = SCHEMAS[field].safeParse(value).error?.issues[0].code;
+  if (issueCode === undefined) return null;
+  if (value < 0) return "negative";
+  if (field === "qty" && !Number.isInteger(value)) return "notInteger";
+  return issueCode === "too_small" ? "zero" : "tooLarge";
+}
+
+function validateNumber(
+  field: NumberField,
+  cell: Cell,
+  result: number | NumberProblem,
+): ParsedNumber {
+  const text = formatCell(cell);
+  if (typeof result !== "number") return { text, value: null, problem: result };
+
+  const problem = findRangeProblem(field, result);
+  return { text, value: problem ? null : result, problem };
+}
+
+function getSizeCells(
+  row: WorksheetRow,
+  { columns }: ImportSettings,
+): Record<SizeField, Cell> {
+  const length = getCell(row, columns.length);
+  const thickness = getCell(row, columns.thickness);
+  if (columns.length !== columns.width)
+    return { length, width: getCell(row, columns.width), thickness };
+
+  const sizes = splitSizeCell(length) ?? [length];
+  return {
+    length: sizes[0],
+    width: sizes[1] ?? "",
+    thickness: thickness || (sizes[2] ?? ""),
+  };
+}
+
+/** Without a quantity column, each row is one part. */
+export function parseNumbers(
+  row: WorksheetRow,
+  settings: ImportSettings,
+): RowNumbers {
+  const { columns, units, decimalSeparator } = settings;
+  const sizeCells = getSizeCells(row, settings);
+  const qtyCell = columns.qty === undefined ? 1 : getCell(row, columns.qty);
+  const rowUnit = UNITS_BY_WORD.get(
+    formatCell(getCell(row, columns.unit)).toLowerCase(),
+  );
+  const parseSize = (field: SizeField, unit = units[field]): ParsedNumber =>
+    validateNumber(
+      field,
+      sizeCells[field],
+      parseSizeCell(sizeCells[field], unit, decimalSeparator),
+    );
+
+  return {
+    length: parseSize("length", rowUnit),
+    width: parseSize("width", rowUnit),
+    qty: validateNumber(
+      "qty",
+      qtyCell,
+      parseQtyCell(qtyCell, decimalSeparator),
+    ),
+    // A metric list gives its thickness in mm whatever the unit of its sides.
+    thickness: NO_THICKNESS_PATTERN.test(formatCell(sizeCells.thickness))
+      ? { text: "", value: null, problem: null }
+      : parseSize("thickness", rowUnit === "in" ? rowUnit : undefined),
+  };
+}

@@ -1,0 +1,82 @@
+import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
+import type { SheetDraft } from "../editor/sheetForm";
+import { buildCreateChange, buildUpdateChange } from "../records/changes";
+import { MATERIALS } from "../records/collections";
+import type { Material } from "../records/material";
+import type { RecordChange } from "../records/operation";
+import { matchesQuery } from "../text/matchesQuery";
+import { formatSize } from "../units/formatLength";
+import { formatMaterial } from "../units/formatMaterial";
+import type { LengthUnit } from "../units/lengthUnit";
+
+const SQUARE_METRE_MM2 = 1000 ** 2;
+const SQUARE_FOOT_MM2 = 304.8 ** 2;
+
+type SheetIdentity = Pick<
+  SheetDraft,
+  "material" | "thicknessMm" | "lengthMm" | "widthMm"
+>;
+
+/** Returns whether both have the same material, thickness and size. */
+export function isSameSheet(
+  first: SheetIdentity,
+  second: SheetIdentity,
+): boolean {
+  return (
+    getMaterialKey(first) === getMaterialKey(second) &&
+    first.lengthMm === second.lengthMm &&
+    first.widthMm === second.widthMm
+  );
+}
+
+/** The library keeps no stock count, so a project gets an unlimited quantity. */
+export function convertToSheetDraft(material: Material): SheetDraft {
+  return { ...material, qty: null };
+}
+
+/** Returns the price per square foot for inches, and per square metre otherwise. */
+export function getAreaPrice(
+  { pricePerSheet, lengthMm, widthMm }: SheetDraft,
+  unit: LengthUnit,
+): number | null {
+  const unitAreaMm2 = unit === "in" ? SQUARE_FOOT_MM2 : SQUARE_METRE_MM2;
+  return pricePerSheet === null
+    ? null
+    : (pricePerSheet * unitAreaMm2) / (lengthMm * widthMm);
+}
+
+/** Sorts by name, then thickness, then length. */
+export function sortMaterials(materials: readonly Material[]): Material[] {
+  return [...materials].sort(
+    (a, b) =>
+      a.material.localeCompare(b.material) ||
+      (a.thicknessMm ?? 0) - (b.thicknessMm ?? 0) ||
+      a.lengthMm - b.lengthMm,
+  );
+}
+
+/** Searches the name, and the thickness and size as `unit` shows them. */
+export function matchesSheetQuery(
+  sheet: SheetIdentity,
+  query: string,
+  unit: LengthUnit,
+): boolean {
+  return matchesQuery(
+    `${formatMaterial(sheet, unit)} ${formatSize(sheet.lengthMm, sheet.widthMm, unit)}`,
+    query,
+  );
+}
+
+/** Updates the library's entry for the same sheet or, without one, creates `materialId`. */
+export function buildSaveToLibraryChange(
+  materials: readonly Material[],
+  materialId: string,
+  sheet: SheetDraft,
+): RecordChange {
+  const savedMaterial = materials.find((material) =>
+    isSameSheet(material, sheet),
+  );
+  return savedMaterial
+    ? buildUpdateChange(MATERIALS, savedMaterial, sheet)
+    : buildCreateChange(MATERIALS, materialId, sheet);
+}
