@@ -3,6 +3,7 @@ import type { DocumentStore } from "@sheetwright/core/storage/documentStore";
 import type { TabCoordinator } from "@sheetwright/core/storage/tabCoordinator";
 import type { AxiosAdapter } from "axios";
 import { createContext, use } from "react";
+import type { FilePicker } from "@/platform/filePicker/filePicker";
 import type { SolverHost } from "@/platform/solverHost/solverHost";
 
 /** Everything that an entry point hands to the app. */
@@ -10,6 +11,7 @@ export interface AppDependencies {
   documents: DocumentStore;
   tabs: TabCoordinator;
   solverHost: SolverHost;
+  filePicker: FilePicker;
   tokenStore: TokenStore;
   serverUrl: string;
   /** Replaces axios's HTTP transport. */

@@ -1,6 +1,7 @@
 import { DocumentStore } from "@sheetwright/core/storage/documentStore";
 import type { AppDependencies } from "@/dependencies";
 import { deviceStorage } from "@/platform/deviceStorage";
+import { deviceFilePicker } from "@/platform/filePicker/deviceFilePicker";
 import { createSolverHost } from "@/platform/solverHost/createSolverHost";
 import { tabCoordinator } from "@/platform/tabCoordinator";
 import { tokenStore } from "@/platform/tokenStore";
@@ -10,6 +11,7 @@ export function createDeviceDependencies(serverUrl: string): AppDependencies {
     documents: new DocumentStore(deviceStorage),
     tabs: tabCoordinator,
     solverHost: createSolverHost(),
+    filePicker: deviceFilePicker,
     tokenStore,
     serverUrl,
     termsUrl: process.env.EXPO_PUBLIC_TERMS_URL,

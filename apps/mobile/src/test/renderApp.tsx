@@ -50,6 +50,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     documents: new DocumentStore(storage),
     tabs: createSingleTabCoordinator(),
     solverHost: createTestSolverHost(),
+    filePicker: { pickFile: async () => null },
     tokenStore: createTokenStore(storage),
     serverUrl: SERVER_URL,
     httpAdapter: server.adapter,

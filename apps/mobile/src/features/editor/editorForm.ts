@@ -6,6 +6,7 @@ import type { StockSheet } from "@sheetwright/core/records/stockSheet";
 export type EditorForm =
   | { type: "addSheet"; initialValues?: Partial<SheetDraft> }
   | { type: "editSheet"; sheet: StockSheet }
+  | { type: "pickMaterial" }
   | { type: "addPart" }
   | { type: "editPart"; part: Part }
   | { type: "chooseMaterial"; parts: Part[] };

@@ -2,6 +2,8 @@ import { createSheetDraft } from "@sheetwright/core/editor/sheetForm";
 import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
 import type { ReactElement } from "react";
 import { SelectSheet } from "@/components/SelectSheet";
+import { saveSheetToLibrary } from "@/features/materials/actions/materialActions";
+import { MaterialPickerSheet } from "@/features/materials/components/MaterialPickerSheet";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { setPartsMaterial } from "../actions/partActions";
 import { addSheet, deleteSheet, updateSheet } from "../actions/sheetActions";
@@ -46,8 +48,18 @@ export function EditorFormSheet({
           onSave={(draft) => updateSheet(store, inputs, form.sheet, draft)}
           recordActions={{
             onDuplicate: (draft) => addSheet(store, inputs, draft),
+            onSaveToLibrary: (draft) => saveSheetToLibrary(store, draft),
             onDelete: () => deleteSheet(store, project.id, form.sheet),
           }}
+          onClose={onClose}
+        />
+      );
+    case "pickMaterial":
+      return (
+        <MaterialPickerSheet
+          unit={project.unit}
+          projectSheets={sheets}
+          onAdd={(draft) => addSheet(store, inputs, draft)}
           onClose={onClose}
         />
       );

@@ -13,6 +13,7 @@ import { useRecordStore } from "@/records/recordStoreContext";
 import type { ProjectDetails } from "@/records/useProjectDetails";
 import { updateProjectSettings } from "../actions/updateProjectSettings";
 import type { EditorForm } from "../editorForm";
+import { TabSourceButton } from "./TabSourceButton";
 
 const TABS = [
   { value: "sheets", label: "Sheets" },
@@ -70,12 +71,17 @@ export function EditorHeader({
           className="grow basis-[250px]"
         />
         {tab !== "settings" && (
-          <View className="grow basis-[264px] flex-row items-center justify-between gap-2">
+          <View className="shrink grow basis-[352px] flex-row items-center gap-1.5">
             <UnitSwitch
               value={project.unit}
               onChange={(unit) =>
                 updateProjectSettings(store, project, { unit })
               }
+            />
+            <TabSourceButton
+              tab={tab}
+              projectId={project.id}
+              onOpenForm={onOpenForm}
             />
             <Button
               label={tab === "sheets" ? "Add sheet" : "Add part"}

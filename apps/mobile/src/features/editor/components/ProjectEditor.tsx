@@ -19,7 +19,9 @@ export function ProjectEditor({
   details: ProjectDetails;
 }): ReactElement {
   const [tab, setTab] = useState<EditorTab>(
-    details.sheets.length === 0 ? "sheets" : "parts",
+    details.sheets.length === 0 && details.parts.length === 0
+      ? "sheets"
+      : "parts",
   );
   const [openForm, setOpenForm] = useState<EditorForm | null>(null);
   const partListRef = useRef<FlashListRef<PartListItem>>(null);

@@ -1,5 +1,6 @@
-import { PROJECTS } from "@sheetwright/core/records/collections";
+import { MATERIALS, PROJECTS } from "@sheetwright/core/records/collections";
 import { FolderSimpleIcon } from "phosphor-react-native/src/icons/FolderSimple";
+import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import type { IconComponent } from "@/components/types";
 import { useRestorableProjects } from "@/features/projects/hooks/useRestorableProjects";
@@ -15,6 +16,7 @@ interface DrawerEntry {
 /** Returns the drawer's destinations in display order. */
 export function useDrawerEntries(): DrawerEntry[] {
   const projectCount = useRecords(PROJECTS).data?.length;
+  const materialCount = useRecords(MATERIALS).data?.length;
   const deletedCount = useRestorableProjects().data?.length;
 
   return [
@@ -23,6 +25,12 @@ export function useDrawerEntries(): DrawerEntry[] {
       label: "Projects",
       icon: FolderSimpleIcon,
       count: projectCount,
+    },
+    {
+      path: "/materials",
+      label: "Materials",
+      icon: StackIcon,
+      count: materialCount,
     },
     {
       path: "/deleted",

@@ -17,7 +17,7 @@ import { WORKSPACE_SETTINGS_ID } from "@sheetwright/core/records/workspaceSettin
 import { getDeviceCurrency, getDeviceLengthUnit } from "@/lib/deviceLocale";
 
 /** Stores `inputs` as a new project and returns its ID. The first one fixes the workspace's currency. */
-async function insertProject(
+export async function insertProject(
   store: RecordStore,
   inputs: ProjectInputValues,
 ): Promise<string> {

@@ -1,7 +1,10 @@
+import { router } from "expo-router";
+import { FileArrowDownIcon } from "phosphor-react-native/src/icons/FileArrowDown";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
+import { NEW_PROJECT_IMPORT_ROUTE } from "@/features/import/importRoutes";
 import { openSampleProject } from "@/features/projects/actions/openProject";
 import { FirstProjectIllustration } from "@/features/projects/components/FirstProjectIllustration";
 import { runUserAction } from "@/lib/runUserAction";
@@ -28,6 +31,12 @@ export function NoProjectsState({
       message="Add your sheets and parts to get a cutting layout with the least waste."
     >
       <Button label="New project" icon={PlusIcon} onPress={onNewProject} />
+      <Button
+        label="Import a part list"
+        icon={FileArrowDownIcon}
+        variant="secondary"
+        onPress={() => router.push(NEW_PROJECT_IMPORT_ROUTE)}
+      />
       <Button
         label="Open a sample kitchen"
         variant="text"

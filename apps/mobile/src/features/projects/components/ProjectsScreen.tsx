@@ -1,15 +1,19 @@
 import { PROJECTS } from "@sheetwright/core/records/collections";
 import { matchesQuery } from "@sheetwright/core/text/matchesQuery";
+import { router } from "expo-router";
+import { FileArrowDownIcon } from "phosphor-react-native/src/icons/FileArrowDown";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { type ReactElement, useMemo, useRef, useState } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
 import { FloatingActionButton } from "@/components/FloatingActionButton";
+import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { SearchField } from "@/components/SearchField";
 import { SkeletonRows } from "@/components/SkeletonRows";
+import { NEW_PROJECT_IMPORT_ROUTE } from "@/features/import/importRoutes";
 import { DrawerButton } from "@/features/navigation/components/DrawerButton";
 import { NewProjectPrompt } from "@/features/projects/components/NewProjectPrompt";
 import { NoProjectsState } from "@/features/projects/components/NoProjectsState";
@@ -90,7 +94,18 @@ export function ProjectsScreen(): ReactElement {
         title="Projects"
         fade={false}
         left={<DrawerButton />}
-        right={hasProjects && <ProjectSortButton />}
+        right={
+          hasProjects && (
+            <>
+              <IconButton
+                label="Import a part list"
+                icon={FileArrowDownIcon}
+                onPress={() => router.push(NEW_PROJECT_IMPORT_ROUTE)}
+              />
+              <ProjectSortButton />
+            </>
+          )
+        }
       >
         {hasProjects && (
           <SearchField

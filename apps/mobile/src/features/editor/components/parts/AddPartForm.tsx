@@ -15,6 +15,7 @@ import { AccessibilityInfo } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { Badge } from "@/components/Badge";
 import { KeypadSheet } from "@/components/KeypadSheet";
+import { usePastedRows } from "@/features/import/hooks/usePastedRows";
 import { playHaptic } from "@/lib/haptics";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { addPart } from "../../actions/partActions";
@@ -42,6 +43,8 @@ export function AddPartForm({
     defaultValues: getNewPartFormValues(getDefaultMaterial(inputs)),
     onSubmit: savePart,
   });
+  const { name, lengthMm, widthMm, qty } = partForm.values;
+  usePastedRows(project.id, [name, lengthMm, widthMm, qty], onClose);
 
   async function savePart(draft: PartDraft): Promise<void> {
     // Clearing before the write keeps the digits that a fast typist enters during it.

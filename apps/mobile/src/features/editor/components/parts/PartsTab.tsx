@@ -8,6 +8,8 @@ import type { StockSheet } from "@sheetwright/core/records/stockSheet";
 import { formatMaterial } from "@sheetwright/core/units/formatMaterial";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { router } from "expo-router";
+import { FileArrowDownIcon } from "phosphor-react-native/src/icons/FileArrowDown";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import { type ReactElement, type Ref, useMemo } from "react";
@@ -15,6 +17,7 @@ import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { GroupHeader } from "@/components/GroupHeader";
+import { getImportRoute } from "@/features/import/importRoutes";
 import type { EditorForm } from "../../editorForm";
 import { MaterialNotice } from "./MaterialNotice";
 import { PartListRow } from "./PartListRow";
@@ -84,6 +87,12 @@ export function PartsTab({
           label="Add your first part"
           icon={PlusIcon}
           onPress={() => onOpenForm({ type: "addPart" })}
+        />
+        <Button
+          label="Import a part list"
+          icon={FileArrowDownIcon}
+          variant="secondary"
+          onPress={() => router.push(getImportRoute(project.id))}
         />
       </EmptyState>
     );

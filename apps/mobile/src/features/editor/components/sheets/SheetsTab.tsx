@@ -6,6 +6,7 @@ import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
 import { ArrowRightIcon } from "phosphor-react-native/src/icons/ArrowRight";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
@@ -56,6 +57,12 @@ export function SheetsTab({
           label="Add your first sheet"
           icon={PlusIcon}
           onPress={() => onOpenForm({ type: "addSheet" })}
+        />
+        <Button
+          label="Choose from Materials"
+          icon={StackIcon}
+          variant="secondary"
+          onPress={() => onOpenForm({ type: "pickMaterial" })}
         />
       </EmptyState>
     );

@@ -1,4 +1,5 @@
 import type { SheetDraft } from "@sheetwright/core/editor/sheetForm";
+import { getAreaPrice } from "@sheetwright/core/materials/library";
 import {
   formatLengthValue,
   formatSize,
@@ -25,10 +26,12 @@ const FIRST_CELL_CLASS = "w-1/3 min-w-[108px] py-2 pr-1 pl-4";
 const CELL_CLASS = "border-gray-4 flex-1 border-l py-2 pr-1 pl-3";
 
 interface StockSheetCardProps {
+  /** A library material has no quantity. */
+  subject?: "sheet" | "material";
   sheet: SheetDraft;
   unit: LengthUnit;
   /** The line below the size. */
-  caption: string;
+  caption?: string;
   onPress: () => void;
 }
 
@@ -41,7 +44,30 @@ function getLengthMetric(
     : { value: formatLengthValue(lengthMm, unit), unit };
 }
 
+function formatPrice(price: number | null, currency: string): string {
+  return price === null ? "Not set" : formatMoney(price, currency);
+}
+
+function getQtyMetric({ qty }: SheetDraft): { label: string; value: string } {
+  return {
+    label: "Quantity",
+    value: qty === null ? "Unlimited" : formatInteger(qty),
+  };
+}
+
+function getAreaPriceMetric(
+  sheet: SheetDraft,
+  unit: LengthUnit,
+  currency: string,
+): { label: string; value: string } {
+  return {
+    label: unit === "in" ? "Per ft²" : "Per m²",
+    value: formatPrice(getAreaPrice(sheet, unit), currency),
+  };
+}
+
 export function StockSheetCard({
+  subject = "sheet",
   sheet,
   unit,
   caption,
@@ -57,23 +83,19 @@ export function StockSheetCard({
     ],
     [
       { label: "Grain", value: GRAIN_TEXTS[sheet.grain].label },
-      {
-        label: "Quantity",
-        value: sheet.qty === null ? "Unlimited" : formatInteger(sheet.qty),
-      },
+      subject === "sheet"
+        ? getQtyMetric(sheet)
+        : getAreaPriceMetric(sheet, unit, currency),
       {
         label: "Price each",
-        value:
-          sheet.pricePerSheet === null
-            ? "Not set"
-            : formatMoney(sheet.pricePerSheet, currency),
+        value: formatPrice(sheet.pricePerSheet, currency),
       },
     ],
   ];
 
   return (
     <Touchable
-      accessibilityHint="Edits the sheet"
+      accessibilityHint={`Edits the ${subject}`}
       onPress={onPress}
       className="rounded-2xl"
     >
@@ -87,9 +109,11 @@ export function StockSheetCard({
             <Text variant="label" className="text-gray-11">
               {formatSize(sheet.lengthMm, sheet.widthMm, unit)}
             </Text>
-            <Text variant="caption" className="text-gray-10">
-              {caption}
-            </Text>
+            {caption ? (
+              <Text variant="caption" className="text-gray-10">
+                {caption}
+              </Text>
+            ) : null}
           </View>
           <CaretRightIcon size={14} weight="bold" color={gray[10]} />
         </View>

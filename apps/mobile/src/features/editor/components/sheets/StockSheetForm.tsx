@@ -7,9 +7,11 @@ import {
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import type { ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
 import { View } from "react-native";
+import { Button } from "@/components/Button";
 import { DimensionFieldRow } from "@/components/DimensionFieldRow";
 import { KeypadSheet } from "@/components/KeypadSheet";
 import { SelectField } from "@/components/SelectField";
@@ -20,30 +22,32 @@ import { RecordActions } from "../RecordActions";
 import { GRAIN_OPTIONS } from "./grainOptions";
 
 const ADD_LABELS = {
-  title: "Add sheet",
   submitLabel: "Add",
   submitIcon: PlusIcon,
 };
 const EDIT_LABELS = {
-  title: "Edit sheet",
   submitLabel: "Save",
   submitIcon: CheckIcon,
 };
 
 /** Each write resolves to whether it was saved. The form stays open after a failure. */
 interface StockSheetFormProps {
+  /** A library material has no quantity. */
+  subject?: "sheet" | "material";
   draft: SheetDraft;
   unit: LengthUnit;
   onSave: (draft: SheetDraft) => Promise<boolean>;
   /** Given when the form edits a saved sheet. */
   recordActions?: {
     onDuplicate: (draft: SheetDraft) => Promise<boolean>;
+    onSaveToLibrary?: (draft: SheetDraft) => Promise<boolean>;
     onDelete: () => Promise<boolean>;
   };
   onClose: () => void;
 }
 
 export function StockSheetForm({
+  subject = "sheet",
   draft,
   unit,
   onSave,
@@ -87,6 +91,7 @@ export function StockSheetForm({
   return (
     <KeypadSheet
       {...(recordActions ? EDIT_LABELS : ADD_LABELS)}
+      title={`${recordActions ? "Edit" : "Add"} ${subject}`}
       keypad={keypad}
       hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
@@ -114,14 +119,29 @@ export function StockSheetForm({
         names={["lengthMm", "widthMm", "thicknessMm"]}
       />
       <DimensionFieldRow keypad={keypad} names={["kerfMm", "trimMm"]} />
-      <DimensionFieldRow keypad={keypad} names={["qty", "pricePerSheet"]} />
+      <DimensionFieldRow
+        keypad={keypad}
+        names={
+          subject === "sheet" ? ["qty", "pricePerSheet"] : ["pricePerSheet"]
+        }
+      />
       {recordActions && (
         <RecordActions
           onDuplicate={form.handleSubmit((values) =>
             closeAfterWrite(recordActions.onDuplicate(values)),
           )}
           onDelete={() => closeAfterWrite(recordActions.onDelete())}
-        />
+        >
+          {recordActions.onSaveToLibrary && (
+            <Button
+              label="Save to Materials"
+              icon={StackIcon}
+              variant="text"
+              size="compact"
+              onPress={form.handleSubmit(recordActions.onSaveToLibrary)}
+            />
+          )}
+        </RecordActions>
       )}
     </KeypadSheet>
   );

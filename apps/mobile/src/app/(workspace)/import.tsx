@@ -1,0 +1,3 @@
+import { ImportScreen } from "@/features/import/components/ImportScreen";
+
+export default ImportScreen;

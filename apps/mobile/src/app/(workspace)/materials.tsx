@@ -1,0 +1,3 @@
+import { MaterialsScreen } from "@/features/materials/components/MaterialsScreen";
+
+export default MaterialsScreen;

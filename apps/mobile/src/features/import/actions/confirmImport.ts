@@ -1,0 +1,88 @@
+import {
+  buildImportChanges,
+  buildImportValues,
+  buildUndoChanges,
+  type ImportPlan,
+} from "@sheetwright/core/import/importChanges";
+import { PROJECT_DEFAULTS } from "@sheetwright/core/projects/projectDefaults";
+import { suggestProjectName } from "@sheetwright/core/projects/projectNames";
+import {
+  getPartCollection,
+  getSheetCollection,
+  PROJECTS,
+} from "@sheetwright/core/records/collections";
+import { nameSchema } from "@sheetwright/core/records/fields";
+import { isLiveRecord } from "@sheetwright/core/records/recordMetadata";
+import type { RecordStore } from "@sheetwright/core/records/recordStore";
+import { formatCount } from "@sheetwright/core/units/formatQuantities";
+import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { sumBy } from "@sheetwright/solver/collections";
+import { router } from "expo-router";
+import { showToast } from "@/components/showToast";
+import { insertProject } from "@/features/projects/actions/createProject";
+import { deleteProject } from "@/features/projects/actions/updateProject";
+import { getEditorRoute } from "@/features/projects/projectRoutes";
+import { playHaptic } from "@/lib/haptics";
+import { runUserAction } from "@/lib/runUserAction";
+
+function showUndoToast(
+  plan: ImportPlan,
+  undoImport: () => Promise<void>,
+): void {
+  const instanceCount = sumBy(plan.parts, (part) => part.qty);
+  playHaptic("success");
+  showToast(`Imported ${formatCount(instanceCount, "part")}`, {
+    action: { label: "Undo", onPress: () => runUserAction(undoImport) },
+  });
+}
+
+/** Writes `plan` in one commit and returns to the project's editor. */
+export async function importIntoProject(
+  store: RecordStore,
+  projectId: string,
+  plan: ImportPlan,
+): Promise<void> {
+  const existing = {
+    sheets: await store.loadRecords(getSheetCollection(projectId)),
+    parts: await store.loadRecords(getPartCollection(projectId)),
+  };
+  const changes = buildImportChanges(
+    projectId,
+    plan,
+    existing,
+    store.createId,
+    new Date(),
+  );
+  await store.commitChanges(changes);
+
+  router.dismissTo(getEditorRoute(projectId));
+  showUndoToast(plan, () =>
+    store.commitChanges(buildUndoChanges(changes, new Date())),
+  );
+}
+
+/** Creates a project from `plan`, named after `fileName`, and opens its editor. */
+export async function importAsProject(
+  store: RecordStore,
+  plan: ImportPlan,
+  fileName: string | null,
+  unit: LengthUnit,
+): Promise<void> {
+  const projects = (await store.loadRecords(PROJECTS)).filter(isLiveRecord);
+  const name =
+    nameSchema.safeParse(fileName?.replace(/\.\w+$/, "")).data ??
+    suggestProjectName(projects);
+  const projectId = await insertProject(store, {
+    project: { ...PROJECT_DEFAULTS, name, unit },
+    ...buildImportValues(plan),
+  });
+
+  router.replace(getEditorRoute(projectId));
+  showUndoToast(plan, async () => {
+    const project = (await store.loadRecords(PROJECTS)).find(
+      ({ id }) => id === projectId,
+    );
+    router.dismissTo("/");
+    if (project) await deleteProject(store, project);
+  });
+}

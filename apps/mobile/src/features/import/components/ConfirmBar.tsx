@@ -1,0 +1,110 @@
+import { formatCount } from "@sheetwright/core/units/formatQuantities";
+import { sumBy } from "@sheetwright/solver/collections";
+import { useNavigation } from "expo-router";
+import {
+  type NavigationAction,
+  usePreventRemove,
+} from "expo-router/react-navigation";
+import { type ReactElement, useRef, useState } from "react";
+import { BottomActionBar } from "@/components/BottomActionBar";
+import { Button } from "@/components/Button";
+import { DiscardChangesDialog } from "@/components/DiscardChangesDialog";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { runUserAction } from "@/lib/runUserAction";
+import { useRecordStore } from "@/records/recordStoreContext";
+import { importAsProject, importIntoProject } from "../actions/confirmImport";
+import type { ImportDraft } from "../hooks/useImportDraft";
+
+interface ConfirmBarProps {
+  draft: ImportDraft;
+  /** Undefined when the import starts a project. */
+  projectId: string | undefined;
+  showsSkippedOnly: boolean;
+  onToggleSkipped: () => void;
+}
+
+/** Ends the preview: it saves the import, or asks before corrections are discarded. */
+export function ConfirmBar({
+  draft,
+  projectId,
+  showsSkippedOnly,
+  onToggleSkipped,
+}: ConfirmBarProps): ReactElement {
+  const store = useRecordStore();
+  const navigation = useNavigation();
+  // A ref, because a second tap can arrive before the button renders as disabled.
+  const isConfirmed = useRef(false);
+  const [isSaving, setIsSaving] = useState(false);
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(
+    null,
+  );
+  const { plan, rows, notices } = draft;
+  const skippedCount = rows.length - plan.parts.length;
+  const partCountText = formatCount(
+    sumBy(plan.parts, (part) => part.qty),
+    "part",
+  );
+
+  usePreventRemove(draft.hasUserInput, ({ data }) => {
+    if (isConfirmed.current) navigation.dispatch(data.action);
+    else setPendingAction(data.action);
+  });
+
+  async function confirmImport(): Promise<void> {
+    if (isConfirmed.current) return;
+    isConfirmed.current = true;
+    setIsSaving(true);
+    isConfirmed.current = await runUserAction(() =>
+      projectId
+        ? importIntoProject(store, projectId, plan)
+        : importAsProject(store, plan, draft.fileName, draft.unit),
+    );
+    setIsSaving(false);
+  }
+
+  const status = (
+    <Touchable
+      disabled={skippedCount === 0}
+      accessibilityHint="Switches between all rows and the skipped ones"
+      className="min-h-11 justify-center"
+      onPress={onToggleSkipped}
+    >
+      <Text variant="footnote" weight="semibold">
+        {formatCount(plan.parts.length, "row")} ready
+      </Text>
+      {skippedCount === 0 ? (
+        <Text variant="caption" className="text-gray-10">
+          None skipped
+        </Text>
+      ) : (
+        <Text variant="caption" className="text-error underline">
+          {showsSkippedOnly
+            ? "Show all rows"
+            : `${formatCount(skippedCount, "row")} will be skipped`}
+        </Text>
+      )}
+    </Touchable>
+  );
+
+  return (
+    <>
+      <BottomActionBar status={status}>
+        <Button
+          label={`${plan.replacesParts ? "Replace with" : "Add"} ${partCountText}`}
+          className="px-3"
+          disabled={notices.some((notice) => notice.isBlocking)}
+          loading={isSaving}
+          onPress={confirmImport}
+        />
+      </BottomActionBar>
+      {pendingAction && (
+        <DiscardChangesDialog
+          visible
+          onClose={() => setPendingAction(null)}
+          onDiscard={() => navigation.dispatch(pendingAction)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
+import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, useMemo, useState } from "react";
+import { View } from "react-native";
+import type { LoadedPartList } from "../actions/loadPartList";
+import { useImportDraft } from "../hooks/useImportDraft";
+import type { PartListLoader } from "../hooks/usePartListLoader";
+import type { PreviewSheet } from "../previewSheet";
+import { ColumnHeader } from "./ColumnHeader";
+import { ConfirmBar } from "./ConfirmBar";
+import { ImportNotices } from "./ImportNotices";
+import { PreviewRow } from "./PreviewRow";
+import { PreviewSheetHost } from "./PreviewSheetHost";
+import { SourceCard } from "./SourceCard";
+
+interface ImportPreviewProps {
+  partList: LoadedPartList;
+  loader: PartListLoader;
+  inputs: ProjectInputs | undefined;
+  projectUnit: LengthUnit;
+}
+
+export function ImportPreview({
+  partList,
+  loader,
+  inputs,
+  projectUnit,
+}: ImportPreviewProps): ReactElement {
+  const draft = useImportDraft(partList, inputs?.sheets, projectUnit);
+  const [openSheet, setOpenSheet] = useState<PreviewSheet | null>(null);
+  const [isFilterOn, setIsFilterOn] = useState(false);
+  const skippedRows = useMemo(
+    () => draft.rows.filter((row) => row.issue),
+    [draft.rows],
+  );
+  const showsSkippedOnly = isFilterOn && skippedRows.length > 0;
+  const sheetUnit = inputs?.project.unit ?? draft.unit;
+
+  return (
+    <>
+      <View className="w-full max-w-[640px] flex-1 self-center">
+        <FlashList
+          // The key returns the list to its top when the filter changes.
+          key={String(showsSkippedOnly)}
+          data={showsSkippedOnly ? skippedRows : draft.rows}
+          keyExtractor={(row) => String(row.rowNumber)}
+          getItemType={(row) => (row.issue ? "skipped" : "ready")}
+          renderItem={({ item }) => (
+            <PreviewRow
+              row={item}
+              unit={draft.unit}
+              onPress={() => setOpenSheet({ type: "row", row: item })}
+            />
+          )}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={
+            <View className="border-gray-5 gap-3 border-b px-4 pt-3 pb-2">
+              <SourceCard
+                draft={draft}
+                sheetUnit={sheetUnit}
+                existingParts={inputs?.parts ?? []}
+                onOpenSheet={setOpenSheet}
+              />
+              <ImportNotices draft={draft} onOpenSheet={setOpenSheet} />
+              <ColumnHeader draft={draft} onOpenSheet={setOpenSheet} />
+            </View>
+          }
+          ListFooterComponent={<View className="h-5" />}
+        />
+      </View>
+      <ConfirmBar
+        draft={draft}
+        projectId={inputs?.project.id}
+        showsSkippedOnly={showsSkippedOnly}
+        onToggleSkipped={() => setIsFilterOn(!showsSkippedOnly)}
+      />
+      {openSheet && (
+        <PreviewSheetHost
+          sheet={openSheet}
+          draft={draft}
+          loader={loader}
+          projectSheets={inputs?.sheets ?? []}
+          sheetUnit={sheetUnit}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { convertToSheetDraft } from "@sheetwright/core/materials/library";
+import type { Material } from "@sheetwright/core/records/material";
+import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FLOATING_ACTION_CLEARANCE } from "@/components/FloatingActionButton";
+import { StockSheetCard } from "@/features/editor/components/sheets/StockSheetCard";
+import { StockSheetForm } from "@/features/editor/components/sheets/StockSheetForm";
+import { useRecordStore } from "@/records/recordStoreContext";
+import {
+  addMaterial,
+  deleteMaterial,
+  updateMaterial,
+} from "../actions/materialActions";
+
+interface MaterialListProps {
+  materials: Material[];
+  unit: LengthUnit;
+}
+
+export function MaterialList({
+  materials,
+  unit,
+}: MaterialListProps): ReactElement {
+  const store = useRecordStore();
+  const insets = useSafeAreaInsets();
+  const [editedMaterial, setEditedMaterial] = useState<Material | null>(null);
+
+  return (
+    <>
+      <FlashList
+        data={materials}
+        keyExtractor={(material) => material.id}
+        renderItem={({ item }) => (
+          <View className="w-full max-w-[640px] self-center px-4 pb-3">
+            <StockSheetCard
+              subject="material"
+              sheet={convertToSheetDraft(item)}
+              unit={unit}
+              onPress={() => setEditedMaterial(item)}
+            />
+          </View>
+        )}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{
+          paddingBottom: FLOATING_ACTION_CLEARANCE + insets.bottom,
+        }}
+      />
+      {editedMaterial && (
+        <StockSheetForm
+          subject="material"
+          draft={convertToSheetDraft(editedMaterial)}
+          unit={unit}
+          onSave={(draft) => updateMaterial(store, editedMaterial, draft)}
+          recordActions={{
+            onDuplicate: (draft) => addMaterial(store, draft),
+            onDelete: () => deleteMaterial(store, editedMaterial),
+          }}
+          onClose={() => setEditedMaterial(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type { SheetDraft } from "@sheetwright/core/editor/sheetForm";
+import { isSameSheet } from "@sheetwright/core/materials/library";
+import {
+  listPresets,
+  PRESET_CATEGORIES,
+  type PresetCategory,
+  type PresetUnit,
+} from "@sheetwright/core/materials/presets";
+import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
+import { type ReactElement, useState } from "react";
+import { ScrollView } from "react-native";
+import { Chip } from "@/components/Chip";
+import { ListSection } from "@/components/ListSection";
+import { SheetOptionRow } from "./SheetOptionRow";
+
+interface PresetSectionProps {
+  unit: LengthUnit;
+  addedSheets?: readonly SheetDraft[];
+  onSelect: (sheet: SheetDraft) => void;
+}
+
+export function PresetSection({
+  unit,
+  addedSheets = [],
+  onSelect,
+}: PresetSectionProps): ReactElement {
+  const [category, setCategory] = useState<PresetCategory>(
+    PRESET_CATEGORIES[0],
+  );
+  const [presetUnit, setPresetUnit] = useState<PresetUnit>(
+    unit === "in" ? "in" : "mm",
+  );
+  const isMetric = presetUnit === "mm";
+
+  return (
+    <ListSection
+      title="Common sizes"
+      action={{
+        label: isMetric ? "Show imperial" : "Show metric",
+        onPress: () => setPresetUnit(isMetric ? "in" : "mm"),
+      }}
+    >
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="gap-1 p-2"
+      >
+        {PRESET_CATEGORIES.map((name) => (
+          <Chip
+            key={name}
+            label={name}
+            selected={name === category}
+            onPress={() => setCategory(name)}
+          />
+        ))}
+      </ScrollView>
+      {listPresets(category, presetUnit).map((sheet) => (
+        <SheetOptionRow
+          key={`${getMaterialKey(sheet)}|${sheet.lengthMm}|${sheet.widthMm}`}
+          sheet={sheet}
+          unit={presetUnit}
+          isAdded={addedSheets.some((added) => isSameSheet(added, sheet))}
+          onSelect={onSelect}
+        />
+      ))}
+    </ListSection>
+  );
+}
