@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "./Text";
 
@@ -13,6 +13,8 @@ interface MetricProps {
   value: string | number;
   unit?: string;
   size?: keyof typeof VALUE_VARIANTS;
+  /** Shown after the value. */
+  accessory?: ReactNode;
   className?: string;
 }
 
@@ -21,6 +23,7 @@ export function Metric({
   value,
   unit,
   size = "regular",
+  accessory,
   className,
 }: MetricProps): ReactElement {
   return (
@@ -46,6 +49,7 @@ export function Metric({
             {unit}
           </Text>
         ) : null}
+        {accessory}
       </View>
     </View>
   );

@@ -11,3 +11,7 @@ export function getCalculatingRoute(projectId: string): Href {
 export function getResultRoute(projectId: string, runId: string): Href {
   return `/projects/${projectId}/runs/${runId}`;
 }
+
+export function getWorkshopRoute(projectId: string, runId: string): Href {
+  return `/projects/${projectId}/runs/${runId}/workshop`;
+}

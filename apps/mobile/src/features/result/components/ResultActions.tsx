@@ -1,47 +1,25 @@
-import {
-  formatMeasure,
-  getCutLengthMeasure,
-} from "@sheetwright/core/runs/formatFigures";
-import { formatCount } from "@sheetwright/core/units/formatQuantities";
-import { ShoppingCartSimpleIcon } from "phosphor-react-native/src/icons/ShoppingCartSimple";
-import { type ReactElement, useState } from "react";
+import { router } from "expo-router";
+import { PlayIcon } from "phosphor-react-native/src/icons/Play";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
-import { Text } from "@/components/Text";
+import { getWorkshopRoute } from "@/features/projects/projectRoutes";
 import type { RunResult } from "../runResult";
-import { ShoppingListSheet } from "./ShoppingListSheet";
 
-/** The row of actions under the totals. */
+/** The row of actions under the totals. In a narrow panel, Workshop wraps to a row of its own. */
 export function ResultActions({ result }: { result: RunResult }): ReactElement {
-  const { project, figures } = result;
-  const [isShoppingListOpen, setIsShoppingListOpen] = useState(false);
-  const cutLength = formatMeasure(
-    getCutLengthMeasure(figures.cutLengthMm, project.unit),
-  );
+  const { project, run } = result;
 
   return (
-    <View className="border-gray-4 flex-row items-center gap-2 border-t pt-3">
-      <View accessible className="flex-1">
-        <Text variant="footnote" weight="semibold">
-          {formatCount(figures.partCount, "part")}
-        </Text>
-        <Text
-          variant="caption"
-          className="text-gray-10"
-        >{`${formatCount(figures.cutCount, "cut")} · ${cutLength}`}</Text>
-      </View>
+    <View className="border-gray-4 flex-row flex-wrap items-center justify-between gap-x-0.5 gap-y-1 border-t pt-3">
       <Button
-        label="Shopping list"
-        icon={ShoppingCartSimpleIcon}
-        onPress={() => setIsShoppingListOpen(true)}
-        className="max-w-[70%]"
+        label="Workshop"
+        icon={PlayIcon}
+        iconWeight="fill"
+        disabled={run.sheetsUsed === 0}
+        onPress={() => router.navigate(getWorkshopRoute(project.id, run.id))}
+        className="grow gap-1.5 px-2.5"
       />
-      {isShoppingListOpen && (
-        <ShoppingListSheet
-          result={result}
-          onClose={() => setIsShoppingListOpen(false)}
-        />
-      )}
     </View>
   );
 }

@@ -4,10 +4,7 @@ import {
   getYieldMeasure,
 } from "@sheetwright/core/runs/formatFigures";
 import type { RunFigures } from "@sheetwright/core/runs/runFigures";
-import {
-  formatInteger,
-  formatMoney,
-} from "@sheetwright/core/units/formatQuantities";
+import { formatMoney } from "@sheetwright/core/units/formatQuantities";
 import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
@@ -15,6 +12,7 @@ import { Metric } from "@/components/Metric";
 import { useHasSidePanel } from "@/features/diagram/hooks/useHasSidePanel";
 import type { RunResult } from "../runResult";
 import { RunStatusNotice } from "./RunStatusNotice";
+import { SheetsTotal } from "./SheetsTotal";
 import { UnplacedPartsNotice } from "./UnplacedPartsNotice";
 
 /** In a narrower window the five totals need smaller type to share one row. */
@@ -35,8 +33,9 @@ function RunTotals({ result }: { result: RunResult }): ReactElement {
   const { project, content, figures } = result;
   const { width } = useWindowDimensions();
   const hasSidePanel = useHasSidePanel();
+  const size = width < REGULAR_TOTALS_MIN_WIDTH ? "compact" : "regular";
+  const className = clsx(hasSidePanel && "min-w-[30%]");
   const totals = [
-    { label: "Sheets", value: formatInteger(figures.sheetsUsed) },
     { label: "Total yield", ...getYieldMeasure(figures.yieldPct) },
     { label: "Waste", ...getAreaMeasure(figures.wasteAreaMm2, project.unit) },
     { label: "Band", ...getBandLengthMeasure(figures.bandLengthMm) },
@@ -52,12 +51,13 @@ function RunTotals({ result }: { result: RunResult }): ReactElement {
         !hasSidePanel && "justify-between",
       )}
     >
+      <SheetsTotal result={result} size={size} className={className} />
       {totals.map((total) => (
         <Metric
           key={total.label}
           {...total}
-          size={width < REGULAR_TOTALS_MIN_WIDTH ? "compact" : "regular"}
-          className={clsx(hasSidePanel && "min-w-[30%]")}
+          size={size}
+          className={className}
         />
       ))}
     </View>
