@@ -4,6 +4,7 @@ import { SessionProvider } from "@/features/auth/components/SessionProvider";
 import { RecoveryScreen } from "@/features/navigation/components/RecoveryScreen";
 import { RootNavigator } from "@/features/navigation/components/RootNavigator";
 import { createQueryClient } from "@/lib/queryClient";
+import { SessionRecordsProvider } from "@/records/SessionRecordsProvider";
 
 export const ErrorBoundary = RecoveryScreen;
 
@@ -13,7 +14,9 @@ export default function RootLayout(): ReactElement {
   return (
     <QueryClientProvider client={queryClient}>
       <SessionProvider>
-        <RootNavigator />
+        <SessionRecordsProvider>
+          <RootNavigator />
+        </SessionRecordsProvider>
       </SessionProvider>
     </QueryClientProvider>
   );

@@ -23,7 +23,8 @@ export function useAllRecords<T extends EntityType>(
     [store.instanceId, getCollectionKey(collection)],
     () => store.loadRecords(collection),
   );
-  return { data, error, retry };
+  // Sync loads a corrupt collection once it has pulled it again.
+  return { data, error: data ? null : error, retry };
 }
 
 /** Subscribes to the live records of `collection`. */

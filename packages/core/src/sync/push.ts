@@ -1,4 +1,4 @@
-import { isRunUpload, type OperationResult, PUSH_PATHS } from "../api/sync";
+import { getPushPath, isRunUpload, type OperationResult } from "../api/sync";
 import { hasErrorCode } from "../client/apiError";
 import type { OutboxEntry, SyncOperation } from "../records/operation";
 import { type Rejection, recordRejections } from "./failures";
@@ -14,7 +14,7 @@ function canShareRequest(first: SyncOperation, second: SyncOperation): boolean {
   return (
     !isRunUpload(first) &&
     !isRunUpload(second) &&
-    PUSH_PATHS[first.entityType] === PUSH_PATHS[second.entityType]
+    getPushPath(first) === getPushPath(second)
   );
 }
 

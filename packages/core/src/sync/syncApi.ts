@@ -4,14 +4,14 @@ import {
   type FeedPage,
   type FeedRecord,
   feedPageSchema,
+  getPushPath,
   type OperationResult,
-  PUSH_PATHS,
   projectListSchema,
   pushResponseSchema,
   RUN_UPLOAD_PATH,
 } from "../api/sync";
-import { teamSchema } from "../api/teams";
-import type { ApiClient, ApiRequest } from "../client/apiClient";
+import type { ApiClient } from "../client/apiClient";
+import { fetchTeam } from "../client/teamRequests";
 import type { Entitlement } from "../plans/entitlement";
 import type { SyncOperation } from "../records/operation";
 import { type RunContent, runContentSchema } from "../records/runContent";
@@ -26,7 +26,10 @@ export class SyncApi {
   private readonly abortController = new AbortController();
 
   constructor(client: ApiClient, workspaceId: string) {
-    this.client = client;
+    const { signal } = this.abortController;
+    this.client = {
+      sendRequest: (request) => client.sendRequest({ ...request, signal }),
+    };
     this.workspaceId = workspaceId;
   }
 
@@ -35,13 +38,13 @@ export class SyncApi {
     this.abortController.abort();
   }
 
-  /** All `operations` must have the same entry in `PUSH_PATHS`. */
+  /** All `operations` must have the same push path. */
   async pushOperations(
     operations: SyncOperation[],
   ): Promise<OperationResult[]> {
-    const { results } = await this.sendRequest({
+    const { results } = await this.client.sendRequest({
       method: "put",
-      path: PUSH_PATHS[operations[0].entityType],
+      path: getPushPath(operations[0]),
       body: { workspaceId: this.workspaceId, operations },
       responseSchema: pushResponseSchema,
     });
@@ -52,7 +55,7 @@ export class SyncApi {
     operation: SyncOperation,
     details: Omit<RunUploadRequest, "workspaceId" | "operation">,
   ): Promise<{ result: OperationResult; entitlement: Entitlement }> {
-    return this.sendRequest({
+    return this.client.sendRequest({
       method: "post",
       path: RUN_UPLOAD_PATH,
       body: { workspaceId: this.workspaceId, operation, ...details },
@@ -62,7 +65,7 @@ export class SyncApi {
   }
 
   async consumeTrial(runId: string, guestToken: string): Promise<void> {
-    await this.sendRequest({
+    await this.client.sendRequest({
       method: "post",
       path: "/quota/consume",
       body: { runId },
@@ -72,7 +75,7 @@ export class SyncApi {
   }
 
   async fetchProjectList(): Promise<FeedRecord[]> {
-    const { records } = await this.sendRequest({
+    const { records } = await this.client.sendRequest({
       method: "get",
       path: "/projects",
       query: { workspaceId: this.workspaceId },
@@ -82,7 +85,7 @@ export class SyncApi {
   }
 
   fetchFeedPage(cursor: number, limit: number): Promise<FeedPage> {
-    return this.sendRequest({
+    return this.client.sendRequest({
       method: "get",
       path: "/changes",
       query: { workspaceId: this.workspaceId, cursor, limit },
@@ -91,7 +94,7 @@ export class SyncApi {
   }
 
   fetchRunContent(runId: string): Promise<RunContent> {
-    return this.sendRequest({
+    return this.client.sendRequest({
       method: "get",
       path: `/runs/${runId}/content`,
       query: { workspaceId: this.workspaceId },
@@ -102,20 +105,9 @@ export class SyncApi {
 
   /** Resolves to the members' display names by user ID. */
   async fetchMemberNames(): Promise<Record<string, string>> {
-    const { members } = await this.sendRequest({
-      method: "get",
-      path: `/workspaces/${this.workspaceId}/team`,
-      responseSchema: teamSchema,
-    });
+    const { members } = await fetchTeam(this.client, this.workspaceId);
     return Object.fromEntries(
       members.map(({ userId, displayName }) => [userId, displayName]),
     );
-  }
-
-  private sendRequest<T>(request: ApiRequest<T>): Promise<T> {
-    return this.client.sendRequest({
-      ...request,
-      signal: this.abortController.signal,
-    });
   }
 }

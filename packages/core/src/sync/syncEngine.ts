@@ -23,7 +23,6 @@ const SYNC_LOCK_NAME = "sync";
 const RETRY_BATCH_SIZE = 200;
 
 export interface SyncState {
-  isSyncing: boolean;
   /** Why the last cycle failed; null after a success. */
   error: unknown;
   /** When a cycle last succeeded; null until the first since the app started. */
@@ -34,7 +33,6 @@ export interface SyncState {
 /** Syncs the selected workspace of one session, and each of its other workspaces that has unsent changes. */
 export class SyncEngine {
   readonly state: StoreApi<SyncState> = createStore<SyncState>(() => ({
-    isSyncing: false,
     error: null,
     lastSyncedAt: null,
     removedWorkspaces: [],
@@ -160,18 +158,16 @@ export class SyncEngine {
   }
 
   private async runCycle(): Promise<void> {
-    this.state.setState({ isSyncing: true });
     try {
       await this.device.tabs.runExclusive(SYNC_LOCK_NAME, () =>
         this.syncWorkspaces(),
       );
       this.state.setState({
-        isSyncing: false,
         error: null,
         lastSyncedAt: new Date(),
       });
     } catch (error) {
-      this.state.setState({ isSyncing: false, error });
+      this.state.setState({ error });
       throw error;
     }
   }

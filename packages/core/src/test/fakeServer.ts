@@ -1,6 +1,7 @@
 import { type AxiosAdapter, AxiosError } from "axios";
 import type { Account } from "../api/account";
 import { ERROR_STATUSES, type ErrorCode } from "../api/errors";
+import { FakeSyncServer } from "./fakeSyncServer";
 
 export const USER_TOKEN = "user-token";
 
@@ -28,6 +29,7 @@ export class FakeServer {
   account: Account;
   /** When false, every request fails without a response. */
   isReachable = true;
+  readonly sync: FakeSyncServer;
   private readonly requests: FakeRequest[] = [];
   private readonly handlers: Record<string, RouteHandler> = {
     "POST /auth/guest": () => ({
@@ -63,6 +65,7 @@ export class FakeServer {
 
   constructor(account: Account) {
     this.account = account;
+    this.sync = new FakeSyncServer(this);
   }
 
   readonly adapter: AxiosAdapter = async (config) => {

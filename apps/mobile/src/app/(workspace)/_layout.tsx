@@ -1,19 +1,19 @@
 import { isActiveSession } from "@sheetwright/core/session/session";
 import { Stack } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, use } from "react";
 import { SignInRedirect } from "@/features/auth/components/SignInRedirect";
 import { useSession } from "@/features/auth/hooks/useSession";
-import { useSessionRecordStore } from "@/features/auth/hooks/useSessionRecordStore";
+import { RemovedWorkspaceDialog } from "@/features/sync/components/RemovedWorkspaceDialog";
 import { RecordStoreContext } from "@/records/recordStoreContext";
+import { SessionRecordsContext } from "@/records/useSyncEngine";
 
 /** Drawer sections replace each other in place, as Result replaces Calculating. */
 const FADE_OPTIONS = { animation: "fade" } as const;
 
 export default function WorkspaceLayout(): ReactElement | null {
   const session = useSession();
-  const { data: store, error } = useSessionRecordStore();
+  const { store } = use(SessionRecordsContext);
   if (!isActiveSession(session)) return <SignInRedirect />;
-  if (error) throw error;
   if (!store) return null;
 
   // The key discards screen state that belongs to the previous store.
@@ -31,6 +31,7 @@ export default function WorkspaceLayout(): ReactElement | null {
           options={FADE_OPTIONS}
         />
       </Stack>
+      <RemovedWorkspaceDialog />
     </RecordStoreContext>
   );
 }

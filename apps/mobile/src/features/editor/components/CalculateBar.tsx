@@ -1,10 +1,12 @@
 import type { ProjectCheck } from "@sheetwright/core/checks/checkProject";
 import { describeShortage } from "@sheetwright/core/checks/describeProblems";
 import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { BottomActionBar } from "@/components/BottomActionBar";
 import { Button } from "@/components/Button";
 import { ConfirmDialog } from "@/components/ConfirmDialog";
+import { ConflictWarning } from "@/features/sync/components/ConflictWarning";
+import { useProjectConflicts } from "@/features/sync/hooks/useConflicts";
 import type { ProjectDetails } from "@/records/useProjectDetails";
 import { useCalculateRequest } from "../hooks/useCalculateRequest";
 import { CalculateStatus } from "./CalculateStatus";
@@ -22,6 +24,8 @@ export function CalculateBar({
 }: CalculateBarProps): ReactElement {
   const { project, latestRun } = details;
   const request = useCalculateRequest(project.id, check);
+  const conflicts = useProjectConflicts(project.id);
+  const [isConfirmingConflicts, setIsConfirmingConflicts] = useState(false);
   const shortageMessages = request.shortages.map((group) =>
     describeShortage(group, project.unit),
   );
@@ -42,8 +46,19 @@ export function CalculateBar({
         icon={LightningIcon}
         iconWeight="fill"
         disabled={check.blocker !== null}
-        onPress={request.requestCalculation}
+        onPress={
+          conflicts.length > 0
+            ? () => setIsConfirmingConflicts(true)
+            : request.requestCalculation
+        }
       />
+      {isConfirmingConflicts && (
+        <ConflictWarning
+          conflicts={conflicts}
+          onCalculate={request.requestCalculation}
+          onClose={() => setIsConfirmingConflicts(false)}
+        />
+      )}
       <ConfirmDialog
         visible={request.isConfirmingShortage}
         title="Not enough sheets"

@@ -9,6 +9,7 @@ import { ScreenHeader } from "@/components/ScreenHeader";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { UnitSwitch } from "@/components/UnitSwitch";
 import { ProjectMenuButton } from "@/features/projects/components/ProjectMenuButton";
+import { ProjectSyncNotice } from "@/features/sync/components/ProjectSyncNotice";
 import { useRecordStore } from "@/records/recordStoreContext";
 import type { ProjectDetails } from "@/records/useProjectDetails";
 import { updateProjectSettings } from "../actions/updateProjectSettings";
@@ -62,6 +63,7 @@ export function EditorHeader({
       right={<ProjectMenuButton project={project} />}
       fade={tab !== "parts"}
     >
+      <ProjectSyncNotice projectId={project.id} />
       {/* In a wide window the two rows share one line, which leaves more height for the list. */}
       <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2.5">
         <SegmentedControl

@@ -1,15 +1,13 @@
 import { router, usePathname } from "expo-router";
-import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { Avatar } from "@/components/Avatar";
 import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
-import { Text } from "@/components/Text";
 import { DrawerLink } from "@/features/navigation/components/DrawerLink";
 import { Wordmark } from "@/features/navigation/components/Wordmark";
 import { useDrawerEntries } from "@/features/navigation/hooks/useDrawerEntries";
-import { useThemeColors } from "@/lib/theme";
+import { DrawerSyncLine } from "@/features/sync/components/DrawerSyncLine";
 
 /** Keeps Projects at the bottom of the stack and at most one other section above it. */
 function navigateToSection(path: string, currentPath: string): void {
@@ -23,7 +21,6 @@ export function DrawerContent({
 }: {
   onNavigate: () => void;
 }): ReactElement {
-  const { success } = useThemeColors();
   const currentPath = usePathname();
   const entries = useDrawerEntries();
 
@@ -56,12 +53,7 @@ export function DrawerContent({
           />
         ))}
       </View>
-      <View className="border-gray-5 mx-1 min-h-12 flex-row items-center gap-3 border-t px-2">
-        <CheckCircleIcon size={22} color={success} />
-        <Text variant="footnote" className="text-gray-10 flex-1">
-          Saved on this device
-        </Text>
-      </View>
+      <DrawerSyncLine />
     </ScrollView>
   );
 }

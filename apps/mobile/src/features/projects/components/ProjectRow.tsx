@@ -13,6 +13,7 @@ import { Touchable } from "@/components/Touchable";
 import { openProject } from "@/features/projects/actions/openProject";
 import { ProjectBadge } from "@/features/projects/components/ProjectBadge";
 import { ProjectThumbnail } from "@/features/projects/components/ProjectThumbnail";
+import { ProjectSyncBadge } from "@/features/sync/components/ProjectSyncBadge";
 import { playHaptic } from "@/lib/haptics";
 import { useThemeColors } from "@/lib/theme";
 import {
@@ -99,7 +100,9 @@ export function ProjectRow({
             )}
           </View>
           <View className="min-h-5 pr-8">
-            <ProjectBadge details={details} isUnreadable={error !== null} />
+            <ProjectSyncBadge projectId={project.id}>
+              <ProjectBadge details={details} isUnreadable={error !== null} />
+            </ProjectSyncBadge>
           </View>
         </View>
       </Touchable>

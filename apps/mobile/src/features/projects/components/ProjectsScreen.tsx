@@ -24,11 +24,15 @@ import {
 import { PROJECT_ROW_HEIGHT } from "@/features/projects/components/ProjectRow";
 import { ProjectSortButton } from "@/features/projects/components/ProjectSortButton";
 import { useProjectSort } from "@/features/projects/hooks/useProjectSort";
+import { FirstDownloadState } from "@/features/sync/components/FirstDownloadState";
+import { WorkspaceSyncNotices } from "@/features/sync/components/WorkspaceSyncNotices";
+import { useIsDownloadIncomplete } from "@/features/sync/hooks/useIsDownloadIncomplete";
 import { describeError } from "@/lib/describeError";
 import { useRecords } from "@/records/useRecords";
 
 export function ProjectsScreen(): ReactElement {
   const { data: projects, error, retry } = useRecords(PROJECTS);
+  const isDownloadIncomplete = useIsDownloadIncomplete();
   const { sortKey } = useProjectSort();
   const listRef = useRef<ProjectListRef>(null);
   const [query, setQuery] = useState("");
@@ -60,6 +64,14 @@ export function ProjectsScreen(): ReactElement {
         />
       );
     if (!projects) return <SkeletonRows rowHeight={PROJECT_ROW_HEIGHT} />;
+    if (!hasProjects && isDownloadIncomplete) {
+      return (
+        <FirstDownloadState
+          rowHeight={PROJECT_ROW_HEIGHT}
+          onNewProject={openPrompt}
+        />
+      );
+    }
     if (!hasProjects) return <NoProjectsState onNewProject={openPrompt} />;
     if (matchingProjects.length === 0) {
       return (
@@ -107,6 +119,7 @@ export function ProjectsScreen(): ReactElement {
           )
         }
       >
+        <WorkspaceSyncNotices />
         {hasProjects && (
           <SearchField
             value={query}

@@ -8,6 +8,7 @@ import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
 import { SkeletonRows } from "@/components/SkeletonRows";
+import { useAccount } from "@/features/auth/hooks/useSession";
 import { DiagramScreenBody } from "@/features/diagram/components/DiagramScreenBody";
 import { getCalculatingRoute } from "@/features/projects/projectRoutes";
 import { describeError } from "@/lib/describeError";
@@ -49,6 +50,7 @@ function LoadedResult({
 
 export function ResultBody({ details, run }: ResultBodyProps): ReactElement {
   const { data: content, error, retry } = useRunContent(run.id);
+  const isSignedIn = useAccount() !== null;
   if (content)
     return <LoadedResult details={details} run={run} content={content} />;
   if (error) {
@@ -67,7 +69,11 @@ export function ResultBody({ details, run }: ResultBodyProps): ReactElement {
       icon={FileDashedIcon}
       tone="neutral"
       title="This layout is not on this device"
-      message="The sheets and parts are, so you can calculate a new one."
+      message={
+        isSignedIn
+          ? "It downloads when you reconnect. Or calculate a new one now."
+          : "The sheets and parts are, so you can calculate a new one."
+      }
     >
       <Button
         label="Recalculate"

@@ -10,6 +10,7 @@ import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ProjectMenuButton } from "@/features/projects/components/ProjectMenuButton";
 import { getEditorRoute } from "@/features/projects/projectRoutes";
+import { useIsRunProvisional } from "@/features/sync/hooks/useIsRunProvisional";
 import { useProjectDetails } from "@/records/useProjectDetails";
 import { ResultBody } from "./ResultBody";
 
@@ -21,6 +22,7 @@ export function ResultScreen({
   runId: string;
 }): ReactElement {
   const query = useProjectDetails(projectId);
+  const isProvisional = useIsRunProvisional(runId);
   const details = query.data;
   if (!details) return <ProjectFallbackScreen query={query} />;
 
@@ -34,7 +36,7 @@ export function ResultScreen({
         title={project.name}
         subtitle={
           run &&
-          `Run ${run.number} · ${CUT_TYPE_NAMES[run.cutType].toLowerCase()} · ${project.unit}`
+          `Run ${run.number}${isProvisional ? " (not synced)" : ""} · ${CUT_TYPE_NAMES[run.cutType].toLowerCase()} · ${project.unit}`
         }
         left={<BackButton fallbackHref={editorRoute} />}
         right={<ProjectMenuButton project={project} />}

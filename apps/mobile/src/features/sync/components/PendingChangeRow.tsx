@@ -1,0 +1,57 @@
+import type { EntityType } from "@sheetwright/core/records/entities";
+import type { PendingChange } from "@sheetwright/core/sync/pendingChanges";
+import { formatDay } from "@sheetwright/core/text/formatDate";
+import { isToday } from "date-fns/isToday";
+import { FolderSimpleIcon } from "phosphor-react-native/src/icons/FolderSimple";
+import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
+import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
+import { StackIcon } from "phosphor-react-native/src/icons/Stack";
+import type { ReactElement } from "react";
+import { ListRow } from "@/components/ListRow";
+import { Text } from "@/components/Text";
+import type { IconComponent } from "@/components/types";
+import { useProjectName } from "../hooks/useProjectName";
+
+const ENTITY_ICONS: Partial<Record<EntityType, IconComponent>> = {
+  project: FolderSimpleIcon,
+  material: StackIcon,
+  stockSheet: StackIcon,
+  run: LightningIcon,
+};
+
+function formatChangeTime(timestamp: string): string {
+  return isToday(timestamp)
+    ? new Date(timestamp).toLocaleTimeString(undefined, {
+        hour: "numeric",
+        minute: "2-digit",
+      })
+    : formatDay(timestamp, new Date());
+}
+
+export function PendingChangeRow({
+  change,
+}: {
+  change: PendingChange;
+}): ReactElement {
+  const { title, address, isCharged, changedAt } = change;
+  const details = [
+    useProjectName(address),
+    isCharged && "counts when you reconnect",
+  ];
+
+  return (
+    <ListRow
+      icon={ENTITY_ICONS[address.entityType] ?? PencilSimpleIcon}
+      title={title}
+      subtitle={details.filter(Boolean).join(" · ")}
+      className="border-gray-4 border-b"
+      trailing={
+        changedAt && (
+          <Text variant="footnote" tabular className="text-gray-10">
+            {formatChangeTime(changedAt)}
+          </Text>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,10 @@
+import { useStore } from "zustand";
+import { useRecordStore } from "@/records/recordStoreContext";
+
+/** Returns the name of a conflict's author. `userId` is null for a deleted account. */
+export function useAuthorName(userId: string | null): string {
+  return useStore(
+    useRecordStore().state,
+    ({ feed }) => (userId && feed?.memberNames[userId]) || "Former member",
+  );
+}

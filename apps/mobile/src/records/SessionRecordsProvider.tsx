@@ -1,0 +1,68 @@
+import type { RecordStore } from "@sheetwright/core/records/recordStore";
+import {
+  openGuestStore,
+  purgeExpiredGuestProjects,
+} from "@sheetwright/core/sync/guestWork";
+import { SyncEngine } from "@sheetwright/core/sync/syncEngine";
+import {
+  createSyncSession,
+  type SyncDevice,
+} from "@sheetwright/core/sync/syncSession";
+import { randomUUID } from "expo-crypto";
+import { type ReactElement, type ReactNode, useCallback, useMemo } from "react";
+import { useDependencies } from "@/dependencies";
+import { useSession } from "@/features/auth/hooks/useSession";
+import { useSessionStore } from "@/features/auth/sessionStoreContext";
+import { logger } from "@/lib/logger";
+import { useResource } from "@/records/useResource";
+import { SessionRecordsContext } from "@/records/useSyncEngine";
+import { useSyncTriggers } from "@/records/useSyncTriggers";
+
+function stopEngine(engine: SyncEngine): void {
+  engine.stopSyncing();
+}
+
+async function openGuestRecords(device: SyncDevice): Promise<RecordStore> {
+  const store = await openGuestStore(device);
+  purgeExpiredGuestProjects(store, new Date()).catch((error) =>
+    logger.warn("Guest purge failed", error),
+  );
+  return store;
+}
+
+/** Opens the session's sync engine and the record store of its selected workspace. Neither waits for the network. */
+export function SessionRecordsProvider({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const { documents, tabs } = useDependencies();
+  const device = useMemo(
+    () => ({ documents, tabs, createId: randomUUID }),
+    [documents, tabs],
+  );
+  const sessionStore = useSessionStore();
+  const session = useSession();
+  const isGuest = session?.kind === "guest";
+  const userSession = session?.kind === "user" ? session : null;
+  const userId = userSession?.account.user.id;
+  const workspaceId = userSession?.workspaceId;
+
+  const openEngine = useCallback(async () => {
+    const syncSession = userId && createSyncSession(sessionStore, userId);
+    return syncSession ? SyncEngine.open(device, syncSession) : null;
+  }, [device, sessionStore, userId]);
+  const engine = useResource(openEngine, stopEngine);
+
+  const openStore = useCallback(async () => {
+    if (isGuest) return openGuestRecords(device);
+    return engine && workspaceId ? engine.selectWorkspace(workspaceId) : null;
+  }, [device, engine, isGuest, workspaceId]);
+  const store = useResource(openStore);
+
+  useSyncTriggers(engine, store);
+  const records = useMemo(() => ({ engine, store }), [engine, store]);
+  return (
+    <SessionRecordsContext value={records}>{children}</SessionRecordsContext>
+  );
+}

@@ -1,0 +1,125 @@
+import { EDGES } from "@sheetwright/solver/model/job";
+import type { EntityValues } from "../records/entities";
+import type { FieldValues } from "../records/operation";
+import { CUT_TYPE_NAMES } from "../runs/cutTypeNames";
+import { getShapeName } from "../shapes/catalog";
+import { getBandedEdges } from "../shapes/edgeLengths";
+import { formatLength } from "../units/formatLength";
+import { formatMaterial } from "../units/formatMaterial";
+import { formatInteger, formatMoney } from "../units/formatQuantities";
+import type { LengthUnit } from "../units/lengthUnit";
+
+export interface ValueFormat {
+  unit: LengthUnit;
+  currency: string;
+}
+
+/** The fields of every entity that users edit. A formatter reads only its own field and those coupled to it. */
+type EditableValues = EntityValues<"workspaceSettings"> &
+  EntityValues<"project"> &
+  EntityValues<"stockSheet"> &
+  Omit<EntityValues<"part">, "qty">;
+
+type FieldText = [
+  label: string,
+  formatValue: (values: EditableValues, format: ValueFormat) => string,
+];
+
+const EMPTY_TEXT = "None";
+
+function formatSwitch(isOn: boolean): string {
+  return isOn ? "On" : "Off";
+}
+
+function formatPrice(price: number | null, { currency }: ValueFormat): string {
+  return price === null ? "No price" : formatMoney(price, currency);
+}
+
+function formatTrim(
+  { trimMm, edgeTrimsMm }: EditableValues,
+  { unit }: ValueFormat,
+): string {
+  if (!edgeTrimsMm) return formatLength(trimMm, unit);
+  return EDGES.map(
+    (edge) => `${formatLength(edgeTrimsMm[edge], unit)} ${edge}`,
+  ).join(", ");
+}
+
+function formatShape(
+  { shapeId, shapeParams }: EditableValues,
+  { unit }: ValueFormat,
+): string {
+  const lengths = Object.values(shapeParams).map((lengthMm) =>
+    formatLength(lengthMm, unit),
+  );
+  return [getShapeName(shapeId), ...lengths].join(" · ");
+}
+
+const FIELD_TEXTS: Partial<Record<string, FieldText>> = {
+  name: ["Name", ({ name }) => name || EMPTY_TEXT],
+  code: ["Code", ({ code }) => code],
+  groupName: ["Group", ({ groupName }) => groupName || EMPTY_TEXT],
+  material: ["Material", (values, { unit }) => formatMaterial(values, unit)],
+  lengthMm: [
+    "Length",
+    ({ lengthMm }, { unit }) => formatLength(lengthMm, unit),
+  ],
+  widthMm: ["Width", ({ widthMm }, { unit }) => formatLength(widthMm, unit)],
+  qty: [
+    "Quantity",
+    ({ qty }) => (qty === null ? "Unlimited" : formatInteger(qty)),
+  ],
+  shapeId: ["Shape", formatShape],
+  grainLocked: ["Grain lock", ({ grainLocked }) => formatSwitch(grainLocked)],
+  rotationAllowed: [
+    "Rotation",
+    ({ rotationAllowed }) => formatSwitch(rotationAllowed),
+  ],
+  bandEdges: [
+    "Banded edges",
+    ({ bandEdges }) => getBandedEdges(bandEdges).join(", ") || EMPTY_TEXT,
+  ],
+  sortIndex: [
+    "Position in the list",
+    ({ sortIndex }) => formatInteger(Math.ceil(sortIndex) + 1),
+  ],
+  kerfMm: ["Blade kerf", ({ kerfMm }, { unit }) => formatLength(kerfMm, unit)],
+  trimMm: ["Edge trim", formatTrim],
+  grain: [
+    "Grain",
+    ({ grain }) => (grain === "none" ? EMPTY_TEXT : `Along the ${grain}`),
+  ],
+  pricePerSheet: [
+    "Price each",
+    ({ pricePerSheet }, format) => formatPrice(pricePerSheet, format),
+  ],
+  unit: ["Unit", ({ unit }) => unit],
+  cutType: ["Cut type", ({ cutType }) => CUT_TYPE_NAMES[cutType]],
+  useRemnants: ["Use remnants", ({ useRemnants }) => formatSwitch(useRemnants)],
+  bandPricePerM: [
+    "Edge band per metre",
+    ({ bandPricePerM }, format) => formatPrice(bandPricePerM, format),
+  ],
+  labourRate: [
+    "Labour",
+    ({ labourRate, labourBasis }, format) =>
+      `${formatPrice(labourRate, format)} per ${labourBasis}`,
+  ],
+  marginPct: ["Margin", ({ marginPct }) => `${marginPct}%`],
+  currency: ["Currency", ({ currency }) => currency],
+};
+
+/** Describes `values`, one field or one group of coupled fields, for users. A field without a text shows its raw value. */
+export function describeFieldGroup(
+  values: FieldValues,
+  format: ValueFormat,
+): { label: string; text: string } {
+  const fieldText = Object.keys(values)
+    .map((fieldName) => FIELD_TEXTS[fieldName])
+    .find(Boolean);
+  if (!fieldText)
+    return { label: "Setting", text: Object.values(values).join(", ") };
+
+  const [label, formatValue] = fieldText;
+  return { label, text: formatValue(values as EditableValues, format) };
+}

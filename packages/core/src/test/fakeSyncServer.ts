@@ -1,0 +1,146 @@
+import { type FeedRecord, PUSH_PATHS } from "../api/sync";
+import { applyOutbox } from "../records/applyOutbox";
+import type { Collection, EntityRecord } from "../records/entities";
+import type { SyncOperation } from "../records/operation";
+import type { RunContent } from "../records/runContent";
+import type { FakeServer } from "./fakeServer";
+
+const PURGED_ERROR = {
+  code: "project_purged",
+  message: "This project was deleted and can no longer be restored.",
+};
+
+/** One workspace of the stand-in. It applies every operation without validation and detects no conflicts. */
+class FakeWorkspace {
+  readonly runContents = new Map<string, RunContent>();
+  /** In revision order. A string is the ID of a purged project. */
+  private readonly changes: (FeedRecord | string)[] = [];
+
+  listRecords(): FeedRecord[] {
+    return this.getFeedPage(0, this.changes.length).records;
+  }
+
+  setRecord({ entityType, parentId }: Collection, record: EntityRecord): void {
+    this.changes.push({ entityType, parentId, record });
+  }
+
+  purgeProject(projectId: string): void {
+    this.changes.push(projectId);
+  }
+
+  applyOperation(operation: SyncOperation) {
+    const { operationId, entityId, parentId } = operation;
+    if (this.changes.includes(parentId ?? entityId)) {
+      return { operationId, status: "rejected", error: PURGED_ERROR };
+    }
+
+    const records = this.listRecords()
+      .map(({ record }) => record)
+      .filter(({ id }) => id === entityId);
+    const entry = {
+      id: operationId,
+      sequence: 1,
+      createdAt: new Date().toISOString(),
+      entitlementIssuedAt: null,
+      operations: [operation],
+    };
+    for (const record of applyOutbox(operation, records, [entry], null))
+      this.setRecord(operation, record);
+    return { operationId, status: "applied" };
+  }
+
+  getFeedPage(cursor: number, limit: number) {
+    const changes = this.changes.slice(cursor, cursor + limit);
+    const records = changes.filter((change) => typeof change !== "string");
+    return {
+      records: [
+        ...new Map(records.map((item) => [item.record.id, item])).values(),
+      ],
+      purgedProjectIds: changes.filter((change) => typeof change === "string"),
+      cursor: cursor + changes.length,
+      hasMore: cursor + limit < this.changes.length,
+    };
+  }
+}
+
+/** Adds the sync routes to a `FakeServer`. */
+export class FakeSyncServer {
+  private readonly server: FakeServer;
+  private readonly workspaces = new Map<unknown, FakeWorkspace>();
+
+  constructor(server: FakeServer) {
+    this.server = server;
+    this.addPushRoutes();
+    this.addPullRoutes();
+  }
+
+  getWorkspace(
+    id: unknown = this.server.account.ownWorkspaceId,
+  ): FakeWorkspace {
+    const workspace = this.workspaces.get(id) ?? new FakeWorkspace();
+    this.workspaces.set(id, workspace);
+    return workspace;
+  }
+
+  private addPushRoutes(): void {
+    for (const path of Object.values(PUSH_PATHS)) {
+      this.server.setHandler(
+        `PUT ${path.replace("{runId}", ":runId")}`,
+        ({ body }) =>
+          this.buildResponse(body.workspaceId, (workspace) => ({
+            results: (body.operations as SyncOperation[]).map((operation) =>
+              workspace.applyOperation(operation),
+            ),
+          })),
+      );
+    }
+    this.server.setHandler("POST /runs", ({ body }) =>
+      this.buildResponse(body.workspaceId, (workspace) => {
+        const operation = body.operation as SyncOperation;
+        workspace.runContents.set(
+          operation.entityId,
+          body.content as RunContent,
+        );
+        return {
+          result: workspace.applyOperation(operation),
+          entitlement: this.server.account.entitlement,
+        };
+      }),
+    );
+  }
+
+  private addPullRoutes(): void {
+    this.server.setHandler("GET /projects", ({ query }) =>
+      this.buildResponse(query.workspaceId, (workspace) => ({
+        records: workspace
+          .listRecords()
+          .filter(({ entityType }) => entityType === "project"),
+      })),
+    );
+    this.server.setHandler("GET /changes", ({ query }) =>
+      this.buildResponse(query.workspaceId, (workspace) =>
+        workspace.getFeedPage(Number(query.cursor), Number(query.limit)),
+      ),
+    );
+    this.server.setHandler("GET /runs/:runId/content", ({ path, query }) =>
+      this.buildResponse(query.workspaceId, (workspace) =>
+        workspace.runContents.get(path.split("/")[2]),
+      ),
+    );
+  }
+
+  private buildResponse(
+    workspaceId: unknown,
+    buildBody: (workspace: FakeWorkspace) => unknown,
+  ) {
+    const isMember = this.server.account.workspaces.some(
+      ({ id }) => id === workspaceId,
+    );
+    return isMember
+      ? { body: buildBody(this.getWorkspace(workspaceId)) }
+      : {
+          status: 403,
+          body: { error: { code: "not_member", message: "Not a member" } },
+        };
+  }
+}
