@@ -10,18 +10,22 @@ import { FONT_FAMILIES } from "@/lib/designTokens";
 function renderPath({
   data,
   fill = "none",
+  fillOpacity,
   stroke,
   strokeWidth,
   strokeOpacity,
+  dashLength,
 }: PathPrimitive): ReactElement {
   return (
     <Path
       d={data}
       fill={fill}
+      fillOpacity={fillOpacity}
       fillRule="evenodd"
       stroke={stroke}
       strokeWidth={strokeWidth}
       strokeOpacity={strokeOpacity}
+      strokeDasharray={dashLength}
       strokeLinecap="round"
       strokeLinejoin="round"
     />

@@ -10,9 +10,12 @@ export interface PathPrimitive {
   /** SVG path data. */
   data: string;
   fill?: string;
+  fillOpacity?: number;
   stroke?: string;
   strokeWidth?: number;
   strokeOpacity?: number;
+  /** The length of both the dashes and the gaps of a dashed stroke. */
+  dashLength?: number;
 }
 
 /** One line of text. `x` and `y` are the middle of its baseline. */

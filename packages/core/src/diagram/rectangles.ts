@@ -5,6 +5,24 @@ export function getCenter({ x, y, w, h }: Rectangle): Point {
   return { x: x + w / 2, y: y + h / 2 };
 }
 
+export function centerRectangle(
+  { x, y }: Point,
+  w: number,
+  h: number,
+): Rectangle {
+  return { x: x - w / 2, y: y - h / 2, w, h };
+}
+
+/** Translates `rectangle` by the shortest distance that puts it inside `frame`. */
+export function moveInside(rectangle: Rectangle, frame: Rectangle): Rectangle {
+  const { x, y, w, h } = rectangle;
+  return {
+    ...rectangle,
+    x: Math.max(frame.x, Math.min(x, frame.x + frame.w - w)),
+    y: Math.max(frame.y, Math.min(y, frame.y + frame.h - h)),
+  };
+}
+
 export function getShortSide({ w, h }: Rectangle): number {
   return Math.min(w, h);
 }

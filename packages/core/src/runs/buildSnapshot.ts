@@ -1,3 +1,4 @@
+import type { JobRemnant } from "@sheetwright/solver/model/job";
 import type { ProjectInputs } from "../projects/projectInputs";
 import type { RecordMetadata } from "../records/recordMetadata";
 import type { RunSnapshot } from "../records/runContent";
@@ -14,10 +15,22 @@ function omitMetadata<T extends LiveRecord>({
   return values;
 }
 
+function pickJobRemnant({
+  id,
+  material,
+  thicknessMm,
+  lengthMm,
+  widthMm,
+  grain,
+}: JobRemnant): JobRemnant {
+  return { id, material, thicknessMm, lengthMm, widthMm, grain };
+}
+
 /** Copies the inputs of a calculation, so that later edits leave its run intact. */
 export function buildSnapshot(
   { project, sheets, parts }: ProjectInputs,
   currency: string,
+  remnants: readonly JobRemnant[] = [],
 ): RunSnapshot {
   return {
     cutType: project.cutType,
@@ -25,7 +38,7 @@ export function buildSnapshot(
     bandPricePerM: project.bandPricePerM,
     currency,
     sheets: sheets.map(omitMetadata),
-    remnants: [],
+    remnants: remnants.map(pickJobRemnant),
     parts: parts.map(omitMetadata),
   };
 }

@@ -3,12 +3,12 @@ import { getDiagramColors } from "../diagramColors";
 import { formatLine } from "../paths";
 import type { PathPrimitive } from "../primitives";
 import { overlapsRectangle } from "../rectangles";
-import type { Scene } from "../scene";
+import type { DiagramView, Scene } from "../scene";
 import { transformRectangle } from "../transform";
 
 const CUT_STROKE_WIDTH = 0.75;
 
-function getCutBounds({ x1, y1, x2, y2 }: Cut): Rectangle {
+export function getCutBounds({ x1, y1, x2, y2 }: Cut): Rectangle {
   return {
     x: Math.min(x1, x2),
     y: Math.min(y1, y2),
@@ -17,19 +17,24 @@ function getCutBounds({ x1, y1, x2, y2 }: Cut): Rectangle {
   };
 }
 
-/** Draws each cut on the center of its kerf. The trim band stands for the trim cuts. */
-export function drawCuts({
-  layout,
-  transform,
-  viewport,
-  palette,
-}: Scene): PathPrimitive[] {
-  const data = layout.cuts
-    .filter((cut) => cut.stage > 0)
+export function formatCutsPath(
+  cuts: readonly Cut[],
+  { transform, viewport }: DiagramView,
+): string {
+  return cuts
     .map((cut) => transformRectangle(transform, getCutBounds(cut)))
     .filter((line) => overlapsRectangle(line, viewport))
     .map((line) => formatLine(line, line.w, line.h))
     .join("");
+}
+
+/** Draws each cut on the center of its kerf. The trim band stands for the trim cuts. */
+export function drawCuts(scene: Scene): PathPrimitive[] {
+  const { layout, palette } = scene;
+  const data = formatCutsPath(
+    layout.cuts.filter((cut) => cut.stage > 0),
+    scene,
+  );
   if (data === "") return [];
   return [
     {

@@ -1,0 +1,84 @@
+import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
+import type { Stock } from "@sheetwright/solver/model/stock";
+import { buildUpdateChange } from "../records/changes";
+import { REMNANTS } from "../records/collections";
+import type { RecordChange } from "../records/operation";
+import { isLiveRecord } from "../records/recordMetadata";
+import type { Remnant } from "../records/remnant";
+import type { CuttingRun } from "../workshop/cuttingRun";
+import { canUseRemnant, NO_CLAIM } from "./remnantStatus";
+
+/** What happened in the library to a remnant since a run was calculated with it. */
+export type RemnantProblem = "used" | "deleted" | "reserved" | "changed";
+
+/** The current library record of a remnant that a run's layout uses. */
+export interface RunRemnant {
+  remnant: Remnant;
+  sheetIndex: number;
+  problem: RemnantProblem | null;
+}
+
+function matchesStock(
+  remnant: Remnant,
+  { bounds, materialKey, hasGrain }: Stock,
+): boolean {
+  const { lengthMm, widthMm, grain } = remnant;
+  const [w, h] = grain === "width" ? [widthMm, lengthMm] : [lengthMm, widthMm];
+  return (
+    w === bounds.w &&
+    h === bounds.h &&
+    hasGrain === (grain !== "none") &&
+    getMaterialKey(remnant) === materialKey
+  );
+}
+
+function findProblem(
+  { projectId, runId }: CuttingRun,
+  remnant: Remnant,
+  stock: Stock,
+): RemnantProblem | null {
+  if (remnant.usedByRunId === runId) return null;
+  if (remnant.usedByRunId !== null) return "used";
+  if (!isLiveRecord(remnant)) return "deleted";
+  if (!canUseRemnant(remnant, projectId)) return "reserved";
+  return matchesStock(remnant, stock) ? null : "changed";
+}
+
+/** Leaves out a remnant whose record has not reached this device. */
+export function listRunRemnants(run: CuttingRun): RunRemnant[] {
+  return run.sheets.flatMap(({ sheetIndex, layout: { remnantId, stock } }) => {
+    const remnant = remnantId && run.remnantsById.get(remnantId);
+    return remnant
+      ? { remnant, sheetIndex, problem: findProblem(run, remnant, stock) }
+      : [];
+  });
+}
+
+/** Claims each remnant of `run` that is still in stock. */
+export function buildClaimChanges(run: CuttingRun): RecordChange[] {
+  return listRunRemnants(run)
+    .filter(
+      ({ remnant }) => isLiveRecord(remnant) && remnant.usedByRunId === null,
+    )
+    .map(({ remnant, sheetIndex }) =>
+      buildUpdateChange(REMNANTS, remnant, {
+        usedByProjectId: run.projectId,
+        usedByRunId: run.runId,
+        usedSheetIndex: sheetIndex,
+      }),
+    );
+}
+
+/** Releases each remnant that `run` has claimed and has no mark on. */
+export function buildReleaseChanges(run: CuttingRun): RecordChange[] {
+  const markedSheetIndices = new Set(
+    run.marks.map(({ sheetIndex }) => sheetIndex),
+  );
+  return listRunRemnants(run)
+    .filter(
+      ({ remnant, sheetIndex }) =>
+        remnant.usedByRunId === run.runId &&
+        !markedSheetIndices.has(sheetIndex),
+    )
+    .map(({ remnant }) => buildUpdateChange(REMNANTS, remnant, NO_CLAIM));
+}

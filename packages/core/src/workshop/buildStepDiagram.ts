@@ -1,0 +1,190 @@
+import type { Rectangle } from "@sheetwright/solver/model/layout";
+import { getDiagramColors } from "../diagram/diagramColors";
+import { fitCodeLabel } from "../diagram/labelForms";
+import { formatCutsPath } from "../diagram/layers/cuts";
+import { drawHatching } from "../diagram/layers/hatching";
+import { drawPartLabels } from "../diagram/layers/partLabels";
+import { drawParts } from "../diagram/layers/parts";
+import { drawSelection } from "../diagram/layers/selection";
+import { drawTrim, MIN_TRIM_WIDTH } from "../diagram/layers/trim";
+import { formatLine, formatRectangle } from "../diagram/paths";
+import type { PathPrimitive, Primitive } from "../diagram/primitives";
+import {
+  getCenter,
+  getShortSide,
+  insetRectangle,
+  overlapsRectangle,
+} from "../diagram/rectangles";
+import { createScene, type DiagramView, type Scene } from "../diagram/scene";
+import { transformRectangle } from "../diagram/transform";
+import type { PartTint } from "../theme/palette";
+import type { LengthUnit } from "../units/lengthUnit";
+import type { CutSheet, PartInstance } from "./cutSheets";
+import { drawFenceDistance, drawFenceTab } from "./drawFence";
+import { drawNextCut } from "./drawNextCut";
+
+const PIECE_STROKE_WIDTH = 2.5;
+/** Leaves the waiting parts at 40%. */
+const DIMMING_OPACITY = 0.6;
+const MAX_TICK_SIZE = 20;
+const MIN_TICK_SIZE = 6;
+
+interface StepDiagramOptions {
+  sheet: CutSheet;
+  /** Null shows the sheet without a current step. */
+  stepIndex: number | null;
+  /** Whether each step of `sheet` is done. */
+  doneFlags: readonly boolean[];
+  unit: LengthUnit;
+}
+
+function createPartScene(
+  view: DiagramView,
+  placedParts: PartInstance[],
+): Scene {
+  return createScene({ ...view, layout: { ...view.layout, placedParts } });
+}
+
+function drawTintedParts(scene: Scene, tint: PartTint): PathPrimitive[] {
+  return drawParts({
+    ...scene,
+    partGroups: scene.partGroups.map((group) => ({ ...group, tint })),
+  });
+}
+
+function drawCodes(scene: Scene, unit: LengthUnit, fill: string): Primitive[] {
+  return drawPartLabels(scene, unit, fitCodeLabel).map((label) => ({
+    ...label,
+    fill,
+  }));
+}
+
+function formatTick(box: Rectangle): string {
+  const size = Math.min(MAX_TICK_SIZE, getShortSide(box) / 2);
+  if (size < MIN_TICK_SIZE) return "";
+  const { x, y } = getCenter(box);
+  const corner = { x: x - size / 6, y: y + size / 3 };
+  return (
+    formatLine(corner, -size / 3, -size / 3) +
+    formatLine(corner, size / 1.5, -size / 1.5)
+  );
+}
+
+function drawFinishedParts(scene: Scene): PathPrimitive[] {
+  const { gray } = scene.palette;
+  const data = scene.partGroups
+    .flatMap(({ boxes }) => boxes.map(formatTick))
+    .join("");
+  return [
+    ...drawTintedParts(scene, { fill: gray[3], stroke: gray[8] }),
+    { kind: "path", data, stroke: gray[8], strokeWidth: 2 },
+  ];
+}
+
+function drawDimming(
+  { layout, transform, palette }: DiagramView,
+  piece: Rectangle,
+): PathPrimitive {
+  const sheetBox = transformRectangle(transform, layout.stock.bounds);
+  return {
+    kind: "path",
+    data:
+      formatRectangle(insetRectangle(sheetBox, -MIN_TRIM_WIDTH)) +
+      formatRectangle(transformRectangle(transform, piece)),
+    fill: palette.background,
+    fillOpacity: DIMMING_OPACITY,
+  };
+}
+
+function drawOpenCuts(
+  view: DiagramView,
+  { sheet, doneFlags }: StepDiagramOptions,
+): PathPrimitive {
+  const { layout, palette } = view;
+  const openOrders = new Set(
+    sheet.steps.flatMap(({ cutOrders }, index) =>
+      doneFlags[index] ? [] : cutOrders,
+    ),
+  );
+  const cuts = layout.cuts.filter(
+    ({ order, stage }) => stage > 0 && openOrders.has(order),
+  );
+  return {
+    kind: "path",
+    data: formatCutsPath(cuts, view),
+    stroke: palette.gray[9],
+    strokeWidth: 0.9,
+    dashLength: 3.5,
+  };
+}
+
+function drawStep(
+  view: DiagramView,
+  options: StepDiagramOptions,
+  stepIndex: number,
+): Primitive[] {
+  const { palette } = view;
+  const { sheet, doneFlags, unit } = options;
+  const step = sheet.steps[stepIndex];
+  const { piece, fence } = step;
+  const { freedPart } = getDiagramColors(palette);
+
+  function getRole(
+    instance: PartInstance,
+  ): "freed" | "finished" | "current" | "waiting" {
+    if (instance.stepIndex === stepIndex) return "freed";
+    if (doneFlags[instance.stepIndex]) return "finished";
+    return overlapsRectangle(instance.bounds, piece) ? "current" : "waiting";
+  }
+  const [freed, finished, current, waiting] = [
+    "freed",
+    "finished",
+    "current",
+    "waiting",
+  ].map((role) =>
+    sheet.instances.filter((instance) => getRole(instance) === role),
+  );
+  const fencePart = freed.find(
+    ({ bounds }) => fence && overlapsRectangle(bounds, fence.bounds),
+  );
+  const distance = fence
+    ? drawFenceDistance(view, fence, unit, fencePart?.part.code)
+    : [];
+  const unlabelledFreed = freed.filter(
+    (instance) => instance !== fencePart || distance.length === 0,
+  );
+
+  return [
+    drawDimming(view, piece),
+    ...drawFinishedParts(createPartScene(view, finished)),
+    ...drawTintedParts(createPartScene(view, freed), freedPart),
+    drawOpenCuts(view, options),
+    ...drawCodes(createPartScene(view, waiting), unit, palette.gray[10]),
+    ...drawCodes(createPartScene(view, current), unit, palette.partText),
+    ...drawCodes(
+      createPartScene(view, unlabelledFreed),
+      unit,
+      freedPart.stroke,
+    ),
+    ...distance,
+    { ...drawSelection(view, piece), strokeWidth: PIECE_STROKE_WIDTH },
+    ...(fence ? drawFenceTab(view, fence) : []),
+    ...drawNextCut(view, step, stepIndex + 1),
+  ];
+}
+
+/** Returns the drawing of a sheet at the saw, bottom layer first. */
+export function buildStepDiagram(
+  view: DiagramView,
+  options: StepDiagramOptions,
+): Primitive[] {
+  const scene = createScene(view);
+  const { stepIndex } = options;
+  return [
+    ...drawHatching(scene),
+    drawTrim(scene),
+    ...(stepIndex === null
+      ? drawFinishedParts(scene)
+      : [...drawParts(scene), ...drawStep(view, options, stepIndex)]),
+  ];
+}

@@ -1,0 +1,115 @@
+import type { Rectangle } from "@sheetwright/solver/model/layout";
+import { getDiagramColors } from "../diagram/diagramColors";
+import { formatDoubleArrow, formatRectangle } from "../diagram/paths";
+import type { Primitive } from "../diagram/primitives";
+import { centerRectangle, getCenter, moveInside } from "../diagram/rectangles";
+import type { DiagramView } from "../diagram/scene";
+import {
+  createSpan,
+  drawTextBlock,
+  getBlockHeight,
+  getBlockWidth,
+} from "../diagram/textBlock";
+import { transformRectangle } from "../diagram/transform";
+import { formatLengthValue } from "../units/formatLength";
+import type { LengthUnit } from "../units/lengthUnit";
+import type { Fence } from "./cutStep";
+
+/** The tab lies outside the piece, so a diagram needs this margin around its sheet. */
+export const FENCE_TAB_THICKNESS = 18;
+const MIN_TAB_LENGTH = 48;
+const TAB_FONT_SIZE = 12;
+const CORNER_RADIUS = 4;
+const CODE_FONT_SIZE = 19;
+const DISTANCE_FONT_SIZE = 15;
+const LABEL_PADDING = 5;
+const ARROW_INSET = 7;
+
+function isMeasuredVertically(
+  { transform }: DiagramView,
+  { axis }: Fence,
+): boolean {
+  return (axis === "x") === transform.isRotated;
+}
+
+function getFenceLine({ axis, edge, bounds, distanceMm }: Fence): Rectangle {
+  const offset = edge === "end" ? distanceMm : 0;
+  return axis === "x"
+    ? { ...bounds, x: bounds.x + offset, w: 0 }
+    : { ...bounds, y: bounds.y + offset, h: 0 };
+}
+
+/** Labels the edge of the piece that lies against the fence. */
+export function drawFenceTab(view: DiagramView, fence: Fence): Primitive[] {
+  const { transform, viewport, palette } = view;
+  const line = transformRectangle(transform, getFenceLine(fence));
+  const { x, y } = getCenter(line);
+  const pieceCenter = getCenter(transformRectangle(transform, fence.bounds));
+  const length = Math.max(line.w, line.h, MIN_TAB_LENGTH);
+  const isUpward = !isMeasuredVertically(view, fence);
+  const offset = FENCE_TAB_THICKNESS / 2;
+  const tab = moveInside(
+    isUpward
+      ? centerRectangle(
+          { x: x + Math.sign(x - pieceCenter.x) * offset, y },
+          FENCE_TAB_THICKNESS,
+          length,
+        )
+      : centerRectangle(
+          { x, y: y + Math.sign(y - pieceCenter.y) * offset },
+          length,
+          FENCE_TAB_THICKNESS,
+        ),
+    viewport,
+  );
+  const block = [[createSpan("Fence", TAB_FONT_SIZE, "semibold")]];
+  return [
+    {
+      kind: "path",
+      data: formatRectangle(tab, CORNER_RADIUS),
+      fill: palette.gray[12],
+    },
+    ...drawTextBlock(block, getCenter(tab), isUpward, palette.gray[1]),
+  ];
+}
+
+/** Draws an arrow from the fence to the blade with the distance and `partCode`; nothing where they do not fit. */
+export function drawFenceDistance(
+  view: DiagramView,
+  fence: Fence,
+  unit: LengthUnit,
+  partCode: string | undefined,
+): Primitive[] {
+  const { fill, stroke } = getDiagramColors(view.palette).freedPart;
+  const box = transformRectangle(view.transform, fence.bounds);
+  const center = getCenter(box);
+  const block = [
+    ...(partCode ? [[createSpan(partCode, CODE_FONT_SIZE, "bold")]] : []),
+    [
+      createSpan(
+        formatLengthValue(fence.distanceMm, unit),
+        DISTANCE_FONT_SIZE,
+        "bold",
+      ),
+    ],
+  ];
+  const label = centerRectangle(
+    center,
+    getBlockWidth(block) + 2 * LABEL_PADDING,
+    getBlockHeight(block) + 2 * LABEL_PADDING,
+  );
+  if (label.w > box.w || label.h > box.h) return [];
+
+  const isVertical = isMeasuredVertically(view, fence);
+  const arrowLength = (isVertical ? box.h : box.w) - 2 * ARROW_INSET;
+  return [
+    {
+      kind: "path",
+      data: formatDoubleArrow(center, arrowLength, isVertical),
+      stroke,
+      strokeWidth: 1.5,
+    },
+    { kind: "path", data: formatRectangle(label, CORNER_RADIUS), fill },
+    ...drawTextBlock(block, center, false, stroke),
+  ];
+}

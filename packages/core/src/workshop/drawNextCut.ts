@@ -1,0 +1,48 @@
+import { formatCutsPath, getCutBounds } from "../diagram/layers/cuts";
+import { formatRectangle } from "../diagram/paths";
+import type { Primitive } from "../diagram/primitives";
+import { centerRectangle, getCenter, moveInside } from "../diagram/rectangles";
+import type { DiagramView } from "../diagram/scene";
+import { createSpan, drawTextBlock } from "../diagram/textBlock";
+import { transformRectangle } from "../diagram/transform";
+import type { CutStep } from "./cutStep";
+
+const CUT_STROKE_WIDTH = 5;
+const DISC_RADIUS = 18;
+const NUMBER_FONT_SIZE = 17;
+const NUMBER_PADDING = 10;
+
+/** Draws the cuts of `step`, with `stepNumber` on a disc at the start of the first one. */
+export function drawNextCut(
+  view: DiagramView,
+  step: CutStep,
+  stepNumber: number,
+): Primitive[] {
+  const { layout, transform, viewport, palette } = view;
+  const cuts = layout.cuts.filter(({ order }) =>
+    step.cutOrders.includes(order),
+  );
+  if (cuts.length === 0) return [];
+
+  const { x, y, w, h } = transformRectangle(transform, getCutBounds(cuts[0]));
+  const span = createSpan(String(stepNumber), NUMBER_FONT_SIZE, "bold");
+  const disc = moveInside(
+    centerRectangle(
+      w > h ? { x: x - DISC_RADIUS, y } : { x, y: y - DISC_RADIUS },
+      Math.max(2 * DISC_RADIUS, span.width + NUMBER_PADDING),
+      2 * DISC_RADIUS,
+    ),
+    viewport,
+  );
+  const color = palette.accent[9];
+  return [
+    {
+      kind: "path",
+      data: formatCutsPath(cuts, view),
+      stroke: color,
+      strokeWidth: CUT_STROKE_WIDTH,
+    },
+    { kind: "path", data: formatRectangle(disc, DISC_RADIUS), fill: color },
+    ...drawTextBlock([[span]], getCenter(disc), false, palette.accentContrast),
+  ];
+}
