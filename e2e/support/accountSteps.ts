@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { expect, type Page } from "@playwright/test";
+import { tapButton } from "./editorSteps";
+import { openDrawerEntry } from "./projectSteps";
 
 /** Returns an address without an account. Tests run in parallel, so each needs its own. */
 export function createEmail(name = "maya"): string {
@@ -36,4 +38,37 @@ export async function signIn(
   await page.goto(`/sign-in/code?${new URLSearchParams({ email })}`);
   await enterEmailCode(page, email);
   return email;
+}
+
+/** Starts on Welcome and ends on the screen that follows sign-in. */
+export async function continueWithEmail(
+  page: Page,
+  email: string,
+): Promise<void> {
+  await tapButton(page, "Continue with e-mail");
+  await page.getByRole("textbox", { name: "E-mail address" }).fill(email);
+  await tapButton(page, "Send code");
+  await enterEmailCode(page, email);
+}
+
+/** Invites `email` to the open workspace, ends on Team and returns the invitation's link. */
+export async function inviteMember(page: Page, email: string): Promise<string> {
+  await openDrawerEntry(page, "Team");
+  await tapButton(page, "Invite by e-mail");
+  await page.getByRole("textbox", { name: "E-mail address" }).fill(email);
+  await tapButton(page, "Send invitation");
+  await expect(
+    page.getByRole("button", { name: `Resend to ${email}` }),
+  ).toBeVisible();
+  return findInLastMail(page, email, /http\S+\/invite\/\S+/);
+}
+
+/** Accepts an invitation as the signed-in user and ends on that workspace's Projects. */
+export async function joinWorkspace(
+  page: Page,
+  invitationUrl: string,
+): Promise<void> {
+  await page.goto(invitationUrl);
+  await tapButton(page, "Join workspace");
+  await expect(page).toHaveURL("/");
 }

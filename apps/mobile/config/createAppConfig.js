@@ -1,6 +1,22 @@
 const path = require("node:path");
 
 const APPLICATION_ID = "com.sheetwright.app";
+/** The website paths that open the app: `APP_LINK_PATHS` in packages/core. */
+const APP_LINK_PATH_PREFIXES = ["/invite/", "/label/"];
+
+/** @param {string} host */
+function createIntentFilter(host) {
+  return {
+    action: "VIEW",
+    autoVerify: true,
+    category: ["BROWSABLE", "DEFAULT"],
+    data: APP_LINK_PATH_PREFIXES.map((pathPrefix) => ({
+      scheme: "https",
+      host,
+      pathPrefix,
+    })),
+  };
+}
 
 /**
  * Returns the app's config with file paths relative to `projectRoot`, as Expo requires.
@@ -11,6 +27,8 @@ const APPLICATION_ID = "com.sheetwright.app";
 function createAppConfig(projectRoot) {
   const resolveFile = (filePath) =>
     `./${path.relative(projectRoot, path.join(__dirname, "..", filePath))}`;
+  const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+  const appLinkHosts = serverUrl ? [new URL(serverUrl).hostname] : [];
 
   return {
     name: "Sheetwright",
@@ -24,6 +42,7 @@ function createAppConfig(projectRoot) {
     icon: resolveFile("assets/icon.png"),
     ios: {
       bundleIdentifier: APPLICATION_ID,
+      associatedDomains: appLinkHosts.map((host) => `applinks:${host}`),
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
       infoPlist: {
@@ -33,6 +52,7 @@ function createAppConfig(projectRoot) {
     },
     android: {
       package: APPLICATION_ID,
+      intentFilters: appLinkHosts.map(createIntentFilter),
       permissions: ["android.permission.CAMERA"],
       adaptiveIcon: {
         foregroundImage: resolveFile("assets/adaptive-icon.png"),

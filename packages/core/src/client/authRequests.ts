@@ -69,10 +69,11 @@ export function exchangeIdToken(
   });
 }
 
-export function revokeSession(client: ApiClient): Promise<void> {
+export function revokeSession(client: ApiClient, token: string): Promise<void> {
   return client.sendRequest({
     method: "post",
     path: "/auth/sign-out",
+    token,
     responseSchema: noContentSchema,
   });
 }

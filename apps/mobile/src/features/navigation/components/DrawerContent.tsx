@@ -1,13 +1,13 @@
 import { router, usePathname } from "expo-router";
+import { UserCircleIcon } from "phosphor-react-native/src/icons/UserCircle";
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
-import { Avatar } from "@/components/Avatar";
-import { Card } from "@/components/Card";
-import { ListRow } from "@/components/ListRow";
+import { useAccount } from "@/features/auth/hooks/useSession";
 import { DrawerLink } from "@/features/navigation/components/DrawerLink";
 import { Wordmark } from "@/features/navigation/components/Wordmark";
 import { useDrawerEntries } from "@/features/navigation/hooks/useDrawerEntries";
 import { DrawerSyncLine } from "@/features/sync/components/DrawerSyncLine";
+import { WorkspaceCard } from "@/features/team/components/WorkspaceCard";
 
 /** Keeps Projects at the bottom of the stack and at most one other section above it. */
 function navigateToSection(path: string, currentPath: string): void {
@@ -23,6 +23,12 @@ export function DrawerContent({
 }): ReactElement {
   const currentPath = usePathname();
   const entries = useDrawerEntries();
+  const account = useAccount();
+
+  function openSection(path: string): void {
+    onNavigate();
+    navigateToSection(path, currentPath);
+  }
 
   return (
     <ScrollView
@@ -32,27 +38,24 @@ export function DrawerContent({
       <View className="px-2 py-3">
         <Wordmark logoSize={28} />
       </View>
-      <Card className="mt-1 mb-3">
-        <ListRow
-          title="Guest"
-          subtitle="No account"
-          leading={<Avatar name="Guest" />}
-          className="p-3"
-        />
-      </Card>
+      <WorkspaceCard onNavigate={onNavigate} />
       <View role="navigation" className="grow pb-3">
         {entries.map(({ path, ...entry }) => (
           <DrawerLink
             key={path}
             {...entry}
             isActive={path === currentPath}
-            onPress={() => {
-              onNavigate();
-              navigateToSection(path, currentPath);
-            }}
+            onPress={() => openSection(path)}
           />
         ))}
       </View>
+      <DrawerLink
+        label="Account"
+        icon={UserCircleIcon}
+        detail={account?.user.displayName}
+        isActive={currentPath === "/account"}
+        onPress={() => openSection("/account")}
+      />
       <DrawerSyncLine />
     </ScrollView>
   );

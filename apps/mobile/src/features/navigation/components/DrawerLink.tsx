@@ -11,6 +11,8 @@ interface DrawerLinkProps {
   icon: IconComponent;
   /** Shown unless it is 0. */
   count?: number;
+  /** Shown on the right. */
+  detail?: string;
   isActive: boolean;
   onPress: () => void;
 }
@@ -19,6 +21,7 @@ export function DrawerLink({
   label,
   icon: Icon,
   count = 0,
+  detail,
   isActive,
   onPress,
 }: DrawerLinkProps): ReactElement {
@@ -41,6 +44,15 @@ export function DrawerLink({
       <Text weight={isActive ? "semibold" : "medium"} className="flex-1">
         {label}
       </Text>
+      {detail ? (
+        <Text
+          variant="footnote"
+          numberOfLines={1}
+          className="text-gray-10 max-w-[50%]"
+        >
+          {detail}
+        </Text>
+      ) : null}
       {count > 0 && (
         <Text variant="footnote" tabular className="text-gray-10">
           {formatInteger(count)}

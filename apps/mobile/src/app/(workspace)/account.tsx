@@ -1,0 +1,3 @@
+import { AccountScreen } from "@/features/account/components/AccountScreen";
+
+export default AccountScreen;

@@ -1,0 +1,3 @@
+import { TeamScreen } from "@/features/team/components/TeamScreen";
+
+export default TeamScreen;

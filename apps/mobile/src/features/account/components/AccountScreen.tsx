@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { ListSection } from "@/components/ListSection";
+import { Screen } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { ScreenScrollView } from "@/components/ScreenScrollView";
+import { AppearanceRow } from "@/features/account/components/AppearanceRow";
+import { CurrencyRow } from "@/features/account/components/CurrencyRow";
+import { DefaultUnitRow } from "@/features/account/components/DefaultUnitRow";
+import { DeleteAccountRow } from "@/features/account/components/DeleteAccountRow";
+import { GuestHeader } from "@/features/account/components/GuestHeader";
+import { SignOutRow } from "@/features/account/components/SignOutRow";
+import { UserHeader } from "@/features/account/components/UserHeader";
+import { useAccount } from "@/features/auth/hooks/useSession";
+import { DrawerButton } from "@/features/navigation/components/DrawerButton";
+import { useSyncEngine } from "@/records/useSyncEngine";
+
+export function AccountScreen(): ReactElement {
+  const account = useAccount();
+  const syncEngine = useSyncEngine();
+
+  return (
+    <Screen>
+      <ScreenHeader title="Account" left={<DrawerButton />} />
+      <ScreenScrollView>
+        {account ? <UserHeader user={account.user} /> : <GuestHeader />}
+        <ListSection title="Defaults">
+          <DefaultUnitRow />
+          <CurrencyRow />
+          <AppearanceRow />
+        </ListSection>
+        {account && syncEngine && (
+          <ListSection>
+            <SignOutRow syncEngine={syncEngine} />
+            <DeleteAccountRow account={account} syncEngine={syncEngine} />
+          </ListSection>
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

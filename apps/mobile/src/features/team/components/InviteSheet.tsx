@@ -1,0 +1,93 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import {
+  INVITATION_LIFETIME_DAYS,
+  inviteRequestSchema,
+} from "@sheetwright/core/api/teams";
+import { inviteMember } from "@sheetwright/core/client/teamRequests";
+import { type ReactElement, useState } from "react";
+import { FormProvider, useController, useForm } from "react-hook-form";
+import { BottomSheet } from "@/components/BottomSheet";
+import { Button } from "@/components/Button";
+import { DiscardChangesDialog } from "@/components/DiscardChangesDialog";
+import { EmailField } from "@/components/EmailField";
+import { ListRow } from "@/components/ListRow";
+import { ListSection } from "@/components/ListSection";
+import { showToast } from "@/components/showToast";
+import { useTeamMutation } from "@/features/team/hooks/useTeam";
+import { ROLE_OPTIONS } from "@/features/team/roles";
+import { describeError } from "@/lib/describeError";
+
+interface InviteSheetProps {
+  workspaceId: string;
+  onClose: () => void;
+}
+
+export function InviteSheet({
+  workspaceId,
+  onClose,
+}: InviteSheetProps): ReactElement {
+  const invite = useTeamMutation(inviteMember);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(inviteRequestSchema),
+    defaultValues: { workspaceId, email: "", role: "member" },
+  });
+  const { field: roleField } = useController({
+    control: form.control,
+    name: "role",
+  });
+
+  const submitForm = form.handleSubmit(async (request) => {
+    try {
+      await invite.mutateAsync(request);
+      onClose();
+      showToast("Invitation sent");
+    } catch (error) {
+      form.setError("email", { message: describeError(error) });
+    }
+  });
+
+  function requestClose(): void {
+    if (form.getValues("email") === "") onClose();
+    else setIsConfirmingDiscard(true);
+  }
+
+  return (
+    <FormProvider {...form}>
+      <BottomSheet
+        visible
+        onClose={requestClose}
+        title="Invite by e-mail"
+        action={{ label: "Cancel", onPress: onClose }}
+        contentClassName="gap-3"
+        footer={
+          <Button
+            label="Send invitation"
+            loading={form.formState.isSubmitting}
+            onPress={submitForm}
+          />
+        }
+      >
+        <EmailField autoComplete="off" onSubmit={submitForm} />
+        <ListSection
+          footer={`They get a link that works once, for ${INVITATION_LIFETIME_DAYS} days.`}
+        >
+          {ROLE_OPTIONS.map(({ value, label, description }) => (
+            <ListRow
+              key={value}
+              title={label}
+              subtitle={description}
+              selected={value === roleField.value}
+              onPress={() => roleField.onChange(value)}
+            />
+          ))}
+        </ListSection>
+      </BottomSheet>
+      <DiscardChangesDialog
+        visible={isConfirmingDiscard}
+        onClose={() => setIsConfirmingDiscard(false)}
+        onDiscard={onClose}
+      />
+    </FormProvider>
+  );
+}

@@ -1,0 +1,60 @@
+import { UsersIcon } from "phosphor-react-native/src/icons/Users";
+import { type ReactElement, useState } from "react";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { FloatingActionButton } from "@/components/FloatingActionButton";
+import { OfflineBanner } from "@/components/OfflineBanner";
+import { Screen } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { ScreenScrollView } from "@/components/ScreenScrollView";
+import { useOpenSignIn } from "@/features/auth/hooks/useOpenSignIn";
+import { DrawerButton } from "@/features/navigation/components/DrawerButton";
+import { InviteSheet } from "@/features/team/components/InviteSheet";
+import { TeamSections } from "@/features/team/components/TeamSections";
+import { WorkspaceHeader } from "@/features/team/components/WorkspaceHeader";
+import { useCurrentWorkspace } from "@/features/team/hooks/useCurrentWorkspace";
+import { useIsOnline } from "@/lib/useIsOnline";
+
+export function TeamScreen(): ReactElement {
+  const workspace = useCurrentWorkspace();
+  const isOnline = useIsOnline();
+  const openSignIn = useOpenSignIn();
+  const [isInviting, setIsInviting] = useState(false);
+  const canManage = workspace?.role === "admin" && isOnline;
+
+  return (
+    <Screen>
+      <ScreenHeader title="Team" left={<DrawerButton />} />
+      {workspace ? (
+        <ScreenScrollView contentClassName="pb-24">
+          <WorkspaceHeader workspace={workspace} canManage={canManage} />
+          <OfflineBanner message="Connect to see and change who is on the team." />
+          <TeamSections workspace={workspace} canManage={canManage} />
+        </ScreenScrollView>
+      ) : (
+        <EmptyState
+          icon={UsersIcon}
+          title="Work as a team"
+          message="Sign in to share your projects with the office and the people at the saw."
+        >
+          <Button
+            label="Sign in"
+            onPress={() => openSignIn({ reason: "team" })}
+          />
+        </EmptyState>
+      )}
+      {canManage && (
+        <FloatingActionButton
+          label="Invite by e-mail"
+          onPress={() => setIsInviting(true)}
+        />
+      )}
+      {workspace && isInviting && (
+        <InviteSheet
+          workspaceId={workspace.id}
+          onClose={() => setIsInviting(false)}
+        />
+      )}
+    </Screen>
+  );
+}

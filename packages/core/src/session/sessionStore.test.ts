@@ -1,0 +1,164 @@
+import { describe, expect, it } from "vitest";
+import { DocumentStore } from "../storage/documentStore";
+import { createSingleTabCoordinator } from "../storage/tabCoordinator";
+import {
+  createAccount,
+  createTokenStore,
+  createWorkspace,
+} from "../test/accountFactories";
+import { FakeServer } from "../test/fakeServer";
+import { createMemoryKeyValueStore } from "../test/memoryKeyValueStore";
+import { SessionStore } from "./sessionStore";
+
+const PAST_TIME = "2020-01-01T00:00:00.000Z";
+
+async function createSignedInDevice() {
+  const account = createAccount({
+    workspaces: [createWorkspace(), createWorkspace()],
+  });
+  const storage = createMemoryKeyValueStore();
+  const server = new FakeServer(account);
+  const openStore = () =>
+    SessionStore.open({
+      documents: new DocumentStore(storage),
+      tokenStore: createTokenStore(storage),
+      tabs: createSingleTabCoordinator(),
+      baseUrl: "https://sheetwright.example",
+      adapter: server.adapter,
+    });
+  const store = await openStore();
+  await store.startUserSession({ account, token: "first-token" });
+  const readStoredState = async () => (await openStore()).state.getState();
+  return {
+    account,
+    teamId: account.workspaces[1].id,
+    storage,
+    server,
+    store,
+    readStoredState,
+  };
+}
+
+describe("SessionStore", () => {
+  it("restores the account and the selected workspace without the server", async () => {
+    const { store, account, teamId, server, readStoredState } =
+      await createSignedInDevice();
+    server.isReachable = false;
+
+    await store.selectWorkspace(teamId);
+
+    expect((await readStoredState()).session).toEqual({
+      kind: "user",
+      account,
+      workspaceId: teamId,
+    });
+  });
+
+  it("keeps the token out of the session document", async () => {
+    const { storage } = await createSignedInDevice();
+
+    expect(storage.values.get("session")).not.toContain("first-token");
+  });
+
+  it("opens the user's own workspace after a removal from the selected one", async () => {
+    const { store, account, teamId, server } = await createSignedInDevice();
+    await store.selectWorkspace(teamId);
+    server.account = { ...account, workspaces: [account.workspaces[0]] };
+
+    await store.refreshAccount();
+
+    expect(store.state.getState().session.workspaceId).toBe(
+      account.ownWorkspaceId,
+    );
+  });
+
+  it("clears only the token after a 401", async () => {
+    const { store, account, server, readStoredState } =
+      await createSignedInDevice();
+    server.setError("GET /me", "unauthorized");
+
+    await expect(store.refreshAccount()).rejects.toThrow();
+
+    await expect
+      .poll(readStoredState)
+      .toMatchObject({ session: { kind: "expired", account }, token: null });
+  });
+
+  it("reopens the selected workspace after an expired session", async () => {
+    const { store, account, teamId, server } = await createSignedInDevice();
+    await store.selectWorkspace(teamId);
+    server.setError("GET /me", "unauthorized");
+    await expect(store.refreshAccount()).rejects.toThrow();
+
+    await store.startUserSession({ account, token: "second-token" });
+
+    expect(store.state.getState().session).toMatchObject({
+      kind: "user",
+      workspaceId: teamId,
+    });
+  });
+
+  it("keeps a session with its own token after a kill during another user's sign-in", async () => {
+    const { store, account, storage, readStoredState } =
+      await createSignedInDevice();
+    storage.remainingWriteCount = 1;
+
+    await expect(
+      store.startUserSession({
+        account: createAccount(),
+        token: "second-token",
+      }),
+    ).rejects.toThrow();
+
+    expect(await readStoredState()).toMatchObject({
+      session: { account },
+      token: "first-token",
+    });
+  });
+
+  it.each([
+    ["another user's account", () => createAccount()],
+    ["an older account", (account) => ({ ...account, serverTime: PAST_TIME })],
+  ])("ignores %s", async (_description, createResponse) => {
+    const { store, account } = await createSignedInDevice();
+
+    await store.saveAccount(createResponse(account));
+
+    expect(store.getAccount()).toEqual(account);
+  });
+
+  it.each([
+    ["2099-01-01T00:00:00.000Z", "pro"],
+    [PAST_TIME, "free"],
+  ])(
+    "after a Pro entitlement issued at %s, caches the plan %s",
+    async (issuedAt, expectedPlan) => {
+      const { store, account } = await createSignedInDevice();
+
+      await store.saveEntitlement({
+        ...account.entitlement,
+        issuedAt,
+        plan: "pro",
+      });
+
+      expect(store.getAccount().entitlement.plan).toBe(expectedPlan);
+    },
+  );
+
+  it("ignores an account that arrives after sign-out", async () => {
+    const { store, account, storage } = await createSignedInDevice();
+    await store.clearSession();
+
+    await store.saveAccount(account);
+
+    expect(storage.values.size).toBe(0);
+  });
+
+  it("requests one guest token for concurrent callers", async () => {
+    const { store, server } = await createSignedInDevice();
+
+    await Promise.all([store.getGuestToken(), store.getGuestToken()]);
+
+    expect(server.listRequests("POST /auth/guest")).toHaveLength(1);
+  });
+});
