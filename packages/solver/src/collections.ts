@@ -32,3 +32,22 @@ export function sortDescending<Item>(
     .sort((first, second) => second.key - first.key)
     .map(({ item }) => item);
 }
+
+export function countItems<Item>(items: readonly Item[]): Map<Item, number> {
+  const counts = new Map<Item, number>();
+  for (const item of items) counts.set(item, (counts.get(item) ?? 0) + 1);
+  return counts;
+}
+
+/** Like `Array.map`, but identical items share one result. */
+export function mapDistinct<Item, Result>(
+  items: readonly Item[],
+  convertItem: (item: Item) => Result,
+): Result[] {
+  const results = new Map<Item, Result>();
+  return items.map((item) => {
+    const result = results.get(item) ?? convertItem(item);
+    results.set(item, result);
+    return result;
+  });
+}

@@ -1,149 +1,229 @@
-import type { Footprint, PartType, Size } from "../problem/problem";
-import type { PlacedPart } from "./packing";
+import type { Footprint } from "../problem/problem";
 
-export type Axis = "x" | "y";
+/** An axis as an array index. */
+export type Dimension = 0 | 1;
+export const HORIZONTAL = 0;
+export const VERTICAL = 1;
+
+export function getCrossDimension(dimension: Dimension): Dimension {
+  return dimension === HORIZONTAL ? VERTICAL : HORIZONTAL;
+}
+
+export const NO_NODE = -1;
+
+// A node is the offset of its fields. The first two are its size per dimension.
+const KIND = 2;
+const PARENT = 3;
+const FIRST_CHILD = 4;
+const NEXT_SIBLING = 5;
+const FIELD_COUNT = 6;
+
+// The kind of a leaf is its part type index.
+const ROW = -1;
+const COLUMN = -2;
+const UNUSED = -3;
+
+const INITIAL_NODE_CAPACITY = 16;
 
 /**
- * An immutable guillotine cut tree. A node stores its tight bounding box and no
- * coordinates, so a cut moves whenever a neighbour needs the space. Nodes are
- * addressed by preorder index, because equal subtrees may be one object.
+ * A guillotine cut tree. Leaves are parts; rows and columns alternate by depth
+ * and have at least two children, in no particular order. A node stores its tight
+ * bounding box and no coordinates, so a cut moves whenever a neighbour needs the space.
  */
-export interface CutNode extends Size {
-  /** The axis along which `children` follow each other; null for a leaf. Axes alternate by depth. */
-  readonly axis: Axis | null;
-  /** None or at least two, in descending order of their size across `axis`. */
-  readonly children: readonly CutNode[];
-  readonly footprint: Footprint | null;
-  readonly nodeCount: number;
-}
+export class CutTree {
+  root = NO_NODE;
+  private fields: Int32Array;
+  private usedLength = 0;
+  private firstUnusedNode = NO_NODE;
 
-const NO_CHILDREN: readonly CutNode[] = [];
-
-export function getCrossAxis(axis: Axis): Axis {
-  return axis === "x" ? "y" : "x";
-}
-
-export function getSizeAlong(size: Size, axis: Axis): number {
-  return axis === "x" ? size.width : size.height;
-}
-
-export function getSizeAcross(size: Size, axis: Axis): number {
-  return axis === "x" ? size.height : size.width;
-}
-
-export function createLeaf(footprint: Footprint): CutNode {
-  const { width, height } = footprint;
-  return {
-    width,
-    height,
-    axis: null,
-    children: NO_CHILDREN,
-    footprint,
-    nodeCount: 1,
-  };
-}
-
-function insertSorted(children: CutNode[], child: CutNode, axis: Axis): void {
-  let index = children.length;
-  children.push(child);
-  for (; index > 0; index--) {
-    const previous = children[index - 1];
-    const order =
-      getSizeAcross(previous, axis) - getSizeAcross(child, axis) ||
-      getSizeAlong(previous, axis) - getSizeAlong(child, axis);
-    if (order >= 0) break;
-    children[index] = previous;
+  constructor(nodeCapacity = INITIAL_NODE_CAPACITY) {
+    this.fields = new Int32Array(nodeCapacity * FIELD_COUNT);
   }
-  children[index] = child;
-}
 
-/** Arranges one or more `nodes` along `axis` and restores the invariants of `CutNode`. */
-export function joinNodes(axis: Axis, nodes: readonly CutNode[]): CutNode {
-  if (nodes.length === 1) return nodes[0];
+  getSize(node: number, dimension: Dimension): number {
+    return this.fields[node + dimension];
+  }
 
-  const children: CutNode[] = [];
-  let along = 0;
-  let across = 0;
-  let nodeCount = 1;
-  for (const node of nodes) {
-    along += getSizeAlong(node, axis);
-    across = Math.max(across, getSizeAcross(node, axis));
-    if (node.axis === axis) {
-      for (const child of node.children) insertSorted(children, child, axis);
-      nodeCount += node.nodeCount - 1;
+  isLeaf(node: number): boolean {
+    return this.fields[node + KIND] >= 0;
+  }
+
+  getPartTypeIndex(leaf: number): number {
+    return this.fields[leaf + KIND];
+  }
+
+  /** Returns the dimension in which the children of `container` follow each other. */
+  getDimension(container: number): Dimension {
+    return this.fields[container + KIND] === COLUMN ? VERTICAL : HORIZONTAL;
+  }
+
+  getParent(node: number): number {
+    return this.fields[node + PARENT];
+  }
+
+  getFirstChild(node: number): number {
+    return this.fields[node + FIRST_CHILD];
+  }
+
+  getNextSibling(node: number): number {
+    return this.fields[node + NEXT_SIBLING];
+  }
+
+  /** Returns the number of allocated nodes, unused ones included. */
+  getNodeCount(): number {
+    return this.usedLength / FIELD_COUNT;
+  }
+
+  /** Returns `NO_NODE` when the node at `index` is unused. */
+  getNodeAt(index: number): number {
+    const node = index * FIELD_COUNT;
+    return this.fields[node + KIND] === UNUSED ? NO_NODE : node;
+  }
+
+  copyFrom(source: CutTree): void {
+    if (this.fields.length < source.fields.length)
+      this.fields = source.fields.slice();
+    else this.fields.set(source.fields);
+    this.root = source.root;
+    this.usedLength = source.usedLength;
+    this.firstUnusedNode = source.firstUnusedNode;
+  }
+
+  clone(): CutTree {
+    const tree = new CutTree(this.fields.length / FIELD_COUNT);
+    tree.copyFrom(this);
+    return tree;
+  }
+
+  /** Returns a detached leaf. */
+  createLeaf({ width, height, partType }: Footprint): number {
+    return this.allocateNode(partType.index, width, height);
+  }
+
+  /** Arranges two detached nodes in `dimension` and returns a detached node. `first` may be `NO_NODE`. */
+  joinNodes(dimension: Dimension, first: number, second: number): number {
+    if (first === NO_NODE) return second;
+    const kind = dimension === HORIZONTAL ? ROW : COLUMN;
+    let container = first;
+    if (this.fields[first + KIND] !== kind) {
+      container = this.allocateNode(kind, 0, 0);
+      this.addChild(container, first);
+    }
+    this.addChild(container, second);
+    this.updateSize(container);
+    return container;
+  }
+
+  /** Adds a detached node to `parent`, or makes it the root when `parent` is `NO_NODE`. */
+  attachNode(parent: number, node: number): void {
+    if (parent === NO_NODE) {
+      this.root = node;
+      this.fields[node + PARENT] = NO_NODE;
     } else {
-      insertSorted(children, node, axis);
-      nodeCount += node.nodeCount;
+      this.addChild(parent, node);
+      this.updateSizesFrom(parent);
     }
   }
-  const width = axis === "x" ? along : across;
-  const height = axis === "x" ? across : along;
-  return { width, height, axis, children, footprint: null, nodeCount };
-}
 
-export function getNode(root: CutNode, nodeIndex: number): CutNode {
-  if (nodeIndex === 0) return root;
-  let childIndex = 0;
-  let offset = nodeIndex - 1;
-  while (offset >= root.children[childIndex].nodeCount)
-    offset -= root.children[childIndex++].nodeCount;
-  return getNode(root.children[childIndex], offset);
-}
-
-/** Copies the path to `nodeIndex`. A null `replacement` removes the subtree. */
-export function replaceNode(
-  root: CutNode,
-  nodeIndex: number,
-  replacement: CutNode | null,
-): CutNode | null {
-  if (nodeIndex === 0 || root.axis === null) return replacement;
-  const children = root.children.slice();
-  let childIndex = 0;
-  let offset = nodeIndex - 1;
-  while (offset >= children[childIndex].nodeCount)
-    offset -= children[childIndex++].nodeCount;
-
-  const child = replaceNode(children[childIndex], offset, replacement);
-  children[childIndex] = child ?? children[children.length - 1];
-  if (child === null) children.pop();
-  return joinNodes(root.axis, children);
-}
-
-export function filterLeaves(
-  node: CutNode,
-  shouldKeep: (partType: PartType) => boolean,
-): CutNode | null {
-  if (node.axis === null)
-    return node.footprint && shouldKeep(node.footprint.partType) ? node : null;
-  const children = node.children
-    .map((child) => filterLeaves(child, shouldKeep))
-    .filter((child) => child !== null);
-  return children.length > 0 ? joinNodes(node.axis, children) : null;
-}
-
-/** Appends the part type of every leaf to `parts` and returns their total area. */
-export function collectParts(node: CutNode, parts: PartType[]): number {
-  if (node.footprint) {
-    parts.push(node.footprint.partType);
-    return node.footprint.partType.area;
+  /** Unlinks `node`. The former parent is out of date until `attachNode` gives it a replacement. */
+  detachNode(node: number): void {
+    const { fields } = this;
+    if (node === this.root) {
+      this.root = NO_NODE;
+      return;
+    }
+    let link = fields[node + PARENT] + FIRST_CHILD;
+    while (fields[link] !== node) link = fields[link] + NEXT_SIBLING;
+    fields[link] = fields[node + NEXT_SIBLING];
   }
-  let area = 0;
-  for (const child of node.children) area += collectParts(child, parts);
-  return area;
-}
 
-/** Assigns coordinates, with every node in the top left corner of its piece. */
-export function placeLeaves(root: CutNode): PlacedPart[] {
-  const placedParts: PlacedPart[] = [];
-  function placeNode(node: CutNode, x: number, y: number): void {
-    if (node.footprint) placedParts.push({ x, y, footprint: node.footprint });
-    let offset = 0;
-    for (const child of node.children) {
-      if (node.axis === "x") placeNode(child, x + offset, y);
-      else placeNode(child, x, y + offset);
-      offset += node.axis === "x" ? child.width : child.height;
+  /** Deletes a subtree. A parent that is left with one child is replaced by it. */
+  removeNode(node: number): void {
+    const parent = this.getParent(node);
+    this.detachNode(node);
+    this.releaseSubtree(node);
+    if (parent === NO_NODE) return;
+
+    const sibling = this.getFirstChild(parent);
+    if (this.getNextSibling(sibling) === NO_NODE) {
+      this.detachNode(parent);
+      this.attachNode(this.getParent(parent), sibling);
+      this.releaseNode(parent);
+    } else {
+      this.updateSizesFrom(parent);
     }
   }
-  placeNode(root, 0, 0);
-  return placedParts;
+
+  /** A container of the parent's own kind contributes its children instead. */
+  private addChild(parent: number, node: number): void {
+    const { fields } = this;
+    if (fields[node + KIND] !== fields[parent + KIND]) {
+      fields[node + PARENT] = parent;
+      fields[node + NEXT_SIBLING] = fields[parent + FIRST_CHILD];
+      fields[parent + FIRST_CHILD] = node;
+      return;
+    }
+    for (let child = this.getFirstChild(node); child !== NO_NODE;) {
+      const nextChild = this.getNextSibling(child);
+      this.addChild(parent, child);
+      child = nextChild;
+    }
+    this.releaseNode(node);
+  }
+
+  private updateSize(container: number): void {
+    const dimension = this.getDimension(container);
+    const crossDimension = getCrossDimension(dimension);
+    let length = 0;
+    let breadth = 0;
+    let child = this.getFirstChild(container);
+    for (; child !== NO_NODE; child = this.getNextSibling(child)) {
+      length += this.getSize(child, dimension);
+      breadth = Math.max(breadth, this.getSize(child, crossDimension));
+    }
+    this.fields[container + dimension] = length;
+    this.fields[container + crossDimension] = breadth;
+  }
+
+  private updateSizesFrom(container: number): void {
+    for (let node = container; node !== NO_NODE; node = this.getParent(node))
+      this.updateSize(node);
+  }
+
+  private allocateNode(kind: number, width: number, height: number): number {
+    let node = this.firstUnusedNode;
+    if (node === NO_NODE) {
+      node = this.usedLength;
+      this.usedLength += FIELD_COUNT;
+      if (this.usedLength > this.fields.length) this.growCapacity();
+    } else {
+      this.firstUnusedNode = this.getNextSibling(node);
+    }
+    this.fields[node + HORIZONTAL] = width;
+    this.fields[node + VERTICAL] = height;
+    this.fields[node + KIND] = kind;
+    this.fields[node + FIRST_CHILD] = NO_NODE;
+    return node;
+  }
+
+  private growCapacity(): void {
+    const fields = new Int32Array(2 * this.fields.length);
+    fields.set(this.fields);
+    this.fields = fields;
+  }
+
+  private releaseNode(node: number): void {
+    this.fields[node + KIND] = UNUSED;
+    this.fields[node + NEXT_SIBLING] = this.firstUnusedNode;
+    this.firstUnusedNode = node;
+  }
+
+  private releaseSubtree(node: number): void {
+    for (let child = this.getFirstChild(node); child !== NO_NODE;) {
+      const nextChild = this.getNextSibling(child);
+      this.releaseSubtree(child);
+      child = nextChild;
+    }
+    this.releaseNode(node);
+  }
 }

@@ -1,63 +1,86 @@
 import type { StockType } from "../problem/problem";
 import {
-  type CutNode,
-  getCrossAxis,
-  getSizeAcross,
-  getSizeAlong,
+  type CutTree,
+  getCrossDimension,
+  HORIZONTAL,
+  NO_NODE,
+  VERTICAL,
 } from "./cutTree";
-import { type TreeSlot, TreeSlotList } from "./treeSlot";
+import type { TreeSlotList } from "./treeSlot";
 
 /**
- * Adds the slots inside `node`, which may grow to `maxAlong` × `maxAcross`
- * relative to its axis. Each child may take all the slack of its parent.
+ * Returns the total length of `node` and its siblings that are no broader, or 0
+ * when an earlier sibling of equal breadth already represents that run.
+ */
+function getRunLength(tree: CutTree, parent: number, node: number): number {
+  const dimension = tree.getDimension(parent);
+  const crossDimension = getCrossDimension(dimension);
+  const maxBreadth = tree.getSize(node, crossDimension);
+  let runLength = 0;
+  let child = tree.getFirstChild(parent);
+  for (; child !== NO_NODE; child = tree.getNextSibling(child)) {
+    const breadth = tree.getSize(child, crossDimension);
+    if (breadth === maxBreadth && child < node) return 0;
+    if (breadth <= maxBreadth) runLength += tree.getSize(child, dimension);
+  }
+  return runLength;
+}
+
+/**
+ * Adds the slots inside `container`, which may grow to `maxLength` in its own
+ * dimension and to `maxBreadth` across it. Each child may take all the slack.
  */
 function addInnerSlots(
-  list: TreeSlotList,
-  node: CutNode,
-  nodeIndex: number,
-  maxAlong: number,
-  maxAcross: number,
+  slots: TreeSlotList,
+  tree: CutTree,
+  container: number,
+  maxLength: number,
+  maxBreadth: number,
+  minGap: number,
 ): void {
-  const { axis, children } = node;
-  if (axis === null) return;
-  const crossAxis = getCrossAxis(axis);
-  const slack = maxAlong - getSizeAlong(node, axis);
-  let remainingAlong = maxAlong;
-  let previousAcross = getSizeAcross(node, axis);
-  let childNodeIndex = nodeIndex + 1;
+  const dimension = tree.getDimension(container);
+  const crossDimension = getCrossDimension(dimension);
+  const slack = maxLength - tree.getSize(container, dimension);
 
-  for (let index = 0; index < children.length; index++) {
-    const child = children[index];
-    const along = getSizeAlong(child, axis);
-    const across = getSizeAcross(child, axis);
-    list.addSlot(crossAxis, maxAcross - across, along + slack, childNodeIndex);
-    if (across < previousAcross && index < children.length - 1) {
-      list.addSlot(
-        crossAxis,
-        maxAcross - across,
-        remainingAlong,
-        nodeIndex,
-        index,
-      );
+  let child = tree.getFirstChild(container);
+  for (; child !== NO_NODE; child = tree.getNextSibling(child)) {
+    const length = tree.getSize(child, dimension);
+    const breadth = tree.getSize(child, crossDimension);
+    const gap = maxBreadth - breadth;
+    // The gap beside the broadest child is already a slot of the container.
+    if (gap >= minGap && breadth < tree.getSize(container, crossDimension)) {
+      const runLength = getRunLength(tree, container, child);
+      if (runLength > 0)
+        slots.addSlot("run", child, crossDimension, gap, runLength + slack);
     }
-    if (child.axis !== null)
-      addInnerSlots(list, child, childNodeIndex, maxAcross, along + slack);
-    remainingAlong -= along;
-    previousAcross = across;
-    childNodeIndex += child.nodeCount;
+    if (!tree.isLeaf(child))
+      addInnerSlots(slots, tree, child, maxBreadth, length + slack, minGap);
   }
 }
 
-/** Returns the slots that keep `root` a guillotine layout of any depth. */
-export function findGuillotineSlots(
-  stockType: StockType,
-  root: CutNode,
-): TreeSlot[] {
-  const { width, height } = stockType;
-  const list = new TreeSlotList(stockType);
-  list.addSlot("x", width - root.width, height, 0);
-  list.addSlot("y", height - root.height, width, 0);
-  if (root.axis === "x") addInnerSlots(list, root, 0, width, height);
-  else addInnerSlots(list, root, 0, height, width);
-  return list.slots;
+/** Adds the slots that keep the non-empty `tree` a guillotine layout of any depth. */
+export function addGuillotineSlots(
+  slots: TreeSlotList,
+  tree: CutTree,
+  { width, height, footprints }: StockType,
+): void {
+  const { root } = tree;
+  const minGap = Math.min(footprints.minWidth, footprints.minHeight);
+  slots.addSlot(
+    "node",
+    root,
+    HORIZONTAL,
+    width - tree.getSize(root, HORIZONTAL),
+    height,
+  );
+  slots.addSlot(
+    "node",
+    root,
+    VERTICAL,
+    height - tree.getSize(root, VERTICAL),
+    width,
+  );
+  if (tree.getDimension(root) === HORIZONTAL)
+    addInnerSlots(slots, tree, root, width, height, minGap);
+  else addInnerSlots(slots, tree, root, height, width, minGap);
 }

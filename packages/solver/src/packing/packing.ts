@@ -2,10 +2,9 @@ import type { Footprint, PartType, Size, StockType } from "../problem/problem";
 import type { Random } from "../search/random";
 
 /** A part at an offset from the corner of the usable region. */
-export interface PlacedPart {
+export interface PlacedPart extends Footprint {
   readonly x: number;
   readonly y: number;
-  readonly footprint: Footprint;
 }
 
 /** A free rectangle. It accepts footprints from the minimum size up to its own. */
@@ -14,25 +13,39 @@ export interface Slot extends Size {
   readonly minHeight: number;
 }
 
-/**
- * The parts on one sheet. A packing is immutable, so plans and the pattern pool
- * share it, and a rejected move needs no undo.
- */
+/** The first `count` of `items`. Slots are alternatives and may overlap. */
+export interface SlotList {
+  readonly items: readonly Slot[];
+  readonly count: number;
+  /** A part with a longer side than either maximum fits no slot. */
+  readonly maxShortSide: number;
+  readonly maxLongSide: number;
+}
+
+/** The parts on one sheet. Plans and the pattern pool share packings and never modify them. */
 export interface Packing {
   readonly stockType: StockType;
   readonly partArea: number;
-  /** Slots are alternatives and may overlap. */
-  getSlots(): readonly Slot[];
-  insertPart(slotIndex: number, footprint: Footprint): Packing;
-  /** Removes a few adjacent parts and appends them to `removedParts`. */
-  removeRandomParts(random: Random, removedParts: PartType[]): Packing;
-  /** Calls `shouldKeep` once per part instance. */
-  filterParts(shouldKeep: (partType: PartType) => boolean): Packing;
+  getSlots(): SlotList;
   listParts(): PartType[];
   listPlacedParts(): readonly PlacedPart[];
+  /** Returns a copy, on `stockType` if given. The parts must fit it. */
+  createDraft(stockType?: StockType): DraftPacking;
 }
 
-export function canFitSlot(slot: Slot, { width, height }: Footprint): boolean {
+/** A private copy of a packing that a local search modifies in place. */
+export interface DraftPacking extends Packing {
+  /** `source` must be a packing for the same cut type. */
+  copyFrom(source: Packing): void;
+  /** `slot` must come from this packing or from the one that it has just copied. */
+  insertPart(slot: Slot, footprint: Footprint): void;
+  /** Removes a few adjacent parts and appends them to `removedParts`. */
+  removeRandomParts(random: Random, removedParts: PartType[]): void;
+  /** Calls `shouldRemove` once per part instance. */
+  removeParts(shouldRemove: (partType: PartType) => boolean): void;
+}
+
+export function canFitSlot(slot: Slot, { width, height }: Size): boolean {
   return (
     width <= slot.width &&
     height <= slot.height &&

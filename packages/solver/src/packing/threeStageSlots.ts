@@ -1,94 +1,81 @@
 import type { StockType } from "../problem/problem";
 import {
-  type Axis,
-  type CutNode,
-  getCrossAxis,
-  getSizeAcross,
-  getSizeAlong,
+  type CutTree,
+  getCrossDimension,
+  HORIZONTAL,
+  NO_NODE,
 } from "./cutTree";
-import { type TreeSlot, TreeSlotList, WHOLE_NODE } from "./treeSlot";
+import type { TreeSlotList } from "./treeSlot";
 
 /*
  * Stage 1 cuts the sheet into strips, stage 2 a strip into stacks, and stage 3
- * a stack into parts. The parts of a stack must be exactly as long as the stack,
+ * a stack into parts. The parts of a stack must be exactly as broad as the stack,
  * because trimming one would be a fourth stage.
  */
 
-function isStack(node: CutNode, stripAxis: Axis): boolean {
-  const length = getSizeAlong(node, stripAxis);
-  return node.children.every(
-    (child) => child.axis === null && getSizeAlong(child, stripAxis) === length,
-  );
-}
-
-function isStrip(node: CutNode, stripAxis: Axis): boolean {
-  return node.children.every((child) => isStack(child, stripAxis));
-}
-
-function addStripSlots(
-  list: TreeSlotList,
-  strip: CutNode,
-  nodeIndex: number,
-  stripAxis: Axis,
-  maxLength: number,
-  maxBreadth: number,
-): void {
-  list.addSlot(
-    stripAxis,
-    maxLength - getSizeAlong(strip, stripAxis),
-    maxBreadth,
-    nodeIndex,
-  );
-  let stackNodeIndex = nodeIndex + 1;
-  for (const stack of strip.children) {
-    const stackLength = getSizeAlong(stack, stripAxis);
-    const freeBreadth = maxBreadth - getSizeAcross(stack, stripAxis);
-    list.addSlot(
-      getCrossAxis(stripAxis),
-      freeBreadth,
-      stackLength,
-      stackNodeIndex,
-      WHOLE_NODE,
-      stackLength,
-    );
-    stackNodeIndex += stack.nodeCount;
+function isStack(tree: CutTree, node: number): boolean {
+  const crossDimension = getCrossDimension(tree.getDimension(node));
+  const breadth = tree.getSize(node, crossDimension);
+  let child = tree.getFirstChild(node);
+  for (; child !== NO_NODE; child = tree.getNextSibling(child)) {
+    if (!tree.isLeaf(child) || tree.getSize(child, crossDimension) !== breadth)
+      return false;
   }
+  return true;
 }
 
-function addSheetSlots(
-  list: TreeSlotList,
-  stockType: StockType,
-  root: CutNode,
-  stripAxis: Axis,
-): void {
-  const sheetLength = stripAxis === "x" ? stockType.width : stockType.height;
-  const sheetBreadth = stripAxis === "x" ? stockType.height : stockType.width;
-  const slack = sheetBreadth - getSizeAcross(root, stripAxis);
-  list.addSlot(getCrossAxis(stripAxis), slack, sheetLength, 0);
+function isStrip(tree: CutTree, node: number): boolean {
+  let child = tree.getFirstChild(node);
+  for (; child !== NO_NODE; child = tree.getNextSibling(child)) {
+    if (!isStack(tree, child)) return false;
+  }
+  return true;
+}
 
-  const hasSeveralStrips = root.axis === getCrossAxis(stripAxis);
-  let nodeIndex = hasSeveralStrips ? 1 : 0;
-  for (const strip of hasSeveralStrips ? root.children : [root]) {
-    addStripSlots(
-      list,
+/** Adds the slots that keep the non-empty `tree` a layout of at most three stages. */
+export function addThreeStageSlots(
+  slots: TreeSlotList,
+  tree: CutTree,
+  { width, height }: StockType,
+): void {
+  const { root } = tree;
+  const rootDimension = tree.getDimension(root);
+  const stripDimension = getCrossDimension(rootDimension);
+  const sheetBreadth = rootDimension === HORIZONTAL ? width : height;
+  const stripLength = rootDimension === HORIZONTAL ? height : width;
+  const slack = sheetBreadth - tree.getSize(root, rootDimension);
+
+  slots.addSlot("node", root, rootDimension, slack, stripLength);
+  // A layout of two stages can also become the first strip in the other direction.
+  if (isStrip(tree, root))
+    slots.addSlot(
+      "node",
+      root,
+      stripDimension,
+      stripLength - tree.getSize(root, stripDimension),
+      sheetBreadth,
+    );
+
+  let strip = tree.getFirstChild(root);
+  for (; strip !== NO_NODE; strip = tree.getNextSibling(strip)) {
+    const maxBreadth = tree.getSize(strip, rootDimension) + slack;
+    slots.addSlot(
+      "node",
       strip,
-      nodeIndex,
-      stripAxis,
-      sheetLength,
-      getSizeAcross(strip, stripAxis) + slack,
+      stripDimension,
+      stripLength - tree.getSize(strip, stripDimension),
+      maxBreadth,
     );
-    nodeIndex += strip.nodeCount;
+    let stack = tree.getFirstChild(strip);
+    for (; stack !== NO_NODE; stack = tree.getNextSibling(stack)) {
+      const gap = maxBreadth - tree.getSize(stack, rootDimension);
+      slots.addSlot(
+        "exact",
+        stack,
+        rootDimension,
+        gap,
+        tree.getSize(stack, stripDimension),
+      );
+    }
   }
-}
-
-/** Returns the slots that keep `root` a layout of at most three stages. */
-export function findThreeStageSlots(
-  stockType: StockType,
-  root: CutNode,
-): TreeSlot[] {
-  const list = new TreeSlotList(stockType);
-  const rootAxis = root.axis ?? "x";
-  addSheetSlots(list, stockType, root, getCrossAxis(rootAxis));
-  if (isStrip(root, rootAxis)) addSheetSlots(list, stockType, root, rootAxis);
-  return list.slots;
 }

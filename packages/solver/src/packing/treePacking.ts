@@ -1,109 +1,132 @@
-import type { CutType } from "../model/job";
+import { sumBy } from "../collections";
 import type { Footprint, PartType, StockType } from "../problem/problem";
 import { SEARCH_CONFIG } from "../search/config";
 import type { Random } from "../search/random";
-import {
-  type CutNode,
-  collectParts,
-  filterLeaves,
-  getNode,
-  placeLeaves,
-  replaceNode,
-} from "./cutTree";
-import { findGuillotineSlots } from "./guillotineSlots";
-import type { Packing, PlacedPart } from "./packing";
-import { findThreeStageSlots } from "./threeStageSlots";
+import { type CutTree, HORIZONTAL, NO_NODE } from "./cutTree";
+import type { DraftPacking, PlacedPart } from "./packing";
 import { insertIntoSlot, type TreeSlot, TreeSlotList } from "./treeSlot";
+import { collectParts, countLeaves, placeLeaves } from "./treeTraversal";
+
+/** Adds the slots of a non-empty tree. It defines which layouts the search can reach. */
+export type SlotRule = (
+  slots: TreeSlotList,
+  tree: CutTree,
+  stockType: StockType,
+) => void;
 
 /** A packing that edge-to-edge cuts can produce. */
-export class TreePacking implements Packing {
-  private slots: TreeSlot[] | null = null;
+export class TreePacking implements DraftPacking {
+  private readonly slots: TreeSlotList;
+  private areSlotsCurrent = false;
 
   private constructor(
-    readonly stockType: StockType,
-    private readonly cutType: CutType,
-    readonly root: CutNode | null,
-    readonly partArea: number,
-  ) {}
+    public stockType: StockType,
+    private readonly addSlots: SlotRule,
+    readonly tree: CutTree,
+    public partArea: number,
+  ) {
+    this.slots = new TreeSlotList(stockType);
+  }
 
   static fromTree(
     stockType: StockType,
-    cutType: CutType,
-    root: CutNode | null,
+    slotRule: SlotRule,
+    tree: CutTree,
   ): TreePacking {
-    return new TreePacking(
-      stockType,
-      cutType,
-      root,
-      root ? collectParts(root, []) : 0,
-    );
+    const packing = new TreePacking(stockType, slotRule, tree, 0);
+    packing.partArea = sumBy(packing.listParts(), ({ area }) => area);
+    return packing;
   }
 
-  getSlots(): readonly TreeSlot[] {
-    this.slots ??= this.findSlots();
-    return this.slots;
-  }
-
-  insertPart(slotIndex: number, footprint: Footprint): Packing {
-    const root = insertIntoSlot(
-      this.root,
-      this.getSlots()[slotIndex],
-      footprint,
-    );
-    return new TreePacking(
-      this.stockType,
-      this.cutType,
-      root,
-      this.partArea + footprint.partType.area,
-    );
-  }
-
-  removeRandomParts(random: Random, removedParts: PartType[]): Packing {
-    if (this.root === null) return this;
-    let nodeIndex: number;
-    let node: CutNode;
-    do {
-      nodeIndex = random.sampleIndex(this.root.nodeCount);
-      node = getNode(this.root, nodeIndex);
-    } while (node.nodeCount > SEARCH_CONFIG.packing.maxRemovedNodeCount);
-
-    const removedArea = collectParts(node, removedParts);
-    const root = replaceNode(this.root, nodeIndex, null);
-    return new TreePacking(
-      this.stockType,
-      this.cutType,
-      root,
-      root ? this.partArea - removedArea : 0,
-    );
-  }
-
-  filterParts(shouldKeep: (partType: PartType) => boolean): Packing {
-    return TreePacking.fromTree(
-      this.stockType,
-      this.cutType,
-      this.root && filterLeaves(this.root, shouldKeep),
-    );
+  getSlots(): TreeSlotList {
+    const { slots, tree, stockType } = this;
+    if (this.areSlotsCurrent) return slots;
+    slots.clear(stockType);
+    if (tree.root === NO_NODE)
+      slots.addSlot(
+        "node",
+        NO_NODE,
+        HORIZONTAL,
+        stockType.width,
+        stockType.height,
+      );
+    else this.addSlots(slots, tree, stockType);
+    this.areSlotsCurrent = true;
+    return slots;
   }
 
   listParts(): PartType[] {
+    const { tree, stockType } = this;
     const parts: PartType[] = [];
-    if (this.root) collectParts(this.root, parts);
+    if (tree.root !== NO_NODE)
+      collectParts(tree, tree.root, stockType.footprints.partTypes, parts);
     return parts;
   }
 
   listPlacedParts(): PlacedPart[] {
-    return this.root ? placeLeaves(this.root) : [];
+    return placeLeaves(this.tree, this.stockType.footprints.partTypes);
   }
 
-  private findSlots(): TreeSlot[] {
-    const { stockType, root } = this;
-    if (root === null) {
-      const list = new TreeSlotList(stockType);
-      list.addSlot("x", stockType.width, stockType.height, 0);
-      return list.slots;
+  createDraft(stockType: StockType = this.stockType): TreePacking {
+    return new TreePacking(
+      stockType,
+      this.addSlots,
+      this.tree.clone(),
+      this.partArea,
+    );
+  }
+
+  copyFrom(source: TreePacking): void {
+    this.stockType = source.stockType;
+    this.partArea = source.partArea;
+    this.tree.copyFrom(source.tree);
+    this.areSlotsCurrent = false;
+  }
+
+  insertPart(slot: TreeSlot, footprint: Footprint): void {
+    insertIntoSlot(this.tree, slot, footprint);
+    this.partArea += footprint.partType.area;
+    this.areSlotsCurrent = false;
+  }
+
+  removeRandomParts(random: Random, removedParts: PartType[]): void {
+    const { tree } = this;
+    if (tree.root === NO_NODE) return;
+    let node: number;
+    do {
+      node = tree.getNodeAt(random.sampleIndex(tree.getNodeCount()));
+    } while (
+      node === NO_NODE ||
+      countLeaves(tree, node) > SEARCH_CONFIG.packing.maxRemovedPartCount
+    );
+    this.removeSubtree(node, removedParts);
+  }
+
+  removeParts(shouldRemove: (partType: PartType) => boolean): void {
+    const { tree } = this;
+    const { partTypes } = this.stockType.footprints;
+    for (let index = 0; index < tree.getNodeCount(); index++) {
+      const node = tree.getNodeAt(index);
+      if (
+        node !== NO_NODE &&
+        tree.isLeaf(node) &&
+        shouldRemove(partTypes[tree.getPartTypeIndex(node)])
+      )
+        this.removeSubtree(node, []);
     }
-    return this.cutType === "multistage"
-      ? findThreeStageSlots(stockType, root)
-      : findGuillotineSlots(stockType, root);
+  }
+
+  private removeSubtree(node: number, removedParts: PartType[]): void {
+    const firstIndex = removedParts.length;
+    collectParts(
+      this.tree,
+      node,
+      this.stockType.footprints.partTypes,
+      removedParts,
+    );
+    for (let index = firstIndex; index < removedParts.length; index++)
+      this.partArea -= removedParts[index].area;
+    this.tree.removeNode(node);
+    this.areSlotsCurrent = false;
   }
 }

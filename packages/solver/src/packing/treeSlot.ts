@@ -4,92 +4,122 @@ import {
   type StockType,
 } from "../problem/problem";
 import {
-  type Axis,
-  type CutNode,
-  createLeaf,
-  getCrossAxis,
-  getNode,
-  getSizeAcross,
-  joinNodes,
-  replaceNode,
+  type CutTree,
+  type Dimension,
+  getCrossDimension,
+  HORIZONTAL,
+  NO_NODE,
 } from "./cutTree";
-import type { Slot } from "./packing";
+import type { SlotList } from "./packing";
 
-/** The free rectangle that follows a node, or a run of its children, along `axis`. */
-export interface TreeSlot extends Slot {
-  readonly axis: Axis;
-  readonly nodeIndex: number;
-  /** The index of the first child of the run, or `WHOLE_NODE`. */
-  readonly firstChildIndex: number;
+/** The free rectangle that follows `node` in `dimension`. */
+export class TreeSlot {
+  width = 0;
+  height = 0;
+  minWidth = 0;
+  minHeight = 0;
+  node = NO_NODE;
+  dimension: Dimension = HORIZONTAL;
+  kind: SlotKind = "node";
 }
 
-export const WHOLE_NODE = -1;
+/**
+ * "node" lies beside one node, "run" also beside its siblings that are no larger,
+ * and "exact" accepts only a part that is exactly as broad as the node.
+ */
+type SlotKind = "node" | "run" | "exact";
 
-/** Collects the slots that are large enough for a part. Sizes are along and across `axis`. */
-export class TreeSlotList {
-  readonly slots: TreeSlot[] = [];
+/** Collects the slots that are large enough for a part. It reuses its objects after `clear`. */
+export class TreeSlotList implements SlotList {
+  readonly items: TreeSlot[] = [];
+  count = 0;
+  maxShortSide = 0;
+  maxLongSide = 0;
 
-  constructor(private readonly stockType: StockType) {}
+  constructor(private stockType: StockType) {}
 
+  clear(stockType: StockType): void {
+    this.stockType = stockType;
+    this.count = 0;
+    this.maxShortSide = 0;
+    this.maxLongSide = 0;
+  }
+
+  /** `length` is the size of the slot in `dimension`, and `breadth` the size across it. */
   addSlot(
-    axis: Axis,
-    along: number,
-    across: number,
-    nodeIndex: number,
-    firstChildIndex = WHOLE_NODE,
-    minAcross = 0,
+    kind: SlotKind,
+    node: number,
+    dimension: Dimension,
+    length: number,
+    breadth: number,
   ): void {
-    const width = axis === "x" ? along : across;
-    const height = axis === "x" ? across : along;
+    const isHorizontal = dimension === HORIZONTAL;
+    const width = isHorizontal ? length : breadth;
+    const height = isHorizontal ? breadth : length;
     if (!isUsableSize(this.stockType, width, height)) return;
-    const minWidth = axis === "x" ? 0 : minAcross;
-    const minHeight = axis === "x" ? minAcross : 0;
-    this.slots.push({
-      width,
-      height,
-      minWidth,
-      minHeight,
-      axis,
-      nodeIndex,
-      firstChildIndex,
-    });
+
+    if (this.count === this.items.length) this.items.push(new TreeSlot());
+    const slot = this.items[this.count++];
+    slot.width = width;
+    slot.height = height;
+    slot.minWidth = kind === "exact" && !isHorizontal ? width : 0;
+    slot.minHeight = kind === "exact" && isHorizontal ? height : 0;
+    slot.node = node;
+    slot.dimension = dimension;
+    slot.kind = kind;
+    this.maxShortSide = Math.max(this.maxShortSide, Math.min(width, height));
+    this.maxLongSide = Math.max(this.maxLongSide, width, height);
   }
 }
 
-/** Joins `leaf` to the shortest run of children that spans it, or to all from the slot's first child. */
-function joinToChildren(
-  node: CutNode,
-  { axis, firstChildIndex }: TreeSlot,
-  leaf: CutNode,
-): CutNode {
-  const run: CutNode[] = [];
-  const children: CutNode[] = [];
-  let uncoveredSize = getSizeAcross(leaf, axis);
-  for (let index = 0; index < node.children.length; index++) {
-    const child = node.children[index];
-    if (index >= firstChildIndex && uncoveredSize > 0) {
-      run.push(child);
-      uncoveredSize -= getSizeAcross(child, axis);
-    } else {
-      children.push(child);
+/** Returns the child of `parent` with the largest size in `dimension` up to `maxSize`. */
+function findLargestChild(
+  tree: CutTree,
+  parent: number,
+  dimension: Dimension,
+  maxSize: number,
+): number {
+  let largestChild = NO_NODE;
+  let largestSize = 0;
+  let child = tree.getFirstChild(parent);
+  for (; child !== NO_NODE; child = tree.getNextSibling(child)) {
+    const size = tree.getSize(child, dimension);
+    if (size > largestSize && size <= maxSize) {
+      largestChild = child;
+      largestSize = size;
     }
   }
-  const nodeAxis = getCrossAxis(axis);
-  children.push(joinNodes(axis, [joinNodes(nodeAxis, run), leaf]));
-  return joinNodes(nodeAxis, children);
+  return largestChild;
 }
 
 export function insertIntoSlot(
-  root: CutNode | null,
-  slot: TreeSlot,
+  tree: CutTree,
+  { node, dimension, kind }: TreeSlot,
   footprint: Footprint,
-): CutNode | null {
-  const leaf = createLeaf(footprint);
-  if (root === null) return leaf;
-  const node = getNode(root, slot.nodeIndex);
-  const replacement =
-    slot.firstChildIndex === WHOLE_NODE
-      ? joinNodes(slot.axis, [node, leaf])
-      : joinToChildren(node, slot, leaf);
-  return replaceNode(root, slot.nodeIndex, replacement);
+): void {
+  const leaf = tree.createLeaf(footprint);
+  if (node === NO_NODE) {
+    tree.attachNode(NO_NODE, leaf);
+    return;
+  }
+
+  const crossDimension = getCrossDimension(dimension);
+  const parent = tree.getParent(node);
+  let base = node;
+  tree.detachNode(node);
+  while (
+    kind === "run" &&
+    tree.getSize(base, crossDimension) < tree.getSize(leaf, crossDimension)
+  ) {
+    const sibling = findLargestChild(
+      tree,
+      parent,
+      dimension,
+      tree.getSize(base, dimension),
+    );
+    if (sibling === NO_NODE) break;
+    tree.detachNode(sibling);
+    base = tree.joinNodes(crossDimension, base, sibling);
+  }
+  tree.attachNode(parent, tree.joinNodes(dimension, base, leaf));
 }

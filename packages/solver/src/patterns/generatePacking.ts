@@ -1,12 +1,13 @@
+import { createPacking } from "../packing/createPacking";
 import {
-  type Axis,
-  type CutNode,
-  createLeaf,
-  getCrossAxis,
-  joinNodes,
+  CutTree,
+  type Dimension,
+  getCrossDimension,
+  HORIZONTAL,
+  NO_NODE,
+  VERTICAL,
 } from "../packing/cutTree";
 import type { Packing } from "../packing/packing";
-import { TreePacking } from "../packing/treePacking";
 import {
   type Footprint,
   getFootprints,
@@ -26,7 +27,7 @@ interface Stack {
 }
 
 interface Strip {
-  axis: Axis;
+  dimension: Dimension;
   breadth: number;
   stacks: Stack[];
   /** Value per area. */
@@ -36,27 +37,31 @@ interface Strip {
 interface Generation {
   knapsack: Knapsack;
   stockType: StockType;
-  /** The demand per part type that the packing has not used yet. */
-  availableCounts: Int32Array;
+  tree: CutTree;
+  /** The directions in which strips may run. */
+  dimensions: readonly Dimension[];
 }
 
-function getLength(footprint: Footprint, axis: Axis): number {
-  return axis === "x" ? footprint.width : footprint.height;
+function getLength(footprint: Footprint, dimension: Dimension): number {
+  return dimension === HORIZONTAL ? footprint.width : footprint.height;
 }
 
-function getBreadth(footprint: Footprint, axis: Axis): number {
-  return axis === "x" ? footprint.height : footprint.width;
+function getBreadth(footprint: Footprint, dimension: Dimension): number {
+  return dimension === HORIZONTAL ? footprint.height : footprint.width;
 }
 
 function listCandidates(
-  { knapsack, stockType, availableCounts }: Generation,
+  { knapsack, stockType }: Generation,
   width: number,
   height: number,
 ): Footprint[] {
   const candidates: Footprint[] = [];
   const shortSide = Math.min(width, height);
   for (const partType of knapsack.partTypes) {
-    if (partType.shortSide > shortSide || availableCounts[partType.index] === 0)
+    if (
+      partType.shortSide > shortSide ||
+      knapsack.availableCounts[partType.index] === 0
+    )
       continue;
     for (const footprint of getFootprints(stockType, partType)) {
       if (footprint.width <= width && footprint.height <= height)
@@ -69,24 +74,24 @@ function listCandidates(
 
 /** Returns the stack with the highest value per length that fits `length` × `breadth`. */
 function findBestStack(
-  { knapsack, availableCounts }: Generation,
+  { values, availableCounts }: Knapsack,
   candidates: Footprint[],
-  axis: Axis,
+  dimension: Dimension,
   length: number,
   breadth: number,
 ): Stack | null {
   let bestStack: Stack | null = null;
   let bestValuePerLength = -1;
   for (const footprint of candidates) {
-    const partLength = getLength(footprint, axis);
-    const partBreadth = getBreadth(footprint, axis);
+    const partLength = getLength(footprint, dimension);
+    const partBreadth = getBreadth(footprint, dimension);
     if (partLength > length || partBreadth > breadth) continue;
     const { index } = footprint.partType;
     const copyCount = Math.min(
       availableCounts[index],
       Math.floor(breadth / partBreadth),
     );
-    const value = copyCount * knapsack.values[index];
+    const value = copyCount * values[index];
     if (copyCount > 0 && value > bestValuePerLength * partLength) {
       bestValuePerLength = value / partLength;
       bestStack = { footprint, copyCount };
@@ -97,26 +102,26 @@ function findBestStack(
 
 /** Fills a strip greedily behind a random leading part, which sets its breadth. */
 function sampleStrip(
-  generation: Generation,
+  knapsack: Knapsack,
   candidates: Footprint[],
-  axis: Axis,
+  dimension: Dimension,
   length: number,
 ): Strip {
-  const { knapsack, availableCounts } = generation;
+  const { availableCounts } = knapsack;
   const leader =
     candidates[
       Math.floor(
         knapsack.random.sampleFloat() ** CONFIG.leaderBias * candidates.length,
       )
     ];
-  const breadth = getBreadth(leader, axis);
+  const breadth = getBreadth(leader, dimension);
   const stacks: Stack[] = [];
   let freeLength = length;
   let value = 0;
   let stack: Stack | null = { footprint: leader, copyCount: 1 };
   while (stack) {
     const { index } = stack.footprint.partType;
-    const stackLength = getLength(stack.footprint, axis);
+    const stackLength = getLength(stack.footprint, dimension);
     stacks.push(stack);
     availableCounts[index] -= stack.copyCount;
     value += stack.copyCount * knapsack.values[index];
@@ -126,96 +131,103 @@ function sampleStrip(
       stackLength <= freeLength &&
       stack.copyCount <= availableCounts[index];
     if (!isStillBest)
-      stack = findBestStack(generation, candidates, axis, freeLength, breadth);
+      stack = findBestStack(
+        knapsack,
+        candidates,
+        dimension,
+        freeLength,
+        breadth,
+      );
   }
   for (const { footprint, copyCount } of stacks)
     availableCounts[footprint.partType.index] += copyCount;
-  return { axis, breadth, stacks, density: value / (length * breadth) };
+  return { dimension, breadth, stacks, density: value / (length * breadth) };
 }
 
 function findDensestStrip(
   generation: Generation,
   width: number,
   height: number,
-  axes: readonly Axis[],
 ): Strip | null {
-  if (!isUsableSize(generation.stockType, width, height)) return null;
+  const { knapsack, stockType, dimensions } = generation;
+  if (!isUsableSize(stockType, width, height)) return null;
   const candidates = listCandidates(generation, width, height);
   const sampleCount = Math.min(
     CONFIG.sampleCount,
-    candidates.length * axes.length,
+    candidates.length * dimensions.length,
   );
   let bestStrip: Strip | null = null;
   for (let sampleIndex = 0; sampleIndex < sampleCount; sampleIndex++) {
-    const axis = generation.knapsack.random.sampleItem(axes);
+    const dimension = knapsack.random.sampleItem(dimensions);
     const strip = sampleStrip(
-      generation,
+      knapsack,
       candidates,
-      axis,
-      axis === "x" ? width : height,
+      dimension,
+      dimension === HORIZONTAL ? width : height,
     );
     if (!bestStrip || strip.density > bestStrip.density) bestStrip = strip;
   }
   return bestStrip;
 }
 
-/** Builds the tree of `strip` and, unless stages are limited, fills the gap beside each stack. */
+/** Builds the subtree of `strip` and, unless stages are limited, fills the gap beside each stack. */
 function* buildStripNode(
   generation: Generation,
-  { axis, breadth, stacks }: Strip,
-  axes: readonly Axis[],
-): Steps<CutNode> {
+  { dimension, breadth, stacks }: Strip,
+): Steps<number> {
+  const { tree, knapsack, stockType } = generation;
+  const crossDimension = getCrossDimension(dimension);
   for (const { footprint, copyCount } of stacks)
-    generation.availableCounts[footprint.partType.index] -= copyCount;
+    knapsack.availableCounts[footprint.partType.index] -= copyCount;
 
-  const stackNodes: CutNode[] = [];
+  let stripNode = NO_NODE;
   for (const { footprint, copyCount } of stacks) {
-    const nodes: CutNode[] = [];
-    while (nodes.length < copyCount) nodes.push(createLeaf(footprint));
-    const gapBreadth = breadth - copyCount * getBreadth(footprint, axis);
-    const gapWidth = axis === "x" ? footprint.width : gapBreadth;
-    const gapHeight = axis === "x" ? gapBreadth : footprint.height;
-    if (
-      generation.knapsack.cutType !== "multistage" &&
-      isUsableSize(generation.stockType, gapWidth, gapHeight)
-    ) {
-      const gapNode = yield* fillRectangle(
-        generation,
-        gapWidth,
-        gapHeight,
-        axes,
+    let stackNode = NO_NODE;
+    for (let count = 0; count < copyCount; count++)
+      stackNode = tree.joinNodes(
+        crossDimension,
+        stackNode,
+        tree.createLeaf(footprint),
       );
-      if (gapNode) nodes.push(gapNode);
+    const gap = breadth - copyCount * getBreadth(footprint, dimension);
+    const gapWidth = dimension === HORIZONTAL ? footprint.width : gap;
+    const gapHeight = dimension === HORIZONTAL ? gap : footprint.height;
+    if (
+      knapsack.cutType !== "multistage" &&
+      isUsableSize(stockType, gapWidth, gapHeight)
+    ) {
+      const gapNode = yield* fillRectangle(generation, gapWidth, gapHeight);
+      stackNode = tree.joinNodes(crossDimension, gapNode, stackNode);
     }
-    stackNodes.push(joinNodes(getCrossAxis(axis), nodes));
+    stripNode = tree.joinNodes(dimension, stripNode, stackNode);
   }
-  return joinNodes(axis, stackNodes);
+  return stripNode;
 }
 
+/** Returns a detached subtree, or `NO_NODE` when no part fits. */
 function* fillRectangle(
   generation: Generation,
   width: number,
   height: number,
-  axes: readonly Axis[],
-): Steps<CutNode | null> {
-  const strips: { axis: Axis; node: CutNode }[] = [];
+): Steps<number> {
+  const strips: { dimension: Dimension; node: number }[] = [];
   let freeWidth = width;
   let freeHeight = height;
   for (;;) {
-    const strip = findDensestStrip(generation, freeWidth, freeHeight, axes);
+    const strip = findDensestStrip(generation, freeWidth, freeHeight);
     yield;
     if (!strip) break;
     strips.push({
-      axis: strip.axis,
-      node: yield* buildStripNode(generation, strip, axes),
+      dimension: strip.dimension,
+      node: yield* buildStripNode(generation, strip),
     });
-    if (strip.axis === "x") freeHeight -= strip.breadth;
+    if (strip.dimension === HORIZONTAL) freeHeight -= strip.breadth;
     else freeWidth -= strip.breadth;
   }
-  return strips.reduceRight<CutNode | null>(
-    (remainder, { axis, node }) =>
-      remainder ? joinNodes(getCrossAxis(axis), [node, remainder]) : node,
-    null,
+  return strips.reduceRight(
+    (remainder, { dimension, node }) =>
+      generation.tree.joinNodes(getCrossDimension(dimension), remainder, node),
+    NO_NODE,
   );
 }
 
@@ -224,21 +236,18 @@ export function* generatePacking(
   knapsack: Knapsack,
   stockType: StockType,
 ): Steps<Packing> {
-  const bothAxes: Axis[] = ["x", "y"];
-  const axes =
+  const bothDimensions: Dimension[] = [HORIZONTAL, VERTICAL];
+  const dimensions =
     knapsack.cutType === "multistage"
-      ? [knapsack.random.sampleItem(bothAxes)]
-      : bothAxes;
-  const generation = {
-    knapsack,
-    stockType,
-    availableCounts: knapsack.demands.slice(),
-  };
+      ? [knapsack.random.sampleItem(bothDimensions)]
+      : bothDimensions;
+  knapsack.releaseAllParts();
+  const tree = new CutTree();
   const root = yield* fillRectangle(
-    generation,
+    { knapsack, stockType, tree, dimensions },
     stockType.width,
     stockType.height,
-    axes,
   );
-  return TreePacking.fromTree(stockType, knapsack.cutType, root);
+  if (root !== NO_NODE) tree.attachNode(NO_NODE, root);
+  return createPacking(stockType, knapsack.cutType, tree);
 }

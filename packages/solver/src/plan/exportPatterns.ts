@@ -14,15 +14,12 @@ interface OpenPart {
 function getPackingKey(packing: Packing): string {
   const partKeys = packing
     .listPlacedParts()
-    .map(
-      ({ x, y, footprint }) =>
-        `${footprint.partType.index},${footprint.width},${x},${y}`,
-    );
+    .map(({ x, y, width, partType }) => `${partType.index},${width},${x},${y}`);
   return `${packing.stockType.index}:${partKeys.sort().join(";")}`;
 }
 
 function createPlacement(
-  { x, y, footprint }: PlacedPart,
+  { x, y, width }: PlacedPart,
   part: JobPart,
   { source, kerf }: StockType,
 ): Placement {
@@ -30,7 +27,7 @@ function createPlacement(
     partId: part.id,
     x: convertUnitsToMm(convertMmToUnits(source.usableBounds.x) + x),
     y: convertUnitsToMm(convertMmToUnits(source.usableBounds.y) + y),
-    rotated: footprint.width - kerf !== convertMmToUnits(part.lengthMm),
+    rotated: width - kerf !== convertMmToUnits(part.lengthMm),
   };
 }
 
@@ -42,7 +39,7 @@ function takePattern(
 ): Pattern {
   const usedCounts = new Map<OpenPart, number>();
   const placements = packing.listPlacedParts().map((placedPart) => {
-    const openParts = openPartsByType[placedPart.footprint.partType.index];
+    const openParts = openPartsByType[placedPart.partType.index];
     while (openParts[0].openCount === 0) openParts.shift();
     const [openPart] = openParts;
     openPart.openCount--;

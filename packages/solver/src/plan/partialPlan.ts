@@ -1,3 +1,4 @@
+import { countItems, sumBy } from "../collections";
 import type { Packing } from "../packing/packing";
 import type { PartType, Problem, StockType } from "../problem/problem";
 
@@ -8,7 +9,10 @@ export class PartialPlan {
   readonly demands: Int32Array;
   readonly supplies: Float64Array;
 
-  constructor(private readonly problem: Problem) {
+  constructor(
+    private readonly problem: Problem,
+    packings: readonly Packing[] = [],
+  ) {
     this.demands = Int32Array.from(
       problem.partTypes,
       (partType) => partType.demand,
@@ -17,11 +21,20 @@ export class PartialPlan {
       problem.stockTypes,
       (stockType) => stockType.supply,
     );
+    for (const [packing, count] of countItems(packings))
+      this.addCopies(packing, count);
   }
 
   listOpenPartTypes(): PartType[] {
     return this.problem.partTypes.filter(
       ({ index }) => this.demands[index] > 0,
+    );
+  }
+
+  getOpenArea(): number {
+    return sumBy(
+      this.problem.partTypes,
+      ({ index, area }) => this.demands[index] * area,
     );
   }
 

@@ -6,18 +6,28 @@ import {
   type JobPart,
   MAX_INSTANCE_COUNT,
 } from "../model/job";
-import { findMaterialKeys } from "../model/materialKey";
-import { canRotatePart, listStock, type Stock } from "../model/stock";
+import { createMaterialMatcher } from "../model/materialKey";
 import {
-  canContain,
+  canFitPart,
+  canRotatePart,
+  listStock,
+  type Stock,
+} from "../model/stock";
+import {
   type FootprintTable,
+  getSheetAreaM2,
   type PartType,
   type Problem,
   type Size,
   type StockType,
 } from "./problem";
 
-const MM2_PER_M2 = 1e6;
+/** Break ties in `relativeCost` by area, with remnants before new sheets. */
+const SHEET_AREA_WEIGHT = 1e-3;
+const REMNANT_AREA_WEIGHT = 1e-6;
+
+/** Makes the search save sheets whose price is 0, after all others. */
+const FREE_SHEET_COST_PER_M2 = 1e-6;
 
 function getSizeWithKerf(
   widthMm: number,
@@ -42,12 +52,6 @@ function listOrientations(part: JobPart, stock: Stock): Size[] {
   return hasSecondOrientation
     ? [size, { width: size.height, height: size.width }]
     : [size];
-}
-
-function canCutFrom(stock: Stock, part: JobPart): boolean {
-  return listOrientations(part, stock).some((size) =>
-    canContain(getUsableSize(stock), size),
-  );
 }
 
 /** Stock with equal keys gives every part the same orientations. */
@@ -102,7 +106,9 @@ function buildFootprintTable(
       getValue(footprints[0]),
     );
   return {
+    partTypes,
     byPartType,
+    byWidth: footprints.sort((first, second) => first.width - second.width),
     minWidth: getMinimum((size) => size.width),
     minHeight: getMinimum((size) => size.height),
     minArea: getMinimum((size) => size.width * size.height),
@@ -111,9 +117,8 @@ function buildFootprintTable(
 
 function getStockCost(stock: Stock, hasPrices: boolean): number {
   if (stock.remnantId !== null) return 0;
-  return hasPrices
-    ? (stock.pricePerSheet ?? 0)
-    : (stock.bounds.w * stock.bounds.h) / MM2_PER_M2;
+  if (!hasPrices) return getSheetAreaM2(stock);
+  return stock.pricePerSheet || FREE_SHEET_COST_PER_M2 * getSheetAreaM2(stock);
 }
 
 function buildStockTypes(
@@ -122,12 +127,18 @@ function buildStockTypes(
   hasPrices: boolean,
 ): StockType[] {
   const tablesByKey = new Map<string, FootprintTable>();
+  const maxCost =
+    Math.max(...stockList.map((stock) => getStockCost(stock, hasPrices))) || 1;
+  const maxArea = Math.max(...stockList.map(getSheetAreaM2));
   return stockList.map((stock, index) => {
     const key = getOrientationKey(stock);
     const footprints =
       tablesByKey.get(key) ?? buildFootprintTable(partTypes, stock);
     tablesByKey.set(key, footprints);
     const { width, height } = getUsableSize(stock);
+    const cost = getStockCost(stock, hasPrices);
+    const isRemnant = stock.remnantId !== null;
+    const areaWeight = isRemnant ? REMNANT_AREA_WEIGHT : SHEET_AREA_WEIGHT;
     return {
       width,
       height,
@@ -135,9 +146,11 @@ function buildStockTypes(
       source: stock,
       area: width * height,
       kerf: convertMmToUnits(stock.kerfMm),
-      cost: getStockCost(stock, hasPrices),
+      cost,
+      relativeCost:
+        cost / maxCost + (areaWeight * getSheetAreaM2(stock)) / maxArea,
       supply: stock.qty ?? Infinity,
-      isRemnant: stock.remnantId !== null,
+      isRemnant,
       footprints,
     };
   });
@@ -149,10 +162,10 @@ function buildProblem(
   stockList: Stock[],
 ): Problem {
   const usableStock = stockList.filter(
-    (stock) => stock.qty !== 0 && parts.some((part) => canCutFrom(stock, part)),
+    (stock) => stock.qty !== 0 && parts.some((part) => canFitPart(part, stock)),
   );
   const fittingParts = parts.filter((part) =>
-    usableStock.some((stock) => canCutFrom(stock, part)),
+    usableStock.some((stock) => canFitPart(part, stock)),
   );
   const hasPrices = stockList.every((stock) => stock.pricePerSheet !== null);
   const partTypes = buildPartTypes(fittingParts, usableStock);
@@ -175,10 +188,11 @@ export function buildProblems(job: CuttingJob): Problem[] {
     );
   }
 
+  const matchMaterial = createMaterialMatcher(job.sheets);
   const partsByMaterialKey = groupBy(
     job.parts.filter((part) => part.qty > 0),
     (part) => {
-      const materialKeys = findMaterialKeys(part, job.sheets);
+      const materialKeys = matchMaterial(part);
       return materialKeys.length === 1 ? materialKeys[0] : null;
     },
   );

@@ -1,3 +1,4 @@
+import { sumBy } from "../collections";
 import type { CutType, JobPart } from "../model/job";
 import type { Stock } from "../model/stock";
 
@@ -31,7 +32,10 @@ export interface Footprint extends Size {
 
 /** The footprints of all part types for one kerf and grain. */
 export interface FootprintTable {
+  readonly partTypes: readonly PartType[];
   readonly byPartType: readonly (readonly Footprint[])[];
+  /** In ascending order of width. */
+  readonly byWidth: readonly Footprint[];
   readonly minWidth: number;
   readonly minHeight: number;
   readonly minArea: number;
@@ -44,6 +48,8 @@ export interface StockType extends Size {
   readonly kerf: number;
   /** The price, or the area in m² when a sheet of the material has no price. */
   readonly cost: number;
+  /** `cost` scaled to about 1 for the dearest sheet, plus a small area term. Always positive. */
+  readonly relativeCost: number;
   /** Infinity for unlimited stock. */
   readonly supply: number;
   readonly isRemnant: boolean;
@@ -55,6 +61,24 @@ export interface Problem {
   readonly cutType: CutType;
   readonly partTypes: readonly PartType[];
   readonly stockTypes: readonly StockType[];
+}
+
+const MM2_PER_M2 = 1e6;
+
+export function getSheetAreaM2({ bounds }: Stock): number {
+  return (bounds.w * bounds.h) / MM2_PER_M2;
+}
+
+export function getTotalPartArea({ partTypes }: Problem): number {
+  return sumBy(partTypes, ({ area, demand }) => area * demand);
+}
+
+export function countInstances({ partTypes }: Problem): number {
+  return sumBy(partTypes, ({ demand }) => demand);
+}
+
+export function getMaxStockArea({ stockTypes }: Problem): number {
+  return Math.max(...stockTypes.map(({ area }) => area));
 }
 
 export function canContain(outer: Size, inner: Size): boolean {

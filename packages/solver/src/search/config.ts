@@ -1,15 +1,206 @@
-/** Every tunable parameter of the search. */
+/** Every tunable parameter of the search. A move is one ruin and one recreate or refill. */
 export const SEARCH_CONFIG = {
+  schedule: {
+    /** Iterations per turn of each algorithm. */
+    valueCorrectionTurn: 600,
+    ruinRecreateTurn: 600,
+    columnGenerationTurn: 4000,
+    /** Each share is of the budget that remains when its phase starts. */
+    costShare: 0.92,
+    guillotineShareOfNested: 0.5,
+    remnantShare: 0.25,
+    offcutShare: 0.4,
+    /** The search ends after the smaller of these counts passes without a saving. */
+    stalledIterationsPerInstance: 8000,
+    maxStalledIterations: 1_000_000,
+    /** It also ends when the relaxation rules out a saving by this many sheets, divided by the dive count. */
+    relaxationMargin: 0.6,
+    minDiveCount: 3,
+    /** Move counts shrink for jobs with fewer parts, and for sheets with more. */
+    typicalPartCount: 30,
+  },
+
+  bounds: {
+    /** Products of two shares per bound. */
+    maxEvaluationCount: 1_000_000,
+    /** Above this many combinations of footprint and stock, only area bounds apply. */
+    maxOptionCount: 4000,
+    maxCoverNodeCount: 5000,
+  },
+
   packing: {
     /** The largest subtree that one removal takes. */
-    maxRemovedNodeCount: 24,
+    maxRemovedPartCount: 12,
+    /** Local search skips sheets with more parts. */
+    maxEditablePartCount: 300,
   },
+  nested: {
+    /** Of removing each neighbour along with a part. */
+    maxNeighbourProbability: 0.3,
+    /** Of sliding the other parts away from a removed part. */
+    slideProbability: 0.7,
+    /** A plan with more parts on one sheet stays a guillotine plan. */
+    maxPartCount: 120,
+  },
+  bestFit: {
+    slotAreaWeight: 0.02,
+    skipProbability: 0.02,
+  },
+
   stripGeneration: {
     /** Strips sampled per rectangle; the densest is kept. */
-    sampleCount: 6,
+    sampleCount: 12,
     /** Footprints considered per rectangle. */
     maxCandidateCount: 300,
     /** A higher exponent favours more valuable leading parts. */
     leaderBias: 3,
+  },
+  packingImprovement: {
+    maxRemovalCount: 2,
+    /** A share of the best value so far. */
+    acceptedLoss: 0.0015,
+  },
+  refill: {
+    /** Each refill samples its three weights up to these maxima. */
+    maxAreaDiscount: 0.5,
+    maxRemainderShare: 1.01,
+    maxValueNoise: 0.1,
+    skipProbability: 0.1,
+    scannedSlotCount: 2,
+    maxInsertionCount: 48,
+  },
+  tabulation: {
+    /** Grid cells per side of the sheet. */
+    minCellCount: 110,
+    cellCountNoise: 0.8,
+    packingCount: 20,
+    minSheetsPerPartType: 1,
+    /** The most copies of the smallest part that a sheet may hold. */
+    maxPartCount: 2000,
+  },
+
+  sequentialPacking: {
+    areaExponent: 1.07,
+    movesPerEffort: 15,
+  },
+  valueCorrection: {
+    maxValueFactor: 2,
+    learningRate: 0.15,
+    maxEffort: 8,
+  },
+
+  columnGeneration: {
+    /** Effort starts at 1, grows with each dive and multiplies round and move counts. */
+    effortGrowth: 1.5,
+    maxEffort: 16,
+    rootRoundCount: 30,
+    /** Of scarce stock, for its first dual. */
+    expectedFillRatio: 0.85,
+    /** Ruin and recreate on the emptiest sheets after a dive. */
+    repairMoveCount: 600,
+    repairSheetCount: 10,
+    /** Dives that replace only the worst sheets of the incumbent, per full dive. */
+    partialDiveCount: 1,
+    partialRoundCount: 12,
+    replacedSheetCount: 14,
+    replacementNoise: 0.01,
+  },
+  masterProblem: {
+    /** The reduced cost, in sheets, that divides a level by e. */
+    temperature: 0.001,
+    /** The level of a column with a reduced cost of 0. */
+    neutralLevel: 0.03,
+    negligibleLevel: 0.00001,
+    /** A level is at most this multiple of the copies that demand allows. */
+    maxLevelFactor: 2,
+    stepCount: 6,
+    stepSize: 0.5,
+    /** Caps the logarithm of demand over coverage in one step. */
+    maxShortfall: 1.5,
+    maxAdmittedReducedCost: 0.002,
+    minColumnCount: 50,
+    columnsPerRow: 3,
+    pruningFactor: 1.3,
+  },
+  pricing: {
+    minAttemptCount: 4,
+    attemptsPerPartType: 0.1,
+    movesPerAttempt: 12,
+    newPackingProbability: 0.25,
+    minStartLevel: 0.005,
+    /** Rounds between runs of the dynamic program. */
+    tabulationInterval: 8,
+  },
+  dive: {
+    /** Of the open sheets, per level. */
+    fixedShare: 0.2,
+    roundsPerLevel: 6,
+    largePartBias: 2,
+    priorityNoise: 0.2,
+    /** The last sheets are packed sequentially. */
+    greedySheetCount: 2,
+    completionEffort: 4,
+  },
+
+  ruinRecreate: {
+    firstRunLength: 2000,
+    runLengthGrowth: 1.5,
+    maxRunLength: 200_000,
+    maxSheetCount: 40,
+    sheetSelectionNoise: 1,
+    maxPendingCount: 64,
+    completionEffort: 2,
+    maxRuinedSheetCount: 3,
+    maxRemovalsPerSheet: 3,
+    tournamentProbability: 0.7,
+    tournamentSize: 4,
+    orderNoise: 0.3,
+  },
+  annealing: {
+    /** Temperatures are shares of the mean part area. */
+    startTemperature: 0.1,
+    endTemperature: 0.004,
+    freeAreaWeight: 1,
+    /** A move ends when its pending area passes the threshold by this share of a sheet. */
+    abortMargin: 0.02,
+  },
+  stockMix: {
+    sampleCount: 200,
+    maxRemovedSheetCount: 8,
+    droppedSheetPenalty: 0.5,
+  },
+
+  remnantFilling: {
+    moveCount: 10_000,
+    maxNewSheetCount: 30,
+    remnantAreaWeight: 0.000001,
+  },
+  offcut: {
+    /** Each step asks for `growthShare` of the rest of the sheet, and repeats until it fails. */
+    steps: [
+      { growthShare: 0.2, moveCount: 200 },
+      { growthShare: 0.05, moveCount: 1000 },
+      { growthShare: 0.005, moveCount: 4000 },
+    ],
+    maxSheetCount: 30,
+    maxSheetCountWithCopies: 4,
+  },
+  cutSimplification: {
+    passCount: 10,
+    /** In the last and longest pass. */
+    movesPerPart: 80,
+    maxMovesPerPass: 25_000,
+    maxBatchSize: 4,
+    /** In cuts. */
+    startTemperature: 0.7,
+    penaltyNoise: 2,
+    sameBreadthFactor: 0.05,
+  },
+  /** In cuts. */
+  sawingEffort: {
+    perFenceMove: 0.5,
+    perStage: 1,
+    perSheetSideOfCutLength: 0.3,
+    perSheetOfBoundingBox: 3,
   },
 } as const;

@@ -1,0 +1,136 @@
+import { sortDescending, sumBy } from "../collections";
+import { PartialPlan } from "../plan/partialPlan";
+import { reduceCost } from "../ruinRecreate/reduceCost";
+import { StockMixSelector } from "../ruinRecreate/stockMix";
+import { SEARCH_CONFIG } from "../search/config";
+import type { SearchContext } from "../search/searchContext";
+import type { Steps } from "../search/steps";
+import { diveToPlan } from "./dive";
+import {
+  generateColumns,
+  getWarmStart,
+  type WarmStart,
+} from "./generateColumns";
+import type { MasterProblem } from "./masterProblem";
+
+const CONFIG = SEARCH_CONFIG.columnGeneration;
+
+/** Prices parts by area, at the rate of the incumbent's full and costly sheets. */
+export function createWarmStart({
+  problem,
+  incumbent: { packings },
+}: SearchContext): WarmStart {
+  const costPerArea =
+    sumBy(
+      packings,
+      ({ stockType, partArea }) => stockType.relativeCost ** 2 * partArea,
+    ) /
+    sumBy(
+      packings,
+      ({ stockType, partArea }) => stockType.relativeCost * partArea ** 2,
+    );
+  const partDuals = problem.partTypes.map(({ area }) => area * costPerArea);
+  const stockDuals = problem.stockTypes.map(({ supply, relativeCost, area }) =>
+    supply < packings.length
+      ? Math.min(
+          0,
+          relativeCost - CONFIG.expectedFillRatio * area * costPerArea,
+        )
+      : 0,
+  );
+  return {
+    packings: [],
+    duals: new Float64Array([...partDuals, ...stockDuals]),
+  };
+}
+
+/** Solves the linear relaxation with growing effort and rounds each solution to a plan. */
+export class ColumnGeneration {
+  /** The relative cost of the relaxation, per completed dive. */
+  readonly costEstimates: number[] = [];
+  private readonly mixSelector: StockMixSelector;
+
+  constructor(
+    private readonly context: SearchContext,
+    public warmStart: WarmStart,
+  ) {
+    this.mixSelector = new StockMixSelector(context);
+  }
+
+  /** Never ends. */
+  *runDives(): Steps {
+    for (
+      let effort = 1;
+      ;
+      effort = Math.min(CONFIG.maxEffort, effort * CONFIG.effortGrowth)
+    ) {
+      const plan = new PartialPlan(this.context.problem);
+      const master = yield* this.solveRelaxation(
+        plan,
+        effort * CONFIG.rootRoundCount,
+      );
+      const costEstimate = master.estimateCost();
+      this.warmStart = getWarmStart(master);
+      yield* this.roundSolution(plan, master, effort);
+      for (let count = 0; count < CONFIG.partialDiveCount; count++)
+        yield* this.replaceWorstSheets(effort);
+      this.costEstimates.push(costEstimate);
+    }
+  }
+
+  private solveRelaxation(
+    plan: PartialPlan,
+    roundCount: number,
+  ): Steps<MasterProblem> {
+    const packings = [
+      ...new Set(this.context.incumbent.packings),
+      ...this.warmStart.packings,
+    ];
+    return generateColumns(
+      this.context,
+      plan,
+      { packings, duals: this.warmStart.duals },
+      roundCount,
+    );
+  }
+
+  private *roundSolution(
+    plan: PartialPlan,
+    master: MasterProblem,
+    effort: number,
+  ): Steps {
+    const packings = yield* diveToPlan(this.context, plan, master, effort);
+    this.context.incumbent.offerPlan(packings);
+    yield* reduceCost(this.context, this.mixSelector, packings, {
+      moveCount: effort * CONFIG.repairMoveCount,
+      maxSheetCount: CONFIG.repairSheetCount,
+    });
+  }
+
+  /** Keeps the incumbent's sheets of lowest reduced cost and dives for the rest, within a cheaper stock mix. */
+  private *replaceWorstSheets(effort: number): Steps {
+    const { problem, incumbent, random } = this.context;
+    const mix = this.mixSelector.selectCheaperMix(incumbent.packings);
+    if (!mix) return;
+
+    const sortedPackings = sortDescending(incumbent.packings, (packing) => {
+      const value = sumBy(
+        packing.listParts(),
+        ({ index }) => this.warmStart.duals[index],
+      );
+      return (
+        value * random.sampleNoise(CONFIG.replacementNoise) -
+        packing.stockType.relativeCost
+      );
+    });
+    const plan = new PartialPlan(problem);
+    if (mix.length > 1) plan.supplies.set(mix);
+    for (const packing of sortedPackings.slice(0, -CONFIG.replacedSheetCount))
+      plan.addCopies(packing, 1);
+    const master = yield* this.solveRelaxation(
+      plan,
+      effort * CONFIG.partialRoundCount,
+    );
+    yield* this.roundSolution(plan, master, effort);
+  }
+}

@@ -1,0 +1,81 @@
+import type { Packing } from "../packing/packing";
+import { generatePacking } from "../patterns/generatePacking";
+import { improvePacking } from "../patterns/improvePacking";
+import { Knapsack } from "../patterns/knapsack";
+import { canTabulate, tabulatePackings } from "../patterns/tabulatePackings";
+import type { PartialPlan } from "../plan/partialPlan";
+import type { StockType } from "../problem/problem";
+import { SEARCH_CONFIG } from "../search/config";
+import type { SearchContext } from "../search/searchContext";
+import type { Steps } from "../search/steps";
+import { MasterProblem } from "./masterProblem";
+
+const CONFIG = SEARCH_CONFIG.pricing;
+
+/** The columns and duals from which a master problem starts. */
+export interface WarmStart {
+  packings: readonly Packing[];
+  duals: Float64Array;
+}
+
+export function getWarmStart({ columns, duals }: MasterProblem): WarmStart {
+  return { packings: columns.map(({ packing }) => packing), duals };
+}
+
+/** Offers every packing that short local searches visit. Most start from a column in use. */
+function* priceByLocalSearch(
+  master: MasterProblem,
+  knapsack: Knapsack,
+  stockTypes: StockType[],
+): Steps {
+  const { random, partTypes } = knapsack;
+  const usedColumns = master.columns.filter(
+    ({ level }) => level > CONFIG.minStartLevel,
+  );
+  const attemptCount =
+    CONFIG.minAttemptCount + CONFIG.attemptsPerPartType * partTypes.length;
+  for (let attempt = 0; attempt < attemptCount; attempt++) {
+    const startPacking =
+      usedColumns.length === 0 ||
+      random.sampleBoolean(CONFIG.newPackingProbability)
+        ? yield* generatePacking(knapsack, random.sampleItem(stockTypes))
+        : random.sampleItem(usedColumns).packing;
+    yield* improvePacking(
+      knapsack,
+      startPacking,
+      CONFIG.movesPerAttempt,
+      (packing, value) => master.offerPacking(packing, value),
+    );
+  }
+}
+
+/** Alternates pricing and master steps for `roundCount` rounds, on the open demand of `plan`. */
+export function* generateColumns(
+  context: SearchContext,
+  plan: PartialPlan,
+  warmStart: WarmStart,
+  roundCount: number,
+): Steps<MasterProblem> {
+  const master = new MasterProblem(plan, warmStart.duals.slice());
+  for (const packing of warmStart.packings) {
+    master.addPacking(packing);
+    yield;
+  }
+  yield* master.improveSolution();
+
+  const stockTypes = plan.listAvailableStockTypes();
+  for (let round = 1; round <= roundCount && stockTypes.length > 0; round++) {
+    const knapsack = new Knapsack(context, master.duals, plan.demands);
+    const stockType = context.random.sampleItem(stockTypes);
+    if (
+      round % CONFIG.tabulationInterval === 0 &&
+      canTabulate(knapsack, stockType)
+    ) {
+      for (const packing of yield* tabulatePackings(knapsack, stockType))
+        master.addPacking(packing);
+    }
+    yield* priceByLocalSearch(master, knapsack, stockTypes);
+    yield* master.improveSolution();
+  }
+  return master;
+}

@@ -1,0 +1,138 @@
+import { sumBy } from "../collections";
+import type { Packing } from "../packing/packing";
+import type { PartialPlan } from "../plan/partialPlan";
+import { SEARCH_CONFIG } from "../search/config";
+import type { Steps } from "../search/steps";
+import {
+  createColumn,
+  getReducedCost,
+  getStockRow,
+  hashContents,
+  type PatternColumn,
+} from "./patternColumn";
+
+const CONFIG = SEARCH_CONFIG.masterProblem;
+
+/** Keeps the dual of a part positive, so that it can grow again and pricing still considers the part. */
+const MIN_PART_DUAL = 1e-6;
+
+/**
+ * The linear program that covers the open demand of a plan with fractional
+ * packings at the least cost. An entropy term makes each level a smooth function
+ * of its reduced cost, and gradient steps move the duals. Unlike the simplex
+ * method, this takes linear time per step and keeps the duals from oscillating.
+ */
+export class MasterProblem {
+  readonly columns: PatternColumn[] = [];
+  private readonly hashes = new Set<number>();
+  private readonly limits: Float64Array;
+  private readonly coverage: Float64Array;
+  private readonly activeRows: number[];
+  private readonly partRowCount: number;
+
+  /** `duals` has one entry per row, is the starting point and is updated in place. */
+  constructor(
+    { demands, supplies }: PartialPlan,
+    readonly duals: Float64Array,
+  ) {
+    this.limits = new Float64Array([...demands, ...supplies]);
+    this.coverage = new Float64Array(this.limits.length);
+    this.activeRows = [...this.limits.keys()].filter(
+      (row) => this.limits[row] > 0 && this.limits[row] < Infinity,
+    );
+    this.partRowCount = demands.length;
+  }
+
+  /** Adds a copy of `packing` without the parts that exceed the open demand. */
+  addPacking(packing: Packing): void {
+    const hash = hashContents(packing);
+    if (this.hashes.has(hash) || this.limits[getStockRow(packing)] === 0)
+      return;
+
+    const draft = packing.createDraft();
+    const column = createColumn(draft, hash, this.limits);
+    if (column.maxCopyCount < 1) {
+      const openCounts = column.rows.map((row) => this.limits[row]);
+      draft.removeParts(
+        ({ index }) => --openCounts[column.rows.indexOf(index)] < 0,
+      );
+      this.addPacking(draft);
+    } else if (column.rows[0] < this.partRowCount) {
+      this.hashes.add(hash);
+      this.columns.push(column);
+    }
+  }
+
+  /** Adds `packing` if `value`, the sum of its parts' duals, makes it a candidate for the solution. */
+  offerPacking(packing: Packing, value: number): void {
+    const reducedCost =
+      packing.stockType.relativeCost - this.duals[getStockRow(packing)] - value;
+    if (reducedCost < CONFIG.maxAdmittedReducedCost) this.addPacking(packing);
+  }
+
+  /** Moves the solution towards the optimum, and drops the least used columns when there are too many. */
+  *improveSolution(): Steps {
+    for (let step = 0; step < CONFIG.stepCount; step++) {
+      this.updateLevels();
+      this.updateDuals();
+      yield;
+    }
+    const keptCount =
+      CONFIG.minColumnCount + CONFIG.columnsPerRow * this.activeRows.length;
+    if (this.columns.length > CONFIG.pruningFactor * keptCount) {
+      this.columns.sort((first, second) => second.level - first.level);
+      for (const { hash } of this.columns.splice(keptCount))
+        this.hashes.delete(hash);
+    }
+  }
+
+  /** Returns the Lagrangian estimate of the least relative cost. It is not a proven bound. */
+  estimateCost(): number {
+    const { duals, limits } = this;
+    return (
+      sumBy(this.activeRows, (row) => duals[row] * limits[row]) +
+      sumBy(
+        this.columns,
+        (column) => column.level * getReducedCost(column, duals),
+      )
+    );
+  }
+
+  private updateLevels(): void {
+    const { coverage, duals } = this;
+    coverage.fill(0);
+    for (const column of this.columns) {
+      const { rows, coefficients, maxCopyCount } = column;
+      const weight = Math.exp(
+        -getReducedCost(column, duals) / CONFIG.temperature,
+      );
+      const level = Math.min(
+        CONFIG.maxLevelFactor * maxCopyCount,
+        CONFIG.neutralLevel * weight,
+      );
+      column.level = level;
+      if (level < CONFIG.negligibleLevel) continue;
+      for (let entry = 0; entry < rows.length; entry++)
+        coverage[rows[entry]] += coefficients[entry] * level;
+    }
+  }
+
+  /** Raises the duals of undercovered parts, and lowers those of overcovered parts and overused stock. */
+  private updateDuals(): void {
+    const { duals, limits, coverage } = this;
+    for (const row of this.activeRows) {
+      const shortfall = Math.log(limits[row] / coverage[row]);
+      const step =
+        CONFIG.stepSize *
+        CONFIG.temperature *
+        Math.max(
+          -CONFIG.maxShortfall,
+          Math.min(CONFIG.maxShortfall, shortfall),
+        );
+      duals[row] =
+        row < this.partRowCount
+          ? Math.max(MIN_PART_DUAL, duals[row] + step * Math.sqrt(duals[row]))
+          : Math.min(0, duals[row] + step);
+    }
+  }
+}

@@ -1,0 +1,77 @@
+import type { PartType } from "../problem/problem";
+import {
+  type CutTree,
+  getCrossDimension,
+  HORIZONTAL,
+  NO_NODE,
+  VERTICAL,
+} from "./cutTree";
+import type { PlacedPart } from "./packing";
+
+/** Returns the children from broadest to narrowest, so that equal sizes are adjacent. */
+export function listSortedChildren(tree: CutTree, node: number): number[] {
+  const dimension = tree.getDimension(node);
+  const crossDimension = getCrossDimension(dimension);
+  const children: number[] = [];
+  let child = tree.getFirstChild(node);
+  for (; child !== NO_NODE; child = tree.getNextSibling(child))
+    children.push(child);
+  return children.sort(
+    (first, second) =>
+      tree.getSize(second, crossDimension) -
+        tree.getSize(first, crossDimension) ||
+      tree.getSize(second, dimension) - tree.getSize(first, dimension),
+  );
+}
+
+export function countLeaves(tree: CutTree, node: number): number {
+  if (tree.isLeaf(node)) return 1;
+  let leafCount = 0;
+  let child = tree.getFirstChild(node);
+  for (; child !== NO_NODE; child = tree.getNextSibling(child))
+    leafCount += countLeaves(tree, child);
+  return leafCount;
+}
+
+/** Appends the part type of every leaf under `node` to `parts`. */
+export function collectParts(
+  tree: CutTree,
+  node: number,
+  partTypes: readonly PartType[],
+  parts: PartType[],
+): void {
+  if (tree.isLeaf(node)) parts.push(partTypes[tree.getPartTypeIndex(node)]);
+  let child = tree.getFirstChild(node);
+  for (; child !== NO_NODE; child = tree.getNextSibling(child))
+    collectParts(tree, child, partTypes, parts);
+}
+
+/** Assigns coordinates, with every node in the top left corner of its piece. */
+export function placeLeaves(
+  tree: CutTree,
+  partTypes: readonly PartType[],
+): PlacedPart[] {
+  const placedParts: PlacedPart[] = [];
+  function placeNode(node: number, x: number, y: number): void {
+    if (tree.isLeaf(node)) {
+      const partType = partTypes[tree.getPartTypeIndex(node)];
+      placedParts.push({
+        x,
+        y,
+        width: tree.getSize(node, HORIZONTAL),
+        height: tree.getSize(node, VERTICAL),
+        partType,
+      });
+      return;
+    }
+    const dimension = tree.getDimension(node);
+    let offset = 0;
+    for (const child of listSortedChildren(tree, node)) {
+      if (dimension === HORIZONTAL) placeNode(child, x + offset, y);
+      else placeNode(child, x, y + offset);
+      offset += tree.getSize(child, dimension);
+    }
+  }
+  if (tree.root !== NO_NODE) placeNode(tree.root, 0, 0);
+  return placedParts;
+}

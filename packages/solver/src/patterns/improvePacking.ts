@@ -1,0 +1,81 @@
+import type { DraftPacking, Packing } from "../packing/packing";
+import type { PartType } from "../problem/problem";
+import { SEARCH_CONFIG } from "../search/config";
+import type { Steps } from "../search/steps";
+import type { Knapsack } from "./knapsack";
+import { refillPacking } from "./refillPacking";
+
+const CONFIG = SEARCH_CONFIG.packingImprovement;
+
+/** Values that differ by a smaller share belong to the same parts. */
+const VALUE_TOLERANCE = 1e-12;
+
+/** `packing` is a buffer that changes after the call. */
+type PackingVisitor = (packing: Packing, value: number) => void;
+
+/** Removes and refills regions of `draft`. Returns its new value, or null when that is below `minValue`. */
+function tryMove(
+  knapsack: Knapsack,
+  draft: DraftPacking,
+  value: number,
+  minValue: number,
+): number | null {
+  const { random } = knapsack;
+  const removedParts: PartType[] = [];
+  for (
+    let count = random.sampleCount(CONFIG.maxRemovalCount);
+    count > 0;
+    count--
+  )
+    draft.removeRandomParts(random, removedParts);
+  knapsack.releaseParts(removedParts);
+  const insertedParts = refillPacking(
+    knapsack,
+    draft,
+    value / draft.stockType.area,
+  );
+
+  const newValue =
+    value +
+    knapsack.sumValues(insertedParts) -
+    knapsack.sumValues(removedParts);
+  if (newValue >= minValue) return newValue;
+  knapsack.releaseParts(insertedParts);
+  knapsack.takeParts(removedParts);
+  return null;
+}
+
+/** Searches for valuable packings by threshold accepting. Visits the initial one and each accepted change. */
+export function* improvePacking(
+  knapsack: Knapsack,
+  initialPacking: Packing,
+  moveCount: number,
+  visitPacking: PackingVisitor,
+): Steps {
+  const parts = initialPacking.listParts();
+  let value = knapsack.sumValues(parts);
+  let bestValue = value;
+  visitPacking(initialPacking, value);
+  if (parts.length > SEARCH_CONFIG.packing.maxEditablePartCount) return;
+
+  let [current, candidate] = knapsack.drafts;
+  current.copyFrom(initialPacking);
+  knapsack.releaseAllParts();
+  knapsack.takeParts(parts);
+  for (let move = 0; move < moveCount; move++) {
+    yield;
+    candidate.copyFrom(current);
+    const newValue = tryMove(
+      knapsack,
+      candidate,
+      value,
+      bestValue * (1 - CONFIG.acceptedLoss),
+    );
+    if (newValue === null) continue;
+    if (Math.abs(newValue - value) > VALUE_TOLERANCE * value)
+      visitPacking(candidate, newValue);
+    [current, candidate] = [candidate, current];
+    value = newValue;
+    bestValue = Math.max(bestValue, value);
+  }
+}

@@ -1,0 +1,117 @@
+import { sumBy } from "../collections";
+import { createPacking } from "../packing/createPacking";
+import { CutTree, HORIZONTAL, NO_NODE, VERTICAL } from "../packing/cutTree";
+import type { Packing } from "../packing/packing";
+import type { StockType } from "../problem/problem";
+import { SEARCH_CONFIG } from "../search/config";
+import type { Steps } from "../search/steps";
+import type { Knapsack } from "./knapsack";
+import { type Block, isMoreValuable, TableLine } from "./tableLine";
+
+const CONFIG = SEARCH_CONFIG.tabulation;
+
+function buildNode(tree: CutTree, { content }: Block): number {
+  if (content === null) return NO_NODE;
+  if ("partType" in content) return tree.createLeaf(content);
+  return tree.joinNodes(
+    content.dimension,
+    buildNode(tree, content.second),
+    buildNode(tree, content.first),
+  );
+}
+
+function convertToPacking(
+  block: Block,
+  { cutType }: Knapsack,
+  stockType: StockType,
+): Packing {
+  const tree = new CutTree();
+  tree.attachNode(NO_NODE, buildNode(tree, block));
+  return createPacking(stockType, cutType, tree);
+}
+
+/** Appends one cell to every column. `partBlocks` are the parts that no earlier row was high enough for. */
+function fillRow(
+  columns: TableLine[],
+  partBlocks: Block[],
+  sheetWidth: number,
+  maxHeight: number,
+): TableLine {
+  const row = new TableLine(
+    HORIZONTAL,
+    sheetWidth / columns.length,
+    columns.length,
+  );
+  for (let index = 0; index < columns.length; index++) {
+    const maxWidth = Math.floor(((index + 1) * sheetWidth) / columns.length);
+    const rowBlock = row.findBestBlock(maxWidth);
+    const columnBlock = columns[index].findBestBlock(maxHeight);
+    let block = isMoreValuable(columnBlock, rowBlock) ? columnBlock : rowBlock;
+    for (const partBlock of partBlocks) {
+      if (partBlock.width <= maxWidth && isMoreValuable(partBlock, block))
+        block = partBlock;
+    }
+    row.appendBlock(block, isMoreValuable(block, rowBlock));
+    columns[index].appendBlock(block, isMoreValuable(block, columnBlock));
+  }
+  return row;
+}
+
+/** The table ignores stages and demand, so it suits only part types that each fill about a sheet or more. */
+export function canTabulate(
+  { cutType, partTypes, demands }: Knapsack,
+  { area, footprints }: StockType,
+): boolean {
+  const openArea = sumBy(
+    partTypes,
+    (partType) => partType.area * demands[partType.index],
+  );
+  return (
+    cutType !== "multistage" &&
+    openArea > CONFIG.minSheetsPerPartType * partTypes.length * area &&
+    area < CONFIG.maxPartCount * footprints.minArea
+  );
+}
+
+/**
+ * Returns the most valuable guillotine packings that the dynamic program of Gilmore
+ * and Gomory finds on a grid. Blocks keep their exact size, so no rounding error
+ * accumulates, and the grid varies between calls.
+ */
+export function* tabulatePackings(
+  knapsack: Knapsack,
+  stockType: StockType,
+): Steps<Packing[]> {
+  const { width, height } = stockType;
+  const cellCount = Math.round(
+    CONFIG.minCellCount * knapsack.random.sampleNoise(CONFIG.cellCountNoise),
+  );
+  const partBlocks = knapsack.listFootprints(stockType).map((footprint) => ({
+    width: footprint.width,
+    height: footprint.height,
+    value: knapsack.values[footprint.partType.index],
+    content: footprint,
+  }));
+  const columns = Array.from(
+    { length: cellCount },
+    () => new TableLine(VERTICAL, height / cellCount, cellCount),
+  );
+  const rows: TableLine[] = [];
+  for (let index = 0; index < cellCount; index++) {
+    const minHeight = Math.floor((index * height) / cellCount);
+    const maxHeight = Math.floor(((index + 1) * height) / cellCount);
+    const newBlocks = partBlocks.filter(
+      (block) => block.height > minHeight && block.height <= maxHeight,
+    );
+    rows.push(fillRow(columns, newBlocks, width, maxHeight));
+    yield;
+  }
+
+  return [
+    ...rows[cellCount - 1].listPairs(width),
+    ...columns[cellCount - 1].listPairs(height),
+  ]
+    .sort((first, second) => second.value - first.value)
+    .slice(0, CONFIG.packingCount)
+    .map((block) => convertToPacking(block, knapsack, stockType));
+}

@@ -1,0 +1,183 @@
+import { computeLowerBounds, type LowerBounds } from "../bounds/lowerBounds";
+import { mapDistinct } from "../collections";
+import {
+  ColumnGeneration,
+  createWarmStart,
+} from "../columnGeneration/columnGeneration";
+import type { WarmStart } from "../columnGeneration/generateColumns";
+import { compareCutPlans } from "../finishing/compareCutPlans";
+import { fillRemnants } from "../finishing/fillRemnants";
+import { finishPlan } from "../finishing/finishPlan";
+import type { CutType, CuttingJob } from "../model/job";
+import type { Pattern } from "../model/layout";
+import type { StopReason } from "../model/solution";
+import {
+  convertToNested,
+  convertToTree,
+  simplifyNested,
+} from "../packing/convertPacking";
+import type { Packing } from "../packing/packing";
+import { TreePacking } from "../packing/treePacking";
+import { completePlan } from "../patterns/packSequentially";
+import { exportPatterns } from "../plan/exportPatterns";
+import { importPatterns } from "../plan/importPatterns";
+import { Incumbent } from "../plan/incumbent";
+import type { Problem } from "../problem/problem";
+import type { Budget } from "./budget";
+import { SEARCH_CONFIG } from "./config";
+import { isCostOptimal, minimizeCost } from "./minimizeCost";
+import { Random } from "./random";
+import type { SearchContext } from "./searchContext";
+import type { Steps } from "./steps";
+
+const CONFIG = SEARCH_CONFIG.schedule;
+
+/** The initial patterns. They stay the result until the search has a better one. */
+interface Baseline {
+  patterns: Pattern[];
+  materialRevision: number;
+}
+
+/** The whole search for one material, from the first plan to the finished one. */
+export class MaterialSearch {
+  private readonly incumbent: Incumbent;
+  private readonly random: Random;
+  /** A nested search starts and finishes on guillotine cut trees. */
+  private readonly treeCutType: Exclude<CutType, "nested">;
+  private bounds: LowerBounds = { cost: 0, sheetCount: 1 };
+  private baseline: Baseline | null = null;
+  private hasConverged = false;
+
+  constructor(
+    private readonly job: CuttingJob,
+    private readonly problem: Problem,
+    private readonly budget: Budget,
+    seed: number,
+  ) {
+    this.incumbent = new Incumbent(problem);
+    this.random = new Random(seed);
+    this.treeCutType =
+      problem.cutType === "nested" ? "guillotine" : problem.cutType;
+  }
+
+  /** `initialPatterns` must be valid for the job. Those of other materials are ignored. */
+  *buildFirstPlan(initialPatterns: readonly Pattern[]): Steps {
+    const { incumbent } = this;
+    const context = this.getContext(this.treeCutType);
+    const packingsByPattern = importPatterns(this.problem, initialPatterns);
+    if (packingsByPattern.size > 0) {
+      const packings = [...packingsByPattern].flatMap(([{ count }, packing]) =>
+        new Array<Packing>(count).fill(
+          convertToTree(packing, this.treeCutType) ?? packing,
+        ),
+      );
+      incumbent.offerPlan(packings);
+      this.baseline = {
+        patterns: [...packingsByPattern.keys()],
+        materialRevision: incumbent.materialRevision,
+      };
+      incumbent.offerPlan(yield* completePlan(context, packings, 0));
+    }
+    incumbent.offerPlan(yield* completePlan(context, [], 0));
+  }
+
+  *improvePlan(): Steps {
+    this.bounds = yield* computeLowerBounds(this.problem);
+    const context = this.getContext(this.treeCutType);
+    const columnGeneration = new ColumnGeneration(
+      context,
+      createWarmStart(context),
+    );
+    const isNested = this.problem.cutType === "nested";
+    if (
+      this.incumbent.packings.every((packing) => packing instanceof TreePacking)
+    ) {
+      yield* this.minimizeMaterial(
+        context,
+        columnGeneration,
+        isNested ? CONFIG.guillotineShareOfNested : CONFIG.costShare,
+      );
+    }
+    if (isNested) yield* this.searchNestedLayouts(columnGeneration.warmStart);
+    yield* finishPlan(context, this.budget);
+
+    const baselinePatterns = this.getBaselinePatterns();
+    if (!baselinePatterns) return;
+    const patterns = exportPatterns(this.problem, this.incumbent.packings);
+    if ((yield* compareCutPlans(this.job, patterns, baselinePatterns)) < 0)
+      this.baseline = null;
+  }
+
+  getPatterns(): Pattern[] {
+    return (
+      this.getBaselinePatterns() ??
+      exportPatterns(this.problem, this.incumbent.packings)
+    );
+  }
+
+  /** Increases whenever the result of `getPatterns` changes. */
+  getRevision(): number {
+    return this.getBaselinePatterns() ? 0 : this.incumbent.revision;
+  }
+
+  getStopReason(): StopReason {
+    if (isCostOptimal(this.incumbent.score, this.bounds)) return "optimal";
+    return this.hasConverged ? "converged" : "timeout";
+  }
+
+  isSheetCountMinimal(): boolean {
+    return this.incumbent.packings.length <= this.bounds.sheetCount;
+  }
+
+  private getBaselinePatterns(): Pattern[] | null {
+    return this.baseline?.materialRevision === this.incumbent.materialRevision
+      ? this.baseline.patterns
+      : null;
+  }
+
+  private getContext(cutType: CutType): SearchContext {
+    return {
+      problem: { ...this.problem, cutType },
+      random: this.random,
+      incumbent: this.incumbent,
+    };
+  }
+
+  private *minimizeMaterial(
+    context: SearchContext,
+    columnGeneration: ColumnGeneration,
+    budgetShare: number,
+  ): Steps {
+    this.hasConverged = false;
+    this.hasConverged = yield* this.budget.runShare(
+      budgetShare,
+      minimizeCost(context, this.bounds, columnGeneration),
+    );
+    yield* this.budget.runShare(CONFIG.remnantShare, fillRemnants(context));
+  }
+
+  /** Continues without the guillotine constraint, and keeps the result only if it saves material. */
+  private *searchNestedLayouts({ packings: columns, duals }: WarmStart): Steps {
+    const { incumbent } = this;
+    const { packings, materialRevision } = incumbent;
+    const isCrowded = packings.some(
+      (packing) =>
+        packing.listParts().length > SEARCH_CONFIG.nested.maxPartCount,
+    );
+    if (isCrowded || isCostOptimal(incumbent.score, this.bounds)) return;
+
+    const context = this.getContext("nested");
+    const columnGeneration = new ColumnGeneration(context, {
+      packings: columns.map(convertToNested),
+      duals,
+    });
+    incumbent.offerEquivalentPlan(mapDistinct(packings, convertToNested));
+    yield* this.minimizeMaterial(context, columnGeneration, CONFIG.costShare);
+    const hasSavedMaterial = incumbent.materialRevision !== materialRevision;
+    incumbent.offerEquivalentPlan(
+      hasSavedMaterial
+        ? mapDistinct(incumbent.packings, simplifyNested)
+        : packings,
+    );
+  }
+}

@@ -1,0 +1,23 @@
+import type { Incumbent } from "../plan/incumbent";
+import { countInstances, type Problem } from "../problem/problem";
+import { SEARCH_CONFIG } from "./config";
+import type { Random } from "./random";
+
+/** The state that the algorithms of one material share. */
+export interface SearchContext {
+  readonly problem: Problem;
+  readonly random: Random;
+  readonly incumbent: Incumbent;
+}
+
+/** Returns a factor of at most 1 for move counts: a tiny job needs few moves, and a crowded sheet makes them slow. */
+export function getMoveScale({ problem, incumbent }: SearchContext): number {
+  const { typicalPartCount } = SEARCH_CONFIG.schedule;
+  const instanceCount = countInstances(problem);
+  const partsPerSheet = instanceCount / incumbent.packings.length;
+  return Math.min(
+    1,
+    instanceCount / typicalPartCount,
+    typicalPartCount / partsPerSheet,
+  );
+}
