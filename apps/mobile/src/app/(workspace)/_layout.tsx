@@ -22,6 +22,9 @@ export default function WorkspaceLayout(): ReactElement | null {
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="index" options={FADE_OPTIONS} />
         <Stack.Screen name="deleted" options={FADE_OPTIONS} />
+        <Stack.Screen name="materials" options={FADE_OPTIONS} />
+        <Stack.Screen name="team" options={FADE_OPTIONS} />
+        <Stack.Screen name="account" options={FADE_OPTIONS} />
         <Stack.Screen
           name="projects/[projectId]/calculating"
           options={FADE_OPTIONS}
