@@ -44,8 +44,16 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 }));
 
 jest.mock("expo-crypto", () => {
-  const { randomBytes, randomUUID, webcrypto } = require("node:crypto");
+  const {
+    createHash,
+    randomBytes,
+    randomUUID,
+    webcrypto,
+  } = require("node:crypto");
   return {
+    CryptoDigestAlgorithm: { SHA256: "sha256" },
+    digestStringAsync: async (algorithm, text) =>
+      createHash(algorithm).update(text).digest("hex"),
     randomUUID,
     getRandomBytes: (byteCount) => new Uint8Array(randomBytes(byteCount)),
     getRandomValues: (array) => webcrypto.getRandomValues(array),

@@ -5,9 +5,12 @@ import {
   type OAuthProvider,
   type OAuthRequest,
 } from "@sheetwright/core/api/oauth";
-import { hashNonceSecret } from "@sheetwright/core/session/hashNonceSecret";
 import { AuthRequest, makeRedirectUri } from "expo-auth-session";
-import { randomUUID } from "expo-crypto";
+import {
+  CryptoDigestAlgorithm,
+  digestStringAsync,
+  randomUUID,
+} from "expo-crypto";
 import { openAuthSessionAsync } from "expo-web-browser";
 
 /** The `error` values with which Google and Apple report a cancellation. */
@@ -30,7 +33,7 @@ export async function requestIdToken(
     state: buildOAuthState(randomUUID(), returnUrl),
     usePKCE: false,
     extraParams: {
-      nonce: hashNonceSecret(nonceSecret),
+      nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonceSecret),
       response_mode: "form_post",
     },
   });

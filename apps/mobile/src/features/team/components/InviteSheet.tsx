@@ -30,7 +30,7 @@ export function InviteSheet({
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const form = useForm({
     resolver: zodResolver(inviteRequestSchema),
-    defaultValues: { workspaceId, email: "", role: "member" },
+    defaultValues: { workspaceId, email: "", role: "member" as const },
   });
   const { field: roleField } = useController({
     control: form.control,
