@@ -54,19 +54,21 @@ export function listRunRemnants(run: CuttingRun): RunRemnant[] {
   });
 }
 
-/** Claims each remnant of `run` that is still in stock. */
+/** Returns the remnants of `run` that are still in stock. */
+export function listClaimableRemnants(run: CuttingRun): RunRemnant[] {
+  return listRunRemnants(run).filter(
+    ({ remnant }) => isLiveRecord(remnant) && remnant.usedByRunId === null,
+  );
+}
+
 export function buildClaimChanges(run: CuttingRun): RecordChange[] {
-  return listRunRemnants(run)
-    .filter(
-      ({ remnant }) => isLiveRecord(remnant) && remnant.usedByRunId === null,
-    )
-    .map(({ remnant, sheetIndex }) =>
-      buildUpdateChange(REMNANTS, remnant, {
-        usedByProjectId: run.projectId,
-        usedByRunId: run.runId,
-        usedSheetIndex: sheetIndex,
-      }),
-    );
+  return listClaimableRemnants(run).map(({ remnant, sheetIndex }) =>
+    buildUpdateChange(REMNANTS, remnant, {
+      usedByProjectId: run.projectId,
+      usedByRunId: run.runId,
+      usedSheetIndex: sheetIndex,
+    }),
+  );
 }
 
 /** Releases each remnant that `run` has claimed and has no mark on. */

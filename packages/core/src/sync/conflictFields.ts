@@ -18,6 +18,7 @@ export interface ValueFormat {
 type EditableValues = EntityValues<"workspaceSettings"> &
   EntityValues<"project"> &
   EntityValues<"stockSheet"> &
+  EntityValues<"remnant"> &
   Omit<EntityValues<"part">, "qty">;
 
 type FieldText = [
@@ -92,6 +93,11 @@ const FIELD_TEXTS: Partial<Record<string, FieldText>> = {
   pricePerSheet: [
     "Price each",
     ({ pricePerSheet }, format) => formatPrice(pricePerSheet, format),
+  ],
+  location: ["Rack location", ({ location }) => location || EMPTY_TEXT],
+  reservedProjectId: [
+    "Status",
+    ({ reservedProjectId }) => (reservedProjectId ? "Reserved" : "Available"),
   ],
   unit: ["Unit", ({ unit }) => unit],
   cutType: ["Cut type", ({ cutType }) => CUT_TYPE_NAMES[cutType]],

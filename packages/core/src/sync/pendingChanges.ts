@@ -27,6 +27,7 @@ function createCountTitle(noun: string): TitleFormatter {
 const TITLE_FORMATTERS: Record<EntityType, TitleFormatter> = {
   workspaceSettings: () => "Workspace settings changed",
   material: createCountTitle("material"),
+  remnant: createCountTitle("remnant"),
   syncConflict: (_action, recordCount) =>
     `${formatCount(recordCount, "conflict")} resolved`,
   project: (action) => `Project ${action === "added" ? "created" : action}`,
@@ -36,6 +37,10 @@ const TITLE_FORMATTERS: Record<EntityType, TitleFormatter> = {
     action === "added"
       ? formatCount(recordCount, "calculation")
       : createCountTitle("run")(action, recordCount),
+  runProgress: (action) =>
+    action === "deleted" ? "Cutting stopped" : "Cutting started",
+  cutMark: (action, recordCount) =>
+    `${formatCount(recordCount, "cut")} ${action === "deleted" ? "undone" : "marked"}`,
 };
 
 function getAction({
@@ -67,6 +72,8 @@ export function listPendingChanges(
       // The app creates the settings with the first project; the user did not.
       if (action === "added" && entityType === "workspaceSettings") continue;
       if (action === "changed" && addedIds.has(entityId)) continue;
+      // Starting a run sends a create and a restore.
+      if (action === "added" && entityType === "runProgress") continue;
       if (action === "added") addedIds.add(entityId);
 
       const key = `${entityType}/${entityType === "project" ? entityId : parentId}/${action}`;

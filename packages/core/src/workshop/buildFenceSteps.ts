@@ -84,9 +84,7 @@ function replayCuts(layout: ResolvedLayout): {
   const splits = layout.cuts.map((cut) => {
     const cutPosition = getCutPosition(cut, kerf);
     const { axis, position } = cutPosition;
-    const index = leaves.findLastIndex((leaf) =>
-      isDividedBy(leaf, cutPosition),
-    );
+    const index = leaves.findIndex((leaf) => isDividedBy(leaf, cutPosition));
     if (index < 0) {
       throw new RangeError(`Cut ${cut.order} does not run edge to edge`);
     }
@@ -97,7 +95,8 @@ function replayCuts(layout: ResolvedLayout): {
       axis,
     );
     const end = createHalf(piece, getBoxAfter(piece.box, axis, position), axis);
-    leaves.push(end, start);
+    // The next cut usually divides the newest piece, so the search starts there.
+    leaves.unshift(start, end);
     return { cut, axis, piece, start, end };
   });
   return { splits, leaves: new Set(leaves) };

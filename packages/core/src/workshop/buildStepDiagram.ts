@@ -31,8 +31,7 @@ const MIN_TICK_SIZE = 6;
 
 interface StepDiagramOptions {
   sheet: CutSheet;
-  /** Null shows the sheet without a current step. */
-  stepIndex: number | null;
+  stepIndex: number;
   /** Whether each step of `sheet` is done. */
   doneFlags: readonly boolean[];
   unit: LengthUnit;
@@ -118,13 +117,14 @@ function drawOpenCuts(
   };
 }
 
-function drawStep(
+/** Returns the drawing of a sheet at the saw, bottom layer first. */
+export function buildStepDiagram(
   view: DiagramView,
   options: StepDiagramOptions,
-  stepIndex: number,
 ): Primitive[] {
   const { palette } = view;
-  const { sheet, doneFlags, unit } = options;
+  const { sheet, stepIndex, doneFlags, unit } = options;
+  const scene = createScene(view);
   const step = sheet.steps[stepIndex];
   const { piece, fence } = step;
   const { freedPart } = getDiagramColors(palette);
@@ -155,6 +155,9 @@ function drawStep(
   );
 
   return [
+    ...drawHatching(scene),
+    drawTrim(scene),
+    ...drawParts(createPartScene(view, [...current, ...waiting])),
     drawDimming(view, piece),
     ...drawFinishedParts(createPartScene(view, finished)),
     ...drawTintedParts(createPartScene(view, freed), freedPart),
@@ -170,21 +173,5 @@ function drawStep(
     { ...drawSelection(view, piece), strokeWidth: PIECE_STROKE_WIDTH },
     ...(fence ? drawFenceTab(view, fence) : []),
     ...drawNextCut(view, step, stepIndex + 1),
-  ];
-}
-
-/** Returns the drawing of a sheet at the saw, bottom layer first. */
-export function buildStepDiagram(
-  view: DiagramView,
-  options: StepDiagramOptions,
-): Primitive[] {
-  const scene = createScene(view);
-  const { stepIndex } = options;
-  return [
-    ...drawHatching(scene),
-    drawTrim(scene),
-    ...(stepIndex === null
-      ? drawFinishedParts(scene)
-      : [...drawParts(scene), ...drawStep(view, options, stepIndex)]),
   ];
 }

@@ -105,7 +105,7 @@ export function findLastOwnStep(
 ): StepAddress | undefined {
   return findMarkedStep(
     sheets,
-    liveMarks.findLast(({ createdBy }) => createdBy === userId),
+    liveMarks.filter(({ createdBy }) => createdBy === userId).at(-1),
   );
 }
 

@@ -1,6 +1,8 @@
 import { getReusableArea } from "@sheetwright/solver/cutPlan/reusableOffcuts";
 import type { Rectangle } from "@sheetwright/solver/model/layout";
-import { formatCount } from "../units/formatQuantities";
+import { getRemnantCode } from "../remnants/remnantCode";
+import { formatMaterial } from "../units/formatMaterial";
+import type { LengthUnit } from "../units/lengthUnit";
 import type { CutSheet } from "./cutSheets";
 import type { CutStep } from "./cutStep";
 
@@ -21,7 +23,7 @@ export function listFreedReusableOffcuts(
     .filter((offcut) => getReusableArea(offcut) > 0);
 }
 
-/** Names what `step` frees: `C Door`, `C Door + 1 more`, `Edge trim` or `Strip for 4 parts`. */
+/** Names what `step` frees: `C Door`, `C Door + 1 more`, `Edge trim` or `Strip`. */
 export function describeFreedPieces(
   { layout }: CutSheet,
   step: CutStep,
@@ -35,7 +37,16 @@ export function describeFreedPieces(
       : partName;
   }
   if (step.kind === "trim") return "Edge trim";
-  return step.fence?.partCount
-    ? `Strip for ${formatCount(step.fence.partCount, "part")}`
-    : "Offcut";
+  return step.fence?.partCount ? "Strip" : "Offcut";
+}
+
+/** Names the material of `sheet`, after the code if it is a remnant. */
+export function describeSheetStock(
+  { layout }: CutSheet,
+  unit: LengthUnit,
+): string {
+  const material = formatMaterial(layout.stock, unit);
+  return layout.remnantId
+    ? `Remnant ${getRemnantCode(layout.remnantId)} · ${material}`
+    : material;
 }

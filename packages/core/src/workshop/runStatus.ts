@@ -1,17 +1,58 @@
+import {
+  getCutMarkCollection,
+  getRunProgressCollection,
+} from "../records/collections";
 import type { CutMark } from "../records/cutMark";
+import type { OutboxEntry } from "../records/operation";
+import type { Project } from "../records/project";
+import { isLiveRecord } from "../records/recordMetadata";
+import type { RecordStore } from "../records/recordStore";
 import type { RunProgress } from "../records/runProgress";
 import { countDoneCuts, indexDoneCuts } from "./cutProgress";
 
 export type RunStatus = "draft" | "in_workshop" | "completed";
 
-/** Without `liveMarks` it relies on the server's count, which lacks the changes that this device has not sent. */
+/** Returns whether the server's `doneCutCount` of `runId` lacks changes of this device. */
+export function hasUnsentMarks(
+  outbox: readonly OutboxEntry[],
+  runId: string,
+): boolean {
+  return outbox.some(({ operations }) =>
+    operations.some(
+      ({ entityType, parentId }) =>
+        entityType === "cutMark" && parentId === runId,
+    ),
+  );
+}
+
+/** Counts `marks` if they are given, and otherwise relies on the server's count. */
 export function getRunStatus(
-  liveProgress: RunProgress | undefined,
-  liveMarks?: readonly CutMark[],
+  progress: RunProgress | undefined,
+  marks?: readonly CutMark[],
 ): RunStatus {
-  if (!liveProgress) return "draft";
-  const doneCutCount = liveMarks
-    ? countDoneCuts(indexDoneCuts(liveMarks))
-    : liveProgress.doneCutCount;
-  return doneCutCount >= liveProgress.cutCount ? "completed" : "in_workshop";
+  if (!progress || !isLiveRecord(progress)) return "draft";
+  const doneCutCount = marks
+    ? countDoneCuts(indexDoneCuts(marks.filter(isLiveRecord)))
+    : progress.doneCutCount;
+  return doneCutCount >= progress.cutCount ? "completed" : "in_workshop";
+}
+
+/** Resolves to the runs of `projects` that are started and not completed. */
+export async function loadRunsInWorkshop(
+  store: RecordStore,
+  projects: readonly Project[],
+): Promise<{ project: Project; runId: string }[]> {
+  const runs = [];
+  for (const project of projects) {
+    for (const progress of await store.loadRecords(
+      getRunProgressCollection(project.id),
+    )) {
+      const marks = hasUnsentMarks(store.state.getState().outbox, progress.id)
+        ? await store.loadRecords(getCutMarkCollection(progress.id))
+        : undefined;
+      if (getRunStatus(progress, marks) === "in_workshop")
+        runs.push({ project, runId: progress.id });
+    }
+  }
+  return runs;
 }

@@ -21,6 +21,7 @@ export default function WorkspaceLayout(): ReactElement | null {
     <RecordStoreContext key={store.instanceId} value={store}>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="index" options={FADE_OPTIONS} />
+        <Stack.Screen name="remnants" options={FADE_OPTIONS} />
         <Stack.Screen name="deleted" options={FADE_OPTIONS} />
         <Stack.Screen name="materials" options={FADE_OPTIONS} />
         <Stack.Screen name="team" options={FADE_OPTIONS} />

@@ -2,6 +2,7 @@ import type { Project } from "@sheetwright/core/records/project";
 import type { Run } from "@sheetwright/core/records/run";
 import type { RunContent } from "@sheetwright/core/records/runContent";
 import type { RunFigures } from "@sheetwright/core/runs/runFigures";
+import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import type { MissingSheets } from "./hooks/useMissingSheets";
 
 /** Everything that Result shows about a whole run. */
@@ -11,6 +12,8 @@ export interface RunResult {
   content: RunContent;
   figures: RunFigures;
   missingSheets: MissingSheets | undefined;
+  /** Undefined while its marks and remnants load. */
+  cuttingRun: CuttingRun | undefined;
   /** True when the project's inputs differ from the run's. */
   isOutOfDate: boolean;
 }

@@ -1,6 +1,10 @@
-import { WORKSPACE_SETTINGS } from "@sheetwright/core/records/collections";
+import {
+  REMNANTS,
+  WORKSPACE_SETTINGS,
+} from "@sheetwright/core/records/collections";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import type { RunContent } from "@sheetwright/core/records/runContent";
+import { canUseRemnant } from "@sheetwright/core/remnants/remnantStatus";
 import { buildJob } from "@sheetwright/core/runs/buildJob";
 import { buildRunContent } from "@sheetwright/core/runs/buildRunContent";
 import { buildSnapshot } from "@sheetwright/core/runs/buildSnapshot";
@@ -41,9 +45,11 @@ export async function solveProject(
   signal: AbortSignal,
 ): Promise<UnsavedRun> {
   const settings = await store.loadRecords(WORKSPACE_SETTINGS);
+  const remnants = await store.loadRecords(REMNANTS);
   const snapshot = buildSnapshot(
     details,
     settings.at(0)?.currency ?? getDeviceCurrency(),
+    remnants.filter((remnant) => canUseRemnant(remnant, details.project.id)),
   );
   const job = buildJob(snapshot);
   const previousContent = await readUnchangedRun(store, details);

@@ -3,10 +3,11 @@ import {
   checkProject,
 } from "@sheetwright/core/checks/checkProject";
 import { describeBlocker } from "@sheetwright/core/checks/describeProblems";
+import type { Remnant } from "@sheetwright/core/records/remnant";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { router } from "expo-router";
 import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { BackButton } from "@/components/BackButton";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
@@ -14,6 +15,7 @@ import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { getEditorRoute } from "@/features/projects/projectRoutes";
+import { useUsableRemnants } from "@/features/remnants/hooks/useUsableRemnants";
 import {
   type ProjectDetails,
   useProjectDetails,
@@ -45,14 +47,15 @@ function BlockedState({
 
 function ProjectCalculation({
   initialDetails,
+  initialRemnants,
 }: {
   initialDetails: ProjectDetails;
+  initialRemnants: Remnant[];
 }): ReactElement {
   // Later changes to the project, such as the new run itself, must not restart the search.
   const [details] = useState(initialDetails);
-  const { blocker, instanceCount } = useMemo(
-    () => checkProject(details),
-    [details],
+  const [{ blocker, instanceCount }] = useState(() =>
+    checkProject(details, initialRemnants),
   );
   const { id, name } = details.project;
 
@@ -79,6 +82,14 @@ export function CalculatingScreen({
   projectId: string;
 }): ReactElement {
   const query = useProjectDetails(projectId);
+  const remnants = useUsableRemnants(projectId);
   if (!query.data) return <ProjectFallbackScreen query={query} />;
-  return <ProjectCalculation key={projectId} initialDetails={query.data} />;
+  if (!remnants.data) return <ProjectFallbackScreen query={remnants} />;
+  return (
+    <ProjectCalculation
+      key={projectId}
+      initialDetails={query.data}
+      initialRemnants={remnants.data}
+    />
+  );
 }

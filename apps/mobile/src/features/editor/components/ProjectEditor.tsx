@@ -4,6 +4,7 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { Screen } from "@/components/Screen";
+import { useUsableRemnants } from "@/features/remnants/hooks/useUsableRemnants";
 import type { ProjectDetails } from "@/records/useProjectDetails";
 import type { EditorForm } from "../editorForm";
 import { CalculateBar } from "./CalculateBar";
@@ -25,7 +26,11 @@ export function ProjectEditor({
   );
   const [openForm, setOpenForm] = useState<EditorForm | null>(null);
   const partListRef = useRef<FlashListRef<PartListItem>>(null);
-  const check = useMemo(() => checkProject(details), [details]);
+  const { data: remnants } = useUsableRemnants(details.project.id);
+  const check = useMemo(
+    () => checkProject(details, remnants),
+    [details, remnants],
+  );
 
   function showBlocker(): void {
     const kind = check.blocker?.kind;

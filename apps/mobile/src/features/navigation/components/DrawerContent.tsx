@@ -8,6 +8,7 @@ import { Wordmark } from "@/features/navigation/components/Wordmark";
 import { useDrawerEntries } from "@/features/navigation/hooks/useDrawerEntries";
 import { DrawerSyncLine } from "@/features/sync/components/DrawerSyncLine";
 import { WorkspaceCard } from "@/features/team/components/WorkspaceCard";
+import { ContinueCutting } from "@/features/workshop/components/ContinueCutting";
 
 /** Keeps Projects at the bottom of the stack and at most one other section above it. */
 function navigateToSection(path: string, currentPath: string): void {
@@ -48,6 +49,7 @@ export function DrawerContent({
             onPress={() => openSection(path)}
           />
         ))}
+        <ContinueCutting onNavigate={onNavigate} />
       </View>
       <DrawerLink
         label="Account"

@@ -1,4 +1,9 @@
-import { MATERIALS, PROJECTS } from "@sheetwright/core/records/collections";
+import {
+  MATERIALS,
+  PROJECTS,
+  REMNANTS,
+} from "@sheetwright/core/records/collections";
+import { ExcludeSquareIcon } from "phosphor-react-native/src/icons/ExcludeSquare";
 import { FolderSimpleIcon } from "phosphor-react-native/src/icons/FolderSimple";
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
@@ -17,6 +22,9 @@ interface DrawerEntry {
 export function useDrawerEntries(): DrawerEntry[] {
   const projectCount = useRecords(PROJECTS).data?.length;
   const materialCount = useRecords(MATERIALS).data?.length;
+  const remnantCount = useRecords(REMNANTS).data?.filter(
+    ({ usedByRunId }) => usedByRunId === null,
+  ).length;
   const deletedCount = useRestorableProjects().data?.length;
 
   return [
@@ -25,6 +33,12 @@ export function useDrawerEntries(): DrawerEntry[] {
       label: "Projects",
       icon: FolderSimpleIcon,
       count: projectCount,
+    },
+    {
+      path: "/remnants",
+      label: "Remnants",
+      icon: ExcludeSquareIcon,
+      count: remnantCount,
     },
     {
       path: "/materials",

@@ -1,11 +1,11 @@
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
-import { CircleDashedIcon } from "phosphor-react-native/src/icons/CircleDashed";
 import { LightningSlashIcon } from "phosphor-react-native/src/icons/LightningSlash";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
 import type { ReactElement } from "react";
 import { Badge } from "@/components/Badge";
+import { RunStatusBadge } from "@/features/workshop/components/RunStatusBadge";
 import type { ProjectDetails } from "@/records/useProjectDetails";
 
 interface ProjectBadgeProps {
@@ -45,5 +45,5 @@ export function ProjectBadge({
       />
     );
   }
-  return <Badge icon={CircleDashedIcon} label="Draft" />;
+  return <RunStatusBadge projectId={details.project.id} runId={latestRun.id} />;
 }

@@ -11,6 +11,7 @@ import { SkeletonRows } from "@/components/SkeletonRows";
 import { useAccount } from "@/features/auth/hooks/useSession";
 import { DiagramScreenBody } from "@/features/diagram/components/DiagramScreenBody";
 import { getCalculatingRoute } from "@/features/projects/projectRoutes";
+import { useCuttingRun } from "@/features/workshop/hooks/useCuttingRun";
 import { describeError } from "@/lib/describeError";
 import type { ProjectDetails } from "@/records/useProjectDetails";
 import { useRunContent } from "@/records/useRunContent";
@@ -32,8 +33,17 @@ function LoadedResult({
 }: ResultBodyProps & { content: RunContent }): ReactElement {
   const figures = useMemo(() => computeRunFigures(content), [content]);
   const missingSheets = useMissingSheets(run.id, content);
+  const cuttingRun = useCuttingRun(project.id, run.id).data ?? undefined;
   const isOutOfDate = run.inputsHash !== inputsHash;
-  const result = { project, run, content, figures, missingSheets, isOutOfDate };
+  const result = {
+    project,
+    run,
+    content,
+    figures,
+    missingSheets,
+    cuttingRun,
+    isOutOfDate,
+  };
   const isProvenMinimal =
     run.isSheetCountMinimal && figures.unplacedCount === 0;
 
@@ -43,7 +53,11 @@ function LoadedResult({
       actions={<ResultActions result={result} />}
       panelBadge={isProvenMinimal && <FewestSheetsBadge />}
     >
-      <ResultSheets content={content} unit={project.unit} />
+      <ResultSheets
+        content={content}
+        cuttingRun={cuttingRun}
+        unit={project.unit}
+      />
     </DiagramScreenBody>
   );
 }

@@ -4,12 +4,14 @@ import { formatSheetName } from "@sheetwright/core/runs/formatFigures";
 import { countSheetParts } from "@sheetwright/core/runs/partCounts";
 import { resolveLayouts } from "@sheetwright/core/runs/resolveLayouts";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { type ReactElement, useMemo, useState } from "react";
 import { Badge } from "@/components/Badge";
 import { BottomSheet } from "@/components/BottomSheet";
 import { SheetTabs } from "@/features/diagram/components/SheetTabs";
 import { SheetView } from "@/features/diagram/components/SheetView";
 import { ZoomableDiagram } from "@/features/diagram/components/ZoomableDiagram";
+import { LayoutOffcuts } from "@/features/remnants/components/LayoutOffcuts";
 import { playHaptic } from "@/lib/haptics";
 import { PartCountList } from "./PartCountList";
 import { SheetFigures } from "./SheetFigures";
@@ -18,15 +20,18 @@ import { TargetDetailsSheet } from "./TargetDetailsSheet";
 /** The sheet tabs and the selected sheet, with its part list and its part and offcut details. */
 export function ResultSheets({
   content,
+  cuttingRun,
   unit,
 }: {
   content: RunContent;
+  cuttingRun: CuttingRun | undefined;
   unit: LengthUnit;
 }): ReactElement | null {
   const layouts = useMemo(() => resolveLayouts(content), [content]);
   const [layoutIndex, setLayoutIndex] = useState(0);
   const [target, setTarget] = useState<DiagramTarget | null>(null);
   const [isPartListOpen, setIsPartListOpen] = useState(false);
+  const [isOffcutListOpen, setIsOffcutListOpen] = useState(false);
   const layout = layouts.at(layoutIndex);
   if (!layout) return null;
 
@@ -61,6 +66,10 @@ export function ResultSheets({
             layout={layout}
             unit={unit}
             isBeside={isBeside}
+            remnantLocation={
+              cuttingRun?.remnantsById.get(layout.remnantId ?? "")?.location
+            }
+            onOpenOffcutList={() => setIsOffcutListOpen(true)}
             onOpenPartList={() => setIsPartListOpen(true)}
           />
         )}
@@ -68,10 +77,21 @@ export function ResultSheets({
       {target && (
         <TargetDetailsSheet
           target={target}
+          cuttingRun={cuttingRun}
           layout={layout}
           unit={unit}
           onClose={() => setTarget(null)}
         />
+      )}
+      {isOffcutListOpen && cuttingRun && (
+        <BottomSheet
+          visible
+          onClose={() => setIsOffcutListOpen(false)}
+          title="Keep offcuts"
+          accessory={<Badge label={formatSheetName(layout)} />}
+        >
+          <LayoutOffcuts run={cuttingRun} layout={layout} unit={unit} />
+        </BottomSheet>
       )}
       {isPartListOpen && (
         <BottomSheet

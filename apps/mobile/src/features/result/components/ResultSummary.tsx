@@ -10,6 +10,7 @@ import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Metric } from "@/components/Metric";
 import { useHasSidePanel } from "@/features/diagram/hooks/useHasSidePanel";
+import { RemnantProblemNotice } from "@/features/remnants/components/RemnantProblemNotice";
 import type { RunResult } from "../runResult";
 import { RunStatusNotice } from "./RunStatusNotice";
 import { SheetsTotal } from "./SheetsTotal";
@@ -72,6 +73,7 @@ export function ResultSummary({ result }: { result: RunResult }): ReactElement {
       {result.figures.unplacedCount > 0 && (
         <UnplacedPartsNotice result={result} />
       )}
+      {result.cuttingRun && <RemnantProblemNotice run={result.cuttingRun} />}
       <RunStatusNotice result={result} />
     </View>
   );

@@ -1,3 +1,4 @@
+import { describeRemnantLocation } from "@sheetwright/core/remnants/remnantCode";
 import { describeThicknessAndKerf } from "@sheetwright/core/runs/describeStock";
 import {
   getCutLengthMeasure,
@@ -22,13 +23,16 @@ interface SheetFiguresProps {
   layout: ResolvedLayout;
   unit: LengthUnit;
   isBeside: boolean;
+  remnantLocation?: string;
   onOpenPartList: () => void;
+  onOpenOffcutList: () => void;
 }
 
 function StockHeading({
   layout,
   unit,
   isBeside,
+  remnantLocation = "",
 }: SheetFiguresProps): ReactElement {
   return (
     <View className={isBeside ? "gap-1.5" : "flex-1 flex-row gap-2"}>
@@ -45,7 +49,15 @@ function StockHeading({
         </Text>
       </View>
       {layout.remnantId !== null && (
-        <Badge tone="success" icon={RecycleIcon} label="Remnant" />
+        <Badge
+          tone="success"
+          icon={RecycleIcon}
+          label={describeRemnantLocation({
+            id: layout.remnantId,
+            location: remnantLocation,
+          })}
+          className="shrink"
+        />
       )}
       {layout.count > 1 && (
         <Badge
@@ -60,15 +72,24 @@ function StockHeading({
 
 /** The material, the figures and the legend of one physical sheet. */
 export function SheetFigures(props: SheetFiguresProps): ReactElement {
-  const { layout, unit, isBeside, onOpenPartList } = props;
+  const { layout, unit, isBeside, onOpenPartList, onOpenOffcutList } = props;
   const figures = useMemo(() => computeSheetFigures(layout), [layout]);
-  const partListButton = (
-    <Button
-      variant="secondary"
-      size="compact"
-      label="Part list"
-      onPress={onOpenPartList}
-    />
+  const buttonProps = {
+    variant: "secondary",
+    size: "compact",
+    className: isBeside ? "px-1" : "px-2.5",
+  } as const;
+  const buttons = (
+    <View className={isBeside ? "flex-col gap-2" : "flex-row gap-1.5"}>
+      {figures.reusableOffcutCount > 0 && (
+        <Button
+          {...buttonProps}
+          label="Keep offcuts"
+          onPress={onOpenOffcutList}
+        />
+      )}
+      <Button {...buttonProps} label="Part list" onPress={onOpenPartList} />
+    </View>
   );
 
   return (
@@ -76,7 +97,7 @@ export function SheetFigures(props: SheetFiguresProps): ReactElement {
       <View className="gap-3">
         <View className={isBeside ? "flex-col" : "flex-row items-center gap-3"}>
           <StockHeading {...props} />
-          {!isBeside && partListButton}
+          {!isBeside && buttons}
         </View>
         <FigureGrid
           isBeside={isBeside}
@@ -88,7 +109,7 @@ export function SheetFigures(props: SheetFiguresProps): ReactElement {
             "Usable offcuts": figures.reusableOffcutCount,
           }}
         />
-        {isBeside && partListButton}
+        {isBeside && buttons}
       </View>
       <DiagramLegend layout={layout} unit={unit} isBeside={isBeside} />
     </>

@@ -14,6 +14,7 @@ import { formatLength, formatSize } from "@sheetwright/core/units/formatLength";
 import { formatMaterial } from "@sheetwright/core/units/formatMaterial";
 import { formatInteger } from "@sheetwright/core/units/formatQuantities";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import {
   getReusableArea,
   MIN_REUSABLE_OFFCUT_MM,
@@ -27,9 +28,11 @@ import { ListSection } from "@/components/ListSection";
 import { Metric } from "@/components/Metric";
 import { Text } from "@/components/Text";
 import { PartGlyph } from "@/features/editor/components/parts/PartGlyph";
+import { LayoutOffcuts } from "@/features/remnants/components/LayoutOffcuts";
 
 interface DetailsProps {
   layout: ResolvedLayout;
+  cuttingRun: CuttingRun | undefined;
   unit: LengthUnit;
   onClose: () => void;
 }
@@ -119,10 +122,12 @@ function PartDetailsSheet({
 
 function OffcutDetailsSheet({
   bounds,
-  layout: { stock },
+  layout,
+  cuttingRun,
   unit,
   onClose,
 }: DetailsProps & { bounds: Rectangle }): ReactElement {
+  const { stock, offcuts } = layout;
   const isReusable = getReusableArea(bounds) > 0;
   const minSize = formatSize(
     MIN_REUSABLE_OFFCUT_MM,
@@ -161,6 +166,14 @@ function OffcutDetailsSheet({
           }}
         />
       </ListSection>
+      {isReusable && cuttingRun && (
+        <LayoutOffcuts
+          run={cuttingRun}
+          layout={layout}
+          unit={unit}
+          offcutIndex={offcuts.indexOf(bounds)}
+        />
+      )}
     </BottomSheet>
   );
 }

@@ -2,6 +2,8 @@ import type { EntityType } from "@sheetwright/core/records/entities";
 import type { PendingChange } from "@sheetwright/core/sync/pendingChanges";
 import { formatDay } from "@sheetwright/core/text/formatDate";
 import { isToday } from "date-fns/isToday";
+import { CheckSquareIcon } from "phosphor-react-native/src/icons/CheckSquare";
+import { ExcludeSquareIcon } from "phosphor-react-native/src/icons/ExcludeSquare";
 import { FolderSimpleIcon } from "phosphor-react-native/src/icons/FolderSimple";
 import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
@@ -17,6 +19,9 @@ const ENTITY_ICONS: Partial<Record<EntityType, IconComponent>> = {
   material: StackIcon,
   stockSheet: StackIcon,
   run: LightningIcon,
+  runProgress: CheckSquareIcon,
+  cutMark: CheckSquareIcon,
+  remnant: ExcludeSquareIcon,
 };
 
 function formatChangeTime(timestamp: string): string {

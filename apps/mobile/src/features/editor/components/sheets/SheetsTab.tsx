@@ -13,6 +13,7 @@ import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { InlineError } from "@/components/InlineError";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
+import { ProjectRemnantsSection } from "@/features/remnants/components/ProjectRemnantsSection";
 import type { EditorForm } from "../../editorForm";
 import { SheetDrawing } from "./SheetDrawing";
 import { StockSheetCard } from "./StockSheetCard";
@@ -84,6 +85,7 @@ export function SheetsTab({
           </View>
         );
       })}
+      <ProjectRemnantsSection project={project} sheets={sheets} />
       {parts.length === 0 && (
         <Button
           label="Continue to parts"

@@ -1,0 +1,60 @@
+import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
+import { sumAreasMm2 } from "@sheetwright/core/remnants/groupRemnants";
+import {
+  formatMeasure,
+  getAreaMeasure,
+} from "@sheetwright/core/runs/formatFigures";
+import { formatCount } from "@sheetwright/core/units/formatQuantities";
+import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
+import { router } from "expo-router";
+import { ExcludeSquareIcon } from "phosphor-react-native/src/icons/ExcludeSquare";
+import type { ReactElement } from "react";
+import { ListRow } from "@/components/ListRow";
+import { ListSection } from "@/components/ListSection";
+import { useUsableRemnants } from "../hooks/useUsableRemnants";
+
+/** The editor's summary of the remnants that match a project's sheets. */
+export function ProjectRemnantsSection({
+  project,
+  sheets,
+}: Omit<ProjectInputs, "parts">): ReactElement {
+  const { data: usableRemnants = [] } = useUsableRemnants(project.id);
+  const materialKeys = new Set(sheets.map(getMaterialKey));
+  const remnants = usableRemnants.filter((remnant) =>
+    materialKeys.has(getMaterialKey(remnant)),
+  );
+  const area = formatMeasure(
+    getAreaMeasure(sumAreasMm2(remnants), project.unit),
+  );
+  const texts =
+    remnants.length === 0
+      ? {
+          title: "None match these materials",
+          subtitle: "Offcuts you keep are used first next time",
+        }
+      : {
+          title: `${formatCount(remnants.length, "matching remnant")} · ${area}`,
+          subtitle: "Used before new sheets",
+        };
+
+  return (
+    <ListSection title="Remnants" className="mt-2">
+      <ListRow
+        icon={ExcludeSquareIcon}
+        title={texts.title}
+        subtitle={
+          project.useRemnants
+            ? texts.subtitle
+            : "Remnants are turned off in Settings"
+        }
+        chevron
+        onPress={() =>
+          router.navigate({
+            pathname: "/remnants",
+            params: { unit: project.unit },
+          })
+        }
+      />
+    </ListSection>
+  );
+}

@@ -1,0 +1,168 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { formatLengthText } from "@sheetwright/core/editor/fieldText";
+import { buildUpdateChange } from "@sheetwright/core/records/changes";
+import { REMNANTS } from "@sheetwright/core/records/collections";
+import type { RecordChange } from "@sheetwright/core/records/operation";
+import type { Remnant } from "@sheetwright/core/records/remnant";
+import { getRemnantCode } from "@sheetwright/core/remnants/remnantCode";
+import {
+  buildAddRemnantChange,
+  createRemnantFormSchema,
+  getRemnantFormValues,
+  type RemnantDraft,
+} from "@sheetwright/core/remnants/remnantForm";
+import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { CheckIcon } from "phosphor-react-native/src/icons/Check";
+import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import { type ReactElement, useState } from "react";
+import { useController, useForm } from "react-hook-form";
+import { View } from "react-native";
+import { DimensionFieldRow } from "@/components/DimensionFieldRow";
+import { KeypadSheet } from "@/components/KeypadSheet";
+import { SelectField } from "@/components/SelectField";
+import { showToast } from "@/components/showToast";
+import { TextField } from "@/components/TextField";
+import { useDimensionKeypad } from "@/components/useDimensionKeypad";
+import { deleteWithUndo } from "@/features/editor/actions/deleteWithUndo";
+import { RecordActions } from "@/features/editor/components/RecordActions";
+import { GRAIN_OPTIONS } from "@/features/editor/components/sheets/grainOptions";
+import { runUserAction } from "@/lib/runUserAction";
+import { useRecordStore } from "@/records/recordStoreContext";
+import type { KnownMaterial } from "../hooks/useKnownMaterials";
+import { MaterialChips } from "./MaterialChips";
+import { ReservationField } from "./ReservationField";
+
+interface RemnantFormProps {
+  /** Undefined adds a remnant. */
+  remnant: Remnant | undefined;
+  unit: LengthUnit;
+  onAdded: () => void;
+  onClose: () => void;
+}
+
+export function RemnantForm({
+  remnant,
+  unit,
+  onAdded,
+  onClose,
+}: RemnantFormProps): ReactElement {
+  const store = useRecordStore();
+  // Materials match on the exact thickness, which `unit` may be unable to show.
+  const [thicknessMm, setThicknessMm] = useState(remnant?.thicknessMm);
+  const form = useForm({
+    defaultValues: getRemnantFormValues(remnant, unit),
+    resolver: zodResolver(
+      createRemnantFormSchema({ ...remnant, thicknessMm }, unit),
+    ),
+  });
+  const { control } = form;
+  const material = useController({ control, name: "material" });
+  const grain = useController({ control, name: "grain" });
+  const location = useController({ control, name: "location" });
+  const reservation = useController({ control, name: "reservedProjectId" });
+  const keypad = useDimensionKeypad(
+    form,
+    {
+      lengthMm: { label: "Length", format: unit },
+      widthMm: { label: "Width", format: unit },
+      thicknessMm: {
+        label: "Thickness",
+        format: unit,
+        placeholder: "Optional",
+      },
+    },
+    (draft) =>
+      remnant
+        ? saveChange(buildUpdateChange(REMNANTS, remnant, draft))
+        : addRemnant(draft),
+  );
+
+  async function saveChange(change: RecordChange): Promise<boolean> {
+    const isSaved = await runUserAction(() => store.commitChanges([change]));
+    if (isSaved) onClose();
+    return isSaved;
+  }
+
+  async function addRemnant(draft: RemnantDraft): Promise<void> {
+    const remnantId = store.createId();
+    if (!(await saveChange(buildAddRemnantChange(remnantId, draft)))) return;
+    showToast(`Added. Write ${getRemnantCode(remnantId)} on the piece.`);
+    onAdded();
+  }
+
+  async function deleteRemnant(record: Remnant): Promise<void> {
+    if (await deleteWithUndo(store, REMNANTS, record, "Remnant deleted"))
+      onClose();
+  }
+
+  function selectMaterial(source: KnownMaterial): void {
+    material.field.onChange(source.material);
+    grain.field.onChange(source.grain === "none" ? "none" : "length");
+    form.setValue("thicknessMm", formatLengthText(source.thicknessMm, unit), {
+      shouldDirty: true,
+    });
+    setThicknessMm(source.thicknessMm);
+  }
+
+  return (
+    <KeypadSheet
+      title={remnant ? `Remnant ${getRemnantCode(remnant.id)}` : "Add remnant"}
+      submitLabel={remnant ? "Save" : "Add"}
+      submitIcon={remnant ? CheckIcon : PlusIcon}
+      keypad={keypad}
+      hasUnsavedChanges={form.formState.isDirty}
+      onClose={onClose}
+    >
+      <MaterialChips
+        material={material.field.value}
+        thicknessText={keypad.getText("thicknessMm")}
+        unit={unit}
+        onSelect={selectMaterial}
+      />
+      <View className="flex-row gap-2">
+        <TextField
+          label="Material"
+          placeholder="As on your sheets"
+          value={material.field.value}
+          onChangeText={material.field.onChange}
+          error={material.fieldState.error?.message}
+          className="flex-1"
+          {...keypad.textFieldProps}
+        />
+        <SelectField
+          label="Grain"
+          options={GRAIN_OPTIONS}
+          value={grain.field.value}
+          onChange={grain.field.onChange}
+          className="w-[130px]"
+        />
+      </View>
+      <DimensionFieldRow
+        keypad={keypad}
+        names={["lengthMm", "widthMm", "thicknessMm"]}
+      />
+      <View className="flex-row gap-2">
+        <TextField
+          label="Rack location"
+          placeholder="Optional"
+          value={location.field.value}
+          onChangeText={location.field.onChange}
+          error={location.fieldState.error?.message}
+          className="flex-1"
+          {...keypad.textFieldProps}
+        />
+        <ReservationField
+          isUsed={Boolean(remnant?.usedByRunId)}
+          projectId={reservation.field.value}
+          onChange={reservation.field.onChange}
+        />
+      </View>
+      {remnant && (
+        <RecordActions
+          onDuplicate={form.handleSubmit(addRemnant)}
+          onDelete={() => deleteRemnant(remnant)}
+        />
+      )}
+    </KeypadSheet>
+  );
+}

@@ -1,0 +1,70 @@
+import { getRemnantCode } from "@sheetwright/core/remnants/remnantCode";
+import {
+  listRunRemnants,
+  type RemnantProblem,
+  type RunRemnant,
+} from "@sheetwright/core/remnants/runRemnants";
+import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { Banner } from "@/components/Banner";
+import { getCalculatingRoute } from "@/features/projects/projectRoutes";
+import { useRunReference } from "../hooks/useRunReference";
+
+interface ProblemBannerProps extends RunRemnant {
+  projectId: string;
+  problem: RemnantProblem;
+}
+
+function ProblemBanner({
+  projectId,
+  remnant,
+  sheetIndex,
+  problem,
+}: ProblemBannerProps): ReactElement {
+  const otherProjectId =
+    remnant.usedByProjectId ?? remnant.reservedProjectId ?? projectId;
+  const { projectName, runNumber } = useRunReference(
+    otherProjectId,
+    remnant.usedByRunId,
+  );
+  const runName = runNumber === undefined ? "a run" : `run ${runNumber}`;
+  const predicates: Record<RemnantProblem, string> = {
+    used: `was used by ${runName}${otherProjectId === projectId ? "" : ` of ${projectName}`}`,
+    deleted: "was deleted",
+    reserved: `is reserved for ${projectName}`,
+    changed: "was changed",
+  };
+
+  return (
+    <Banner
+      tone="warning"
+      title={`This remnant ${predicates[problem]}`}
+      message={`Sheet ${sheetIndex + 1} · ${getRemnantCode(remnant.id)}`}
+      action={{
+        label: "Recalculate",
+        onPress: () => router.replace(getCalculatingRoute(projectId)),
+      }}
+      className="py-2"
+    />
+  );
+}
+
+/** Warns about the first remnant of `run` that is no longer in the library as it was calculated. */
+export function RemnantProblemNotice({
+  run,
+}: {
+  run: CuttingRun;
+}): ReactElement | null {
+  const runRemnant = listRunRemnants(run).find(
+    ({ problem }) => problem !== null,
+  );
+  if (!runRemnant?.problem) return null;
+  return (
+    <ProblemBanner
+      {...runRemnant}
+      problem={runRemnant.problem}
+      projectId={run.projectId}
+    />
+  );
+}

@@ -1,0 +1,101 @@
+import { buildCancelChanges } from "@sheetwright/core/workshop/workshopChanges";
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { BottomSheet } from "@/components/BottomSheet";
+import { Button } from "@/components/Button";
+import { ConfirmDialog } from "@/components/ConfirmDialog";
+import { runUserAction } from "@/lib/runUserAction";
+import { useRecordStore } from "@/records/recordStoreContext";
+import { closeWorkshop } from "../closeWorkshop";
+import { CutListRow } from "./CutListRow";
+import { CutSheetTabs } from "./CutSheetTabs";
+import type { WorkshopProps } from "./types";
+
+const LIST_HEIGHT_RATIO = 0.55;
+/** The done rows that stay visible above the current one. */
+const CONTEXT_ROW_COUNT = 2;
+
+/** The sheets of the run and the cuts of the current one. Selecting either jumps to it. */
+export function CutListSheet({
+  workshop,
+  unit,
+  onClose,
+}: WorkshopProps & { onClose: () => void }): ReactElement {
+  const { run, sheet, doneFlags, stepIndex, moveCursor } = workshop;
+  const { sheetIndex } = sheet;
+  const store = useRecordStore();
+  const { height } = useWindowDimensions();
+  const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
+
+  function selectStep(index: number): void {
+    moveCursor({ sheetIndex, stepIndex: index, isPinned: doneFlags[index] });
+    onClose();
+  }
+
+  async function cancelRun(): Promise<void> {
+    if (
+      !(await runUserAction(() =>
+        store.commitChanges(buildCancelChanges(run, new Date())),
+      ))
+    )
+      return;
+    onClose();
+    closeWorkshop(run);
+  }
+
+  return (
+    <>
+      <BottomSheet
+        visible
+        onClose={onClose}
+        title="Sheets and cuts"
+        scrollable={false}
+        contentClassName="gap-3 p-0 pt-1"
+        footerClassName="border-gray-4 border-t py-1"
+        footer={
+          run.progress && (
+            <Button
+              label="Stop cutting"
+              variant="destructiveText"
+              onPress={() => setIsConfirmingCancel(true)}
+            />
+          )
+        }
+      >
+        <CutSheetTabs workshop={workshop} />
+        <View
+          className="border-gray-4 bg-card shrink border-t"
+          style={{ height: height * LIST_HEIGHT_RATIO }}
+        >
+          <FlashList
+            key={sheetIndex}
+            data={sheet.steps}
+            initialScrollIndex={Math.max(
+              0,
+              (stepIndex ?? 0) - CONTEXT_ROW_COUNT,
+            )}
+            renderItem={({ index }) => (
+              <CutListRow
+                workshop={workshop}
+                stepIndex={index}
+                unit={unit}
+                onPress={() => selectStep(index)}
+              />
+            )}
+          />
+        </View>
+      </BottomSheet>
+      <ConfirmDialog
+        visible={isConfirmingCancel}
+        onClose={() => setIsConfirmingCancel(false)}
+        title="Stop cutting this job?"
+        message="It becomes a draft again, and remnants that you have not cut go back to the library. Marked cuts stay marked."
+        confirmLabel="Stop cutting"
+        cancelLabel="Keep cutting"
+        destructive
+        onConfirm={cancelRun}
+      />
+    </>
+  );
+}

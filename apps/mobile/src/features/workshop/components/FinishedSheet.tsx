@@ -1,0 +1,69 @@
+import { formatCount } from "@sheetwright/core/units/formatQuantities";
+import { isSheetFinished } from "@sheetwright/core/workshop/cutProgress";
+import { sumBy } from "@sheetwright/solver/collections";
+import { CheckIcon } from "phosphor-react-native/src/icons/Check";
+import { FlagCheckeredIcon } from "phosphor-react-native/src/icons/FlagCheckered";
+import type { ReactElement } from "react";
+import { ScrollView, View } from "react-native";
+import Animated, { FadeIn } from "react-native-reanimated";
+import { SheetThumbnail } from "@/components/LayoutThumbnail";
+import { Text } from "@/components/Text";
+import { OffcutList } from "@/features/remnants/components/OffcutList";
+import { useThemeColors } from "@/lib/theme";
+import { useWorkshopLayout } from "../hooks/useWorkshopLayout";
+import type { WorkshopProps } from "./types";
+
+const TICK_FADE_MS = 240;
+
+/** The end of a sheet, or of the whole job, with the sheet's offcuts. */
+export function FinishedSheet({
+  workshop: { run, sheet, doneCuts },
+  unit,
+}: WorkshopProps): ReactElement {
+  const { card } = useThemeColors();
+  const { size } = useWorkshopLayout();
+  const openSheetCount = run.sheets.filter(
+    (other) => !isSheetFinished(other, doneCuts),
+  ).length;
+  const isJobFinished = openSheetCount === 0;
+  const Icon = isJobFinished ? FlagCheckeredIcon : CheckIcon;
+  const message = isJobFinished
+    ? `${formatCount(
+        sumBy(run.sheets, ({ instances }) => instances.length),
+        "part",
+      )} cut from ${formatCount(run.sheets.length, "sheet")}`
+    : `${formatCount(sheet.instances.length, "part")} cut · ${formatCount(openSheetCount, "sheet")} to go`;
+
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="always"
+      contentContainerClassName="w-full max-w-[640px] grow justify-center gap-5 self-center px-4 py-5"
+    >
+      <View className="items-center gap-1">
+        {size !== "small" && (
+          <Animated.View entering={FadeIn.duration(TICK_FADE_MS)}>
+            <View className="mb-3 items-center justify-center">
+              <SheetThumbnail layout={sheet.layout} width={200} height={102} />
+              <View className="border-background bg-success absolute h-16 w-16 items-center justify-center rounded-full border-4">
+                <Icon size={28} weight="bold" color={card} />
+              </View>
+            </View>
+          </Animated.View>
+        )}
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant="display"
+          className="text-center"
+        >
+          {isJobFinished
+            ? "Job finished"
+            : `Sheet ${sheet.sheetIndex + 1} finished`}
+        </Text>
+        <Text className="text-gray-11 text-center">{message}</Text>
+      </View>
+      <OffcutList run={run} sheetIndex={sheet.sheetIndex} unit={unit} />
+    </ScrollView>
+  );
+}

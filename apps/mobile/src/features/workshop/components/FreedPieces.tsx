@@ -1,0 +1,74 @@
+import { getPartCodeIndex } from "@sheetwright/core/projects/partCode";
+import { getPartTint } from "@sheetwright/core/theme/palette";
+import {
+  formatCount,
+  formatInteger,
+} from "@sheetwright/core/units/formatQuantities";
+import {
+  describeFreedPieces,
+  listFreedReusableOffcuts,
+} from "@sheetwright/core/workshop/describeStep";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { Text } from "@/components/Text";
+import { useThemeColors } from "@/lib/theme";
+import { formatFactSize, StepFact } from "./StepFact";
+import type { StepProps } from "./types";
+
+const LABEL = "This cut frees";
+
+function PartCodeChip({ code }: { code: string }): ReactElement {
+  const { fill } = getPartTint(useThemeColors(), getPartCodeIndex(code));
+  return (
+    <View
+      className="min-h-7 min-w-7 items-center justify-center rounded-lg px-1"
+      style={{ backgroundColor: fill }}
+    >
+      <Text weight="bold" className="text-part-text">
+        {code}
+      </Text>
+    </View>
+  );
+}
+
+/** The part, strip or offcut that comes free in a step. */
+export function FreedPieces({
+  workshop: { sheet },
+  stepIndex,
+  unit,
+}: StepProps): ReactElement {
+  const step = sheet.steps[stepIndex];
+  const instances = sheet.instances.filter(
+    (instance) => instance.stepIndex === stepIndex,
+  );
+  const offcutNotes =
+    listFreedReusableOffcuts(sheet, step).length > 0 ? ["+ usable offcut"] : [];
+
+  if (instances.length === 0) {
+    const bounds = step.kind === "trim" ? undefined : step.fence?.bounds;
+    const sizeNotes = bounds ? [formatFactSize(bounds.w, bounds.h, unit)] : [];
+    return (
+      <StepFact
+        label={LABEL}
+        value={describeFreedPieces(sheet, step)}
+        notes={[...sizeNotes, ...offcutNotes]}
+      />
+    );
+  }
+
+  const [{ part, instance }, ...otherInstances] = instances;
+  return (
+    <StepFact
+      label={LABEL}
+      leading={<PartCodeChip code={part.code} />}
+      value={part.name || "Part"}
+      notes={[
+        formatFactSize(part.lengthMm, part.widthMm, unit),
+        `${formatInteger(instance + 1)} of ${formatInteger(part.qty)}`,
+        ...(otherInstances.length > 0
+          ? [`+ ${formatCount(otherInstances.length, "more part")}`]
+          : offcutNotes),
+      ]}
+    />
+  );
+}

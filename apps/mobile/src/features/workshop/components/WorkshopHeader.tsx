@@ -1,0 +1,72 @@
+import { describeSheetStock } from "@sheetwright/core/workshop/describeStep";
+import { CaretDownIcon } from "phosphor-react-native/src/icons/CaretDown";
+import { ListChecksIcon } from "phosphor-react-native/src/icons/ListChecks";
+import { XIcon } from "phosphor-react-native/src/icons/X";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { useThemeColors } from "@/lib/theme";
+import { closeWorkshop } from "../closeWorkshop";
+import { CutListSheet } from "./CutListSheet";
+import { HeaderButton } from "./HeaderButton";
+import type { WorkshopProps } from "./types";
+
+const MAX_TEXT_SCALE = 1.2;
+
+export function WorkshopHeader({
+  workshop,
+  unit,
+}: WorkshopProps): ReactElement {
+  const { run, sheet } = workshop;
+  const { gray } = useThemeColors();
+  const [isListOpen, setIsListOpen] = useState(false);
+
+  return (
+    <View className="flex-row items-center gap-2">
+      <HeaderButton
+        label="Close"
+        icon={XIcon}
+        hidesLabel
+        onPress={() => closeWorkshop(run)}
+      />
+      <Touchable
+        accessibilityHint="Opens the list of sheets and cuts"
+        onPress={() => setIsListOpen(true)}
+        className="active:bg-gray-3 min-h-14 flex-1 items-center justify-center rounded-2xl"
+      >
+        <View className="max-w-full flex-row items-center gap-1.5">
+          <Text
+            variant="title"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            className="shrink"
+          >
+            {`Sheet ${sheet.sheetIndex + 1} of ${run.sheets.length}`}
+          </Text>
+          <CaretDownIcon size={14} weight="bold" color={gray[10]} />
+        </View>
+        <Text
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          className="text-gray-11"
+        >
+          {describeSheetStock(sheet, unit)}
+        </Text>
+      </Touchable>
+      <HeaderButton
+        label="Cuts"
+        icon={ListChecksIcon}
+        onPress={() => setIsListOpen(true)}
+      />
+      {isListOpen && (
+        <CutListSheet
+          workshop={workshop}
+          unit={unit}
+          onClose={() => setIsListOpen(false)}
+        />
+      )}
+    </View>
+  );
+}

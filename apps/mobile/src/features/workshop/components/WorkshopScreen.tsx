@@ -1,0 +1,31 @@
+import { Redirect } from "expo-router";
+import type { ReactElement } from "react";
+import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
+import { getResultRoute } from "@/features/projects/projectRoutes";
+import { useProjectDetails } from "@/records/useProjectDetails";
+import { useCuttingRun } from "../hooks/useCuttingRun";
+import { WorkshopView } from "./WorkshopView";
+
+export function WorkshopScreen({
+  projectId,
+  runId,
+}: {
+  projectId: string;
+  runId: string;
+}): ReactElement {
+  const detailsQuery = useProjectDetails(projectId);
+  const runQuery = useCuttingRun(projectId, runId);
+  const details = detailsQuery.data;
+  const run = runQuery.data;
+  if (!details) return <ProjectFallbackScreen query={detailsQuery} />;
+
+  const summary = details.runs.find(({ id }) => id === runId);
+  // Result explains a run that is missing, not downloaded or empty.
+  if (!summary || summary.sheetsUsed === 0 || run === null) {
+    return <Redirect href={getResultRoute(projectId, runId)} />;
+  }
+  if (!run) return <ProjectFallbackScreen query={runQuery} />;
+  return (
+    <WorkshopView key={runId} run={run} summary={summary} details={details} />
+  );
+}

@@ -1,0 +1,100 @@
+import type { Run } from "@sheetwright/core/records/run";
+import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
+import { clsx } from "clsx";
+import { useKeepAwake } from "expo-keep-awake";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Screen } from "@/components/Screen";
+import { useFastSync } from "@/features/sync/hooks/useFastSync";
+import { SHADOWS } from "@/lib/designTokens";
+import type { ProjectDetails } from "@/records/useProjectDetails";
+import { useWorkshop } from "../hooks/useWorkshop";
+import { useWorkshopLayout } from "../hooks/useWorkshopLayout";
+import { ActivityPill } from "./ActivityPill";
+import { FenceReadout } from "./FenceReadout";
+import { FinishedSheet } from "./FinishedSheet";
+import { NextSheetPreview } from "./NextSheetPreview";
+import { StartCuttingDialog } from "./StartCuttingDialog";
+import { StepDetails } from "./StepDetails";
+import { StepDiagram } from "./StepDiagram";
+import { StepProgress } from "./StepProgress";
+import { WorkshopControls } from "./WorkshopControls";
+import { WorkshopHeader } from "./WorkshopHeader";
+import { WorkshopNotices } from "./WorkshopNotices";
+
+interface WorkshopViewProps {
+  run: CuttingRun;
+  summary: Run;
+  details: ProjectDetails;
+}
+
+export function WorkshopView({
+  run,
+  summary,
+  details,
+}: WorkshopViewProps): ReactElement {
+  // A browser may refuse the wake lock, and releasing it then fails.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useFastSync();
+  const workshop = useWorkshop(run);
+  const { isLandscape } = useWorkshopLayout();
+  const insets = useSafeAreaInsets();
+  const bottomSpace = { paddingBottom: Math.max(insets.bottom, 12) };
+  const { unit } = details.project;
+  const { stepIndex } = workshop;
+  const stepProps = stepIndex === null ? null : { workshop, stepIndex, unit };
+
+  return (
+    <Screen>
+      <View
+        className={clsx("flex-1", isLandscape ? "flex-row" : "flex-col")}
+        style={[
+          { paddingTop: Math.max(insets.top, 12) },
+          isLandscape && bottomSpace,
+        ]}
+      >
+        <View className="flex-1">
+          <View className="gap-2.5 px-4">
+            <WorkshopHeader workshop={workshop} unit={unit} />
+            <StepProgress workshop={workshop} />
+            <WorkshopNotices
+              run={run}
+              summary={summary}
+              inputsHash={details.inputsHash}
+            />
+          </View>
+          {stepProps ? (
+            <View className="flex-1 flex-row">
+              <StepDiagram {...stepProps} />
+              {!isLandscape && <StepDetails {...stepProps} />}
+            </View>
+          ) : (
+            <FinishedSheet workshop={workshop} unit={unit} />
+          )}
+        </View>
+        <View
+          className={clsx(
+            "border-gray-5 bg-card justify-end px-4 pt-3.5",
+            isLandscape
+              ? "mr-3 w-2/5 min-w-[310px] rounded-3xl border pb-4"
+              : "rounded-t-3xl border-t",
+          )}
+          style={!isLandscape && [SHADOWS.sheet, bottomSpace]}
+        >
+          {stepProps && isLandscape && <StepDetails {...stepProps} />}
+          {stepProps ? (
+            <FenceReadout {...stepProps} />
+          ) : (
+            <NextSheetPreview workshop={workshop} unit={unit} />
+          )}
+          <WorkshopControls workshop={workshop} />
+          <View className="pointer-events-none absolute inset-x-4 -top-3 items-center">
+            <ActivityPill workshop={workshop} />
+          </View>
+        </View>
+      </View>
+      <StartCuttingDialog run={run} unit={unit} />
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import {
+  getCutMarkCollection,
+  getRunProgressCollection,
+  REMNANTS,
+} from "@sheetwright/core/records/collections";
+import { buildCutSheets } from "@sheetwright/core/workshop/cutSheets";
+import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
+import { useMemo } from "react";
+import { useAllRecords, useRecords } from "@/records/useRecords";
+import { useRunContent } from "@/records/useRunContent";
+import type { StorageQuery } from "@/records/useStorageQuery";
+
+/** Subscribes to a run's marks, progress and remnants. `data` is null while its layouts are not on this device. */
+export function useCuttingRun(
+  projectId: string,
+  runId: string,
+): StorageQuery<CuttingRun | null> {
+  const content = useRunContent(runId);
+  const marks = useRecords(getCutMarkCollection(runId));
+  const progress = useRecords(getRunProgressCollection(projectId));
+  const remnants = useAllRecords(REMNANTS);
+  const sheets = useMemo(
+    () => content.data && buildCutSheets(content.data),
+    [content.data],
+  );
+
+  const data = useMemo(() => {
+    if (sheets === null) return null;
+    if (!sheets || !marks.data || !progress.data || !remnants.data)
+      return undefined;
+    return {
+      projectId,
+      runId,
+      sheets,
+      marks: marks.data,
+      progress: progress.data.find(({ id }) => id === runId),
+      remnantsById: new Map(
+        remnants.data.map((remnant) => [remnant.id, remnant]),
+      ),
+    };
+  }, [projectId, runId, sheets, marks.data, progress.data, remnants.data]);
+
+  const failedQuery = [content, marks, progress, remnants].find(
+    ({ error }) => error,
+  );
+  return { ...(failedQuery ?? content), data };
+}

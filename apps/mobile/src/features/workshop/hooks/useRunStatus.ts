@@ -1,0 +1,48 @@
+import {
+  getCutMarkCollection,
+  getRunProgressCollection,
+} from "@sheetwright/core/records/collections";
+import { selectRecords } from "@sheetwright/core/records/recordStore";
+import {
+  getRunStatus,
+  hasUnsentMarks,
+  type RunStatus,
+} from "@sheetwright/core/workshop/runStatus";
+import { skipToken } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { useStore } from "zustand";
+import { useRecordStore } from "@/records/recordStoreContext";
+import { useRecords } from "@/records/useRecords";
+import { useStorageQuery } from "@/records/useStorageQuery";
+
+/** Returns undefined while loading. It reads the run's marks only when some are unsent. */
+export function useRunStatus(
+  projectId: string,
+  runId: string,
+): RunStatus | undefined {
+  const store = useRecordStore();
+  const { data: progressRecords } = useRecords(
+    getRunProgressCollection(projectId),
+  );
+  const collection = getCutMarkCollection(runId);
+  const needsMarks = useStore(store.state, ({ outbox }) =>
+    hasUnsentMarks(outbox, runId),
+  );
+  const marks = useStore(store.state, (state) =>
+    needsMarks ? selectRecords(state, collection) : undefined,
+  );
+  useStorageQuery(
+    [store.instanceId, "unsentMarks", runId],
+    needsMarks ? () => store.loadRecords(collection) : skipToken,
+  );
+
+  return useMemo(
+    () =>
+      progressRecords &&
+      getRunStatus(
+        progressRecords.find(({ id }) => id === runId),
+        marks,
+      ),
+    [progressRecords, runId, marks],
+  );
+}

@@ -1,0 +1,69 @@
+import {
+  type DoneCuts,
+  findLastOwnStep,
+  findOpenIndex,
+  findOpenStep,
+  getDoneFlags,
+  indexDoneCuts,
+  type StepAddress,
+} from "@sheetwright/core/workshop/cutProgress";
+import type { CutSheet } from "@sheetwright/core/workshop/cutSheets";
+import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
+import { useMemo, useState } from "react";
+import { useAccount } from "@/features/auth/hooks/useSession";
+
+interface Cursor extends StepAddress {
+  /** A pinned cursor stays on a done step. Any other moves on to the sheet's next open step. */
+  isPinned?: boolean;
+}
+
+export interface Workshop {
+  run: CuttingRun;
+  /** Null for a guest. */
+  userId: string | null;
+  doneCuts: DoneCuts;
+  sheet: CutSheet;
+  /** Whether each step of `sheet` is done. */
+  doneFlags: boolean[];
+  /** The step on screen; null when `sheet` is finished. */
+  stepIndex: number | null;
+  lastOwnStep: StepAddress | undefined;
+  moveCursor: (cursor: Cursor) => void;
+}
+
+/** Tracks the step on screen. It starts after the user's last mark. `run` must have a sheet. */
+export function useWorkshop(run: CuttingRun): Workshop {
+  const { sheets, marks } = run;
+  const userId = useAccount()?.user.id ?? null;
+  const doneCuts = useMemo(() => indexDoneCuts(marks), [marks]);
+  const lastOwnStep = useMemo(
+    () => findLastOwnStep(sheets, marks, userId),
+    [sheets, marks, userId],
+  );
+  const [cursor, moveCursor] = useState<Cursor>(
+    () =>
+      findOpenStep(sheets, doneCuts, lastOwnStep) ?? {
+        sheetIndex: sheets.length - 1,
+        stepIndex: 0,
+      },
+  );
+
+  const sheet = sheets[cursor.sheetIndex];
+  const doneFlags = useMemo(
+    () => getDoneFlags(sheet, doneCuts),
+    [sheet, doneCuts],
+  );
+  const stepIndex = cursor.isPinned
+    ? cursor.stepIndex
+    : findOpenIndex(doneFlags, cursor.stepIndex);
+  return {
+    run,
+    userId,
+    doneCuts,
+    sheet,
+    doneFlags,
+    stepIndex,
+    lastOwnStep,
+    moveCursor,
+  };
+}

@@ -1,0 +1,105 @@
+import type { RecordChange } from "@sheetwright/core/records/operation";
+import {
+  findOpenStep,
+  type StepAddress,
+} from "@sheetwright/core/workshop/cutProgress";
+import {
+  buildMarkChanges,
+  buildUnmarkChanges,
+} from "@sheetwright/core/workshop/workshopChanges";
+import { ArrowRightIcon } from "phosphor-react-native/src/icons/ArrowRight";
+import { CheckIcon } from "phosphor-react-native/src/icons/Check";
+import { useRef } from "react";
+import type { IconComponent } from "@/components/types";
+import { playHaptic } from "@/lib/haptics";
+import { runUserAction } from "@/lib/runUserAction";
+import { useRecordStore } from "@/records/recordStoreContext";
+import { closeWorkshop } from "../closeWorkshop";
+import type { Workshop } from "./useWorkshop";
+
+/** A gloved tap often registers twice. */
+const MIN_PRESS_INTERVAL_MS = 400;
+
+interface PrimaryAction {
+  label: string;
+  icon: IconComponent;
+  onPress: () => void;
+}
+
+interface WorkshopActions {
+  primaryAction: PrimaryAction;
+  /** Undefined when there is nothing to undo. */
+  undoCut: (() => void) | undefined;
+}
+
+export function useWorkshopActions(workshop: Workshop): WorkshopActions {
+  const { run, doneCuts, doneFlags, stepIndex, lastOwnStep, moveCursor } =
+    workshop;
+  const { sheetIndex } = workshop.sheet;
+  const store = useRecordStore();
+  const lastPressTimeRef = useRef(Number.NEGATIVE_INFINITY);
+
+  async function saveStep(
+    address: StepAddress,
+    changes: RecordChange[],
+  ): Promise<boolean> {
+    const isSaved = await runUserAction(() => store.commitChanges(changes));
+    if (isSaved) moveCursor(address);
+    return isSaved;
+  }
+
+  async function markStep(address: StepAddress): Promise<void> {
+    const finishesSheet = doneFlags.filter((isDone) => !isDone).length === 1;
+    if (
+      await saveStep(address, buildMarkChanges(run, address, store.createId))
+    ) {
+      playHaptic(finishesSheet ? "success" : "heavyImpact");
+    }
+  }
+
+  async function unmarkStep(address: StepAddress): Promise<void> {
+    if (await saveStep(address, buildUnmarkChanges(run, address, new Date())))
+      playHaptic("lightImpact");
+  }
+
+  function getPrimaryAction(): PrimaryAction {
+    if (stepIndex !== null) {
+      const address = { sheetIndex, stepIndex };
+      return doneFlags[stepIndex]
+        ? {
+            label: "Next",
+            icon: ArrowRightIcon,
+            onPress: () => moveCursor(address),
+          }
+        : { label: "Cut", icon: CheckIcon, onPress: () => markStep(address) };
+    }
+    const openStep = findOpenStep(run.sheets, doneCuts, {
+      sheetIndex,
+      stepIndex: 0,
+    });
+    return openStep
+      ? {
+          label: "Next sheet",
+          icon: ArrowRightIcon,
+          onPress: () => moveCursor(openStep),
+        }
+      : { label: "Done", icon: CheckIcon, onPress: () => closeWorkshop(run) };
+  }
+
+  const action = getPrimaryAction();
+  function pressOnce(): void {
+    if (performance.now() - lastPressTimeRef.current < MIN_PRESS_INTERVAL_MS)
+      return;
+    lastPressTimeRef.current = performance.now();
+    action.onPress();
+  }
+
+  const undoAddress =
+    stepIndex !== null && doneFlags[stepIndex]
+      ? { sheetIndex, stepIndex }
+      : lastOwnStep;
+  return {
+    primaryAction: { ...action, onPress: pressOnce },
+    undoCut: undoAddress && (() => unmarkStep(undoAddress)),
+  };
+}

@@ -1,0 +1,41 @@
+import { type ReactElement, useRef } from "react";
+import { TextInput } from "react-native";
+
+/** Longer than the delay after which iOS and Android start to repeat a held key. */
+const KEY_REPEAT_DELAY_MS = 600;
+
+/**
+ * Calls `onPress` for a hardware keyboard's Space while mounted. React Native delivers keys only
+ * to a focused text input, so this is an invisible one without an on-screen keyboard.
+ */
+export function SpaceKeyListener({
+  onPress,
+}: {
+  onPress: () => void;
+}): ReactElement | null {
+  const lastKeyTimeRef = useRef(Number.NEGATIVE_INFINITY);
+
+  function handleKey(key: string): void {
+    if (key !== " ") return;
+    const isRepeat =
+      performance.now() - lastKeyTimeRef.current < KEY_REPEAT_DELAY_MS;
+    lastKeyTimeRef.current = performance.now();
+    if (!isRepeat) onPress();
+  }
+
+  return (
+    <TextInput
+      aria-hidden
+      testID="space-key-listener"
+      value=""
+      autoFocus
+      autoCorrect={false}
+      caretHidden
+      disableKeyboardShortcuts
+      inputMode="none"
+      submitBehavior="submit"
+      onKeyPress={({ nativeEvent }) => handleKey(nativeEvent.key)}
+      className="absolute h-px w-px opacity-0"
+    />
+  );
+}
