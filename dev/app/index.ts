@@ -1,6 +1,16 @@
 import "@expo/metro-runtime";
 import { createDeviceDependencies } from "@/platform/createDeviceDependencies";
 import { registerApp } from "@/registerApp";
+import { createFakeStore } from "../billing/fakeStore";
 import { getDevServerUrl } from "./devServerUrl";
+import { showStoreDialog } from "./showStoreDialog";
 
-registerApp(createDeviceDependencies(getDevServerUrl()));
+const dependencies = createDeviceDependencies(getDevServerUrl());
+
+registerApp({
+  ...dependencies,
+  billing: createFakeStore({
+    documents: dependencies.documents,
+    chooseOutcome: showStoreDialog,
+  }),
+});

@@ -1,3 +1,4 @@
+import type { Billing } from "@sheetwright/core/plans/billing";
 import type { TokenStore } from "@sheetwright/core/session/tokenStore";
 import type { DocumentStore } from "@sheetwright/core/storage/documentStore";
 import type { TabCoordinator } from "@sheetwright/core/storage/tabCoordinator";
@@ -13,6 +14,7 @@ export interface AppDependencies {
   solverHost: SolverHost;
   filePicker: FilePicker;
   tokenStore: TokenStore;
+  billing: Billing;
   serverUrl: string;
   /** Replaces axios's HTTP transport. */
   httpAdapter?: AxiosAdapter;

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { SessionProvider } from "@/features/auth/components/SessionProvider";
 import { RecoveryScreen } from "@/features/navigation/components/RecoveryScreen";
 import { RootNavigator } from "@/features/navigation/components/RootNavigator";
+import { PlansProvider } from "@/features/plans/components/PlansProvider";
 import { createQueryClient } from "@/lib/queryClient";
 import { SessionRecordsProvider } from "@/records/SessionRecordsProvider";
 
@@ -15,7 +16,9 @@ export default function RootLayout(): ReactElement {
     <QueryClientProvider client={queryClient}>
       <SessionProvider>
         <SessionRecordsProvider>
-          <RootNavigator />
+          <PlansProvider>
+            <RootNavigator />
+          </PlansProvider>
         </SessionRecordsProvider>
       </SessionProvider>
     </QueryClientProvider>

@@ -23,12 +23,15 @@ const FONT_SOURCES = {
 
 interface AppProvidersProps {
   appearance?: Appearance;
+  /** Hides the open sheets and dialogs, which keep their state. */
+  hidesOverlays?: boolean;
   children: ReactNode;
 }
 
 /** Provides what the design system needs, and hosts its sheets, dialogs and toasts. */
 export function AppProviders({
   appearance = "system",
+  hidesOverlays = false,
   children,
 }: AppProvidersProps): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
@@ -45,7 +48,7 @@ export function AppProviders({
       <SafeAreaProvider>
         <KeyboardProvider>
           <ThemeProvider appearance={appearance}>
-            <OverlayHost>{children}</OverlayHost>
+            <OverlayHost hidesOverlays={hidesOverlays}>{children}</OverlayHost>
             <ToastHost />
           </ThemeProvider>
         </KeyboardProvider>

@@ -1,4 +1,5 @@
 import { ApiError } from "@sheetwright/core/client/apiError";
+import { BillingError } from "@sheetwright/core/plans/billing";
 import { StorageError } from "@sheetwright/core/storage/storageError";
 
 const STORAGE_MESSAGES: Record<StorageError["failure"], string> = {
@@ -14,6 +15,7 @@ const STORAGE_MESSAGES: Record<StorageError["failure"], string> = {
 /** Returns the message that users see for `error`. */
 export function describeError(error: unknown): string {
   if (error instanceof StorageError) return STORAGE_MESSAGES[error.failure];
-  if (error instanceof ApiError) return error.message;
+  if (error instanceof ApiError || error instanceof BillingError)
+    return error.message;
   return "Something went wrong. Please try again.";
 }

@@ -1,3 +1,4 @@
+import { NO_STORE_BILLING } from "@sheetwright/core/plans/billing";
 import { DocumentStore } from "@sheetwright/core/storage/documentStore";
 import type { AppDependencies } from "@/dependencies";
 import { deviceStorage } from "@/platform/deviceStorage";
@@ -13,6 +14,7 @@ export function createDeviceDependencies(serverUrl: string): AppDependencies {
     solverHost: createSolverHost(),
     filePicker: deviceFilePicker,
     tokenStore,
+    billing: NO_STORE_BILLING,
     serverUrl,
     termsUrl: process.env.EXPO_PUBLIC_TERMS_URL,
     privacyUrl: process.env.EXPO_PUBLIC_PRIVACY_URL,

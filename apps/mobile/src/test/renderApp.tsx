@@ -1,5 +1,6 @@
 import path from "node:path";
 import type { Account } from "@sheetwright/core/api/account";
+import { NO_STORE_BILLING } from "@sheetwright/core/plans/billing";
 import { SessionStore } from "@sheetwright/core/session/sessionStore";
 import { DocumentStore } from "@sheetwright/core/storage/documentStore";
 import { createSingleTabCoordinator } from "@sheetwright/core/storage/tabCoordinator";
@@ -52,6 +53,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     solverHost: createTestSolverHost(),
     filePicker: { pickFile: async () => null },
     tokenStore: createTokenStore(storage),
+    billing: NO_STORE_BILLING,
     serverUrl: SERVER_URL,
     httpAdapter: server.adapter,
     ...dependencies,

@@ -3,7 +3,6 @@ import { isRunUpload } from "../api/sync";
 import type { ProjectInputs } from "../projects/projectInputs";
 import { SAMPLE_KITCHEN_INPUTS_HASH } from "../projects/sampleKitchen";
 import type { FieldValues, OutboxEntry } from "../records/operation";
-import { hashInputs } from "../runs/hashInputs";
 import { type Feature, hasFeature, listRequiredFeatures } from "./features";
 import type { Plan } from "./products";
 import type { PendingCalculation, Quota } from "./quota";
@@ -54,11 +53,11 @@ export function checkQuota(quota: Quota): CalculationDecision {
 
 /** Decides whether a calculation of `inputs` may start. */
 export function checkCalculation(
-  inputs: ProjectInputs,
+  inputs: ProjectInputs & { inputsHash: string },
   plan: Plan,
   quota: Quota,
 ): CalculationDecision {
-  if (!isChargedRun({ kind: "computed", inputsHash: hashInputs(inputs) })) {
+  if (!isChargedRun({ kind: "computed", inputsHash: inputs.inputsHash })) {
     return { status: "allowed" };
   }
 

@@ -103,3 +103,28 @@ export function getPlanStatus(
       : null;
   return { plan: getPurchasePlan(purchase), purchase, passDaysLeft };
 }
+
+/** Returns the first end of a purchase or of its offline grace after `deviceTime`; Infinity if there is none. */
+export function getNextExpiryTimeMs(
+  entitlement: Entitlement | null,
+  deviceTime: Date,
+): number {
+  const expiryTimesMs = (entitlement?.purchases ?? [])
+    .map(({ expiresAt }) => Date.parse(expiresAt))
+    .flatMap((timeMs) => [timeMs, timeMs + OFFLINE_GRACE_MS]);
+  return Math.min(
+    ...expiryTimesMs.filter((timeMs) => timeMs > deviceTime.getTime()),
+  );
+}
+
+/** Returns whether a purchase or the month of `entitlement` has ended since the server issued it. */
+export function isEntitlementStale(
+  entitlement: Entitlement,
+  deviceTime: Date,
+): boolean {
+  const time = getEffectiveTime(entitlement, deviceTime);
+  return (
+    getCalcMonth(time) !== entitlement.calcMonth ||
+    entitlement.purchases.some((purchase) => hasExpired(purchase, time))
+  );
+}

@@ -7,7 +7,7 @@ import { comparePlans, type Plan } from "./products";
 export const FREE_PROJECT_LIMIT = 3;
 
 /** The lowest plan that includes each paid feature. */
-const FEATURE_PLANS = {
+export const FEATURE_PLANS = {
   multistage: "pro",
   nested: "pro",
   shapes: "pro",

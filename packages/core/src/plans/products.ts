@@ -23,6 +23,20 @@ export const PRODUCT_PLANS: Record<ProductId, Plan> = {
   pass_7_day: "pro",
 };
 
+export const PLAN_NAMES: Record<Plan, string> = {
+  free: "Free",
+  pro: "Pro",
+  pro_api: "Pro + API",
+};
+
+export const PRODUCT_NAMES: Record<ProductId, string> = {
+  pro_weekly: "Pro weekly",
+  pro_monthly: "Pro monthly",
+  pro_yearly: "Pro yearly",
+  pro_api_monthly: "Pro + API",
+  pass_7_day: "7-day pass",
+};
+
 /** Returns a negative number when `a` is a lower tier than `b`, and 0 when they are equal. */
 export function comparePlans(a: Plan, b: Plan): number {
   return PLANS.indexOf(a) - PLANS.indexOf(b);

@@ -3,11 +3,13 @@ import { View, type ViewProps } from "react-native";
 
 interface ObscurableViewProps extends ViewProps {
   isObscured: boolean;
+  isHidden?: boolean;
 }
 
 /** Fills its parent. While `isObscured`, touches, keyboard focus and screen readers skip it. */
 export function ObscurableView({
   isObscured,
+  isHidden,
   ...viewProps
 }: ObscurableViewProps): ReactElement {
   return (
@@ -16,7 +18,10 @@ export function ObscurableView({
       inert={isObscured}
       collapsable={false}
       className="absolute inset-0"
-      style={{ pointerEvents: isObscured ? "none" : "auto" }}
+      style={{
+        pointerEvents: isObscured ? "none" : "auto",
+        opacity: isHidden ? 0 : 1,
+      }}
       {...viewProps}
     />
   );

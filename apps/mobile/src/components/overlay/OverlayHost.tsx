@@ -5,12 +5,16 @@ import { useOverlayStore } from "./overlayStore";
 
 /** Renders `children` with every overlay stacked above them. Only the top layer is interactive. */
 export function OverlayHost({
+  hidesOverlays,
   children,
 }: {
+  hidesOverlays: boolean;
   children: ReactNode;
 }): ReactElement {
   const entries = useOverlayStore((state) => state.entries);
-  const topEntry = entries.filter((entry) => entry.isOpen).at(-1);
+  const topEntry = hidesOverlays
+    ? undefined
+    : entries.filter((entry) => entry.isOpen).at(-1);
 
   return (
     <>
@@ -18,7 +22,12 @@ export function OverlayHost({
         {children}
       </ObscurableView>
       {entries.map((entry) => (
-        <OverlayLayer key={entry.id} entry={entry} isTop={entry === topEntry} />
+        <OverlayLayer
+          key={entry.id}
+          entry={entry}
+          isTop={entry === topEntry}
+          isHidden={hidesOverlays}
+        />
       ))}
     </>
   );

@@ -20,11 +20,13 @@ const REDUCED_MOTION_DURATION_MS = 120;
 interface OverlayLayerProps {
   entry: OverlayEntry;
   isTop: boolean;
+  isHidden: boolean;
 }
 
 export function OverlayLayer({
   entry,
   isTop,
+  isHidden,
 }: OverlayLayerProps): ReactElement {
   const { id, content, isOpen, onClose } = entry;
   const progress = useSharedValue(0);
@@ -54,7 +56,11 @@ export function OverlayLayer({
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
   return (
-    <ObscurableView isObscured={!isTop} onAccessibilityEscape={() => onClose()}>
+    <ObscurableView
+      isObscured={!isTop}
+      isHidden={isHidden}
+      onAccessibilityEscape={() => onClose()}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
         <Pressable
           role="button"

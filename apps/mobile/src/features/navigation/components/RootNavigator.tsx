@@ -1,4 +1,4 @@
-import { Stack } from "expo-router";
+import { Stack, useSegments } from "expo-router";
 import type { ReactElement } from "react";
 import { AppProviders } from "@/components/AppProviders";
 import { useDependencies } from "@/dependencies";
@@ -8,13 +8,18 @@ import { useSessionRefresh } from "@/features/auth/hooks/useSessionRefresh";
 export function RootNavigator(): ReactElement | null {
   const { solverHost } = useDependencies();
   const { data: appearance, error } = useAppearance();
+  // Plans is an overlay that opens Sign-in, a route below every overlay.
+  const isSigningIn = useSegments()[0] === "(auth)";
   useSessionRefresh();
 
   // The splash screen stays visible until AppProviders mounts.
   if (appearance === undefined && !error) return null;
 
   return (
-    <AppProviders appearance={appearance ?? "system"}>
+    <AppProviders
+      appearance={appearance ?? "system"}
+      hidesOverlays={isSigningIn}
+    >
       <Stack screenOptions={{ headerShown: false, animation: "fade" }} />
       <solverHost.Runtime />
     </AppProviders>

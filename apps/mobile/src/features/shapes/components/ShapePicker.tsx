@@ -4,10 +4,10 @@ import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { type ReactElement, useState } from "react";
 import { useWindowDimensions } from "react-native";
 import { DiscardChangesDialog } from "@/components/DiscardChangesDialog";
+import { FullScreenPanel } from "@/components/overlay/FullScreenPanel";
 import { Overlay } from "@/components/overlay/Overlay";
 import { useWindowSizeClass } from "@/lib/useWindowSizeClass";
 import { useShapeForm } from "../hooks/useShapeForm";
-import { FullScreenPanel } from "./FullScreenPanel";
 import { SplitPickerLayout } from "./SplitPickerLayout";
 import { StackedPickerLayout } from "./StackedPickerLayout";
 

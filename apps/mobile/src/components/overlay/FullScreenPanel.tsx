@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
-import { usePanelMotion } from "@/components/overlay/usePanelMotion";
-import { Screen } from "@/components/Screen";
+import { Screen } from "../Screen";
+import { usePanelMotion } from "./usePanelMotion";
 
 interface FullScreenPanelProps {
   label: string;

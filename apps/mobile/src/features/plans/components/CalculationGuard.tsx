@@ -1,0 +1,58 @@
+import { FREE_MONTHLY_CALCULATION_LIMIT } from "@sheetwright/core/plans/quota";
+import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
+import { UserCircleIcon } from "phosphor-react-native/src/icons/UserCircle";
+import { type ReactElement, useState } from "react";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import type { ProjectDetails } from "@/records/useProjectDetails";
+import { describeReason } from "../describeReason";
+import { useCalculationGate } from "../hooks/useCalculationGate";
+import { FairUseWait } from "./FairUseWait";
+import { UnknownQuotaState } from "./UnknownQuotaState";
+
+interface CalculationGuardProps {
+  details: ProjectDetails;
+  children: ReactElement;
+}
+
+/** Renders `children` from the moment that the plan allows a calculation of `details`, and until then says why not. */
+export function CalculationGuard({
+  details,
+  children,
+}: CalculationGuardProps): ReactElement {
+  const { decision, requireCalculation } = useCalculationGate(details);
+  // Stays true, because the saved run can use up the quota before Result opens.
+  const [hasStarted, setHasStarted] = useState(false);
+  if (hasStarted) return children;
+
+  switch (decision.status) {
+    case "allowed":
+      setHasStarted(true);
+      return children;
+    case "throttled":
+      return <FairUseWait onElapsed={() => setHasStarted(true)} />;
+    case "quotaUnknown":
+      return <UnknownQuotaState />;
+    case "trialUsed":
+      return (
+        <EmptyState
+          icon={UserCircleIcon}
+          title="You’ve used your free try"
+          message={`A free account gives you ${FREE_MONTHLY_CALCULATION_LIMIT} calculations a month.`}
+        >
+          <Button label="Sign in" onPress={requireCalculation} />
+        </EmptyState>
+      );
+    default: {
+      const feature =
+        decision.status === "planRequired"
+          ? decision.missingFeatures[0]
+          : "unlimitedCalculations";
+      return (
+        <EmptyState icon={LockSimpleIcon} {...describeReason(feature)}>
+          <Button label="See plans" onPress={requireCalculation} />
+        </EmptyState>
+      );
+    }
+  }
+}

@@ -1,0 +1,51 @@
+import type { Billing } from "./billing";
+import type { ProductId } from "./products";
+import type { ReceiptQueue } from "./receiptQueue";
+
+/** "unverified" is a completed payment whose receipt waits in the queue. */
+export type CheckoutStatus =
+  "verified" | "unverified" | "pending" | "cancelled";
+
+/** Buys `productId`. Rejects when the store fails or the server refuses the receipt. */
+export async function purchaseProduct(
+  billing: Billing,
+  queue: ReceiptQueue,
+  productId: ProductId,
+): Promise<CheckoutStatus> {
+  const result = await billing.purchase(productId);
+  if (result.status !== "purchased") return result.status;
+
+  await queue.addReceipts([result.receipt]);
+  const refusals = await queue.verifyReceipts().catch(() => null);
+  if (!refusals) return "unverified";
+
+  const refusal = refusals.get(result.receipt);
+  if (refusal) throw refusal;
+  return "verified";
+}
+
+/** Verifies the store account's purchases. Rejects when the server refuses all of them. */
+export async function restorePurchases(
+  billing: Billing,
+  queue: ReceiptQueue,
+): Promise<void> {
+  const { receipts } = await billing.restore();
+  await queue.addReceipts(receipts);
+  const refusals = await queue.verifyReceipts();
+  const isEveryReceiptRefused =
+    receipts.length > 0 && receipts.every((receipt) => refusals.has(receipt));
+  if (isEveryReceiptRefused) throw refusals.get(receipts[0]);
+}
+
+/** Sends the queued receipts and the store's current ones, which records renewals, refunds and late payments. */
+export async function syncReceipts(
+  billing: Billing,
+  queue: ReceiptQueue,
+): Promise<void> {
+  // An unreachable store must not hold back the queued receipts.
+  const { receipts } = await billing
+    .getEntitlement()
+    .catch(() => ({ receipts: [] }));
+  await queue.addReceipts(receipts);
+  await queue.verifyReceipts();
+}
