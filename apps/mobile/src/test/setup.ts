@@ -1,5 +1,8 @@
 import { setWindowSize } from "./setWindowSize";
 
+// React's development build captures a stack for every element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
