@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { createProject } from "../test/factories";
-import { findRecentUnit, groupProjects } from "./projectList";
+import { groupProjects } from "./projectList";
 
 const WEDNESDAY = new Date("2027-02-17T12:00");
 
@@ -66,26 +66,5 @@ describe("groupProjects", () => {
     expect(listNames(groupProjects(projects, "name", WEDNESDAY))).toEqual([
       ["Desk", "Étagère", "flat 2", "Flat 10"],
     ]);
-  });
-});
-
-describe("findRecentUnit", () => {
-  it("returns the unit of the last changed project", () => {
-    const projects = [
-      createProject({
-        unit: "cm",
-        updatedAt: createTimestamp("2027-01-10T09:00"),
-      }),
-      createProject({
-        unit: "in",
-        updatedAt: createTimestamp("2027-02-10T09:00"),
-      }),
-    ];
-
-    expect(findRecentUnit(projects)).toBe("in");
-  });
-
-  it("ignores the sample", () => {
-    expect(findRecentUnit([createProject({ isSample: true })])).toBeUndefined();
   });
 });

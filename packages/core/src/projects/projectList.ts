@@ -1,6 +1,5 @@
 import type { Project } from "../records/project";
 import { formatPeriod } from "../text/formatDate";
-import type { LengthUnit } from "../units/lengthUnit";
 
 export const PROJECT_SORT_KEYS = ["updatedAt", "createdAt", "name"] as const;
 export type ProjectSortKey = (typeof PROJECT_SORT_KEYS)[number];
@@ -42,13 +41,4 @@ export function groupProjects(
     else groups.push({ title, projects: [project] });
   }
   return groups;
-}
-
-/** Returns the unit of the last changed project. The sample's unit is not the user's choice. */
-export function findRecentUnit(
-  projects: readonly Project[],
-): LengthUnit | undefined {
-  return sortProjects(projects, "updatedAt").find(
-    (project) => !project.isSample,
-  )?.unit;
 }

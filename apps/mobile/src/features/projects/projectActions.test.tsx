@@ -68,15 +68,12 @@ describe("New project", () => {
     expect(await readNewestProject(app)).toMatchObject({ unit: "in" });
   });
 
-  it("gives a later project the unit of the most recent one", async () => {
-    const app = await renderKitchen(createProject({ unit: "cm" }));
+  it("suggests a numbered name for a later project", async () => {
+    const app = await renderKitchen();
 
     await pressButtons(app, "New project", "Create project");
 
-    expect(await readNewestProject(app)).toMatchObject({
-      name: "Project 2",
-      unit: "cm",
-    });
+    expect(await readNewestProject(app)).toMatchObject({ name: "Project 2" });
   });
 
   it("keeps the typed name after a failed write", async () => {

@@ -7,6 +7,7 @@ import { ExcludeSquareIcon } from "phosphor-react-native/src/icons/ExcludeSquare
 import { FolderSimpleIcon } from "phosphor-react-native/src/icons/FolderSimple";
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
+import { UsersIcon } from "phosphor-react-native/src/icons/Users";
 import type { IconComponent } from "@/components/types";
 import { useRestorableProjects } from "@/features/projects/hooks/useRestorableProjects";
 import { useRecords } from "@/records/useRecords";
@@ -46,6 +47,7 @@ export function useDrawerEntries(): DrawerEntry[] {
       icon: StackIcon,
       count: materialCount,
     },
+    { path: "/team", label: "Team", icon: UsersIcon },
     {
       path: "/deleted",
       label: "Recently deleted",

@@ -2,7 +2,6 @@ import { loadProjectInputs } from "@sheetwright/core/projects/loadProjectInputs"
 import { buildProjectChanges } from "@sheetwright/core/projects/projectChanges";
 import { PROJECT_DEFAULTS } from "@sheetwright/core/projects/projectDefaults";
 import type { ProjectInputValues } from "@sheetwright/core/projects/projectInputs";
-import { findRecentUnit } from "@sheetwright/core/projects/projectList";
 import { suggestCopyName } from "@sheetwright/core/projects/projectNames";
 import { SAMPLE_KITCHEN } from "@sheetwright/core/projects/sampleKitchen";
 import { buildCreateChange } from "@sheetwright/core/records/changes";
@@ -14,7 +13,8 @@ import type { Project } from "@sheetwright/core/records/project";
 import { isLiveRecord } from "@sheetwright/core/records/recordMetadata";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import { WORKSPACE_SETTINGS_ID } from "@sheetwright/core/records/workspaceSettings";
-import { getDeviceCurrency, getDeviceLengthUnit } from "@/lib/deviceLocale";
+import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { getDeviceCurrency } from "@/lib/deviceLocale";
 
 /** Stores `inputs` as a new project and returns its ID. The first one fixes the workspace's currency. */
 export async function insertProject(
@@ -40,9 +40,8 @@ export async function insertProject(
 export async function createEmptyProject(
   store: RecordStore,
   name: string,
+  unit: LengthUnit,
 ): Promise<string> {
-  const unit =
-    findRecentUnit(await store.loadRecords(PROJECTS)) ?? getDeviceLengthUnit();
   return insertProject(store, {
     project: { ...PROJECT_DEFAULTS, name, unit },
     sheets: [],

@@ -4,6 +4,7 @@ import { nameSchema } from "@sheetwright/core/records/fields";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { TextPromptSheet } from "@/components/TextPromptSheet";
+import { useDefaultUnit } from "@/features/account/hooks/useDefaultUnit";
 import { createEmptyProject } from "@/features/projects/actions/createProject";
 import { getEditorRoute } from "@/features/projects/projectRoutes";
 import { useRecordStore } from "@/records/recordStoreContext";
@@ -20,10 +21,11 @@ export function NewProjectPrompt({
   onClose,
 }: NewProjectPromptProps): ReactElement {
   const store = useRecordStore();
+  const defaultUnit = useDefaultUnit();
   const { data: projects = [] } = useRecords(PROJECTS);
 
   async function handleSubmit(name: string): Promise<void> {
-    const projectId = await createEmptyProject(store, name);
+    const projectId = await createEmptyProject(store, name, defaultUnit);
     router.push(getEditorRoute(projectId));
   }
 
