@@ -16,4 +16,5 @@ export interface RunResult {
   cuttingRun: CuttingRun | undefined;
   /** True when the project's inputs differ from the run's. */
   isOutOfDate: boolean;
+  onRecalculate: () => void;
 }

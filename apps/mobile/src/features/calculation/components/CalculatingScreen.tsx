@@ -14,6 +14,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
+import { CalculationGuard } from "@/features/plans/components/CalculationGuard";
 import { getEditorRoute } from "@/features/projects/projectRoutes";
 import { useUsableRemnants } from "@/features/remnants/hooks/useUsableRemnants";
 import {
@@ -70,7 +71,9 @@ function ProjectCalculation({
       {blocker ? (
         <BlockedState projectId={id} blocker={blocker} />
       ) : (
-        <CalculationBody details={details} />
+        <CalculationGuard details={details}>
+          <CalculationBody details={details} />
+        </CalculationGuard>
       )}
     </Screen>
   );

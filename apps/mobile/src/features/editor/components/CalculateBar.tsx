@@ -5,6 +5,7 @@ import { type ReactElement, useState } from "react";
 import { BottomActionBar } from "@/components/BottomActionBar";
 import { Button } from "@/components/Button";
 import { ConfirmDialog } from "@/components/ConfirmDialog";
+import { useCalculationGate } from "@/features/plans/hooks/useCalculationGate";
 import { ConflictWarning } from "@/features/sync/components/ConflictWarning";
 import { useProjectConflicts } from "@/features/sync/hooks/useConflicts";
 import type { ProjectDetails } from "@/records/useProjectDetails";
@@ -22,7 +23,8 @@ export function CalculateBar({
   check,
   onShowBlocker,
 }: CalculateBarProps): ReactElement {
-  const { project, latestRun } = details;
+  const { project } = details;
+  const { decision, requireCalculation } = useCalculationGate(details);
   const request = useCalculateRequest(project.id, check);
   const conflicts = useProjectConflicts(project.id);
   const [isConfirmingConflicts, setIsConfirmingConflicts] = useState(false);
@@ -30,12 +32,17 @@ export function CalculateBar({
     describeShortage(group, project.unit),
   );
 
+  function continueCalculation(): void {
+    if (conflicts.length > 0) setIsConfirmingConflicts(true);
+    else request.requestCalculation();
+  }
+
   return (
     <BottomActionBar
       status={
         <CalculateStatus
-          project={project}
-          latestRun={latestRun}
+          details={details}
+          decision={decision}
           blocker={check.blocker}
           onShowBlocker={onShowBlocker}
         />
@@ -46,11 +53,7 @@ export function CalculateBar({
         icon={LightningIcon}
         iconWeight="fill"
         disabled={check.blocker !== null}
-        onPress={
-          conflicts.length > 0
-            ? () => setIsConfirmingConflicts(true)
-            : request.requestCalculation
-        }
+        onPress={() => requireCalculation(continueCalculation)}
       />
       {isConfirmingConflicts && (
         <ConflictWarning

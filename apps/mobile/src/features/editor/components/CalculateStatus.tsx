@@ -1,7 +1,9 @@
 import type { CalculationBlocker } from "@sheetwright/core/checks/checkProject";
 import { describeBlocker } from "@sheetwright/core/checks/describeProblems";
-import type { Project } from "@sheetwright/core/records/project";
-import type { Run } from "@sheetwright/core/records/run";
+import {
+  type CalculationDecision,
+  isChargedRun,
+} from "@sheetwright/core/plans/calculations";
 import { formatYield } from "@sheetwright/core/runs/formatFigures";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { clsx } from "clsx";
@@ -12,8 +14,11 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { QuotaStatus } from "@/features/plans/components/QuotaStatus";
+import { useQuota } from "@/features/plans/hooks/useQuota";
 import { getResultRoute } from "@/features/projects/projectRoutes";
 import { useThemeColors } from "@/lib/theme";
+import type { ProjectDetails } from "@/records/useProjectDetails";
 
 interface StatusTextProps {
   title: string;
@@ -54,20 +59,59 @@ function StatusText({
   );
 }
 
-interface CalculateStatusProps {
-  project: Project;
-  latestRun: Run | undefined;
+interface ReadyStatusProps {
+  details: ProjectDetails;
+  decision: CalculationDecision;
+}
+
+function ReadyStatus({
+  details: { latestRun, inputsHash },
+  decision,
+}: ReadyStatusProps): ReactElement {
+  const { gray } = useThemeColors();
+  const quota = useQuota();
+  const isLimited =
+    isChargedRun({ kind: "computed", inputsHash }) &&
+    (quota.kind !== "fairUse" || quota.isThrottled);
+
+  if (isLimited) {
+    return (
+      <View className="min-h-11 justify-center gap-1.5">
+        <QuotaStatus quota={quota} decision={decision} />
+        {latestRun && (
+          <View className="flex-row items-center gap-1">
+            <Text variant="caption" className="text-gray-10">
+              View run {latestRun.number}
+            </Text>
+            <CaretRightIcon size={10} weight="bold" color={gray[10]} />
+          </View>
+        )}
+      </View>
+    );
+  }
+  if (!latestRun) return <StatusText title="Ready" hint="No layout yet" />;
+  return (
+    <StatusText
+      title={`View run ${latestRun.number}`}
+      hint={`${formatCount(latestRun.sheetsUsed, "sheet")} · ${formatYield(latestRun.yieldPct)}`}
+      hasChevron
+    />
+  );
+}
+
+interface CalculateStatusProps extends ReadyStatusProps {
   blocker: CalculationBlocker | null;
   onShowBlocker: () => void;
 }
 
-/** What prevents a calculation, or else the last run. */
+/** What prevents a calculation, or else the remaining quota and the last run. */
 export function CalculateStatus({
-  project,
-  latestRun,
+  details,
+  decision,
   blocker,
   onShowBlocker,
 }: CalculateStatusProps): ReactElement {
+  const { project, latestRun } = details;
   if (blocker) {
     const isEmptyProject =
       blocker.kind === "noSheets" || blocker.kind === "noParts";
@@ -77,18 +121,15 @@ export function CalculateStatus({
       </Touchable>
     );
   }
-  if (!latestRun) return <StatusText title="Ready" hint="No layout yet" />;
 
+  const status = <ReadyStatus details={details} decision={decision} />;
+  if (!latestRun) return status;
   return (
     <Touchable
       accessibilityHint="Opens the result"
       onPress={() => router.navigate(getResultRoute(project.id, latestRun.id))}
     >
-      <StatusText
-        title={`View run ${latestRun.number}`}
-        hint={`${formatCount(latestRun.sheetsUsed, "sheet")} · ${formatYield(latestRun.yieldPct)}`}
-        hasChevron
-      />
+      {status}
     </Touchable>
   );
 }

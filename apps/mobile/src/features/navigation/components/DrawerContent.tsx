@@ -2,10 +2,12 @@ import { router, usePathname } from "expo-router";
 import { UserCircleIcon } from "phosphor-react-native/src/icons/UserCircle";
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
+import { Card } from "@/components/Card";
 import { useAccount } from "@/features/auth/hooks/useSession";
 import { DrawerLink } from "@/features/navigation/components/DrawerLink";
 import { Wordmark } from "@/features/navigation/components/Wordmark";
 import { useDrawerEntries } from "@/features/navigation/hooks/useDrawerEntries";
+import { PlanSummary } from "@/features/plans/components/PlanSummary";
 import { DrawerSyncLine } from "@/features/sync/components/DrawerSyncLine";
 import { WorkspaceCard } from "@/features/team/components/WorkspaceCard";
 import { ContinueCutting } from "@/features/workshop/components/ContinueCutting";
@@ -51,6 +53,9 @@ export function DrawerContent({
         ))}
         <ContinueCutting onNavigate={onNavigate} />
       </View>
+      <Card className="mb-2">
+        <PlanSummary onNavigate={onNavigate} />
+      </Card>
       <DrawerLink
         label="Account"
         icon={UserCircleIcon}

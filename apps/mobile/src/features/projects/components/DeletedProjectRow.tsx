@@ -1,4 +1,5 @@
 import type { RestorableProject } from "@sheetwright/core/projects/deletedProjects";
+import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { router } from "expo-router";
 import { ClockIcon } from "phosphor-react-native/src/icons/Clock";
@@ -8,12 +9,12 @@ import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
 import { showToast } from "@/components/showToast";
 import { Text } from "@/components/Text";
+import { useRequireProjectCapacity } from "@/features/plans/hooks/useRequireProjectCapacity";
 import { restoreProject } from "@/features/projects/actions/updateProject";
 import { PROJECT_ROW_HEIGHT } from "@/features/projects/components/ProjectRow";
 import { ProjectThumbnail } from "@/features/projects/components/ProjectThumbnail";
 import { getEditorRoute } from "@/features/projects/projectRoutes";
 import { runUserAction } from "@/lib/runUserAction";
-import { useRecordStore } from "@/records/recordStoreContext";
 
 const EXPIRY_WARNING_DAYS = 3;
 
@@ -21,9 +22,9 @@ export function DeletedProjectRow({
   project,
   remainingDayCount,
 }: RestorableProject): ReactElement {
-  const store = useRecordStore();
+  const requireProjectCapacity = useRequireProjectCapacity();
 
-  async function handleRestore(): Promise<void> {
+  async function handleRestore(store: RecordStore): Promise<void> {
     await restoreProject(store, project.id);
     showToast("Project restored", {
       action: {
@@ -58,7 +59,11 @@ export function DeletedProjectRow({
         aria-label={`Restore ${project.name}`}
         variant="soft"
         size="compact"
-        onPress={() => runUserAction(handleRestore)}
+        onPress={() =>
+          requireProjectCapacity((store) =>
+            runUserAction(() => handleRestore(store)),
+          )
+        }
       />
     </View>
   );

@@ -3,6 +3,7 @@ import {
   PROJECT_RETENTION_DAYS,
   type Project,
 } from "@sheetwright/core/records/project";
+import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import { router } from "expo-router";
 import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
@@ -11,6 +12,7 @@ import { type ReactElement, useState } from "react";
 import { ActionSheet } from "@/components/ActionSheet";
 import { showToast } from "@/components/showToast";
 import { TextPromptSheet } from "@/components/TextPromptSheet";
+import { useRequireProjectCapacity } from "@/features/plans/hooks/useRequireProjectCapacity";
 import { duplicateProject } from "@/features/projects/actions/createProject";
 import {
   deleteProject,
@@ -37,10 +39,11 @@ export function ProjectMenu({
   onDeleted,
 }: ProjectMenuProps): ReactElement {
   const store = useRecordStore();
+  const requireProjectCapacity = useRequireProjectCapacity();
   const [isRenaming, setIsRenaming] = useState(false);
 
-  async function handleDuplicate(): Promise<void> {
-    const copyId = await duplicateProject(store, project);
+  async function handleDuplicate(currentStore: RecordStore): Promise<void> {
+    const copyId = await duplicateProject(currentStore, project);
     showToast("Project duplicated", {
       action: {
         label: "Open copy",
@@ -76,7 +79,10 @@ export function ProjectMenu({
             label: "Duplicate",
             description: "Copies sheets, parts and settings",
             icon: CopyIcon,
-            onPress: () => runUserAction(handleDuplicate),
+            onPress: () =>
+              requireProjectCapacity((currentStore) =>
+                runUserAction(() => handleDuplicate(currentStore)),
+              ),
           },
           {
             label: "Delete",

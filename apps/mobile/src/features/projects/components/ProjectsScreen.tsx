@@ -15,6 +15,7 @@ import { SearchField } from "@/components/SearchField";
 import { SkeletonRows } from "@/components/SkeletonRows";
 import { NEW_PROJECT_IMPORT_ROUTE } from "@/features/import/importRoutes";
 import { DrawerButton } from "@/features/navigation/components/DrawerButton";
+import { useRequireProjectCapacity } from "@/features/plans/hooks/useRequireProjectCapacity";
 import { NewProjectPrompt } from "@/features/projects/components/NewProjectPrompt";
 import { NoProjectsState } from "@/features/projects/components/NoProjectsState";
 import {
@@ -34,6 +35,7 @@ export function ProjectsScreen(): ReactElement {
   const { data: projects, error, retry } = useRecords(PROJECTS);
   const isDownloadIncomplete = useIsDownloadIncomplete();
   const { sortKey } = useProjectSort();
+  const requireProjectCapacity = useRequireProjectCapacity();
   const listRef = useRef<ProjectListRef>(null);
   const [query, setQuery] = useState("");
   const [isPromptOpen, setIsPromptOpen] = useState(false);
@@ -51,7 +53,7 @@ export function ProjectsScreen(): ReactElement {
   function openPrompt(): void {
     // An active query would hide the new project.
     setQuery("");
-    setIsPromptOpen(true);
+    requireProjectCapacity(() => setIsPromptOpen(true));
   }
 
   function renderContent(): ReactElement {
@@ -112,7 +114,11 @@ export function ProjectsScreen(): ReactElement {
               <IconButton
                 label="Import a part list"
                 icon={FileArrowDownIcon}
-                onPress={() => router.push(NEW_PROJECT_IMPORT_ROUTE)}
+                onPress={() =>
+                  requireProjectCapacity(() =>
+                    router.push(NEW_PROJECT_IMPORT_ROUTE),
+                  )
+                }
               />
               <ProjectSortButton />
             </>

@@ -1,7 +1,6 @@
 import type { Run } from "@sheetwright/core/records/run";
 import type { RunContent } from "@sheetwright/core/records/runContent";
 import { computeRunFigures } from "@sheetwright/core/runs/runFigures";
-import { router } from "expo-router";
 import { FileDashedIcon } from "phosphor-react-native/src/icons/FileDashed";
 import { type ReactElement, useMemo } from "react";
 import { Button } from "@/components/Button";
@@ -10,12 +9,12 @@ import { ErrorState } from "@/components/ErrorState";
 import { SkeletonRows } from "@/components/SkeletonRows";
 import { useAccount } from "@/features/auth/hooks/useSession";
 import { DiagramScreenBody } from "@/features/diagram/components/DiagramScreenBody";
-import { getCalculatingRoute } from "@/features/projects/projectRoutes";
 import { useCuttingRun } from "@/features/workshop/hooks/useCuttingRun";
 import { describeError } from "@/lib/describeError";
 import type { ProjectDetails } from "@/records/useProjectDetails";
 import { useRunContent } from "@/records/useRunContent";
 import { useMissingSheets } from "../hooks/useMissingSheets";
+import { useRecalculate } from "../hooks/useRecalculate";
 import { FewestSheetsBadge } from "./FewestSheetsBadge";
 import { ResultActions } from "./ResultActions";
 import { ResultSheets } from "./ResultSheets";
@@ -30,7 +29,11 @@ function LoadedResult({
   details: { project, inputsHash },
   run,
   content,
-}: ResultBodyProps & { content: RunContent }): ReactElement {
+  onRecalculate,
+}: ResultBodyProps & {
+  content: RunContent;
+  onRecalculate: () => void;
+}): ReactElement {
   const figures = useMemo(() => computeRunFigures(content), [content]);
   const missingSheets = useMissingSheets(run.id, content);
   const cuttingRun = useCuttingRun(project.id, run.id).data ?? undefined;
@@ -43,6 +46,7 @@ function LoadedResult({
     missingSheets,
     cuttingRun,
     isOutOfDate,
+    onRecalculate,
   };
   const isProvenMinimal =
     run.isSheetCountMinimal && figures.unplacedCount === 0;
@@ -64,9 +68,17 @@ function LoadedResult({
 
 export function ResultBody({ details, run }: ResultBodyProps): ReactElement {
   const { data: content, error, retry } = useRunContent(run.id);
+  const recalculate = useRecalculate(details);
   const isSignedIn = useAccount() !== null;
   if (content)
-    return <LoadedResult details={details} run={run} content={content} />;
+    return (
+      <LoadedResult
+        details={details}
+        run={run}
+        content={content}
+        onRecalculate={recalculate}
+      />
+    );
   if (error) {
     return (
       <ErrorState
@@ -89,10 +101,7 @@ export function ResultBody({ details, run }: ResultBodyProps): ReactElement {
           : "The sheets and parts are, so you can calculate a new one."
       }
     >
-      <Button
-        label="Recalculate"
-        onPress={() => router.replace(getCalculatingRoute(details.project.id))}
-      />
+      <Button label="Recalculate" onPress={recalculate} />
     </EmptyState>
   );
 }

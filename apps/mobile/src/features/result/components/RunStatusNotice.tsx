@@ -1,18 +1,16 @@
 import { DEFAULT_TIME_LIMIT_MS } from "@sheetwright/solver/model/solution";
-import { router } from "expo-router";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { StopCircleIcon } from "phosphor-react-native/src/icons/StopCircle";
 import { TimerIcon } from "phosphor-react-native/src/icons/Timer";
 import type { ComponentProps, ReactElement } from "react";
 import { Banner } from "@/components/Banner";
-import { getCalculatingRoute } from "@/features/projects/projectRoutes";
 import type { RunResult } from "../runResult";
 
 /** How a search ended no longer matters once its run is out of date. */
 function getNoticeProps({
-  project,
   run,
   isOutOfDate,
+  onRecalculate,
 }: RunResult): ComponentProps<typeof Banner> | null {
   if (isOutOfDate) {
     return {
@@ -21,7 +19,7 @@ function getNoticeProps({
       title: `Changed since run ${run.number}`,
       action: {
         label: "Recalculate",
-        onPress: () => router.replace(getCalculatingRoute(project.id)),
+        onPress: onRecalculate,
       },
     };
   }

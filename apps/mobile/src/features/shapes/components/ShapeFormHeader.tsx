@@ -1,9 +1,11 @@
+import { RECTANGLE_SHAPE_ID } from "@sheetwright/core/records/part";
 import { formatSize } from "@sheetwright/core/units/formatLength";
 import { CaretDownIcon } from "phosphor-react-native/src/icons/CaretDown";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { IconButton } from "@/components/IconButton";
 import { Text } from "@/components/Text";
+import { ProBadge } from "@/features/plans/components/ProBadge";
 import type { ShapeForm } from "../hooks/useShapeForm";
 
 export function ShapeFormHeader({ form }: { form: ShapeForm }): ReactElement {
@@ -19,6 +21,7 @@ export function ShapeFormHeader({ form }: { form: ShapeForm }): ReactElement {
       >
         {shape.name}
       </Text>
+      {shape.id !== RECTANGLE_SHAPE_ID && <ProBadge feature="shapes" />}
       <Text
         variant="caption"
         numberOfLines={2}

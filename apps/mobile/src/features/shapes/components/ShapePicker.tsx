@@ -1,3 +1,4 @@
+import { RECTANGLE_SHAPE_ID } from "@sheetwright/core/records/part";
 import type { PartGeometry } from "@sheetwright/core/shapes/shape";
 import type { DraftGeometry } from "@sheetwright/core/shapes/shapeForm";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
@@ -6,6 +7,7 @@ import { useWindowDimensions } from "react-native";
 import { DiscardChangesDialog } from "@/components/DiscardChangesDialog";
 import { FullScreenPanel } from "@/components/overlay/FullScreenPanel";
 import { Overlay } from "@/components/overlay/Overlay";
+import { useRequireFeature } from "@/features/plans/hooks/useFeature";
 import { useWindowSizeClass } from "@/lib/useWindowSizeClass";
 import { useShapeForm } from "../hooks/useShapeForm";
 import { SplitPickerLayout } from "./SplitPickerLayout";
@@ -29,11 +31,19 @@ export function ShapePicker({
   onSelect,
   onClose,
 }: ShapePickerProps): ReactElement {
-  const form = useShapeForm(value, unit, onSelect);
+  const requireFeature = useRequireFeature();
+  const form = useShapeForm(value, unit, submitGeometry);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { width, height } = useWindowDimensions();
   const isStacked = useWindowSizeClass() === "compact" && height > width;
   const Layout = isStacked ? StackedPickerLayout : SplitPickerLayout;
+
+  /** A part's existing shape stays editable after a downgrade. */
+  function submitGeometry(geometry: PartGeometry): void {
+    if ([RECTANGLE_SHAPE_ID, value.shapeId].includes(geometry.shapeId))
+      onSelect(geometry);
+    else requireFeature("shapes", () => onSelect(geometry));
+  }
 
   function requestClose(): void {
     if (form.hasTypedText) setIsConfirmingDiscard(true);

@@ -1,12 +1,16 @@
+import { RECTANGLE_SHAPE_ID } from "@sheetwright/core/records/part";
 import { buildOutline } from "@sheetwright/core/shapes/buildOutline";
 import { fitOutline } from "@sheetwright/core/shapes/placeOutline";
 import { getSampleGeometry, type Shape } from "@sheetwright/core/shapes/shape";
 import { formatOutlinePath } from "@sheetwright/core/shapes/svgPath";
 import { clsx } from "clsx";
+import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { useHasFeature } from "@/features/plans/hooks/useFeature";
 import { playHaptic } from "@/lib/haptics";
 import { useThemeColors } from "@/lib/theme";
 
@@ -49,6 +53,9 @@ export function ShapeTile({
   selected,
   onSelect,
 }: ShapeTileProps): ReactElement {
+  const { accent } = useThemeColors();
+  const isLocked = !useHasFeature("shapes") && shape.id !== RECTANGLE_SHAPE_ID;
+
   function handlePress(): void {
     playHaptic("selection");
     onSelect(shape);
@@ -59,6 +66,7 @@ export function ShapeTile({
       role="radio"
       aria-label={shape.name}
       aria-checked={selected}
+      accessibilityHint={isLocked ? "Needs Pro" : undefined}
       onPress={handlePress}
       className={clsx(
         "h-[72px] items-center justify-center gap-1.5 rounded-xl pt-0.5",
@@ -76,6 +84,11 @@ export function ShapeTile({
       >
         {shape.shortName ?? shape.name}
       </Text>
+      {isLocked && (
+        <View className="absolute top-1 right-1">
+          <LockSimpleIcon size={10} weight="fill" color={accent[11]} />
+        </View>
+      )}
     </Touchable>
   );
 }

@@ -4,7 +4,7 @@ import {
   describePart,
   describePartOptions,
 } from "@sheetwright/core/editor/describePart";
-import type { Part } from "@sheetwright/core/records/part";
+import { type Part, RECTANGLE_SHAPE_ID } from "@sheetwright/core/records/part";
 import { formatLengthValue } from "@sheetwright/core/units/formatLength";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { clsx } from "clsx";
@@ -13,6 +13,7 @@ import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { ProBadge } from "@/features/plans/components/ProBadge";
 import { useThemeColors } from "@/lib/theme";
 import { PartGlyph } from "./PartGlyph";
 import { PartSizeText } from "./PartSizeText";
@@ -70,10 +71,13 @@ export function PartRow({
           <Text
             weight={part.name ? "medium" : "regular"}
             numberOfLines={1}
-            className={clsx("flex-1", !part.name && "text-gray-9")}
+            className={clsx("shrink", !part.name && "text-gray-9")}
           >
             {part.name || "Unnamed"}
           </Text>
+          {part.shapeId !== RECTANGLE_SHAPE_ID && (
+            <ProBadge feature="shapes" compact />
+          )}
         </View>
         {!hasSizeColumn && sizeText}
         <View className="flex-row items-center gap-1">

@@ -8,6 +8,9 @@ import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
 import { Switch } from "@/components/Switch";
+import { ProBadge } from "@/features/plans/components/ProBadge";
+import { useRequireFeature } from "@/features/plans/hooks/useFeature";
+import type { GatedAction } from "@/features/plans/plansContext";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { useCurrency } from "@/records/useCurrency";
 import { updateProjectSettings } from "../../actions/updateProjectSettings";
@@ -23,8 +26,16 @@ const RATE_SUFFIXES = { hour: "an hour", cut: "a cut", metre: "a metre" };
 
 export function SettingsTab({ project }: { project: Project }): ReactElement {
   const store = useRecordStore();
+  const requireFeature = useRequireFeature();
   const currency = useCurrency();
   const [editedField, setEditedField] = useState<PriceField | null>(null);
+
+  function selectCutType(cutType: Project["cutType"]): void {
+    const saveCutType: GatedAction = (currentStore) =>
+      updateProjectSettings(currentStore, project, { cutType });
+    if (cutType === "guillotine") saveCutType(store);
+    else requireFeature(cutType, saveCutType);
+  }
 
   function formatRate(
     rate: number | null,
@@ -45,7 +56,10 @@ export function SettingsTab({ project }: { project: Project }): ReactElement {
             subtitle={CUT_TYPE_DESCRIPTIONS[cutType]}
             leading={<CutTypeDrawing cutType={cutType} />}
             selected={cutType === project.cutType}
-            onPress={() => updateProjectSettings(store, project, { cutType })}
+            trailing={
+              cutType !== "guillotine" && <ProBadge feature={cutType} />
+            }
+            onPress={() => selectCutType(cutType)}
             className="py-3.5"
           />
         ))}

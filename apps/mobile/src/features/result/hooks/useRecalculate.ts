@@ -1,0 +1,13 @@
+import { router } from "expo-router";
+import { useCalculationGate } from "@/features/plans/hooks/useCalculationGate";
+import { getCalculatingRoute } from "@/features/projects/projectRoutes";
+import type { ProjectDetails } from "@/records/useProjectDetails";
+
+/** Returns the function that replaces the screen with a new calculation, once the plan allows one. */
+export function useRecalculate(details: ProjectDetails): () => void {
+  const { requireCalculation } = useCalculationGate(details);
+  return () =>
+    requireCalculation(() =>
+      router.replace(getCalculatingRoute(details.project.id)),
+    );
+}
