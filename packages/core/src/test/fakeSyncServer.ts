@@ -13,15 +13,18 @@ const PURGED_ERROR = {
 /** One workspace of the stand-in. It applies every operation without validation and detects no conflicts. */
 class FakeWorkspace {
   readonly runContents = new Map<string, RunContent>();
+  private readonly recordsByKey = new Map<string, FeedRecord>();
   /** In revision order. A string is the ID of a purged project. */
   private readonly changes: (FeedRecord | string)[] = [];
 
   listRecords(): FeedRecord[] {
-    return this.getFeedPage(0, this.changes.length).records;
+    return [...this.recordsByKey.values()];
   }
 
   setRecord({ entityType, parentId }: Collection, record: EntityRecord): void {
-    this.changes.push({ entityType, parentId, record });
+    const item = { entityType, parentId, record };
+    this.recordsByKey.set(`${entityType}/${record.id}`, item);
+    this.changes.push(item);
   }
 
   purgeProject(projectId: string): void {
@@ -29,14 +32,13 @@ class FakeWorkspace {
   }
 
   applyOperation(operation: SyncOperation) {
-    const { operationId, entityId, parentId } = operation;
+    const { operationId, entityType, entityId, parentId } = operation;
     if (this.changes.includes(parentId ?? entityId)) {
       return { operationId, status: "rejected", error: PURGED_ERROR };
     }
 
-    const records = this.listRecords()
-      .map(({ record }) => record)
-      .filter(({ id }) => id === entityId);
+    const stored = this.recordsByKey.get(`${entityType}/${entityId}`);
+    const records = stored ? [stored.record] : [];
     const entry = {
       id: operationId,
       sequence: 1,
@@ -51,11 +53,8 @@ class FakeWorkspace {
 
   getFeedPage(cursor: number, limit: number) {
     const changes = this.changes.slice(cursor, cursor + limit);
-    const records = changes.filter((change) => typeof change !== "string");
     return {
-      records: [
-        ...new Map(records.map((item) => [item.record.id, item])).values(),
-      ],
+      records: changes.filter((change) => typeof change !== "string"),
       purgedProjectIds: changes.filter((change) => typeof change === "string"),
       cursor: cursor + changes.length,
       hasMore: cursor + limit < this.changes.length,
