@@ -3,6 +3,7 @@ import {
   SAMPLE_KITCHEN,
   SAMPLE_KITCHEN_INPUTS_HASH,
 } from "../projects/sampleKitchen";
+import { hashInputs } from "../runs/hashInputs";
 import { saveRun } from "../runs/saveRun";
 import {
   createPart,
@@ -20,6 +21,13 @@ import {
 
 const USED_TRIAL = { kind: "trial", remainingCount: 0 };
 
+const checkOnFree = (inputs, quota) =>
+  checkCalculation(
+    { ...inputs, inputsHash: hashInputs(inputs) },
+    "free",
+    quota,
+  );
+
 describe("checkCalculation", () => {
   it.each([
     [{ kind: "monthly", remainingCount: 1 }, "allowed"],
@@ -28,7 +36,7 @@ describe("checkCalculation", () => {
     [{ kind: "fairUse", isThrottled: true }, "throttled"],
     [USED_TRIAL, "trialUsed"],
   ])("answers the quota %j with %s", (quota, status) => {
-    expect(checkCalculation(createProjectInputs(), "free", quota)).toEqual({
+    expect(checkOnFree(createProjectInputs(), quota)).toEqual({
       status,
     });
   });
@@ -39,26 +47,22 @@ describe("checkCalculation", () => {
       parts: [createPart({ shapeId: 2 })],
     });
 
-    expect(
-      checkCalculation(inputs, "free", { kind: "monthly", remainingCount: 3 }),
-    ).toEqual({
-      status: "planRequired",
-      missingFeatures: ["nested", "shapes"],
-    });
+    expect(checkOnFree(inputs, { kind: "monthly", remainingCount: 3 })).toEqual(
+      {
+        status: "planRequired",
+        missingFeatures: ["nested", "shapes"],
+      },
+    );
   });
 
   it("allows the unedited sample without quota", () => {
-    expect(checkCalculation(SAMPLE_KITCHEN, "free", USED_TRIAL).status).toBe(
-      "allowed",
-    );
+    expect(checkOnFree(SAMPLE_KITCHEN, USED_TRIAL).status).toBe("allowed");
   });
 
   it("needs quota for an edited sample", () => {
     const inputs = { ...SAMPLE_KITCHEN, parts: SAMPLE_KITCHEN.parts.slice(1) };
 
-    expect(checkCalculation(inputs, "free", USED_TRIAL).status).toBe(
-      "trialUsed",
-    );
+    expect(checkOnFree(inputs, USED_TRIAL).status).toBe("trialUsed");
   });
 });
 

@@ -1,8 +1,13 @@
 import { clamp } from "date-fns/clamp";
 import { isRunUpload } from "../api/sync";
 import type { ProjectInputs } from "../projects/projectInputs";
-import { SAMPLE_KITCHEN_INPUTS_HASH } from "../projects/sampleKitchen";
+import {
+  SAMPLE_KITCHEN,
+  SAMPLE_KITCHEN_INPUTS_HASH,
+} from "../projects/sampleKitchen";
 import type { FieldValues, OutboxEntry } from "../records/operation";
+import type { RunSnapshot } from "../records/runContent";
+import { serializeInputs } from "../runs/hashInputs";
 import { type Feature, hasFeature, listRequiredFeatures } from "./features";
 import type { Plan } from "./products";
 import type { PendingCalculation, Quota } from "./quota";
@@ -23,6 +28,14 @@ const EXHAUSTED_STATUSES = {
 /** Edited runs and runs of the unedited sample kitchen are free. */
 export function isChargedRun({ kind, inputsHash }: FieldValues): boolean {
   return kind === "computed" && inputsHash !== SAMPLE_KITCHEN_INPUTS_HASH;
+}
+
+/** Compares the inputs themselves, because a client can send any `inputsHash` or find a collision of it. */
+export function isSampleSnapshot(snapshot: RunSnapshot): boolean {
+  const { project, sheets, parts } = SAMPLE_KITCHEN;
+  return (
+    serializeInputs(snapshot) === serializeInputs({ ...project, sheets, parts })
+  );
 }
 
 export function listPendingCalculations(

@@ -87,6 +87,15 @@ describe.each([
   });
 });
 
+it("gives a clock that stays behind no second allowance above the Free limit", () => {
+  const entitlement = createEntitlement([], { monthlyCalcCount: 4 });
+
+  expect(getQuotaOnDay(-2, { entitlement })).toMatchObject({
+    kind: "monthly",
+    remainingCount: 0,
+  });
+});
+
 it("keeps the one allowance after a calculation under a known quota", () => {
   expect(
     getQuotaOnDay(NEXT_MONTH_DAY, { pendingDays: [1] }).remainingCount,

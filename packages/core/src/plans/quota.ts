@@ -36,7 +36,13 @@ export type Quota =
 
 function isQuotaKnown(entitlement: Entitlement, deviceTime: Date): boolean {
   const clockLagMs = Date.parse(entitlement.issuedAt) - deviceTime.getTime();
-  if (clockLagMs > millisecondsInDay) return false;
+  if (clockLagMs > millisecondsInDay) {
+    // Each server contact renews the single allowance, so a clock that stays behind would remove the limit.
+    return (
+      entitlement.plan === "free" &&
+      entitlement.monthlyCalcCount > FREE_MONTHLY_CALCULATION_LIMIT
+    );
+  }
 
   const { plan } = getPlanStatus(entitlement, deviceTime);
   const month = getCalcMonth(getEffectiveTime(entitlement, deviceTime));

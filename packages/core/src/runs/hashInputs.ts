@@ -2,11 +2,21 @@ import hashText from "@emotion/hash";
 import { EDGES } from "@sheetwright/solver/model/job";
 import type { ProjectInputValues } from "../projects/projectInputs";
 import type { PartValues } from "../records/part";
+import type { ProjectValues } from "../records/project";
 import type { StockSheetValues } from "../records/stockSheet";
+
+type SheetInputs = Omit<StockSheetValues, "deletedAt">;
+type PartInputs = Omit<PartValues, "deletedAt">;
+
+interface RunInputs
+  extends Pick<ProjectValues, "cutType" | "useRemnants" | "bandPricePerM"> {
+  sheets: SheetInputs[];
+  parts: PartInputs[];
+}
 
 // Tuples make the hash independent of key order, which PostgreSQL's jsonb does not keep.
 
-function listSheetInputs(sheet: StockSheetValues): unknown[] {
+function listSheetInputs(sheet: SheetInputs): unknown[] {
   return [
     sheet.material,
     sheet.thicknessMm,
@@ -20,7 +30,7 @@ function listSheetInputs(sheet: StockSheetValues): unknown[] {
   ];
 }
 
-function listPartInputs(part: PartValues): unknown[] {
+function listPartInputs(part: PartInputs): unknown[] {
   return [
     part.code,
     part.name,
@@ -39,21 +49,30 @@ function listPartInputs(part: PartValues): unknown[] {
 }
 
 /**
- * Returns a hash of everything that a run's layout and cost depend on. It leaves out
- * the project's name, display unit, labour and margin, and the remnant library.
+ * Returns the canonical text of everything that a run's layout and cost depend on. It leaves
+ * out the project's name, display unit, labour and margin, and the remnant library.
  */
+export function serializeInputs({
+  cutType,
+  useRemnants,
+  bandPricePerM,
+  sheets,
+  parts,
+}: RunInputs): string {
+  return JSON.stringify([
+    cutType,
+    useRemnants,
+    bandPricePerM,
+    sheets.map(listSheetInputs),
+    parts.map(listPartInputs),
+  ]);
+}
+
+/** Returns the hash of `serializeInputs`. */
 export function hashInputs({
   project,
   sheets,
   parts,
 }: ProjectInputValues): string {
-  return hashText(
-    JSON.stringify([
-      project.cutType,
-      project.useRemnants,
-      project.bandPricePerM,
-      sheets.map(listSheetInputs),
-      parts.map(listPartInputs),
-    ]),
-  );
+  return hashText(serializeInputs({ ...project, sheets, parts }));
 }

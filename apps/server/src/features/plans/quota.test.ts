@@ -1,7 +1,18 @@
 import { randomUUID } from "node:crypto";
 import { FAIR_USE_DAILY_LIMIT } from "@sheetwright/core/plans/quota";
-import { SAMPLE_KITCHEN_INPUTS_HASH } from "@sheetwright/core/projects/sampleKitchen";
-import { createUnsavedRun } from "@sheetwright/core/test/runFactories";
+import {
+  SAMPLE_KITCHEN,
+  SAMPLE_KITCHEN_INPUTS_HASH,
+} from "@sheetwright/core/projects/sampleKitchen";
+import {
+  createPart,
+  createProject,
+  createSheet,
+} from "@sheetwright/core/test/factories";
+import {
+  createRunContent,
+  createUnsavedRun,
+} from "@sheetwright/core/test/runFactories";
 import { describe, expect, it } from "vitest";
 import { setUpTestServer } from "../../test/testServer";
 import { grantPlan } from "../billing/grantPlan";
@@ -105,12 +116,28 @@ describe("an uploaded run", () => {
 
   it("is free when it has the unedited sample's inputs", async () => {
     const user = await server.signIn();
+    const content = createRunContent({
+      project: createProject(SAMPLE_KITCHEN.project),
+      sheets: SAMPLE_KITCHEN.sheets.map(createSheet),
+      parts: SAMPLE_KITCHEN.parts.map(createPart),
+    });
+
+    const response = await user.uploadRun(await createRun(user, { content }));
+
+    expect(response).toMatchObject({
+      result: { status: "applied" },
+      entitlement: { monthlyCalcCount: 0 },
+    });
+  });
+
+  it("is charged when it only claims the sample's hash", async () => {
+    const user = await server.signIn();
 
     const { entitlement } = await user.uploadRun(
       await createRun(user, { inputsHash: SAMPLE_KITCHEN_INPUTS_HASH }),
     );
 
-    expect(entitlement.monthlyCalcCount).toBe(0);
+    expect(entitlement.monthlyCalcCount).toBe(1);
   });
 
   it("is charged to the month in which it was calculated offline", async () => {

@@ -91,6 +91,46 @@ describe("POST /runs", () => {
   });
 });
 
+describe("an edited run", () => {
+  it("is rejected without a parent", async () => {
+    const { user, run } = await createWorkspace();
+
+    const { result } = await user.uploadRun({ ...run, kind: "edited" });
+
+    expect(result).toMatchObject({ error: { field: "parentRunId" } });
+  });
+
+  it("is rejected with a parent in another project", async () => {
+    const { user, inputs, run } = await createWorkspace();
+    await user.uploadRun(run);
+    const { project } = await user.pushProject();
+
+    const { result } = await user.uploadRun(
+      createUnsavedRun(
+        { ...inputs, project },
+        { kind: "edited", parentRunId: run.id },
+      ),
+    );
+
+    expect(result).toMatchObject({ error: { field: "parentRunId" } });
+  });
+
+  it.each(["parts", "sheets"])(
+    "is rejected when its %s differ from its parent's",
+    async (field) => {
+      const { user, inputs, run } = await createWorkspace();
+      await user.uploadRun(run);
+      inputs[field][0].lengthMm += 1;
+
+      const { result } = await user.uploadRun(
+        createUnsavedRun(inputs, { kind: "edited", parentRunId: run.id }),
+      );
+
+      expect(result).toMatchObject({ error: { field: "content.snapshot" } });
+    },
+  );
+});
+
 describe("a run in PUT /projects", () => {
   async function createUploadedRun() {
     const { user, run } = await createWorkspace();

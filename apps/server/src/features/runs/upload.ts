@@ -3,16 +3,17 @@ import type { RunUploadRequest } from "@sheetwright/core/api/runs";
 import type { OperationResult } from "@sheetwright/core/api/sync";
 import {
   clampCalculationTime,
-  isChargedRun,
+  isSampleSnapshot,
 } from "@sheetwright/core/plans/calculations";
 import { summarizeRun } from "@sheetwright/core/runs/summarizeRun";
-import { and, desc, eq } from "drizzle-orm";
+import { and, eq, max } from "drizzle-orm";
 import type { Transaction } from "../../database/database";
 import type { ServerDependencies } from "../../dependencies";
 import { recordCalculation } from "../plans/quota";
 import { buildResult } from "../sync/operationResults";
 import { applyOperations } from "../sync/push";
 import { lockWorkspace, requireMember } from "../workspaces/access";
+import { findEditError } from "./findEditError";
 import { isValidContent } from "./isValidContent";
 import { runContents, runs } from "./tables";
 
@@ -21,12 +22,6 @@ const INVALID_LAYOUT: ErrorDetails = {
   message:
     "This layout doesn't match its parts and sheets. Calculate it again.",
   field: "content",
-};
-
-const MISSING_PARENT_RUN: ErrorDetails = {
-  code: "not_found",
-  message: "The run that this layout was edited from isn't in this project.",
-  field: "parentRunId",
 };
 
 interface Upload extends RunUploadRequest {
@@ -39,7 +34,11 @@ async function chargeRun(
   upload: Upload,
 ): Promise<void> {
   const { operation, userId, calculatedAt, entitlementIssuedAt, now } = upload;
-  if (!isChargedRun(operation.changedValues)) return;
+  const isFree =
+    operation.changedValues.kind === "edited" ||
+    isSampleSnapshot(upload.content.snapshot);
+  if (isFree) return;
+
   await recordCalculation(transaction, {
     runId: operation.entityId,
     userId,
@@ -52,25 +51,23 @@ async function insertRun(
   upload: Upload,
 ): Promise<OperationResult> {
   const { workspaceId, userId, operation, content, now } = upload;
-  const projectRuns = await transaction
-    .select({ id: runs.id, number: runs.number })
+  const editError = await findEditError(transaction, upload);
+  if (editError) return buildResult(operation.operationId, editError);
+
+  const [{ lastNumber }] = await transaction
+    .select({ lastNumber: max(runs.number) })
     .from(runs)
     .where(
       and(
         eq(runs.workspaceId, workspaceId),
         eq(runs.parentId, operation.parentId),
       ),
-    )
-    .orderBy(desc(runs.number));
-  const { parentRunId } = operation.changedValues;
-  if (parentRunId && !projectRuns.some(({ id }) => id === parentRunId)) {
-    return buildResult(operation.operationId, MISSING_PARENT_RUN);
-  }
+    );
 
   const changedValues = {
     ...operation.changedValues,
     ...summarizeRun(content),
-    number: (projectRuns.at(0)?.number ?? 0) + 1,
+    number: (lastNumber ?? 0) + 1,
   };
   const { results, changedRecords } = await applyOperations(
     transaction,
