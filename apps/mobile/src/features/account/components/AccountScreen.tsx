@@ -12,6 +12,7 @@ import { SignOutRow } from "@/features/account/components/SignOutRow";
 import { UserHeader } from "@/features/account/components/UserHeader";
 import { useAccount } from "@/features/auth/hooks/useSession";
 import { DrawerButton } from "@/features/navigation/components/DrawerButton";
+import { PlanSummary } from "@/features/plans/components/PlanSummary";
 import { useSyncEngine } from "@/records/useSyncEngine";
 
 export function AccountScreen(): ReactElement {
@@ -23,6 +24,9 @@ export function AccountScreen(): ReactElement {
       <ScreenHeader title="Account" left={<DrawerButton />} />
       <ScreenScrollView>
         {account ? <UserHeader user={account.user} /> : <GuestHeader />}
+        <ListSection title="Plan">
+          <PlanSummary />
+        </ListSection>
         <ListSection title="Defaults">
           <DefaultUnitRow />
           <CurrencyRow />

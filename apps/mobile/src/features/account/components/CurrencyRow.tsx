@@ -7,7 +7,7 @@ import { BottomSheet } from "@/components/BottomSheet";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
 import { SearchField } from "@/components/SearchField";
-import { updateCurrency } from "@/features/account/actions/updateSettings";
+import { updateWorkspaceSettings } from "@/features/account/actions/workspaceSettings";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { useCurrency } from "@/records/useCurrency";
@@ -24,7 +24,12 @@ function CurrencySheet({ onClose }: { onClose: () => void }): ReactElement {
   );
 
   async function selectCurrency(code: string): Promise<void> {
-    if (await runUserAction(() => updateCurrency(store, code))) onClose();
+    if (
+      await runUserAction(() =>
+        updateWorkspaceSettings(store, { currency: code }),
+      )
+    )
+      onClose();
   }
 
   // The minimum height keeps the search field still while the results change.

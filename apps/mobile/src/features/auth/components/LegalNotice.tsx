@@ -1,26 +1,7 @@
-import { openBrowserAsync } from "expo-web-browser";
 import type { ReactElement } from "react";
+import { ExternalLink } from "@/components/ExternalLink";
 import { Text } from "@/components/Text";
 import { useDependencies } from "@/dependencies";
-import { runUserAction } from "@/lib/runUserAction";
-
-function LegalLink({
-  label,
-  url,
-}: {
-  label: string;
-  url: string;
-}): ReactElement {
-  return (
-    <Text
-      role="link"
-      className="underline"
-      onPress={() => runUserAction(() => openBrowserAsync(url))}
-    >
-      {label}
-    </Text>
-  );
-}
 
 export function LegalNotice(): ReactElement | null {
   const { termsUrl, privacyUrl } = useDependencies();
@@ -29,10 +10,10 @@ export function LegalNotice(): ReactElement | null {
   return (
     <Text variant="caption" className="text-gray-10 text-center">
       By continuing you accept the{" "}
-      {termsUrl ? <LegalLink label="Terms" url={termsUrl} /> : null}
+      {termsUrl ? <ExternalLink label="Terms" url={termsUrl} /> : null}
       {termsUrl && privacyUrl ? " and " : null}
       {privacyUrl ? (
-        <LegalLink label="Privacy Policy" url={privacyUrl} />
+        <ExternalLink label="Privacy Policy" url={privacyUrl} />
       ) : null}
       .
     </Text>

@@ -4,17 +4,12 @@ import { PROJECT_DEFAULTS } from "@sheetwright/core/projects/projectDefaults";
 import type { ProjectInputValues } from "@sheetwright/core/projects/projectInputs";
 import { suggestCopyName } from "@sheetwright/core/projects/projectNames";
 import { SAMPLE_KITCHEN } from "@sheetwright/core/projects/sampleKitchen";
-import { buildCreateChange } from "@sheetwright/core/records/changes";
-import {
-  PROJECTS,
-  WORKSPACE_SETTINGS,
-} from "@sheetwright/core/records/collections";
+import { PROJECTS } from "@sheetwright/core/records/collections";
 import type { Project } from "@sheetwright/core/records/project";
 import { isLiveRecord } from "@sheetwright/core/records/recordMetadata";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
-import { WORKSPACE_SETTINGS_ID } from "@sheetwright/core/records/workspaceSettings";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
-import { getDeviceCurrency } from "@/lib/deviceLocale";
+import { buildMissingSettingsChanges } from "@/features/account/actions/workspaceSettings";
 
 /** Stores `inputs` as a new project and returns its ID. The first one fixes the workspace's currency. */
 export async function insertProject(
@@ -22,17 +17,10 @@ export async function insertProject(
   inputs: ProjectInputValues,
 ): Promise<string> {
   const projectId = store.createId();
-  const changes = buildProjectChanges(projectId, inputs, store.createId);
-
-  const settings = await store.loadRecords(WORKSPACE_SETTINGS);
-  if (settings.length === 0) {
-    changes.unshift(
-      buildCreateChange(WORKSPACE_SETTINGS, WORKSPACE_SETTINGS_ID, {
-        currency: getDeviceCurrency(),
-      }),
-    );
-  }
-  await store.commitChanges(changes);
+  await store.commitChanges([
+    ...(await buildMissingSettingsChanges(store)),
+    ...buildProjectChanges(projectId, inputs, store.createId),
+  ]);
   return projectId;
 }
 

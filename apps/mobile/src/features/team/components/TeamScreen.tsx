@@ -28,7 +28,7 @@ export function TeamScreen(): ReactElement {
       {workspace ? (
         <ScreenScrollView contentClassName="pb-24">
           <WorkspaceHeader workspace={workspace} canManage={canManage} />
-          <OfflineBanner message="Connect to see and change who is on the team." />
+          <OfflineBanner message="Managing the team needs a connection." />
           <TeamSections workspace={workspace} canManage={canManage} />
         </ScreenScrollView>
       ) : (

@@ -22,7 +22,7 @@ export function WorkspaceSheet({
 
   return (
     <BottomSheet visible onClose={onClose} title="Workspaces">
-      <ListSection footer="To join another workspace, open the link in its invitation e-mail.">
+      <ListSection footer="To join another workspace, open its invitation link.">
         {account?.workspaces.map(({ id, name, role, memberCount }) => (
           <ListRow
             key={id}
