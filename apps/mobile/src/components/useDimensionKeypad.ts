@@ -23,6 +23,8 @@ export interface KeypadField {
   suffix?: string;
   /** The field's share of its row; 1 by default. */
   flex?: number;
+  /** The Next key skips a field that the form does not render. */
+  isHidden?: boolean;
 }
 
 export interface KeypadController<Name extends string = string> {
@@ -67,7 +69,9 @@ export function useDimensionKeypad<
   onSubmit: (output: Output) => unknown,
   initialName?: NoInfer<Name>,
 ): KeypadController<Name> {
-  const names = Object.keys(fields) as Name[];
+  const names = (Object.keys(fields) as Name[]).filter(
+    (name) => !fields[name].isHidden,
+  );
   const inputs = useRef(new Map<Name, TextInput | null>());
   // The focus event of a `focus()` call can arrive after later key presses and must not undo them.
   const pendingFocusNames = useRef(new Set<Name>());

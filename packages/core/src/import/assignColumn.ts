@@ -48,7 +48,13 @@ export function assignColumn(
     units,
     decimalSeparator:
       settings.decimalSeparator ??
-      detectDecimalSeparator(getDataRows(workbook, settings), columns),
+      detectDecimalSeparator(
+        getDataRows(workbook, settings),
+        columns,
+        units.length,
+      ),
+    hasBoxSizes:
+      settings.hasBoxSizes && columns.thickness === settings.columns.thickness,
     sizeKind: getSizeKind(
       profiles.find(({ index }) => index === columns.length),
     ),

@@ -6,7 +6,7 @@ import { detectUnits } from "./detection/detectUnits";
 import { findHeaderRow, getHeadingTexts } from "./detection/findHeaderRow";
 import { inferColumns } from "./detection/inferColumns";
 import { matchColumns } from "./detection/matchColumns";
-import { parseHeading } from "./detection/parseHeading";
+import { isSideColumn } from "./detection/matchSizeColumns";
 import { ImportError } from "./importError";
 import {
   type ColumnMapping,
@@ -19,11 +19,12 @@ import {
   type TableLocation,
 } from "./importSettings";
 import { MAX_ROW_COUNT } from "./limits";
+import { parseKeyword } from "./vocabulary/valueWords";
 import type { Workbook } from "./workbook";
 
 type SizeFormat = Pick<
   ImportSettings,
-  "units" | "decimalSeparator" | "sizeKind"
+  "hasBoxSizes" | "units" | "decimalSeparator" | "sizeKind"
 >;
 
 export function profileTable(
@@ -59,11 +60,18 @@ function detectSizeFormat(
     0,
     location.headerRowIndex ?? 0,
   );
+  const units = detectUnits(
+    { length, width, thickness },
+    titleRows,
+    projectUnit,
+  );
   return {
-    units: detectUnits({ length, width, thickness }, titleRows, projectUnit),
+    hasBoxSizes: thickness !== undefined && isSideColumn(thickness),
+    units,
     decimalSeparator: detectDecimalSeparator(
       getDataRows(workbook, location),
       columns,
+      units.length,
     ),
     sizeKind: getSizeKind(length),
   };
@@ -115,8 +123,7 @@ export function detectWorksheetSettings(
 /** Ranks by size columns, then by known headings, then by a name other than "Stock", then by row count. */
 function scoreWorksheet(workbook: Workbook, settings: ImportSettings): number {
   const { name, rows } = workbook.worksheets[settings.worksheetIndex];
-  const { topic, isExact } = parseHeading(name);
-  const isStockList = topic === "material" && isExact;
+  const isStockList = parseKeyword(name) === "stockList";
   return (
     4 * Number(hasSizeColumns(settings.columns)) +
     2 * Number(!settings.areColumnsInferred) +

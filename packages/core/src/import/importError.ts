@@ -46,7 +46,7 @@ export const IMPORT_FAILURES = {
   notSpreadsheet: {
     title: "This is not a spreadsheet",
     message:
-      "Use a CSV or XLSX file, or rows copied from a spreadsheet, with a length and a width for each part.",
+      "Use a CSV or XLSX file, or copied rows, with a length and a width for each part.",
   },
   empty: {
     title: "There are no rows to import",

@@ -59,6 +59,8 @@ export interface ImportSettings {
   columns: ColumnMapping;
   /** True when `columns` come from the values because no heading was recognized. */
   areColumnsInferred: boolean;
+  /** True when the three size columns are the axes of a box, any of which can be the thickness. */
+  hasBoxSizes: boolean;
   /** Applies to cells that name no unit of their own. */
   units: Record<SizeField, SourceUnit>;
   /** Null when the file does not show it, which makes a number such as `1.234` ambiguous. */
@@ -88,11 +90,13 @@ export function getDataRows(
   return headerRowIndex === null ? rows : rows.slice(headerRowIndex + 1);
 }
 
-/** Sets the unit of length and width. The thickness follows only between metric and imperial. */
+/** Sets the unit of length and width. A thickness column follows only between metric and imperial. */
 export function replaceSideUnit(
-  units: ImportSettings["units"],
+  { units, hasBoxSizes }: ImportSettings,
   unit: SourceUnit,
 ): ImportSettings["units"] {
+  if (hasBoxSizes) return { length: unit, width: unit, thickness: unit };
+
   const isImperial = DISPLAY_UNITS[unit] === "in";
   const wasImperial = DISPLAY_UNITS[units.length] === "in";
   const usualThicknessUnit = isImperial ? "in" : "mm";

@@ -20,6 +20,7 @@ export interface MaterialMatch {
   /** The material as the file names it. */
   source: MaterialSpec;
   instanceCount: number;
+  hasGrainLock: boolean;
   /** Null leaves the parts with the file's material and without a sheet. */
   target: MaterialTarget | null;
 }
@@ -70,18 +71,19 @@ function suggestTarget(
   return sheet ? { type: "newSheet", material: sheet } : null;
 }
 
-/** A preset supplies the size and saw settings. The file's name and thickness stay. */
-export function createPresetTarget(
-  source: MaterialSpec,
-  preset: SheetDraft,
-): MaterialTarget {
+/**
+ * Returns a sheet for `match` with the size and saw settings of `template`. It has a grain
+ * when a part is locked to one, since the lock has no effect on a sheet without grain.
+ */
+export function createMatchingSheet(
+  { source, hasGrainLock }: MaterialMatch,
+  template: SheetDraft,
+): SheetDraft {
   return {
-    type: "newSheet",
-    material: {
-      ...preset,
-      material: source.material || preset.material,
-      thicknessMm: source.thicknessMm ?? preset.thicknessMm,
-    },
+    ...template,
+    material: source.material || template.material,
+    thicknessMm: source.thicknessMm ?? template.thicknessMm,
+    grain: hasGrainLock ? "length" : template.grain,
   };
 }
 
@@ -98,6 +100,7 @@ export function matchMaterials(
         materialKey,
         source,
         instanceCount: sumBy(materialParts, (part) => part.qty),
+        hasGrainLock: materialParts.some((part) => part.grainLocked),
         target: suggestTarget(source, projectSheets, librarySheets),
       };
     },

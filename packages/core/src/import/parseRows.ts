@@ -1,5 +1,5 @@
 import { MAX_NAME_LENGTH } from "../records/fields";
-import { hasSizeHeadings } from "./detection/findHeaderRow";
+import { hasSizeHeadings, isStockTitle } from "./detection/findHeaderRow";
 import {
   getDataRows,
   getHeaderRow,
@@ -43,12 +43,12 @@ export interface ImportRow extends RowOptions {
 /** The apostrophe with which CSV exporters keep text from running as a formula. */
 const FORMULA_ESCAPE_PATTERN = /^'(?=[=+\-@])/;
 
-/** Truncates a name to the limit and removes the characters that cannot be stored. */
+/** Truncates a name to the limit and removes control characters and unpaired surrogates. */
 function parseName(cell: Cell): string {
   return formatCell(cell)
     .replace(FORMULA_ESCAPE_PATTERN, "")
     .slice(0, MAX_NAME_LENGTH)
-    .replace(/[\0\p{Cs}]/gu, "")
+    .replace(/[\p{Cc}\p{Cs}]/gu, "")
     .trim();
 }
 
@@ -114,9 +114,10 @@ export function parseRows(
   }
 
   const rows: ImportRow[] = [];
-  for (const row of getDataRows(workbook, settings)) {
+  const dataRows = getDataRows(workbook, settings);
+  for (const [index, row] of dataRows.entries()) {
     if (repeatsHeader(row, headerRow)) {
-      isInOtherTable = false;
+      isInOtherTable = isStockTitle(dataRows[index - 1]);
       continue;
     }
     const numbers = parseNumbers(row, settings);

@@ -13,6 +13,7 @@ import {
 } from "../rows/parseNumberCell";
 import { type Cell, formatCell, type WorksheetRow } from "../workbook";
 import { type ColumnProfile, getMedian } from "./columnProfile";
+import { isSideColumn } from "./matchSizeColumns";
 import { findNamedUnit } from "./parseHeading";
 
 /** The range of the median side in a real part list. */
@@ -53,6 +54,9 @@ function inferUnit(
   const hasFractions = unitlessCells.some((cell) =>
     FRACTION_PATTERN.test(formatCell(cell)),
   );
+  const magnitudes = unitlessCells.flatMap(
+    (cell) => estimateMagnitude(cell) ?? [],
+  );
   const evidence: (SourceUnit | undefined)[] = [
     commonestUnit,
     titleUnit,
@@ -60,12 +64,10 @@ function inferUnit(
     projectUnit,
     ...rarerUnits,
     "mm",
+    magnitudes.some((value) => value > 0 && value < 1) ? "m" : undefined,
   ];
 
   const candidates = evidence.filter((unit) => unit !== undefined);
-  const magnitudes = unitlessCells.flatMap(
-    (cell) => estimateMagnitude(cell) ?? [],
-  );
   return (
     candidates.find((unit) =>
       isTypicalSize(
@@ -116,6 +118,9 @@ export function detectUnits(
     length: lengthUnit,
     width: findColumnUnit(width) ?? lengthUnit,
     thickness:
-      findColumnUnit(thickness) ?? inferThicknessUnit(thicknesses, lengthUnit),
+      findColumnUnit(thickness) ??
+      (thickness && isSideColumn(thickness)
+        ? lengthUnit
+        : inferThicknessUnit(thicknesses, lengthUnit)),
   };
 }

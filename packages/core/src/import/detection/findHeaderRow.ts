@@ -2,6 +2,7 @@ import { sortDescending } from "@sheetwright/solver/collections";
 import { HEADER_SEARCH_ROW_COUNT } from "../limits";
 import { isNumericCell } from "../rows/parseNumberCell";
 import type { HeadingTopic } from "../vocabulary/headingWords";
+import { parseKeyword } from "../vocabulary/valueWords";
 import {
   countColumns,
   formatCell,
@@ -38,6 +39,14 @@ function countSizeTopics(topics: HeadingTopic[]): number {
   return topics.filter((topic) => SIZE_TOPICS.includes(topic)).length;
 }
 
+/** Returns whether `row` is the title of a list of sheets, which has sizes and quantities too. */
+export function isStockTitle(row: WorksheetRow | undefined): boolean {
+  return (
+    row !== undefined &&
+    parseKeyword(row.cells.map(formatCell).join(" ")) === "stockList"
+  );
+}
+
 export function hasSizeHeadings(row: WorksheetRow): boolean {
   return countSizeTopics(listTopics(row)) >= 2;
 }
@@ -62,11 +71,30 @@ export function findHeaderRow(rows: readonly WorksheetRow[]): number | null {
   const candidates = leadingRows
     .map((row, index) => ({ index, topics: listTopics(row) }))
     .filter(({ topics }) => topics.length >= 2);
-  const best = sortDescending(
-    candidates,
-    ({ topics }) => topics.length + SIZE_TOPIC_WEIGHT * countSizeTopics(topics),
+  const best = sortDescending(candidates, ({ index, topics }) =>
+    isStockTitle(rows[index - 1])
+      ? topics.length
+      : topics.length + SIZE_TOPIC_WEIGHT * countSizeTopics(topics),
   ).at(0);
   return best?.index ?? findUnknownHeaderRow(leadingRows);
+}
+
+/** An upper header row has a heading with nothing else below it, and above other headings only a group title. */
+function isUpperHeaderRow(row: WorksheetRow, headerRow: WorksheetRow): boolean {
+  const headings = row.cells.flatMap((cell, index) => {
+    const { topic } = parseHeading(formatCell(cell));
+    return topic
+      ? { topic, isAlone: ["", cell].includes(getCell(headerRow, index)) }
+      : [];
+  });
+  return (
+    !row.cells.some(isNumericCell) &&
+    headings.length >= 2 &&
+    headings.some(({ isAlone }) => isAlone) &&
+    headings.every(
+      ({ topic, isAlone }) => isAlone || topic === "size" || topic === "band",
+    )
+  );
 }
 
 /**
@@ -81,15 +109,8 @@ export function getHeadingTexts(
 
   const headerRow = rows[headerRowIndex];
   const upperRow = rows[headerRowIndex - 1];
-  const hasUpperRow =
-    upperRow &&
-    !upperRow.cells.some(isNumericCell) &&
-    listTopics(upperRow).length >= 2 &&
-    upperRow.cells.some(
-      (cell, index) =>
-        cell !== "" && ["", cell].includes(getCell(headerRow, index)),
-    );
-  if (!hasUpperRow) return headerRow.cells.map(formatCell);
+  if (!upperRow || !isUpperHeaderRow(upperRow, headerRow))
+    return headerRow.cells.map(formatCell);
 
   let spanningText = "";
   return Array.from(

@@ -11,6 +11,8 @@ import {
 } from "./columnProfile";
 
 const MIN_THICKNESS_MM = 3;
+/** A number further to the right of the width is too unlikely to be the quantity. */
+const MAX_QTY_OFFSET = 3;
 
 function isCountColumn({ magnitudes }: ColumnProfile): boolean {
   return magnitudes.every(Number.isInteger) && getMedian(magnitudes) >= 1;
@@ -59,7 +61,7 @@ export function inferColumns(columns: ColumnProfile[]): ColumnMapping {
 
   const [length, width] = sizePair;
   const followingColumns = numericColumns.filter(
-    ({ index }) => index > width.index,
+    ({ index }) => index > width.index && index <= width.index + MAX_QTY_OFFSET,
   );
   const precedingColumns = numericColumns
     .filter(

@@ -13,6 +13,8 @@ const LENGTH_FIELDS: ImportField[] = [
 const WIDTH_FIELDS: ImportField[] = ["bandWidthCount", "bandLeft", "bandRight"];
 const NUMBERED_FIELDS: ImportField[] = ["bands", ...Object.values(EDGE_FIELDS)];
 
+const INITIAL_L_PATTERN = /\bL ?([12])$/i;
+
 function getBandField({
   topic,
   topics,
@@ -41,10 +43,17 @@ function getBandField({
 export function matchBandColumns(columns: ColumnProfile[]): ColumnMapping {
   const edgeColumns: ColumnMapping = {};
   const generalIndexes: number[] = [];
-  for (const { heading, index } of columns) {
+  for (const { heading, headingText, index } of columns) {
     const field = getBandField(heading);
     if (field === "bands") generalIndexes.push(index);
-    else if (field) edgeColumns[field] ??= index;
+    else if (field && edgeColumns[field] === undefined)
+      edgeColumns[field] = index;
+    else {
+      // After the long edges, "L1" and "L2" abbreviate largeur, larghezza or largura.
+      const ordinal = INITIAL_L_PATTERN.exec(headingText)?.[1];
+      if (field && ordinal)
+        edgeColumns[WIDTH_FIELDS[Number(ordinal)]] ??= index;
+    }
   }
 
   // Once other columns say which edges are banded, a general column names the product.

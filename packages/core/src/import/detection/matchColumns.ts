@@ -40,7 +40,9 @@ function findQtyColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
     ({ heading }) => !heading.qualifiers.includes("unrelated"),
   );
   return (
-    namedColumns.find(isNumericColumn) ??
+    [...namedColumns, ...listColumns(columns, "nameOrQty")].find(
+      isNumericColumn,
+    ) ??
     listColumns(columns, "number").find(
       (column) => isNumericColumn(column) && !isPositionColumn(column),
     ) ??
@@ -56,7 +58,7 @@ function isUnitColumn({ cells }: ColumnProfile): boolean {
 
 function findNameColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
   return (
-    listColumns(columns, "name", "description", "number", "reference").find(
+    listColumns(columns, "name", "nameOrQty", "description", "reference").find(
       (column) => isTextColumn(column) && !isUnitColumn(column),
     ) ?? listColumns(columns, "name", "description").at(0)
   );

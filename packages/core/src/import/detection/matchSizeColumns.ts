@@ -11,21 +11,55 @@ import {
 /** Of two of these, the earlier is the part's length: a pane's height, or a shelf's width. */
 const SIDE_TOPICS = ["length", "height", "width", "depth"] as const;
 
-/** Returns the columns of `topic`, best first: with numbers, then exact, then the cut size. */
+export function isSideColumn({ heading }: ColumnProfile): boolean {
+  return SIDE_TOPICS.some((topic) => topic === heading.topic);
+}
+
+/** "Box length" has a counterpart in "Box width". "Cutting length", a perimeter, has none. */
+function hasCounterpart(
+  { heading }: ColumnProfile,
+  columns: ColumnProfile[],
+): boolean {
+  return columns.some(
+    (other) =>
+      isSideColumn(other) &&
+      other.heading.topic !== heading.topic &&
+      other.heading.modifier === heading.modifier,
+  );
+}
+
+/** Returns the columns of `topic`, best first: with numbers, with a counterpart, exact, the cut size. */
 function rankColumns(
   columns: ColumnProfile[],
   topic: HeadingTopic,
 ): ColumnProfile[] {
-  return sortDescending(
-    columns.filter(
-      ({ heading }) =>
-        heading.topic === topic &&
-        (topic === "thickness" || !heading.qualifiers.includes("unrelated")),
-    ),
-    ({ heading, magnitudes }) =>
-      4 * Number(magnitudes.length > 0) +
-      2 * Number(heading.isExact && !heading.qualifiers.includes("total")) +
-      Number(heading.qualifiers.includes("cut")),
+  const candidates = columns.filter(
+    ({ heading }) =>
+      heading.topic === topic &&
+      (topic === "thickness" || !heading.qualifiers.includes("unrelated")),
+  );
+  return sortDescending(candidates, (column) => {
+    const { isExact, qualifiers } = column.heading;
+    return (
+      8 * Number(column.magnitudes.length > 0) +
+      4 * Number(hasCounterpart(column, columns)) +
+      2 * Number(isExact && !qualifiers.includes("total")) +
+      Number(qualifiers.includes("cut"))
+    );
+  });
+}
+
+function findSides(columns: ColumnProfile[]): ColumnProfile[] {
+  const sides = SIDE_TOPICS.flatMap((topic) =>
+    rankColumns(columns, topic).slice(0, 1),
+  );
+  const numericSides = sides.filter(isNumericColumn);
+  const relatedSides = numericSides.filter((side) =>
+    hasCounterpart(side, numericSides),
+  );
+  return (
+    [relatedSides, numericSides].find(({ length }) => length >= 2) ??
+    sides.slice(0, 2)
   );
 }
 
@@ -51,9 +85,7 @@ function matchSharedHeading(columns: ColumnProfile[]): ColumnMapping {
 
 /** Maps the length, width and thickness by their headings. */
 export function matchSizeColumns(columns: ColumnProfile[]): ColumnMapping {
-  let sides = SIDE_TOPICS.flatMap((topic) =>
-    rankColumns(columns, topic).slice(0, 1),
-  );
+  let sides = findSides(columns);
   let thickness = rankColumns(columns, "thickness").at(0)?.index;
 
   if (sides.length > 2) {

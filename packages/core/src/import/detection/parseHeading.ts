@@ -41,6 +41,8 @@ export interface Heading {
   /** True when the heading has nothing but one topic, qualifiers and a unit. */
   isExact: boolean;
   qualifiers: Qualifier[];
+  /** The words besides the topics and the unit: "bounding box" in "Bounding box width (mm)". */
+  modifier: string;
   /** The number in "Edge length 2". */
   ordinal: number | undefined;
   unit: SourceUnit | undefined;
@@ -93,11 +95,13 @@ export function parseHeading(text: string): Heading {
   const headingText = text.slice(0, MAX_HEADING_LENGTH);
   const words = splitWords(headingText).flatMap(splitCompound);
   const topics: HeadingTopic[] = [];
+  const spelledTopics: HeadingTopic[] = [];
   const otherWords: string[] = [];
   for (let index = 0; index < words.length;) {
     const match = matchPhrase(words.slice(index));
     if (match) topics.push(match.topic);
     else otherWords.push(words[index]);
+    if (match && words[index].length > 1) spelledTopics.push(match.topic);
     index += match?.wordCount ?? 1;
   }
 
@@ -107,10 +111,15 @@ export function parseHeading(text: string): Heading {
       (word) => QUALIFIERS_BY_WORD.has(word) || UNITS_BY_WORD.has(word),
     );
   return {
-    topic: chooseTopic(topics, isExact),
+    // A word outranks an initial: "Material B" is not a width.
+    topic: chooseTopic(
+      spelledTopics.length > 0 ? spelledTopics : topics,
+      isExact,
+    ),
     topics,
     isExact,
     qualifiers: words.flatMap((word) => QUALIFIERS_BY_WORD.get(word) ?? []),
+    modifier: otherWords.filter((word) => !UNITS_BY_WORD.has(word)).join(" "),
     ordinal: words.map(Number).find(Number.isInteger),
     unit: findNamedUnit(headingText),
   };

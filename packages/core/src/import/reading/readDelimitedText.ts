@@ -16,6 +16,8 @@ const SAMPLE_ROW_COUNT = 100;
 const SAMPLE_CHARACTER_COUNT = 20_000;
 /** Excel's delimiter hint, which is not a row. */
 const HINT_LINE_PATTERN = /^"?sep=.*\n/i;
+/** A quotation mark opens a cell only directly after the delimiter. */
+const PADDED_QUOTE_PATTERN = /([,;]) +(?="[^"]|""[,;\n])/g;
 /** Binary data, or the start of a PDF, RTF, XML, HTML or JSON document. */
 const OTHER_FORMAT_PATTERN = /\0|^\s*(%PDF|<[?!a-z]|\{|\[\s*[{[])/i;
 
@@ -34,7 +36,10 @@ function scoreDelimiter(sample: string, delimiter: string): number {
 
 /** Returns the non-blank rows of CSV or tab-separated text. Every cell stays text. */
 export function readDelimitedText(text: string): WorksheetRow[] {
-  const content = text.replace(/\r\n?/g, "\n").replace(HINT_LINE_PATTERN, "");
+  const content = text
+    .replace(/\r\n?/g, "\n")
+    .replace(HINT_LINE_PATTERN, "")
+    .replace(PADDED_QUOTE_PATTERN, "$1");
   const sample = content.slice(0, SAMPLE_CHARACTER_COUNT);
   if (OTHER_FORMAT_PATTERN.test(sample))
     throw new ImportError("notSpreadsheet");

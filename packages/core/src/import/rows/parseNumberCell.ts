@@ -12,6 +12,7 @@ import type { Cell } from "../workbook";
 export type NumberProblem = "missing" | "date" | "notNumber" | "ambiguous";
 
 const INTEGER_PATTERN = /^\d+$/;
+const EXPONENT_PATTERN = /^\d+([.,]\d+)?e[+-]\d+$|^\d[.,]\d+e\d+$/i;
 const NUMBER_PATTERN = /[\d.,]*\d/;
 /** `1.234` and `12,345` read both ways. `720.000` does not: no size or quantity is that large. */
 const AMBIGUOUS_PATTERN = /^[1-9]\d?[.,]\d{3}$/;
@@ -38,6 +39,9 @@ function normalizeNumberText(
   const plainText = text
     .replace(DECORATION_PATTERN, "$1$2")
     .replace(SPACED_THOUSANDS_PATTERN, "$1$2");
+  if (EXPONENT_PATTERN.test(plainText))
+    return String(Number(plainText.replace(",", ".")));
+
   const numberText = NUMBER_PATTERN.exec(plainText)?.[0] ?? "";
   if (GROUPED_DECIMAL_PATTERN.test(numberText))
     return plainText.replace(/[.,]/, "");

@@ -1,5 +1,10 @@
+import { sortDescending } from "@sheetwright/solver/collections";
 import { partValuesSchema } from "../../records/part";
-import type { ImportSettings, SizeField } from "../importSettings";
+import {
+  type ImportSettings,
+  SIZE_FIELDS,
+  type SizeField,
+} from "../importSettings";
 import { UNITS_BY_WORD } from "../vocabulary/qualifierWords";
 import { type Cell, formatCell, getCell, type WorksheetRow } from "../workbook";
 import {
@@ -73,13 +78,35 @@ function getSizeCells(
   };
 }
 
+/** Swaps the smallest of the three sizes with the thickness. */
+function orientBox(
+  cells: Record<SizeField, Cell>,
+  { units, decimalSeparator }: ImportSettings,
+): Record<SizeField, Cell> {
+  if (cells.thickness === "") return cells;
+
+  const [smallestField] = sortDescending(SIZE_FIELDS, (field) => {
+    const sizeMm = parseSizeCell(cells[field], units[field], decimalSeparator);
+    return typeof sizeMm === "number" ? -sizeMm : -Number.MAX_VALUE;
+  });
+  return {
+    ...cells,
+    [smallestField]: cells.thickness,
+    thickness: cells[smallestField],
+  };
+}
+
 /** Without a quantity column, each row is one part. */
 export function parseNumbers(
   row: WorksheetRow,
   settings: ImportSettings,
 ): RowNumbers {
   const { columns, units, decimalSeparator } = settings;
-  const sizeCells = getSizeCells(row, settings);
+  const listedCells = getSizeCells(row, settings);
+  const sizeCells =
+    settings.hasBoxSizes && units.thickness === units.length
+      ? orientBox(listedCells, settings)
+      : listedCells;
   const qtyCell = columns.qty === undefined ? 1 : getCell(row, columns.qty);
   const rowUnit = UNITS_BY_WORD.get(
     formatCell(getCell(row, columns.unit)).toLowerCase(),

@@ -34,7 +34,7 @@ export const HEADING_WORDS = {
     ru: "обозначение, позиция, поз",
   },
   length: {
-    en: "length, len, lg, lgth, long, l",
+    en: "length, len, lg, lgth, long, l, x, len x, size x",
     de: "Länge, Laenge",
     fr: "longueur",
     es: "largo, longitud",
@@ -45,7 +45,7 @@ export const HEADING_WORDS = {
     ru: "длина, дл, д",
   },
   width: {
-    en: "width, wid, wide, wd, w, breadth",
+    en: "width, wid, wide, wd, w, breadth, y, len y, size y",
     de: "Breite, B",
     fr: "largeur, larg",
     es: "ancho, anchura",
@@ -56,7 +56,7 @@ export const HEADING_WORDS = {
     ru: "ширина, шир, ш",
   },
   height: {
-    en: "height, high, ht, h",
+    en: "height, high, ht, h, z, len z, size z",
     de: "Höhe, Hoehe",
     fr: "hauteur",
     es: "alto, altura",
@@ -109,15 +109,16 @@ export const HEADING_WORDS = {
     pl: "ilość, liczba, sztuk, sztuki, szt",
     ru: "количество, кол-во, кол, шт, штук",
   },
-  /** A quantity, a row number or, in Spanish, a name. The column's values decide. */
+  /** A quantity in French and a name in Spanish. The column's values decide. */
+  nameOrQty: { fr: "nombre" },
+  /** A quantity or a row number. */
   number: {
     en: "no, number, num, n, amount, units",
-    fr: "nombre",
     it: "numero",
   },
   material: {
-    en: "material, materials, material name, mat, board, stock, sheet, sheets, substrate, species, glass, glass type",
-    de: "Werkstoff, Platte, Dekor, Materialname, Trägermaterial, Holzart",
+    en: "material, material name, mat, board, stock, sheet, substrate, species, glass, glass type",
+    de: "Werkstoff, Platte, Dekor, Materialname, Trägermaterial, Holzart, Glasart",
     fr: "matière, matériau, matériaux, panneau, décor, essence, nom de la matière",
     es: "tablero, nombre del material",
     it: "materiale, pannello, nome materiale",
@@ -149,7 +150,7 @@ export const HEADING_WORDS = {
     ru: "поворот, вращение, вращать",
   },
   group: {
-    en: "group, cabinet, cabinet name, assembly, sub-assembly, room",
+    en: "group, cabinet, cab, cabinet name, assembly, sub-assembly, room",
     de: "Gruppe, Baugruppe, Schrank, Korpus, Möbel, Raum",
     fr: "groupe, meuble, caisson, ensemble",
     es: "grupo, mueble, módulo, armario",

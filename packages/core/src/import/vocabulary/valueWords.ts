@@ -1,6 +1,6 @@
 import { indexPhrases, splitWords, type Translations } from "./phrases";
 
-/** The values of grain, rotation, banding and "enabled" cells. */
+/** The values of grain, rotation, banding and "enabled" cells, and the titles of a list of sheets. */
 const VALUE_WORDS = {
   yes: {
     en: "yes, y, true, 1, x, on",
@@ -56,6 +56,17 @@ const VALUE_WORDS = {
     nl: "breedte, dwars",
     pl: "w poprzek",
     ru: "поперёк, по ширине",
+  },
+  stockList: {
+    en: "stock, stock sheets, sheet stock, sheets, materials, inventory",
+    de: "Lager, Rohplatten, Materialien",
+    fr: "matériaux",
+    es: "tableros, materiales",
+    it: "magazzino, materiali",
+    pt: "estoque, chapas, materiais",
+    nl: "voorraad, materialen",
+    pl: "magazyn, materiały",
+    ru: "склад, листы, материалы",
   },
   allEdges: {
     en: "4, all, all round, all around, all edges, all sides, 4 sides, 4 edges",

@@ -1,10 +1,8 @@
 import type { ProjectCheck } from "@sheetwright/core/checks/checkProject";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
-import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { BackButton } from "@/components/BackButton";
-import { Button } from "@/components/Button";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { UnitSwitch } from "@/components/UnitSwitch";
@@ -14,7 +12,7 @@ import { useRecordStore } from "@/records/recordStoreContext";
 import type { ProjectDetails } from "@/records/useProjectDetails";
 import { updateProjectSettings } from "../actions/updateProjectSettings";
 import type { EditorForm } from "../editorForm";
-import { TabSourceButton } from "./TabSourceButton";
+import { TabActions } from "./TabActions";
 
 const TABS = [
   { value: "sheets", label: "Sheets" },
@@ -80,20 +78,10 @@ export function EditorHeader({
                 updateProjectSettings(store, project, { unit })
               }
             />
-            <TabSourceButton
+            <TabActions
               tab={tab}
               projectId={project.id}
               onOpenForm={onOpenForm}
-            />
-            <Button
-              label={tab === "sheets" ? "Add sheet" : "Add part"}
-              icon={PlusIcon}
-              variant="soft"
-              size="compact"
-              className="shrink"
-              onPress={() =>
-                onOpenForm({ type: tab === "sheets" ? "addSheet" : "addPart" })
-              }
             />
           </View>
         )}

@@ -2,6 +2,7 @@ import { detectSettings } from "@sheetwright/core/import/detectSettings";
 import type { ImportSettings } from "@sheetwright/core/import/importSettings";
 import type { Workbook } from "@sheetwright/core/import/workbook";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { loadWorkbookReader } from "./loadWorkbookReader";
 
 export interface ImportSource {
   /** Null for pasted rows. */
@@ -24,9 +25,8 @@ export async function loadPartList(
   projectUnit: LengthUnit,
 ): Promise<LoadedPartList> {
   const content = await source.readContent();
-  // The dynamic import keeps the parsing libraries out of the app's start-up.
-  const reader = await import("@sheetwright/core/import/readWorkbook");
-  const workbook = reader.readWorkbook(content, source.encoding);
+  const readWorkbook = await loadWorkbookReader();
+  const workbook = readWorkbook(content, source.encoding);
   return {
     fileName: source.fileName,
     content,

@@ -80,7 +80,7 @@ export function FileSettingsSheet({
           className="flex-1"
           onChange={(unit) =>
             draft.updateSettings({
-              units: replaceSideUnit(settings.units, unit),
+              units: replaceSideUnit(settings, unit),
             })
           }
         />

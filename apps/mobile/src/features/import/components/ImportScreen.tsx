@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { BackButton } from "@/components/BackButton";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
-import { useRecentUnit } from "@/features/projects/hooks/useRecentUnit";
+import { useDefaultUnit } from "@/features/account/hooks/useDefaultUnit";
 import { getEditorRoute } from "@/features/projects/projectRoutes";
 import { usePartListLoader } from "../hooks/usePartListLoader";
 import { ImportPreview } from "./ImportPreview";
@@ -15,8 +15,8 @@ export function ImportScreen({
 }: {
   inputs?: ProjectInputs;
 }): ReactElement {
-  const recentUnit = useRecentUnit();
-  const projectUnit = inputs?.project.unit ?? recentUnit;
+  const defaultUnit = useDefaultUnit();
+  const projectUnit = inputs?.project.unit ?? defaultUnit;
   const loader = usePartListLoader(projectUnit);
 
   return (

@@ -4,7 +4,7 @@ import {
   type SheetDraft,
 } from "@sheetwright/core/editor/sheetForm";
 import {
-  createPresetTarget,
+  createMatchingSheet,
   type MaterialMatch,
   type MaterialTarget,
 } from "@sheetwright/core/import/matchMaterials";
@@ -34,12 +34,13 @@ interface MaterialTargetSheetProps {
 }
 
 export function MaterialTargetSheet({
-  match: { source, target, instanceCount },
+  match,
   projectSheets,
   unit,
   onSelect,
   onClose,
 }: MaterialTargetSheetProps): ReactElement {
+  const { source, target, instanceCount } = match;
   const [isEnteringSheet, setIsEnteringSheet] = useState(false);
   const newSheet = target?.type === "newSheet" ? target.material : undefined;
 
@@ -57,10 +58,11 @@ export function MaterialTargetSheet({
     return (
       <StockSheetForm
         draft={
-          newSheet ?? {
-            ...createSheetDraft(unit, projectSheets.at(-1)),
-            ...source,
-          }
+          newSheet ??
+          createMatchingSheet(
+            match,
+            createSheetDraft(unit, projectSheets.at(-1)),
+          )
         }
         unit={unit}
         onSave={saveSheet}
@@ -126,7 +128,13 @@ export function MaterialTargetSheet({
       />
       <PresetSection
         unit={unit}
-        onSelect={(preset) => selectTarget(createPresetTarget(source, preset))}
+        onSelect={(preset) =>
+          selectTarget({
+            type: "newSheet",
+            material: createMatchingSheet(match, preset),
+          })
+        }
+        footer="The sheet keeps the name and thickness from your list."
       />
     </BottomSheet>
   );

@@ -118,7 +118,7 @@ export function SourceCard({
             value={draft.unit}
             onChange={(unit) =>
               draft.updateSettings({
-                units: replaceSideUnit(settings.units, unit),
+                units: replaceSideUnit(settings, unit),
               })
             }
           />

@@ -73,7 +73,7 @@ export function SourcePrompt({
     <EmptyState
       illustration={<ImportIllustration />}
       title="Bring in your part list"
-      message="Use a CSV or Excel file from your CAD program, or rows copied from a spreadsheet."
+      message="Use a CSV or Excel file, or rows copied from a spreadsheet."
     >
       {buttons}
     </EmptyState>

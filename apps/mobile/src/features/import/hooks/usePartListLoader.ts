@@ -1,9 +1,13 @@
-import { assertFileSize } from "@sheetwright/core/import/importError";
+import {
+  assertFileSize,
+  ImportError,
+} from "@sheetwright/core/import/importError";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { useMutation } from "@tanstack/react-query";
 import { getStringAsync } from "expo-clipboard";
 import { useEffect } from "react";
 import { useDependencies } from "@/dependencies";
+import { logger } from "@/lib/logger";
 import { runUserAction } from "@/lib/runUserAction";
 import type { PickedFile } from "@/platform/filePicker/filePicker";
 import {
@@ -46,6 +50,10 @@ export function usePartListLoader(projectUnit: LengthUnit): PartListLoader {
     mutationFn: (source: ImportSource) => loadPartList(source, projectUnit),
     networkMode: "always",
     gcTime: 0,
+    onError(loadError) {
+      if (!(loadError instanceof ImportError))
+        logger.warn("Reading the part list failed", loadError);
+    },
   });
 
   useEffect(() => {

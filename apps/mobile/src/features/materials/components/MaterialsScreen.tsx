@@ -10,8 +10,8 @@ import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { SearchField } from "@/components/SearchField";
 import { SkeletonRows } from "@/components/SkeletonRows";
+import { useDefaultUnit } from "@/features/account/hooks/useDefaultUnit";
 import { DrawerButton } from "@/features/navigation/components/DrawerButton";
-import { useRecentUnit } from "@/features/projects/hooks/useRecentUnit";
 import { describeError } from "@/lib/describeError";
 import { useMaterials } from "../hooks/useMaterials";
 import { AddMaterialSheet } from "./AddMaterialSheet";
@@ -22,7 +22,7 @@ const CARD_HEIGHT = 190;
 
 export function MaterialsScreen(): ReactElement {
   const { data: materials, error, retry } = useMaterials();
-  const unit = useRecentUnit();
+  const unit = useDefaultUnit();
   const [query, setQuery] = useState("");
   const [isAdding, setIsAdding] = useState(false);
   const hasMaterials = materials !== undefined && materials.length > 0;

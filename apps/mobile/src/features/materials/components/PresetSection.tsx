@@ -17,12 +17,14 @@ import { SheetOptionRow } from "./SheetOptionRow";
 interface PresetSectionProps {
   unit: LengthUnit;
   addedSheets?: readonly SheetDraft[];
+  footer?: string;
   onSelect: (sheet: SheetDraft) => void;
 }
 
 export function PresetSection({
   unit,
   addedSheets = [],
+  footer,
   onSelect,
 }: PresetSectionProps): ReactElement {
   const [category, setCategory] = useState<PresetCategory>(
@@ -36,6 +38,7 @@ export function PresetSection({
   return (
     <ListSection
       title="Common sizes"
+      footer={footer}
       action={{
         label: isMetric ? "Show imperial" : "Show metric",
         onPress: () => setPresetUnit(isMetric ? "in" : "mm"),
@@ -44,7 +47,7 @@ export function PresetSection({
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-1 p-2"
+        contentContainerClassName="gap-1 px-1.5 py-2"
       >
         {PRESET_CATEGORIES.map((name) => (
           <Chip

@@ -73,7 +73,12 @@ export function StockSheetForm({
       },
       kerfMm: { label: "Blade kerf", format: unit, placeholder: "None" },
       trimMm: { label: "Edge trim", format: unit, placeholder: "None" },
-      qty: { label: "Quantity", format: "integer", placeholder: "Unlimited" },
+      qty: {
+        label: "Quantity",
+        format: "integer",
+        placeholder: "Unlimited",
+        isHidden: subject === "material",
+      },
       pricePerSheet: {
         label: "Price each",
         format: "decimal",

@@ -1,0 +1,273 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+import { loadProjectInputs } from "@sheetwright/core/projects/loadProjectInputs";
+import {
+  createProjectInputs,
+  openRecordStore,
+} from "@sheetwright/core/test/factories";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { getStringAsync } from "expo-clipboard";
+import { createProjectStorage } from "@/test/createProjectStorage";
+import { pressButton, pressKeys, selectTab } from "@/test/editorSteps";
+import { renderApp } from "@/test/renderApp";
+
+jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));
+
+// Jest has no dynamic import. The libraries load without Node's Buffer, as they do on a phone.
+jest.mock("./actions/loadWorkbookReader", () => {
+  const nodeBuffer = globalThis.Buffer;
+  Object.assign(globalThis, { Buffer: undefined });
+  const { readWorkbook } = require("@sheetwright/core/import/readWorkbook");
+  Object.assign(globalThis, { Buffer: nodeBuffer });
+  return { loadWorkbookReader: async () => readWorkbook };
+});
+
+const FIXTURES_DIRECTORY = path.join(
+  path.dirname(require.resolve("@sheetwright/core/import/readWorkbook")),
+  "fixtures",
+);
+const HEADER = "Name;Length;Width;Qty";
+const PART_LIST = `${HEADER}\nDoor;716;396;3\nFiller;tbc;60;2`;
+
+function createFilePicker(content: string | Buffer) {
+  const bytes = new Uint8Array(Buffer.from(content));
+  return {
+    pickFile: async () => ({
+      name: "Harlow.csv",
+      byteCount: bytes.length,
+      readBytes: async () => bytes,
+    }),
+  };
+}
+
+/** Opens the editor of a project with one birch sheet and one part. The file picker returns `content`. */
+async function renderProject(content: string | Buffer = PART_LIST) {
+  const inputs = createProjectInputs();
+  const storage = await createProjectStorage([inputs]);
+  const app = await renderApp({
+    initialUrl: `/projects/${inputs.project.id}`,
+    storage,
+    dependencies: { filePicker: createFilePicker(content) },
+  });
+  return {
+    ...app,
+    existingPart: { name: inputs.parts[0].name },
+    readStoredInputs: async () =>
+      loadProjectInputs(await openRecordStore(storage), inputs.project),
+  };
+}
+
+async function renderPreview(content?: string | Buffer) {
+  const app = await renderProject(content);
+  await pressButton(app.user, "Import");
+  await pressButton(app.user, "Choose a file");
+  return app;
+}
+
+async function confirmImport(user) {
+  await pressButton(user, /^(Add|Replace with) \d+ parts?$/);
+  await screen.findByText(/^Imported/);
+}
+
+async function selectOption(user, name: RegExp) {
+  await user.press(await screen.findByRole("radio", { name }));
+}
+
+describe("preview", () => {
+  it("shows why a row is skipped and counts it", async () => {
+    await renderPreview();
+
+    expect(
+      await screen.findByText("Row 3: length is not a number"),
+    ).toBeOnTheScreen();
+    expect(screen.getByText("1 row will be skipped")).toBeOnTheScreen();
+  });
+
+  it("renders only the first of 5,000 rows", async () => {
+    await renderPreview(HEADER + "\nDoor;716;396;1".repeat(5_000));
+
+    await screen.findByText("5,000 rows ready");
+    expect(screen.getAllByText("Door").length).toBeLessThan(100);
+  });
+
+  it("imports a fixed row", async () => {
+    const { user, readStoredInputs } = await renderPreview();
+
+    await pressButton(user, /Filler/);
+    await pressKeys(user, [..."720", "Save"]);
+    await confirmImport(user);
+
+    expect((await readStoredInputs()).parts[2]).toMatchObject({
+      name: "Filler",
+      lengthMm: 720,
+      widthMm: 60,
+      qty: 2,
+    });
+  });
+
+  it("asks before it discards a fixed row", async () => {
+    const { user } = await renderPreview();
+    await pressButton(user, /Filler/);
+    await pressKeys(user, [..."720", "Save"]);
+
+    await pressButton(user, "Close");
+
+    expect(
+      await screen.findByRole("button", { name: "Discard" }),
+    ).toBeOnTheScreen();
+  });
+
+  it("asks for an unmatched column", async () => {
+    const { user } = await renderPreview(
+      "Name;Length;Span;Qty\nDoor;716;396;3",
+    );
+    await screen.findByText("Which column is the width?");
+
+    await pressButton(user, "Choose");
+    await selectOption(user, /Span/);
+
+    expect(
+      await screen.findByRole("button", { name: "Add 3 parts" }),
+    ).toBeEnabled();
+  });
+
+  it("disables Confirm until an ambiguous number is resolved", async () => {
+    const { user } = await renderPreview(
+      `${HEADER}\nTop;1.234;600;2\nDoor;716;396;3`,
+    );
+    expect(
+      await screen.findByRole("button", { name: "Add 3 parts" }),
+    ).toBeDisabled();
+
+    await pressButton(user, "Exactly 1234");
+
+    expect(screen.getByRole("button", { name: "Add 5 parts" })).toBeEnabled();
+  });
+
+  it("reads the file again in the chosen encoding", async () => {
+    const { user } = await renderPreview(
+      Buffer.from(`${HEADER}\nP\xf3\xb3ka;716;396;3`, "latin1"),
+    );
+
+    await pressButton(user, /^File settings/);
+    await pressButton(user, /^Text encoding/);
+    await selectOption(user, /Windows-1250/);
+
+    expect(await screen.findByText("Półka")).toBeOnTheScreen();
+  });
+
+  it("finds the part list in a workbook", async () => {
+    await renderPreview(
+      readFileSync(path.join(FIXTURES_DIRECTORY, "21-second-worksheet.xlsx")),
+    );
+
+    expect(await screen.findByText("Folding counter")).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["More than 5,000 rows", HEADER + "\nDoor;716;396;1".repeat(5_001)],
+    ["This is not a spreadsheet", "%PDF-1.7"],
+    ["No row can be imported", `${HEADER}\nFiller;tbc;60;2`],
+  ])("shows “%s”", async (title, content) => {
+    await renderPreview(content);
+
+    expect(await screen.findByText(title)).toBeOnTheScreen();
+  });
+});
+
+describe("Confirm", () => {
+  it("appends the parts once after a double press", async () => {
+    const { existingPart, readStoredInputs } = await renderPreview();
+    const button = await screen.findByRole("button", { name: "Add 3 parts" });
+
+    act(() => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    await screen.findByText("Imported 3 parts");
+    expect((await readStoredInputs()).parts).toMatchObject([
+      existingPart,
+      { name: "Door", material: "Birch" },
+    ]);
+  });
+
+  it("restores the replaced parts on Undo", async () => {
+    const { user, existingPart, readStoredInputs } = await renderPreview();
+    await user.press(
+      await screen.findByRole("switch", { name: /^Replace the/ }),
+    );
+    await confirmImport(user);
+    expect((await readStoredInputs()).parts).toMatchObject([{ name: "Door" }]);
+
+    await pressButton(user, "Undo");
+
+    await waitFor(async () =>
+      expect((await readStoredInputs()).parts).toMatchObject([existingPart]),
+    );
+  });
+
+  it("keeps the preview for another try after a failed save", async () => {
+    const { user, storage, readStoredInputs } = await renderPreview();
+    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+    jest
+      .spyOn(storage, "setItem")
+      .mockRejectedValueOnce(new Error("Disk full"));
+
+    await pressButton(user, "Add 3 parts");
+    await screen.findByText(/^That was not saved/);
+    await confirmImport(user);
+
+    expect((await readStoredInputs()).parts).toHaveLength(2);
+  });
+
+  it("gives a new material a sheet in a common size", async () => {
+    const { user, readStoredInputs } = await renderPreview(
+      `${HEADER};Material;Thickness\nDoor;716;396;3;Elm;19`,
+    );
+
+    await pressButton(user, "Match");
+    await pressButton(user, /^Chipboard/);
+    await confirmImport(user);
+
+    expect((await readStoredInputs()).sheets[1]).toMatchObject({
+      material: "Elm",
+      thicknessMm: 19,
+      lengthMm: 2800,
+    });
+  });
+});
+
+describe("entry points", () => {
+  it("starts a project named after the file", async () => {
+    const { user } = await renderApp({
+      dependencies: { filePicker: createFilePicker(PART_LIST) },
+    });
+
+    await pressButton(user, "Import a part list");
+    await pressButton(user, "Choose a file");
+    await confirmImport(user);
+
+    expect(
+      await screen.findByRole("heading", { name: "Harlow" }),
+    ).toBeOnTheScreen();
+  });
+
+  it("opens the preview when several rows are pasted into the part form", async () => {
+    jest
+      .mocked(getStringAsync)
+      .mockResolvedValue("Door\t716\t396\t3\nRail\t564\t90\t6");
+    const { user } = await renderProject();
+    await selectTab(user, "Parts");
+    await pressButton(user, "Add part");
+
+    fireEvent.changeText(
+      screen.getByLabelText("Name"),
+      "Door\t716\t396\t3 Rail\t564\t90\t6",
+    );
+
+    expect(
+      await screen.findByRole("button", { name: "Add 9 parts" }),
+    ).toBeEnabled();
+  });
+});
