@@ -4,6 +4,7 @@ import type { DocumentStore } from "@sheetwright/core/storage/documentStore";
 import type { TabCoordinator } from "@sheetwright/core/storage/tabCoordinator";
 import type { AxiosAdapter } from "axios";
 import { createContext, use } from "react";
+import type { Exporter } from "@/platform/exporter/exporter";
 import type { FilePicker } from "@/platform/filePicker/filePicker";
 import type { SolverHost } from "@/platform/solverHost/solverHost";
 
@@ -13,6 +14,7 @@ export interface AppDependencies {
   tabs: TabCoordinator;
   solverHost: SolverHost;
   filePicker: FilePicker;
+  exporter: Exporter;
   tokenStore: TokenStore;
   billing: Billing;
   serverUrl: string;

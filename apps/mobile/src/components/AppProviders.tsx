@@ -1,7 +1,3 @@
-import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
-import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
-import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
-import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { useFonts } from "expo-font";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { type ReactElement, type ReactNode, useEffect } from "react";
@@ -9,17 +5,15 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { FONT_FAMILIES } from "@/lib/designTokens";
+import { FONT_ASSETS } from "@/lib/fontAssets";
 import type { Appearance } from "@/lib/theme";
 import { OverlayHost } from "./overlay/OverlayHost";
 import { ThemeProvider } from "./ThemeProvider";
 import { ToastHost } from "./ToastHost";
 
-const FONT_SOURCES = {
-  [FONT_FAMILIES.regular]: Inter_400Regular,
-  [FONT_FAMILIES.medium]: Inter_500Medium,
-  [FONT_FAMILIES.semibold]: Inter_600SemiBold,
-  [FONT_FAMILIES.bold]: Inter_700Bold,
-};
+const FONT_SOURCES = Object.fromEntries(
+  FONT_ASSETS.map(({ weight, source }) => [FONT_FAMILIES[weight], source]),
+);
 
 interface AppProvidersProps {
   appearance?: Appearance;

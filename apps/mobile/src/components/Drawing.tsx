@@ -40,13 +40,14 @@ function renderText({
   fontWeight,
   fill,
   isUpward,
+  anchor = "middle",
 }: TextPrimitive): ReactElement {
   return (
     <Text
       x={x}
       y={y}
       transform={`rotate(${isUpward ? -90 : 0} ${x} ${y})`}
-      textAnchor="middle"
+      textAnchor={anchor}
       fontFamily={FONT_FAMILIES[fontWeight]}
       fontSize={fontSize}
       fill={fill}
@@ -70,6 +71,8 @@ interface DrawingProps {
   primitives: readonly Primitive[];
   width: number;
   height: number;
+  /** Magnifies `primitives`. */
+  scale?: number;
 }
 
 /** Renders diagram primitives. It is decorative: its parent carries the accessible name. */
@@ -77,9 +80,16 @@ export function Drawing({
   primitives,
   width,
   height,
+  scale = 1,
 }: DrawingProps): ReactElement {
   return (
-    <Svg aria-hidden pointerEvents="none" width={width} height={height}>
+    <Svg
+      aria-hidden
+      pointerEvents="none"
+      width={width}
+      height={height}
+      viewBox={`0 0 ${width / scale} ${height / scale}`}
+    >
       {primitives.map((primitive, index) => (
         // biome-ignore lint/suspicious/noArrayIndexKey: primitives are stateless, and their index is their paint order
         <DrawingNode key={index} primitive={primitive} />

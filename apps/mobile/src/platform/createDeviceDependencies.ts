@@ -2,6 +2,7 @@ import { NO_STORE_BILLING } from "@sheetwright/core/plans/billing";
 import { DocumentStore } from "@sheetwright/core/storage/documentStore";
 import type { AppDependencies } from "@/dependencies";
 import { deviceStorage } from "@/platform/deviceStorage";
+import { deviceExporter } from "@/platform/exporter/deviceExporter";
 import { deviceFilePicker } from "@/platform/filePicker/deviceFilePicker";
 import { createSolverHost } from "@/platform/solverHost/createSolverHost";
 import { tabCoordinator } from "@/platform/tabCoordinator";
@@ -13,6 +14,7 @@ export function createDeviceDependencies(serverUrl: string): AppDependencies {
     tabs: tabCoordinator,
     solverHost: createSolverHost(),
     filePicker: deviceFilePicker,
+    exporter: deviceExporter,
     tokenStore,
     billing: NO_STORE_BILLING,
     serverUrl,

@@ -17,6 +17,7 @@ import { onlineManager } from "@tanstack/react-query";
 import { act, userEvent } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
 import { type AppDependencies, DependenciesContext } from "@/dependencies";
+import { createTestExporter } from "./createTestExporter";
 import { createTestSolverHost } from "./createTestSolverHost";
 import { resetOverlays } from "./resetOverlays";
 
@@ -52,6 +53,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     tabs: createSingleTabCoordinator(),
     solverHost: createTestSolverHost(),
     filePicker: { pickFile: async () => null },
+    exporter: createTestExporter(),
     tokenStore: createTokenStore(storage),
     billing: NO_STORE_BILLING,
     serverUrl: SERVER_URL,

@@ -1,6 +1,6 @@
 import type { Rectangle } from "@sheetwright/solver/model/layout";
 import { RECTANGLE_SHAPE_ID } from "../records/part";
-import { formatLengthValue } from "../units/formatLength";
+import { formatLengthValue, formatSizeValue } from "../units/formatLength";
 import type { LengthUnit } from "../units/lengthUnit";
 import { getShortSide } from "./rectangles";
 import type { PartGroup } from "./scene";
@@ -56,7 +56,7 @@ export function createSizeSpan(
   widthMm: number,
   unit: LengthUnit,
 ): TextSpan {
-  const text = `${formatLengthValue(lengthMm, unit)} × ${formatLengthValue(widthMm, unit)}`;
+  const text = formatSizeValue(lengthMm, widthMm, unit);
   return createSpan(text, SIZE_FONT_SIZE, "medium");
 }
 

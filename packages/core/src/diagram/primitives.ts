@@ -18,7 +18,7 @@ export interface PathPrimitive {
   dashLength?: number;
 }
 
-/** One line of text. `x` and `y` are the middle of its baseline. */
+/** One line of text. `x` and `y` are the `anchor` of its baseline. */
 export interface TextPrimitive extends Point {
   kind: "text";
   /** Unescaped; it can contain user input. */
@@ -28,6 +28,10 @@ export interface TextPrimitive extends Point {
   fill: string;
   /** Rotated 90° counterclockwise about (`x`, `y`). */
   isUpward: boolean;
+  /** The default is `middle`. */
+  anchor?: "start" | "middle" | "end";
+  /** Gives all digits the same width on paper. */
+  isTabular?: boolean;
 }
 
 export type Primitive = PathPrimitive | TextPrimitive;

@@ -4,7 +4,7 @@ import { estimateTextWidth } from "./estimateTextWidth";
 import type { FontWeight, TextPrimitive } from "./primitives";
 
 /** The height of Inter's capitals and digits, in em. */
-const CAP_HEIGHT_EM = 0.73;
+export const CAP_HEIGHT_EM = 0.73;
 const SPAN_GAP = 4;
 const LINE_GAP = 5.5;
 

@@ -46,11 +46,20 @@ export function formatLength(lengthMm: number, unit: LengthUnit): string {
   return formatLengthValue(lengthMm, unit) + UNIT_SUFFIXES[unit];
 }
 
+/** Formats length × width without a unit. */
+export function formatSizeValue(
+  lengthMm: number,
+  widthMm: number,
+  unit: LengthUnit,
+): string {
+  return `${formatLengthValue(lengthMm, unit)} × ${formatLengthValue(widthMm, unit)}`;
+}
+
 /** Formats length × width with the unit once: `2440 × 1220 mm` or `72 × 12 3/8"`. */
 export function formatSize(
   lengthMm: number,
   widthMm: number,
   unit: LengthUnit,
 ): string {
-  return `${formatLengthValue(lengthMm, unit)} × ${formatLength(widthMm, unit)}`;
+  return formatSizeValue(lengthMm, widthMm, unit) + UNIT_SUFFIXES[unit];
 }

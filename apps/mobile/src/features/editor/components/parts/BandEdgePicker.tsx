@@ -1,4 +1,4 @@
-import { getCenter } from "@sheetwright/core/diagram/rectangles";
+import { fitRectangle, getCenter } from "@sheetwright/core/diagram/rectangles";
 import {
   type BandEdges,
   PROJECT_BAND_ID,
@@ -23,7 +23,6 @@ import Svg, { Path } from "react-native-svg";
 import { Touchable } from "@/components/Touchable";
 import { playHaptic } from "@/lib/haptics";
 import { useThemeColors } from "@/lib/theme";
-import { fitRectangle } from "../../fitRectangle";
 import { GrainArrow } from "../GrainArrow";
 
 const WIDTH = 176;

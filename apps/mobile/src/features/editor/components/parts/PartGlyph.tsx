@@ -1,4 +1,4 @@
-import { getCenter } from "@sheetwright/core/diagram/rectangles";
+import { fitRectangle, getCenter } from "@sheetwright/core/diagram/rectangles";
 import { getPartCodeIndex } from "@sheetwright/core/projects/partCode";
 import type { Part } from "@sheetwright/core/records/part";
 import { buildOutline } from "@sheetwright/core/shapes/buildOutline";
@@ -13,7 +13,6 @@ import { getPartTint } from "@sheetwright/core/theme/palette";
 import type { ReactElement } from "react";
 import Svg, { Path } from "react-native-svg";
 import { useThemeColors } from "@/lib/theme";
-import { fitRectangle } from "../../fitRectangle";
 import { GrainArrow } from "../GrainArrow";
 
 const WIDTH = 44;

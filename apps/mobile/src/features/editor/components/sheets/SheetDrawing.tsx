@@ -1,4 +1,5 @@
 import {
+  fitRectangle,
   getCenter,
   insetRectangle,
 } from "@sheetwright/core/diagram/rectangles";
@@ -8,7 +9,6 @@ import type { Rectangle } from "@sheetwright/solver/model/layout";
 import type { ReactElement } from "react";
 import Svg, { Path, Rect } from "react-native-svg";
 import { useThemeColors } from "@/lib/theme";
-import { fitRectangle } from "../../fitRectangle";
 import { GrainArrow } from "../GrainArrow";
 
 const WIDTH = 96;

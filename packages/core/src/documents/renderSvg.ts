@@ -1,0 +1,56 @@
+import type {
+  FontWeight,
+  PathPrimitive,
+  Primitive,
+  TextPrimitive,
+} from "../diagram/primitives";
+import { html, type Markup } from "./markup";
+import type { PageSize } from "./paperSize";
+
+export const CSS_FONT_WEIGHTS: Record<FontWeight, number> = {
+  regular: 400,
+  medium: 500,
+  semibold: 600,
+  bold: 700,
+};
+
+function renderAttribute(
+  name: string,
+  value: string | number | undefined,
+): Markup | null {
+  return value === undefined ? null : html` ${name}="${value}"`;
+}
+
+function renderPath(path: PathPrimitive): Markup {
+  const attributes = [
+    renderAttribute("fill-opacity", path.fillOpacity),
+    renderAttribute("stroke", path.stroke),
+    renderAttribute("stroke-width", path.strokeWidth),
+    renderAttribute("stroke-opacity", path.strokeOpacity),
+    renderAttribute("stroke-dasharray", path.dashLength),
+  ];
+  return html`<path d="${path.data}" fill="${path.fill ?? "none"}"${attributes}/>`;
+}
+
+function renderText(primitive: TextPrimitive): Markup {
+  const { text, fontSize, fontWeight, fill, anchor = "middle" } = primitive;
+  const x = Math.round(primitive.x * 100) / 100;
+  const y = Math.round(primitive.y * 100) / 100;
+  const rotation =
+    primitive.isUpward && html` transform="rotate(-90 ${x} ${y})"`;
+  const style =
+    primitive.isTabular && html` style="font-variant-numeric:tabular-nums"`;
+  return html`<text x="${x}" y="${y}" font-size="${fontSize}" font-weight="${CSS_FONT_WEIGHTS[fontWeight]}" fill="${fill}" text-anchor="${anchor}"${rotation}${style}>${text}</text>`;
+}
+
+/** Renders an SVG element that scales to its container. `foreground` is drawn above `primitives`. */
+export function renderSvg(
+  primitives: readonly Primitive[],
+  { width, height }: PageSize,
+  foreground?: Markup,
+): Markup {
+  const elements = primitives.map((primitive) =>
+    primitive.kind === "path" ? renderPath(primitive) : renderText(primitive),
+  );
+  return html`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}" font-family="Inter, system-ui, sans-serif" text-rendering="geometricPrecision" fill-rule="evenodd" stroke-linecap="round" stroke-linejoin="round">${elements}${foreground}</svg>`;
+}
