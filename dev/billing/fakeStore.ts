@@ -12,9 +12,9 @@ import {
 } from "@sheetwright/core/plans/products";
 import type { AccessPeriod } from "@sheetwright/core/plans/purchases";
 import type { DocumentStore } from "@sheetwright/core/storage/documentStore";
-import { addDays } from "date-fns/addDays";
 import { formatFakeReceipt } from "./fakeReceipt";
 
+const DAY_MS = 24 * 60 * 60 * 1000;
 const PAYMENTS_KEY = "fakeStore/payments";
 export const PENDING_DURATION_SECONDS = 10;
 
@@ -47,10 +47,10 @@ function getProduct(productId: ProductId): StoreProduct {
 }
 
 function buildPeriod(startDayOffset: number, dayCount: number): AccessPeriod {
-  const startTime = addDays(new Date(), startDayOffset);
+  const startTimeMs = Date.now() + startDayOffset * DAY_MS;
   return {
-    startsAt: startTime.toISOString(),
-    expiresAt: addDays(startTime, dayCount).toISOString(),
+    startsAt: new Date(startTimeMs).toISOString(),
+    expiresAt: new Date(startTimeMs + dayCount * DAY_MS).toISOString(),
   };
 }
 
