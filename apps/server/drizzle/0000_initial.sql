@@ -5,6 +5,7 @@ CREATE TYPE "public"."oauth_provider" AS ENUM('apple', 'google');--> statement-b
 CREATE TYPE "public"."cut_type" AS ENUM('guillotine', 'multistage', 'nested');--> statement-breakpoint
 CREATE TYPE "public"."labour_basis" AS ENUM('hour', 'cut', 'metre');--> statement-breakpoint
 CREATE TYPE "public"."run_kind" AS ENUM('computed', 'edited');--> statement-breakpoint
+CREATE TYPE "public"."run_plan" AS ENUM('free', 'pro', 'pro_api');--> statement-breakpoint
 CREATE TYPE "public"."stop_reason" AS ENUM('optimal', 'converged', 'timeout', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."conflict_kind" AS ENUM('field', 'deletion');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('admin', 'member');--> statement-breakpoint
@@ -275,6 +276,7 @@ CREATE TABLE "runs" (
 	"number" integer NOT NULL,
 	"kind" "run_kind" NOT NULL,
 	"parent_run_id" uuid,
+	"plan" "run_plan" NOT NULL,
 	"inputs_hash" text NOT NULL,
 	"cut_type" "cut_type" NOT NULL,
 	"stop_reason" "stop_reason" NOT NULL,

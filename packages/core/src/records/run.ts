@@ -1,5 +1,6 @@
 import { STOP_REASONS } from "@sheetwright/solver/model/solution";
 import { z } from "zod";
+import { PLANS } from "../plans/products";
 import { cutTypeSchema, idSchema } from "./fields";
 import { deletableSchema, type RecordMetadata } from "./recordMetadata";
 
@@ -12,6 +13,8 @@ export const runValuesSchema = deletableSchema.extend({
   number: z.int32().positive(),
   kind: z.enum(["computed", "edited"]),
   parentRunId: idSchema.nullable(),
+  /** The plan of the user who calculated it. An edited run has its parent's. */
+  plan: z.enum(PLANS),
   /** See `hashInputs`. */
   inputsHash: z.string().regex(/^[0-9a-z]{1,64}$/),
   cutType: cutTypeSchema,

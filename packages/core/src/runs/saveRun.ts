@@ -13,6 +13,7 @@ export interface UnsavedRun
     | "id"
     | "kind"
     | "parentRunId"
+    | "plan"
     | "inputsHash"
     | "stopReason"
     | "isSheetCountMinimal"

@@ -45,6 +45,7 @@ export function createUnsavedRun(
     content: createRunContent(inputs),
     kind: "computed",
     parentRunId: null,
+    plan: "free",
     inputsHash: hashInputs(inputs),
     stopReason: "converged",
     isSheetCountMinimal: false,

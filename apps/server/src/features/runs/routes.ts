@@ -15,7 +15,7 @@ import {
 } from "../../http/router";
 import { requireAccount } from "../auth/middleware";
 import { getEntitlement } from "../plans/entitlements";
-import { getRunContent } from "./download";
+import { getRunContent, getRunWorkspaceId } from "./download";
 import { uploadRun } from "./upload";
 
 export const runRoutes = createRouter();
@@ -63,5 +63,26 @@ runRoutes.openapi(
     return context.json(
       await getRunContent(dependencies.database, member, runId),
     );
+  },
+);
+
+runRoutes.openapi(
+  createRoute({
+    method: "get",
+    path: "/runs/{runId}/workspace",
+    middleware: requireAccount,
+    request: { params: z.object({ runId: idSchema }) },
+    responses: describeJsonResponse(workspaceScopeSchema),
+  }),
+  async (context) => {
+    const { dependencies, userId } = context.var;
+    const { runId } = context.req.valid("param");
+    return context.json({
+      workspaceId: await getRunWorkspaceId(
+        dependencies.database,
+        userId,
+        runId,
+      ),
+    });
   },
 );

@@ -172,3 +172,15 @@ describe("a run in PUT /projects", () => {
     expect(await user.pullRecords("syncConflict")).toEqual([]);
   });
 });
+
+describe("GET /runs/{runId}/workspace", () => {
+  it("names the workspace to a member who has several", async () => {
+    const { user, run } = await createWorkspace();
+    const teammate = await server.addMember(user);
+    await user.uploadRun(run);
+
+    const { body } = await teammate.get(`/runs/${run.id}/workspace`);
+
+    expect(body).toEqual({ workspaceId: user.workspaceId });
+  });
+});

@@ -1,3 +1,4 @@
+import { PLANS } from "@sheetwright/core/plans/products";
 import { runValuesSchema } from "@sheetwright/core/records/run";
 import type { RunContent } from "@sheetwright/core/records/runContent";
 import { STOP_REASONS } from "@sheetwright/solver/model/solution";
@@ -21,6 +22,7 @@ import {
 } from "../sync/recordTable";
 
 export const runKind = pgEnum("run_kind", runValuesSchema.shape.kind.enum);
+export const runPlan = pgEnum("run_plan", PLANS);
 export const stopReason = pgEnum("stop_reason", STOP_REASONS);
 
 export const runs = pgTable(
@@ -31,6 +33,7 @@ export const runs = pgTable(
     number: integer().notNull(),
     kind: runKind().notNull(),
     parentRunId: uuid(),
+    plan: runPlan().notNull(),
     inputsHash: text().notNull(),
     cutType: cutType().notNull(),
     stopReason: stopReason().notNull(),

@@ -1,3 +1,4 @@
+import type { Plan } from "@sheetwright/core/plans/products";
 import {
   REMNANTS,
   WORKSPACE_SETTINGS,
@@ -19,6 +20,7 @@ import type { CalculationProgress } from "../calculationState";
 import { createProgressTracker } from "./createProgressTracker";
 
 export interface SolveRequest {
+  plan: Plan;
   store: RecordStore;
   solverHost: SolverHost;
   details: ProjectDetails;
@@ -41,7 +43,7 @@ async function readUnchangedRun(
 
 /** Searches for the project's best layout. Aborting `signal` returns the best one so far. */
 export async function solveProject(
-  { store, solverHost, details, onProgress }: SolveRequest,
+  { store, solverHost, details, onProgress, plan }: SolveRequest,
   signal: AbortSignal,
 ): Promise<UnsavedRun> {
   const settings = await store.loadRecords(WORKSPACE_SETTINGS);
@@ -77,6 +79,7 @@ export async function solveProject(
     projectId: details.project.id,
     kind: "computed",
     parentRunId: null,
+    plan,
     inputsHash: details.inputsHash,
     stopReason: result.stopReason,
     isSheetCountMinimal: result.isSheetCountMinimal,

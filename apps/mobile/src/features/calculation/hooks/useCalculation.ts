@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from "react";
 import { useDependencies } from "@/dependencies";
+import { usePlan } from "@/features/plans/plansContext";
 import { useRecordStore } from "@/records/recordStoreContext";
 import type { ProjectDetails } from "@/records/useProjectDetails";
 import {
@@ -21,6 +22,8 @@ export interface Calculation extends Omit<CalculationControls, "cancel"> {
 export function useCalculation(details: ProjectDetails): Calculation {
   const store = useRecordStore();
   const { solverHost } = useDependencies();
+  // Read once, so that a plan that expires does not restart the search.
+  const [plan] = useState(usePlan().plan);
   const [status, setStatus] = useState<CalculationStatus>({
     phase: "searching",
   });
@@ -32,12 +35,13 @@ export function useCalculation(details: ProjectDetails): Calculation {
       store,
       solverHost,
       details,
+      plan,
       onProgress: setProgress,
       onStatusChange: setStatus,
     });
     controlsRef.current = controls;
     return controls.cancel;
-  }, [store, solverHost, details]);
+  }, [store, solverHost, details, plan]);
 
   return {
     status,
