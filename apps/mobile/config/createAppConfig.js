@@ -45,15 +45,10 @@ function createAppConfig(projectRoot) {
       associatedDomains: appLinkHosts.map((host) => `applinks:${host}`),
       supportsTablet: true,
       config: { usesNonExemptEncryption: false },
-      infoPlist: {
-        NSCameraUsageDescription:
-          "Sheetwright uses the camera to scan a part's label and show it in the layout.",
-      },
     },
     android: {
       package: APPLICATION_ID,
       intentFilters: appLinkHosts.map(createIntentFilter),
-      permissions: ["android.permission.CAMERA"],
       adaptiveIcon: {
         foregroundImage: resolveFile("assets/adaptive-icon.png"),
         monochromeImage: resolveFile("assets/adaptive-icon.png"),
@@ -63,6 +58,15 @@ function createAppConfig(projectRoot) {
     web: { output: "single", favicon: resolveFile("assets/favicon.png") },
     plugins: [
       "expo-router",
+      [
+        "expo-camera",
+        {
+          cameraPermission:
+            "Sheetwright uses the camera to scan a part's label and show it in the layout.",
+          microphonePermission: false,
+          recordAudioAndroid: false,
+        },
+      ],
       "expo-font",
       "expo-localization",
       ["expo-secure-store", { faceIDPermission: false }],

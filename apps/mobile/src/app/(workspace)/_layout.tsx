@@ -24,6 +24,7 @@ export default function WorkspaceLayout(): ReactElement | null {
         <Stack.Screen name="remnants" options={FADE_OPTIONS} />
         <Stack.Screen name="deleted" options={FADE_OPTIONS} />
         <Stack.Screen name="materials" options={FADE_OPTIONS} />
+        <Stack.Screen name="scan" options={FADE_OPTIONS} />
         <Stack.Screen name="team" options={FADE_OPTIONS} />
         <Stack.Screen name="account" options={FADE_OPTIONS} />
         <Stack.Screen

@@ -87,14 +87,18 @@ export function SheetTabs({
 }: SheetTabsProps): ReactElement {
   const listRef = useRef<FlashListRef<ResolvedLayout>>(null);
 
-  function selectTab(index: number): void {
-    playHaptic("selection");
-    onSelect(index);
+  function centerTab(index: number): void {
     void listRef.current?.scrollToIndex({
       index,
       viewPosition: 0.5,
       animated: true,
     });
+  }
+
+  function selectTab(index: number): void {
+    playHaptic("selection");
+    onSelect(index);
+    centerTab(index);
   }
 
   return (
@@ -104,6 +108,9 @@ export function SheetTabs({
         horizontal
         data={layouts}
         extraData={selectedIndex}
+        onLoad={() => {
+          if (selectedIndex > 0) centerTab(selectedIndex);
+        }}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
         renderItem={({ item, index }) => (

@@ -5,10 +5,12 @@ import {
 } from "@sheetwright/core/records/collections";
 import { ExcludeSquareIcon } from "phosphor-react-native/src/icons/ExcludeSquare";
 import { FolderSimpleIcon } from "phosphor-react-native/src/icons/FolderSimple";
+import { ScanIcon } from "phosphor-react-native/src/icons/Scan";
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { UsersIcon } from "phosphor-react-native/src/icons/Users";
 import type { IconComponent } from "@/components/types";
+import { SCAN_ROUTE } from "@/features/labels/labelRoutes";
 import { useRestorableProjects } from "@/features/projects/hooks/useRestorableProjects";
 import { useRecords } from "@/records/useRecords";
 
@@ -48,6 +50,7 @@ export function useDrawerEntries(): DrawerEntry[] {
       count: materialCount,
     },
     { path: "/team", label: "Team", icon: UsersIcon },
+    { path: SCAN_ROUTE, label: "Scan label", icon: ScanIcon },
     {
       path: "/deleted",
       label: "Recently deleted",

@@ -3,6 +3,7 @@ import { PlayIcon } from "phosphor-react-native/src/icons/Play";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
+import { ExportAction } from "@/features/export/components/ExportAction";
 import { getWorkshopRoute } from "@/features/projects/projectRoutes";
 import type { RunResult } from "../runResult";
 
@@ -12,6 +13,7 @@ export function ResultActions({ result }: { result: RunResult }): ReactElement {
 
   return (
     <View className="border-gray-4 flex-row flex-wrap items-center justify-between gap-x-0.5 gap-y-1 border-t pt-3">
+      <ExportAction result={result} />
       <Button
         label="Workshop"
         icon={PlayIcon}

@@ -11,6 +11,7 @@ import { BottomSheet } from "@/components/BottomSheet";
 import { SheetTabs } from "@/features/diagram/components/SheetTabs";
 import { SheetView } from "@/features/diagram/components/SheetView";
 import { ZoomableDiagram } from "@/features/diagram/components/ZoomableDiagram";
+import { useLinkedInstance } from "@/features/labels/hooks/useLinkedInstance";
 import { LayoutOffcuts } from "@/features/remnants/components/LayoutOffcuts";
 import { playHaptic } from "@/lib/haptics";
 import { PartCountList } from "./PartCountList";
@@ -28,8 +29,17 @@ export function ResultSheets({
   unit: LengthUnit;
 }): ReactElement | null {
   const layouts = useMemo(() => resolveLayouts(content), [content]);
-  const [layoutIndex, setLayoutIndex] = useState(0);
-  const [target, setTarget] = useState<DiagramTarget | null>(null);
+  const linkedInstance = useLinkedInstance(content);
+  const initialSheetIndex = linkedInstance?.sheetIndex ?? 0;
+  const [layoutIndex, setLayoutIndex] = useState(() =>
+    layouts.findIndex(
+      ({ firstSheetIndex, count }) =>
+        initialSheetIndex < firstSheetIndex + count,
+    ),
+  );
+  const [target, setTarget] = useState<DiagramTarget | null>(
+    linkedInstance ?? null,
+  );
   const [isPartListOpen, setIsPartListOpen] = useState(false);
   const [isOffcutListOpen, setIsOffcutListOpen] = useState(false);
   const layout = layouts.at(layoutIndex);

@@ -1,13 +1,17 @@
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { isSheetFinished } from "@sheetwright/core/workshop/cutProgress";
 import { sumBy } from "@sheetwright/solver/collections";
+import { router } from "expo-router";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import { FlagCheckeredIcon } from "phosphor-react-native/src/icons/FlagCheckered";
+import { QrCodeIcon } from "phosphor-react-native/src/icons/QrCode";
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
+import { Button } from "@/components/Button";
 import { SheetThumbnail } from "@/components/LayoutThumbnail";
 import { Text } from "@/components/Text";
+import { getLabelsRoute } from "@/features/labels/labelRoutes";
 import { OffcutList } from "@/features/remnants/components/OffcutList";
 import { useThemeColors } from "@/lib/theme";
 import { useWorkshopLayout } from "../hooks/useWorkshopLayout";
@@ -64,6 +68,17 @@ export function FinishedSheet({
         <Text className="text-gray-11 text-center">{message}</Text>
       </View>
       <OffcutList run={run} sheetIndex={sheet.sheetIndex} unit={unit} />
+      <Button
+        label="Labels for this sheet"
+        variant="secondary"
+        icon={QrCodeIcon}
+        onPress={() =>
+          router.navigate(
+            getLabelsRoute(run.projectId, run.runId, sheet.sheetIndex),
+          )
+        }
+        className="min-h-14"
+      />
     </ScrollView>
   );
 }

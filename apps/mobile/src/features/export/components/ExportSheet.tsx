@@ -1,0 +1,118 @@
+import { buildCuttingReport } from "@sheetwright/core/exports/report/cuttingReport";
+import { formatCount } from "@sheetwright/core/units/formatQuantities";
+import { router } from "expo-router";
+import { DownloadSimpleIcon } from "phosphor-react-native/src/icons/DownloadSimple";
+import { PrinterIcon } from "phosphor-react-native/src/icons/Printer";
+import { QrCodeIcon } from "phosphor-react-native/src/icons/QrCode";
+import type { ReactElement } from "react";
+import { ActivityIndicator } from "react-native";
+import { Banner } from "@/components/Banner";
+import { BottomSheet } from "@/components/BottomSheet";
+import { ListRow } from "@/components/ListRow";
+import { ListSection } from "@/components/ListSection";
+import { getLabelsRoute } from "@/features/labels/labelRoutes";
+import { useHasFeature } from "@/features/plans/hooks/useFeature";
+import type { RunResult } from "@/features/result/runResult";
+import { useThemeColors } from "@/lib/theme";
+import { usePaperSize } from "@/records/usePaperSize";
+import { useExportSource } from "../hooks/useExportSource";
+import { type ExportTaskRunner, useExportTask } from "../hooks/useExportTask";
+import { type ExportOption, listExportOptions } from "../listExportOptions";
+import { ExportErrorBanner } from "./ExportErrorBanner";
+import { WatermarkBanner } from "./WatermarkBanner";
+
+const PRINT_TASK_NAME = "Print report";
+
+function ExportRow({
+  option,
+  runner,
+}: {
+  option: ExportOption;
+  runner: ExportTaskRunner;
+}): ReactElement {
+  const { gray } = useThemeColors();
+  const isRunning = runner.runningTaskName === option.name;
+
+  return (
+    <ListRow
+      icon={option.icon}
+      title={option.name}
+      subtitle={isRunning ? "Preparing…" : option.description}
+      trailing={
+        isRunning ? (
+          <ActivityIndicator color={gray[10]} />
+        ) : (
+          <DownloadSimpleIcon size={20} color={gray[10]} />
+        )
+      }
+      onPress={() => runner.startTask(option)}
+    />
+  );
+}
+
+export function ExportSheet({
+  result,
+  onClose,
+}: {
+  result: RunResult;
+  onClose: () => void;
+}): ReactElement {
+  const { project, run, figures } = result;
+  const paperSize = usePaperSize();
+  const source = useExportSource(result, !useHasFeature("cleanExports"));
+  const runner = useExportTask();
+
+  function printReport(): void {
+    runner.startTask({
+      name: PRINT_TASK_NAME,
+      perform: (exporter) =>
+        exporter.printDocument(buildCuttingReport(source, paperSize)),
+    });
+  }
+
+  function openLabels(): void {
+    onClose();
+    router.navigate(getLabelsRoute(project.id, run.id));
+  }
+
+  return (
+    <BottomSheet
+      visible
+      onClose={onClose}
+      title="Export and share"
+      contentClassName="gap-4 pt-2"
+    >
+      <ExportErrorBanner runner={runner} />
+      {figures.unplacedCount > 0 && (
+        <Banner
+          tone="warning"
+          title={`${formatCount(figures.unplacedCount, "part")} not placed`}
+          message="Every export says which parts are missing."
+        />
+      )}
+      {source.hasWatermark && <WatermarkBanner />}
+      <ListSection
+        title="Files"
+        action={{
+          label:
+            runner.runningTaskName === PRINT_TASK_NAME
+              ? "Preparing…"
+              : PRINT_TASK_NAME,
+          icon: PrinterIcon,
+          onPress: printReport,
+        }}
+      >
+        {listExportOptions(source, figures, paperSize).map((option) => (
+          <ExportRow key={option.name} option={option} runner={runner} />
+        ))}
+        <ListRow
+          icon={QrCodeIcon}
+          title="Part labels"
+          subtitle={`PDF · ${formatCount(figures.partCount, "label")} with QR codes`}
+          chevron
+          onPress={openLabels}
+        />
+      </ListSection>
+    </BottomSheet>
+  );
+}

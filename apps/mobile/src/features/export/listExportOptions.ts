@@ -1,0 +1,67 @@
+import {
+  PAPER_SIZE_NAMES,
+  type PaperSize,
+} from "@sheetwright/core/documents/paperSize";
+import { buildCsvFile } from "@sheetwright/core/exports/csv/csvFile";
+import { buildDxfFile } from "@sheetwright/core/exports/dxf/dxfFile";
+import type { ExportSource } from "@sheetwright/core/exports/exportSource";
+import { buildCuttingReport } from "@sheetwright/core/exports/report/cuttingReport";
+import type { RunFigures } from "@sheetwright/core/runs/runFigures";
+import { formatCount } from "@sheetwright/core/units/formatQuantities";
+import { FileCsvIcon } from "phosphor-react-native/src/icons/FileCsv";
+import { FilePdfIcon } from "phosphor-react-native/src/icons/FilePdf";
+import { LayoutIcon } from "phosphor-react-native/src/icons/Layout";
+import { ListNumbersIcon } from "phosphor-react-native/src/icons/ListNumbers";
+import { VectorTwoIcon } from "phosphor-react-native/src/icons/VectorTwo";
+import type { IconComponent } from "@/components/types";
+import type { ExportTask } from "./hooks/useExportTask";
+
+export interface ExportOption extends ExportTask {
+  description: string;
+  icon: IconComponent;
+}
+
+export function listExportOptions(
+  source: ExportSource,
+  figures: RunFigures,
+  paperSize: PaperSize,
+): ExportOption[] {
+  const layoutCount = source.content.layouts.length;
+  return [
+    {
+      name: "Cutting report",
+      description: `PDF · ${formatCount(layoutCount, "layout")} on ${PAPER_SIZE_NAMES[paperSize]}`,
+      icon: FilePdfIcon,
+      perform: (exporter) =>
+        exporter.sharePdf(buildCuttingReport(source, paperSize)),
+    },
+    {
+      name: "CNC drawing",
+      description:
+        layoutCount > 1
+          ? `DXF · ${formatCount(layoutCount, "file")} in one ZIP`
+          : "DXF · true outlines",
+      icon: VectorTwoIcon,
+      perform: (exporter) => exporter.shareFile(buildDxfFile(source)),
+    },
+    {
+      name: "Part list",
+      description: `CSV · ${formatCount(figures.partCount + figures.unplacedCount, "part")}`,
+      icon: FileCsvIcon,
+      perform: (exporter) => exporter.shareFile(buildCsvFile(source, "parts")),
+    },
+    {
+      name: "Placements",
+      description: "CSV · where each part lies",
+      icon: LayoutIcon,
+      perform: (exporter) =>
+        exporter.shareFile(buildCsvFile(source, "placements")),
+    },
+    {
+      name: "Cut order",
+      description: `CSV · ${formatCount(figures.cutCount, "cut")}`,
+      icon: ListNumbersIcon,
+      perform: (exporter) => exporter.shareFile(buildCsvFile(source, "cuts")),
+    },
+  ];
+}

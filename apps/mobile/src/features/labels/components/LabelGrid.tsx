@@ -1,0 +1,73 @@
+import type { ExportSource } from "@sheetwright/core/exports/exportSource";
+import {
+  getLabelBounds,
+  type LabelStock,
+} from "@sheetwright/core/labels/labelStocks";
+import type { Label } from "@sheetwright/core/labels/listLabels";
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { HEADER_FADE_INSET } from "@/components/ScreenHeader";
+import { LabelPreview } from "./LabelPreview";
+
+const MAX_WIDTH = 640;
+const GRID_PADDING = 12;
+const CELL_PADDING = 4;
+/** A preview is never smaller than this fraction of the printed label. */
+const MIN_PREVIEW_SCALE = 0.85;
+
+interface LabelGridProps {
+  labels: Label[];
+  source: ExportSource;
+  stock: LabelStock;
+  header: ReactElement;
+}
+
+export function LabelGrid({
+  labels,
+  source,
+  stock,
+  header,
+}: LabelGridProps): ReactElement {
+  const [availableWidth, setAvailableWidth] = useState(
+    useWindowDimensions().width,
+  );
+  const gridWidth = Math.min(availableWidth, MAX_WIDTH) - 2 * GRID_PADDING;
+  const minCellWidth =
+    getLabelBounds(stock).w * MIN_PREVIEW_SCALE + 2 * CELL_PADDING;
+  const columnCount = Math.max(1, Math.floor(gridWidth / minCellWidth));
+
+  return (
+    <View
+      className="flex-1"
+      style={{ marginTop: -HEADER_FADE_INSET }}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // The website reports an empty layout for a screen that another one covers.
+        if (layout.width > 0) setAvailableWidth(layout.width);
+      }}
+    >
+      <FlashList
+        data={labels}
+        numColumns={columnCount}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={{ padding: CELL_PADDING }}
+        contentContainerStyle={{
+          paddingTop: HEADER_FADE_INSET,
+          paddingBottom: GRID_PADDING,
+          paddingHorizontal: (availableWidth - gridWidth) / 2,
+        }}
+        renderItem={({ item }) => (
+          <View style={{ padding: CELL_PADDING }}>
+            <LabelPreview
+              label={item}
+              source={source}
+              stock={stock}
+              width={gridWidth / columnCount - 2 * CELL_PADDING}
+            />
+          </View>
+        )}
+      />
+    </View>
+  );
+}

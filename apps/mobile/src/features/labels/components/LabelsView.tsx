@@ -1,0 +1,137 @@
+import {
+  buildLabelDocument,
+  countLabelPages,
+  LABEL_BATCH_SIZE,
+} from "@sheetwright/core/labels/labelDocument";
+import {
+  describeLabelStock,
+  LABEL_STOCK_IDS,
+  LABEL_STOCKS,
+} from "@sheetwright/core/labels/labelStocks";
+import { listLabels } from "@sheetwright/core/labels/listLabels";
+import { hasFeature } from "@sheetwright/core/plans/features";
+import { formatCount } from "@sheetwright/core/units/formatQuantities";
+import { type ReactElement, useMemo, useState } from "react";
+import { View } from "react-native";
+import { BackButton } from "@/components/BackButton";
+import { ListSection } from "@/components/ListSection";
+import { Screen } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { SelectRow } from "@/components/SelectRow";
+import { Text } from "@/components/Text";
+import { useDependencies } from "@/dependencies";
+import { WatermarkBanner } from "@/features/export/components/WatermarkBanner";
+import {
+  type LoadedRun,
+  useExportSource,
+} from "@/features/export/hooks/useExportSource";
+import { useHasFeature } from "@/features/plans/hooks/useFeature";
+import { getResultRoute } from "@/features/projects/projectRoutes";
+import { useLabelFormat } from "../hooks/useLabelFormat";
+import { AlignmentRow } from "./AlignmentRow";
+import { BatchRow } from "./BatchRow";
+import { LabelActions } from "./LabelActions";
+import { LabelGrid } from "./LabelGrid";
+import { SheetFilter } from "./SheetFilter";
+import { StartLabelRow } from "./StartLabelRow";
+
+const STOCK_OPTIONS = LABEL_STOCK_IDS.map((id) => ({
+  value: id,
+  label: LABEL_STOCKS[id].name,
+  description: describeLabelStock(LABEL_STOCKS[id]),
+}));
+
+interface LabelsViewProps extends LoadedRun {
+  /** Null selects all sheets. */
+  initialSheetIndex: number | null;
+}
+
+export function LabelsView({
+  initialSheetIndex,
+  ...loadedRun
+}: LabelsViewProps): ReactElement {
+  const { project, run } = loadedRun;
+  const { serverUrl } = useDependencies();
+  // An operator on Free prints clean labels for a run that was made on Pro.
+  const isClean =
+    useHasFeature("cleanExports") || hasFeature(run.plan, "cleanExports");
+  const source = useExportSource(loadedRun, !isClean);
+  const format = useLabelFormat();
+  const [{ sheetIndex, batchIndex }, setSelection] = useState({
+    sheetIndex: initialSheetIndex,
+    batchIndex: 0,
+  });
+  const allLabels = useMemo(
+    () => listLabels(source, serverUrl, sheetIndex),
+    [source, serverUrl, sheetIndex],
+  );
+  const labels = allLabels.slice(
+    batchIndex * LABEL_BATCH_SIZE,
+    (batchIndex + 1) * LABEL_BATCH_SIZE,
+  );
+  const isRoll = format.stock.paperSize === null;
+  const medium = isRoll
+    ? "a roll"
+    : formatCount(countLabelPages(labels.length, format), "page");
+
+  const header = (
+    <View className="gap-4 pt-1">
+      <ListSection>
+        <SelectRow
+          title="Label type"
+          options={STOCK_OPTIONS}
+          value={format.stockId}
+          onChange={format.selectStock}
+        />
+        {!isRoll && <StartLabelRow format={format} />}
+        <AlignmentRow format={format} />
+        {allLabels.length > LABEL_BATCH_SIZE && (
+          <BatchRow
+            labelCount={allLabels.length}
+            batchIndex={batchIndex}
+            onChange={(index) =>
+              setSelection({ sheetIndex, batchIndex: index })
+            }
+          />
+        )}
+      </ListSection>
+      {source.hasWatermark && <WatermarkBanner />}
+      <Text
+        role="heading"
+        variant="overline"
+        className="text-gray-10 px-1 pt-1"
+      >
+        {`${formatCount(labels.length, "label")} on ${medium}`}
+      </Text>
+    </View>
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Part labels"
+        subtitle={project.name}
+        left={<BackButton fallbackHref={getResultRoute(project.id, run.id)} />}
+      >
+        {run.sheetsUsed > 1 && (
+          <SheetFilter
+            sheetCount={run.sheetsUsed}
+            sheetIndex={sheetIndex}
+            onChange={(index) =>
+              setSelection({ sheetIndex: index, batchIndex: 0 })
+            }
+          />
+        )}
+      </ScreenHeader>
+      <LabelGrid
+        labels={labels}
+        source={source}
+        stock={format.stock}
+        header={header}
+      />
+      <LabelActions
+        buildDocument={() => buildLabelDocument(source, labels, format)}
+      />
+    </Screen>
+  );
+}

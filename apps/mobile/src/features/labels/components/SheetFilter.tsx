@@ -1,0 +1,47 @@
+import { FlashList } from "@shopify/flash-list";
+import { type ReactElement, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Chip } from "@/components/Chip";
+
+const styles = StyleSheet.create({ content: { paddingHorizontal: 13 } });
+
+interface SheetFilterProps {
+  sheetCount: number;
+  /** Null selects all sheets. */
+  sheetIndex: number | null;
+  onChange: (sheetIndex: number | null) => void;
+}
+
+export function SheetFilter({
+  sheetCount,
+  sheetIndex,
+  onChange,
+}: SheetFilterProps): ReactElement {
+  const sheetIndices = useMemo(
+    () => [null, ...Array(sheetCount).keys()],
+    [sheetCount],
+  );
+  // The list starts at the chip before the selected one.
+  const [initialScrollIndex] = useState(sheetIndex || undefined);
+
+  return (
+    <View className="-mx-4 h-11">
+      <FlashList
+        horizontal
+        data={sheetIndices}
+        initialScrollIndex={initialScrollIndex}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+        renderItem={({ item }) => (
+          <View className="px-[3px] py-1">
+            <Chip
+              label={item === null ? "All sheets" : `Sheet ${item + 1}`}
+              selected={item === sheetIndex}
+              onPress={() => onChange(item)}
+            />
+          </View>
+        )}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,177 @@
+import { EDGES } from "@sheetwright/solver/model/job";
+import type { SnapshotPart } from "../../records/runContent";
+import { countPlacedParts, countUnplacedParts } from "../../runs/partCounts";
+import { getShapeName } from "../../shapes/catalog";
+import { type LengthUnit, MM_PER_UNIT } from "../../units/lengthUnit";
+import { buildCutSheets, type CutSheet } from "../../workshop/cutSheets";
+import {
+  describeFreedPieces,
+  STEP_KIND_NAMES,
+} from "../../workshop/describeStep";
+import type { ExportSource } from "../exportSource";
+
+/** Seven decimals are finer than the stored resolution in every unit, so a length imports back exactly. */
+const LENGTH_RESOLUTION = 1e7;
+const NOT_PLACED = "Not placed";
+
+type CsvRow = (string | number | null)[];
+
+export interface CsvTable {
+  headings: string[];
+  /** A row that is shorter than `headings` ends in empty cells. */
+  rows: CsvRow[];
+}
+
+function convertLengths(
+  lengthsMm: readonly (number | null)[],
+  unit: LengthUnit,
+): CsvRow {
+  return lengthsMm.map((lengthMm) =>
+    lengthMm === null
+      ? null
+      : Math.round((lengthMm / MM_PER_UNIT[unit]) * LENGTH_RESOLUTION) /
+        LENGTH_RESOLUTION,
+  );
+}
+
+function formatLengthHeadings(
+  names: readonly string[],
+  unit: LengthUnit,
+): string[] {
+  return names.map((name) => `${name} (${unit})`);
+}
+
+function formatFlag(isSet: boolean): string {
+  return isSet ? "Yes" : "No";
+}
+
+function listPartHeadings(unit: LengthUnit): string[] {
+  return [
+    "Code",
+    "Name",
+    "Group",
+    ...formatLengthHeadings(["Length", "Width"], unit),
+  ];
+}
+
+function listPartCells(
+  { code, name, groupName, lengthMm, widthMm }: SnapshotPart,
+  unit: LengthUnit,
+): CsvRow {
+  return [code, name, groupName, ...convertLengths([lengthMm, widthMm], unit)];
+}
+
+/** One row per part, with the headings that the importer recognizes. */
+export function createPartsTable({ content, unit }: ExportSource): CsvTable {
+  return {
+    headings: [
+      ...listPartHeadings(unit),
+      "Quantity",
+      "Material",
+      `Thickness (${unit})`,
+      "Grain",
+      "Can rotate",
+      ...EDGES.map((edge) => `Band ${edge}`),
+      "Shape",
+      NOT_PLACED,
+    ],
+    rows: countPlacedParts(content).map(({ part, count }) => [
+      ...listPartCells(part, unit),
+      part.qty,
+      part.material,
+      ...convertLengths([part.thicknessMm], unit),
+      formatFlag(part.grainLocked),
+      formatFlag(part.rotationAllowed),
+      ...EDGES.map((edge) => formatFlag(part.bandEdges[edge] !== null)),
+      getShapeName(part.shapeId),
+      part.qty - count,
+    ]),
+  };
+}
+
+/** One row per part instance in cut order, and the unplaced instances last. */
+export function createPlacementsTable({
+  content,
+  unit,
+}: ExportSource): CsvTable {
+  const placedRows = buildCutSheets(content).flatMap(
+    ({ sheetIndex, layout: { stock }, instances }) =>
+      instances.map(({ part, instance, bounds, rotated }) => [
+        sheetIndex + 1,
+        ...listPartCells(part, unit),
+        instance + 1,
+        stock.material,
+        ...convertLengths([stock.thicknessMm, bounds.x, bounds.y], unit),
+        formatFlag(rotated),
+      ]),
+  );
+  const unplacedRows = countUnplacedParts(content).flatMap(({ part, count }) =>
+    Array.from({ length: count }, (_, index) => [
+      NOT_PLACED,
+      ...listPartCells(part, unit),
+      part.qty - count + index + 1,
+    ]),
+  );
+  return {
+    headings: [
+      "Sheet",
+      ...listPartHeadings(unit),
+      "Copy",
+      "Material",
+      ...formatLengthHeadings(["Thickness", "X", "Y"], unit),
+      "Rotated",
+    ],
+    rows: [...placedRows, ...unplacedRows],
+  };
+}
+
+function listCutRows(sheet: CutSheet, unit: LengthUnit): CsvRow[] {
+  const cutsByOrder = new Map(sheet.layout.cuts.map((cut) => [cut.order, cut]));
+  return sheet.steps.flatMap((step, stepIndex) =>
+    step.cutOrders
+      .flatMap((order) => cutsByOrder.get(order) ?? [])
+      .map(({ x1, y1, x2, y2, stage }) => [
+        sheet.sheetIndex + 1,
+        stepIndex + 1,
+        describeFreedPieces(sheet, step),
+        STEP_KIND_NAMES[step.kind],
+        stage,
+        ...convertLengths(
+          [
+            step.fence?.distanceMm ?? null,
+            x1,
+            y1,
+            x2,
+            y2,
+            Math.hypot(x2 - x1, y2 - y1),
+          ],
+          unit,
+        ),
+      ]),
+  );
+}
+
+/** One row per cut of each physical sheet, then one per part with unplaced instances. */
+export function createCutsTable({ content, unit }: ExportSource): CsvTable {
+  return {
+    headings: [
+      "Sheet",
+      "Step",
+      "Frees",
+      "Cut",
+      "Stage",
+      ...formatLengthHeadings(
+        ["Fence", "X1", "Y1", "X2", "Y2", "Length"],
+        unit,
+      ),
+    ],
+    rows: [
+      ...buildCutSheets(content).flatMap((sheet) => listCutRows(sheet, unit)),
+      ...countUnplacedParts(content).map(({ part, count }) => [
+        NOT_PLACED,
+        null,
+        `${count} × ${part.code} ${part.name}`.trimEnd(),
+      ]),
+    ],
+  };
+}

@@ -1,0 +1,58 @@
+import { buildFramedDocument, getContentBox } from "../../documents/pageFrame";
+import type { PaperSize } from "../../documents/paperSize";
+import type { PrintDocument } from "../../documents/printDocument";
+import {
+  formatMeasure,
+  formatYield,
+  getBandLengthMeasure,
+} from "../../runs/formatFigures";
+import { computeRunFigures, type RunFigures } from "../../runs/runFigures";
+import { formatCount } from "../../units/formatQuantities";
+import { buildCutSheets } from "../../workshop/cutSheets";
+import { type ExportSource, formatExportTitle } from "../exportSource";
+import { buildLayoutPages } from "./layoutPages";
+import { buildSummaryPages } from "./summaryPages";
+
+function describeJob(
+  figures: RunFigures,
+  workspaceName: string | null,
+): string {
+  const totals = [
+    formatCount(figures.sheetsUsed, "sheet"),
+    formatCount(figures.partCount, "part"),
+    figures.unplacedCount > 0 && `${figures.unplacedCount} more not placed`,
+    `${formatYield(figures.yieldPct)} yield`,
+    figures.bandLengthMm > 0 &&
+      `${formatMeasure(getBandLengthMeasure(figures.bandLengthMm))} of band`,
+  ]
+    .filter(Boolean)
+    .join(", ");
+  return workspaceName === null
+    ? `Whole job: ${totals}`
+    : `${workspaceName} · whole job: ${totals}`;
+}
+
+/** Builds a summary and the pages of each distinct layout. */
+export function buildCuttingReport(
+  source: ExportSource,
+  paperSize: PaperSize,
+): PrintDocument {
+  const context = { source, contentBox: getContentBox(paperSize) };
+  const figures = computeRunFigures(source.content);
+  const distinctSheets = buildCutSheets(source.content).filter(
+    ({ sheetIndex, layout }) => sheetIndex === layout.firstSheetIndex,
+  );
+  const pages = [
+    ...buildSummaryPages(context, figures, distinctSheets),
+    ...distinctSheets.flatMap((sheet) =>
+      buildLayoutPages(context, sheet, figures.sheetsUsed),
+    ),
+  ];
+  return buildFramedDocument(pages, {
+    title: formatExportTitle(source, "cutting report"),
+    paperSize,
+    footerText: describeJob(figures, source.workspaceName),
+    hasLogo: true,
+    hasWatermark: source.hasWatermark,
+  });
+}

@@ -1,0 +1,186 @@
+import { sumBy } from "@sheetwright/solver/collections";
+import type { Primitive } from "../../diagram/primitives";
+import {
+  type Block,
+  type PageTemplate,
+  paginateBlocks,
+  splitColumns,
+} from "../../documents/pageFlow";
+import {
+  buildTableBlocks,
+  type Table,
+  type TableDensity,
+} from "../../documents/table";
+import { TEXT_STYLES, truncateText } from "../../documents/text";
+import { describeThicknessAndKerf } from "../../runs/describeStock";
+import {
+  formatMeasure,
+  formatSheetName,
+  formatYield,
+  getAreaMeasure,
+  getCutLengthMeasure,
+} from "../../runs/formatFigures";
+import { countSheetParts } from "../../runs/partCounts";
+import type { ResolvedLayout } from "../../runs/resolveLayouts";
+import { computeSheetFigures } from "../../runs/runFigures";
+import { getShortCode } from "../../text/shortCode";
+import { formatMaterialName } from "../../units/formatMaterial";
+import type { LengthUnit } from "../../units/lengthUnit";
+import type { CutSheet } from "../../workshop/cutSheets";
+import { createCutTable } from "./cutTable";
+import {
+  drawFigures,
+  drawHeader,
+  getBodyBox,
+  type ReportContext,
+} from "./pageHeader";
+import { createPartTable, createSizeTable } from "./partTables";
+import { drawReportDiagram } from "./reportDiagram";
+
+/** Inch fractions need wider columns. */
+const TABLE_WIDTHS: Record<LengthUnit, number> = { mm: 200, cm: 200, in: 236 };
+const COLUMN_GAP = 20;
+const MAX_MATERIAL_NAME_WIDTH = 190;
+
+const REGULAR_DENSITY: TableDensity = {
+  fontSize: 8.5,
+  rowPadding: 3,
+  columnGap: 7,
+};
+const COMPACT_DENSITY: TableDensity = {
+  fontSize: 7.5,
+  rowPadding: 1,
+  columnGap: 6,
+};
+const SIZE_TABLE_DENSITY: TableDensity = {
+  fontSize: 7,
+  rowPadding: 0.8,
+  columnGap: 3,
+};
+const SIZE_TABLE_COLUMN_COUNT = 3;
+const SIZE_TABLE_WIDTHS: Record<LengthUnit, number> = {
+  mm: 216,
+  cm: 216,
+  in: 276,
+};
+const SIZE_TABLE_GAP = 4;
+
+function describeStock(
+  { stock, remnantId }: ResolvedLayout,
+  unit: LengthUnit,
+): string {
+  return [
+    remnantId && `Remnant ${getShortCode(remnantId)}`,
+    truncateText(
+      formatMaterialName(stock),
+      TEXT_STYLES.secondary,
+      MAX_MATERIAL_NAME_WIDTH,
+    ),
+    describeThicknessAndKerf(stock, unit),
+  ]
+    .filter(Boolean)
+    .join(" · ");
+}
+
+function drawSheetFigures(
+  context: ReportContext,
+  layout: ResolvedLayout,
+): Primitive[] {
+  const { unit } = context.source;
+  const figures = computeSheetFigures(layout);
+  return drawFigures(context, {
+    ...(layout.count > 1 && { "Cut this layout": `${layout.count} times` }),
+    "Sheet yield": formatYield(figures.yieldPct),
+    Parts: String(figures.partCount),
+    Cuts: String(figures.cutCount),
+    "Cut length": formatMeasure(getCutLengthMeasure(figures.cutLengthMm, unit)),
+    Waste: formatMeasure(getAreaMeasure(figures.wasteAreaMm2, unit)),
+    "Usable offcuts": String(figures.reusableOffcutCount),
+  });
+}
+
+function measureBlocks(blocks: readonly Block[]): number {
+  return (
+    sumBy(blocks, ({ height }) => height) +
+    sumBy(blocks.slice(1), ({ marginTop = 0 }) => marginTop)
+  );
+}
+
+/** Returns the diagram's page, followed by the pages on which its tables continue. */
+export function buildLayoutPages(
+  context: ReportContext,
+  sheet: CutSheet,
+  sheetCount: number,
+): Primitive[][] {
+  const { unit } = context.source;
+  const { layout } = sheet;
+  const title = `${formatSheetName({ ...layout, remnantId: null })} of ${sheetCount}`;
+  const header = drawHeader(context, title, describeStock(layout, unit));
+  const bodyBox = getBodyBox(context, "figures");
+  const continuation: PageTemplate = {
+    primitives: header,
+    frames: splitColumns(getBodyBox(context, "header"), 2, COLUMN_GAP),
+  };
+
+  function createDiagramTemplate(
+    sideWidth: number,
+    columnCount: number,
+  ): PageTemplate {
+    const diagramBox = { ...bodyBox, w: bodyBox.w - sideWidth - COLUMN_GAP };
+    const sideBox = {
+      ...bodyBox,
+      x: bodyBox.x + bodyBox.w - sideWidth,
+      w: sideWidth,
+    };
+    return {
+      primitives: [
+        ...header,
+        ...drawSheetFigures(context, layout),
+        ...drawReportDiagram(sheet, diagramBox, unit),
+      ],
+      frames: splitColumns(sideBox, columnCount, SIZE_TABLE_GAP),
+    };
+  }
+
+  function buildBlocks(tables: Table[], density: TableDensity): Block[] {
+    return tables.flatMap((table) =>
+      buildTableBlocks(table, TABLE_WIDTHS[unit], density),
+    );
+  }
+
+  const partCounts = countSheetParts(layout);
+  const partTable = createPartTable(
+    layout.count > 1 ? "Parts on each sheet" : "Parts on this sheet",
+    partCounts,
+    unit,
+  );
+  const tables = [partTable, createCutTable(sheet, unit)];
+  const regularBlocks = buildBlocks(tables, REGULAR_DENSITY);
+  const blocks =
+    measureBlocks(regularBlocks) <= bodyBox.h
+      ? regularBlocks
+      : buildBlocks(tables, COMPACT_DENSITY);
+  const partBlocks = blocks.slice(0, 1 + partTable.rows.length);
+  if (measureBlocks(partBlocks) <= bodyBox.h) {
+    return paginateBlocks(
+      blocks,
+      createDiagramTemplate(TABLE_WIDTHS[unit], 1),
+      continuation,
+    );
+  }
+
+  // Every size belongs on the diagram's page, so the full tables move to the following ones.
+  const template = createDiagramTemplate(
+    SIZE_TABLE_WIDTHS[unit],
+    SIZE_TABLE_COLUMN_COUNT,
+  );
+  const sizeBlocks = buildTableBlocks(
+    createSizeTable(partCounts, unit),
+    template.frames[0].w,
+    SIZE_TABLE_DENSITY,
+  );
+  return [
+    ...paginateBlocks(sizeBlocks, template, continuation),
+    ...paginateBlocks(blocks, continuation, continuation),
+  ];
+}

@@ -1,0 +1,182 @@
+import type { Rectangle } from "@sheetwright/solver/model/layout";
+import { buildThumbnail } from "../../diagram/buildThumbnail";
+import type { Primitive } from "../../diagram/primitives";
+import { centerRectangle, getCenter } from "../../diagram/rectangles";
+import { drawBox } from "../../documents/graphics";
+import { type Block, paginateBlocks } from "../../documents/pageFlow";
+import {
+  buildTableBlocks,
+  type Table,
+  type TableDensity,
+} from "../../documents/table";
+import { drawText, TEXT_STYLES } from "../../documents/text";
+import {
+  formatMeasure,
+  formatSheetName,
+  formatYield,
+  getAreaMeasure,
+  getBandLengthMeasure,
+  getCutLengthMeasure,
+} from "../../runs/formatFigures";
+import { countUnplacedParts } from "../../runs/partCounts";
+import type { ResolvedLayout } from "../../runs/resolveLayouts";
+import { computeSheetFigures, type RunFigures } from "../../runs/runFigures";
+import { getShortCode } from "../../text/shortCode";
+import { LIGHT_PALETTE } from "../../theme/palette";
+import { formatSize } from "../../units/formatLength";
+import { formatMaterial } from "../../units/formatMaterial";
+import { formatCount, formatInteger } from "../../units/formatQuantities";
+import type { LengthUnit } from "../../units/lengthUnit";
+import type { CutSheet } from "../../workshop/cutSheets";
+import {
+  drawFigures,
+  drawHeader,
+  getBodyBox,
+  type ReportContext,
+} from "./pageHeader";
+import { createPartTable } from "./partTables";
+
+const LIST_DENSITY: TableDensity = {
+  fontSize: 9.5,
+  rowPadding: 6,
+  columnGap: 20,
+};
+const LAYOUT_DENSITY: TableDensity = { ...LIST_DENSITY, rowPadding: 14 };
+const THUMBNAIL = { w: 64, h: 32 };
+
+function createShoppingTable(
+  { sheetLines, bandLengthMm }: RunFigures,
+  unit: LengthUnit,
+): Table {
+  const bandRow = [
+    "Edge band",
+    "",
+    formatMeasure(getBandLengthMeasure(bandLengthMm)),
+  ];
+  return {
+    title: "Shopping list",
+    columns: [
+      { heading: "Item", width: "fill" },
+      { heading: "Size", isNumeric: true },
+      { heading: "Quantity", isNumeric: true, isBold: true },
+    ],
+    rows: [
+      ...sheetLines.map(({ sheet, count }) => [
+        formatMaterial(sheet, unit),
+        formatSize(sheet.lengthMm, sheet.widthMm, unit),
+        formatCount(count, "sheet"),
+      ]),
+      ...(bandLengthMm > 0 ? [bandRow] : []),
+    ],
+  };
+}
+
+function drawThumbnail(
+  layout: ResolvedLayout,
+  cellBox: Rectangle,
+): Primitive[] {
+  return buildThumbnail(
+    layout,
+    centerRectangle(getCenter(cellBox), THUMBNAIL.w, THUMBNAIL.h),
+    LIGHT_PALETTE,
+  );
+}
+
+function createLayoutTable(
+  sheets: readonly CutSheet[],
+  unit: LengthUnit,
+): Table {
+  return {
+    title: "Layouts",
+    columns: [
+      { heading: "", width: THUMBNAIL.w },
+      { heading: "Sheet", isBold: true },
+      { heading: "Material", width: "fill" },
+      { heading: "Parts", isNumeric: true },
+      { heading: "Cuts", isNumeric: true },
+      { heading: "Yield", isNumeric: true, isBold: true },
+    ],
+    rows: sheets.map(({ layout }) => {
+      const { partCount, cutCount, yieldPct } = computeSheetFigures(layout);
+      return [
+        (box) => drawThumbnail(layout, box),
+        formatSheetName({ ...layout, remnantId: null }),
+        {
+          text: formatMaterial(layout.stock, unit),
+          detail: layout.remnantId
+            ? `Remnant ${getShortCode(layout.remnantId)}`
+            : "",
+        },
+        String(partCount),
+        String(cutCount),
+        formatYield(yieldPct),
+      ];
+    }),
+  };
+}
+
+function createUnplacedNotice(unplacedCount: number): Block {
+  const { warning, warningSurface } = LIGHT_PALETTE;
+  return {
+    height: 46,
+    draw: (box) => [
+      drawBox(box, 8, {
+        fill: warningSurface,
+        stroke: warning,
+        strokeWidth: 0.8,
+      }),
+      drawText(
+        `${formatCount(unplacedCount, "part")} not placed`,
+        { x: box.x + 14, y: box.y + 19 },
+        TEXT_STYLES.heading,
+      ),
+      drawText(
+        "The stock ran out. These parts are on no sheet, and the shopping list does not cover them.",
+        { x: box.x + 14, y: box.y + 34 },
+        TEXT_STYLES.body,
+      ),
+    ],
+  };
+}
+
+/** `sheets` has one physical sheet of each layout. */
+export function buildSummaryPages(
+  context: ReportContext,
+  figures: RunFigures,
+  sheets: readonly CutSheet[],
+): Primitive[][] {
+  const { content, unit } = context.source;
+  const { w } = context.contentBox;
+  const header = drawHeader(
+    context,
+    "Summary",
+    `${formatCount(sheets.length, "layout")} on ${formatCount(figures.sheetsUsed, "sheet")}`,
+  );
+  const totals = drawFigures(context, {
+    Yield: formatYield(figures.yieldPct),
+    Sheets: formatInteger(figures.sheetsUsed),
+    Parts: formatInteger(figures.partCount),
+    Cuts: formatInteger(figures.cutCount),
+    "Cut length": formatMeasure(getCutLengthMeasure(figures.cutLengthMm, unit)),
+    Waste: formatMeasure(getAreaMeasure(figures.wasteAreaMm2, unit)),
+  });
+  return paginateBlocks(
+    [
+      ...(figures.unplacedCount > 0
+        ? [createUnplacedNotice(figures.unplacedCount)]
+        : []),
+      ...buildTableBlocks(
+        createPartTable("Not placed", countUnplacedParts(content), unit),
+        w,
+        LIST_DENSITY,
+      ),
+      ...buildTableBlocks(createShoppingTable(figures, unit), w, LIST_DENSITY),
+      ...buildTableBlocks(createLayoutTable(sheets, unit), w, LAYOUT_DENSITY),
+    ],
+    {
+      primitives: [...header, ...totals],
+      frames: [getBodyBox(context, "figures")],
+    },
+    { primitives: header, frames: [getBodyBox(context, "header")] },
+  );
+}

@@ -1,0 +1,58 @@
+import type { MaterialSpec } from "@sheetwright/solver/model/job";
+import {
+  describeUnplacedParts,
+  type ExportSource,
+} from "../exports/exportSource";
+import type { RunContent } from "../records/runContent";
+import { buildCutSheets, type PartInstance } from "../workshop/cutSheets";
+import { formatLabelPath, type InstanceAddress } from "./labelLink";
+
+export interface PartLabel {
+  kind: "part";
+  partInstance: PartInstance;
+  /** The sheet's material, which a part can leave blank. */
+  stock: MaterialSpec;
+  url: string;
+}
+
+export type Label = PartLabel | { kind: "notice"; text: string };
+
+/**
+ * Returns one label per part instance in cut order, for the physical sheet `sheetIndex` or,
+ * when it is null, for all. A last label names the parts that are not placed.
+ */
+export function listLabels(
+  { content, runId }: ExportSource,
+  serverUrl: string,
+  sheetIndex: number | null,
+): Label[] {
+  const origin = serverUrl.replace(/\/$/, "");
+  const partLabels = buildCutSheets(content)
+    .filter((sheet) => sheetIndex === null || sheet.sheetIndex === sheetIndex)
+    .flatMap(({ instances, layout: { stock } }) =>
+      instances.map((partInstance): Label => {
+        const { part, instance } = partInstance;
+        return {
+          kind: "part",
+          partInstance,
+          stock,
+          url:
+            origin + formatLabelPath({ runId, partCode: part.code, instance }),
+        };
+      }),
+    );
+  const text = describeUnplacedParts(content);
+  return text === null ? partLabels : [...partLabels, { kind: "notice", text }];
+}
+
+export function findPartInstance(
+  content: RunContent,
+  address: InstanceAddress,
+): PartInstance | undefined {
+  return buildCutSheets(content)
+    .flatMap(({ instances }) => instances)
+    .find(
+      ({ part, instance }) =>
+        part.code === address.partCode && instance === address.instance,
+    );
+}
