@@ -123,6 +123,12 @@ describe("headings", () => {
     });
   });
 
+  it("keeps a strip that is narrower than its thickness", () => {
+    expect(importContent("L;B;D\n720;15;19").parts).toMatchObject([
+      { widthMm: 15, thicknessMm: 19 },
+    ]);
+  });
+
   it("takes the smallest axis of each box as its thickness", () => {
     const { parts } = importContent(
       "LenX,LenY,LenZ\n18,560,720\n564,500,18\n600,6,720",
@@ -159,6 +165,18 @@ describe("units", () => {
     ],
     ["a unit column", "Length,Width,Unit\n120,60,cm", "mm", [1200, 600, 1]],
     ["fractions", "Length,Width\n24 1/2,12", "mm", [622.3, 304.8, 1]],
+    [
+      "a column of fractions",
+      "Length,,Width,\n24,1/2,12,",
+      "mm",
+      [622.3, 304.8, 1],
+    ],
+    [
+      "columns of feet and inches",
+      "Length (ft),Length (in),Width (in)\n6,3,24",
+      "mm",
+      [1905, 609.6, 1],
+    ],
     ["the project", "Length,Width\n24,12", "in", [609.6, 304.8, 1]],
     [
       "values too large for inches",

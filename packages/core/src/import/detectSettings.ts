@@ -60,10 +60,12 @@ function detectSizeFormat(
     0,
     location.headerRowIndex ?? 0,
   );
+  const hasInchRemainder =
+    (columns.lengthRemainder ?? columns.widthRemainder) !== undefined;
   const units = detectUnits(
     { length, width, thickness },
     titleRows,
-    projectUnit,
+    hasInchRemainder ? "in" : projectUnit,
   );
   return {
     hasBoxSizes: thickness !== undefined && isSideColumn(thickness),

@@ -1,7 +1,7 @@
 import { type LengthUnit, MM_PER_UNIT } from "../units/lengthUnit";
 import type { Workbook, WorksheetRow } from "./workbook";
 
-/** Everything that a column can hold. */
+/** Everything that a column can hold. A remainder is the fraction after whole inches, or the inches after feet. */
 export const IMPORT_FIELDS = [
   "name",
   "length",
@@ -20,6 +20,8 @@ export const IMPORT_FIELDS = [
   "bandLengthCount",
   "bandWidthCount",
   "bandName",
+  "lengthRemainder",
+  "widthRemainder",
   "unit",
   "enabled",
 ] as const;

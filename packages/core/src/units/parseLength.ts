@@ -2,7 +2,7 @@ import { convertToMm, type LengthUnit, MM_PER_UNIT } from "./lengthUnit";
 import { parseDecimal, parseFraction } from "./parseNumber";
 
 const MAX_TEXT_LENGTH = 64;
-const INCHES_PER_FOOT = 12;
+export const INCHES_PER_FOOT = 12;
 
 const MM_PER_SUFFIX = new Map([
   ...Object.entries(MM_PER_UNIT),

@@ -23,6 +23,8 @@ export const FIELD_LABELS: Record<ImportField, string> = {
   bandLengthCount: "Number of long edges",
   bandWidthCount: "Number of short edges",
   bandName: "Band name",
+  lengthRemainder: "Length’s inches or fraction",
+  widthRemainder: "Width’s inches or fraction",
   unit: "Unit of each row",
   enabled: "Row switched on",
 };

@@ -1,4 +1,5 @@
 import { sortDescending } from "@sheetwright/solver/collections";
+import { INCHES_PER_FOOT } from "../../units/parseLength";
 import type { ColumnMapping } from "../importSettings";
 import type { HeadingTopic } from "../vocabulary/headingWords";
 import { UNITS_BY_WORD } from "../vocabulary/qualifierWords";
@@ -11,6 +12,8 @@ import {
 } from "./columnProfile";
 import { matchBandColumns } from "./matchBandColumns";
 import { matchSizeColumns } from "./matchSizeColumns";
+
+const FRACTION_PATTERN = /^(\d+\/\d+|[¼-¾⅛-⅞])$/;
 
 /** Returns the columns of each topic in turn, exact headings first. */
 function listColumns(
@@ -64,6 +67,30 @@ function findNameColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
   );
 }
 
+/** Finds the column after a size that continues it: `24 | 3/8`, or `6 | 3` in feet and inches. */
+function findRemainderIndex(
+  columns: ColumnProfile[],
+  sizeIndex: number | undefined,
+): number | undefined {
+  if (sizeIndex === undefined || !columns[sizeIndex + 1]) return undefined;
+
+  const size = columns[sizeIndex].heading;
+  const { index, heading, magnitudes } = columns[sizeIndex + 1];
+  const isInchColumn =
+    size.unit === "ft" &&
+    heading.unit === "in" &&
+    magnitudes.every((value) => value < INCHES_PER_FOOT);
+  const isFractionColumn =
+    magnitudes.length > 0 &&
+    columns[index].cells.every((cell) =>
+      FRACTION_PATTERN.test(formatCell(cell)),
+    );
+  return (heading.topic ?? size.topic) === size.topic &&
+    (isInchColumn || isFractionColumn)
+    ? index
+    : undefined;
+}
+
 /** Maps columns by their headings. Their values decide between several candidates. */
 export function matchColumns(columns: ColumnProfile[]): ColumnMapping {
   const sizeColumns = matchSizeColumns(columns);
@@ -76,6 +103,8 @@ export function matchColumns(columns: ColumnProfile[]): ColumnMapping {
   return {
     ...sizeColumns,
     ...matchBandColumns(otherColumns),
+    lengthRemainder: findRemainderIndex(columns, sizeColumns.length),
+    widthRemainder: findRemainderIndex(columns, sizeColumns.width),
     name: findNameColumn(columns)?.index,
     qty: findQtyColumn(columns)?.index,
     // A heading with a unit, such as "Board feet", is an amount of material.

@@ -61,14 +61,27 @@ function validateNumber(
   return { text, value: problem ? null : result, problem };
 }
 
+/** Joins a side that the file splits over two columns. */
+function getSideCell(
+  row: WorksheetRow,
+  field: "length" | "width",
+  { columns, units }: ImportSettings,
+): Cell {
+  const cell = getCell(row, columns[field]);
+  const remainder = formatCell(getCell(row, columns[`${field}Remainder`]));
+  if (remainder === "") return cell;
+  return `${formatCell(cell) || 0}${units[field] === "ft" ? " ft" : ""} ${remainder}`;
+}
+
 function getSizeCells(
   row: WorksheetRow,
-  { columns }: ImportSettings,
+  settings: ImportSettings,
 ): Record<SizeField, Cell> {
-  const length = getCell(row, columns.length);
+  const { columns } = settings;
+  const length = getSideCell(row, "length", settings);
   const thickness = getCell(row, columns.thickness);
   if (columns.length !== columns.width)
-    return { length, width: getCell(row, columns.width), thickness };
+    return { length, width: getSideCell(row, "width", settings), thickness };
 
   const sizes = splitSizeCell(length) ?? [length];
   return {

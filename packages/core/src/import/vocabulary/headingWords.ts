@@ -4,7 +4,7 @@ import type { Translations } from "./phrases";
 export const HEADING_WORDS = {
   name: {
     en: "name, names, part, part name, partname, label, item, item name, designation, component, panel, panel name, piece, title",
-    de: "Bezeichnung, Benennung, Teil, Bauteil, Teilename, Teilebezeichnung",
+    de: "Bezeichnung, Bez, Benennung, Teil, Bauteil, Teilename, Teilebezeichnung",
     fr: "nom, libellé, élément, nom de la pièce",
     es: "pieza, denominación, etiqueta, nombre de la pieza, nombre pieza",
     it: "nome, pezzo, denominazione, etichetta, componente, elemento",
@@ -66,7 +66,7 @@ export const HEADING_WORDS = {
     ru: "высота",
   },
   depth: {
-    en: "depth, deep, d",
+    en: "depth, deep",
     de: "Tiefe",
     fr: "profondeur",
     es: "profundidad, fondo",
@@ -78,7 +78,7 @@ export const HEADING_WORDS = {
   },
   thickness: {
     en: "thickness, thick, thk, th, t",
-    de: "Dicke, Stärke, Staerke, Materialstärke, Plattenstärke",
+    de: "Dicke, D, Stärke, Staerke, Materialstärke, Plattenstärke",
     fr: "épaisseur, épais, ép",
     es: "espesor, grosor, grueso, esp",
     it: "spessore, spess, sp",

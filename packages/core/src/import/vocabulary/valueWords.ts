@@ -25,7 +25,7 @@ const VALUE_WORDS = {
     ru: "нет, н, ложь, без",
   },
   any: {
-    en: "any, either, free, ignore",
+    en: "any, either, free, ignore, no preference, doesn’t matter",
     de: "egal, beliebig",
     fr: "indifférent, libre",
     es: "indiferente",

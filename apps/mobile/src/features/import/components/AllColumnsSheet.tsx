@@ -24,7 +24,10 @@ const SECTIONS: { title: string; fields: ImportField[] }[] = [
       "bandName",
     ],
   },
-  { title: "Other", fields: ["unit", "enabled"] },
+  {
+    title: "Other",
+    fields: ["lengthRemainder", "widthRemainder", "unit", "enabled"],
+  },
 ];
 
 interface AllColumnsSheetProps {

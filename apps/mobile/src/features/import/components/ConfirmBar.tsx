@@ -1,3 +1,4 @@
+import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { sumBy } from "@sheetwright/solver/collections";
 import { useNavigation } from "expo-router";
@@ -11,6 +12,7 @@ import { Button } from "@/components/Button";
 import { DiscardChangesDialog } from "@/components/DiscardChangesDialog";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { useRequireProjectCapacity } from "@/features/plans/hooks/useRequireProjectCapacity";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { importAsProject, importIntoProject } from "../actions/confirmImport";
@@ -31,7 +33,8 @@ export function ConfirmBar({
   showsSkippedOnly,
   onToggleSkipped,
 }: ConfirmBarProps): ReactElement {
-  const store = useRecordStore();
+  const currentStore = useRecordStore();
+  const requireProjectCapacity = useRequireProjectCapacity();
   const navigation = useNavigation();
   // A ref, because a second tap can arrive before the button renders as disabled.
   const isConfirmed = useRef(false);
@@ -51,7 +54,7 @@ export function ConfirmBar({
     else setPendingAction(data.action);
   });
 
-  async function confirmImport(): Promise<void> {
+  async function confirmImport(store: RecordStore): Promise<void> {
     if (isConfirmed.current) return;
     isConfirmed.current = true;
     setIsSaving(true);
@@ -95,7 +98,11 @@ export function ConfirmBar({
           className="px-3"
           disabled={notices.some((notice) => notice.isBlocking)}
           loading={isSaving}
-          onPress={confirmImport}
+          onPress={() =>
+            projectId
+              ? confirmImport(currentStore)
+              : requireProjectCapacity(confirmImport)
+          }
         />
       </BottomActionBar>
       {pendingAction && (
