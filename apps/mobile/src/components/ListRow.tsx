@@ -12,6 +12,8 @@ import type { IconComponent } from "./types";
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Truncates the title and the subtitle, which otherwise wrap. */
+  numberOfLines?: number;
   /** The current setting, shown on the right. */
   value?: string;
   icon?: IconComponent;
@@ -34,6 +36,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  numberOfLines,
   value,
   icon: Icon,
   leading,
@@ -60,6 +63,7 @@ export function ListRow({
       <View className="flex-1 gap-0.5">
         <Text
           weight="medium"
+          numberOfLines={numberOfLines}
           className={clsx(
             destructive && "text-error",
             disabled && "text-gray-9",
@@ -68,7 +72,11 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" className="text-gray-10">
+          <Text
+            variant="caption"
+            numberOfLines={numberOfLines}
+            className="text-gray-10"
+          >
             {subtitle}
           </Text>
         ) : null}

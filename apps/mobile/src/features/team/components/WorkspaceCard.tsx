@@ -42,6 +42,7 @@ export function WorkspaceCard({
       {workspace ? (
         <ListRow
           title={workspace.name}
+          numberOfLines={1}
           subtitle={`Workspace · ${formatCount(workspace.memberCount, "member")}`}
           leading={<Avatar name={workspace.name} size={40} shape="square" />}
           trailing={<CaretUpDownIcon size={18} color={gray[10]} />}
