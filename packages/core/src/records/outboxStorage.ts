@@ -39,8 +39,13 @@ export class OutboxStorage {
   }
 
   async readContents(): Promise<OutboxContents> {
-    const entries = await this.readDirectory("outbox", this.entriesByKey);
-    const failures = await this.readDirectory("failures", this.failuresByKey);
+    const keys = await this.documents.listDocumentKeys(`${this.namespace}/`);
+    const entries = await this.readDirectory(keys, "outbox", this.entriesByKey);
+    const failures = await this.readDirectory(
+      keys,
+      "failures",
+      this.failuresByKey,
+    );
     this.entriesByKey = entries.valuesByKey;
     this.failuresByKey = failures.valuesByKey;
     return {
@@ -74,13 +79,14 @@ export class OutboxStorage {
   }
 
   private async readDirectory<T>(
+    keys: string[],
     directoryName: string,
     knownValues: ReadonlyMap<string, T>,
   ): Promise<{ valuesByKey: Map<string, T>; unreadableKeys: string[] }> {
     const prefix = `${this.namespace}/${directoryName}/`;
     const valuesByKey = new Map<string, T>();
     const unreadableKeys: string[] = [];
-    for (const key of await this.documents.listDocumentKeys(prefix)) {
+    for (const key of keys.filter((key) => key.startsWith(prefix))) {
       try {
         valuesByKey.set(
           key,

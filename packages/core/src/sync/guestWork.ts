@@ -59,9 +59,11 @@ export async function adoptGuestWork(
   namespace: string,
 ): Promise<void> {
   const guestStore = await openGuestStore(device);
-  await guestStore.updateStorage(async (storage, { outbox }) => {
-    const trial = listPendingCalculations(outbox).at(0);
-    if (trial) await storage.writeTrialRunId(trial.runId);
+  const trial = listPendingCalculations(guestStore.state.getState().outbox).at(
+    0,
+  );
+  await device.tabs.runExclusive(GUEST_NAMESPACE, async () => {
+    if (trial) await guestStore.storage.writeTrialRunId(trial.runId);
     await device.tabs.runExclusive(namespace, () =>
       device.documents.moveDocuments(`${GUEST_NAMESPACE}/`, `${namespace}/`),
     );
