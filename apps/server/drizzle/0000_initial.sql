@@ -7,6 +7,7 @@ CREATE TYPE "public"."labour_basis" AS ENUM('hour', 'cut', 'metre');--> statemen
 CREATE TYPE "public"."run_kind" AS ENUM('computed', 'edited');--> statement-breakpoint
 CREATE TYPE "public"."run_plan" AS ENUM('free', 'pro', 'pro_api');--> statement-breakpoint
 CREATE TYPE "public"."stop_reason" AS ENUM('optimal', 'converged', 'timeout', 'cancelled');--> statement-breakpoint
+CREATE TYPE "public"."paper_size" AS ENUM('a4', 'letter');--> statement-breakpoint
 CREATE TYPE "public"."conflict_kind" AS ENUM('field', 'deletion');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('admin', 'member');--> statement-breakpoint
 CREATE TABLE "users" (
@@ -301,6 +302,7 @@ CREATE TABLE "workspace_settings" (
 	"created_by" uuid,
 	"field_authors" jsonb NOT NULL,
 	"currency" char(3) NOT NULL,
+	"paper_size" "paper_size" NOT NULL,
 	CONSTRAINT "workspace_settings_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
 );
 --> statement-breakpoint

@@ -1,4 +1,5 @@
 import { EDGES } from "@sheetwright/solver/model/job";
+import { PAPER_SIZE_NAMES } from "../documents/paperSize";
 import type { EntityValues } from "../records/entities";
 import type { FieldValues } from "../records/operation";
 import { CUT_TYPE_NAMES } from "../runs/cutTypeNames";
@@ -113,6 +114,7 @@ const FIELD_TEXTS: Partial<Record<string, FieldText>> = {
   ],
   marginPct: ["Margin", ({ marginPct }) => `${marginPct}%`],
   currency: ["Currency", ({ currency }) => currency],
+  paperSize: ["Paper", ({ paperSize }) => PAPER_SIZE_NAMES[paperSize]],
 };
 
 /** Describes `values`, one field or one group of coupled fields, for users. A field without a text shows its raw value. */

@@ -258,11 +258,13 @@ describe("workspace isolation", () => {
     await first.pushChanges([
       buildCreateChange(WORKSPACE_SETTINGS, WORKSPACE_SETTINGS_ID, {
         currency: "GBP",
+        paperSize: "a4",
       }),
     ]);
     await second.pushChanges([
       buildCreateChange(WORKSPACE_SETTINGS, WORKSPACE_SETTINGS_ID, {
         currency: "EUR",
+        paperSize: "a4",
       }),
     ]);
 

@@ -7,7 +7,7 @@ import type { EntityValues } from "@sheetwright/core/records/entities";
 import type { RecordChange } from "@sheetwright/core/records/operation";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import { WORKSPACE_SETTINGS_ID } from "@sheetwright/core/records/workspaceSettings";
-import { getDeviceCurrency } from "@/lib/deviceLocale";
+import { getDeviceCurrency, getDevicePaperSize } from "@/lib/deviceLocale";
 
 /** Returns the change that creates the workspace's settings, unless they exist. */
 export async function buildMissingSettingsChanges(
@@ -18,6 +18,7 @@ export async function buildMissingSettingsChanges(
   return [
     buildCreateChange(WORKSPACE_SETTINGS, WORKSPACE_SETTINGS_ID, {
       currency: getDeviceCurrency(),
+      paperSize: getDevicePaperSize(),
     }),
   ];
 }

@@ -8,6 +8,7 @@ import { CurrencyRow } from "@/features/account/components/CurrencyRow";
 import { DefaultUnitRow } from "@/features/account/components/DefaultUnitRow";
 import { DeleteAccountRow } from "@/features/account/components/DeleteAccountRow";
 import { GuestHeader } from "@/features/account/components/GuestHeader";
+import { PaperSizeRow } from "@/features/account/components/PaperSizeRow";
 import { SignOutRow } from "@/features/account/components/SignOutRow";
 import { UserHeader } from "@/features/account/components/UserHeader";
 import { useAccount } from "@/features/auth/hooks/useSession";
@@ -30,6 +31,7 @@ export function AccountScreen(): ReactElement {
         <ListSection title="Defaults">
           <DefaultUnitRow />
           <CurrencyRow />
+          <PaperSizeRow />
           <AppearanceRow />
         </ListSection>
         {account && syncEngine && (

@@ -1,6 +1,5 @@
-import { type ReactElement, useState } from "react";
-import { ListRow } from "@/components/ListRow";
-import { SelectSheet } from "@/components/SelectSheet";
+import type { ReactElement } from "react";
+import { SelectRow } from "@/components/SelectRow";
 import type { SelectOption } from "@/components/types";
 import { useAppearance } from "@/features/account/hooks/useAppearance";
 import { runUserAction } from "@/lib/runUserAction";
@@ -18,27 +17,13 @@ const APPEARANCE_OPTIONS: SelectOption<Appearance>[] = [
 
 export function AppearanceRow(): ReactElement {
   const { data, writeValue } = useAppearance();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const appearance = data ?? "system";
 
   return (
-    <>
-      <ListRow
-        title="Appearance"
-        value={
-          APPEARANCE_OPTIONS.find(({ value }) => value === appearance)?.label
-        }
-        chevron
-        onPress={() => setIsSheetOpen(true)}
-      />
-      <SelectSheet
-        visible={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        title="Appearance"
-        options={APPEARANCE_OPTIONS}
-        value={appearance}
-        onChange={(value) => runUserAction(() => writeValue(value))}
-      />
-    </>
+    <SelectRow
+      title="Appearance"
+      options={APPEARANCE_OPTIONS}
+      value={data ?? "system"}
+      onChange={(value) => runUserAction(() => writeValue(value))}
+    />
   );
 }

@@ -5,7 +5,7 @@ import {
 import type { ReactElement } from "react";
 import { SelectRow } from "@/components/SelectRow";
 import type { SelectOption } from "@/components/types";
-import { updateWorkspaceSettings } from "@/features/account/actions/updateSettings";
+import { updateWorkspaceSettings } from "@/features/account/actions/workspaceSettings";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { usePaperSize } from "@/records/usePaperSize";
