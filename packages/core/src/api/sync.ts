@@ -1,11 +1,7 @@
 import { z } from "zod";
-import {
-  type Collection,
-  ENTITIES,
-  type EntityRecord,
-  type EntityType,
-} from "../records/entities";
+import type { Collection, EntityRecord, EntityType } from "../records/entities";
 import { idSchema, timestampSchema } from "../records/fields";
+import { ENTITY_TYPES } from "../records/hierarchy";
 import {
   deletableSchema,
   type RecordMetadata,
@@ -35,7 +31,7 @@ export const PUSH_PATHS = {
   cutMark: "/runs/{runId}/cuts",
 } as const satisfies Record<EntityType, string>;
 
-const entityTypeSchema = z.enum(Object.keys(ENTITIES) as EntityType[]);
+const entityTypeSchema = z.enum(ENTITY_TYPES);
 const fieldValuesSchema = z.record(z.string().regex(/^\w{1,64}$/), z.unknown());
 
 /** PostgreSQL returns UUIDs in lower case, and the server compares them as text. */
