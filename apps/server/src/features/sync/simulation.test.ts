@@ -1,6 +1,6 @@
 import { getCollectionKey } from "@sheetwright/core/records/entities";
 import { groupBy } from "@sheetwright/solver/collections";
-import { describe, expect, it, onTestFinished, vi } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { findLostChanges } from "../../test/simulation/findLostChanges";
 import { runSimulation } from "../../test/simulation/runSimulation";
 import { setUpTestServer } from "../../test/testServer";
@@ -49,13 +49,12 @@ describe("three devices with network faults and restarts", () => {
         toFake: ["setTimeout", "clearTimeout"],
         shouldClearNativeTimers: true,
       });
-      onTestFinished(() => vi.useRealTimers());
 
       const { apps, confirmedChanges } = await runSimulation(
         seed,
         server.url,
         users,
-      );
+      ).finally(() => vi.useRealTimers());
 
       const serverRecords = await pullAllRecords(admin);
       for (const { engine, store } of apps) {
