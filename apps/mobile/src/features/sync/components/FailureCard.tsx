@@ -46,7 +46,9 @@ export function FailureCard({
             {summary}
           </Text>
         </View>
-        <InlineError message={failure.message} />
+        <View className="-mx-1">
+          <InlineError message={failure.message} />
+        </View>
       </View>
       <View className="border-gray-4 flex-row flex-wrap justify-end gap-2 border-t px-4 py-3">
         <Button
