@@ -12,11 +12,12 @@ export function SpaceKeyListener({
   onPress,
 }: {
   onPress: () => void;
-}): ReactElement | null {
+}): ReactElement {
   const lastKeyTimeRef = useRef(Number.NEGATIVE_INFINITY);
 
-  function handleKey(key: string): void {
-    if (key !== " ") return;
+  // Android reports no `onKeyPress` for a hardware keyboard.
+  function handleChangeText(text: string): void {
+    if (!text.endsWith(" ")) return;
     const isRepeat =
       performance.now() - lastKeyTimeRef.current < KEY_REPEAT_DELAY_MS;
     lastKeyTimeRef.current = performance.now();
@@ -34,7 +35,7 @@ export function SpaceKeyListener({
       disableKeyboardShortcuts
       inputMode="none"
       submitBehavior="submit"
-      onKeyPress={({ nativeEvent }) => handleKey(nativeEvent.key)}
+      onChangeText={handleChangeText}
       className="absolute h-px w-px opacity-0"
     />
   );

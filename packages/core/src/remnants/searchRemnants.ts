@@ -1,9 +1,9 @@
 import type { Remnant } from "../records/remnant";
 import { matchesQuery } from "../text/matchesQuery";
+import { getShortCode } from "../text/shortCode";
 import { formatMaterial } from "../units/formatMaterial";
 import type { LengthUnit } from "../units/lengthUnit";
 import { parseLength } from "../units/parseLength";
-import { getRemnantCode } from "./remnantCode";
 
 /** A decimal or a fraction, with an optional unit. */
 const LENGTH_SOURCE = String.raw`\d+(?:[.,]\d+|(?:[ -]\d+)?/\d+)?(?: ?(?:mm|cm|in\b|["”]))?`;
@@ -37,7 +37,7 @@ export function searchRemnants(
   function matchWords(words: string): Remnant[] {
     return remnants.filter((remnant) =>
       matchesQuery(
-        `${formatMaterial(remnant, unit)} ${getRemnantCode(remnant.id)} ${remnant.location}`,
+        `${formatMaterial(remnant, unit)} ${getShortCode(remnant.id)} ${remnant.location}`,
         words,
       ),
     );

@@ -1,9 +1,21 @@
+import { randomUUID } from "node:crypto";
 import type { CutType } from "@sheetwright/solver/model/job";
+import type { CutMark } from "../records/cutMark";
+import type { Remnant } from "../records/remnant";
 import type { RunContent } from "../records/runContent";
 import type { StockSheet } from "../records/stockSheet";
+import { NO_CLAIM } from "../remnants/remnantStatus";
 import { buildRunContent } from "../runs/buildRunContent";
 import { buildSnapshot } from "../runs/buildSnapshot";
-import { createPart, createProject, createSheet } from "./factories";
+import { buildCutSheets } from "../workshop/cutSheets";
+import type { CuttingRun } from "../workshop/cuttingRun";
+import {
+  createMetadata,
+  createPart,
+  createProject,
+  createSheet,
+} from "./factories";
+import { createRunContent, createSnapshotRemnant } from "./runFactories";
 
 interface StripSpec {
   sheet?: Partial<StockSheet>;
@@ -45,4 +57,54 @@ export function createStripContent({
       unplacedParts: [],
     },
   );
+}
+
+export function createRemnant(overrides: Partial<Remnant> = {}): Remnant {
+  return {
+    ...createSnapshotRemnant(),
+    ...createMetadata(),
+    ...NO_CLAIM,
+    location: "",
+    sourceProjectId: null,
+    sourceRunId: null,
+    reservedProjectId: null,
+    ...overrides,
+  };
+}
+
+/** Returns a run whose first sheet is `remnant`. */
+export function createRemnantContent(remnant: Remnant): RunContent {
+  return createRunContent({}, { remnants: [remnant] });
+}
+
+/** Returns marks for the first `cutCount` cuts of a sheet, by default the first one. */
+export function createCutMarks(
+  cutCount: number,
+  overrides: Partial<CutMark> = {},
+): CutMark[] {
+  return Array.from({ length: cutCount }, (_, index) => ({
+    ...createMetadata(),
+    sheetIndex: 0,
+    cutOrder: index + 1,
+    ...overrides,
+  }));
+}
+
+export function createCuttingRun({
+  content = createStripContent(),
+  remnants = [],
+  ...overrides
+}: Partial<CuttingRun> & {
+  content?: RunContent;
+  remnants?: readonly Remnant[];
+} = {}): CuttingRun {
+  return {
+    projectId: randomUUID(),
+    runId: randomUUID(),
+    sheets: buildCutSheets(content),
+    marks: [],
+    progress: undefined,
+    remnantsById: new Map(remnants.map((remnant) => [remnant.id, remnant])),
+    ...overrides,
+  };
 }

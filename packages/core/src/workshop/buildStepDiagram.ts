@@ -26,6 +26,8 @@ import { drawNextCut } from "./drawNextCut";
 const PIECE_STROKE_WIDTH = 2.5;
 /** Leaves the waiting parts at 40%. */
 const DIMMING_OPACITY = 0.6;
+const CUT_STROKE_WIDTH = 0.9;
+const DASH_LENGTH = 3.5;
 const MAX_TICK_SIZE = 20;
 const MIN_TICK_SIZE = 6;
 
@@ -95,26 +97,30 @@ function drawDimming(
   };
 }
 
-function drawOpenCuts(
+/** Done cuts are solid and open ones dashed. The trim band stands for the trim cuts. */
+function drawCutLines(
   view: DiagramView,
   { sheet, doneFlags }: StepDiagramOptions,
-): PathPrimitive {
+): PathPrimitive[] {
   const { layout, palette } = view;
   const openOrders = new Set(
     sheet.steps.flatMap(({ cutOrders }, index) =>
       doneFlags[index] ? [] : cutOrders,
     ),
   );
-  const cuts = layout.cuts.filter(
-    ({ order, stage }) => stage > 0 && openOrders.has(order),
-  );
-  return {
-    kind: "path",
-    data: formatCutsPath(cuts, view),
-    stroke: palette.gray[9],
-    strokeWidth: 0.9,
-    dashLength: 3.5,
-  };
+  const cuts = layout.cuts.filter(({ stage }) => stage > 0);
+  const doneCuts = cuts.filter(({ order }) => !openOrders.has(order));
+  const openCuts = cuts.filter(({ order }) => openOrders.has(order));
+  const style = { kind: "path", strokeWidth: CUT_STROKE_WIDTH } as const;
+  return [
+    { ...style, data: formatCutsPath(doneCuts, view), stroke: palette.gray[7] },
+    {
+      ...style,
+      data: formatCutsPath(openCuts, view),
+      stroke: palette.gray[9],
+      dashLength: DASH_LENGTH,
+    },
+  ];
 }
 
 /** Returns the drawing of a sheet at the saw, bottom layer first. */
@@ -161,7 +167,7 @@ export function buildStepDiagram(
     drawDimming(view, piece),
     ...drawFinishedParts(createPartScene(view, finished)),
     ...drawTintedParts(createPartScene(view, freed), freedPart),
-    drawOpenCuts(view, options),
+    ...drawCutLines(view, options),
     ...drawCodes(createPartScene(view, waiting), unit, palette.gray[10]),
     ...drawCodes(createPartScene(view, current), unit, palette.partText),
     ...drawCodes(

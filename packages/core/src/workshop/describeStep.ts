@@ -1,10 +1,11 @@
 import { getReusableArea } from "@sheetwright/solver/cutPlan/reusableOffcuts";
 import type { Rectangle } from "@sheetwright/solver/model/layout";
-import { getRemnantCode } from "../remnants/remnantCode";
+import { describeRemnantLocation } from "../remnants/remnantCode";
 import { formatMaterial } from "../units/formatMaterial";
 import type { LengthUnit } from "../units/lengthUnit";
 import type { CutSheet } from "./cutSheets";
 import type { CutStep } from "./cutStep";
+import type { CuttingRun } from "./cuttingRun";
 
 export const STEP_KIND_NAMES: Record<CutStep["kind"], string> = {
   trim: "trim",
@@ -40,13 +41,14 @@ export function describeFreedPieces(
   return step.fence?.partCount ? "Strip" : "Offcut";
 }
 
-/** Names the material of `sheet`, after the code if it is a remnant. */
+/** Names what to fetch for `sheet`: its material, or a remnant's code and location. */
 export function describeSheetStock(
+  run: CuttingRun,
   { layout }: CutSheet,
   unit: LengthUnit,
 ): string {
-  const material = formatMaterial(layout.stock, unit);
-  return layout.remnantId
-    ? `Remnant ${getRemnantCode(layout.remnantId)} · ${material}`
-    : material;
+  const remnant = layout.remnantId && run.remnantsById.get(layout.remnantId);
+  return remnant
+    ? `Remnant ${describeRemnantLocation(remnant)}`
+    : formatMaterial(layout.stock, unit);
 }

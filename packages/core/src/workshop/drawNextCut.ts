@@ -1,5 +1,5 @@
 import { formatCutsPath, getCutBounds } from "../diagram/layers/cuts";
-import { formatRectangle } from "../diagram/paths";
+import { formatLine } from "../diagram/paths";
 import type { Primitive } from "../diagram/primitives";
 import { centerRectangle, getCenter, moveInside } from "../diagram/rectangles";
 import type { DiagramView } from "../diagram/scene";
@@ -9,6 +9,8 @@ import type { CutStep } from "./cutStep";
 
 const CUT_STROKE_WIDTH = 5;
 const DISC_RADIUS = 18;
+/** Above the diameter, because a renderer may skip a line of length 0. */
+const MIN_DISC_WIDTH = 36.1;
 const NUMBER_FONT_SIZE = 17;
 const NUMBER_PADDING = 10;
 
@@ -29,7 +31,7 @@ export function drawNextCut(
   const disc = moveInside(
     centerRectangle(
       w > h ? { x: x - DISC_RADIUS, y } : { x, y: y - DISC_RADIUS },
-      Math.max(2 * DISC_RADIUS, span.width + NUMBER_PADDING),
+      Math.max(MIN_DISC_WIDTH, span.width + NUMBER_PADDING),
       2 * DISC_RADIUS,
     ),
     viewport,
@@ -42,7 +44,17 @@ export function drawNextCut(
       stroke: color,
       strokeWidth: CUT_STROKE_WIDTH,
     },
-    { kind: "path", data: formatRectangle(disc, DISC_RADIUS), fill: color },
+    // Round caps turn a short line into a disc, which widens for a long number.
+    {
+      kind: "path",
+      data: formatLine(
+        { x: disc.x + DISC_RADIUS, y: disc.y + DISC_RADIUS },
+        disc.w - disc.h,
+        0,
+      ),
+      stroke: color,
+      strokeWidth: disc.h,
+    },
     ...drawTextBlock([[span]], getCenter(disc), false, palette.accentContrast),
   ];
 }

@@ -1,6 +1,6 @@
 import { listKeepableOffcuts } from "@sheetwright/core/remnants/keptOffcuts";
-import { getRemnantCode } from "@sheetwright/core/remnants/remnantCode";
 import type { ResolvedLayout } from "@sheetwright/core/runs/resolveLayouts";
+import { getShortCode } from "@sheetwright/core/text/shortCode";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { CaretLeftIcon } from "phosphor-react-native/src/icons/CaretLeft";
@@ -37,7 +37,7 @@ function SingleOffcut({
   return offcut.isKept ? (
     <Banner
       tone="success"
-      title={`Kept as ${getRemnantCode(offcut.remnantId)}`}
+      title={`Kept as ${getShortCode(offcut.remnantId)}`}
       message="Write the code on the piece to find it again."
     />
   ) : (

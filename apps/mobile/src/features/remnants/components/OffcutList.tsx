@@ -1,9 +1,9 @@
 import { listKeepableOffcuts } from "@sheetwright/core/remnants/keptOffcuts";
-import { getRemnantCode } from "@sheetwright/core/remnants/remnantCode";
 import {
   formatMeasure,
   getAreaMeasure,
 } from "@sheetwright/core/runs/formatFigures";
+import { getShortCode } from "@sheetwright/core/text/shortCode";
 import { formatSize } from "@sheetwright/core/units/formatLength";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
@@ -31,7 +31,7 @@ function KeptCode({ remnantId }: { remnantId: string }): ReactElement {
         Kept as
       </Text>
       <Text variant="headline" weight="bold" className="text-success">
-        {getRemnantCode(remnantId)}
+        {getShortCode(remnantId)}
       </Text>
     </View>
   );

@@ -4,13 +4,13 @@ import { buildUpdateChange } from "@sheetwright/core/records/changes";
 import { REMNANTS } from "@sheetwright/core/records/collections";
 import type { RecordChange } from "@sheetwright/core/records/operation";
 import type { Remnant } from "@sheetwright/core/records/remnant";
-import { getRemnantCode } from "@sheetwright/core/remnants/remnantCode";
 import {
   buildAddRemnantChange,
   createRemnantFormSchema,
   getRemnantFormValues,
   type RemnantDraft,
 } from "@sheetwright/core/remnants/remnantForm";
+import { getShortCode } from "@sheetwright/core/text/shortCode";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
@@ -86,7 +86,7 @@ export function RemnantForm({
   async function addRemnant(draft: RemnantDraft): Promise<void> {
     const remnantId = store.createId();
     if (!(await saveChange(buildAddRemnantChange(remnantId, draft)))) return;
-    showToast(`Added. Write ${getRemnantCode(remnantId)} on the piece.`);
+    showToast(`Added. Write ${getShortCode(remnantId)} on the piece.`);
     onAdded();
   }
 
@@ -106,7 +106,7 @@ export function RemnantForm({
 
   return (
     <KeypadSheet
-      title={remnant ? `Remnant ${getRemnantCode(remnant.id)}` : "Add remnant"}
+      title={remnant ? `Remnant ${getShortCode(remnant.id)}` : "Add remnant"}
       submitLabel={remnant ? "Save" : "Add"}
       submitIcon={remnant ? CheckIcon : PlusIcon}
       keypad={keypad}

@@ -1,9 +1,9 @@
-import { getRemnantCode } from "@sheetwright/core/remnants/remnantCode";
 import {
   listRunRemnants,
   type RemnantProblem,
   type RunRemnant,
 } from "@sheetwright/core/remnants/runRemnants";
+import { getShortCode } from "@sheetwright/core/text/shortCode";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
@@ -40,7 +40,7 @@ function ProblemBanner({
     <Banner
       tone="warning"
       title={`This remnant ${predicates[problem]}`}
-      message={`Sheet ${sheetIndex + 1} · ${getRemnantCode(remnant.id)}`}
+      message={`Sheet ${sheetIndex + 1} · ${getShortCode(remnant.id)}`}
       action={{
         label: "Recalculate",
         onPress: () => router.replace(getCalculatingRoute(projectId)),

@@ -1,9 +1,9 @@
 import type { Remnant } from "@sheetwright/core/records/remnant";
-import { getRemnantCode } from "@sheetwright/core/remnants/remnantCode";
 import {
   getRemnantStatus,
   type RemnantStatus,
 } from "@sheetwright/core/remnants/remnantStatus";
+import { getShortCode } from "@sheetwright/core/text/shortCode";
 import { formatLengthValue } from "@sheetwright/core/units/formatLength";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
@@ -66,7 +66,7 @@ export function RemnantRow({
         </View>
         <Text variant="caption" numberOfLines={2} className="text-gray-10">
           <Text weight="semibold" className="text-gray-11">
-            {getRemnantCode(remnant.id)}
+            {getShortCode(remnant.id)}
           </Text>
           {remnant.location ? ` · ${remnant.location} · ` : " · "}
           <RemnantCaption remnant={remnant} />

@@ -29,7 +29,7 @@ export function SheetsTotal({
         value={formatInteger(result.figures.sheetsUsed)}
         size={size}
         accessory={
-          <View className="bg-accent-3 ml-1 h-5 w-6 items-center justify-center self-center rounded-md">
+          <View className="bg-accent-3 ml-0.5 h-5 w-[22px] items-center justify-center self-center rounded-md">
             <ShoppingCartSimpleIcon
               size={13}
               weight="bold"

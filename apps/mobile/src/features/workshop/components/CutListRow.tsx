@@ -41,7 +41,7 @@ export function CutListRow({
       <View
         className={clsx(
           "min-h-8 min-w-8 items-center justify-center rounded-full px-1",
-          isCurrent ? "bg-accent-9" : "bg-gray-3",
+          isCurrent ? "bg-accent-9" : "bg-gray-4",
         )}
       >
         <Text

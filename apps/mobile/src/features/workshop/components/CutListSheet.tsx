@@ -33,15 +33,13 @@ export function CutListSheet({
     onClose();
   }
 
-  async function cancelRun(): Promise<void> {
-    if (
-      !(await runUserAction(() =>
-        store.commitChanges(buildCancelChanges(run, new Date())),
-      ))
-    )
-      return;
+  function cancelRun(): void {
+    // Leaving first keeps "Start cutting?" from appearing for the released remnants.
     onClose();
     closeWorkshop(run);
+    void runUserAction(() =>
+      store.commitChanges(buildCancelChanges(run, new Date())),
+    );
   }
 
   return (

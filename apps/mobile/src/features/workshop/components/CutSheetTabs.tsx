@@ -74,12 +74,14 @@ export function CutSheetTabs({
 }: {
   workshop: Workshop;
 }): ReactElement {
+  const { sheetIndex } = workshop.sheet;
+
   return (
     <View role="tablist" aria-label="Sheets" className="h-14">
       <FlashList
         horizontal
         data={workshop.run.sheets}
-        initialScrollIndex={Math.max(0, workshop.sheet.sheetIndex - 1)}
+        initialScrollIndex={sheetIndex > 1 ? sheetIndex - 1 : undefined}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
         renderItem={({ item }) => (

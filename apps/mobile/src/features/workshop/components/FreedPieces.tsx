@@ -1,9 +1,6 @@
 import { getPartCodeIndex } from "@sheetwright/core/projects/partCode";
 import { getPartTint } from "@sheetwright/core/theme/palette";
-import {
-  formatCount,
-  formatInteger,
-} from "@sheetwright/core/units/formatQuantities";
+import { formatInteger } from "@sheetwright/core/units/formatQuantities";
 import {
   describeFreedPieces,
   listFreedReusableOffcuts,
@@ -57,6 +54,9 @@ export function FreedPieces({
   }
 
   const [{ part, instance }, ...otherInstances] = instances;
+  const otherCodes = [
+    ...new Set(otherInstances.map((other) => other.part.code)),
+  ];
   return (
     <StepFact
       label={LABEL}
@@ -66,7 +66,7 @@ export function FreedPieces({
         formatFactSize(part.lengthMm, part.widthMm, unit),
         `${formatInteger(instance + 1)} of ${formatInteger(part.qty)}`,
         ...(otherInstances.length > 0
-          ? [`+ ${formatCount(otherInstances.length, "more part")}`]
+          ? [`+ ${otherInstances.length} more: ${otherCodes.join(", ")}`]
           : offcutNotes),
       ]}
     />

@@ -25,7 +25,7 @@ export function NextSheetPreview({
       <StepFact
         label={`Take sheet ${nextSheet.sheetIndex + 1}`}
         value={formatSize(w, h, unit)}
-        notes={[describeSheetStock(nextSheet, unit)]}
+        notes={[describeSheetStock(run, nextSheet, unit)]}
       />
       <SheetThumbnail layout={nextSheet.layout} width={96} height={50} />
     </View>

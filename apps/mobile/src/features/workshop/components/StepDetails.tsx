@@ -4,7 +4,6 @@ import {
   describeFreedPieces,
   STEP_KIND_NAMES,
 } from "@sheetwright/core/workshop/describeStep";
-import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { Text } from "@/components/Text";
@@ -69,26 +68,26 @@ export function StepDetails(props: StepProps): ReactElement {
     />
   );
 
-  if (isLandscape) {
+  if (isLandscape && size === "small") {
     return (
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="always"
         contentContainerClassName="flex-row gap-3 px-1 pb-2"
       >
-        <View className={clsx("flex-1", size === "small" ? "gap-2" : "gap-6")}>
+        <View className="flex-1 gap-1">
           {heading}
           {pieceFact}
+          <NextStepFact {...props} />
         </View>
-        <View className="flex-1 gap-6">
+        <View className="flex-1">
           <FreedPieces {...props} />
-          {size !== "small" && <NextStepFact {...props} />}
         </View>
       </ScrollView>
     );
   }
   return (
-    <View className={size === "large" ? "w-2/5" : "w-[37.5%]"}>
+    <View className={isLandscape ? "-mt-3 flex-1 pl-1" : "w-[37.5%]"}>
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="always"

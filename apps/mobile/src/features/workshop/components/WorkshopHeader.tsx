@@ -1,13 +1,16 @@
 import { describeSheetStock } from "@sheetwright/core/workshop/describeStep";
+import { router } from "expo-router";
 import { CaretDownIcon } from "phosphor-react-native/src/icons/CaretDown";
-import { ListChecksIcon } from "phosphor-react-native/src/icons/ListChecks";
+import { QrCodeIcon } from "phosphor-react-native/src/icons/QrCode";
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { getLabelsRoute } from "@/features/labels/labelRoutes";
 import { useThemeColors } from "@/lib/theme";
 import { closeWorkshop } from "../closeWorkshop";
+import { useWorkshopLayout } from "../hooks/useWorkshopLayout";
 import { CutListSheet } from "./CutListSheet";
 import { HeaderButton } from "./HeaderButton";
 import type { WorkshopProps } from "./types";
@@ -20,6 +23,7 @@ export function WorkshopHeader({
 }: WorkshopProps): ReactElement {
   const { run, sheet } = workshop;
   const { gray } = useThemeColors();
+  const { size } = useWorkshopLayout();
   const [isListOpen, setIsListOpen] = useState(false);
 
   return (
@@ -50,15 +54,21 @@ export function WorkshopHeader({
         <Text
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          variant={size === "small" ? "footnote" : "body"}
+          ellipsizeMode="middle"
           className="text-gray-11"
         >
-          {describeSheetStock(sheet, unit)}
+          {describeSheetStock(run, sheet, unit)}
         </Text>
       </Touchable>
       <HeaderButton
-        label="Cuts"
-        icon={ListChecksIcon}
-        onPress={() => setIsListOpen(true)}
+        label="Labels"
+        icon={QrCodeIcon}
+        onPress={() =>
+          router.navigate(
+            getLabelsRoute(run.projectId, run.runId, sheet.sheetIndex),
+          )
+        }
       />
       {isListOpen && (
         <CutListSheet

@@ -75,7 +75,8 @@ export function WorkshopView({
         </View>
         <View
           className={clsx(
-            "border-gray-5 bg-card justify-end px-4 pt-3.5",
+            "border-gray-5 bg-card px-4 pt-3.5",
+            isLandscape && !stepProps && "self-end",
             isLandscape
               ? "mr-3 w-2/5 min-w-[310px] rounded-3xl border pb-4"
               : "rounded-t-3xl border-t",

@@ -1,0 +1,319 @@
+import { buildCreateChange } from "@sheetwright/core/records/changes";
+import {
+  getCutMarkCollection,
+  getRunProgressCollection,
+} from "@sheetwright/core/records/collections";
+import { saveRun } from "@sheetwright/core/runs/saveRun";
+import { DocumentStore } from "@sheetwright/core/storage/documentStore";
+import {
+  createMetadata,
+  createProject,
+  createProjectInputs,
+  openRecordStore,
+} from "@sheetwright/core/test/factories";
+import { createUnsavedRun } from "@sheetwright/core/test/runFactories";
+import { createSyncedDevice } from "@sheetwright/core/test/syncFactories";
+import {
+  createCutMarks,
+  createCuttingRun,
+  createStripContent,
+} from "@sheetwright/core/test/workshopFactories";
+import { buildStartChanges } from "@sheetwright/core/workshop/workshopChanges";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { requireNativeModule } from "expo";
+import { impactAsync, notificationAsync } from "expo-haptics";
+import { deviceStorage } from "@/platform/deviceStorage";
+import { pressButton } from "@/test/editorSteps";
+import { renderApp } from "@/test/renderApp";
+import { createStoredRun } from "@/test/resultSteps";
+import { setWindowSize } from "@/test/setWindowSize";
+
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  impactAsync: jest.fn().mockResolvedValue(undefined),
+  notificationAsync: jest.fn().mockResolvedValue(undefined),
+}));
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+});
+
+function advanceTime(durationMs) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+async function markCuts(user, cutCount) {
+  for (let index = 0; index < cutCount; index++) {
+    await pressButton(user, "Cut");
+    await advanceTime(400);
+  }
+}
+
+function findHeading(name) {
+  return screen.findByRole("heading", { name });
+}
+
+/** Opens a guest's run with two sheets of seven cuts, of which the first `doneCutCount` are marked. */
+async function renderWorkshop({
+  doneCutCount = 0,
+  unit = "mm",
+  initialUrl,
+  ...spec
+} = {}) {
+  const content = createStripContent({ sheetCount: 2, ...spec });
+  const {
+    storage,
+    run,
+    initialUrl: resultUrl,
+  } = await createStoredRun({ project: createProject({ unit }) }, { content });
+  if (doneCutCount > 0) {
+    const store = await openRecordStore(storage);
+    await store.commitChanges([
+      ...buildStartChanges(
+        createCuttingRun({ content, projectId: run.projectId, runId: run.id }),
+      ),
+      ...createCutMarks(doneCutCount).map((mark) =>
+        buildCreateChange(getCutMarkCollection(run.id), mark.id, mark),
+      ),
+    ]);
+  }
+  return renderApp({
+    storage,
+    initialUrl: initialUrl ?? `${resultUrl}/workshop`,
+  });
+}
+
+/** Returns a stand-in server that holds a run with seven cuts. */
+async function createServerRun() {
+  const inputs = createProjectInputs();
+  const { engine, store, server, workspace } = await createSyncedDevice(inputs);
+  const run = createUnsavedRun(inputs, { content: createStripContent() });
+  await saveRun(store, run);
+  await engine.syncNow();
+  engine.stopSyncing();
+  return { server, account: server.account, workspace, run };
+}
+
+async function openWorkshopFromProjects(user) {
+  await screen.findByText(/^(Draft|In workshop|Waiting to sync)$/);
+  await user.press(screen.getByText("Kitchen"));
+  await pressButton(user, "Workshop");
+  await screen.findByText("Set fence to");
+}
+
+describe("a step", () => {
+  it.each([
+    ["a trim cut", 0, "Edge trim", "Move the fence1210 mm"],
+    ["a strip", 4, "Strip", "Move the fence400 mm"],
+    ["a repeated distance", 6, "2 of 4", "Same as last cut600 mm"],
+  ])("describes %s", async (_, doneCutCount, freedText, fenceText) => {
+    await renderWorkshop({ doneCutCount });
+
+    await screen.findByText(freedText);
+
+    expect(screen.getByRole("status")).toHaveTextContent(
+      `Set fence to${fenceText}`,
+    );
+  });
+
+  it("gives the fence distance in the project's unit", async () => {
+    await renderWorkshop({ unit: "cm" });
+
+    expect(await screen.findByRole("status")).toHaveTextContent(/121 cm$/);
+  });
+
+  it("names a nested part without a fence distance", async () => {
+    await renderWorkshop({ cutType: "nested" });
+
+    expect(await screen.findByRole("status")).toHaveTextContent(
+      "Cut out partA",
+    );
+  });
+
+  it("keeps its drawing when the phone turns to landscape", async () => {
+    await renderWorkshop({ doneCutCount: 5 });
+    const layout = { width: 480, height: 290 };
+    fireEvent(await screen.findByLabelText("Sheet 1 at cut 6"), "layout", {
+      nativeEvent: { layout },
+    });
+
+    act(() => setWindowSize({ width: 844, height: 390 }));
+
+    expect(screen.getByLabelText("Sheet 1 at cut 6")).not.toBeEmptyElement();
+  });
+});
+
+describe("Cut", () => {
+  it("plays a heavy impact", async () => {
+    const { user } = await renderWorkshop();
+
+    await markCuts(user, 1);
+
+    expect(impactAsync.mock.calls).toEqual([["heavy"]]);
+  });
+
+  it("ignores a second press within 400 ms", async () => {
+    const { user } = await renderWorkshop();
+
+    await pressButton(user, "Cut");
+    await markCuts(user, 1);
+
+    expect(await findHeading("Cut 2")).toBeOnTheScreen();
+  });
+
+  it("stays on the cut when the mark cannot be stored", async () => {
+    const { user, storage } = await renderWorkshop();
+    await findHeading("Cut 1");
+    jest.spyOn(console, "warn").mockImplementationOnce(() => undefined);
+    jest.spyOn(storage, "setItem").mockRejectedValue(new Error("Disk full"));
+
+    await markCuts(user, 1);
+
+    expect(await findHeading("Cut 1")).toBeOnTheScreen();
+  });
+
+  it("is pressed once by a held Space key", async () => {
+    await renderWorkshop();
+    const input = await screen.findByTestId("space-key-listener", {
+      includeHiddenElements: true,
+    });
+
+    for (const repeatDelayMs of [500, 50, 50]) {
+      fireEvent.changeText(input, " ");
+      await advanceTime(repeatDelayMs);
+    }
+
+    expect(await findHeading("Cut 2")).toBeOnTheScreen();
+  });
+
+  it("is reversed by Undo with a light impact", async () => {
+    const { user } = await renderWorkshop({ doneCutCount: 3 });
+
+    await pressButton(user, "Undo");
+
+    await findHeading("Cut 3");
+    expect(impactAsync.mock.calls).toEqual([["light"]]);
+  });
+});
+
+describe("the end of a sheet", () => {
+  async function finishSheet(sheetCount = 2) {
+    const app = await renderWorkshop({ doneCutCount: 6, sheetCount });
+    await markCuts(app.user, 1);
+    return app;
+  }
+
+  it("plays the success haptic", async () => {
+    await finishSheet();
+
+    expect(notificationAsync.mock.calls).toEqual([["success"]]);
+  });
+
+  it("keeps an offcut without asking", async () => {
+    const { user } = await finishSheet();
+
+    await pressButton(user, "Keep 1300 × 796 mm");
+
+    expect(await screen.findByText("Kept as")).toBeOnTheScreen();
+  });
+
+  it("leads to the next identical sheet", async () => {
+    const { user } = await finishSheet();
+
+    await pressButton(user, "Next sheet");
+
+    await screen.findByText("Sheet 2 of 2");
+    expect(screen.getByLabelText("0 of 7 cuts done")).toBeOnTheScreen();
+  });
+
+  it("completes the job after the last sheet", async () => {
+    const { restartApp } = await finishSheet(1);
+    await findHeading("Job finished");
+
+    await restartApp();
+
+    expect(await screen.findByText("Completed")).toBeOnTheScreen();
+  });
+});
+
+describe("Workshop", () => {
+  it("keeps the screen awake until it closes", async () => {
+    const { activate, deactivate } = requireNativeModule("ExpoKeepAwake");
+    const { user } = await renderWorkshop();
+    await findHeading("Cut 1");
+    const [[tag]] = activate.mock.calls;
+    expect(deactivate).not.toHaveBeenCalled();
+
+    await pressButton(user, "Close");
+
+    expect(deactivate).toHaveBeenCalledWith(tag);
+  });
+
+  it("jumps to a cut of another sheet", async () => {
+    const { user } = await renderWorkshop();
+    await pressButton(user, /^Sheet 1 of 2/);
+
+    await user.press(await screen.findByRole("tab", { name: /^Sheet 2/ }));
+    await pressButton(user, /^Cut 6,/);
+
+    expect(await screen.findByLabelText("Sheet 2 at cut 6")).toBeOnTheScreen();
+  });
+
+  it("resumes from the drawer", async () => {
+    const { user } = await renderWorkshop({ doneCutCount: 3, initialUrl: "/" });
+    await pressButton(user, "Open menu");
+
+    await pressButton(user, /Sheet 1 of 2 · cut 4 of 7/);
+
+    expect(await findHeading("Cut 4")).toBeOnTheScreen();
+  });
+});
+
+describe("synced marks", () => {
+  it("survive an offline restart on the phone's storage and then reach a second device", async () => {
+    const { server, account } = await createServerRun();
+    const phone = await renderApp({
+      server,
+      account,
+      dependencies: { documents: new DocumentStore(deviceStorage) },
+    });
+    await openWorkshopFromProjects(phone.user);
+    await phone.setOnline(false);
+    await markCuts(phone.user, 3);
+
+    const restartedPhone = await phone.restartApp();
+    await openWorkshopFromProjects(restartedPhone.user);
+    expect(screen.getByLabelText("3 of 7 cuts done")).toBeOnTheScreen();
+
+    await restartedPhone.setOnline(true);
+    await advanceTime(1000);
+    screen.unmount();
+    await openWorkshopFromProjects((await renderApp({ server, account })).user);
+    expect(screen.getByLabelText("3 of 7 cuts done")).toBeOnTheScreen();
+  });
+
+  it("of a teammate advance the step within seconds", async () => {
+    const { server, account, workspace, run } = await createServerRun();
+    await openWorkshopFromProjects((await renderApp({ server, account })).user);
+
+    workspace.setRecord(getCutMarkCollection(run.id), createCutMarks(1)[0]);
+    await advanceTime(3000);
+
+    expect(await findHeading("Cut 2")).toBeOnTheScreen();
+  });
+
+  it("are not needed for the status in the project list", async () => {
+    const { server, account, workspace, run } = await createServerRun();
+    workspace.setRecord(getRunProgressCollection(run.projectId), {
+      ...createMetadata(),
+      id: run.id,
+      cutCount: 7,
+      doneCutCount: 7,
+    });
+
+    await renderApp({ server, account });
+
+    expect(await screen.findByText("Completed")).toBeOnTheScreen();
+  });
+});
