@@ -25,7 +25,7 @@ const OUTCOME_ROWS: {
   {
     outcome: "pending",
     title: "Pending",
-    subtitle: `Approved after ${PENDING_DURATION_SECONDS} s; reopen the app to see it`,
+    subtitle: `Approved after ${PENDING_DURATION_SECONDS} s; reopen the app`,
   },
   {
     outcome: "failure",

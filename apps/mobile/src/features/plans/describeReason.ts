@@ -28,7 +28,7 @@ const FEATURE_TEXTS: Record<Feature, ReasonText> = {
     message: "Nested cutting needs Pro.",
   },
   multistage: {
-    title: "Saw it simply with Pro",
+    title: "Simpler cuts with Pro",
     message: "Multi-stage cutting needs Pro.",
   },
   shapes: {

@@ -1,11 +1,14 @@
 import { isAutoRenewing } from "@sheetwright/core/plans/purchases";
 import { FAIR_USE_DAILY_LIMIT } from "@sheetwright/core/plans/quota";
+import { clsx } from "clsx";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { BottomActionBar } from "@/components/BottomActionBar";
 import { Button } from "@/components/Button";
 import { ExternalLink } from "@/components/ExternalLink";
 import { Text } from "@/components/Text";
 import { useDependencies } from "@/dependencies";
+import { useWindowSizeClass } from "@/lib/useWindowSizeClass";
 import type { Checkout } from "../hooks/useCheckout";
 import type { ProductsQuery } from "../hooks/useProducts";
 import type { PlanOption } from "../planOptions";
@@ -31,52 +34,75 @@ interface CheckoutBarProps {
   onClose: () => void;
 }
 
-export function CheckoutBar({
-  option,
-  products,
-  checkout,
-  onClose,
-}: CheckoutBarProps): ReactElement {
+function RenewalTerms({ option }: { option: PlanOption }): ReactElement {
   const { termsUrl, privacyUrl } = useDependencies();
   const { purchase } = usePlan();
   const isCancelling =
     option === "free" && purchase !== null && isAutoRenewing(purchase);
 
+  return (
+    <Text
+      variant="caption"
+      maxFontSizeMultiplier={1.3}
+      className="text-gray-10 text-center"
+    >
+      {isCancelling ? CANCELLATION_HINT : RENEWAL_TERMS[option]}{" "}
+      {termsUrl ? <ExternalLink label="Terms" url={termsUrl} /> : null}
+      {termsUrl && privacyUrl ? " · " : null}
+      {privacyUrl ? <ExternalLink label="Privacy" url={privacyUrl} /> : null}
+      {`\n*Fair use: ${FAIR_USE_DAILY_LIMIT} calculations a day.`}
+    </Text>
+  );
+}
+
+function CheckoutButton({
+  option,
+  products,
+  checkout,
+  onClose,
+}: CheckoutBarProps): ReactElement {
+  const { plan } = usePlan();
   // A second purchase during an open payment would charge the user twice.
-  if (checkout.openPaymentStatus) {
+  if (checkout.openPaymentStatus)
+    return <Button label="Done" variant="secondary" onPress={onClose} />;
+  if (option === "free") {
     return (
-      <BottomActionBar>
-        <PaymentNotice status={checkout.openPaymentStatus} />
-        <Button label="Done" variant="secondary" onPress={onClose} />
-      </BottomActionBar>
+      <Button
+        label={plan === "free" ? "Continue with Free" : "Done"}
+        variant="secondary"
+        onPress={onClose}
+      />
     );
   }
   return (
+    <PurchaseButton
+      productId={option}
+      products={products}
+      checkout={checkout}
+    />
+  );
+}
+
+export function CheckoutBar(props: CheckoutBarProps): ReactElement {
+  const { openPaymentStatus } = props.checkout;
+  const isWide = useWindowSizeClass() !== "compact";
+
+  return (
     <BottomActionBar>
-      {option === "free" ? (
-        <Button
-          label={purchase ? "Done" : "Continue with Free"}
-          variant="secondary"
-          onPress={onClose}
-        />
-      ) : (
-        <PurchaseButton
-          productId={option}
-          products={products}
-          checkout={checkout}
-        />
-      )}
-      <Text
-        variant="caption"
-        maxFontSizeMultiplier={1.3}
-        className="text-gray-10 text-center"
+      <View
+        className={isWide ? "flex-row-reverse items-center gap-4" : "gap-2"}
       >
-        {isCancelling ? CANCELLATION_HINT : RENEWAL_TERMS[option]}{" "}
-        {termsUrl ? <ExternalLink label="Terms" url={termsUrl} /> : null}
-        {termsUrl && privacyUrl ? " · " : null}
-        {privacyUrl ? <ExternalLink label="Privacy" url={privacyUrl} /> : null}
-        {`\n*Fair use: ${FAIR_USE_DAILY_LIMIT} calculations a day.`}
-      </Text>
+        <View className={clsx(isWide && "flex-1")}>
+          <CheckoutButton {...props} />
+        </View>
+        <View className={clsx(isWide && "flex-1")}>
+          {openPaymentStatus ? (
+            <PaymentNotice status={openPaymentStatus} />
+          ) : (
+            <RenewalTerms option={props.option} />
+          )}
+        </View>
+      </View>
     </BottomActionBar>
   );
 }

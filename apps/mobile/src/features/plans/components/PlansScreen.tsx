@@ -1,7 +1,7 @@
 import type { Feature } from "@sheetwright/core/plans/features";
 import { clsx } from "clsx";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { BackButton } from "@/components/BackButton";
 import { Button } from "@/components/Button";
 import { ScreenHeader } from "@/components/ScreenHeader";
@@ -18,6 +18,9 @@ import { CheckoutBar } from "./CheckoutBar";
 import { OtherPlansCard } from "./OtherPlansCard";
 import { PlansNotices } from "./PlansNotices";
 import { ProCard } from "./ProCard";
+
+/** In a shorter window, the large heading would push the prices out of view. */
+const LARGE_HEADING_MIN_WINDOW_HEIGHT = 640;
 
 interface PlansScreenProps {
   feature: Feature | undefined;
@@ -37,6 +40,8 @@ export function PlansScreen({
     if (!feature) onClose();
   });
   const isWide = useWindowSizeClass() !== "compact";
+  const hasLargeHeading =
+    useWindowDimensions().height >= LARGE_HEADING_MIN_WINDOW_HEIGHT;
   const { title, message } = describeReason(feature);
 
   function selectOption(option: PlanOption): void {
@@ -62,12 +67,12 @@ export function PlansScreen({
       />
       <ScreenScrollView
         contentClassName={clsx(
-          "gap-3 pt-2 pb-0",
+          "gap-3 pt-2 pb-3",
           isWide && "max-w-[920px] justify-center",
         )}
       >
         <View className="gap-1.5 px-1 pb-1">
-          <Text role="heading" variant="display">
+          <Text role="heading" variant={hasLargeHeading ? "display" : "title"}>
             {title}
           </Text>
           <Text className="text-gray-11">{message}</Text>
