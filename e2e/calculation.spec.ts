@@ -1,7 +1,11 @@
 import { expect, test } from "@playwright/test";
 import type { Rectangle } from "@sheetwright/solver/model/layout";
-import { addPart, addSheet } from "./support/editorSteps";
-import { createProject, startAsGuest } from "./support/projectSteps";
+import { addPart, addSheet, tapButton } from "./support/editorSteps";
+import {
+  createProject,
+  navigateBack,
+  startAsGuest,
+} from "./support/projectSteps";
 import {
   calculateLayout,
   getDiagram,
@@ -32,7 +36,7 @@ function listGaps(boxes: Rectangle[]) {
 
 test.beforeEach(({ page }) => startAsGuest(page));
 
-test("a guest gets a layout without a connection", async ({
+test("a guest gets one layout without a connection, and then Sign-in", async ({
   page,
   context,
 }) => {
@@ -47,6 +51,13 @@ test("a guest gets a layout without a connection", async ({
     "Cutting layout, Sheet 1: 4 parts on 2440 × 1220 mm",
   );
   await expect(getDiagram(page).getByText("A", { exact: true })).toHaveCount(4);
+
+  await navigateBack(page);
+  await tapButton(page, "Calculate");
+
+  await expect(
+    page.getByRole("heading", { name: "Sign in to calculate again." }),
+  ).toBeVisible();
 });
 
 test("parts stay clear of the trim and one kerf apart", async ({ page }) => {

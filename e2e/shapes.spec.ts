@@ -6,7 +6,8 @@ import {
   tapButton,
   tapKeys,
 } from "./support/editorSteps";
-import { createProject, startAsGuest } from "./support/projectSteps";
+import { signInAsPro } from "./support/planSteps";
+import { createProject } from "./support/projectSteps";
 import { calculateLayout, getDiagram, getTotal } from "./support/resultSteps";
 
 async function selectShape(page: Page, name: string): Promise<void> {
@@ -15,7 +16,7 @@ async function selectShape(page: Page, name: string): Promise<void> {
 }
 
 test.beforeEach(async ({ page }) => {
-  await startAsGuest(page);
+  await signInAsPro(page);
   await createProject(page);
   await addSheet(page);
   await selectTab(page, "Parts");

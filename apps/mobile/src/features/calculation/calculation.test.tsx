@@ -1,4 +1,6 @@
+import type { Account } from "@sheetwright/core/api/account";
 import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
+import { createAccount } from "@sheetwright/core/test/accountFactories";
 import {
   createPart,
   createProjectInputs,
@@ -21,13 +23,17 @@ import { layOutSheetView, waitForResult } from "@/test/resultSteps";
 import { createProgressTracker } from "./actions/createProgressTracker";
 import { useProgressVisibility } from "./hooks/useProgressVisibility";
 
-async function renderCalculating(overrides: Partial<ProjectInputs> = {}) {
+async function renderCalculating(
+  overrides: Partial<ProjectInputs> = {},
+  account?: Account,
+) {
   const inputs = createProjectInputs(overrides);
   const { solverHost, searches } = createManualSolverHost();
   const editorUrl = `/projects/${inputs.project.id}`;
   const app = await renderApp({
     storage: await createProjectStorage([inputs]),
     initialUrl: editorUrl,
+    account,
     dependencies: { solverHost },
   });
   await pressButton(app.user, "Calculate");
@@ -80,7 +86,10 @@ describe("the main flow", () => {
   });
 
   it("recalculates an unchanged project from its last layout with a new seed", async () => {
-    const { user, search, searches } = await renderCalculating();
+    const { user, search, searches } = await renderCalculating(
+      {},
+      createAccount(),
+    );
     await search.finish("converged");
     await waitForResult();
     await pressButton(user, "Back");

@@ -1,3 +1,4 @@
+import { createProject } from "@sheetwright/core/test/factories";
 import { screen } from "@testing-library/react-native";
 import {
   addSheet,
@@ -92,14 +93,16 @@ describe("sheet form", () => {
 
 describe("settings", () => {
   it("keeps the cut type after a restart", async () => {
-    const { user, restartApp, editorUrl } = await renderEditor();
+    const { user, restartApp, editorUrl } = await renderEditor({
+      project: createProject({ cutType: "nested" }),
+    });
     await selectTab(user, "Settings");
-    await user.press(screen.getByText("Nested"));
+    await user.press(screen.getByText("Guillotine"));
 
     const restartedApp = await restartApp(editorUrl);
     await selectTab(restartedApp.user, "Settings");
 
-    expect(screen.getByRole("radio", { name: /Nested/ })).toBeChecked();
+    expect(screen.getByRole("radio", { name: /Guillotine/ })).toBeChecked();
   });
 
   it("saves the labour rate with its basis", async () => {

@@ -1,4 +1,5 @@
 import { NO_BAND_EDGES, PROJECT_BAND_ID } from "@sheetwright/core/records/part";
+import { createAccount } from "@sheetwright/core/test/accountFactories";
 import {
   createPart,
   createProject,
@@ -85,8 +86,12 @@ describe("the summary", () => {
   });
 
   it("recalculates a run that is out of date", async () => {
-    const { user } = await renderResult({}, { inputsHash: "outdated" });
-    expect(screen.getByText("Changed since run 1")).toBeOnTheScreen();
+    const storedRun = await createStoredRun({}, { inputsHash: "outdated" });
+    const { user } = await renderApp({
+      ...storedRun,
+      account: createAccount(),
+    });
+    expect(await screen.findByText("Changed since run 1")).toBeOnTheScreen();
 
     await pressButton(user, "Recalculate");
 

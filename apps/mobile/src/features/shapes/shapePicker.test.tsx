@@ -1,5 +1,6 @@
 import type { Part } from "@sheetwright/core/records/part";
 import { createGeometry } from "@sheetwright/core/shapes/test/factories";
+import { createAccount } from "@sheetwright/core/test/accountFactories";
 import {
   createPart,
   createProject,
@@ -38,7 +39,11 @@ async function openPicker({
   const storage = await createProjectStorage([
     createProjectInputs({ project, parts: part ? [part] : [] }),
   ]);
-  const app = await renderApp({ initialUrl: editorUrl, storage });
+  const app = await renderApp({
+    initialUrl: editorUrl,
+    storage,
+    account: createAccount({ productId: "pro_monthly" }),
+  });
   await selectTab(app.user, "Parts");
   await pressButton(app.user, part ? /^Part A,/ : "Add part");
   await pressButton(app.user, /^Shape,/);
