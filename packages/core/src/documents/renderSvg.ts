@@ -14,22 +14,24 @@ export const CSS_FONT_WEIGHTS: Record<FontWeight, number> = {
   bold: 700,
 };
 
-function renderAttribute(
-  name: string,
-  value: string | number | undefined,
-): Markup | null {
-  return value === undefined ? null : html` ${name}="${value}"`;
-}
-
 function renderPath(path: PathPrimitive): Markup {
-  const attributes = [
-    renderAttribute("fill-opacity", path.fillOpacity),
-    renderAttribute("stroke", path.stroke),
-    renderAttribute("stroke-width", path.strokeWidth),
-    renderAttribute("stroke-opacity", path.strokeOpacity),
-    renderAttribute("stroke-dasharray", path.dashLength),
-  ];
-  return html`<path d="${path.data}" fill="${path.fill ?? "none"}"${attributes}/>`;
+  const {
+    data,
+    fill = "none",
+    fillOpacity = 1,
+    stroke,
+    strokeWidth = 1,
+    strokeOpacity = 1,
+    dashLength,
+  } = path;
+  const strokeAttributes =
+    stroke && html` stroke="${stroke}" stroke-width="${strokeWidth}"`;
+  const dashes =
+    dashLength !== undefined && html` stroke-dasharray="${dashLength}"`;
+  const opacities =
+    (fillOpacity < 1 || strokeOpacity < 1) &&
+    html` fill-opacity="${fillOpacity}" stroke-opacity="${strokeOpacity}"`;
+  return html`<path d="${data}" fill="${fill}"${strokeAttributes}${dashes}${opacities}/>`;
 }
 
 function renderText(primitive: TextPrimitive): Markup {

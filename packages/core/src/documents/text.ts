@@ -89,8 +89,9 @@ function wrapParagraph(
   style: TextStyle,
   maxWidth: number,
 ): string[] {
+  if (measureText(paragraph, style) <= Math.max(0, maxWidth))
+    return [paragraph];
   const prefix = getFittingPrefix(paragraph, style, maxWidth);
-  if (prefix === paragraph) return [paragraph];
   const spaceIndex = paragraph.lastIndexOf(" ", prefix.length);
   const line = spaceIndex > 0 ? paragraph.slice(0, spaceIndex) : prefix;
   return [

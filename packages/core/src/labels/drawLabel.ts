@@ -38,6 +38,7 @@ import type { Label, PartLabel } from "./listLabels";
 
 const BADGE_SIZE = 18;
 const DETAIL_FONT_SIZE = 7.8;
+const MAX_DETAIL_HEIGHT_RATIO = 0.54;
 const MIN_FONT_SIZE = 5.5;
 const NOTICE_LINE_HEIGHT = 12;
 
@@ -113,12 +114,24 @@ function createTitleBlock(
   };
 }
 
-function createLineBlock(text: string, style: TextStyle): Block {
+function createTextBlock(
+  lines: readonly string[],
+  style: TextStyle,
+  lineHeight = 0,
+): Block {
+  const capHeight = CAP_HEIGHT_EM * style.fontSize;
   return {
-    height: CAP_HEIGHT_EM * style.fontSize,
-    draw: ({ x, y, w, h }) => [
-      drawFittedText(text, { x, y: y + h }, style, w, MIN_FONT_SIZE),
-    ],
+    height: capHeight + (lines.length - 1) * lineHeight,
+    draw: ({ x, y, w }) =>
+      lines.map((line, index) =>
+        drawFittedText(
+          line,
+          { x, y: y + capHeight + index * lineHeight },
+          style,
+          w,
+          MIN_FONT_SIZE,
+        ),
+      ),
   };
 }
 
@@ -152,6 +165,7 @@ function listDetails(
       ` · ${getShortCode(source.runId)}`,
     ),
     `Sheet ${sheetIndex + 1} · ${instance + 1} of ${part.qty}`,
+    source.hasWatermark ? WATERMARK_TEXT : "",
   ].filter(Boolean);
 }
 
@@ -176,20 +190,23 @@ function drawPartLabel(
   const layout = arrangeLabel(box);
   const { scale } = layout;
   const detailStyle = createStyle(DETAIL_FONT_SIZE * scale, "regular");
-  const watermark = createLineBlock(
-    WATERMARK_TEXT,
-    createStyle(MIN_FONT_SIZE * Math.max(1, scale), "semibold"),
+  const details = listDetails(label, source, layout);
+  const detailLineHeight = Math.min(
+    1.5 * detailStyle.fontSize,
+    (MAX_DETAIL_HEIGHT_RATIO * layout.textBox.h) / details.length,
   );
+  // Proportional figures close the space in `11 1/4`.
+  const sizeStyle = {
+    ...createStyle(16 * scale, "bold"),
+    isTabular: source.unit === "in",
+  };
   const blocks = [
     createTitleBlock(part, layout),
-    createLineBlock(
-      formatSizeValue(part.lengthMm, part.widthMm, source.unit),
-      createStyle(16 * scale, "bold"),
+    createTextBlock(
+      [formatSizeValue(part.lengthMm, part.widthMm, source.unit)],
+      sizeStyle,
     ),
-    ...listDetails(label, source, layout).map((text) =>
-      createLineBlock(text, detailStyle),
-    ),
-    ...(source.hasWatermark ? [watermark] : []),
+    createTextBlock(details, detailStyle, detailLineHeight),
   ];
   return [...drawJustified(blocks, layout.textBox), ...drawGlyph(part, layout)];
 }

@@ -18,21 +18,27 @@ export function drawQrCode(
     errorCorrectionLevel: QR_ERROR_CORRECTION_LEVEL,
     maskPattern: MASK_PATTERN,
   });
-  const moduleSize = Math.floor((box.w / modules.size) * 100) / 100;
+  const { size } = modules;
+  const moduleSize = Math.floor((box.w / size) * 100) / 100;
+  // Formatting numbers is slow without a JIT, so each multiple of a module is formatted once.
+  const lengths = Array.from({ length: size + 1 }, (_, count) =>
+    (count * moduleSize).toFixed(2),
+  );
+  const moves = lengths.map((length) => `m${length} 0`);
+  const bars = lengths.map((length) => `h${length}v${lengths[1]}h-${length}z`);
+
   let data = "";
-  for (let row = 0; row < modules.size; row++) {
-    let runStart = 0;
-    for (let column = 0; column <= modules.size; column++) {
-      if (column < modules.size && modules.get(row, column)) continue;
-      if (column > runStart) {
-        const width = Math.round((column - runStart) * moduleSize * 100) / 100;
-        const start = formatMove({
-          x: box.x + runStart * moduleSize,
-          y: box.y + row * moduleSize,
-        });
-        data += `${start}h${width}v${moduleSize}h-${width}z`;
+  for (let row = 0; row < size; row++) {
+    data += formatMove({ x: box.x, y: box.y + row * moduleSize });
+    let previousBarStart = 0;
+    let barStart = 0;
+    for (let column = 0; column <= size; column++) {
+      if (column < size && modules.data[row * size + column]) continue;
+      if (column > barStart) {
+        data += moves[barStart - previousBarStart] + bars[column - barStart];
+        previousBarStart = barStart;
       }
-      runStart = column + 1;
+      barStart = column + 1;
     }
   }
   return { kind: "path", data, fill };

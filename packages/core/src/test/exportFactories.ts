@@ -1,6 +1,8 @@
 import { randomUUID } from "node:crypto";
 import type { Primitive } from "../diagram/primitives";
 import type { ExportSource } from "../exports/exportSource";
+import type { LabelFormat } from "../labels/labelDocument";
+import { LABEL_STOCKS } from "../labels/labelStocks";
 import { formatPartCode } from "../projects/partCode";
 import type { RunContent } from "../records/runContent";
 import { buildRunContent } from "../runs/buildRunContent";
@@ -38,7 +40,7 @@ export function createExportSource(
 export function createNamedSource(name: string): ExportSource {
   const content = createRunContent({
     sheets: [createSheet({ material: name })],
-    parts: [createPart({ name, material: name })],
+    parts: [createPart({ name, material: name, qty: 1 })],
   });
   return createExportSource({ projectName: name, content });
 }
@@ -94,6 +96,17 @@ export function createGridContent(
     buildSnapshot(createProjectInputs({ sheets: [sheet], parts }), "USD"),
     { patterns, unplacedParts: [] },
   );
+}
+
+export function createLabelFormat(
+  overrides: Partial<LabelFormat> = {},
+): LabelFormat {
+  return {
+    stock: LABEL_STOCKS.averyL7160,
+    offsetMm: { x: 0, y: 0 },
+    startIndex: 0,
+    ...overrides,
+  };
 }
 
 export function listTexts(primitives: readonly Primitive[]): string[] {

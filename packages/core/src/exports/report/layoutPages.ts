@@ -44,14 +44,14 @@ const MAX_MATERIAL_NAME_WIDTH = 190;
 
 const REGULAR_DENSITY: TableDensity = {
   fontSize: 8.5,
-  rowPadding: 3,
+  rowPadding: 3.5,
   columnGap: 7,
 };
-const COMPACT_DENSITY: TableDensity = {
-  fontSize: 7.5,
-  rowPadding: 1,
-  columnGap: 6,
-};
+/** A page takes the first with which its tables fit beside the diagram, or else the last. */
+const FALLBACK_DENSITIES: TableDensity[] = [
+  { fontSize: 8, rowPadding: 2.2, columnGap: 7 },
+  { fontSize: 7.5, rowPadding: 1, columnGap: 7 },
+];
 const SIZE_TABLE_DENSITY: TableDensity = {
   fontSize: 7,
   rowPadding: 0.8,
@@ -155,11 +155,11 @@ export function buildLayoutPages(
     unit,
   );
   const tables = [partTable, createCutTable(sheet, unit)];
-  const regularBlocks = buildBlocks(tables, REGULAR_DENSITY);
-  const blocks =
-    measureBlocks(regularBlocks) <= bodyBox.h
-      ? regularBlocks
-      : buildBlocks(tables, COMPACT_DENSITY);
+  let blocks = buildBlocks(tables, REGULAR_DENSITY);
+  for (const density of FALLBACK_DENSITIES) {
+    if (measureBlocks(blocks) > bodyBox.h)
+      blocks = buildBlocks(tables, density);
+  }
   const partBlocks = blocks.slice(0, 1 + partTable.rows.length);
   if (measureBlocks(partBlocks) <= bodyBox.h) {
     return paginateBlocks(

@@ -1,4 +1,3 @@
-import { WATERMARK_TEXT } from "@sheetwright/core/documents/watermark";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import { useRequireFeature } from "@/features/plans/hooks/useFeature";
@@ -9,7 +8,7 @@ export function WatermarkBanner(): ReactElement {
   return (
     <Banner
       title="Free adds a watermark"
-      message={`Pro leaves “${WATERMARK_TEXT}” off your exports.`}
+      message="Pro exports are clean."
       action={{
         label: "See plans",
         onPress: () => requireFeature("cleanExports"),

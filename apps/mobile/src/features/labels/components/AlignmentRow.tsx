@@ -70,7 +70,7 @@ function OffsetRow({
           label={`Move ${name}`}
           disabled={sign * valueMm >= MAX_LABEL_OFFSET_MM}
           onPress={() => movePrint(sign)}
-          className="bg-gray-3"
+          className="bg-gray-4"
         />
       ))}
     />
@@ -104,7 +104,7 @@ export function AlignmentRow({ format }: AlignmentProps): ReactElement {
         contentClassName="gap-4"
       >
         <Text variant="footnote" className="text-gray-11">
-          {`Print the test page at 100% and hold it over your labels. Move the print until each frame is ${TEST_FRAME_INSET_MM} mm inside its label.`}
+          {`Print the test page at 100% and hold it over your labels. Move the print until each frame is ${TEST_FRAME_INSET_MM}\u00a0mm inside its label.`}
         </Text>
         <ListSection footer={`Saved on this device for ${format.stock.name}.`}>
           {AXES.map((axis) => (

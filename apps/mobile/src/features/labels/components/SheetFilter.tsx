@@ -25,23 +25,25 @@ export function SheetFilter({
   const [initialScrollIndex] = useState(sheetIndex || undefined);
 
   return (
-    <View className="-mx-4 h-11">
-      <FlashList
-        horizontal
-        data={sheetIndices}
-        initialScrollIndex={initialScrollIndex}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.content}
-        renderItem={({ item }) => (
-          <View className="px-[3px] py-1">
-            <Chip
-              label={item === null ? "All sheets" : `Sheet ${item + 1}`}
-              selected={item === sheetIndex}
-              onPress={() => onChange(item)}
-            />
-          </View>
-        )}
-      />
+    <View className="-mx-4 items-center">
+      <View className="h-11 w-full max-w-[640px]">
+        <FlashList
+          horizontal
+          data={sheetIndices}
+          initialScrollIndex={initialScrollIndex}
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.content}
+          renderItem={({ item }) => (
+            <View className="px-[3px] py-1">
+              <Chip
+                label={item === null ? "All sheets" : `Sheet ${item + 1}`}
+                selected={item === sheetIndex}
+                onPress={() => onChange(item)}
+              />
+            </View>
+          )}
+        />
+      </View>
     </View>
   );
 }

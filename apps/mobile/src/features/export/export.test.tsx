@@ -1,0 +1,175 @@
+import { createAccount } from "@sheetwright/core/test/accountFactories";
+import { createPart, createSheet } from "@sheetwright/core/test/factories";
+import { screen, waitFor } from "@testing-library/react-native";
+import { File, Paths } from "expo-file-system";
+import { printAsync, printToFileAsync } from "expo-print";
+import { shareAsync } from "expo-sharing";
+import { deviceExporter } from "@/platform/exporter/deviceExporter";
+import { pressButton } from "@/test/editorSteps";
+import { renderApp } from "@/test/renderApp";
+import { createStoredRun } from "@/test/resultSteps";
+
+jest.mock("expo-print", () => ({
+  Orientation: { portrait: "portrait", landscape: "landscape" },
+  printAsync: jest.fn(),
+  printToFileAsync: jest.fn(),
+}));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-asset", () => ({
+  Asset: {
+    fromModule: () => ({
+      downloadAsync: async () => ({ localUri: mockFontFile.uri }),
+    }),
+  },
+}));
+
+function createCachedFile(name, text) {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(text);
+  return file;
+}
+
+const mockFontFile = createCachedFile("Inter.ttf", "font");
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  printToFileAsync.mockImplementation(async ({ html }) => ({
+    uri: createCachedFile("print.pdf", html).uri,
+  }));
+});
+
+async function openExportSheet(options = {}, inputOverrides = {}) {
+  const app = await renderApp({
+    ...(await createStoredRun(inputOverrides)),
+    dependencies: { exporter: deviceExporter },
+    ...options,
+  });
+  await pressButton(app.user, "Export");
+  return app;
+}
+
+/** The stand-in for expo-print writes the HTML into the PDF file, so `text` is that HTML. */
+async function readSharedFile() {
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri, { mimeType, dialogTitle }] = shareAsync.mock.lastCall;
+  return { name: dialogTitle, mimeType, text: await new File(uri).text() };
+}
+
+describe("the cutting report", () => {
+  it("has the watermark on Free", async () => {
+    const { user } = await openExportSheet({ account: createAccount() });
+
+    await pressButton(user, /^Cutting report/);
+
+    expect((await readSharedFile()).text).toContain("Sheetwright Free");
+  });
+
+  it("has no watermark on Pro", async () => {
+    const { user } = await openExportSheet({
+      account: createAccount({ productId: "pro_monthly" }),
+    });
+
+    await pressButton(user, /^Cutting report/);
+
+    const { text } = await readSharedFile();
+    expect(text).toContain("Shopping list");
+    expect(text).not.toContain("Sheetwright Free");
+  });
+
+  it("is shared offline as a named PDF with embedded fonts", async () => {
+    const { user, setOnline } = await openExportSheet();
+    await setOnline(false);
+
+    await pressButton(user, /^Cutting report/);
+
+    expect(await readSharedFile()).toEqual({
+      name: expect.stringMatching(/^Kitchen \w{4} cutting report\.pdf$/),
+      mimeType: "application/pdf",
+      text: expect.stringContaining(`data:font/ttf;base64,${btoa("font")}`),
+    });
+  });
+
+  it("prints on the paper that Account selects", async () => {
+    const { storage, initialUrl } = await createStoredRun();
+    const app = await renderApp({
+      storage,
+      initialUrl: "/account",
+      dependencies: { exporter: deviceExporter },
+    });
+    await pressButton(app.user, /^Paper/);
+    await app.user.press(await screen.findByRole("radio", { name: /^A4/ }));
+    const { user } = await app.restartApp(initialUrl);
+
+    await pressButton(user, "Export");
+    await pressButton(user, "Print report");
+
+    await waitFor(() =>
+      expect(printAsync).toHaveBeenCalledWith(
+        expect.objectContaining({ width: 595, height: 842 }),
+      ),
+    );
+  });
+
+  it("reports no error when the print dialog is cancelled", async () => {
+    printAsync.mockRejectedValueOnce({ code: "ERR_PRINT_INCOMPLETE" });
+    const { user } = await openExportSheet();
+
+    await pressButton(user, "Print report");
+
+    await waitFor(() => expect(printAsync).toHaveBeenCalled());
+    await screen.findByRole("button", { name: "Print report" });
+    expect(screen.queryByRole("alert")).not.toBeOnTheScreen();
+  });
+});
+
+describe("the export sheet", () => {
+  it.each([
+    ["CNC drawing", "image/vnd.dxf", "LWPOLYLINE"],
+    ["Part list", "text/csv", "A,Shelf,,600,400"],
+  ])("shares the %s", async (title, mimeType, expectedText) => {
+    const { user } = await openExportSheet();
+
+    await pressButton(user, new RegExp(`^${title}`));
+
+    expect(await readSharedFile()).toMatchObject({
+      mimeType,
+      text: expect.stringContaining(expectedText),
+    });
+  });
+
+  it("ignores a second export while one is running", async () => {
+    shareAsync.mockReturnValueOnce(new Promise(() => undefined));
+    const { user } = await openExportSheet();
+    await pressButton(user, /^Part list/);
+    await screen.findByText("Preparing…");
+
+    await pressButton(user, /^CNC drawing/);
+
+    expect(shareAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it("repeats a failed export", async () => {
+    printToFileAsync.mockRejectedValueOnce(
+      new Error("No space left on device"),
+    );
+    const { user } = await openExportSheet();
+    await pressButton(user, /^Cutting report/);
+
+    await pressButton(user, "Try again");
+
+    expect((await readSharedFile()).mimeType).toBe("application/pdf");
+  });
+
+  it("warns about parts that are not placed", async () => {
+    await openExportSheet(
+      {},
+      {
+        sheets: [createSheet({ lengthMm: 700, widthMm: 500, qty: 1 })],
+        parts: [createPart({ qty: 3 })],
+      },
+    );
+
+    expect(await screen.findByText("2 parts not placed")).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,121 @@
+import { EDGES } from "@sheetwright/solver/model/job";
+import { strFromU8 } from "fflate";
+import Papa from "papaparse";
+import { describe, expect, it } from "vitest";
+import { importContent } from "../../import/test/importSteps";
+import { NO_BAND_EDGES } from "../../records/part";
+import {
+  createExportSource,
+  createNamedSource,
+  HOSTILE_NAMES,
+} from "../../test/exportFactories";
+import { createPart, createSheet } from "../../test/factories";
+import { createRunContent } from "../../test/runFactories";
+import { createStripContent } from "../../test/workshopFactories";
+import { LENGTH_UNITS } from "../../units/lengthUnit";
+import { buildCsvFile } from "./csvFile";
+
+function readRows(source, kind) {
+  return Papa.parse(strFromU8(buildCsvFile(source, kind).bytes), {
+    header: true,
+    skipEmptyLines: true,
+  }).data;
+}
+
+describe("the part list", () => {
+  const mdf = { material: "MDF, weiß", thicknessMm: 6.35 };
+  const parts = [
+    createPart({
+      name: "=1+1",
+      lengthMm: 314.325,
+      widthMm: 285.75,
+      qty: 3,
+      grainLocked: true,
+      bandEdges: { ...NO_BAND_EDGES, bottom: "project", left: "project" },
+    }),
+    createPart({
+      ...mdf,
+      code: "B",
+      name: 'Полка "🚪"',
+      groupName: "Base 1",
+      lengthMm: 600.125,
+      widthMm: 333.333,
+      qty: 1,
+      rotationAllowed: false,
+      sortIndex: 1,
+    }),
+    createPart({
+      code: "C",
+      name: "",
+      bandEdges: { ...NO_BAND_EDGES, top: "project", right: "project" },
+      sortIndex: 2,
+    }),
+  ];
+  const content = createRunContent({
+    sheets: [createSheet(), createSheet(mdf)],
+    parts,
+  });
+
+  describe.each([false, true])("with hasWatermark = %s", (hasWatermark) => {
+    it.each(LENGTH_UNITS)("imports back from %s unchanged", (unit) => {
+      const { bytes } = buildCsvFile(
+        createExportSource({ content, unit, hasWatermark }),
+        "parts",
+      );
+
+      const importedParts = importContent(bytes).parts.map(
+        ({ bandTexts, sizeKind: _, ...values }) => ({
+          ...values,
+          bandEdges: Object.fromEntries(
+            EDGES.map((edge) => [
+              edge,
+              bandTexts[edge] === null ? null : "project",
+            ]),
+          ),
+        }),
+      );
+
+      expect(parts).toMatchObject(importedParts);
+    });
+  });
+
+  it.each(HOSTILE_NAMES)("keeps the name %j in one cell", (name) => {
+    expect(readRows(createNamedSource(name), "parts")).toMatchObject([
+      { Name: expect.stringContaining(name) },
+    ]);
+  });
+
+  it.each(["=1+1", "+1", "-1", "@SUM(A1)", "＝1", "=1\n+1", "\t=1", "\n=1"])(
+    "keeps %j from running as a formula",
+    (name) => {
+      expect(readRows(createNamedSource(name), "parts")[0].Name).toBe(
+        `'${name}`,
+      );
+    },
+  );
+});
+
+describe("the placements", () => {
+  it("list every instance of every physical sheet", () => {
+    const rows = readRows(
+      createExportSource({ content: createStripContent({ sheetCount: 2 }) }),
+      "placements",
+    );
+
+    expect(
+      rows.map((row) => [row.Sheet, row.Copy, row["X (mm)"]].join()),
+    ).toEqual(["1,1,10", "1,2,614", "2,3,10", "2,4,614"]);
+  });
+});
+
+describe("the cuts", () => {
+  it("give the fence distance and the center line of the kerf", () => {
+    expect(readRows(createExportSource(), "cuts")[4]).toMatchObject({
+      Step: "5",
+      Cut: "rip",
+      "Fence (mm)": "400",
+      "Y1 (mm)": "412",
+      "Y2 (mm)": "412",
+    });
+  });
+});
