@@ -1,6 +1,6 @@
 import { getReusableArea } from "@sheetwright/solver/cutPlan/reusableOffcuts";
 import type { Rectangle } from "@sheetwright/solver/model/layout";
-import { describeRemnantLocation } from "../remnants/remnantCode";
+import { describeRemnantLocation } from "../remnants/describeRemnantLocation";
 import { formatMaterial } from "../units/formatMaterial";
 import type { LengthUnit } from "../units/lengthUnit";
 import type { CutSheet } from "./cutSheets";

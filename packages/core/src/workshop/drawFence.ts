@@ -106,7 +106,8 @@ export function drawFenceDistance(
     {
       kind: "path",
       data: formatDoubleArrow(center, arrowLength, isVertical),
-      stroke,
+      // Only a freed part has the fill that `stroke` contrasts with.
+      stroke: partCode ? stroke : view.palette.accent[11],
       strokeWidth: 1.5,
     },
     { kind: "path", data: formatRectangle(label, CORNER_RADIUS), fill },

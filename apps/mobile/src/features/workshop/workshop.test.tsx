@@ -20,7 +20,6 @@ import {
 } from "@sheetwright/core/test/workshopFactories";
 import { buildStartChanges } from "@sheetwright/core/workshop/workshopChanges";
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { requireNativeModule } from "expo";
 import { impactAsync, notificationAsync } from "expo-haptics";
 import { deviceStorage } from "@/platform/deviceStorage";
 import { pressButton } from "@/test/editorSteps";
@@ -32,6 +31,17 @@ jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
   impactAsync: jest.fn().mockResolvedValue(undefined),
   notificationAsync: jest.fn().mockResolvedValue(undefined),
+}));
+
+let mockIsKeptAwake = false;
+jest.mock("expo-keep-awake", () => ({
+  useKeepAwake: () =>
+    require("react").useEffect(() => {
+      mockIsKeptAwake = true;
+      return () => {
+        mockIsKeptAwake = false;
+      };
+    }, []),
 }));
 
 beforeEach(() => {
@@ -239,15 +249,13 @@ describe("the end of a sheet", () => {
 
 describe("Workshop", () => {
   it("keeps the screen awake until it closes", async () => {
-    const { activate, deactivate } = requireNativeModule("ExpoKeepAwake");
     const { user } = await renderWorkshop();
     await findHeading("Cut 1");
-    const [[tag]] = activate.mock.calls;
-    expect(deactivate).not.toHaveBeenCalled();
+    expect(mockIsKeptAwake).toBe(true);
 
     await pressButton(user, "Close");
 
-    expect(deactivate).toHaveBeenCalledWith(tag);
+    expect(mockIsKeptAwake).toBe(false);
   });
 
   it("jumps to a cut of another sheet", async () => {

@@ -1,4 +1,3 @@
-import { describeRemnantLocation } from "@sheetwright/core/remnants/remnantCode";
 import { describeThicknessAndKerf } from "@sheetwright/core/runs/describeStock";
 import {
   getCutLengthMeasure,
@@ -6,6 +5,7 @@ import {
 } from "@sheetwright/core/runs/formatFigures";
 import type { ResolvedLayout } from "@sheetwright/core/runs/resolveLayouts";
 import { computeSheetFigures } from "@sheetwright/core/runs/runFigures";
+import { getShortCode } from "@sheetwright/core/text/shortCode";
 import { formatMaterialName } from "@sheetwright/core/units/formatMaterial";
 import { formatInteger } from "@sheetwright/core/units/formatQuantities";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
@@ -32,7 +32,7 @@ function StockHeading({
   layout,
   unit,
   isBeside,
-  remnantLocation = "",
+  remnantLocation,
 }: SheetFiguresProps): ReactElement {
   return (
     <View className={isBeside ? "gap-1.5" : "flex-1 flex-row gap-2"}>
@@ -47,16 +47,17 @@ function StockHeading({
         <Text variant="caption" className="text-gray-10">
           {describeThicknessAndKerf(layout.stock, unit)}
         </Text>
+        {remnantLocation ? (
+          <Text variant="caption" numberOfLines={1} className="text-gray-10">
+            {remnantLocation}
+          </Text>
+        ) : null}
       </View>
       {layout.remnantId !== null && (
         <Badge
           tone="success"
           icon={RecycleIcon}
-          label={describeRemnantLocation({
-            id: layout.remnantId,
-            location: remnantLocation,
-          })}
-          className="shrink"
+          label={getShortCode(layout.remnantId)}
         />
       )}
       {layout.count > 1 && (

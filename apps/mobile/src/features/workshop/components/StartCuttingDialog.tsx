@@ -1,4 +1,4 @@
-import { describeRemnantLocation } from "@sheetwright/core/remnants/remnantCode";
+import { describeRemnantLocation } from "@sheetwright/core/remnants/describeRemnantLocation";
 import { listClaimableRemnants } from "@sheetwright/core/remnants/runRemnants";
 import { formatSize } from "@sheetwright/core/units/formatLength";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";

@@ -47,7 +47,7 @@ export function StepDiagram(props: StepProps): ReactElement {
       accessible
       role="img"
       aria-label={label}
-      className="flex-1"
+      className="mr-1.5 flex-1"
       onLayout={({
         nativeEvent: {
           layout: { width, height },

@@ -90,7 +90,7 @@ export function WorkshopView({
             <NextSheetPreview workshop={workshop} unit={unit} />
           )}
           <WorkshopControls workshop={workshop} />
-          <View className="pointer-events-none absolute inset-x-4 -top-3 items-center">
+          <View className="pointer-events-none absolute inset-x-4 -top-3.5 items-center">
             <ActivityPill workshop={workshop} />
           </View>
         </View>
