@@ -9,6 +9,31 @@ const MAX_TAP_DISTANCE = 8;
 
 export type DiagramTarget = PlacedPart | { part: null; bounds: Rectangle };
 
+/**
+ * Returns the index of the rectangle, in mm, nearest to `point`, in points, or null when none
+ * is in range. The last of several overlapping rectangles is on top.
+ */
+export function findTargetIndex(
+  rectangles: readonly Rectangle[],
+  transform: SheetTransform,
+  point: Point,
+): number | null {
+  "worklet";
+  let nearestIndex: number | null = null;
+  let nearestDistance = MAX_TAP_DISTANCE;
+  for (let index = 0; index < rectangles.length; index++) {
+    const distance = getDistanceToRectangle(
+      point,
+      transformRectangle(transform, rectangles[index]),
+    );
+    if (distance <= nearestDistance) {
+      nearestIndex = index;
+      nearestDistance = distance;
+    }
+  }
+  return nearestIndex;
+}
+
 /** Returns the part or offcut at `point`, in points. An offcut's `part` is null. */
 export function findTarget(
   layout: ResolvedLayout,
@@ -16,17 +41,11 @@ export function findTarget(
   point: Point,
 ): DiagramTarget | null {
   const offcuts = layout.offcuts.map((bounds) => ({ part: null, bounds }));
-  let nearestTarget: DiagramTarget | null = null;
-  let nearestDistance = MAX_TAP_DISTANCE;
-  for (const target of [...layout.placedParts, ...offcuts]) {
-    const distance = getDistanceToRectangle(
-      point,
-      transformRectangle(transform, target.bounds),
-    );
-    if (distance < nearestDistance) {
-      nearestTarget = target;
-      nearestDistance = distance;
-    }
-  }
-  return nearestTarget;
+  const targets = [...layout.placedParts, ...offcuts];
+  const index = findTargetIndex(
+    targets.map(({ bounds }) => bounds),
+    transform,
+    point,
+  );
+  return index === null ? null : targets[index];
 }

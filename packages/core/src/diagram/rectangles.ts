@@ -1,3 +1,4 @@
+/* The functions marked as worklets also run on the UI thread, during a drag in the layout editor. */
 import type { Rectangle } from "@sheetwright/solver/model/layout";
 import type { Point } from "../shapes/outline";
 
@@ -15,6 +16,7 @@ export function centerRectangle(
 
 /** Translates `rectangle` by the shortest distance that puts it inside `frame`. */
 export function moveInside(rectangle: Rectangle, frame: Rectangle): Rectangle {
+  "worklet";
   const { x, y, w, h } = rectangle;
   return {
     ...rectangle,
@@ -32,6 +34,7 @@ export function insetRectangle(
   { x, y, w, h }: Rectangle,
   inset: number,
 ): Rectangle {
+  "worklet";
   return { x: x + inset, y: y + inset, w: w - 2 * inset, h: h - 2 * inset };
 }
 
@@ -40,6 +43,7 @@ export function intersectRectangles(
   first: Rectangle,
   second: Rectangle,
 ): Rectangle {
+  "worklet";
   const x = Math.max(first.x, second.x);
   const y = Math.max(first.y, second.y);
   return {
@@ -55,6 +59,7 @@ export function overlapsRectangle(
   first: Rectangle,
   second: Rectangle,
 ): boolean {
+  "worklet";
   return (
     first.x < second.x + second.w &&
     second.x < first.x + first.w &&
@@ -68,6 +73,7 @@ export function getDistanceToRectangle(
   point: Point,
   { x, y, w, h }: Rectangle,
 ): number {
+  "worklet";
   return Math.hypot(
     Math.max(x - point.x, 0, point.x - x - w),
     Math.max(y - point.y, 0, point.y - y - h),

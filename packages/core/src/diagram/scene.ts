@@ -60,6 +60,14 @@ export function createScene(view: DiagramView): Scene {
   return { ...view, partGroups };
 }
 
+/** Returns the scene of only `placedParts`. */
+export function createPartScene(
+  view: DiagramView,
+  placedParts: PlacedPart[],
+): Scene {
+  return createScene({ ...view, layout: { ...view.layout, placedParts } });
+}
+
 /** Returns the outline of `group`, `inset` inside a bounding box whose top left corner is the origin. */
 export function placeGroupOutline(
   { part, boxes, quarterTurnCount }: PartGroup,

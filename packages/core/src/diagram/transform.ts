@@ -44,6 +44,7 @@ export function applyZoom(
   { pointsPerMm, isRotated, origin }: SheetTransform,
   { scale, x, y }: Zoom,
 ): SheetTransform {
+  "worklet";
   return {
     pointsPerMm: pointsPerMm * scale,
     isRotated,
@@ -55,6 +56,7 @@ export function transformRectangle(
   { pointsPerMm, isRotated, origin }: SheetTransform,
   rectangle: Rectangle,
 ): Rectangle {
+  "worklet";
   const x = rectangle.x * pointsPerMm;
   const y = rectangle.y * pointsPerMm;
   const w = rectangle.w * pointsPerMm;
@@ -62,4 +64,15 @@ export function transformRectangle(
   return isRotated
     ? { x: origin.x - y - h, y: origin.y + x, w: h, h: w }
     : { x: origin.x + x, y: origin.y + y, w, h };
+}
+
+/** Converts a displacement in points to layout coordinates in mm. */
+export function convertOffsetToMm(
+  { pointsPerMm, isRotated }: SheetTransform,
+  offset: Point,
+): Point {
+  "worklet";
+  const x = offset.x / pointsPerMm;
+  const y = offset.y / pointsPerMm;
+  return isRotated ? { x: y, y: -x } : { x, y };
 }

@@ -15,3 +15,15 @@ export function getResultRoute(projectId: string, runId: string): Href {
 export function getWorkshopRoute(projectId: string, runId: string): Href {
   return `/projects/${projectId}/runs/${runId}/workshop`;
 }
+
+export function getLayoutEditorRoute(
+  projectId: string,
+  runId: string,
+  sheetIndex: number,
+): Href {
+  return `/projects/${projectId}/runs/${runId}/edit?sheetIndex=${sheetIndex}`;
+}
+
+export function getCompareRoute(projectId: string, runId: string): Href {
+  return `/projects/${projectId}/runs/${runId}/compare`;
+}

@@ -1,0 +1,102 @@
+import type { Zoom } from "@sheetwright/core/diagram/transform";
+import { ArrowsInSimpleIcon } from "phosphor-react-native/src/icons/ArrowsInSimple";
+import type { ReactElement, ReactNode } from "react";
+import {
+  type AccessibilityProps,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from "react-native";
+import {
+  type ComposedGesture,
+  GestureDetector,
+} from "react-native-gesture-handler";
+import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { IconButton } from "@/components/IconButton";
+import type { ZoomControls } from "../hooks/useZoom";
+import { FIT_ZOOM } from "../zoom";
+
+const styles = StyleSheet.create({
+  layer: {
+    position: "absolute",
+    top: 0,
+    left: 0,
+    transformOrigin: "left top",
+    pointerEvents: "none",
+  },
+});
+
+function getInverseStyle({ scale, x, y }: Zoom): ViewStyle {
+  return {
+    transform: [{ scale: 1 / scale }, { translateX: -x }, { translateY: -y }],
+  };
+}
+
+interface ZoomViewportProps extends AccessibilityProps {
+  controls: ZoomControls;
+  gesture: ComposedGesture;
+  renderDrawing: (zoom: Zoom, labels: "detailed" | "none") => ReactNode;
+  /** Shown above the drawing, in the viewport's coordinates. */
+  children?: ReactNode;
+}
+
+/**
+ * A gesture only transforms views. When it ends, the visible region is drawn again at the
+ * new scale, in a screen-sized SVG whose inverse transform cancels the gesture's, so the
+ * exchange needs no synchronization with the UI thread. The fitted drawing stays beneath
+ * it, without labels, and fills what the next gesture uncovers.
+ */
+export function ZoomViewport({
+  controls: { limits, liveZoom, settledZoom, animateZoom },
+  gesture,
+  renderDrawing,
+  children,
+  ...accessibilityProps
+}: ZoomViewportProps): ReactElement {
+  const liveStyle = useAnimatedStyle(() => {
+    const { scale, x, y } = liveZoom.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+  const isZoomed = settledZoom.scale > 1;
+
+  return (
+    <View>
+      <GestureDetector gesture={gesture}>
+        <View
+          accessible
+          role="img"
+          collapsable={false}
+          className="overflow-hidden"
+          style={{ ...limits.viewport, borderRadius: isZoomed ? 12 : 0 }}
+          {...accessibilityProps}
+        >
+          <Animated.View style={[styles.layer, liveStyle]}>
+            {renderDrawing(FIT_ZOOM, isZoomed ? "none" : "detailed")}
+            {isZoomed && (
+              <View
+                className="bg-background"
+                style={[styles.layer, getInverseStyle(settledZoom)]}
+              >
+                {renderDrawing(settledZoom, "detailed")}
+              </View>
+            )}
+          </Animated.View>
+          {children}
+          {isZoomed && (
+            <View className="border-gray-6 pointer-events-none absolute inset-0 rounded-xl border" />
+          )}
+        </View>
+      </GestureDetector>
+      {isZoomed && (
+        <IconButton
+          icon={ArrowsInSimpleIcon}
+          iconSize={18}
+          weight="bold"
+          label="Show the whole sheet"
+          onPress={() => animateZoom(FIT_ZOOM)}
+          className="border-gray-6 bg-card absolute top-2 right-2 border"
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,110 @@
+import {
+  fitDiagram,
+  measureDiagram,
+} from "@sheetwright/core/diagram/buildDiagram";
+import type { SheetTransform, Zoom } from "@sheetwright/core/diagram/transform";
+import type { Point } from "@sheetwright/core/shapes/outline";
+import type { Rectangle } from "@sheetwright/solver/model/layout";
+import { useState } from "react";
+import {
+  Gesture,
+  type PanGesture,
+  type PinchGesture,
+} from "react-native-gesture-handler";
+import {
+  Easing,
+  type SharedValue,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import {
+  FIT_ZOOM,
+  type Size,
+  scaleZoom,
+  translateZoom,
+  type ZoomLimits,
+} from "../zoom";
+
+const ZOOM_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
+
+/** Its functions are worklets. Destructure it for use in a worklet, which cannot capture the gestures. */
+export interface ZoomControls {
+  limits: ZoomLimits;
+  /** The transform of a diagram with rulers at `FIT_ZOOM`. */
+  fitTransform: SheetTransform;
+  /** Follows the fingers on the UI thread. */
+  liveZoom: SharedValue<Zoom>;
+  /** The zoom at the end of the last gesture. */
+  settledZoom: Zoom;
+  pinch: PinchGesture;
+  pan: PanGesture;
+  panZoom: (delta: Point) => void;
+  settleZoom: () => void;
+  animateZoom: (zoom: Zoom) => void;
+}
+
+export function useZoom(
+  sheetBounds: Rectangle,
+  { width, height }: Size,
+): ZoomControls {
+  const liveZoom = useSharedValue(FIT_ZOOM);
+  const [settledZoom, setSettledZoom] = useState(FIT_ZOOM);
+  const viewport = { x: 0, y: 0, w: width, h: height };
+  const limits = {
+    viewport: { width, height },
+    content: measureDiagram(sheetBounds, viewport),
+  };
+
+  function panZoom(delta: Point): void {
+    "worklet";
+    liveZoom.set(translateZoom(liveZoom.get(), delta, limits));
+  }
+
+  function settleZoom(): void {
+    "worklet";
+    scheduleOnRN(setSettledZoom, liveZoom.get());
+  }
+
+  function animateZoom(zoom: Zoom): void {
+    "worklet";
+    liveZoom.set(withTiming({ ...zoom }, ZOOM_TIMING));
+    scheduleOnRN(setSettledZoom, zoom);
+  }
+
+  const pinch = Gesture.Pinch()
+    .withTestId("diagram-pinch")
+    .onChange(({ scaleChange, focalX, focalY }) => {
+      "worklet";
+      liveZoom.set(
+        scaleZoom(
+          liveZoom.get(),
+          scaleChange,
+          { x: focalX, y: focalY },
+          limits,
+        ),
+      );
+    })
+    .onEnd(settleZoom);
+
+  const pan = Gesture.Pan()
+    .withTestId("diagram-pan")
+    .averageTouches(true)
+    .onChange(({ changeX, changeY }) => {
+      "worklet";
+      panZoom({ x: changeX, y: changeY });
+    })
+    .onEnd(settleZoom);
+
+  return {
+    limits,
+    fitTransform: fitDiagram(sheetBounds, viewport, true),
+    liveZoom,
+    settledZoom,
+    pinch,
+    pan,
+    panZoom,
+    settleZoom,
+    animateZoom,
+  };
+}
