@@ -4,6 +4,7 @@ CREATE TYPE "public"."grain" AS ENUM('none', 'length', 'width');--> statement-br
 CREATE TYPE "public"."oauth_provider" AS ENUM('apple', 'google');--> statement-breakpoint
 CREATE TYPE "public"."cut_type" AS ENUM('guillotine', 'multistage', 'nested');--> statement-breakpoint
 CREATE TYPE "public"."labour_basis" AS ENUM('hour', 'cut', 'metre');--> statement-breakpoint
+CREATE TYPE "public"."material_basis" AS ENUM('sheets', 'area');--> statement-breakpoint
 CREATE TYPE "public"."run_kind" AS ENUM('computed', 'edited');--> statement-breakpoint
 CREATE TYPE "public"."run_plan" AS ENUM('free', 'pro', 'pro_api');--> statement-breakpoint
 CREATE TYPE "public"."stop_reason" AS ENUM('optimal', 'converged', 'timeout', 'cancelled');--> statement-breakpoint
@@ -226,6 +227,31 @@ CREATE TABLE "stock_sheets" (
 	CONSTRAINT "stock_sheets_qty_check" CHECK ("stock_sheets"."qty" between 1 and 9999)
 );
 --> statement-breakpoint
+CREATE TABLE "quotes" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"created_by" uuid,
+	"field_authors" jsonb NOT NULL,
+	"project_id" uuid NOT NULL,
+	"run_id" uuid NOT NULL,
+	"number" text NOT NULL,
+	"customer" text NOT NULL,
+	"issued_on" char(10) NOT NULL,
+	"validity_day_count" integer,
+	"notes" text NOT NULL,
+	"currency" char(3) NOT NULL,
+	"material_basis" "material_basis" NOT NULL,
+	"lines" jsonb NOT NULL,
+	"margin_pct" numeric NOT NULL,
+	"tax_name" text NOT NULL,
+	"tax_pct" numeric,
+	CONSTRAINT "quotes_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key" text PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -303,7 +329,21 @@ CREATE TABLE "workspace_settings" (
 	"field_authors" jsonb NOT NULL,
 	"currency" char(3) NOT NULL,
 	"paper_size" "paper_size" NOT NULL,
+	"business_name" text NOT NULL,
+	"contact_details" text NOT NULL,
+	"tax_name" text NOT NULL,
+	"tax_pct" numeric,
 	CONSTRAINT "workspace_settings_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "share_links" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"run_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"revoked_at" timestamp (3) with time zone,
+	CONSTRAINT "share_links_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
 CREATE TABLE "operation_results" (
@@ -374,6 +414,9 @@ ALTER TABLE "projects" ADD CONSTRAINT "projects_created_by_users_id_fk" FOREIGN 
 ALTER TABLE "stock_sheets" ADD CONSTRAINT "stock_sheets_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_sheets" ADD CONSTRAINT "stock_sheets_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_sheets" ADD CONSTRAINT "stock_sheets_project_fk" FOREIGN KEY ("workspace_id","project_id") REFERENCES "public"."projects"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quotes" ADD CONSTRAINT "quotes_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quotes" ADD CONSTRAINT "quotes_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quotes" ADD CONSTRAINT "quotes_project_fk" FOREIGN KEY ("workspace_id","project_id") REFERENCES "public"."projects"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "remnants" ADD CONSTRAINT "remnants_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "remnants" ADD CONSTRAINT "remnants_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "run_contents" ADD CONSTRAINT "run_contents_run_fk" FOREIGN KEY ("workspace_id","run_id") REFERENCES "public"."runs"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -382,6 +425,7 @@ ALTER TABLE "runs" ADD CONSTRAINT "runs_created_by_users_id_fk" FOREIGN KEY ("cr
 ALTER TABLE "runs" ADD CONSTRAINT "runs_project_fk" FOREIGN KEY ("workspace_id","project_id") REFERENCES "public"."projects"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workspace_settings" ADD CONSTRAINT "workspace_settings_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workspace_settings" ADD CONSTRAINT "workspace_settings_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "share_links" ADD CONSTRAINT "share_links_run_fk" FOREIGN KEY ("workspace_id","run_id") REFERENCES "public"."runs"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "operation_results" ADD CONSTRAINT "operation_results_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_conflicts" ADD CONSTRAINT "sync_conflicts_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_conflicts" ADD CONSTRAINT "sync_conflicts_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -417,6 +461,9 @@ CREATE INDEX "projects_deleted_at_index" ON "projects" USING btree ("deleted_at"
 CREATE UNIQUE INDEX "stock_sheets_workspace_id_revision_index" ON "stock_sheets" USING btree ("workspace_id","revision");--> statement-breakpoint
 CREATE INDEX "stock_sheets_created_by_index" ON "stock_sheets" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "stock_sheets_workspace_id_project_id_index" ON "stock_sheets" USING btree ("workspace_id","project_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "quotes_workspace_id_revision_index" ON "quotes" USING btree ("workspace_id","revision");--> statement-breakpoint
+CREATE INDEX "quotes_created_by_index" ON "quotes" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "quotes_workspace_id_project_id_index" ON "quotes" USING btree ("workspace_id","project_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "remnants_workspace_id_revision_index" ON "remnants" USING btree ("workspace_id","revision");--> statement-breakpoint
 CREATE INDEX "remnants_created_by_index" ON "remnants" USING btree ("created_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "runs_workspace_id_revision_index" ON "runs" USING btree ("workspace_id","revision");--> statement-breakpoint
@@ -424,6 +471,8 @@ CREATE INDEX "runs_created_by_index" ON "runs" USING btree ("created_by");--> st
 CREATE UNIQUE INDEX "runs_workspace_id_project_id_number_index" ON "runs" USING btree ("workspace_id","project_id","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "workspace_settings_workspace_id_revision_index" ON "workspace_settings" USING btree ("workspace_id","revision");--> statement-breakpoint
 CREATE INDEX "workspace_settings_created_by_index" ON "workspace_settings" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "share_links_workspace_id_run_id_index" ON "share_links" USING btree ("workspace_id","run_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "share_links_active_index" ON "share_links" USING btree ("workspace_id","run_id") WHERE "share_links"."revoked_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "sync_conflicts_workspace_id_revision_index" ON "sync_conflicts" USING btree ("workspace_id","revision");--> statement-breakpoint
 CREATE INDEX "sync_conflicts_created_by_index" ON "sync_conflicts" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "sync_conflicts_kept_by_index" ON "sync_conflicts" USING btree ("kept_by");--> statement-breakpoint

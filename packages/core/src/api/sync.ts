@@ -28,6 +28,7 @@ export const PUSH_PATHS = {
   part: "/projects",
   run: "/projects",
   runProgress: "/projects",
+  quote: "/quotes",
   cutMark: "/runs/{runId}/cuts",
 } as const satisfies Record<EntityType, string>;
 

@@ -41,6 +41,10 @@ export function getRunProgressCollection(
   return { entityType: "runProgress", parentId: projectId };
 }
 
+export function getQuoteCollection(projectId: string): Collection<"quote"> {
+  return { entityType: "quote", parentId: projectId };
+}
+
 export function getCutMarkCollection(runId: string): Collection<"cutMark"> {
   return { entityType: "cutMark", parentId: runId };
 }

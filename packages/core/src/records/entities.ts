@@ -3,6 +3,7 @@ import { cutMarkValuesSchema } from "./cutMark";
 import { materialValuesSchema } from "./material";
 import { partValuesSchema } from "./part";
 import { projectValuesSchema } from "./project";
+import { quoteValuesSchema } from "./quote";
 import type { RecordMetadata } from "./recordMetadata";
 import { remnantValuesSchema } from "./remnant";
 import { runValuesSchema } from "./run";
@@ -25,6 +26,7 @@ export const ENTITIES = {
   part: { schema: partValuesSchema, parentType: "project" },
   run: { schema: runValuesSchema, parentType: "project" },
   runProgress: { schema: runProgressValuesSchema, parentType: "project" },
+  quote: { schema: quoteValuesSchema, parentType: "project" },
   cutMark: { schema: cutMarkValuesSchema, parentType: "run" },
 } as const;
 

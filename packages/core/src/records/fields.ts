@@ -15,6 +15,7 @@ const MAX_THICKNESS_MM = 500;
 const MAX_KERF_MM = 20;
 const MAX_PRICE = 100_000_000;
 const MAX_MARGIN_PCT = 1_000;
+const MAX_TAX_NAME_LENGTH = 20;
 
 export const idSchema = z.uuid();
 export const timestampSchema = z.iso.datetime();
@@ -22,16 +23,21 @@ export const lengthUnitSchema = z.enum(LENGTH_UNITS);
 export const cutTypeSchema = z.enum(CUT_TYPES);
 export const grainSchema = z.enum(GRAINS);
 
-export const optionalNameSchema = z
-  .string()
-  .trim()
-  .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`)
-  // PostgreSQL cannot store NUL or an unpaired surrogate in text and JSON columns.
-  .refine(
-    (text) => !/[\0\p{Cs}]/u.test(text),
-    "Remove the unreadable characters.",
+export function createLimitedTextSchema(maxLength: number): z.ZodString {
+  return (
+    z
+      .string()
+      .trim()
+      .max(maxLength, `Use at most ${maxLength} characters.`)
+      // PostgreSQL cannot store NUL or an unpaired surrogate in text and JSON columns.
+      .refine(
+        (text) => !/[\0\p{Cs}]/u.test(text),
+        "Remove the unreadable characters.",
+      )
   );
+}
 
+export const optionalNameSchema = createLimitedTextSchema(MAX_NAME_LENGTH);
 export const nameSchema = optionalNameSchema.min(1, "Enter a name.");
 
 function createSizeSchema(label: string, maxMm: number): z.ZodNumber {
@@ -81,6 +87,14 @@ export const marginPctSchema = createRangeSchema(
   MAX_MARGIN_PCT,
   "Margin must be between 0 and 1,000%.",
 );
+
+export const taxPctSchema = createRangeSchema(
+  0,
+  100,
+  "Tax must be between 0 and 100%.",
+);
+/** Empty when the workspace has not named its tax. */
+export const taxNameSchema = createLimitedTextSchema(MAX_TAX_NAME_LENGTH);
 
 /** An ISO 4217 code. */
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/);

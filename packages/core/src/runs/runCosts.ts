@@ -2,11 +2,9 @@ import { sumBy } from "@sheetwright/solver/collections";
 import type { JobSheet } from "@sheetwright/solver/model/job";
 import type { Pattern } from "@sheetwright/solver/model/layout";
 import type { RunContent, RunSnapshot } from "../records/runContent";
+import { convertToMajorUnits, convertToMinorUnits } from "../units/money";
 
 export const MM_PER_METRE = 1000;
-
-/** A double holds this many significant decimal digits exactly. */
-const DOUBLE_PRECISION = 15;
 
 /** The sheets to buy of one stock sheet. */
 export interface SheetLine {
@@ -29,16 +27,7 @@ export interface RunCosts {
 
 /** Rounds `amount` half up to the minor unit of the ISO 4217 `currency`. */
 function roundMoney(amount: number, currency: string): number {
-  const { maximumFractionDigits = 2 } = new Intl.NumberFormat("en", {
-    style: "currency",
-    currency,
-  }).resolvedOptions();
-  const minorUnitsPerMajor = 10 ** maximumFractionDigits;
-  // Removes the binary error that makes 1.005 × 100 equal 100.49999999999999.
-  const minorUnits = Number(
-    (amount * minorUnitsPerMajor).toPrecision(DOUBLE_PRECISION),
-  );
-  return Math.round(minorUnits) / minorUnitsPerMajor;
+  return convertToMajorUnits(convertToMinorUnits(amount, currency), currency);
 }
 
 function computeLineCost(

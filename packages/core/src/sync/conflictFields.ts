@@ -114,6 +114,19 @@ const FIELD_TEXTS: Partial<Record<string, FieldText>> = {
   ],
   marginPct: ["Margin", ({ marginPct }) => `${marginPct}%`],
   currency: ["Currency", ({ currency }) => currency],
+  businessName: [
+    "Business name",
+    ({ businessName }) => businessName || EMPTY_TEXT,
+  ],
+  contactDetails: [
+    "Contact details",
+    ({ contactDetails }) => contactDetails || EMPTY_TEXT,
+  ],
+  taxName: ["Tax name", ({ taxName }) => taxName || EMPTY_TEXT],
+  taxPct: [
+    "Tax rate",
+    ({ taxPct }) => (taxPct === null ? EMPTY_TEXT : `${taxPct}%`),
+  ],
   paperSize: ["Paper", ({ paperSize }) => PAPER_SIZE_NAMES[paperSize]],
 };
 

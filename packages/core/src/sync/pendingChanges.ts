@@ -39,6 +39,8 @@ const TITLE_FORMATTERS: Record<EntityType, TitleFormatter> = {
       : createCountTitle("run")(action, recordCount),
   runProgress: (action) =>
     action === "deleted" ? "Cutting stopped" : "Cutting started",
+  quote: (action, recordCount) =>
+    `${formatCount(recordCount, "quote version")} ${action}`,
   cutMark: (action, recordCount) =>
     `${formatCount(recordCount, "cut")} ${action === "deleted" ? "undone" : "marked"}`,
 };

@@ -1,5 +1,6 @@
 import { PAPER_SIZES } from "@sheetwright/core/documents/paperSize";
-import { char, pgEnum, pgTable } from "drizzle-orm/pg-core";
+import { char, pgEnum, pgTable, text } from "drizzle-orm/pg-core";
+import { decimal } from "../../database/columns";
 import { buildRecordConstraints, recordColumns } from "../sync/recordTable";
 
 export const paperSize = pgEnum("paper_size", PAPER_SIZES);
@@ -10,6 +11,10 @@ export const workspaceSettings = pgTable(
     ...recordColumns(),
     currency: char({ length: 3 }).notNull(),
     paperSize: paperSize().notNull(),
+    businessName: text().notNull(),
+    contactDetails: text().notNull(),
+    taxName: text().notNull(),
+    taxPct: decimal(),
   },
   buildRecordConstraints,
 );

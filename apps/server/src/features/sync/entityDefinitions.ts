@@ -7,6 +7,7 @@ import { createJsonRowCodec, type JsonRowCodec } from "../../database/jsonRows";
 import { cutMarks, runProgress } from "../cutMarks/tables";
 import { materials } from "../materials/tables";
 import { parts, projects, stockSheets } from "../projects/tables";
+import { quotes } from "../quotes/tables";
 import { remnants } from "../remnants/tables";
 import { runs } from "../runs/tables";
 import { workspaceSettings } from "../settings/tables";
@@ -61,6 +62,7 @@ export const ENTITY_DEFINITIONS: Record<EntityType, EntityDefinition> = {
   part: defineEntity("part", parts, "editable"),
   run: defineEntity("run", runs, "insertOnly"),
   runProgress: defineEntity("runProgress", runProgress, "insertOnly"),
+  quote: defineEntity("quote", quotes, "insertOnly"),
   cutMark: defineEntity("cutMark", cutMarks, "insertOnly"),
   syncConflict: defineEntity("syncConflict", syncConflicts, "serverWritten"),
 };

@@ -11,7 +11,10 @@ import {
   SYNC_CONFLICTS,
   WORKSPACE_SETTINGS,
 } from "@sheetwright/core/records/collections";
-import { WORKSPACE_SETTINGS_ID } from "@sheetwright/core/records/workspaceSettings";
+import {
+  EMPTY_BUSINESS_SETTINGS,
+  WORKSPACE_SETTINGS_ID,
+} from "@sheetwright/core/records/workspaceSettings";
 import {
   createPart,
   createProjectInputs,
@@ -257,12 +260,14 @@ describe("workspace isolation", () => {
 
     await first.pushChanges([
       buildCreateChange(WORKSPACE_SETTINGS, WORKSPACE_SETTINGS_ID, {
+        ...EMPTY_BUSINESS_SETTINGS,
         currency: "GBP",
         paperSize: "a4",
       }),
     ]);
     await second.pushChanges([
       buildCreateChange(WORKSPACE_SETTINGS, WORKSPACE_SETTINGS_ID, {
+        ...EMPTY_BUSINESS_SETTINGS,
         currency: "EUR",
         paperSize: "a4",
       }),

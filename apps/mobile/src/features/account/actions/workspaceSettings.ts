@@ -6,7 +6,10 @@ import { WORKSPACE_SETTINGS } from "@sheetwright/core/records/collections";
 import type { EntityValues } from "@sheetwright/core/records/entities";
 import type { RecordChange } from "@sheetwright/core/records/operation";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
-import { WORKSPACE_SETTINGS_ID } from "@sheetwright/core/records/workspaceSettings";
+import {
+  EMPTY_BUSINESS_SETTINGS,
+  WORKSPACE_SETTINGS_ID,
+} from "@sheetwright/core/records/workspaceSettings";
 import { getDeviceCurrency, getDevicePaperSize } from "@/lib/deviceLocale";
 
 /** Returns the change that creates the workspace's settings, unless they exist. */
@@ -17,6 +20,7 @@ export async function buildMissingSettingsChanges(
   if (settings.length > 0) return [];
   return [
     buildCreateChange(WORKSPACE_SETTINGS, WORKSPACE_SETTINGS_ID, {
+      ...EMPTY_BUSINESS_SETTINGS,
       currency: getDeviceCurrency(),
       paperSize: getDevicePaperSize(),
     }),
