@@ -43,7 +43,7 @@ function describeFreePlan(quota: Quota, now: Date): PlanText {
         quota.remainingCount > 0
           ? "1 calculation left"
           : "No calculations left",
-      footnote: `Sign in for ${limit} free calculations a month`,
+      footnote: `Sign in for ${limit} calculations a month`,
     };
   }
   if (quota.kind !== "monthly")

@@ -12,6 +12,7 @@ import { focusManager } from "@tanstack/react-query";
 import { act, screen } from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
 import { addSeconds } from "date-fns/addSeconds";
+import { logger } from "@/lib/logger";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import {
@@ -27,6 +28,8 @@ async function openPlans(options = {}) {
   await pressButton(app.user, "See plans");
   return app;
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 describe("Plans", () => {
   it("disables the purchase while prices load", async () => {
@@ -105,6 +108,7 @@ describe("a purchase", () => {
   ])(
     "that is %s is explained in a toast",
     async (_, purchase, expectedText) => {
+      jest.spyOn(logger, "warn").mockImplementation();
       const { user } = await openPlans({ billing: { purchase } });
 
       await pressButton(user, YEARLY_BUTTON);

@@ -32,7 +32,7 @@ export function PeriodTile({
       aria-checked={isSelected}
       onPress={() => onSelect(productId)}
       className={clsx(
-        "flex-1 items-center justify-center rounded-xl",
+        "flex-1 items-center rounded-xl",
         isSelected
           ? "border-accent-9 bg-accent-2 border-2 px-0.5 py-3.5"
           : "border-gray-5 active:bg-gray-2 border px-[3px] py-[15px]",
