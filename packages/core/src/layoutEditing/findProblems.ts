@@ -1,0 +1,46 @@
+import { sortDescending } from "@sheetwright/solver/collections";
+import type { CuttingJob } from "@sheetwright/solver/model/job";
+import type { PlacementViolation } from "@sheetwright/solver/validation/layoutViolation";
+import { validateLayout } from "@sheetwright/solver/validation/validateLayout";
+import { convertSheetToPattern, type DraftSheet } from "./draftSheet";
+import type { PlacementGroup } from "./placementGroup";
+
+/** A violation, attributed to the most recently edited of the groups that it involves. */
+export interface LayoutProblem {
+  kind: PlacementViolation["kind"];
+  sheetIndex: number;
+  group: PlacementGroup;
+  otherGroups: PlacementGroup[];
+}
+
+/** Returns the problems of one sheet, those of the latest edit first. Edits preserve the counts of parts and stock. */
+export function findProblems(
+  job: CuttingJob,
+  sheets: readonly DraftSheet[],
+  sheetIndex: number,
+): LayoutProblem[] {
+  const sheet = sheets[sheetIndex];
+  const groupsByPlacementIndex = sheet.groups.flatMap((group) =>
+    group.placedParts.map(() => group),
+  );
+  const violations = validateLayout(job, {
+    patterns: [convertSheetToPattern(sheet)],
+    unplacedParts: [],
+  }).filter((violation) => "placementIndexes" in violation);
+
+  return sortDescending(
+    violations,
+    ({ placementIndexes }) => placementIndexes[placementIndexes.length - 1],
+  ).map(({ kind, placementIndexes }) => {
+    const involvedGroups = new Set(
+      placementIndexes.map((index) => groupsByPlacementIndex[index]),
+    );
+    const [group, ...otherGroups] = [...involvedGroups].reverse();
+    return { kind, sheetIndex, group, otherGroups };
+  });
+}
+
+/** Returns whether `problem` disappears when the layout is nested. */
+export function isSawingProblem({ kind }: LayoutProblem): boolean {
+  return kind === "notGuillotine" || kind === "stageLimit";
+}
