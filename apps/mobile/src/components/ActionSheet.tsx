@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { BottomSheet } from "./BottomSheet";
 import { ListRow } from "./ListRow";
 import { ListSection } from "./ListSection";
@@ -7,6 +7,8 @@ import type { LabeledAction } from "./types";
 export interface SheetAction extends LabeledAction {
   description?: string;
   destructive?: boolean;
+  /** Shown on the right, such as a Badge. */
+  trailing?: ReactNode;
 }
 
 interface ActionSheetProps {

@@ -1,10 +1,12 @@
 import type { Run } from "../records/run";
 
-/** Returns the run with the highest number. An unsynced run can share a number; the newer one wins. */
+/** Sorts by number. An unsynced run can share a number; the newer one comes last. */
+export function sortRuns(runs: readonly Run[]): Run[] {
+  return [...runs].sort(
+    (a, b) => a.number - b.number || a.createdAt.localeCompare(b.createdAt),
+  );
+}
+
 export function findLatestRun(runs: readonly Run[]): Run | undefined {
-  return [...runs]
-    .sort(
-      (a, b) => a.number - b.number || a.createdAt.localeCompare(b.createdAt),
-    )
-    .at(-1);
+  return sortRuns(runs).at(-1);
 }

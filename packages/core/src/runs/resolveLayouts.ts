@@ -62,3 +62,13 @@ export function resolveLayouts({
     return { ...layout, stock, placedParts, firstSheetIndex };
   });
 }
+
+/** Returns the index of the layout of the physical sheet `sheetIndex`, or -1 when the run has fewer sheets. */
+export function findLayoutIndex(
+  layouts: readonly ResolvedLayout[],
+  sheetIndex: number,
+): number {
+  return layouts.findIndex(
+    ({ firstSheetIndex, count }) => sheetIndex < firstSheetIndex + count,
+  );
+}

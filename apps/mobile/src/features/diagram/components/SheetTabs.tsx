@@ -6,7 +6,7 @@ import type { ResolvedLayout } from "@sheetwright/core/runs/resolveLayouts";
 import { formatInteger } from "@sheetwright/core/units/formatQuantities";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { clsx } from "clsx";
-import { type ReactElement, useRef } from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { SheetThumbnail } from "@/components/LayoutThumbnail";
 import { Text } from "@/components/Text";
@@ -86,19 +86,20 @@ export function SheetTabs({
   onSelect,
 }: SheetTabsProps): ReactElement {
   const listRef = useRef<FlashListRef<ResolvedLayout>>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
 
-  function centerTab(index: number): void {
+  useEffect(() => {
+    if (!isLoaded) return;
     void listRef.current?.scrollToIndex({
-      index,
+      index: selectedIndex,
       viewPosition: 0.5,
       animated: true,
     });
-  }
+  }, [isLoaded, selectedIndex]);
 
   function selectTab(index: number): void {
     playHaptic("selection");
     onSelect(index);
-    centerTab(index);
   }
 
   return (
@@ -108,9 +109,7 @@ export function SheetTabs({
         horizontal
         data={layouts}
         extraData={selectedIndex}
-        onLoad={() => {
-          if (selectedIndex > 0) centerTab(selectedIndex);
-        }}
+        onLoad={() => setIsLoaded(true)}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
         renderItem={({ item, index }) => (

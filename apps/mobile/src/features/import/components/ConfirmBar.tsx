@@ -1,19 +1,13 @@
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { sumBy } from "@sheetwright/solver/collections";
-import { useNavigation } from "expo-router";
-import {
-  type NavigationAction,
-  usePreventRemove,
-} from "expo-router/react-navigation";
-import { type ReactElement, useRef, useState } from "react";
+import type { ReactElement } from "react";
 import { BottomActionBar } from "@/components/BottomActionBar";
 import { Button } from "@/components/Button";
-import { DiscardChangesDialog } from "@/components/DiscardChangesDialog";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { useDiscardGuard } from "@/components/useDiscardGuard";
 import { useRequireProjectCapacity } from "@/features/plans/hooks/useRequireProjectCapacity";
-import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { importAsProject, importIntoProject } from "../actions/confirmImport";
 import type { ImportDraft } from "../hooks/useImportDraft";
@@ -35,12 +29,8 @@ export function ConfirmBar({
 }: ConfirmBarProps): ReactElement {
   const currentStore = useRecordStore();
   const requireProjectCapacity = useRequireProjectCapacity();
-  const navigation = useNavigation();
-  // A ref, because a second tap can arrive before the button renders as disabled.
-  const isConfirmed = useRef(false);
-  const [isSaving, setIsSaving] = useState(false);
-  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(
-    null,
+  const { discardDialog, isSaving, submitChanges } = useDiscardGuard(
+    draft.hasUserInput,
   );
   const { plan, rows, notices } = draft;
   const skippedCount = rows.length - plan.parts.length;
@@ -49,21 +39,12 @@ export function ConfirmBar({
     "part",
   );
 
-  usePreventRemove(draft.hasUserInput, ({ data }) => {
-    if (isConfirmed.current) navigation.dispatch(data.action);
-    else setPendingAction(data.action);
-  });
-
-  async function confirmImport(store: RecordStore): Promise<void> {
-    if (isConfirmed.current) return;
-    isConfirmed.current = true;
-    setIsSaving(true);
-    isConfirmed.current = await runUserAction(() =>
+  function confirmImport(store: RecordStore): Promise<void> {
+    return submitChanges(() =>
       projectId
         ? importIntoProject(store, projectId, plan)
         : importAsProject(store, plan, draft.fileName, draft.unit),
     );
-    setIsSaving(false);
   }
 
   const status = (
@@ -105,13 +86,7 @@ export function ConfirmBar({
           }
         />
       </BottomActionBar>
-      {pendingAction && (
-        <DiscardChangesDialog
-          visible
-          onClose={() => setPendingAction(null)}
-          onDiscard={() => navigation.dispatch(pendingAction)}
-        />
-      )}
+      {discardDialog}
     </>
   );
 }

@@ -9,6 +9,7 @@ import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { ReactElement } from "react";
 import { FlatList, View } from "react-native";
 import { Card } from "@/components/Card";
+import { Divider } from "@/components/Divider";
 import { Text } from "@/components/Text";
 import { PartGlyph } from "@/features/editor/components/parts/PartGlyph";
 
@@ -48,10 +49,6 @@ function PartCountRow({
       </View>
     </View>
   );
-}
-
-function Divider(): ReactElement {
-  return <View className="bg-gray-4 h-px" />;
 }
 
 /** A virtualized list that takes the height of its rows, up to the room that it has. */

@@ -1,19 +1,48 @@
 import { router } from "expo-router";
+import { ColumnsIcon } from "phosphor-react-native/src/icons/Columns";
+import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { PlayIcon } from "phosphor-react-native/src/icons/Play";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { ExportAction } from "@/features/export/components/ExportAction";
-import { getWorkshopRoute } from "@/features/projects/projectRoutes";
+import {
+  getCompareRoute,
+  getLayoutEditorRoute,
+  getWorkshopRoute,
+} from "@/features/projects/projectRoutes";
 import type { RunResult } from "../runResult";
+import { ResultIconAction } from "./ResultIconAction";
+
+interface ResultActionsProps {
+  result: RunResult;
+  /** The visible sheet, on which the layout editor opens. */
+  sheetIndex: number;
+}
 
 /** The row of actions under the totals. In a narrow panel, Workshop wraps to a row of its own. */
-export function ResultActions({ result }: { result: RunResult }): ReactElement {
+export function ResultActions({
+  result,
+  sheetIndex,
+}: ResultActionsProps): ReactElement {
   const { project, run } = result;
 
   return (
     <View className="border-gray-4 flex-row flex-wrap items-center justify-between gap-x-0.5 gap-y-1 border-t pt-3">
+      <ResultIconAction
+        label="Edit"
+        icon={PencilSimpleIcon}
+        disabled={run.sheetsUsed === 0}
+        onPress={() =>
+          router.navigate(getLayoutEditorRoute(project.id, run.id, sheetIndex))
+        }
+      />
       <ExportAction result={result} />
+      <ResultIconAction
+        label="Compare"
+        icon={ColumnsIcon}
+        onPress={() => router.navigate(getCompareRoute(project.id, run.id))}
+      />
       <Button
         label="Workshop"
         icon={PlayIcon}

@@ -2,13 +2,14 @@ import type { Run } from "@sheetwright/core/records/run";
 import type { RunContent } from "@sheetwright/core/records/runContent";
 import { computeRunFigures } from "@sheetwright/core/runs/runFigures";
 import { FileDashedIcon } from "phosphor-react-native/src/icons/FileDashed";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
 import { SkeletonRows } from "@/components/SkeletonRows";
 import { useAccount } from "@/features/auth/hooks/useSession";
 import { DiagramScreenBody } from "@/features/diagram/components/DiagramScreenBody";
+import { useLinkedInstance } from "@/features/labels/hooks/useLinkedInstance";
 import { useCuttingRun } from "@/features/workshop/hooks/useCuttingRun";
 import { describeError } from "@/lib/describeError";
 import type { ProjectDetails } from "@/records/useProjectDetails";
@@ -37,6 +38,8 @@ function LoadedResult({
   const figures = useMemo(() => computeRunFigures(content), [content]);
   const missingSheets = useMissingSheets(run.id, content);
   const cuttingRun = useCuttingRun(project.id, run.id).data ?? undefined;
+  const linkedInstance = useLinkedInstance(content);
+  const [sheetIndex, setSheetIndex] = useState(linkedInstance?.sheetIndex ?? 0);
   const isOutOfDate = run.inputsHash !== inputsHash;
   const result = {
     project,
@@ -54,13 +57,16 @@ function LoadedResult({
   return (
     <DiagramScreenBody
       panel={<ResultSummary result={result} />}
-      actions={<ResultActions result={result} />}
+      actions={<ResultActions result={result} sheetIndex={sheetIndex} />}
       panelBadge={isProvenMinimal && <FewestSheetsBadge />}
     >
       <ResultSheets
         content={content}
         cuttingRun={cuttingRun}
         unit={project.unit}
+        sheetIndex={sheetIndex}
+        initialTarget={linkedInstance ?? null}
+        onSelectSheet={setSheetIndex}
       />
     </DiagramScreenBody>
   );

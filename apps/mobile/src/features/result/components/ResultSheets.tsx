@@ -2,7 +2,10 @@ import type { DiagramTarget } from "@sheetwright/core/diagram/findTarget";
 import type { RunContent } from "@sheetwright/core/records/runContent";
 import { formatSheetName } from "@sheetwright/core/runs/formatFigures";
 import { countSheetParts } from "@sheetwright/core/runs/partCounts";
-import { resolveLayouts } from "@sheetwright/core/runs/resolveLayouts";
+import {
+  findLayoutIndex,
+  resolveLayouts,
+} from "@sheetwright/core/runs/resolveLayouts";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { type ReactElement, useMemo, useState } from "react";
@@ -11,7 +14,6 @@ import { BottomSheet } from "@/components/BottomSheet";
 import { SheetTabs } from "@/features/diagram/components/SheetTabs";
 import { SheetView } from "@/features/diagram/components/SheetView";
 import { ZoomableDiagram } from "@/features/diagram/components/ZoomableDiagram";
-import { useLinkedInstance } from "@/features/labels/hooks/useLinkedInstance";
 import { LayoutOffcuts } from "@/features/remnants/components/LayoutOffcuts";
 import { playHaptic } from "@/lib/haptics";
 import { PartCountList } from "./PartCountList";
@@ -23,23 +25,20 @@ export function ResultSheets({
   content,
   cuttingRun,
   unit,
+  sheetIndex,
+  initialTarget,
+  onSelectSheet,
 }: {
   content: RunContent;
   cuttingRun: CuttingRun | undefined;
   unit: LengthUnit;
+  sheetIndex: number;
+  initialTarget: DiagramTarget | null;
+  onSelectSheet: (sheetIndex: number) => void;
 }): ReactElement | null {
   const layouts = useMemo(() => resolveLayouts(content), [content]);
-  const linkedInstance = useLinkedInstance(content);
-  const initialSheetIndex = linkedInstance?.sheetIndex ?? 0;
-  const [layoutIndex, setLayoutIndex] = useState(() =>
-    layouts.findIndex(
-      ({ firstSheetIndex, count }) =>
-        initialSheetIndex < firstSheetIndex + count,
-    ),
-  );
-  const [target, setTarget] = useState<DiagramTarget | null>(
-    linkedInstance ?? null,
-  );
+  const layoutIndex = findLayoutIndex(layouts, sheetIndex);
+  const [target, setTarget] = useState(initialTarget);
   const [isPartListOpen, setIsPartListOpen] = useState(false);
   const [isOffcutListOpen, setIsOffcutListOpen] = useState(false);
   const layout = layouts.at(layoutIndex);
@@ -55,7 +54,7 @@ export function ResultSheets({
       <SheetTabs
         layouts={layouts}
         selectedIndex={layoutIndex}
-        onSelect={setLayoutIndex}
+        onSelect={(index) => onSelectSheet(layouts[index].firstSheetIndex)}
       />
       <SheetView
         sheetBounds={layout.stock.bounds}

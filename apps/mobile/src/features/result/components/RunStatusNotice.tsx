@@ -6,7 +6,7 @@ import type { ComponentProps, ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import type { RunResult } from "../runResult";
 
-/** How a search ended no longer matters once its run is out of date. */
+/** How a search ended no longer matters once its run is out of date or edited. */
 function getNoticeProps({
   run,
   isOutOfDate,
@@ -22,6 +22,9 @@ function getNoticeProps({
         onPress: onRecalculate,
       },
     };
+  }
+  if (run.kind === "edited") {
+    return { icon: PencilSimpleIcon, title: "Edited by hand" };
   }
   if (run.stopReason === "timeout") {
     return {

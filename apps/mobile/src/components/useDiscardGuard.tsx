@@ -1,0 +1,48 @@
+import { useNavigation } from "expo-router";
+import {
+  type NavigationAction,
+  usePreventRemove,
+} from "expo-router/react-navigation";
+import { type ReactElement, useRef, useState } from "react";
+import { runUserAction } from "@/lib/runUserAction";
+import { DiscardChangesDialog } from "./DiscardChangesDialog";
+
+interface DiscardGuard {
+  discardDialog: ReactElement | null;
+  isSaving: boolean;
+  /** Runs `action`, which saves and leaves the screen, without the dialog. It can be repeated only after a failure. */
+  submitChanges: (action: () => Promise<unknown>) => Promise<void>;
+}
+
+/** Asks before any navigation, Android's back action included, removes a screen that `hasChanges`. */
+export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
+  const navigation = useNavigation();
+  // A ref, because a second tap can arrive before the button renders as disabled.
+  const isSubmitted = useRef(false);
+  const [isSaving, setIsSaving] = useState(false);
+  const [pendingAction, setPendingAction] = useState<NavigationAction | null>(
+    null,
+  );
+
+  usePreventRemove(hasChanges, ({ data }) => {
+    if (isSubmitted.current) navigation.dispatch(data.action);
+    else setPendingAction(data.action);
+  });
+
+  async function submitChanges(action: () => Promise<unknown>): Promise<void> {
+    if (isSubmitted.current) return;
+    isSubmitted.current = true;
+    setIsSaving(true);
+    isSubmitted.current = await runUserAction(action);
+    setIsSaving(false);
+  }
+
+  const discardDialog = pendingAction && (
+    <DiscardChangesDialog
+      visible
+      onClose={() => setPendingAction(null)}
+      onDiscard={() => navigation.dispatch(pendingAction)}
+    />
+  );
+  return { discardDialog, isSaving, submitChanges };
+}

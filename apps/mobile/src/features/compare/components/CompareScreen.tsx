@@ -1,0 +1,122 @@
+import { describeRanking } from "@sheetwright/core/compare/describeRanking";
+import { createMetrics } from "@sheetwright/core/compare/metrics";
+import { rankRuns } from "@sheetwright/core/compare/rankRuns";
+import type { Run } from "@sheetwright/core/records/run";
+import { sortRuns } from "@sheetwright/core/runs/findLatestRun";
+import { Redirect, router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { BackButton } from "@/components/BackButton";
+import { Banner } from "@/components/Banner";
+import { BottomActionBar } from "@/components/BottomActionBar";
+import { Button } from "@/components/Button";
+import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
+import { Screen } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { ScreenScrollView } from "@/components/ScreenScrollView";
+import { getResultRoute } from "@/features/projects/projectRoutes";
+import { playHaptic } from "@/lib/haptics";
+import { useCurrency } from "@/records/useCurrency";
+import {
+  type ProjectDetails,
+  useProjectDetails,
+} from "@/records/useProjectDetails";
+import {
+  type CompareOptions,
+  CompareOptionsButton,
+} from "./CompareOptionsButton";
+import { RunTable } from "./RunTable";
+
+const DEFAULT_OPTIONS: CompareOptions = {
+  isBestFirst: false,
+  requiresSameInputs: false,
+};
+
+function RunComparison({
+  details: { project, runs },
+  sourceRun,
+}: {
+  details: ProjectDetails;
+  sourceRun: Run;
+}): ReactElement {
+  const metrics = createMetrics(project.unit, useCurrency());
+  const [options, setOptions] = useState(DEFAULT_OPTIONS);
+  const [selectedRunId, setSelectedRunId] = useState<string | null>(null);
+
+  const comparedRuns = sortRuns(runs).filter(
+    (run) =>
+      !options.requiresSameInputs || run.inputsHash === sourceRun.inputsHash,
+  );
+  const ranking = rankRuns(comparedRuns, metrics);
+  const defaultRun = ranking.bestRuns.includes(sourceRun)
+    ? sourceRun
+    : (ranking.bestRuns.at(0) ?? sourceRun);
+  const selectedRun =
+    comparedRuns.find(({ id }) => id === selectedRunId) ?? defaultRun;
+
+  function selectRun({ id }: Run): void {
+    playHaptic("selection");
+    setSelectedRunId(id);
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Compare runs"
+        subtitle={project.name}
+        left={
+          <BackButton fallbackHref={getResultRoute(project.id, sourceRun.id)} />
+        }
+        right={
+          runs.length > 1 && (
+            <CompareOptionsButton
+              options={options}
+              sourceRunNumber={sourceRun.number}
+              onChange={setOptions}
+            />
+          )
+        }
+      />
+      <ScreenScrollView contentClassName="gap-3">
+        <Banner {...describeRanking(ranking, metrics)} />
+        <RunTable
+          // A scroll position belongs to one list of columns.
+          key={JSON.stringify(options)}
+          projectId={project.id}
+          runs={options.isBestFirst ? ranking.runs : comparedRuns}
+          metrics={metrics}
+          ranking={ranking}
+          initialIndex={
+            options.isBestFirst ? 0 : comparedRuns.indexOf(sourceRun)
+          }
+          selectedRun={selectedRun}
+          onSelect={selectRun}
+        />
+      </ScreenScrollView>
+      <BottomActionBar>
+        <Button
+          label={`Open run ${selectedRun.number}`}
+          onPress={() =>
+            router.dismissTo(getResultRoute(project.id, selectedRun.id))
+          }
+        />
+      </BottomActionBar>
+    </Screen>
+  );
+}
+
+/** Compares all runs of a project. `runId` is the run whose Result opened the screen. */
+export function CompareScreen({
+  projectId,
+  runId,
+}: {
+  projectId: string;
+  runId: string;
+}): ReactElement {
+  const query = useProjectDetails(projectId);
+  if (!query.data) return <ProjectFallbackScreen query={query} />;
+
+  const sourceRun = query.data.runs.find(({ id }) => id === runId);
+  // Result explains a run that is missing.
+  if (!sourceRun) return <Redirect href={getResultRoute(projectId, runId)} />;
+  return <RunComparison details={query.data} sourceRun={sourceRun} />;
+}

@@ -1,0 +1,57 @@
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+/** Rows have fixed heights, so that the labels stay level with the columns that scroll beside them. */
+export const MAX_TEXT_SCALE = 1.5;
+
+const MAX_CONTENT_WIDTH = 640;
+/** The screen's gutters, the card's borders and its right padding. */
+const HORIZONTAL_INSET = 38;
+const LABEL_WIDTH = 76;
+const MIN_COLUMN_WIDTH = 86;
+/** The part of a further column that shows, as the cue to scroll. */
+const PEEK_WIDTH = 18;
+const HEADING_HEIGHT = 54;
+const LAYOUT_HEIGHT = 164;
+const FIGURE_HEIGHT = 56;
+const STATUS_HEIGHT = 62;
+
+export interface TableLayout {
+  labelWidth: number;
+  columnWidth: number;
+  visibleColumnCount: number;
+  headingHeight: number;
+  layoutHeight: number;
+  figureHeight: number;
+  statusHeight: number;
+}
+
+export function useTableLayout(runCount: number): TableLayout {
+  const { width, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const textScale = Math.min(Math.max(fontScale, 1), MAX_TEXT_SCALE);
+  const labelWidth = LABEL_WIDTH * textScale;
+  const listWidth =
+    Math.min(width - insets.left - insets.right, MAX_CONTENT_WIDTH) -
+    HORIZONTAL_INSET -
+    labelWidth;
+  const minColumnWidth = MIN_COLUMN_WIDTH * textScale;
+  const visibleColumnCount = Math.max(
+    1,
+    Math.min(runCount, Math.floor(listWidth / minColumnWidth)),
+  );
+  const peekWidth = runCount > visibleColumnCount ? PEEK_WIDTH : 0;
+
+  return {
+    labelWidth,
+    columnWidth: Math.max(
+      minColumnWidth,
+      (listWidth - peekWidth) / visibleColumnCount,
+    ),
+    visibleColumnCount,
+    headingHeight: HEADING_HEIGHT * textScale,
+    layoutHeight: LAYOUT_HEIGHT,
+    figureHeight: FIGURE_HEIGHT * textScale,
+    statusHeight: STATUS_HEIGHT * textScale,
+  };
+}

@@ -1,0 +1,25 @@
+import { convertSheetToLayout } from "@sheetwright/core/layoutEditing/draftSheet";
+import { type ReactElement, useMemo } from "react";
+import { SheetTabs } from "@/features/diagram/components/SheetTabs";
+import type { LayoutEditor } from "../hooks/useLayoutEditor";
+
+/** One tab for each physical sheet. */
+export function DraftSheetTabs({
+  editor: { draft, dispatch },
+}: {
+  editor: LayoutEditor;
+}): ReactElement | null {
+  const layouts = useMemo(
+    () => draft.sheets.map(convertSheetToLayout),
+    [draft.sheets],
+  );
+  if (layouts.length === 1) return null;
+
+  return (
+    <SheetTabs
+      layouts={layouts}
+      selectedIndex={draft.sheetIndex}
+      onSelect={(sheetIndex) => dispatch({ type: "showSheet", sheetIndex })}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useHasSidePanel } from "@/features/diagram/hooks/useHasSidePanel";
+
+/** Three lines of text. The height is fixed, so that the sheet does not move under the finger when the notice changes. */
+const NOTICE_HEIGHT = 62;
+/** In a narrower window a notice needs a fourth line. */
+const THREE_LINE_MIN_WIDTH = 375;
+const LINE_HEIGHT = 18;
+const MAX_FONT_SCALE = 2;
+
+interface EditorBodyProps {
+  tabs: ReactNode;
+  notice: ReactNode;
+  toolbar: ReactNode;
+  /** The diagram. */
+  children: ReactNode;
+}
+
+/** Puts the controls above and below the diagram, or beside it on a phone in landscape. */
+export function EditorBody({
+  tabs,
+  notice,
+  toolbar,
+  children,
+}: EditorBodyProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasSidePanel = useHasSidePanel();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, 12);
+  const noticeHeight =
+    (NOTICE_HEIGHT + (width < THREE_LINE_MIN_WIDTH ? LINE_HEIGHT : 0)) *
+    Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+
+  return (
+    <View
+      className={hasSidePanel ? "flex-1 flex-row" : "flex-1 flex-col"}
+      style={{ paddingBottom }}
+    >
+      {!hasSidePanel && tabs}
+      {children}
+      <View
+        className={
+          hasSidePanel
+            ? "w-[316px] gap-2.5"
+            : "w-full max-w-[640px] gap-2.5 self-center pt-2.5"
+        }
+      >
+        {hasSidePanel && tabs}
+        <View style={hasSidePanel ? { flex: 1 } : { height: noticeHeight }}>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerClassName="grow justify-end px-4"
+          >
+            {notice}
+          </ScrollView>
+        </View>
+        <View className="px-4">{toolbar}</View>
+      </View>
+    </View>
+  );
+}

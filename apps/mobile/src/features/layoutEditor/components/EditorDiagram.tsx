@@ -1,0 +1,112 @@
+import type { DiagramView } from "@sheetwright/core/diagram/scene";
+import { applyZoom, type Zoom } from "@sheetwright/core/diagram/transform";
+import {
+  convertSheetToLayout,
+  removeGroups,
+} from "@sheetwright/core/layoutEditing/draftSheet";
+import { drawEditorMarks } from "@sheetwright/core/layoutEditing/drawEditorMarks";
+import { type ReactElement, useMemo } from "react";
+import { View } from "react-native";
+import { Gesture } from "react-native-gesture-handler";
+import { Drawing } from "@/components/Drawing";
+import { StaticDiagram } from "@/features/diagram/components/StaticDiagram";
+import { ZoomViewport } from "@/features/diagram/components/ZoomViewport";
+import { useZoom } from "@/features/diagram/hooks/useZoom";
+import type { Size } from "@/features/diagram/zoom";
+import { useThemeColors } from "@/lib/theme";
+import { useDragGesture } from "../hooks/useDragGesture";
+import type { LayoutEditor } from "../hooks/useLayoutEditor";
+import { usePressGestures } from "../hooks/usePressGestures";
+import { DraggedGroup } from "./DraggedGroup";
+
+interface EditorDiagramProps {
+  editor: LayoutEditor;
+  size: Size;
+  isSnapEnabled: boolean;
+  /** Replaces a screen reader's double tap, which would rotate the part at the center. */
+  onActivate: () => void;
+}
+
+/** Three layers: the diagram, which a drag leaves untouched, the editor's marks and the dragged group. */
+export function EditorDiagram({
+  editor,
+  size,
+  isSnapEnabled,
+  onActivate,
+}: EditorDiagramProps): ReactElement {
+  const { sheet, unit, feedback, draftProblems } = editor;
+  const { sheetIndex, selectedGroup } = editor.draft;
+  const palette = useThemeColors();
+  const controls = useZoom(sheet.stock.bounds, size);
+  const drag = useDragGesture(editor, controls, isSnapEnabled);
+  const { tap, longPress } = usePressGestures(editor, controls);
+  const gesture = Gesture.Race(
+    Gesture.Simultaneous(controls.pinch, controls.pan.minPointers(2)),
+    // A finger that rests before it moves still drags.
+    Gesture.Simultaneous(drag.gesture, longPress),
+    tap,
+  );
+
+  const detachedGroups = useMemo(() => {
+    const problems = draftProblems.filter(
+      (problem) => problem.sheetIndex === sheetIndex,
+    );
+    return sheet.groups.filter((group) =>
+      problems.some((problem) => problem.group === group),
+    );
+  }, [sheet, sheetIndex, draftProblems]);
+  const layout = useMemo(
+    () => convertSheetToLayout(removeGroups(sheet, detachedGroups), sheetIndex),
+    [sheet, sheetIndex, detachedGroups],
+  );
+  const marks = { ...feedback, detachedGroups, selectedGroup };
+
+  function getView(zoom: Zoom): DiagramView {
+    const viewport = { x: 0, y: 0, w: size.width, h: size.height };
+    return {
+      layout,
+      viewport,
+      palette,
+      transform: applyZoom(controls.fitTransform, zoom),
+    };
+  }
+
+  return (
+    <ZoomViewport
+      controls={controls}
+      gesture={gesture}
+      aria-label={`Editable layout of sheet ${sheetIndex + 1}`}
+      accessibilityHint="Opens the list of parts to move"
+      accessibilityActions={[{ name: "activate" }]}
+      onAccessibilityAction={onActivate}
+      onAccessibilityTap={onActivate}
+      renderDrawing={(zoom, labels) => (
+        <>
+          <StaticDiagram
+            layout={layout}
+            unit={unit}
+            hasRulers
+            zoom={zoom}
+            labels={labels}
+            {...size}
+          />
+          <View className="absolute inset-0">
+            <Drawing
+              primitives={drawEditorMarks(getView(zoom), marks, unit)}
+              {...size}
+            />
+          </View>
+        </>
+      )}
+    >
+      {feedback.drag && (
+        <DraggedGroup
+          group={feedback.drag.origin}
+          sheetView={getView(controls.settledZoom)}
+          unit={unit}
+          liveFrame={drag.liveFrame}
+        />
+      )}
+    </ZoomViewport>
+  );
+}

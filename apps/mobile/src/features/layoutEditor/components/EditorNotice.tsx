@@ -1,0 +1,46 @@
+import { isSawingProblem } from "@sheetwright/core/layoutEditing/findProblems";
+import { type ReactElement, useEffect } from "react";
+import { AccessibilityInfo, Platform } from "react-native";
+import { Banner } from "@/components/Banner";
+import { playHaptic } from "@/lib/haptics";
+import { getEditorNotice } from "../editorNotice";
+import type { LayoutEditor } from "../hooks/useLayoutEditor";
+
+interface EditorNoticeProps {
+  editor: LayoutEditor;
+  onShowSawingOptions: () => void;
+}
+
+/** Shows the editor's state, speaks it and plays the warning haptic when a problem starts. */
+export function EditorNotice({
+  editor,
+  onShowSawingOptions,
+}: EditorNoticeProps): ReactElement {
+  const { mode, feedback, draftProblems } = editor;
+  const notice = getEditorNotice(editor);
+  const hasProblem = feedback.problems.length > 0;
+  const canSaveAsNested =
+    hasProblem && mode.kind === "idle" && draftProblems.every(isSawingProblem);
+
+  useEffect(() => {
+    if (hasProblem) playHaptic("warning");
+  }, [hasProblem]);
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === "ios")
+      AccessibilityInfo.announceForAccessibility(notice.title);
+  }, [notice.title]);
+
+  return (
+    <Banner
+      {...notice}
+      action={
+        canSaveAsNested
+          ? { label: "Fix", onPress: onShowSawingOptions }
+          : notice.action
+      }
+      className="min-h-[60px] justify-center py-1"
+    />
+  );
+}

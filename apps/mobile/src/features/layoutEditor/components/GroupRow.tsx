@@ -1,0 +1,34 @@
+import type { PlacementGroup } from "@sheetwright/core/layoutEditing/placementGroup";
+import {
+  formatLengthValue,
+  formatSize,
+} from "@sheetwright/core/units/formatLength";
+import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import type { ReactElement } from "react";
+import { ListRow } from "@/components/ListRow";
+import { PartGlyph } from "@/features/editor/components/parts/PartGlyph";
+
+interface GroupRowProps {
+  group: PlacementGroup;
+  unit: LengthUnit;
+  onPress: () => void;
+}
+
+export function GroupRow({
+  group,
+  unit,
+  onPress,
+}: GroupRowProps): ReactElement {
+  const [{ part }] = group.placedParts;
+  const { x, y, w, h } = group.bounds;
+
+  return (
+    <ListRow
+      leading={<PartGlyph part={part} />}
+      title={part.name ? `${part.code} · ${part.name}` : `Part ${part.code}`}
+      subtitle={`${formatSize(w, h, unit)} at ${formatLengthValue(x, unit)} along, ${formatLengthValue(y, unit)} across`}
+      chevron
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,108 @@
+import { formatInteger } from "@sheetwright/core/units/formatQuantities";
+import { router, Stack } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { Button } from "@/components/Button";
+import { Screen } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import { getResultRoute } from "@/features/projects/projectRoutes";
+import type { LoadedRun } from "@/features/result/components/RunLoader";
+import { useLayoutEditor } from "../hooks/useLayoutEditor";
+import { useSaveLayout } from "../hooks/useSaveLayout";
+import { DraftSheetTabs } from "./DraftSheetTabs";
+import { DrawingSurface } from "./DrawingSurface";
+import { EditorBody } from "./EditorBody";
+import { EditorDiagram } from "./EditorDiagram";
+import { EditorNotice } from "./EditorNotice";
+import { EditorToolbar } from "./EditorToolbar";
+import { MoveSheet } from "./MoveSheet";
+import { SawingOptionsSheet } from "./SawingOptionsSheet";
+
+/** The back swipe of iOS would compete with a drag to the right. */
+const SCREEN_OPTIONS = { gestureEnabled: false };
+
+export function LayoutEditorScreen(loadedRun: LoadedRun): ReactElement {
+  const { project, run, content, initialSheetIndex } = loadedRun;
+  const editor = useLayoutEditor(content, project.unit, initialSheetIndex ?? 0);
+  const { draft, mode, draftProblems, hasChanges } = editor;
+  const { isSaving, discardDialog, saveLayout, saveAsNested } = useSaveLayout(
+    loadedRun,
+    draft.sheets,
+    hasChanges,
+  );
+  const [isSnapEnabled, setIsSnapEnabled] = useState(true);
+  const [overlay, setOverlay] = useState<"move" | "sawingOptions" | null>(null);
+  const canSave =
+    hasChanges && draftProblems.length === 0 && mode.kind !== "dragging";
+
+  return (
+    <Screen>
+      <Stack.Screen options={SCREEN_OPTIONS} />
+      <ScreenHeader
+        title="Edit layout"
+        subtitle={`Sheet ${formatInteger(draft.sheetIndex + 1)} of ${formatInteger(draft.sheets.length)}`}
+        left={
+          <Touchable
+            className="min-h-11 justify-center px-2 active:opacity-60"
+            onPress={() => router.dismissTo(getResultRoute(project.id, run.id))}
+          >
+            <Text weight="medium">Cancel</Text>
+          </Touchable>
+        }
+        right={
+          <Button
+            label="Save"
+            size="compact"
+            className="mr-2 px-4"
+            disabled={!canSave}
+            loading={isSaving}
+            onPress={saveLayout}
+          />
+        }
+        fade={false}
+      />
+      <EditorBody
+        tabs={<DraftSheetTabs editor={editor} />}
+        notice={
+          <EditorNotice
+            editor={editor}
+            onShowSawingOptions={() => setOverlay("sawingOptions")}
+          />
+        }
+        toolbar={
+          <EditorToolbar
+            editor={editor}
+            isSnapEnabled={isSnapEnabled}
+            onToggleSnap={() => setIsSnapEnabled(!isSnapEnabled)}
+            onMove={() => setOverlay("move")}
+          />
+        }
+      >
+        <DrawingSurface>
+          {(size) => (
+            <EditorDiagram
+              // A zoom belongs to one sheet at one size.
+              key={`${draft.sheetIndex} ${size.width} ${size.height}`}
+              editor={editor}
+              size={size}
+              isSnapEnabled={isSnapEnabled}
+              onActivate={() => setOverlay("move")}
+            />
+          )}
+        </DrawingSurface>
+      </EditorBody>
+      {overlay === "move" && (
+        <MoveSheet editor={editor} onClose={() => setOverlay(null)} />
+      )}
+      {overlay === "sawingOptions" && (
+        <SawingOptionsSheet
+          editor={editor}
+          onSaveAsNested={saveAsNested}
+          onClose={() => setOverlay(null)}
+        />
+      )}
+      {discardDialog}
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import type { DraftSheet } from "@sheetwright/core/layoutEditing/draftSheet";
+import { saveEditedRun } from "@sheetwright/core/layoutEditing/saveEditedRun";
+import type { RecordStore } from "@sheetwright/core/records/recordStore";
+import type { CutType } from "@sheetwright/solver/model/job";
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { useDiscardGuard } from "@/components/useDiscardGuard";
+import { useRequireFeature } from "@/features/plans/hooks/useFeature";
+import { getResultRoute } from "@/features/projects/projectRoutes";
+import type { LoadedRun } from "@/features/result/components/RunLoader";
+import { playHaptic } from "@/lib/haptics";
+import { useRecordStore } from "@/records/recordStoreContext";
+
+interface LayoutSaving {
+  isSaving: boolean;
+  discardDialog: ReactElement | null;
+  saveLayout: () => void;
+  /** Opens Plans first when the plan lacks nested cutting. */
+  saveAsNested: () => void;
+}
+
+/** Saving opens the edited run's Result. Leaving with unsaved changes asks first. */
+export function useSaveLayout(
+  { project, run, content }: LoadedRun,
+  sheets: readonly DraftSheet[],
+  hasChanges: boolean,
+): LayoutSaving {
+  const currentStore = useRecordStore();
+  const requireFeature = useRequireFeature();
+  const { discardDialog, isSaving, submitChanges } =
+    useDiscardGuard(hasChanges);
+  // A retry overwrites what a failed save has written.
+  const [id] = useState(() => currentStore.createId());
+
+  function saveSheets(store: RecordStore, cutType: CutType): Promise<void> {
+    return submitChanges(async () => {
+      await saveEditedRun(store, {
+        id,
+        projectId: project.id,
+        parentRun: run,
+        parentContent: content,
+        sheets,
+        cutType,
+      });
+      playHaptic("success");
+      router.dismissTo(getResultRoute(project.id, id));
+    });
+  }
+
+  return {
+    isSaving,
+    discardDialog,
+    saveLayout: () => saveSheets(currentStore, run.cutType),
+    saveAsNested: () =>
+      requireFeature("nested", (store) => saveSheets(store, "nested")),
+  };
+}
