@@ -19,13 +19,12 @@ import { useController, useForm } from "react-hook-form";
 import { View } from "react-native";
 import { DimensionFieldRow } from "@/components/DimensionFieldRow";
 import { KeypadSheet } from "@/components/KeypadSheet";
-import { SelectField } from "@/components/SelectField";
 import { showToast } from "@/components/showToast";
 import { TextField } from "@/components/TextField";
 import { useDimensionKeypad } from "@/components/useDimensionKeypad";
 import { deleteWithUndo } from "@/features/editor/actions/deleteWithUndo";
 import { RecordActions } from "@/features/editor/components/RecordActions";
-import { GRAIN_OPTIONS } from "@/features/editor/components/sheets/grainOptions";
+import { MaterialGrainRow } from "@/features/editor/components/sheets/MaterialGrainRow";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
 import type { KnownMaterial } from "../hooks/useKnownMaterials";
@@ -119,24 +118,12 @@ export function RemnantForm({
         unit={unit}
         onSelect={selectMaterial}
       />
-      <View className="flex-row gap-2">
-        <TextField
-          label="Material"
-          placeholder="As on your sheets"
-          value={material.field.value}
-          onChangeText={material.field.onChange}
-          error={material.fieldState.error?.message}
-          className="flex-1"
-          {...keypad.textFieldProps}
-        />
-        <SelectField
-          label="Grain"
-          options={GRAIN_OPTIONS}
-          value={grain.field.value}
-          onChange={grain.field.onChange}
-          className="w-[130px]"
-        />
-      </View>
+      <MaterialGrainRow
+        material={material}
+        grain={grain}
+        placeholder="As on your sheets"
+        {...keypad.textFieldProps}
+      />
       <DimensionFieldRow
         keypad={keypad}
         names={["lengthMm", "widthMm", "thicknessMm"]}

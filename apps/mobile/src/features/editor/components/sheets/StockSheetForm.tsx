@@ -10,16 +10,13 @@ import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import type { ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
-import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { DimensionFieldRow } from "@/components/DimensionFieldRow";
 import { KeypadSheet } from "@/components/KeypadSheet";
-import { SelectField } from "@/components/SelectField";
-import { TextField } from "@/components/TextField";
 import { useDimensionKeypad } from "@/components/useDimensionKeypad";
 import { useCurrency } from "@/records/useCurrency";
 import { RecordActions } from "../RecordActions";
-import { GRAIN_OPTIONS } from "./grainOptions";
+import { MaterialGrainRow } from "./MaterialGrainRow";
 
 const ADD_LABELS = {
   submitLabel: "Add",
@@ -101,24 +98,12 @@ export function StockSheetForm({
       hasUnsavedChanges={form.formState.isDirty}
       onClose={onClose}
     >
-      <View className="flex-row gap-2">
-        <TextField
-          label="Material"
-          placeholder="Such as Birch ply"
-          value={material.field.value}
-          onChangeText={material.field.onChange}
-          error={material.fieldState.error?.message}
-          className="flex-1"
-          {...keypad.textFieldProps}
-        />
-        <SelectField
-          label="Grain"
-          options={GRAIN_OPTIONS}
-          value={grain.field.value}
-          onChange={grain.field.onChange}
-          className="w-[130px]"
-        />
-      </View>
+      <MaterialGrainRow
+        material={material}
+        grain={grain}
+        placeholder="Such as Birch ply"
+        {...keypad.textFieldProps}
+      />
       <DimensionFieldRow
         keypad={keypad}
         names={["lengthMm", "widthMm", "thicknessMm"]}
