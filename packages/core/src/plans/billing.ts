@@ -8,7 +8,7 @@ export interface StoreProduct {
   currency: string;
 }
 
-export type PurchaseResult =
+type PurchaseResult =
   | { status: "purchased"; receipt: string }
   /** The store completes or drops the payment later. Once completed, `getEntitlement` lists its receipt. */
   | { status: "pending" }
