@@ -31,13 +31,29 @@ async function listMissingRunIds(
   return [...new Set(runIds)].filter((id) => !storedIds.has(id));
 }
 
+/** Screens name the authors of marks and remnants. Returns whether `page` has one outside `knownUserIds`. */
+function hasUnknownAuthor(page: FeedPage, knownUserIds: string[]): boolean {
+  return page.records.some(
+    ({ entityType, record: { createdBy } }) =>
+      (entityType === "cutMark" || entityType === "remnant") &&
+      createdBy !== null &&
+      !knownUserIds.includes(createdBy),
+  );
+}
+
 /** Returns the state that follows `feed` once `page` is stored, apart from its `missingRunIds`. */
 async function advanceFeedState(
   { id, api, session }: SyncContext,
   feed: FeedState,
   page: FeedPage,
 ): Promise<FeedState> {
-  const hasConflicts = listLiveIds(page, "syncConflict").length > 0;
+  const knownUserIds = [
+    session.getAccount().user.id,
+    ...Object.keys(feed.memberNames),
+  ];
+  const needsMemberNames =
+    listLiveIds(page, "syncConflict").length > 0 ||
+    hasUnknownAuthor(page, knownUserIds);
   const summary = session
     .getAccount()
     .workspaces.find((workspace) => workspace.id === id);
@@ -48,7 +64,7 @@ async function advanceFeedState(
     workspaceName: summary?.name ?? feed.workspaceName,
     memberNames: {
       ...feed.memberNames,
-      ...(hasConflicts && (await api.fetchMemberNames())),
+      ...(needsMemberNames && (await api.fetchMemberNames())),
     },
   };
 }
