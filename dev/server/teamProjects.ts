@@ -20,6 +20,7 @@ function createKitchen(): ProjectInputs {
     }),
     sheets: sheets.map((sheet) => createSheet({ ...sheet, qty: null })),
     parts: parts.map((part) => createPart(part)),
+    bands: [],
   };
 }
 
@@ -46,6 +47,7 @@ function createSingleMaterialProject(
     project: createProject({ name: projectName, marginPct: 25 }),
     sheets: [sheet],
     parts,
+    bands: [],
   };
 }
 

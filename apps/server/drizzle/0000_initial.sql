@@ -92,6 +92,22 @@ CREATE TABLE "invitations" (
 	CONSTRAINT "invitations_token_hash_unique" UNIQUE("token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "bands" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"created_by" uuid,
+	"field_authors" jsonb NOT NULL,
+	"name" text NOT NULL,
+	"thickness_mm" numeric NOT NULL,
+	"overhang_mm" numeric NOT NULL,
+	"price_per_m" numeric,
+	CONSTRAINT "bands_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "materials" (
 	"workspace_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -108,6 +124,7 @@ CREATE TABLE "materials" (
 	"kerf_mm" numeric NOT NULL,
 	"trim_mm" numeric NOT NULL,
 	"edge_trims_mm" jsonb,
+	"allowance_mm" numeric NOT NULL,
 	"grain" "grain" NOT NULL,
 	"price_per_sheet" numeric,
 	CONSTRAINT "materials_workspace_id_id_pk" PRIMARY KEY("workspace_id","id"),
@@ -161,6 +178,7 @@ CREATE TABLE "parts" (
 	"thickness_mm" numeric,
 	"length_mm" numeric NOT NULL,
 	"width_mm" numeric NOT NULL,
+	"is_cut_size" boolean NOT NULL,
 	"qty" integer NOT NULL,
 	"shape_id" smallint NOT NULL,
 	"shape_params" jsonb NOT NULL,
@@ -218,6 +236,7 @@ CREATE TABLE "stock_sheets" (
 	"kerf_mm" numeric NOT NULL,
 	"trim_mm" numeric NOT NULL,
 	"edge_trims_mm" jsonb,
+	"allowance_mm" numeric NOT NULL,
 	"grain" "grain" NOT NULL,
 	"price_per_sheet" numeric,
 	"qty" integer,
@@ -400,6 +419,8 @@ ALTER TABLE "run_progress" ADD CONSTRAINT "run_progress_created_by_users_id_fk" 
 ALTER TABLE "run_progress" ADD CONSTRAINT "run_progress_project_fk" FOREIGN KEY ("workspace_id","project_id") REFERENCES "public"."projects"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invited_by_users_id_fk" FOREIGN KEY ("invited_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bands" ADD CONSTRAINT "bands_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bands" ADD CONSTRAINT "bands_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "materials" ADD CONSTRAINT "materials_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "materials" ADD CONSTRAINT "materials_created_by_users_id_fk" FOREIGN KEY ("created_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -447,6 +468,8 @@ CREATE INDEX "run_progress_created_by_index" ON "run_progress" USING btree ("cre
 CREATE INDEX "run_progress_workspace_id_project_id_index" ON "run_progress" USING btree ("workspace_id","project_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invitations_workspace_id_email_index" ON "invitations" USING btree ("workspace_id","email");--> statement-breakpoint
 CREATE INDEX "invitations_invited_by_index" ON "invitations" USING btree ("invited_by");--> statement-breakpoint
+CREATE UNIQUE INDEX "bands_workspace_id_revision_index" ON "bands" USING btree ("workspace_id","revision");--> statement-breakpoint
+CREATE INDEX "bands_created_by_index" ON "bands" USING btree ("created_by");--> statement-breakpoint
 CREATE UNIQUE INDEX "materials_workspace_id_revision_index" ON "materials" USING btree ("workspace_id","revision");--> statement-breakpoint
 CREATE INDEX "materials_created_by_index" ON "materials" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint

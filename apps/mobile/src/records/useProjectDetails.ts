@@ -3,6 +3,7 @@ import {
   sortRecords,
 } from "@sheetwright/core/projects/projectInputs";
 import {
+  BANDS,
   getPartCollection,
   getRunCollection,
   getSheetCollection,
@@ -12,7 +13,7 @@ import type { Run } from "@sheetwright/core/records/run";
 import { findLatestRun } from "@sheetwright/core/runs/findLatestRun";
 import { hashInputs } from "@sheetwright/core/runs/hashInputs";
 import { useMemo } from "react";
-import { useRecords } from "@/records/useRecords";
+import { useAllRecords, useRecords } from "@/records/useRecords";
 import type { StorageQuery } from "@/records/useStorageQuery";
 
 export interface ProjectDetails extends ProjectInputs {
@@ -30,17 +31,20 @@ export function useProjectDetails(
   const sheets = useRecords(getSheetCollection(projectId));
   const parts = useRecords(getPartCollection(projectId));
   const runs = useRecords(getRunCollection(projectId));
+  const bands = useAllRecords(BANDS);
   const project =
     projects.data && (projects.data.find(({ id }) => id === projectId) ?? null);
 
   const data = useMemo(() => {
     if (project === null) return null;
-    if (!project || !sheets.data || !parts.data || !runs.data) return undefined;
+    if (!project || !sheets.data || !parts.data || !runs.data || !bands.data)
+      return undefined;
 
     const inputs = {
       project,
       sheets: sortRecords(sheets.data),
       parts: sortRecords(parts.data),
+      bands: bands.data,
     };
     return {
       ...inputs,
@@ -48,9 +52,9 @@ export function useProjectDetails(
       latestRun: findLatestRun(runs.data),
       inputsHash: hashInputs(inputs),
     };
-  }, [project, sheets.data, parts.data, runs.data]);
+  }, [project, sheets.data, parts.data, runs.data, bands.data]);
 
-  const failedQueries = [projects, sheets, parts, runs].filter(
+  const failedQueries = [projects, sheets, parts, runs, bands].filter(
     (query) => query.error,
   );
   function retry(): void {

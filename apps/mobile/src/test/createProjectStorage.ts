@@ -1,5 +1,7 @@
 import { buildProjectChanges } from "@sheetwright/core/projects/projectChanges";
 import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
+import { buildCreateChange } from "@sheetwright/core/records/changes";
+import { BANDS } from "@sheetwright/core/records/collections";
 import { saveRun, type UnsavedRun } from "@sheetwright/core/runs/saveRun";
 import { openRecordStore } from "@sheetwright/core/test/factories";
 import { createGuestStorage } from "./renderApp";
@@ -12,9 +14,10 @@ export async function createProjectStorage(
   const storage = await createGuestStorage();
   const store = await openRecordStore(storage);
   await store.commitChanges(
-    projects.flatMap((inputs) =>
-      buildProjectChanges(inputs.project.id, inputs, store.createId),
-    ),
+    projects.flatMap((inputs) => [
+      ...inputs.bands.map((band) => buildCreateChange(BANDS, band.id, band)),
+      ...buildProjectChanges(inputs.project.id, inputs, store.createId),
+    ]),
   );
   for (const run of runs) await saveRun(store, run);
   return storage;

@@ -21,6 +21,7 @@ export const RUN_UPLOAD_PATH = "/runs";
 export const PUSH_PATHS = {
   workspaceSettings: "/settings",
   material: "/materials",
+  band: "/materials",
   remnant: "/remnants",
   syncConflict: "/conflicts",
   project: "/projects",

@@ -9,6 +9,7 @@ import {
   getMaterialKey,
 } from "@sheetwright/solver/model/materialKey";
 import { listStock, type Stock } from "@sheetwright/solver/model/stock";
+import { createSizeResolver } from "../bands/partSizes";
 import { indexMaterials, pickMaterial } from "../editor/projectMaterials";
 import type { ProjectInputs } from "../projects/projectInputs";
 import { type Part, RECTANGLE_SHAPE_ID } from "../records/part";
@@ -16,6 +17,7 @@ import { validateShape } from "../shapes/validateShape";
 import type { LengthUnit } from "../units/lengthUnit";
 import { countMissingSheets } from "./countMissingSheets";
 import { type FitProblem, findFitProblem } from "./findFitProblem";
+import { findSizeProblem, type SizeProblem } from "./findSizeProblem";
 import { findTrimError } from "./findTrimError";
 
 interface MaterialProblem {
@@ -27,7 +29,8 @@ interface ShapeProblem {
   message: string;
 }
 
-export type PartProblem = MaterialProblem | FitProblem | ShapeProblem;
+export type PartProblem =
+  MaterialProblem | FitProblem | ShapeProblem | SizeProblem;
 
 /** The parts of one material. */
 export interface MaterialGroup {
@@ -72,24 +75,13 @@ function findShapeProblem(part: Part, unit: LengthUnit): ShapeProblem | null {
   return issue && { kind: "invalidShape", message: issue.message };
 }
 
-function indexProblems(
-  parts: Part[],
-  findProblem: (part: Part) => PartProblem | null,
-): Map<string, PartProblem> {
-  const problems = new Map<string, PartProblem>();
-  for (const part of parts) {
-    const problem = findProblem(part);
-    if (problem) problems.set(part.id, problem);
-  }
-  return problems;
-}
-
 function checkMaterialGroups(
-  { project, sheets, parts }: ProjectInputs,
+  { project, sheets, parts, bands }: ProjectInputs,
   usableStock: Stock[],
 ): MaterialGroup[] {
   const materials = indexMaterials(sheets);
   const matchMaterial = createMaterialMatcher(sheets);
+  const resolveSizes = createSizeResolver({ sheets, bands });
   const partsByKey = groupBy(parts, (part) => {
     const materialKeys = matchMaterial(part);
     return materialKeys.length === 1 ? materialKeys[0] : getMaterialKey(part);
@@ -99,25 +91,35 @@ function checkMaterialGroups(
     const stockList = usableStock.filter(
       (stock) => stock.materialKey === materialKey,
     );
+    const sizedParts = groupParts.map((part) => {
+      const sizes = resolveSizes(part);
+      return { part, sizes, cutPart: { ...part, ...sizes.cutSize } };
+    });
     // A project without sheets has that one problem, not one for each part.
     const materialProblem =
       sheets.length === 0
         ? null
         : findMaterialProblem(matchMaterial(groupParts[0]).length);
+    const partProblems = new Map<string, PartProblem>();
+    for (const { part, sizes, cutPart } of sizedParts) {
+      const problem =
+        materialProblem ??
+        findSizeProblem(part, sizes, bands) ??
+        findFitProblem(cutPart, stockList) ??
+        findShapeProblem(part, project.unit);
+      if (problem) partProblems.set(part.id, problem);
+    }
     return {
       materialKey,
       material: materials.get(materialKey) ?? pickMaterial(groupParts[0]),
       parts: groupParts,
       instanceCount: sumBy(groupParts, (part) => part.qty),
       materialProblem,
-      partProblems: indexProblems(
-        groupParts,
-        (part) =>
-          materialProblem ??
-          findFitProblem(part, stockList) ??
-          findShapeProblem(part, project.unit),
+      partProblems,
+      missingSheetCount: countMissingSheets(
+        sizedParts.map(({ cutPart }) => cutPart),
+        stockList,
       ),
-      missingSheetCount: countMissingSheets(groupParts, stockList),
     };
   });
 }

@@ -11,6 +11,8 @@ import type {
 export const PART_PROBLEM_LABELS: Record<PartProblem["kind"], string> = {
   doesNotFit: "Does not fit",
   invalidShape: "Impossible shape",
+  invalidCutSize: "Too small to cut",
+  missingBand: "Band not synced",
   unmatchedMaterial: "No sheet",
   ambiguousMaterial: "Needs a material",
 };
@@ -39,6 +41,13 @@ export function describeBlocker({ kind, count }: CalculationBlocker): {
       };
     case "invalidShape":
       return { title: formatCount(count, "impossible shape"), hint };
+    case "invalidCutSize":
+      return {
+        title: `${formatCount(count, "part is", "parts are")} too small`,
+        hint,
+      };
+    case "missingBand":
+      return { title: "Edge band not synced", hint: "Sync to calculate" };
     case "unmatchedMaterial":
       return {
         title: `${formatCount(count, "part has", "parts have")} no sheet`,

@@ -1,9 +1,9 @@
 import { groupBy } from "@sheetwright/solver/collections";
 import type { Rectangle } from "@sheetwright/solver/model/layout";
+import { buildCutOutline } from "../bands/cutOutline";
 import { getPartCodeIndex } from "../projects/partCode";
 import type { SnapshotPart } from "../records/runContent";
 import type { PlacedPart, ResolvedLayout } from "../runs/resolveLayouts";
-import { buildOutline } from "../shapes/buildOutline";
 import type { Outline } from "../shapes/outline";
 import { placeOutline } from "../shapes/placeOutline";
 import { getPartTint, type Palette, type PartTint } from "../theme/palette";
@@ -75,7 +75,7 @@ export function placeGroupOutline(
 ): Outline {
   const bounds = { ...boxes[0], x: 0, y: 0 };
   const { segments } = placeOutline(
-    buildOutline(part),
+    buildCutOutline(part),
     insetRectangle(bounds, inset),
     quarterTurnCount,
   );

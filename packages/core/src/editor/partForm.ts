@@ -1,5 +1,6 @@
 import type { MaterialSpec } from "@sheetwright/solver/model/job";
 import type { z } from "zod";
+import { LENGTH_RULES } from "../records/fields";
 import {
   NO_BAND_EDGES,
   type PartValues,
@@ -41,6 +42,7 @@ export function getNewPartFormValues({
     groupName: "",
     material,
     thicknessMm,
+    isCutSize: false,
     shapeId: RECTANGLE_SHAPE_ID,
     shapeParams: {},
     grainLocked: false,
@@ -76,7 +78,7 @@ function createSizeSchema(
   exactSize?: PartSize,
 ): z.ZodType<number, string> {
   return createLengthTextSchema(unit, exactSize?.[field]).pipe(
-    partValuesSchema.shape[field],
+    LENGTH_RULES[unit][field],
   );
 }
 

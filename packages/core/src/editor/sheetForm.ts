@@ -1,5 +1,6 @@
 import type { z } from "zod";
 import { findTrimError } from "../checks/findTrimError";
+import { LENGTH_RULES } from "../records/fields";
 import {
   type StockSheetValues,
   stockSheetValuesSchema,
@@ -21,6 +22,7 @@ type SheetNumberField =
   | "thicknessMm"
   | "kerfMm"
   | "trimMm"
+  | "allowanceMm"
   | "qty"
   | "pricePerSheet";
 export type SheetFormValues = Omit<SheetDraft, SheetNumberField> &
@@ -54,6 +56,7 @@ export function createSheetDraft(
     kerfMm,
     trimMm,
     edgeTrimsMm: null,
+    allowanceMm: 0,
     grain: "none",
     qty: null,
     pricePerSheet: null,
@@ -72,18 +75,19 @@ export function getSheetFormValues(
     kerfMm: formatLengthText(draft.kerfMm, unit),
     trimMm: formatLengthText(draft.trimMm, unit),
     edgeTrimsMm: draft.edgeTrimsMm,
+    allowanceMm: formatLengthText(draft.allowanceMm || null, unit),
     grain: draft.grain,
     qty: formatNumberText(draft.qty),
     pricePerSheet: formatNumberText(draft.pricePerSheet),
   };
 }
 
-/** Parses the form that was opened with `draft`. An empty kerf or trim means 0. */
+/** Parses the form that was opened with `draft`. An empty kerf, trim or allowance means 0. */
 export function createSheetFormSchema(
   draft: SheetDraft,
   unit: LengthUnit,
 ): z.ZodType<SheetDraft, SheetFormValues> {
-  const rules = stockSheetValuesSchema.shape;
+  const rules = { ...stockSheetValuesSchema.shape, ...LENGTH_RULES[unit] };
   return stockSheetValuesSchema
     .pick({ material: true, edgeTrimsMm: true, grain: true })
     .extend({
@@ -92,7 +96,7 @@ export function createSheetFormSchema(
       ),
       widthMm: createLengthTextSchema(unit, draft.widthMm).pipe(rules.widthMm),
       thicknessMm: createLengthTextSchema(unit, draft.thicknessMm).pipe(
-        rules.thicknessMm,
+        rules.thicknessMm.nullable(),
       ),
       kerfMm: createLengthTextSchema(unit, draft.kerfMm)
         .transform((kerfMm) => kerfMm ?? 0)
@@ -100,6 +104,9 @@ export function createSheetFormSchema(
       trimMm: createLengthTextSchema(unit, draft.trimMm)
         .transform((trimMm) => trimMm ?? 0)
         .pipe(rules.trimMm),
+      allowanceMm: createLengthTextSchema(unit, draft.allowanceMm)
+        .transform((allowanceMm) => allowanceMm ?? 0)
+        .pipe(rules.allowanceMm),
       qty: numberTextSchema.pipe(rules.qty),
       pricePerSheet: numberTextSchema.pipe(rules.pricePerSheet),
     })

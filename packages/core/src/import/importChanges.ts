@@ -91,6 +91,7 @@ export function buildImportValues(
       ...part,
       ...pickMaterial(targets.get(getMaterialKey(part))?.material ?? part),
       code: formatPartCode(firstCodeIndex + index),
+      isCutSize: part.sizeKind === "cut",
       shapeId: RECTANGLE_SHAPE_ID,
       shapeParams: {},
       bandEdges: getBandEdges(part.bandTexts),

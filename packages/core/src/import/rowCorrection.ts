@@ -5,6 +5,7 @@ import {
   formatNumberText,
   numberTextSchema,
 } from "../editor/fieldText";
+import { LENGTH_RULES } from "../records/fields";
 import { type PartValues, partValuesSchema } from "../records/part";
 import type { LengthUnit } from "../units/lengthUnit";
 import type { ImportRow } from "./parseRows";
@@ -35,7 +36,7 @@ export function createCorrectionFormSchema(
   { numbers }: ImportRow,
   unit: LengthUnit,
 ): z.ZodType<RowCorrection, CorrectionFormValues> {
-  const rules = partValuesSchema.shape;
+  const rules = { ...partValuesSchema.shape, ...LENGTH_RULES[unit] };
   return partValuesSchema.pick({ name: true }).extend({
     lengthMm: createLengthTextSchema(unit, numbers.length.value).pipe(
       rules.lengthMm,
@@ -45,7 +46,7 @@ export function createCorrectionFormSchema(
     ),
     qty: numberTextSchema.pipe(rules.qty),
     thicknessMm: createLengthTextSchema(unit, numbers.thickness.value).pipe(
-      rules.thicknessMm,
+      rules.thicknessMm.nullable(),
     ),
   });
 }

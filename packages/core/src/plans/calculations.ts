@@ -34,7 +34,8 @@ export function isChargedRun({ kind, inputsHash }: FieldValues): boolean {
 export function isSampleSnapshot(snapshot: RunSnapshot): boolean {
   const { project, sheets, parts } = SAMPLE_KITCHEN;
   return (
-    serializeInputs(snapshot) === serializeInputs({ ...project, sheets, parts })
+    serializeInputs(snapshot) ===
+    serializeInputs({ ...project, sheets, parts, bands: [] })
   );
 }
 

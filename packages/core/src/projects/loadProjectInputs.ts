@@ -1,4 +1,8 @@
-import { getPartCollection, getSheetCollection } from "../records/collections";
+import {
+  BANDS,
+  getPartCollection,
+  getSheetCollection,
+} from "../records/collections";
 import type { Project } from "../records/project";
 import { isLiveRecord } from "../records/recordMetadata";
 import type { RecordStore } from "../records/recordStore";
@@ -14,5 +18,6 @@ export async function loadProjectInputs(
     project,
     sheets: sortRecords(sheets.filter(isLiveRecord)),
     parts: sortRecords(parts.filter(isLiveRecord)),
+    bands: await store.loadRecords(BANDS),
   };
 }

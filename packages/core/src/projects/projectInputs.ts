@@ -1,3 +1,4 @@
+import type { Band } from "../records/band";
 import type { Part, PartValues } from "../records/part";
 import type { Project, ProjectValues } from "../records/project";
 import type { StockSheet, StockSheetValues } from "../records/stockSheet";
@@ -7,9 +8,11 @@ export interface ProjectInputs {
   project: Project;
   sheets: StockSheet[];
   parts: Part[];
+  /** The workspace's band library, deleted bands included. */
+  bands: readonly Band[];
 }
 
-/** `ProjectInputs` without record metadata: enough to create or to hash a project. */
+/** A project's own records without their metadata: enough to create it. */
 export interface ProjectInputValues {
   project: ProjectValues;
   sheets: StockSheetValues[];

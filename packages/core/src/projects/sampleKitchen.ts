@@ -20,6 +20,7 @@ const FULL_SHEET = {
   kerfMm: 3,
   trimMm: 10,
   edgeTrimsMm: null,
+  allowanceMm: 0,
   deletedAt: null,
 };
 
@@ -88,6 +89,7 @@ function buildPart(
     groupName: "",
     lengthMm,
     widthMm,
+    isCutSize: false,
     qty,
     shapeId: RECTANGLE_SHAPE_ID,
     shapeParams: {},
@@ -113,4 +115,7 @@ export const SAMPLE_KITCHEN: ProjectInputValues = {
 };
 
 /** The `inputsHash` of the unedited sample, the only inputs whose calculation uses no quota. */
-export const SAMPLE_KITCHEN_INPUTS_HASH = hashInputs(SAMPLE_KITCHEN);
+export const SAMPLE_KITCHEN_INPUTS_HASH = hashInputs({
+  ...SAMPLE_KITCHEN,
+  bands: [],
+});

@@ -26,12 +26,15 @@ export function getFieldGroup(fieldName: string): string[] {
   );
 }
 
+/** Skips a name that `values` lacks: a band has a `thicknessMm` without the coupled `material`. */
 export function pickFields(
   values: FieldValues,
   fieldNames: string[],
 ): FieldValues {
   return Object.fromEntries(
-    fieldNames.map((fieldName) => [fieldName, values[fieldName]]),
+    fieldNames
+      .filter((fieldName) => fieldName in values)
+      .map((fieldName) => [fieldName, values[fieldName]]),
   );
 }
 

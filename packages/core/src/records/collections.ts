@@ -8,6 +8,7 @@ export const MATERIALS: Collection<"material"> = {
   entityType: "material",
   parentId: null,
 };
+export const BANDS: Collection<"band"> = { entityType: "band", parentId: null };
 export const REMNANTS: Collection<"remnant"> = {
   entityType: "remnant",
   parentId: null,

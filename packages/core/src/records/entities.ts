@@ -1,4 +1,5 @@
 import type { z } from "zod";
+import { bandValuesSchema } from "./band";
 import { cutMarkValuesSchema } from "./cutMark";
 import { materialValuesSchema } from "./material";
 import { partValuesSchema } from "./part";
@@ -19,6 +20,7 @@ export const ENTITIES = {
     parentType: null,
   },
   material: { schema: materialValuesSchema, parentType: null },
+  band: { schema: bandValuesSchema, parentType: null },
   remnant: { schema: remnantValuesSchema, parentType: null },
   syncConflict: { schema: syncConflictValuesSchema, parentType: null },
   project: { schema: projectValuesSchema, parentType: null },

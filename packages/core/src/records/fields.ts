@@ -1,6 +1,7 @@
 import { CUT_TYPES, GRAINS } from "@sheetwright/solver/model/job";
 import { z } from "zod";
-import { LENGTH_UNITS } from "../units/lengthUnit";
+import { formatLengthLimit } from "../units/formatLength";
+import { LENGTH_UNITS, type LengthUnit } from "../units/lengthUnit";
 
 /*
  * The rules of each input, shared by forms, the importer and the server.
@@ -10,9 +11,12 @@ import { LENGTH_UNITS } from "../units/lengthUnit";
 export const MAX_LENGTH_MM = 10_000;
 export const MAX_QTY = 9_999;
 export const MAX_NAME_LENGTH = 120;
-const MIN_LENGTH_MM = 0.01;
+export const MIN_LENGTH_MM = 0.01;
 const MAX_THICKNESS_MM = 500;
 const MAX_KERF_MM = 20;
+const MAX_ALLOWANCE_MM = 50;
+const MAX_BAND_THICKNESS_MM = 50;
+const MAX_OVERHANG_MM = 500;
 const MAX_PRICE = 100_000_000;
 const MAX_MARGIN_PCT = 1_000;
 const MAX_TAX_NAME_LENGTH = 20;
@@ -40,13 +44,6 @@ export function createLimitedTextSchema(maxLength: number): z.ZodString {
 export const optionalNameSchema = createLimitedTextSchema(MAX_NAME_LENGTH);
 export const nameSchema = optionalNameSchema.min(1, "Enter a name.");
 
-function createSizeSchema(label: string, maxMm: number): z.ZodNumber {
-  return z
-    .number(`Enter the ${label.toLowerCase()}.`)
-    .min(MIN_LENGTH_MM, `${label} must be more than 0.`)
-    .max(maxMm, `${label} can be at most ${maxMm.toLocaleString("en")} mm.`);
-}
-
 function createRangeSchema(
   min: number,
   max: number,
@@ -55,18 +52,63 @@ function createRangeSchema(
   return z.number(message).min(min, message).max(max, message);
 }
 
-export const lengthMmSchema = createSizeSchema("Length", MAX_LENGTH_MM);
-export const widthMmSchema = createSizeSchema("Width", MAX_LENGTH_MM);
-export const thicknessMmSchema = createSizeSchema(
-  "Thickness",
-  MAX_THICKNESS_MM,
-);
+type LengthRules = Record<
+  | "lengthMm"
+  | "widthMm"
+  | "thicknessMm"
+  | "kerfMm"
+  | "allowanceMm"
+  | "bandThicknessMm"
+  | "overhangMm",
+  z.ZodNumber
+>;
 
-export const kerfMmSchema = createRangeSchema(
-  0,
-  MAX_KERF_MM,
-  `Blade kerf must be between 0 and ${MAX_KERF_MM} mm.`,
-);
+function createLengthRules(unit: LengthUnit): LengthRules {
+  function createSizeSchema(label: string, maxMm: number): z.ZodNumber {
+    return z
+      .number(`Enter the ${label.toLowerCase()}.`)
+      .min(MIN_LENGTH_MM, `${label} must be more than 0.`)
+      .max(maxMm, `${label} can be at most ${formatLengthLimit(maxMm, unit)}.`);
+  }
+
+  function createNonnegativeSchema(label: string, maxMm: number): z.ZodNumber {
+    return createRangeSchema(
+      0,
+      maxMm,
+      `${label} must be between 0 and ${formatLengthLimit(maxMm, unit)}.`,
+    );
+  }
+
+  return {
+    lengthMm: createSizeSchema("Length", MAX_LENGTH_MM),
+    widthMm: createSizeSchema("Width", MAX_LENGTH_MM),
+    thicknessMm: createSizeSchema("Thickness", MAX_THICKNESS_MM),
+    kerfMm: createNonnegativeSchema("Blade kerf", MAX_KERF_MM),
+    allowanceMm: createNonnegativeSchema("Allowance", MAX_ALLOWANCE_MM),
+    bandThicknessMm: createNonnegativeSchema(
+      "Thickness",
+      MAX_BAND_THICKNESS_MM,
+    ),
+    overhangMm: createNonnegativeSchema("Overhang", MAX_OVERHANG_MM),
+  };
+}
+
+/** Every rule validates millimetres. Its message states the limit in the unit that indexes it. */
+export const LENGTH_RULES: Record<LengthUnit, LengthRules> = {
+  mm: createLengthRules("mm"),
+  cm: createLengthRules("cm"),
+  in: createLengthRules("in"),
+};
+
+export const {
+  lengthMm: lengthMmSchema,
+  widthMm: widthMmSchema,
+  thicknessMm: thicknessMmSchema,
+  kerfMm: kerfMmSchema,
+  allowanceMm: allowanceMmSchema,
+  bandThicknessMm: bandThicknessMmSchema,
+} = LENGTH_RULES.mm;
+
 export const trimMmSchema = createRangeSchema(
   0,
   MAX_LENGTH_MM / 2,

@@ -1,6 +1,7 @@
 import { EDGES } from "@sheetwright/solver/model/job";
 import { z } from "zod";
 import {
+  allowanceMmSchema,
   grainSchema,
   kerfMmSchema,
   lengthMmSchema,
@@ -22,6 +23,8 @@ export const materialValuesSchema = deletableSchema.extend({
   trimMm: trimMmSchema,
   /** Replaces `trimMm` when not null. */
   edgeTrimsMm: z.record(z.enum(EDGES), trimMmSchema).nullable(),
+  /** Added to each edge of every part of this material, for grinding or planing. */
+  allowanceMm: allowanceMmSchema,
   grain: grainSchema,
   pricePerSheet: priceSchema.nullable(),
 });

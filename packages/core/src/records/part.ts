@@ -13,7 +13,7 @@ import { deletableSchema, type RecordMetadata } from "./recordMetadata";
 export const RECTANGLE_SHAPE_ID = 1;
 const MAX_SHAPE_ID = 45;
 
-/** The band that the project's `bandPricePerM` prices. */
+/** The band that the project's `bandPricePerM` prices. It has no thickness. */
 export const PROJECT_BAND_ID = "project";
 
 const bandIdSchema = z.union([z.literal(PROJECT_BAND_ID), idSchema]);
@@ -28,6 +28,8 @@ export const partValuesSchema = deletableSchema.extend({
   thicknessMm: thicknessMmSchema.nullable(),
   lengthMm: lengthMmSchema,
   widthMm: widthMmSchema,
+  /** False when the size above is the finished one, from which bands and allowance give the cut size. */
+  isCutSize: z.boolean(),
   qty: qtySchema,
   shapeId: z.int().min(RECTANGLE_SHAPE_ID).max(MAX_SHAPE_ID),
   /** The shape's lengths in mm, by parameter key. */

@@ -1,5 +1,6 @@
-import { MAX_INSTANCE_COUNT } from "@sheetwright/solver/model/job";
+import { EDGES, MAX_INSTANCE_COUNT } from "@sheetwright/solver/model/job";
 import { z } from "zod";
+import { bandValuesSchema } from "./band";
 import { currencySchema, idSchema } from "./fields";
 import { partValuesSchema } from "./part";
 import { projectValuesSchema } from "./project";
@@ -10,9 +11,19 @@ const countSchema = z.int().min(1).max(MAX_INSTANCE_COUNT);
 const snapshotSheetSchema = stockSheetValuesSchema
   .omit({ deletedAt: true })
   .extend({ id: idSchema });
-const snapshotPartSchema = partValuesSchema
+const snapshotBandSchema = bandValuesSchema
   .omit({ deletedAt: true })
   .extend({ id: idSchema });
+/** `lengthMm` and `widthMm` are always the cut size. `shapeParams` stay as they were entered. */
+const snapshotPartSchema = partValuesSchema.omit({ deletedAt: true }).extend({
+  id: idSchema,
+  finishedSize: z.object({
+    lengthMm: z.number().positive(),
+    widthMm: z.number().positive(),
+  }),
+  /** The distance from each finished edge outward to its cut edge. */
+  edgeOffsetsMm: z.record(z.enum(EDGES), z.number()),
+});
 const snapshotRemnantSchema = snapshotSheetSchema.pick({
   id: true,
   material: true,
@@ -30,6 +41,7 @@ const runSnapshotSchema = projectValuesSchema
     sheets: z.array(snapshotSheetSchema),
     remnants: z.array(snapshotRemnantSchema),
     parts: z.array(snapshotPartSchema),
+    bands: z.array(snapshotBandSchema),
   });
 
 const sheetLayoutSchema = z.object({
@@ -72,3 +84,4 @@ export const runContentSchema = z.object({
 export type RunContent = z.infer<typeof runContentSchema>;
 export type RunSnapshot = RunContent["snapshot"];
 export type SnapshotPart = z.infer<typeof snapshotPartSchema>;
+export type SnapshotBand = z.infer<typeof snapshotBandSchema>;

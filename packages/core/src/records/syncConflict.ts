@@ -13,6 +13,7 @@ export const syncConflictValuesSchema = deletableSchema.extend({
   entityType: z.enum([
     "workspaceSettings",
     "material",
+    "band",
     "remnant",
     "project",
     "stockSheet",

@@ -1,7 +1,9 @@
 import type { JobRemnant } from "@sheetwright/solver/model/job";
+import { createSizeResolver, type SizeResolver } from "../bands/partSizes";
+import { listUsedBands } from "../bands/usedBands";
 import type { ProjectInputs } from "../projects/projectInputs";
 import type { RecordMetadata } from "../records/recordMetadata";
-import type { RunSnapshot } from "../records/runContent";
+import type { RunSnapshot, SnapshotPart } from "../records/runContent";
 
 type LiveRecord = RecordMetadata & { deletedAt: string | null };
 
@@ -26,12 +28,21 @@ function pickJobRemnant({
   return { id, material, thicknessMm, lengthMm, widthMm, grain };
 }
 
-/** Copies the inputs of a calculation, so that later edits leave its run intact. */
+export function buildSnapshotPart(
+  part: Omit<SnapshotPart, "finishedSize" | "edgeOffsetsMm">,
+  resolveSizes: SizeResolver,
+): SnapshotPart {
+  const { cutSize, finishedSize, edgeOffsetsMm } = resolveSizes(part);
+  return { ...part, ...cutSize, finishedSize, edgeOffsetsMm };
+}
+
+/** Copies the inputs of a calculation, so that later edits leave its run intact. Parts take their cut sizes. */
 export function buildSnapshot(
-  { project, sheets, parts }: ProjectInputs,
+  { project, sheets, parts, bands }: ProjectInputs,
   currency: string,
   remnants: readonly JobRemnant[] = [],
 ): RunSnapshot {
+  const resolveSizes = createSizeResolver({ sheets, bands });
   return {
     cutType: project.cutType,
     useRemnants: project.useRemnants,
@@ -39,6 +50,9 @@ export function buildSnapshot(
     currency,
     sheets: sheets.map(omitMetadata),
     remnants: remnants.map(pickJobRemnant),
-    parts: parts.map(omitMetadata),
+    parts: parts.map((part) =>
+      buildSnapshotPart(omitMetadata(part), resolveSizes),
+    ),
+    bands: listUsedBands(bands, parts).map(omitMetadata),
   };
 }

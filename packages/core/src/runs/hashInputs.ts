@@ -1,8 +1,10 @@
 import hashText from "@emotion/hash";
 import { EDGES } from "@sheetwright/solver/model/job";
+import { createBandLookup } from "../bands/usedBands";
 import type { ProjectInputValues } from "../projects/projectInputs";
 import type { PartValues } from "../records/part";
 import type { ProjectValues } from "../records/project";
+import type { SnapshotBand } from "../records/runContent";
 import type { StockSheetValues } from "../records/stockSheet";
 
 type SheetInputs = Omit<StockSheetValues, "deletedAt">;
@@ -12,6 +14,7 @@ interface RunInputs
   extends Pick<ProjectValues, "cutType" | "useRemnants" | "bandPricePerM"> {
   sheets: SheetInputs[];
   parts: PartInputs[];
+  bands: readonly SnapshotBand[];
 }
 
 // Tuples make the hash independent of key order, which PostgreSQL's jsonb does not keep.
@@ -24,13 +27,21 @@ function listSheetInputs(sheet: SheetInputs): unknown[] {
     sheet.widthMm,
     sheet.kerfMm,
     EDGES.map((edge) => sheet.edgeTrimsMm?.[edge] ?? sheet.trimMm),
+    sheet.allowanceMm,
     sheet.grain,
     sheet.qty,
     sheet.pricePerSheet,
   ];
 }
 
-function listPartInputs(part: PartInputs): unknown[] {
+function listBandInputs(band: SnapshotBand): unknown[] {
+  return [band.name, band.thicknessMm, band.overhangMm, band.pricePerM];
+}
+
+function listPartInputs(
+  part: PartInputs,
+  getBand: (bandId: string | null) => SnapshotBand | undefined,
+): unknown[] {
   return [
     part.code,
     part.name,
@@ -39,12 +50,16 @@ function listPartInputs(part: PartInputs): unknown[] {
     part.thicknessMm,
     part.lengthMm,
     part.widthMm,
+    part.isCutSize,
     part.qty,
     part.shapeId,
     Object.entries(part.shapeParams).sort(),
     part.grainLocked,
     part.rotationAllowed,
-    EDGES.map((edge) => part.bandEdges[edge]),
+    EDGES.map((edge) => {
+      const band = getBand(part.bandEdges[edge]);
+      return band ? listBandInputs(band) : part.bandEdges[edge];
+    }),
   ];
 }
 
@@ -58,13 +73,15 @@ export function serializeInputs({
   bandPricePerM,
   sheets,
   parts,
+  bands,
 }: RunInputs): string {
+  const getBand = createBandLookup(bands);
   return JSON.stringify([
     cutType,
     useRemnants,
     bandPricePerM,
     sheets.map(listSheetInputs),
-    parts.map(listPartInputs),
+    parts.map((part) => listPartInputs(part, getBand)),
   ]);
 }
 
@@ -73,6 +90,7 @@ export function hashInputs({
   project,
   sheets,
   parts,
-}: ProjectInputValues): string {
-  return hashText(serializeInputs({ ...project, sheets, parts }));
+  bands,
+}: ProjectInputValues & Pick<RunInputs, "bands">): string {
+  return hashText(serializeInputs({ ...project, sheets, parts, bands }));
 }

@@ -1,8 +1,10 @@
 import { sumBy } from "@sheetwright/solver/collections";
 import type { JobSheet } from "@sheetwright/solver/model/job";
 import type { Pattern } from "@sheetwright/solver/model/layout";
+import { type BandTotal, listBandTotals } from "../bands/bandTotals";
 import type { RunContent, RunSnapshot } from "../records/runContent";
 import { convertToMajorUnits, convertToMinorUnits } from "../units/money";
+import { countPlacedParts } from "./partCounts";
 
 export const MM_PER_METRE = 1000;
 
@@ -14,14 +16,19 @@ export interface SheetLine {
   cost: number | null;
 }
 
+/** The length to buy of one band. */
+export interface BandLine extends BandTotal {
+  /** Of `orderLengthMm`; null when the band has no price. */
+  cost: number | null;
+}
+
 /** Amounts are in major units of the snapshot's currency. */
 export interface RunCosts {
   sheetLines: SheetLine[];
-  /** Null without band or without a band price. */
-  bandCost: number | null;
+  bandLines: BandLine[];
   /** The sum of the rounded lines; null when something is bought and nothing has a price. */
   totalCost: number | null;
-  /** True when `totalCost` leaves out a sheet or the band. */
+  /** True when `totalCost` leaves out a sheet or a band. */
   hasMissingPrices: boolean;
 }
 
@@ -56,24 +63,30 @@ export function listSheetLines(
   });
 }
 
-export function computeRunCosts(
-  { snapshot, layouts }: RunContent,
-  bandLengthMm: number,
-): RunCosts {
-  const { bandPricePerM, currency } = snapshot;
-  const sheetLines = listSheetLines(snapshot, layouts);
-  const bandCosts =
-    bandLengthMm > 0
-      ? [computeLineCost(bandLengthMm / MM_PER_METRE, bandPricePerM, currency)]
-      : [];
-  const lineCosts = [...sheetLines.map(({ cost }) => cost), ...bandCosts];
+function listBandLines(content: RunContent): BandLine[] {
+  const { snapshot } = content;
+  return listBandTotals(snapshot, countPlacedParts(content)).map((total) => ({
+    ...total,
+    cost: computeLineCost(
+      total.orderLengthMm / MM_PER_METRE,
+      total.band.pricePerM,
+      snapshot.currency,
+    ),
+  }));
+}
+
+export function computeRunCosts(content: RunContent): RunCosts {
+  const { currency } = content.snapshot;
+  const sheetLines = listSheetLines(content.snapshot, content.layouts);
+  const bandLines = listBandLines(content);
+  const lineCosts = [...sheetLines, ...bandLines].map(({ cost }) => cost);
   const knownCosts = lineCosts.filter((cost) => cost !== null);
   const hasMissingPrices = knownCosts.length < lineCosts.length;
   const knownTotal = sumBy(knownCosts, (cost) => cost);
 
   return {
     sheetLines,
-    bandCost: bandCosts.at(0) ?? null,
+    bandLines,
     totalCost:
       hasMissingPrices && knownCosts.length === 0
         ? null

@@ -104,7 +104,10 @@ describe("computeRunFigures", () => {
         { currency, bandPricePerM },
       );
 
-      expect(figures).toMatchObject({ bandCost, totalCost });
+      expect(figures).toMatchObject({
+        bandLines: [{ cost: bandCost }],
+        totalCost,
+      });
     },
   );
 

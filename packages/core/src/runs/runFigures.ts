@@ -1,8 +1,6 @@
 import { sumBy } from "@sheetwright/solver/collections";
 import { getReusableArea } from "@sheetwright/solver/cutPlan/reusableOffcuts";
 import type { RunContent } from "../records/runContent";
-import { getBandLengthMm } from "../shapes/edgeLengths";
-import { countPlacedParts } from "./partCounts";
 import { type ResolvedLayout, resolveLayouts } from "./resolveLayouts";
 import { computeRunCosts, type RunCosts } from "./runCosts";
 
@@ -25,7 +23,7 @@ export interface RunFigures extends SheetFigures, RunCosts {
   /** Remnants included. */
   sheetsUsed: number;
   unplacedCount: number;
-  /** Of the placed parts. */
+  /** The net length of all bands on the placed parts. */
   bandLengthMm: number;
 }
 
@@ -68,10 +66,7 @@ export function computeRunFigures(content: RunContent): RunFigures {
     ...computeSheetFigures(layout),
     count: layout.count,
   }));
-  const bandLengthMm = sumBy(
-    countPlacedParts(content),
-    ({ part, count }) => count * getBandLengthMm(part),
-  );
+  const costs = computeRunCosts(content);
 
   function sumFigure(name: keyof SheetFigures): number {
     return sumBy(sheets, (sheet) => sheet.count * sheet[name]);
@@ -79,7 +74,7 @@ export function computeRunFigures(content: RunContent): RunFigures {
 
   return {
     ...computeAreaFigures(sumFigure("partAreaMm2"), sumFigure("sheetAreaMm2")),
-    ...computeRunCosts(content, bandLengthMm),
+    ...costs,
     partCount: sumFigure("partCount"),
     cutCount: sumFigure("cutCount"),
     cutLengthMm: sumFigure("cutLengthMm"),
@@ -90,6 +85,6 @@ export function computeRunFigures(content: RunContent): RunFigures {
     ),
     sheetsUsed: sumBy(sheets, ({ count }) => count),
     unplacedCount: sumBy(content.unplacedParts, ({ qty }) => qty),
-    bandLengthMm,
+    bandLengthMm: sumBy(costs.bandLines, (line) => line.netLengthMm),
   };
 }

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { createLengthTextSchema, formatLengthText } from "../editor/fieldText";
-import { lengthMmSchema, widthMmSchema } from "../records/fields";
+import { LENGTH_RULES } from "../records/fields";
 import { convertToMm, type LengthUnit } from "../units/lengthUnit";
 import {
   formatParameterName,
@@ -60,11 +60,12 @@ function createSizeSchema(
   unit: LengthUnit,
   draft: DraftGeometry,
 ): z.ZodType<PartSize, ShapeFormValues> {
+  const rules = LENGTH_RULES[unit];
   const lengthTextSchema = createLengthTextSchema(unit, draft.lengthMm);
   if (!proportion) {
     return z.object({
-      lengthMm: lengthTextSchema.pipe(lengthMmSchema),
-      widthMm: createLengthTextSchema(unit, draft.widthMm).pipe(widthMmSchema),
+      lengthMm: lengthTextSchema.pipe(rules.lengthMm),
+      widthMm: createLengthTextSchema(unit, draft.widthMm).pipe(rules.widthMm),
     });
   }
 
@@ -73,7 +74,7 @@ function createSizeSchema(
   );
   return z
     .object({
-      lengthMm: lengthTextSchema.pipe(requiredSchema).pipe(lengthMmSchema),
+      lengthMm: lengthTextSchema.pipe(requiredSchema).pipe(rules.lengthMm),
     })
     .transform(({ lengthMm }) => ({
       lengthMm,

@@ -20,6 +20,7 @@ type EditableValues = EntityValues<"workspaceSettings"> &
   EntityValues<"project"> &
   EntityValues<"stockSheet"> &
   EntityValues<"remnant"> &
+  Omit<EntityValues<"band">, "thicknessMm"> &
   Omit<EntityValues<"part">, "qty">;
 
 type FieldText = [
@@ -87,6 +88,26 @@ const FIELD_TEXTS: Partial<Record<string, FieldText>> = {
   ],
   kerfMm: ["Blade kerf", ({ kerfMm }, { unit }) => formatLength(kerfMm, unit)],
   trimMm: ["Edge trim", formatTrim],
+  allowanceMm: [
+    "Allowance",
+    ({ allowanceMm }, { unit }) => formatLength(allowanceMm, unit),
+  ],
+  isCutSize: [
+    "Size entered",
+    ({ isCutSize }) => (isCutSize ? "Cut size" : "Finished size"),
+  ],
+  thicknessMm: [
+    "Thickness",
+    ({ thicknessMm }, { unit }) => formatLength(thicknessMm ?? 0, unit),
+  ],
+  overhangMm: [
+    "Overhang",
+    ({ overhangMm }, { unit }) => formatLength(overhangMm, unit),
+  ],
+  pricePerM: [
+    "Price per metre",
+    ({ pricePerM }, format) => formatPrice(pricePerM, format),
+  ],
   grain: [
     "Grain",
     ({ grain }) => (grain === "none" ? EMPTY_TEXT : `Along the ${grain}`),
@@ -135,9 +156,9 @@ export function describeFieldGroup(
   values: FieldValues,
   format: ValueFormat,
 ): { label: string; text: string } {
-  const fieldText = Object.keys(values)
-    .map((fieldName) => FIELD_TEXTS[fieldName])
-    .find(Boolean);
+  // The order of FIELD_TEXTS decides, so that `material` describes the thickness coupled to it.
+  const fieldName = Object.keys(FIELD_TEXTS).find((name) => name in values);
+  const fieldText = fieldName && FIELD_TEXTS[fieldName];
   if (!fieldText)
     return { label: "Setting", text: Object.values(values).join(", ") };
 

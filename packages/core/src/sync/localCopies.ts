@@ -1,8 +1,10 @@
+import { relinkBands } from "../bands/relinkBands";
 import { loadProjectInputs } from "../projects/loadProjectInputs";
 import { buildProjectChanges } from "../projects/projectChanges";
 import type { ProjectInputs } from "../projects/projectInputs";
 import { suggestCopyName } from "../projects/projectNames";
-import { PROJECTS } from "../records/collections";
+import { buildCreateChange } from "../records/changes";
+import { BANDS, PROJECTS } from "../records/collections";
 import { isLiveRecord } from "../records/recordMetadata";
 import type { RecordStore } from "../records/recordStore";
 
@@ -16,21 +18,27 @@ export async function loadLocalCopy(
   return project ? loadProjectInputs(store, project) : null;
 }
 
-/** Stores each of `localCopies` as a new project, all in one outbox entry. */
+/** Stores each of `localCopies` as a new project, with the bands that it needs, all in one outbox entry. */
 export async function insertProjectCopies(
   store: RecordStore,
   localCopies: ProjectInputs[],
 ): Promise<void> {
   const projects = (await store.loadRecords(PROJECTS)).filter(isLiveRecord);
+  const library = [...(await store.loadRecords(BANDS))];
   const changes = localCopies.flatMap((inputs) => {
     const name = suggestCopyName(inputs.project.name, projects);
     const project = { ...inputs.project, name, isSample: false };
     projects.push(project);
-    return buildProjectChanges(
-      store.createId(),
-      { ...inputs, project },
-      store.createId,
-    );
+    const { parts, newBands } = relinkBands(inputs, library, store.createId);
+    library.push(...newBands);
+    return [
+      ...newBands.map((band) => buildCreateChange(BANDS, band.id, band)),
+      ...buildProjectChanges(
+        store.createId(),
+        { ...inputs, project, parts },
+        store.createId,
+      ),
+    ];
   });
   await store.commitChanges(changes);
 }

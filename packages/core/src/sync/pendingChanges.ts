@@ -27,6 +27,7 @@ function createCountTitle(noun: string): TitleFormatter {
 const TITLE_FORMATTERS: Record<EntityType, TitleFormatter> = {
   workspaceSettings: () => "Workspace settings changed",
   material: createCountTitle("material"),
+  band: createCountTitle("edge band"),
   remnant: createCountTitle("remnant"),
   syncConflict: (_action, recordCount) =>
     `${formatCount(recordCount, "conflict")} resolved`,

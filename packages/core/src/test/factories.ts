@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import type { ProjectInputs } from "../projects/projectInputs";
+import type { Band } from "../records/band";
 import { NO_BAND_EDGES, type Part, RECTANGLE_SHAPE_ID } from "../records/part";
 import type { Project } from "../records/project";
 import { RecordStore } from "../records/recordStore";
@@ -45,6 +46,7 @@ export function createSheet(overrides: Partial<StockSheet> = {}): StockSheet {
     kerfMm: 4,
     trimMm: 10,
     edgeTrimsMm: null,
+    allowanceMm: 0,
     grain: "none",
     qty: null,
     pricePerSheet: 50,
@@ -63,6 +65,7 @@ export function createPart(overrides: Partial<Part> = {}): Part {
     thicknessMm: 18,
     lengthMm: 600,
     widthMm: 400,
+    isCutSize: false,
     qty: 4,
     shapeId: RECTANGLE_SHAPE_ID,
     shapeParams: {},
@@ -74,6 +77,17 @@ export function createPart(overrides: Partial<Part> = {}): Part {
   };
 }
 
+export function createBand(overrides: Partial<Band> = {}): Band {
+  return {
+    ...createMetadata(),
+    name: "Oak ABS",
+    thicknessMm: 2,
+    overhangMm: 50,
+    pricePerM: 1.5,
+    ...overrides,
+  };
+}
+
 export function createProjectInputs(
   overrides: Partial<ProjectInputs> = {},
 ): ProjectInputs {
@@ -81,6 +95,7 @@ export function createProjectInputs(
     project: createProject(),
     sheets: [createSheet()],
     parts: [createPart()],
+    bands: [],
     ...overrides,
   };
 }

@@ -42,7 +42,12 @@ export function createStripContent({
   }));
   return buildRunContent(
     buildSnapshot(
-      { project: createProject({ cutType }), sheets: [sheet], parts: [part] },
+      {
+        project: createProject({ cutType }),
+        sheets: [sheet],
+        parts: [part],
+        bands: [],
+      },
       "USD",
     ),
     {

@@ -1,6 +1,7 @@
 import { convertToMm, type LengthUnit, MM_PER_UNIT } from "./lengthUnit";
 
 const FINEST_DENOMINATOR = 64;
+const LIMIT_DENOMINATOR = 32;
 const DECIMAL_PLACES: Record<LengthUnit, number> = { mm: 3, cm: 4, in: 3 };
 const UNIT_SUFFIXES: Record<LengthUnit, string> = {
   mm: " mm",
@@ -44,6 +45,15 @@ export function formatLengthValue(lengthMm: number, unit: LengthUnit): string {
 /** Formats `lengthMm` with its unit: `18 mm` or `12 3/8"`. */
 export function formatLength(lengthMm: number, unit: LengthUnit): string {
   return formatLengthValue(lengthMm, unit) + UNIT_SUFFIXES[unit];
+}
+
+/** Formats an upper limit. Inches round down to a fraction, so the value shown is within the limit. */
+export function formatLengthLimit(maxMm: number, unit: LengthUnit): string {
+  const value = maxMm / MM_PER_UNIT[unit];
+  if (unit !== "in") return value.toLocaleString("en") + UNIT_SUFFIXES[unit];
+
+  const inches = Math.floor(value * LIMIT_DENOMINATOR) / LIMIT_DENOMINATOR;
+  return formatLength(convertToMm(inches, unit), unit);
 }
 
 /** Formats length × width without a unit. */

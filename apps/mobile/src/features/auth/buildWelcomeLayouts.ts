@@ -1,6 +1,8 @@
+import { createSizeResolver } from "@sheetwright/core/bands/partSizes";
 import { SAMPLE_KITCHEN } from "@sheetwright/core/projects/sampleKitchen";
 import type { RunSnapshot } from "@sheetwright/core/records/runContent";
 import { buildRunContent } from "@sheetwright/core/runs/buildRunContent";
+import { buildSnapshotPart } from "@sheetwright/core/runs/buildSnapshot";
 import {
   createPartLookup,
   type ResolvedLayout,
@@ -48,12 +50,16 @@ function buildPattern(
  */
 export function buildWelcomeLayouts(): ResolvedLayout[] {
   const { project, sheets, parts } = SAMPLE_KITCHEN;
+  const resolveSizes = createSizeResolver({ sheets, bands: [] });
   const snapshot: RunSnapshot = {
     ...project,
     currency: getDeviceCurrency(),
     sheets: sheets.map((sheet) => ({ ...sheet, id: sheet.material })),
     remnants: [],
-    parts: parts.map((part) => ({ ...part, id: part.code })),
+    parts: parts.map((part) =>
+      buildSnapshotPart({ ...part, id: part.code }, resolveSizes),
+    ),
+    bands: [],
   };
   const patterns = STRIP_PATTERNS.map((pattern) =>
     buildPattern(snapshot, pattern),

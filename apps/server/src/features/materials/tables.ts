@@ -27,6 +27,7 @@ export const sheetColumns = () => ({
   kerfMm: decimal().notNull(),
   trimMm: decimal().notNull(),
   edgeTrimsMm: jsonb(),
+  allowanceMm: decimal().notNull(),
   grain: grain().notNull(),
   pricePerSheet: decimal(),
 });
@@ -44,4 +45,16 @@ export const materials = pgTable(
     ...buildRecordConstraints(table),
     check("materials_size_check", hasValidSize(table)),
   ],
+);
+
+export const bands = pgTable(
+  "bands",
+  {
+    ...recordColumns(),
+    name: text().notNull(),
+    thicknessMm: decimal().notNull(),
+    overhangMm: decimal().notNull(),
+    pricePerM: decimal(),
+  },
+  buildRecordConstraints,
 );

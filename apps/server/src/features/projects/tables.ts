@@ -78,6 +78,7 @@ export const parts = pgTable(
     name: text().notNull(),
     groupName: text().notNull(),
     ...panelColumns(),
+    isCutSize: boolean().notNull(),
     qty: integer().notNull(),
     shapeId: smallint().notNull(),
     shapeParams: jsonb().notNull(),

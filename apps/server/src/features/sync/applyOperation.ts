@@ -6,6 +6,7 @@ import type {
 } from "@sheetwright/core/records/operation";
 import type { z } from "zod";
 import { ApiError } from "../../http/apiError";
+import { listBandKeys } from "../materials/bandReferences";
 import {
   buildDeletionConflict,
   type Conflict,
@@ -66,6 +67,14 @@ function validateReferences(
     ? parentKey && workingSet.getRecord(parentKey)
     : parentId === null;
   if (!hasValidParent) throw createNotFoundError("parentId");
+
+  if (listBandKeys(operation).some((key) => !workingSet.getRecord(key))) {
+    throw new ApiError(
+      "not_found",
+      "This part uses an edge band that isn't in this workspace.",
+      { field: "bandEdges" },
+    );
+  }
 }
 
 function createRecord(

@@ -5,7 +5,7 @@ import type { PgColumn } from "drizzle-orm/pg-core";
 import { z } from "zod";
 import { createJsonRowCodec, type JsonRowCodec } from "../../database/jsonRows";
 import { cutMarks, runProgress } from "../cutMarks/tables";
-import { materials } from "../materials/tables";
+import { bands, materials } from "../materials/tables";
 import { parts, projects, stockSheets } from "../projects/tables";
 import { quotes } from "../quotes/tables";
 import { remnants } from "../remnants/tables";
@@ -56,6 +56,7 @@ export const ENTITY_DEFINITIONS: Record<EntityType, EntityDefinition> = {
     "editable",
   ),
   material: defineEntity("material", materials, "editable"),
+  band: defineEntity("band", bands, "editable"),
   remnant: defineEntity("remnant", remnants, "editable"),
   project: defineEntity("project", projects, "editable"),
   stockSheet: defineEntity("stockSheet", stockSheets, "editable"),

@@ -1,6 +1,7 @@
 import type { SyncOperation } from "@sheetwright/core/records/operation";
 import { and, eq, inArray } from "drizzle-orm";
 import type { Transaction } from "../../database/database";
+import { listBandKeys } from "../materials/bandReferences";
 import { projectTombstones } from "../projects/tables";
 import { readRecords } from "./recordQueries";
 import {
@@ -19,7 +20,7 @@ export class WorkingSet {
   private readonly changedRecords = new Map<string, StoredRecord>();
   private readonly purgedProjectIds = new Set<string>();
 
-  /** Loads the records that `operations` address, with all their ancestors. */
+  /** Loads the records that `operations` address or reference, with all their ancestors. */
   static async load(
     transaction: Transaction,
     workspaceId: string,
@@ -29,6 +30,7 @@ export class WorkingSet {
       .flatMap((operation) => [
         { entityType: operation.entityType, id: operation.entityId },
         getParentKey(operation),
+        ...listBandKeys(operation),
       ])
       .filter((key) => key !== null);
     const workingSet = new WorkingSet();

@@ -116,7 +116,7 @@ export function ShoppingListSheet({
                 : `${formatMoney(bandPricePerM, currency)} a metre`
             }
             quantity={formatMeasure(getBandLengthMeasure(figures.bandLengthMm))}
-            cost={figures.bandCost}
+            cost={figures.bandLines[0].cost}
             currency={currency}
           />
         )}
