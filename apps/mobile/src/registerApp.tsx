@@ -1,6 +1,7 @@
 import "../global.css";
 import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
+import Head from "expo-router/head";
 import { preventAutoHideAsync } from "expo-splash-screen";
 import { type AppDependencies, DependenciesContext } from "@/dependencies";
 
@@ -12,7 +13,9 @@ export function registerApp(dependencies: AppDependencies): void {
   void preventAutoHideAsync();
   registerRootComponent(() => (
     <DependenciesContext value={dependencies}>
-      <ExpoRoot context={routes} />
+      <Head.Provider>
+        <ExpoRoot context={routes} />
+      </Head.Provider>
     </DependenciesContext>
   ));
 }

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { applyAlpha, useThemeColors } from "@/lib/theme";
+import { PageTitle } from "@/platform/PageTitle";
 import { Text } from "./Text";
 
 const FADE_HEIGHT = 22;
@@ -24,6 +25,8 @@ const styles = StyleSheet.create({
 interface ScreenHeaderProps {
   title?: string;
   subtitle?: string;
+  /** The title of the browser's tab; `title` by default. */
+  pageTitle?: string;
   left?: ReactNode;
   right?: ReactNode;
   /** Pass false when the content starts without 12 points of padding, as a list with group headers does. */
@@ -36,6 +39,7 @@ interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   subtitle,
+  pageTitle = title,
   left,
   right,
   fade = true,
@@ -50,6 +54,7 @@ export function ScreenHeader({
 
   return (
     <View className="z-10" style={{ paddingTop: Math.max(insets.top, 8) }}>
+      {pageTitle ? <PageTitle title={pageTitle} /> : null}
       <View
         className="bg-background absolute inset-x-0 top-0"
         style={{ bottom: fade ? HEADER_FADE_INSET : 0 }}

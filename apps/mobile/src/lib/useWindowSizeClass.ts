@@ -1,7 +1,7 @@
 import { useWindowDimensions } from "react-native";
 
-const MEDIUM_MIN_WIDTH = 700;
-const EXPANDED_MIN_WIDTH = 1100;
+export const MEDIUM_MIN_WIDTH = 700;
+export const EXPANDED_MIN_WIDTH = 1100;
 
 /** Classifies the window's width: `compact` is a phone, `medium` a tablet and `expanded` a desktop. */
 export function useWindowSizeClass(): "compact" | "medium" | "expanded" {

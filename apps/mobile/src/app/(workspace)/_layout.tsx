@@ -3,7 +3,10 @@ import { Stack } from "expo-router";
 import { type ReactElement, use } from "react";
 import { SignInRedirect } from "@/features/auth/components/SignInRedirect";
 import { useSession } from "@/features/auth/hooks/useSession";
+import { WorkspaceFrame } from "@/features/navigation/components/WorkspaceFrame";
+import { SECTION_ROUTE_NAMES } from "@/features/navigation/workspacePanes";
 import { RemovedWorkspaceDialog } from "@/features/sync/components/RemovedWorkspaceDialog";
+import { useWindowLayout } from "@/lib/windowLayout";
 import { RecordStoreContext } from "@/records/recordStoreContext";
 import { SessionRecordsContext } from "@/records/useSyncEngine";
 
@@ -12,6 +15,7 @@ const FADE_OPTIONS = { animation: "fade" } as const;
 
 export default function WorkspaceLayout(): ReactElement | null {
   const session = useSession();
+  const { isLarge } = useWindowLayout();
   const { store } = use(SessionRecordsContext);
   if (!isActiveSession(session)) return <SignInRedirect />;
   if (!store) return null;
@@ -19,14 +23,20 @@ export default function WorkspaceLayout(): ReactElement | null {
   // The key discards screen state that belongs to the previous store.
   return (
     <RecordStoreContext key={store.instanceId} value={store}>
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="index" options={FADE_OPTIONS} />
-        <Stack.Screen name="remnants" options={FADE_OPTIONS} />
-        <Stack.Screen name="deleted" options={FADE_OPTIONS} />
-        <Stack.Screen name="materials" options={FADE_OPTIONS} />
-        <Stack.Screen name="scan" options={FADE_OPTIONS} />
-        <Stack.Screen name="team" options={FADE_OPTIONS} />
-        <Stack.Screen name="account" options={FADE_OPTIONS} />
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          animation: isLarge ? "fade" : "default",
+        }}
+        layout={({ state, children }) => (
+          <WorkspaceFrame route={state.routes[state.index]}>
+            {children}
+          </WorkspaceFrame>
+        )}
+      >
+        {SECTION_ROUTE_NAMES.map((name) => (
+          <Stack.Screen key={name} name={name} options={FADE_OPTIONS} />
+        ))}
         <Stack.Screen
           name="projects/[projectId]/calculating"
           options={FADE_OPTIONS}

@@ -39,6 +39,7 @@ export function SignInStep({
   return (
     <Screen>
       <ScreenHeader
+        pageTitle="Sign in"
         fade={false}
         left={<BackButton fallbackHref={getSignInRoute(params)} />}
       />

@@ -17,6 +17,7 @@ import { ScreenHeader } from "@/components/ScreenHeader";
 import { CalculationGuard } from "@/features/plans/components/CalculationGuard";
 import { getEditorRoute } from "@/features/projects/projectRoutes";
 import { useUsableRemnants } from "@/features/remnants/hooks/useUsableRemnants";
+import { useWindowLayout } from "@/lib/windowLayout";
 import {
   type ProjectDetails,
   useProjectDetails,
@@ -58,6 +59,7 @@ function ProjectCalculation({
   const [{ blocker, instanceCount }] = useState(() =>
     checkProject(details, initialRemnants),
   );
+  const { isLarge } = useWindowLayout();
   const { id, name } = details.project;
 
   return (
@@ -65,7 +67,15 @@ function ProjectCalculation({
       <ScreenHeader
         title="Calculating"
         subtitle={`${name} · ${formatCount(instanceCount, "part")}`}
-        left={<BackButton variant="close" fallbackHref={getEditorRoute(id)} />}
+        left={
+          <BackButton
+            variant="close"
+            fallbackHref={getEditorRoute(id)}
+            onPress={
+              isLarge ? () => router.replace(getEditorRoute(id)) : undefined
+            }
+          />
+        }
         fade={false}
       />
       {blocker ? (

@@ -8,6 +8,7 @@ import { ConfirmDialog } from "@/components/ConfirmDialog";
 import { useCalculationGate } from "@/features/plans/hooks/useCalculationGate";
 import { ConflictWarning } from "@/features/sync/components/ConflictWarning";
 import { useProjectConflicts } from "@/features/sync/hooks/useConflicts";
+import { useWindowLayout } from "@/lib/windowLayout";
 import type { ProjectDetails } from "@/records/useProjectDetails";
 import { useCalculateRequest } from "../hooks/useCalculateRequest";
 import { CalculateStatus } from "./CalculateStatus";
@@ -23,7 +24,10 @@ export function CalculateBar({
   check,
   onShowBlocker,
 }: CalculateBarProps): ReactElement {
-  const { project } = details;
+  const { project, latestRun, inputsHash } = details;
+  // Beside an up-to-date Result, the main action is Workshop.
+  const isSecondaryAction =
+    useWindowLayout().isLarge && latestRun?.inputsHash === inputsHash;
   const { decision, requireCalculation } = useCalculationGate(details);
   const request = useCalculateRequest(project.id, check);
   const conflicts = useProjectConflicts(project.id);
@@ -50,6 +54,7 @@ export function CalculateBar({
     >
       <Button
         label="Calculate"
+        variant={isSecondaryAction ? "secondary" : "primary"}
         icon={LightningIcon}
         iconWeight="fill"
         disabled={check.blocker !== null}

@@ -7,7 +7,6 @@ import {
 import { formatYield } from "@sheetwright/core/runs/formatFigures";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { clsx } from "clsx";
-import { router } from "expo-router";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
 import type { ReactElement } from "react";
@@ -16,6 +15,7 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { QuotaStatus } from "@/features/plans/components/QuotaStatus";
 import { useQuota } from "@/features/plans/hooks/useQuota";
+import { openFromEditor } from "@/features/projects/actions/openProject";
 import { getResultRoute } from "@/features/projects/projectRoutes";
 import { useThemeColors } from "@/lib/theme";
 import type { ProjectDetails } from "@/records/useProjectDetails";
@@ -127,7 +127,7 @@ export function CalculateStatus({
   return (
     <Touchable
       accessibilityHint="Opens the result"
-      onPress={() => router.navigate(getResultRoute(project.id, latestRun.id))}
+      onPress={() => openFromEditor(getResultRoute(project.id, latestRun.id))}
     >
       {status}
     </Touchable>

@@ -1,5 +1,6 @@
 import type { ProjectCheck } from "@sheetwright/core/checks/checkProject";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
+import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { BackButton } from "@/components/BackButton";
@@ -8,6 +9,7 @@ import { SegmentedControl } from "@/components/SegmentedControl";
 import { UnitSwitch } from "@/components/UnitSwitch";
 import { ProjectMenuButton } from "@/features/projects/components/ProjectMenuButton";
 import { ProjectSyncNotice } from "@/features/sync/components/ProjectSyncNotice";
+import { useWindowLayout } from "@/lib/windowLayout";
 import { useRecordStore } from "@/records/recordStoreContext";
 import type { ProjectDetails } from "@/records/useProjectDetails";
 import { updateProjectSettings } from "../actions/updateProjectSettings";
@@ -51,13 +53,18 @@ export function EditorHeader({
   onOpenForm,
 }: EditorHeaderProps): ReactElement {
   const store = useRecordStore();
+  const { isLarge } = useWindowLayout();
   const { project } = details;
 
   return (
     <ScreenHeader
       title={project.name}
       subtitle={formatSubtitle(details, check)}
-      left={<BackButton />}
+      left={
+        <BackButton
+          onPress={isLarge ? () => router.dismissTo("/") : undefined}
+        />
+      }
       right={<ProjectMenuButton project={project} />}
       fade={tab !== "parts"}
     >

@@ -3,10 +3,11 @@ import { FileArrowDownIcon } from "phosphor-react-native/src/icons/FileArrowDown
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { getImportRoute } from "@/features/import/importRoutes";
+import { usePaneDimensions } from "@/lib/paneDimensions";
 import type { EditorForm } from "../editorForm";
 
 /** In a narrower window, at the default text size, each button shows only its icon or its label. */
@@ -24,7 +25,7 @@ export function TabActions({
   projectId,
   onOpenForm,
 }: TabActionsProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = usePaneDimensions();
   const isNarrow = width / fontScale < FULL_BUTTONS_MIN_WIDTH;
   const isSheetsTab = tab === "sheets";
   const sourceAction = isSheetsTab

@@ -2,8 +2,8 @@ import type {
   MaterialGroup,
   ProjectCheck,
 } from "@sheetwright/core/checks/checkProject";
-import { router } from "expo-router";
 import { useState } from "react";
+import { openFromEditor } from "@/features/projects/actions/openProject";
 import { getCalculatingRoute } from "@/features/projects/projectRoutes";
 
 interface CalculateRequest {
@@ -25,8 +25,7 @@ export function useCalculateRequest(
 
   function startCalculation(): void {
     setIsConfirmingShortage(false);
-    // Unlike `push`, `navigate` opens the screen once after a double tap.
-    router.navigate(getCalculatingRoute(projectId));
+    openFromEditor(getCalculatingRoute(projectId));
   }
 
   return {

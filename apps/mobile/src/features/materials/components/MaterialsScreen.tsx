@@ -3,10 +3,10 @@ import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingG
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/Button";
+import { ColumnScreen } from "@/components/ColumnScreen";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
 import { FloatingActionButton } from "@/components/FloatingActionButton";
-import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { SearchField } from "@/components/SearchField";
 import { SkeletonRows } from "@/components/SkeletonRows";
@@ -78,7 +78,7 @@ export function MaterialsScreen(): ReactElement {
   }
 
   return (
-    <Screen>
+    <ColumnScreen>
       <ScreenHeader title="Materials" fade={false} left={<DrawerButton />}>
         {hasMaterials && (
           <SearchField
@@ -96,6 +96,6 @@ export function MaterialsScreen(): ReactElement {
       {isAdding && (
         <AddMaterialSheet unit={unit} onClose={() => setIsAdding(false)} />
       )}
-    </Screen>
+    </ColumnScreen>
   );
 }

@@ -1,24 +1,20 @@
+import { Stack } from "expo-router";
 import { ListIcon } from "phosphor-react-native/src/icons/List";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, use } from "react";
 import { IconButton } from "@/components/IconButton";
-import { SideDrawer } from "@/components/SideDrawer";
-import { DrawerContent } from "@/features/navigation/components/DrawerContent";
+import { OpenDrawerContext } from "../drawerContext";
 
-/** The left header button of every screen that the drawer lists. */
-export function DrawerButton(): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
-  const closeDrawer = (): void => setIsOpen(false);
+/** The edge swipe opens the drawer, so iOS must not also read it as Back. */
+const SCREEN_OPTIONS = { gestureEnabled: false };
+
+export function DrawerButton(): ReactElement | null {
+  const openDrawer = use(OpenDrawerContext);
+  if (!openDrawer) return null;
 
   return (
     <>
-      <IconButton
-        icon={ListIcon}
-        label="Open menu"
-        onPress={() => setIsOpen(true)}
-      />
-      <SideDrawer visible={isOpen} onClose={closeDrawer}>
-        <DrawerContent onNavigate={closeDrawer} />
-      </SideDrawer>
+      <Stack.Screen options={SCREEN_OPTIONS} />
+      <IconButton icon={ListIcon} label="Open menu" onPress={openDrawer} />
     </>
   );
 }

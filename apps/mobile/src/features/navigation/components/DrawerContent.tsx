@@ -19,17 +19,25 @@ function navigateToSection(path: string, currentPath: string): void {
   else router.dismissTo(path);
 }
 
+/** Returns the path of the section that `path` belongs to. */
+function getSectionPath(path: string): string {
+  if (path.startsWith("/projects/") || path === "/import") return "/";
+  return path.startsWith("/api") ? "/account" : path;
+}
+
 export function DrawerContent({
   onNavigate,
 }: {
-  onNavigate: () => void;
+  /** Called before a link opens its destination. */
+  onNavigate?: () => void;
 }): ReactElement {
   const currentPath = usePathname();
+  const sectionPath = getSectionPath(currentPath);
   const entries = useDrawerEntries();
   const account = useAccount();
 
   function openSection(path: string): void {
-    onNavigate();
+    onNavigate?.();
     navigateToSection(path, currentPath);
   }
 
@@ -47,11 +55,11 @@ export function DrawerContent({
           <DrawerLink
             key={path}
             {...entry}
-            isActive={path === currentPath}
+            isActive={path === sectionPath}
             onPress={() => openSection(path)}
           />
         ))}
-        <ContinueCutting onNavigate={onNavigate} />
+        <ContinueCutting onNavigate={() => onNavigate?.()} />
       </View>
       <Card className="mb-2">
         <PlanSummary onNavigate={onNavigate} />
@@ -60,7 +68,7 @@ export function DrawerContent({
         label="Account"
         icon={UserCircleIcon}
         detail={account?.user.displayName}
-        isActive={currentPath === "/account"}
+        isActive={sectionPath === "/account"}
         onPress={() => openSection("/account")}
       />
       <DrawerSyncLine />

@@ -4,6 +4,7 @@ import { AppProviders } from "@/components/AppProviders";
 import { useDependencies } from "@/dependencies";
 import { useAppearance } from "@/features/account/hooks/useAppearance";
 import { useSessionRefresh } from "@/features/auth/hooks/useSessionRefresh";
+import { PageTitle } from "@/platform/PageTitle";
 
 export function RootNavigator(): ReactElement | null {
   const { solverHost } = useDependencies();
@@ -20,6 +21,7 @@ export function RootNavigator(): ReactElement | null {
       appearance={appearance ?? "system"}
       hidesOverlays={isSigningIn}
     >
+      <PageTitle />
       <Stack screenOptions={{ headerShown: false, animation: "fade" }} />
       <solverHost.Runtime />
     </AppProviders>

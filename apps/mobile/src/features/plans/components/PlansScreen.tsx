@@ -53,6 +53,7 @@ export function PlansScreen({
   return (
     <>
       <ScreenHeader
+        pageTitle="Plans"
         left={<BackButton variant="close" onPress={onClose} />}
         right={
           <Button

@@ -1,20 +1,22 @@
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
-import { router } from "expo-router";
+import { type Href, router } from "expo-router";
 import { createSampleProject } from "@/features/projects/actions/createProject";
 import {
   getCalculatingRoute,
   getEditorRoute,
   getResultRoute,
 } from "@/features/projects/projectRoutes";
+import { getWindowLayout } from "@/lib/windowLayout";
 import type { ProjectDetails } from "@/records/useProjectDetails";
 
-/** Pushes the project's editor and, when its latest run is up to date, that run's Result above it. */
+/** Pushes the project's editor and, on a phone, when its latest run is up to date, that run's Result above it. */
 export function openProject(
   projectId: string,
   details: ProjectDetails | null | undefined,
 ): void {
   router.push(getEditorRoute(projectId));
   if (
+    !getWindowLayout().isLarge &&
     details?.latestRun &&
     details.latestRun.inputsHash === details.inputsHash
   ) {
@@ -22,9 +24,22 @@ export function openProject(
   }
 }
 
-/** Creates the sample kitchen and starts its calculation, with its editor below in the stack. */
+/** Creates the sample kitchen and starts its calculation, with its editor beside it or below it in the stack. */
 export async function openSampleProject(store: RecordStore): Promise<void> {
   const projectId = await createSampleProject(store);
-  router.push(getEditorRoute(projectId));
+  if (!getWindowLayout().isLarge) router.push(getEditorRoute(projectId));
   router.push(getCalculatingRoute(projectId));
+}
+
+/**
+ * Opens Calculating or a Result from the editor. A large window replaces the screen beside
+ * the editor, so that a project takes one history entry.
+ */
+export function openFromEditor(route: Href): void {
+  if (getWindowLayout().isLarge) {
+    router.replace(route);
+  } else {
+    // Unlike `push`, `navigate` opens the screen once after a double tap.
+    router.navigate(route);
+  }
 }

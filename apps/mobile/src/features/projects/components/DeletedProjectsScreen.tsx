@@ -5,9 +5,9 @@ import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import type { ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/Button";
+import { ColumnScreen } from "@/components/ColumnScreen";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
-import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { SkeletonRows } from "@/components/SkeletonRows";
 import { DrawerButton } from "@/features/navigation/components/DrawerButton";
@@ -56,13 +56,13 @@ function DeletedProjectList(): ReactElement {
 
 export function DeletedProjectsScreen(): ReactElement {
   return (
-    <Screen>
+    <ColumnScreen>
       <ScreenHeader
         title="Recently deleted"
         subtitle={`Kept for ${PROJECT_RETENTION_DAYS} days`}
         left={<DrawerButton />}
       />
       <DeletedProjectList />
-    </Screen>
+    </ColumnScreen>
   );
 }

@@ -1,18 +1,15 @@
-import { CUT_TYPE_NAMES } from "@sheetwright/core/runs/cutTypeNames";
 import { router } from "expo-router";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import type { ReactElement } from "react";
-import { BackButton } from "@/components/BackButton";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
 import { Screen } from "@/components/Screen";
-import { ScreenHeader } from "@/components/ScreenHeader";
-import { ProjectMenuButton } from "@/features/projects/components/ProjectMenuButton";
 import { getEditorRoute } from "@/features/projects/projectRoutes";
 import { useIsRunProvisional } from "@/features/sync/hooks/useIsRunProvisional";
 import { useProjectDetails } from "@/records/useProjectDetails";
 import { ResultBody } from "./ResultBody";
+import { ResultHeader } from "./ResultHeader";
 
 export function ResultScreen({
   projectId,
@@ -32,16 +29,7 @@ export function ResultScreen({
 
   return (
     <Screen>
-      <ScreenHeader
-        title={project.name}
-        subtitle={
-          run &&
-          `Run ${run.number}${isProvisional ? " (not synced)" : ""} · ${CUT_TYPE_NAMES[run.cutType].toLowerCase()} · ${project.unit}`
-        }
-        left={<BackButton fallbackHref={editorRoute} />}
-        right={<ProjectMenuButton project={project} />}
-        fade={false}
-      />
+      <ResultHeader project={project} run={run} isProvisional={isProvisional} />
       {run ? (
         <ResultBody key={run.id} details={details} run={run} />
       ) : (

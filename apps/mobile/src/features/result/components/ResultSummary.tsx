@@ -7,10 +7,11 @@ import type { RunFigures } from "@sheetwright/core/runs/runFigures";
 import { formatMoney } from "@sheetwright/core/units/formatQuantities";
 import { clsx } from "clsx";
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Metric } from "@/components/Metric";
 import { useHasSidePanel } from "@/features/diagram/hooks/useHasSidePanel";
 import { RemnantProblemNotice } from "@/features/remnants/components/RemnantProblemNotice";
+import { usePaneDimensions } from "@/lib/paneDimensions";
 import type { RunResult } from "../runResult";
 import { RunStatusNotice } from "./RunStatusNotice";
 import { SheetsTotal } from "./SheetsTotal";
@@ -32,7 +33,7 @@ function getCostTotal(
 
 function RunTotals({ result }: { result: RunResult }): ReactElement {
   const { project, content, figures } = result;
-  const { width } = useWindowDimensions();
+  const { width } = usePaneDimensions();
   const hasSidePanel = useHasSidePanel();
   const size = width < REGULAR_TOTALS_MIN_WIDTH ? "compact" : "regular";
   const className = clsx(hasSidePanel && "min-w-[30%]");

@@ -17,7 +17,7 @@ import { useThemeColors } from "@/lib/theme";
 export function WorkspaceCard({
   onNavigate,
 }: {
-  onNavigate: () => void;
+  onNavigate?: () => void;
 }): ReactElement {
   const { gray } = useThemeColors();
   const sessionStore = useSessionStore();
@@ -26,7 +26,7 @@ export function WorkspaceCard({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function handleSignIn(): void {
-    onNavigate();
+    onNavigate?.();
     openSignIn();
   }
 

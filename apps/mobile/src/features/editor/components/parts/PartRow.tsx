@@ -10,10 +10,11 @@ import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { clsx } from "clsx";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { ProBadge } from "@/features/plans/components/ProBadge";
+import { usePaneDimensions } from "@/lib/paneDimensions";
 import { useThemeColors } from "@/lib/theme";
 import { PartGlyph } from "./PartGlyph";
 import { PartSizeText } from "./PartSizeText";
@@ -46,7 +47,7 @@ export function PartRow({
   onPress,
 }: PartRowProps): ReactElement {
   const colors = useThemeColors();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = usePaneDimensions();
   const hasSizeColumn = width / fontScale >= estimateRowWidth(part, unit);
   const status = problem
     ? PART_PROBLEM_LABELS[problem.kind]

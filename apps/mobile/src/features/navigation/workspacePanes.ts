@@ -1,0 +1,55 @@
+import { z } from "zod";
+
+/** The focused route of the workspace's stack. `name` is its path under `app/(workspace)`. */
+export interface WorkspaceRoute {
+  name: string;
+  params?: object;
+}
+
+export const SECTION_ROUTE_NAMES = [
+  "index",
+  "remnants",
+  "deleted",
+  "materials",
+  "scan",
+  "team",
+  "account",
+];
+
+const EDITOR_PANE_ROUTE_NAMES = [
+  "projects/[projectId]/index",
+  "projects/[projectId]/calculating",
+  "projects/[projectId]/runs/[runId]/index",
+];
+
+const FULL_WINDOW_ROUTE_NAMES = [
+  "projects/[projectId]/runs/[runId]/workshop",
+  "projects/[projectId]/runs/[runId]/edit",
+];
+
+const projectParamsSchema = z.object({ projectId: z.string() });
+
+function getProjectId({ params }: WorkspaceRoute): string | undefined {
+  return projectParamsSchema.safeParse(params).data?.projectId;
+}
+
+/** A section that a project opened has a Back button instead of the drawer. */
+export function isTopLevelRoute(route: WorkspaceRoute): boolean {
+  return (
+    SECTION_ROUTE_NAMES.includes(route.name) &&
+    getProjectId(route) === undefined
+  );
+}
+
+export function isFullWindowRoute({ name }: WorkspaceRoute): boolean {
+  return FULL_WINDOW_ROUTE_NAMES.includes(name);
+}
+
+/** Returns the ID of the project whose editor a large window shows beside `route`. */
+export function getEditorPaneProjectId(
+  route: WorkspaceRoute,
+): string | undefined {
+  return EDITOR_PANE_ROUTE_NAMES.includes(route.name)
+    ? getProjectId(route)
+    : undefined;
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { EmptyState } from "@/components/EmptyState";
+import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
+import { Screen } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { useProjectDetails } from "@/records/useProjectDetails";
+import { LayoutPlaceholder } from "./LayoutPlaceholder";
+import { ResultScreen } from "./ResultScreen";
+
+/** The Result of the project's latest run, shown beside the editor in a large window. */
+export function LatestResultScreen({
+  projectId,
+}: {
+  projectId: string;
+}): ReactElement {
+  const query = useProjectDetails(projectId);
+  if (!query.data) return <ProjectFallbackScreen query={query} />;
+
+  const { latestRun } = query.data;
+  if (latestRun)
+    return <ResultScreen projectId={projectId} runId={latestRun.id} />;
+
+  return (
+    <Screen>
+      <ScreenHeader />
+      <EmptyState
+        illustration={<LayoutPlaceholder />}
+        title="Your layout appears here"
+        message="Add your sheets and parts, then press Calculate."
+      />
+    </Screen>
+  );
+}

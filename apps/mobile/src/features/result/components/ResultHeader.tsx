@@ -1,0 +1,58 @@
+import type { Project } from "@sheetwright/core/records/project";
+import type { Run } from "@sheetwright/core/records/run";
+import { CUT_TYPE_NAMES } from "@sheetwright/core/runs/cutTypeNames";
+import { formatDay } from "@sheetwright/core/text/formatDate";
+import type { ReactElement } from "react";
+import { BackButton } from "@/components/BackButton";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { ProjectMenuButton } from "@/features/projects/components/ProjectMenuButton";
+import { getEditorRoute } from "@/features/projects/projectRoutes";
+import { useCurrentTime } from "@/lib/useCurrentTime";
+import { useWindowLayout } from "@/lib/windowLayout";
+
+interface ResultHeaderProps {
+  project: Project;
+  run: Run | undefined;
+  isProvisional: boolean;
+}
+
+function formatRunName(run: Run, isProvisional: boolean): string {
+  return `Run ${run.number}${isProvisional ? " (not synced)" : ""}`;
+}
+
+export function ResultHeader({
+  project,
+  run,
+  isProvisional,
+}: ResultHeaderProps): ReactElement {
+  const { isLarge } = useWindowLayout();
+  const now = useCurrentTime();
+
+  // The editor beside Result has the project's name, Back and the menu.
+  if (isLarge) {
+    return (
+      <ScreenHeader
+        title={run && formatRunName(run, isProvisional)}
+        subtitle={
+          run &&
+          `${formatDay(run.createdAt, now)} · ${CUT_TYPE_NAMES[run.cutType].toLowerCase()} · ${project.unit}`
+        }
+        pageTitle={project.name}
+        fade={false}
+      />
+    );
+  }
+
+  return (
+    <ScreenHeader
+      title={project.name}
+      subtitle={
+        run &&
+        `${formatRunName(run, isProvisional)} · ${CUT_TYPE_NAMES[run.cutType].toLowerCase()} · ${project.unit}`
+      }
+      left={<BackButton fallbackHref={getEditorRoute(project.id)} />}
+      right={<ProjectMenuButton project={project} />}
+      fade={false}
+    />
+  );
+}

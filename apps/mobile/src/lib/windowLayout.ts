@@ -1,0 +1,33 @@
+import { Dimensions, type ScaledSize, useWindowDimensions } from "react-native";
+import { EXPANDED_MIN_WIDTH, MEDIUM_MIN_WIDTH } from "./useWindowSizeClass";
+
+/** A phone in landscape is as wide as a tablet, but lower than this. */
+const TABLET_MIN_HEIGHT = 500;
+const FIGURE_COLUMN_MIN_WIDTH = 1440;
+
+interface WindowLayout {
+  /** True on a tablet or a desktop, where a project's editor is beside its Result. */
+  isLarge: boolean;
+  hasSidebar: boolean;
+  /** True when Result's figures and actions have a column beside the diagram. */
+  hasFigureColumn: boolean;
+}
+
+function computeWindowLayout({ width, height }: ScaledSize): WindowLayout {
+  const hasSidebar = width >= EXPANDED_MIN_WIDTH;
+  return {
+    isLarge:
+      hasSidebar || (width >= MEDIUM_MIN_WIDTH && height >= TABLET_MIN_HEIGHT),
+    hasSidebar,
+    hasFigureColumn: width >= FIGURE_COLUMN_MIN_WIDTH,
+  };
+}
+
+/** For event handlers. A component calls `useWindowLayout`, which follows a resize. */
+export function getWindowLayout(): WindowLayout {
+  return computeWindowLayout(Dimensions.get("window"));
+}
+
+export function useWindowLayout(): WindowLayout {
+  return computeWindowLayout(useWindowDimensions());
+}
