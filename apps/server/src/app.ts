@@ -13,6 +13,7 @@ import { oauthRoutes } from "./features/oauth/routes";
 import { planRoutes } from "./features/plans/routes";
 import { projectRoutes } from "./features/projects/routes";
 import { runRoutes } from "./features/runs/routes";
+import { shareRoutes } from "./features/share/routes";
 import { syncRoutes } from "./features/sync/routes";
 import { workspaceRoutes } from "./features/workspaces/routes";
 import { limitBodySize } from "./http/bodyLimit";
@@ -31,6 +32,7 @@ const FEATURE_ROUTERS = [
   projectRoutes,
   syncRoutes,
   runRoutes,
+  shareRoutes,
   planRoutes,
   billingRoutes,
 ];

@@ -21,6 +21,7 @@ const PUBLIC_ROUTES = [
   "POST /auth/oauth",
   "POST /auth/oauth/callback",
   "POST /invites/preview",
+  "GET /s/{token}",
 ];
 const GUEST_ROUTES = ["POST /quota/consume", "POST /auth/sign-out"];
 
@@ -62,6 +63,13 @@ async function createFieldValues() {
   return {
     ...createRunUpload(owner.workspaceId, createUnsavedRun(inputs)),
     runId: run.id,
+    projectId: run.projectId,
+    shareLinkId: (
+      await owner.post("/share", {
+        workspaceId: owner.workspaceId,
+        runId: run.id,
+      })
+    ).body.id,
     userId: (await server.addMember(owner)).userId,
     invitationId: (await server.invite(owner)).id,
     email: createEmail(),

@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import {
   type ReactElement,
   useImperativeHandle,
@@ -62,7 +63,11 @@ export function TextField({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        className="flex-1 self-stretch font-medium"
+        textAlignVertical={inputProps.multiline ? "top" : undefined}
+        className={clsx(
+          "flex-1 self-stretch font-medium",
+          inputProps.multiline && "min-h-[84px] py-1",
+        )}
         {...inputProps}
       />
       {suffix ? (

@@ -4,6 +4,12 @@ import { formatNumberText, numberTextSchema } from "./fieldText";
 
 export type PriceField = "bandPricePerM" | "labourRate" | "marginPct";
 
+export const LABOUR_BASIS_OPTIONS = [
+  { value: "hour", label: "Per hour" },
+  { value: "cut", label: "Per cut" },
+  { value: "metre", label: "Per metre" },
+] as const;
+
 const rules = projectValuesSchema.shape;
 
 /** An empty price means no price, and an empty margin 0. */

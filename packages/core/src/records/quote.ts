@@ -13,7 +13,7 @@ import { deletableSchema, type RecordMetadata } from "./recordMetadata";
 
 /** Together with `MAX_LINE_COST_MINOR`, it keeps every total a safe integer. */
 export const MAX_QUOTE_LINE_COUNT = 400;
-export const MAX_NOTES_LENGTH = 2_000;
+const MAX_NOTES_LENGTH = 2_000;
 const MAX_LINE_COST_MINOR = 1e12;
 const MAX_LINE_TEXT_LENGTH = 200;
 const MAX_NUMBER_LENGTH = 30;

@@ -13,7 +13,7 @@ const METRE = { lengthMm: MM_PER_METRE, symbol: "m" };
 const FOOT = { lengthMm: 12 * MM_PER_UNIT.in, symbol: "ft" };
 
 /** The unit in which a project with each display unit shows sums of lengths and areas. */
-const TOTAL_UNITS = { mm: METRE, cm: METRE, in: FOOT };
+export const TOTAL_UNITS = { mm: METRE, cm: METRE, in: FOOT };
 
 /** From this value on, decimals cost more room than they are worth. */
 const MIN_ROUNDED_VALUE = 1000;

@@ -14,6 +14,7 @@ import { UserHeader } from "@/features/account/components/UserHeader";
 import { useAccount } from "@/features/auth/hooks/useSession";
 import { DrawerButton } from "@/features/navigation/components/DrawerButton";
 import { PlanSummary } from "@/features/plans/components/PlanSummary";
+import { BusinessDetailsRow } from "@/features/quotes/components/BusinessDetailsRow";
 import { useSyncEngine } from "@/records/useSyncEngine";
 
 export function AccountScreen(): ReactElement {
@@ -32,6 +33,7 @@ export function AccountScreen(): ReactElement {
           <DefaultUnitRow />
           <CurrencyRow />
           <PaperSizeRow />
+          <BusinessDetailsRow />
           <AppearanceRow />
         </ListSection>
         {account && syncEngine && (

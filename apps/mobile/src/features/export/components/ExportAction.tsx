@@ -1,22 +1,38 @@
 import { DownloadSimpleIcon } from "phosphor-react-native/src/icons/DownloadSimple";
+import { ShareNetworkIcon } from "phosphor-react-native/src/icons/ShareNetwork";
 import { type ReactElement, useState } from "react";
 import { ResultIconAction } from "@/features/result/components/ResultIconAction";
 import type { RunResult } from "@/features/result/runResult";
-import { ExportSheet } from "./ExportSheet";
+import { type ExportSection, ExportSheet } from "./ExportSheet";
 
-export function ExportAction({ result }: { result: RunResult }): ReactElement {
+const BUTTONS = {
+  files: { label: "Export", icon: DownloadSimpleIcon },
+  link: { label: "Share", icon: ShareNetworkIcon },
+};
+
+/** Opens the export sheet with `section` at its top. */
+export function ExportAction({
+  result,
+  section,
+}: {
+  result: RunResult;
+  section: ExportSection;
+}): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
     <>
       <ResultIconAction
-        label="Export"
-        icon={DownloadSimpleIcon}
+        {...BUTTONS[section]}
         disabled={result.run.sheetsUsed === 0}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <ExportSheet result={result} onClose={() => setIsSheetOpen(false)} />
+        <ExportSheet
+          result={result}
+          firstSection={section}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

@@ -10,9 +10,11 @@ import { Banner } from "@/components/Banner";
 import { BottomSheet } from "@/components/BottomSheet";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
+import { useOpenSignIn } from "@/features/auth/hooks/useOpenSignIn";
 import { getLabelsRoute } from "@/features/labels/labelRoutes";
 import { useHasFeature } from "@/features/plans/hooks/useFeature";
 import type { RunResult } from "@/features/result/runResult";
+import { LinkSection } from "@/features/share/components/LinkSection";
 import { useThemeColors } from "@/lib/theme";
 import { usePaperSize } from "@/records/usePaperSize";
 import { useExportSource } from "../hooks/useExportSource";
@@ -22,6 +24,8 @@ import { ExportErrorBanner } from "./ExportErrorBanner";
 import { WatermarkBanner } from "./WatermarkBanner";
 
 const PRINT_TASK_NAME = "Print report";
+
+export type ExportSection = "files" | "link";
 
 function ExportRow({
   option,
@@ -52,15 +56,18 @@ function ExportRow({
 
 export function ExportSheet({
   result,
+  firstSection,
   onClose,
 }: {
   result: RunResult;
+  firstSection: ExportSection;
   onClose: () => void;
 }): ReactElement {
   const { project, run, figures } = result;
   const paperSize = usePaperSize();
   const source = useExportSource(result, !useHasFeature("cleanExports"));
   const runner = useExportTask();
+  const openSignIn = useOpenSignIn();
 
   function printReport(): void {
     runner.startTask({
@@ -75,6 +82,12 @@ export function ExportSheet({
     router.navigate(getLabelsRoute(project.id, run.id));
   }
 
+  function startSignIn(): void {
+    onClose();
+    openSignIn({ reason: "share" });
+  }
+
+  const linkSection = <LinkSection result={result} onSignIn={startSignIn} />;
   return (
     <BottomSheet
       visible
@@ -82,6 +95,7 @@ export function ExportSheet({
       title="Export and share"
       contentClassName="gap-4 pt-2"
     >
+      {firstSection === "link" && linkSection}
       <ExportErrorBanner runner={runner} />
       {figures.unplacedCount > 0 && (
         <Banner
@@ -113,6 +127,7 @@ export function ExportSheet({
           onPress={openLabels}
         />
       </ListSection>
+      {firstSection === "files" && linkSection}
     </BottomSheet>
   );
 }

@@ -11,6 +11,7 @@ import {
   getLayoutEditorRoute,
   getWorkshopRoute,
 } from "@/features/projects/projectRoutes";
+import { QuoteAction } from "@/features/quotes/components/QuoteAction";
 import type { RunResult } from "../runResult";
 import { ResultIconAction } from "./ResultIconAction";
 
@@ -37,7 +38,9 @@ export function ResultActions({
           router.navigate(getLayoutEditorRoute(project.id, run.id, sheetIndex))
         }
       />
-      <ExportAction result={result} />
+      <QuoteAction result={result} />
+      <ExportAction result={result} section="files" />
+      <ExportAction result={result} section="link" />
       <ResultIconAction
         label="Compare"
         icon={ColumnsIcon}

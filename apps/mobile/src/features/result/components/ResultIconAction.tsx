@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { showToast } from "@/components/showToast";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import type { IconComponent, LabeledAction } from "@/components/types";
@@ -6,28 +7,37 @@ import { useThemeColors } from "@/lib/theme";
 
 const MAX_TEXT_SCALE = 1.3;
 
+interface ResultIconActionProps extends LabeledAction {
+  icon: IconComponent;
+  /** Disables the action; a press then shows this text. */
+  disabledReason?: string;
+}
+
 /** An icon above its label, in Result's action row. */
 export function ResultIconAction({
   label,
   icon: Icon,
   disabled,
+  disabledReason,
   onPress,
-}: LabeledAction & { icon: IconComponent }): ReactElement {
+}: ResultIconActionProps): ReactElement {
   const { gray } = useThemeColors();
+  const isDimmed = disabled || disabledReason !== undefined;
 
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      accessibilityHint={disabledReason}
+      onPress={() => (disabledReason ? showToast(disabledReason) : onPress())}
       className="active:bg-gray-3 min-h-[52px] min-w-11 items-center justify-center gap-1 rounded-xl"
     >
-      <Icon size={22} color={disabled ? gray[7] : gray[12]} />
+      <Icon size={22} color={isDimmed ? gray[7] : gray[12]} />
       <Text
         variant="micro"
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_TEXT_SCALE}
-        className={disabled ? "text-gray-7" : "text-gray-11"}
+        className={isDimmed ? "text-gray-7" : "text-gray-11"}
       >
         {label}
       </Text>

@@ -1,6 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import {
   getPricesFormValues,
+  LABOUR_BASIS_OPTIONS,
   type PriceField,
   pricesFormSchema,
 } from "@sheetwright/core/editor/pricesForm";
@@ -15,12 +16,6 @@ import { useDimensionKeypad } from "@/components/useDimensionKeypad";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { useCurrency } from "@/records/useCurrency";
 import { updateProjectSettings } from "../../actions/updateProjectSettings";
-
-const LABOUR_BASIS_OPTIONS = [
-  { value: "hour", label: "Per hour" },
-  { value: "cut", label: "Per cut" },
-  { value: "metre", label: "Per metre" },
-] as const;
 
 interface PricesFormProps {
   project: Project;

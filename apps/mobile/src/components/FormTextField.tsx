@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from "react-hook-form";
+import { TextField, type TextFieldProps } from "./TextField";
+
+interface FormTextFieldProps<Values extends FieldValues, Output>
+  extends TextFieldProps {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+}
+
+/** A TextField that shows and edits one field of a form. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...fieldProps
+}: FormTextFieldProps<Values, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+
+  return (
+    <TextField
+      ref={field.ref}
+      value={field.value}
+      error={fieldState.error?.message}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import { quoteDraftSchema } from "@sheetwright/core/quotes/quoteDrafts";
+import {
+  getQuoteCollection,
+  WORKSPACE_SETTINGS,
+} from "@sheetwright/core/records/collections";
+import { computeRunFigures } from "@sheetwright/core/runs/runFigures";
+import { Redirect } from "expo-router";
+import { type ReactElement, useMemo } from "react";
+import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
+import { getResultRoute } from "@/features/projects/projectRoutes";
+import {
+  type LoadedRun,
+  RunLoader,
+  type RunParams,
+} from "@/features/result/components/RunLoader";
+import { useRecordStore } from "@/records/recordStoreContext";
+import { useRecords } from "@/records/useRecords";
+import { useStoredDocument } from "@/records/useStoredDocument";
+import { QuoteView } from "./QuoteView";
+
+export type QuoteParams = RunParams & { quoteId?: string };
+
+const unsavedDraftsSchema = quoteDraftSchema.array();
+
+function QuoteLoader({
+  project,
+  run,
+  content,
+  quoteId,
+}: LoadedRun & { quoteId?: string }): ReactElement {
+  const { namespace } = useRecordStore();
+  const settingsQuery = useRecords(WORKSPACE_SETTINGS);
+  const quotesQuery = useRecords(getQuoteCollection(project.id));
+  const draftsQuery = useStoredDocument(
+    `${namespace}/quoteDrafts/${run.id}`,
+    unsavedDraftsSchema,
+  );
+  const source = useMemo(
+    () => ({
+      project,
+      runId: run.id,
+      content,
+      figures: computeRunFigures(content),
+    }),
+    [project, run.id, content],
+  );
+
+  if (run.unplacedCount > 0)
+    return <Redirect href={getResultRoute(project.id, run.id)} />;
+  // A new quote copies the currency and the tax, so it waits for the settings.
+  const pendingQuery = [settingsQuery, quotesQuery, draftsQuery].find(
+    ({ data }) => data === undefined,
+  );
+  if (pendingQuery) return <ProjectFallbackScreen query={pendingQuery} />;
+
+  return (
+    <QuoteView
+      source={source}
+      runNumber={run.number}
+      quotes={quotesQuery.data ?? []}
+      unsavedDrafts={draftsQuery.data ?? []}
+      writeUnsavedDrafts={draftsQuery.writeValue}
+      initialQuoteId={quoteId}
+    />
+  );
+}
+
+export function QuoteScreen({
+  quoteId,
+  ...runParams
+}: QuoteParams): ReactElement {
+  return (
+    <RunLoader {...runParams}>
+      {(loadedRun) => <QuoteLoader {...loadedRun} quoteId={quoteId} />}
+    </RunLoader>
+  );
+}

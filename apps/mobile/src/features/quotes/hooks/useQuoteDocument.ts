@@ -1,0 +1,40 @@
+import type { PrintDocument } from "@sheetwright/core/documents/printDocument";
+import { buildCustomerQuote } from "@sheetwright/core/quotes/customerQuote";
+import { buildQuoteDocument } from "@sheetwright/core/quotes/document/quoteDocument";
+import { useMemo } from "react";
+import { useHasFeature } from "@/features/plans/hooks/useFeature";
+import { useCurrentWorkspace } from "@/features/team/hooks/useCurrentWorkspace";
+import { useBusinessSettings } from "@/records/useBusinessSettings";
+import { usePaperSize } from "@/records/usePaperSize";
+import type { QuoteEditor } from "./useQuoteEditor";
+
+/** Returns the customer's PDF. Without a business name, its letterhead has the workspace's. */
+export function useQuoteDocument({
+  quote,
+  source,
+  issuedOn,
+}: QuoteEditor): PrintDocument {
+  const settings = useBusinessSettings();
+  const workspaceName = useCurrentWorkspace()?.name ?? "";
+  const paperSize = usePaperSize();
+  const hasWatermark = !useHasFeature("cleanExports");
+
+  return useMemo(() => {
+    const letterhead = {
+      businessName: settings.businessName || workspaceName,
+      contactDetails: settings.contactDetails,
+    };
+    return buildQuoteDocument(
+      buildCustomerQuote({ ...quote, issuedOn }, source, letterhead),
+      { paperSize, hasWatermark },
+    );
+  }, [
+    quote,
+    source,
+    issuedOn,
+    settings,
+    workspaceName,
+    paperSize,
+    hasWatermark,
+  ]);
+}

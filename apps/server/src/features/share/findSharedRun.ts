@@ -1,0 +1,40 @@
+import {
+  buildSharedContent,
+  type SharedRun,
+} from "@sheetwright/core/share/sharedRun";
+import { and, eq, isNull } from "drizzle-orm";
+import type { Database } from "../../database/database";
+import { projects } from "../projects/tables";
+import { runContents, runs } from "../runs/tables";
+import { IS_LINKED_RUN, IS_LIVE_RUN_PROJECT } from "./service";
+import { shareLinks } from "./tables";
+
+const TOKEN_PATTERN = /^[\da-f]+$/;
+
+/** Resolves to null when `token` is unknown or revoked, and when its run or project is deleted. */
+export async function findSharedRun(
+  database: Database,
+  token: string,
+): Promise<SharedRun | null> {
+  if (!TOKEN_PATTERN.test(token)) return null;
+
+  const [row] = await database
+    .select({
+      projectName: projects.name,
+      unit: projects.unit,
+      runNumber: runs.number,
+      content: runContents.content,
+    })
+    .from(shareLinks)
+    .innerJoin(runs, IS_LINKED_RUN)
+    .innerJoin(projects, IS_LIVE_RUN_PROJECT)
+    .innerJoin(
+      runContents,
+      and(
+        eq(runContents.workspaceId, runs.workspaceId),
+        eq(runContents.runId, runs.id),
+      ),
+    )
+    .where(and(eq(shareLinks.token, token), isNull(shareLinks.revokedAt)));
+  return row ? { ...row, content: buildSharedContent(row.content) } : null;
+}

@@ -1,0 +1,320 @@
+* {
+  box-sizing: border-box;
+  min-width: 0;
+  margin: 0;
+}
+body {
+  max-width: 1200px;
+  margin: 0 auto;
+  padding: 0 16px 40px;
+  background: var(--background);
+  color: var(--gray-12);
+  font:
+    15px / 20px Inter,
+    system-ui,
+    sans-serif;
+  overflow-wrap: anywhere;
+  -webkit-text-size-adjust: 100%;
+}
+main {
+  display: flex;
+  flex-direction: column;
+  gap: 16px;
+}
+h1 {
+  font-size: 26px;
+  line-height: 1.15;
+  letter-spacing: -0.028em;
+}
+h2 {
+  font-size: 17px;
+  font-weight: 600;
+  line-height: 22px;
+  letter-spacing: -0.3px;
+}
+p {
+  margin-top: 4px;
+  color: var(--gray-10);
+  font-size: 13px;
+}
+a {
+  color: inherit;
+  text-decoration: none;
+}
+:focus-visible {
+  outline: 2px solid var(--accent-9);
+}
+svg {
+  display: block;
+}
+
+.brand {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+  height: 64px;
+  font-size: 17px;
+  font-weight: 600;
+  letter-spacing: -0.3px;
+}
+.brand svg {
+  width: 24px;
+}
+.card {
+  padding: 14px 16px;
+  border: 1px solid var(--gray-5);
+  border-radius: 16px;
+  background: var(--card);
+}
+.badge {
+  padding: 3px 6px;
+  border-radius: 6px;
+  background: var(--infoSurface);
+  color: var(--info);
+  font-size: 11px;
+  letter-spacing: 0;
+  vertical-align: 2px;
+}
+.summary,
+.sheet {
+  display: grid;
+  gap: 14px 28px;
+  scroll-margin-top: 72px;
+}
+.unplaced {
+  padding: 12px 14px;
+  border-radius: 16px;
+  background: var(--warningSurface);
+}
+.unplaced summary {
+  color: var(--warning);
+  font-weight: 600;
+  cursor: pointer;
+}
+
+.figures {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  gap: 8px;
+}
+dt {
+  color: var(--gray-10);
+  font-size: 12px;
+  line-height: 16px;
+}
+dd {
+  font-size: 17px;
+  font-weight: 600;
+  line-height: 1.35;
+  letter-spacing: -0.02em;
+}
+dd small {
+  margin-left: 2px;
+  color: var(--gray-10);
+  font-size: 13px;
+  font-weight: 400;
+}
+
+.tabs {
+  position: sticky;
+  top: 0;
+  display: flex;
+  gap: 6px;
+  margin: -8px -16px;
+  padding: 8px 16px;
+  overflow-x: auto;
+  background: var(--background);
+}
+.tabs a,
+.pager a {
+  display: inline-flex;
+  flex: none;
+  align-items: center;
+  gap: 4px;
+  min-height: 44px;
+  padding: 0 8px 0 4px;
+  border: 1px solid var(--gray-5);
+  border-radius: 12px;
+  background: var(--card);
+}
+.pager a {
+  padding: 0 18px;
+  border-radius: 22px;
+  color: var(--gray-12);
+  font-weight: 600;
+}
+.tabs a:hover,
+.pager a:hover {
+  border-color: var(--gray-12);
+}
+.tabs svg {
+  width: 20px;
+}
+.tabs span {
+  color: var(--gray-10);
+  font-size: 12px;
+  line-height: 16px;
+}
+.tabs b {
+  display: block;
+  color: var(--gray-12);
+  font-size: 13px;
+  font-weight: 600;
+  letter-spacing: -0.1px;
+}
+.pager {
+  display: grid;
+  grid-template-columns: 1fr auto 1fr;
+  align-items: center;
+  color: var(--gray-10);
+  font-size: 13px;
+}
+.pager span:last-child {
+  text-align: right;
+}
+
+.diagram {
+  margin: 0 auto;
+}
+.wide {
+  display: none;
+}
+figcaption {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: center;
+  gap: 4px 12px;
+  margin-top: 10px;
+  color: var(--gray-10);
+  font-size: 11px;
+}
+figcaption i {
+  display: inline-block;
+  width: 16px;
+  margin-right: 5px;
+  vertical-align: middle;
+}
+.cut {
+  border-top: 1px solid var(--gray-10);
+}
+.band {
+  height: 11px;
+  border-bottom: 2px solid var(--partTints-0-stroke);
+  background: var(--partTints-0-fill);
+}
+.trim {
+  height: 4px;
+  background: var(--gray-7);
+}
+.hatched {
+  height: 11px;
+  border: 1px solid var(--gray-7);
+  border-radius: 2px;
+  background: repeating-linear-gradient(
+    135deg,
+    var(--gray-6) 0 1px,
+    var(--card) 1px 5px
+  );
+}
+
+table {
+  width: 100%;
+  margin-top: 10px;
+  border-collapse: collapse;
+  font-size: 14px;
+}
+th,
+td {
+  padding: 6px 0 6px 14px;
+  text-align: right;
+  white-space: nowrap;
+  font-variant-numeric: tabular-nums;
+}
+th {
+  color: var(--gray-10);
+  font-size: 12px;
+  font-weight: 400;
+}
+td {
+  border-top: 1px solid var(--gray-4);
+}
+tr > :first-child {
+  width: 100%;
+  padding-left: 0;
+  text-align: left;
+  white-space: normal;
+  font-variant-numeric: normal;
+}
+.part {
+  display: flex;
+  align-items: center;
+  gap: 8px;
+}
+.part b {
+  flex: none;
+  min-width: 24px;
+  padding: 2px 4px;
+  border-radius: 6px;
+  color: var(--partText);
+  font-size: 12px;
+  text-align: center;
+}
+
+.unavailable {
+  align-items: center;
+  gap: 4px;
+  padding-top: 20vh;
+  text-align: center;
+}
+.unavailable p {
+  max-width: 300px;
+  color: var(--gray-11);
+  font-size: 15px;
+}
+.empty-sheet {
+  width: 168px;
+  height: 88px;
+  margin-bottom: 24px;
+  border: 1.5px dashed var(--gray-8);
+  border-radius: 8px;
+}
+
+@media (min-width: 700px) {
+  h1 {
+    font-size: 32px;
+  }
+  .narrow {
+    display: none;
+  }
+  .wide {
+    display: block;
+  }
+}
+
+@media (min-width: 1000px) {
+  .summary {
+    grid-template-columns: 1fr 520px;
+    align-items: center;
+  }
+  .summary dd {
+    font-size: 22px;
+  }
+  .sheet {
+    grid-template: auto 1fr / 1fr 310px;
+    padding: 20px;
+  }
+  .sheet figure {
+    grid-row: 1 / 3;
+  }
+}
+
+@media print {
+  nav.tabs,
+  nav.pager {
+    display: none;
+  }
+  .sheet {
+    break-inside: avoid;
+  }
+}

@@ -1,0 +1,170 @@
+import { groupBy, sumBy } from "@sheetwright/solver/collections";
+import type { JobSheet } from "@sheetwright/solver/model/job";
+import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
+import type { Stock } from "@sheetwright/solver/model/stock";
+import type { MaterialBasis, QuoteContent, QuoteLine } from "../records/quote";
+import type { RunSnapshot } from "../records/runContent";
+import { TOTAL_UNITS } from "../runs/formatFigures";
+import { type ResolvedLayout, resolveLayouts } from "../runs/resolveLayouts";
+import { computeSheetFigures, type SheetFigures } from "../runs/runFigures";
+import { formatSize } from "../units/formatLength";
+import { formatMaterial } from "../units/formatMaterial";
+import { formatCount } from "../units/formatQuantities";
+import { convertToMinorUnits, roundHalfUp } from "../units/money";
+import { roundQuantity } from "./quantities";
+import type { QuoteSource } from "./quoteSource";
+
+interface MaterialCharge {
+  line: QuoteLine;
+  /** The fraction of a stock sheet in one unit of `line`. */
+  sheetsPerUnit: number;
+}
+
+type PricingOptions = Pick<QuoteContent, "materialBasis" | "currency">;
+
+/** Returns the sheet whose price applies to `stock`. A remnant takes the first priced sheet of its material. */
+function findPricingSheet({ sheets }: RunSnapshot, stock: Stock): JobSheet {
+  const candidates = sheets.filter((sheet) =>
+    stock.remnantId
+      ? getMaterialKey(sheet) === stock.materialKey
+      : sheet.id === stock.stockSheetId,
+  );
+  return (
+    candidates.find(({ pricePerSheet }) => pricePerSheet !== null) ??
+    candidates[0]
+  );
+}
+
+function sumFigure(
+  layouts: ResolvedLayout[],
+  name: keyof SheetFigures,
+): number {
+  return sumBy(
+    layouts,
+    (layout) => layout.count * computeSheetFigures(layout)[name],
+  );
+}
+
+function countSheets(layouts: ResolvedLayout[]): number {
+  return sumBy(layouts, ({ count }) => count);
+}
+
+function describeMaterial(
+  layouts: ResolvedLayout[],
+  sheet: JobSheet,
+  { project: { unit } }: QuoteSource,
+): Pick<QuoteLine, "id" | "label" | "detail"> {
+  const label = formatMaterial(sheet, unit);
+  const parts = formatCount(sumFigure(layouts, "partCount"), "part");
+  const sheetCount = countSheets(layouts);
+  if (layouts[0].remnantId) {
+    return {
+      id: `remnants-${sheet.id}`,
+      label: `${label}, from stock`,
+      detail: `${parts} from ${formatCount(sheetCount, "remnant")}`,
+    };
+  }
+  const size = formatSize(sheet.lengthMm, sheet.widthMm, unit);
+  return {
+    id: sheet.id,
+    label,
+    detail: `${parts} from ${sheetCount === 1 ? `one ${size} sheet` : `${size} sheets`}`,
+  };
+}
+
+/** `layouts` use one stock sheet, or the remnants of one material. Remnants are always charged by area. */
+function buildCharge(
+  layouts: ResolvedLayout[],
+  source: QuoteSource,
+  { materialBasis, currency }: PricingOptions,
+): MaterialCharge {
+  const [{ stock }] = layouts;
+  const sheet = findPricingSheet(source.content.snapshot, stock);
+  const areaUnit = source.project.unit === "in" ? "squareFoot" : "squareMetre";
+  const unitAreaMm2 = TOTAL_UNITS[source.project.unit].lengthMm ** 2;
+  const areaMm2 = sumFigure(
+    layouts,
+    materialBasis === "area" ? "partAreaMm2" : "sheetAreaMm2",
+  );
+  const isByArea = materialBasis === "area" || stock.remnantId !== null;
+  const sheetsPerUnit = isByArea
+    ? unitAreaMm2 / (sheet.lengthMm * sheet.widthMm)
+    : 1;
+  return {
+    sheetsPerUnit,
+    line: {
+      ...describeMaterial(layouts, sheet, source),
+      kind: "material",
+      qty: isByArea
+        ? roundQuantity(areaMm2 / unitAreaMm2)
+        : countSheets(layouts),
+      unit: isByArea ? areaUnit : "sheet",
+      unitCostMinor:
+        sheet.pricePerSheet === null
+          ? null
+          : convertToMinorUnits(sheet.pricePerSheet * sheetsPerUnit, currency),
+    },
+  };
+}
+
+function listCharges(
+  source: QuoteSource,
+  options: PricingOptions,
+): MaterialCharge[] {
+  const layoutGroups = groupBy(
+    resolveLayouts(source.content),
+    ({ stock }) => stock.stockSheetId ?? stock.materialKey,
+  );
+  return [...layoutGroups.values()].map((layouts) =>
+    buildCharge(layouts, source, options),
+  );
+}
+
+export function buildMaterialLines(
+  source: QuoteSource,
+  options: PricingOptions,
+): QuoteLine[] {
+  return listCharges(source, options).map(({ line }) => line);
+}
+
+/** Converts only an edited cost, so that switching back and forth never rounds the run's price. */
+function convertUnitCost(
+  { unitCostMinor }: QuoteLine,
+  oldCharge: MaterialCharge,
+  newCharge: MaterialCharge,
+): number | null {
+  if (unitCostMinor === null) return null;
+  if (unitCostMinor === oldCharge.line.unitCostMinor)
+    return newCharge.line.unitCostMinor;
+  return roundHalfUp(
+    (unitCostMinor * newCharge.sheetsPerUnit) / oldCharge.sheetsPerUnit,
+  );
+}
+
+/** Recomputes the quantities of the material lines. Edited texts and costs carry over. */
+export function changeMaterialBasis(
+  quote: QuoteContent,
+  source: QuoteSource,
+  materialBasis: MaterialBasis,
+): QuoteContent {
+  if (materialBasis === quote.materialBasis) return quote;
+
+  const oldCharges = listCharges(source, quote);
+  const newCharges = listCharges(source, { ...quote, materialBasis });
+  const lines = quote.lines.map((line) => {
+    const index = oldCharges.findIndex((charge) => charge.line.id === line.id);
+    if (index === -1) return line;
+    const { qty, unit } = newCharges[index].line;
+    return {
+      ...line,
+      qty,
+      unit,
+      unitCostMinor: convertUnitCost(
+        line,
+        oldCharges[index],
+        newCharges[index],
+      ),
+    };
+  });
+  return { ...quote, materialBasis, lines };
+}

@@ -1,0 +1,96 @@
+import type { RunContent, RunSnapshot } from "../records/runContent";
+import type { LengthUnit } from "../units/lengthUnit";
+
+/** The ISO 4217 code for "no currency". */
+const NO_CURRENCY = "XXX";
+
+/* The allow-lists. A new snapshot field is a type error in `buildSharedSnapshot` until it is listed or blanked. */
+const PANEL_FIELDS = [
+  "id",
+  "material",
+  "thicknessMm",
+  "lengthMm",
+  "widthMm",
+] as const;
+const REMNANT_FIELDS = [...PANEL_FIELDS, "grain"] as const;
+const SHEET_FIELDS = [
+  ...REMNANT_FIELDS,
+  "kerfMm",
+  "trimMm",
+  "edgeTrimsMm",
+  "allowanceMm",
+  "sortIndex",
+] as const;
+const BAND_FIELDS = ["id", "name", "thicknessMm", "overhangMm"] as const;
+const PART_FIELDS = [
+  ...PANEL_FIELDS,
+  "code",
+  "name",
+  "groupName",
+  "qty",
+  "isCutSize",
+  "finishedSize",
+  "edgeOffsetsMm",
+  "shapeId",
+  "shapeParams",
+  "grainLocked",
+  "rotationAllowed",
+  "bandEdges",
+  "sortIndex",
+] as const;
+
+/** Everything that a share page can show. */
+export interface SharedRun {
+  projectName: string;
+  unit: LengthUnit;
+  runNumber: number;
+  /** A result of `buildSharedContent`. */
+  content: RunContent;
+}
+
+function pickAllowed<T, Key extends keyof T>(
+  values: T,
+  keys: readonly Key[],
+): Pick<T, Key> {
+  return Object.fromEntries(keys.map((key) => [key, values[key]])) as Pick<
+    T,
+    Key
+  >;
+}
+
+function buildSharedSnapshot(snapshot: RunSnapshot): RunSnapshot {
+  return {
+    cutType: snapshot.cutType,
+    useRemnants: snapshot.useRemnants,
+    currency: NO_CURRENCY,
+    bandPricePerM: null,
+    sheets: snapshot.sheets.map((sheet) => ({
+      ...pickAllowed(sheet, SHEET_FIELDS),
+      qty: null,
+      pricePerSheet: null,
+    })),
+    remnants: snapshot.remnants.map((remnant) =>
+      pickAllowed(remnant, REMNANT_FIELDS),
+    ),
+    parts: snapshot.parts.map((part) => pickAllowed(part, PART_FIELDS)),
+    bands: snapshot.bands.map((band) => ({
+      ...pickAllowed(band, BAND_FIELDS),
+      pricePerM: null,
+    })),
+  };
+}
+
+/** Keeps geometry, names and materials, and drops prices and stock levels. */
+export function buildSharedContent({
+  solverVersion,
+  snapshot,
+  layouts,
+  unplacedParts,
+}: RunContent): RunContent {
+  return {
+    solverVersion,
+    snapshot: buildSharedSnapshot(snapshot),
+    layouts,
+    unplacedParts,
+  };
+}
