@@ -3,6 +3,7 @@ import type { z } from "zod";
 import { createLengthTextSchema, formatLengthText } from "../editor/fieldText";
 import { buildCreateChange } from "../records/changes";
 import { REMNANTS } from "../records/collections";
+import { LENGTH_RULES } from "../records/fields";
 import type { RecordChange } from "../records/operation";
 import { type RemnantValues, remnantValuesSchema } from "../records/remnant";
 import type { LengthUnit } from "../units/lengthUnit";
@@ -39,7 +40,7 @@ export function createRemnantFormSchema(
   exactLengths: Partial<Pick<RemnantDraft, LengthField>>,
   unit: LengthUnit,
 ): z.ZodType<RemnantDraft, RemnantFormValues> {
-  const rules = remnantValuesSchema.shape;
+  const rules = LENGTH_RULES[unit];
   return remnantValuesSchema
     .pick({
       material: true,
@@ -55,7 +56,7 @@ export function createRemnantFormSchema(
         rules.widthMm,
       ),
       thicknessMm: createLengthTextSchema(unit, exactLengths.thicknessMm).pipe(
-        rules.thicknessMm,
+        rules.thicknessMm.nullable(),
       ),
     });
 }

@@ -15,7 +15,12 @@ import {
   insetRectangle,
   overlapsRectangle,
 } from "../diagram/rectangles";
-import { createScene, type DiagramView, type Scene } from "../diagram/scene";
+import {
+  createPartScene,
+  createScene,
+  type DiagramView,
+  type Scene,
+} from "../diagram/scene";
 import { transformRectangle } from "../diagram/transform";
 import type { PartTint } from "../theme/palette";
 import type { LengthUnit } from "../units/lengthUnit";
@@ -37,13 +42,6 @@ interface StepDiagramOptions {
   /** Whether each step of `sheet` is done. */
   doneFlags: readonly boolean[];
   unit: LengthUnit;
-}
-
-function createPartScene(
-  view: DiagramView,
-  placedParts: PartInstance[],
-): Scene {
-  return createScene({ ...view, layout: { ...view.layout, placedParts } });
 }
 
 function drawTintedParts(scene: Scene, tint: PartTint): PathPrimitive[] {

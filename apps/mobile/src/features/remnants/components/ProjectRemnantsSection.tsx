@@ -17,7 +17,7 @@ import { useUsableRemnants } from "../hooks/useUsableRemnants";
 export function ProjectRemnantsSection({
   project,
   sheets,
-}: Omit<ProjectInputs, "parts">): ReactElement {
+}: Pick<ProjectInputs, "project" | "sheets">): ReactElement {
   const { data: usableRemnants = [] } = useUsableRemnants(project.id);
   const materialKeys = new Set(sheets.map(getMaterialKey));
   const remnants = usableRemnants.filter((remnant) =>
