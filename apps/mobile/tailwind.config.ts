@@ -15,6 +15,8 @@ export default {
   presets: [require("nativewind/preset")],
   content: [path.join(__dirname, "src/**/*.{ts,tsx}")],
   darkMode: "class",
+  // On a touch screen, `:hover` would stay on the last element tapped.
+  future: { hoverOnlyWhenSupported: true },
   // Each weight of Inter is a font family, so `font-medium` selects a family.
   corePlugins: { fontWeight: false },
   theme: {

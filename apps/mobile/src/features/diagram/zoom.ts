@@ -1,7 +1,7 @@
 import type { Zoom } from "@sheetwright/core/diagram/transform";
 import type { Point } from "@sheetwright/core/shapes/outline";
 
-const MAX_ZOOM_SCALE = 8;
+export const MAX_ZOOM_SCALE = 8;
 
 /** The whole sheet is visible. */
 export const FIT_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };

@@ -27,18 +27,14 @@ const FULL_WINDOW_ROUTE_NAMES = [
   "projects/[projectId]/runs/[runId]/edit",
 ];
 
-const projectParamsSchema = z.object({ projectId: z.string() });
+const paramsSchema = z
+  .object({ projectId: z.string(), unit: z.string() })
+  .partial()
+  .catch({});
 
-function getProjectId({ params }: WorkspaceRoute): string | undefined {
-  return projectParamsSchema.safeParse(params).data?.projectId;
-}
-
-/** A section that a project opened has a Back button instead of the drawer. */
-export function isTopLevelRoute(route: WorkspaceRoute): boolean {
-  return (
-    SECTION_ROUTE_NAMES.includes(route.name) &&
-    getProjectId(route) === undefined
-  );
+/** A project opens Remnants with its `unit`, and that screen has Back instead of the drawer. */
+export function isTopLevelRoute({ name, params }: WorkspaceRoute): boolean {
+  return SECTION_ROUTE_NAMES.includes(name) && !paramsSchema.parse(params).unit;
 }
 
 export function isFullWindowRoute({ name }: WorkspaceRoute): boolean {
@@ -50,6 +46,6 @@ export function getEditorPaneProjectId(
   route: WorkspaceRoute,
 ): string | undefined {
   return EDITOR_PANE_ROUTE_NAMES.includes(route.name)
-    ? getProjectId(route)
+    ? paramsSchema.parse(route.params).projectId
     : undefined;
 }

@@ -9,6 +9,7 @@ import { useRunContent } from "@/records/useRunContent";
 import { useCalculation } from "../hooks/useCalculation";
 import { useProgressVisibility } from "../hooks/useProgressVisibility";
 import { CalculationButton, CalculationPanel } from "./CalculationPanel";
+import { PreviewFigures } from "./PreviewFigures";
 import { PreviewSheets } from "./PreviewSheets";
 import { PreviewSkeleton } from "./PreviewSkeleton";
 
@@ -50,6 +51,16 @@ export function CalculationBody({
   return (
     <DiagramScreenBody
       panel={<CalculationPanel {...calculation} />}
+      figures={
+        progress.preview && (
+          <PreviewFigures
+            preview={progress.preview}
+            iterationCount={progress.iterationCount}
+            unit={project.unit}
+            isBeside
+          />
+        )
+      }
       actions={<CalculationButton {...calculation} />}
     >
       {progress.preview ? (

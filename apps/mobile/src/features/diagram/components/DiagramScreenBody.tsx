@@ -2,15 +2,11 @@ import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { SHADOWS } from "@/lib/designTokens";
+import { useWindowLayout } from "@/lib/windowLayout";
 import { useHasSidePanel } from "../hooks/useHasSidePanel";
+import { FigureColumn, type FigureColumnProps } from "./FigureColumn";
 
-interface DiagramScreenBodyProps {
-  /** The content of the panel that describes the whole job. */
-  panel: ReactNode;
-  /** Centered on the panel's top edge. */
-  panelBadge?: ReactNode;
-  /** Pinned at the bottom of the panel. */
-  actions: ReactNode;
+interface DiagramScreenBodyProps extends FigureColumnProps {
   /** The sheet tabs and the sheet. */
   children: ReactNode;
 }
@@ -20,11 +16,11 @@ interface DiagramScreenBodyProps {
  * to the other.
  */
 export function DiagramScreenBody({
-  panel,
-  panelBadge,
-  actions,
   children,
+  ...panelProps
 }: DiagramScreenBodyProps): ReactElement {
+  const { panel, panelBadge, actions } = panelProps;
+  const { hasFigureColumn } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const hasSidePanel = useHasSidePanel();
   const bottomSpace = Math.max(insets.bottom, 12);
@@ -32,26 +28,30 @@ export function DiagramScreenBody({
   return (
     <View className={hasSidePanel ? "flex-1 flex-row" : "flex-1 flex-col"}>
       <View className="flex-1">{children}</View>
-      <View
-        className={
-          hasSidePanel
-            ? "border-gray-5 bg-card mt-3.5 mr-3 w-[300px] max-w-[42%] rounded-3xl border pb-4"
-            : "border-gray-5 bg-card max-h-[54%] rounded-t-3xl border-t"
-        }
-        style={
-          hasSidePanel
-            ? { marginBottom: bottomSpace }
-            : [SHADOWS.sheet, { paddingBottom: bottomSpace }]
-        }
-      >
-        <View className="min-h-[138px] w-full max-w-[640px] shrink grow gap-3 self-center px-4 pt-4">
-          <ScrollView alwaysBounceVertical={false}>{panel}</ScrollView>
-          {actions}
+      {hasFigureColumn ? (
+        <FigureColumn {...panelProps} />
+      ) : (
+        <View
+          className={
+            hasSidePanel
+              ? "border-gray-5 bg-card mt-3.5 mr-3 w-[300px] max-w-[42%] rounded-3xl border pb-4"
+              : "border-gray-5 bg-card max-h-[54%] rounded-t-3xl border-t"
+          }
+          style={
+            hasSidePanel
+              ? { marginBottom: bottomSpace }
+              : [SHADOWS.sheet, { paddingBottom: bottomSpace }]
+          }
+        >
+          <View className="min-h-[138px] w-full max-w-[640px] shrink grow gap-3 self-center px-4 pt-4">
+            <ScrollView alwaysBounceVertical={false}>{panel}</ScrollView>
+            {actions}
+          </View>
+          <View className="pointer-events-none absolute inset-x-0 -top-[13px] items-center">
+            {panelBadge}
+          </View>
         </View>
-        <View className="pointer-events-none absolute inset-x-0 -top-[13px] items-center">
-          {panelBadge}
-        </View>
-      </View>
+      )}
     </View>
   );
 }

@@ -12,6 +12,7 @@ import { SheetThumbnail } from "@/components/LayoutThumbnail";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { playHaptic } from "@/lib/haptics";
+import { useHighlightStore } from "../highlightStore";
 
 const MAX_TEXT_SCALE = 1.3;
 
@@ -30,6 +31,9 @@ function SheetTab({
 }: SheetTabProps): ReactElement {
   const name = formatSheetName(layout);
   const sheetYield = formatYield(layout.yieldPct);
+  const hasHighlightedPart = useHighlightStore(({ partId }) =>
+    layout.placedParts.some(({ part }) => part.id === partId),
+  );
   const nameClassName = isSelected ? "text-gray-1" : "text-gray-12";
 
   return (
@@ -43,6 +47,12 @@ function SheetTab({
         isSelected ? "border-gray-12 bg-gray-12" : "border-gray-5 bg-card",
       )}
     >
+      {hasHighlightedPart && (
+        <View
+          testID="highlighted-sheet"
+          className="border-accent-9 absolute -inset-px rounded-xl border-2"
+        />
+      )}
       <SheetThumbnail layout={layout} width={17} height={31} />
       <View>
         <Text

@@ -2,6 +2,7 @@ import type { Rectangle } from "@sheetwright/solver/model/layout";
 import { clsx } from "clsx";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
+import { useWindowLayout } from "@/lib/windowLayout";
 import { arrangeSheetView } from "../arrangeSheetView";
 import type { Size } from "../zoom";
 
@@ -48,8 +49,9 @@ function ArrangedSheet({
   );
 }
 
-/** Fills its parent with one sheet's diagram and the figures beside or below it. */
+/** Fills its parent with one sheet's diagram and, unless FigureColumn shows them, the figures beside or below it. */
 export function SheetView(props: SheetViewProps): ReactElement {
+  const { hasFigureColumn } = useWindowLayout();
   const [size, setSize] = useState<Size | null>(null);
 
   return (
@@ -61,7 +63,12 @@ export function SheetView(props: SheetViewProps): ReactElement {
         if (nativeEvent.layout.width > 0) setSize(nativeEvent.layout);
       }}
     >
-      {size && <ArrangedSheet {...props} size={size} />}
+      {size && hasFigureColumn && (
+        <View className="absolute inset-0">
+          {props.renderDiagram({ width: size.width, height: size.height })}
+        </View>
+      )}
+      {size && !hasFigureColumn && <ArrangedSheet {...props} size={size} />}
     </View>
   );
 }

@@ -3,7 +3,10 @@ import {
   type DiagramOptions,
   fitDiagram,
 } from "@sheetwright/core/diagram/buildDiagram";
-import { drawSelection } from "@sheetwright/core/diagram/layers/selection";
+import {
+  drawPartHighlight,
+  drawSelection,
+} from "@sheetwright/core/diagram/layers/selection";
 import { applyZoom, type Zoom } from "@sheetwright/core/diagram/transform";
 import type { ResolvedLayout } from "@sheetwright/core/runs/resolveLayouts";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
@@ -24,6 +27,7 @@ interface StaticDiagramProps extends DiagramProps {
   labels?: DiagramOptions["labels"];
   hasRulers?: boolean;
   zoom?: Zoom;
+  highlightedPartId?: string | null;
 }
 
 /** One sheet, fitted to `width` × `height` and magnified by `zoom`. */
@@ -36,6 +40,7 @@ export function StaticDiagram({
   labels = "detailed",
   hasRulers = false,
   zoom = FIT_ZOOM,
+  highlightedPartId,
 }: StaticDiagramProps): ReactElement {
   const palette = useThemeColors();
   const view = useMemo(() => {
@@ -50,9 +55,11 @@ export function StaticDiagram({
     () => buildDiagram(view, { unit, labels, hasRulers }),
     [view, unit, labels, hasRulers],
   );
-  const primitives = selectedBounds
-    ? [...diagram, drawSelection(view, selectedBounds)]
-    : diagram;
+  const primitives = [
+    ...diagram,
+    ...(highlightedPartId ? drawPartHighlight(view, highlightedPartId) : []),
+    ...(selectedBounds ? [drawSelection(view, selectedBounds)] : []),
+  ];
 
   return <Drawing primitives={primitives} width={width} height={height} />;
 }

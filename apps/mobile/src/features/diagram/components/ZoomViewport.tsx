@@ -13,8 +13,11 @@ import {
 } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { IconButton } from "@/components/IconButton";
+import { hasMousePointer } from "@/platform/pointer";
+import { useWheelZoom } from "../hooks/useWheelZoom";
 import type { ZoomControls } from "../hooks/useZoom";
 import { FIT_ZOOM } from "../zoom";
+import { ZoomButtons } from "./ZoomButtons";
 
 const styles = StyleSheet.create({
   layer: {
@@ -47,12 +50,14 @@ interface ZoomViewportProps extends AccessibilityProps {
  * it, without labels, and fills what the next gesture uncovers.
  */
 export function ZoomViewport({
-  controls: { limits, liveZoom, settledZoom, animateZoom },
+  controls,
   gesture,
   renderDrawing,
   children,
   ...accessibilityProps
 }: ZoomViewportProps): ReactElement {
+  const { limits, liveZoom, settledZoom, animateZoom } = controls;
+  const viewRef = useWheelZoom(controls);
   const liveStyle = useAnimatedStyle(() => {
     const { scale, x, y } = liveZoom.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
@@ -60,7 +65,7 @@ export function ZoomViewport({
   const isZoomed = settledZoom.scale > 1;
 
   return (
-    <View>
+    <View ref={viewRef}>
       <GestureDetector gesture={gesture}>
         <View
           accessible
@@ -87,6 +92,7 @@ export function ZoomViewport({
           )}
         </View>
       </GestureDetector>
+      {hasMousePointer() && <ZoomButtons controls={controls} />}
       {isZoomed && (
         <IconButton
           icon={ArrowsInSimpleIcon}

@@ -6,6 +6,7 @@ import { applyZoom, type Zoom } from "@sheetwright/core/diagram/transform";
 import type { Point } from "@sheetwright/core/shapes/outline";
 import type { ReactElement } from "react";
 import { describeDiagram } from "../describeDiagram";
+import { useHighlightStore } from "../highlightStore";
 import { useZoom } from "../hooks/useZoom";
 import { useZoomGestures } from "../hooks/useZoomGestures";
 import { type DiagramProps, StaticDiagram } from "./StaticDiagram";
@@ -20,6 +21,7 @@ export function ZoomableDiagram({
   ...diagramProps
 }: ZoomableDiagramProps): ReactElement {
   const { layout, unit } = diagramProps;
+  const highlightedPartId = useHighlightStore((state) => state.partId);
   const controls = useZoom(layout.stock.bounds, diagramProps);
 
   function selectTarget(point: Point, zoom: Zoom): void {
@@ -42,6 +44,7 @@ export function ZoomableDiagram({
         <StaticDiagram
           {...diagramProps}
           hasRulers
+          highlightedPartId={highlightedPartId}
           zoom={zoom}
           labels={labels}
         />

@@ -1,5 +1,9 @@
 import type { Run } from "@sheetwright/core/records/run";
 import type { RunContent } from "@sheetwright/core/records/runContent";
+import {
+  findLayoutIndex,
+  resolveLayouts,
+} from "@sheetwright/core/runs/resolveLayouts";
 import { computeRunFigures } from "@sheetwright/core/runs/runFigures";
 import { FileDashedIcon } from "phosphor-react-native/src/icons/FileDashed";
 import { type ReactElement, useMemo, useState } from "react";
@@ -20,6 +24,7 @@ import { FewestSheetsBadge } from "./FewestSheetsBadge";
 import { ResultActions } from "./ResultActions";
 import { ResultSheets } from "./ResultSheets";
 import { ResultSummary } from "./ResultSummary";
+import { SheetDetails } from "./SheetDetails";
 
 interface ResultBodyProps {
   details: ProjectDetails;
@@ -36,10 +41,12 @@ function LoadedResult({
   onRecalculate: () => void;
 }): ReactElement {
   const figures = useMemo(() => computeRunFigures(content), [content]);
+  const layouts = useMemo(() => resolveLayouts(content), [content]);
   const missingSheets = useMissingSheets(run.id, content);
   const cuttingRun = useCuttingRun(project.id, run.id).data ?? undefined;
   const linkedInstance = useLinkedInstance(content);
   const [sheetIndex, setSheetIndex] = useState(linkedInstance?.sheetIndex ?? 0);
+  const layout = layouts.at(findLayoutIndex(layouts, sheetIndex));
   const isOutOfDate = run.inputsHash !== inputsHash;
   const result = {
     project,
@@ -57,11 +64,21 @@ function LoadedResult({
   return (
     <DiagramScreenBody
       panel={<ResultSummary result={result} />}
+      figures={
+        layout && (
+          <SheetDetails
+            layout={layout}
+            cuttingRun={cuttingRun}
+            unit={project.unit}
+            isBeside
+          />
+        )
+      }
       actions={<ResultActions result={result} sheetIndex={sheetIndex} />}
       panelBadge={isProvenMinimal && <FewestSheetsBadge />}
     >
       <ResultSheets
-        content={content}
+        layouts={layouts}
         cuttingRun={cuttingRun}
         unit={project.unit}
         sheetIndex={sheetIndex}

@@ -32,7 +32,7 @@ export function WorkspaceCard({
 
   function selectWorkspace(workspaceId: string): void {
     setIsSheetOpen(false);
-    onNavigate();
+    onNavigate?.();
     router.dismissTo("/");
     void runUserAction(() => sessionStore.selectWorkspace(workspaceId));
   }

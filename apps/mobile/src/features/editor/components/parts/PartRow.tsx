@@ -13,6 +13,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { usePartHover } from "@/features/diagram/hooks/usePartHover";
 import { ProBadge } from "@/features/plans/components/ProBadge";
 import { usePaneDimensions } from "@/lib/paneDimensions";
 import { useThemeColors } from "@/lib/theme";
@@ -47,6 +48,7 @@ export function PartRow({
   onPress,
 }: PartRowProps): ReactElement {
   const colors = useThemeColors();
+  const hoverProps = usePartHover(part.id);
   const { width, fontScale } = usePaneDimensions();
   const hasSizeColumn = width / fontScale >= estimateRowWidth(part, unit);
   const status = problem
@@ -58,9 +60,10 @@ export function PartRow({
     <Touchable
       aria-label={`Part ${part.code}, ${describePart(part, unit)}, quantity ${part.qty}, ${status}`}
       onPress={onPress}
+      {...hoverProps}
       className={clsx(
         "web:-outline-offset-2 active:bg-gray-3 min-h-[47px] flex-row items-center gap-2.5 px-4 py-1 active:opacity-100",
-        problem ? "bg-error-surface" : "bg-card",
+        problem ? "bg-error-surface" : "bg-card web:hover:bg-gray-3",
       )}
     >
       <PartGlyph part={part} hasProblem={problem !== undefined} />

@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+export interface FigureColumnProps {
+  /** The content of the panel that describes the whole job. */
+  panel: ReactNode;
+  /** Shown at the top of the panel. */
+  panelBadge?: ReactNode;
+  /** The visible sheet's figures. In a window without the column, SheetView shows them. */
+  figures: ReactNode;
+  /** Pinned at the bottom of the panel. */
+  actions: ReactNode;
+}
+
+export function FigureColumn({
+  panel,
+  panelBadge,
+  figures,
+  actions,
+}: FigureColumnProps): ReactElement {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      role="complementary"
+      aria-label="Figures and actions"
+      className="border-gray-5 bg-card mt-2 mr-3 w-[280px] rounded-2xl border"
+      style={{ marginBottom: Math.max(insets.bottom, 12) }}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerClassName="grow gap-4 px-4 pt-4 pb-3"
+      >
+        {panelBadge ? (
+          <View className="-mb-1 items-start">{panelBadge}</View>
+        ) : null}
+        {panel}
+        {figures ? (
+          <View className="border-gray-4 grow justify-between gap-4 border-t pt-4">
+            {figures}
+          </View>
+        ) : null}
+      </ScrollView>
+      <View className="px-4 pb-4">{actions}</View>
+    </View>
+  );
+}
