@@ -8,6 +8,11 @@
   outline-offset: 1px;
 }
 
+/* A dialog's layer takes the focus only as the starting point for Tab. */
+[tabindex="-1"]:focus-visible {
+  outline: none;
+}
+
 ::selection {
   background-color: rgb(var(--accent-5));
 }

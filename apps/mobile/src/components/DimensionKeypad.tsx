@@ -9,6 +9,7 @@ import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { twMerge } from "tailwind-merge";
 import { DimensionKey } from "./DimensionKey";
+import { KeyboardBar } from "./KeyboardBar";
 import type { IconComponent } from "./types";
 import type { KeypadController } from "./useDimensionKeypad";
 
@@ -46,6 +47,19 @@ export function DimensionKeypad({
   const keyHeight =
     useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 44 : 48;
   if (keypad.isTextFieldFocused && isKeyboardVisible) return null;
+  if (keypad.areKeysHidden) {
+    return (
+      <KeyboardBar
+        submitAction={{
+          label: submitLabel,
+          icon: submitIcon,
+          onPress: keypad.submitForm,
+        }}
+        onShowKeypad={keypad.showKeys}
+        className={className}
+      />
+    );
+  }
 
   const hasInchKeys = Object.values(keypad.fields).some(
     ({ format }) => format === "in",

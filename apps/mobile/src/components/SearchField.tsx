@@ -28,7 +28,9 @@ export function SearchField({
     <View
       className={twMerge(
         "bg-card min-h-11 flex-row items-center gap-2 rounded-full border pl-3.5",
-        isFocused ? "border-accent-9" : "border-gray-5",
+        isFocused
+          ? "border-accent-9 web:outline web:outline-1 web:outline-accent-9"
+          : "border-gray-5",
         className,
       )}
     >

@@ -13,6 +13,8 @@ import {
 } from "react-hook-form";
 import { Platform, type TextInput, type TextInputProps } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
+import { getWindowLayout } from "@/lib/windowLayout";
+import { hasMousePointer } from "@/platform/pointer";
 
 export interface KeypadField {
   label: string;
@@ -34,6 +36,8 @@ export interface KeypadController<Name extends string = string> {
   /** The selection in the active field; undefined leaves it to a hardware keyboard. */
   selection: TextInputProps["selection"];
   isTextFieldFocused: boolean;
+  /** True while a hardware keyboard replaces the keys. */
+  areKeysHidden: boolean;
   /** Spread on the form's TextFields, so that the keypad gives way to the system keyboard. */
   textFieldProps: TextInputProps;
   getText(name: Name): string;
@@ -47,6 +51,7 @@ export interface KeypadController<Name extends string = string> {
   /** Takes text from a hardware keyboard or the clipboard. */
   changeText(name: Name, text: string): void;
   pressKey(key: KeypadKey): void;
+  showKeys(): void;
   submitForm(): void;
 }
 
@@ -80,6 +85,8 @@ export function useDimensionKeypad<
     selection: "all",
   });
   const [isTextFieldFocused, setIsTextFieldFocused] = useState(false);
+  // No platform reports a hardware keyboard. A mouse implies one, and so does typing on a tablet.
+  const [areKeysHidden, setAreKeysHidden] = useState(hasMousePointer);
   const values = form.watch();
   const { formState } = form;
   const { isSubmitting } = formState;
@@ -127,6 +134,7 @@ export function useDimensionKeypad<
     activeName,
     selection,
     isTextFieldFocused,
+    areKeysHidden,
     textFieldProps: {
       enterKeyHint: "next",
       submitBehavior: "submit",
@@ -145,10 +153,15 @@ export function useDimensionKeypad<
     changeText(name, text) {
       setText(name, text);
       setCursor({ name, selection: "uncontrolled" });
+      if (getWindowLayout().isLarge) setAreKeysHidden(true);
     },
     pressKey(key) {
       const text = cursor.selection === "all" ? "" : getText(activeName);
       setText(activeName, applyKey(text, key));
+      moveCursor(activeName, "end");
+    },
+    showKeys() {
+      setAreKeysHidden(false);
       moveCursor(activeName, "end");
     },
     submitForm() {

@@ -1,7 +1,8 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { View, type ViewProps } from "react-native";
 
 interface ObscurableViewProps extends ViewProps {
+  ref?: Ref<View>;
   isObscured: boolean;
   isHidden?: boolean;
 }

@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect } from "react";
-import { Pressable, StyleSheet } from "react-native";
+import { type ReactElement, useEffect, useRef } from "react";
+import { Pressable, StyleSheet, type View } from "react-native";
 import Animated, {
   Easing,
   ReduceMotion,
@@ -9,6 +9,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 import { subscribeToDismissRequests } from "@/platform/dismissRequests";
+import { useFocusTrap } from "@/platform/useFocusTrap";
 import { ObscurableView } from "./ObscurableView";
 import { OverlayProgressContext } from "./overlayProgress";
 import { type OverlayEntry, removeOverlay } from "./overlayStore";
@@ -53,10 +54,15 @@ export function OverlayLayer({
     if (isTop) return subscribeToDismissRequests(onClose);
   }, [isTop, onClose]);
 
+  const layerRef = useRef<View>(null);
+  useFocusTrap(layerRef, { isOpen, isTop });
+
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
 
   return (
     <ObscurableView
+      ref={layerRef}
+      tabIndex={-1}
       isObscured={!isTop}
       isHidden={isHidden}
       onAccessibilityEscape={() => onClose()}

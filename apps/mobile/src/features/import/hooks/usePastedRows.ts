@@ -2,10 +2,10 @@ import {
   containsPastedRows,
   resemblesRows,
 } from "@sheetwright/core/import/pastedRows";
-import { getStringAsync } from "expo-clipboard";
 import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { logger } from "@/lib/logger";
+import { getPastedText } from "@/platform/pastedText";
 import { getImportRoute } from "../importRoutes";
 import { pastedRowsStore } from "../pastedRowsStore";
 
@@ -22,7 +22,7 @@ export function usePastedRows(
   const hasRowText = fieldTexts.some(resemblesRows);
 
   const openImport = useEffectEvent(async (): Promise<void> => {
-    const text = await getStringAsync();
+    const text = await getPastedText();
     if (!fieldTexts.some((fieldText) => containsPastedRows(fieldText, text)))
       return;
     pastedRowsStore.setState({ text });
