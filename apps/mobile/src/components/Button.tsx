@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { ActivityIndicator, type PressableProps } from "react-native";
 import { twMerge } from "tailwind-merge";
 import { useThemeColors } from "@/lib/theme";
+import { CompactPill } from "./CompactPill";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import type { IconComponent } from "./types";
@@ -19,7 +20,7 @@ const VARIANTS = {
     getColor: (colors) => colors.accentContrast,
   },
   secondary: {
-    pillClassName: "border border-gray-6 bg-card active:bg-gray-2",
+    pillClassName: "border border-gray-6 bg-card",
     getColor: (colors) => colors.gray[12],
   },
   soft: {
@@ -36,13 +37,11 @@ const SIZES = {
     className: "min-h-[52px] gap-2 px-5",
     textVariant: "body",
     iconSize: 18,
-    hitSlop: 0,
   },
   compact: {
-    className: "min-h-9 gap-1.5 px-3.5",
+    className: "min-h-11 gap-1.5 px-3.5",
     textVariant: "footnote",
     iconSize: 15,
-    hitSlop: 4,
   },
 } as const;
 
@@ -75,26 +74,28 @@ export function Button({
   const { pillClassName, getColor } = VARIANTS[variant];
   const sizeStyle = SIZES[size];
   const color = disabled ? colors.gray[9] : getColor(colors);
-  const fillClassName = disabled ? "bg-gray-3" : pillClassName;
+  const fillClassName = pillClassName && disabled ? "bg-gray-3" : pillClassName;
+  const isCompact = size === "compact";
 
   return (
     <Touchable
       aria-label={label}
       aria-busy={loading}
       disabled={disabled || loading}
-      hitSlop={sizeStyle.hitSlop}
       onPress={() => onPress()}
       className={twMerge(
-        "items-center justify-center rounded-full py-1",
+        "web:hover:opacity-90 items-center justify-center rounded-full py-1",
         iconPosition === "start" ? "flex-row" : "flex-row-reverse",
         sizeStyle.className,
-        pillClassName
-          ? fillClassName
-          : "min-h-11 min-w-11 px-2 active:opacity-60",
+        fillClassName && (isCompact ? "-my-1 py-2" : fillClassName),
+        !fillClassName && "min-h-11 min-w-11 px-2 active:opacity-60",
         className,
       )}
       {...pressableProps}
     >
+      {fillClassName && isCompact ? (
+        <CompactPill className={fillClassName} />
+      ) : null}
       {loading && <ActivityIndicator color={color} />}
       {Icon && !loading && (
         <Icon size={sizeStyle.iconSize} weight={iconWeight} color={color} />

@@ -2,6 +2,7 @@ import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { playHaptic } from "@/lib/haptics";
 import { useThemeColors } from "@/lib/theme";
+import { CompactPill } from "./CompactPill";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import type { LabeledAction } from "./types";
@@ -29,16 +30,19 @@ export function Chip({
     <Touchable
       aria-selected={selected}
       disabled={disabled}
-      hitSlop={4}
       onPress={handlePress}
       className={clsx(
-        "min-h-9 max-w-full flex-row items-center gap-1.5 rounded-full border px-3 py-1",
-        selected
-          ? "border-accent-9 bg-accent-2"
-          : "border-gray-5 bg-card active:bg-gray-2",
+        "web:-outline-offset-2 -my-1 min-h-11 max-w-full min-w-11 flex-row items-center justify-center gap-1.5 rounded-full px-[13px] py-2",
         disabled && "opacity-50",
       )}
     >
+      <CompactPill
+        className={
+          selected
+            ? "border-accent-9 bg-accent-2 border"
+            : "border-gray-5 bg-card border"
+        }
+      />
       {Icon && <Icon size={15} weight="bold" color={color} />}
       <Text
         variant="footnote"

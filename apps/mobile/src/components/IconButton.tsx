@@ -34,7 +34,7 @@ export function IconButton({
       disabled={disabled}
       onPress={() => onPress()}
       className={twMerge(
-        "active:bg-gray-4 h-11 w-11 items-center justify-center rounded-full",
+        "active:bg-gray-4 web:hover:bg-gray-4 h-11 w-11 items-center justify-center rounded-full",
         className,
       )}
     >

@@ -104,7 +104,10 @@ export function ListRow({
       aria-checked={selected}
       disabled={disabled}
       onPress={() => onPress()}
-      className={clsx("web:-outline-offset-2 active:bg-gray-3", rowClassName)}
+      className={clsx(
+        "web:-outline-offset-2 active:bg-gray-3 web:hover:bg-gray-2",
+        rowClassName,
+      )}
     >
       {content}
     </Touchable>

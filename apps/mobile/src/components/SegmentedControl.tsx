@@ -1,8 +1,8 @@
-import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 import { playHaptic } from "@/lib/haptics";
+import { SegmentThumb } from "./SegmentThumb";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import type { SelectOption } from "./types";
@@ -29,37 +29,39 @@ export function SegmentedControl<Value extends string | number>({
   return (
     <View
       role="tablist"
-      className={twMerge(
-        "border-gray-5 bg-card min-h-11 flex-row rounded-full border p-[3px]",
-        className,
-      )}
+      className={twMerge("min-h-11 flex-row px-1", className)}
     >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="tab"
-            aria-selected={isSelected}
-            hitSlop={{ top: 4, bottom: 4 }}
-            onPress={() => selectValue(option.value)}
-            className={clsx(
-              "flex-1 items-center justify-center rounded-full px-2 py-1",
-              isSelected ? "bg-gray-12" : "active:bg-gray-3",
-            )}
-          >
-            <Text
-              variant="label"
-              weight={isSelected ? "semibold" : "medium"}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              className={isSelected ? "text-gray-1" : "text-gray-11"}
+      <View className="border-gray-5 bg-card absolute inset-0 rounded-full border" />
+      <View className="flex-1 flex-row">
+        <SegmentThumb
+          selectedIndex={options.findIndex((option) => option.value === value)}
+          segmentCount={options.length}
+        >
+          <View className="bg-gray-12 my-1 flex-1 rounded-full" />
+        </SegmentThumb>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => selectValue(option.value)}
+              className="web:-outline-offset-2 flex-1 items-center justify-center rounded-full p-2"
             >
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+              <Text
+                variant="label"
+                weight={isSelected ? "semibold" : "medium"}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                className={isSelected ? "text-gray-1" : "text-gray-11"}
+              >
+                {option.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
   );
 }

@@ -2,11 +2,12 @@ import {
   LENGTH_UNITS,
   type LengthUnit,
 } from "@sheetwright/core/units/lengthUnit";
-import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { SHADOWS } from "@/lib/designTokens";
 import { playHaptic } from "@/lib/haptics";
+import { CompactPill } from "./CompactPill";
+import { SegmentThumb } from "./SegmentThumb";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
@@ -22,30 +23,33 @@ export function UnitSwitch({ value, onChange }: UnitSwitchProps): ReactElement {
     onChange(unit);
   }
 
-  // The segments are 44-point targets; the negative margin lays them out as the 36-point track.
   return (
     <View
       role="radiogroup"
+      collapsable={false}
       aria-label="Units"
-      className="-my-1 w-[136px] flex-row px-0.5"
+      className="-my-1 w-[136px] px-0.5"
     >
-      <View className="bg-gray-3 absolute inset-x-0 inset-y-1 rounded-full" />
-      {LENGTH_UNITS.map((unit) => {
-        const isSelected = unit === value;
-        return (
-          <Touchable
-            key={unit}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => selectUnit(unit)}
-            className="h-11 w-11 py-1.5"
-          >
-            <View
-              className={clsx(
-                "flex-1 items-center justify-center rounded-full",
-                isSelected && "border-gray-6 bg-card border",
-              )}
-              style={isSelected && SHADOWS.raised}
+      <CompactPill className="bg-gray-3" />
+      <View className="flex-row">
+        <SegmentThumb
+          selectedIndex={LENGTH_UNITS.indexOf(value)}
+          segmentCount={LENGTH_UNITS.length}
+        >
+          <View
+            className="border-gray-6 bg-card my-1.5 flex-1 rounded-full border"
+            style={SHADOWS.raised}
+          />
+        </SegmentThumb>
+        {LENGTH_UNITS.map((unit) => {
+          const isSelected = unit === value;
+          return (
+            <Touchable
+              key={unit}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => selectUnit(unit)}
+              className="h-11 w-11 items-center justify-center rounded-full"
             >
               <Text
                 variant="footnote"
@@ -55,10 +59,10 @@ export function UnitSwitch({ value, onChange }: UnitSwitchProps): ReactElement {
               >
                 {unit}
               </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
   );
 }

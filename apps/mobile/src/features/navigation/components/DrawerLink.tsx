@@ -33,7 +33,7 @@ export function DrawerLink({
       onPress={onPress}
       className={clsx(
         "min-h-12 flex-row items-center gap-3 rounded-xl px-3 py-2",
-        isActive ? "bg-gray-4" : "active:bg-gray-3",
+        isActive ? "bg-gray-4" : "active:bg-gray-3 web:hover:bg-gray-3",
       )}
     >
       <Icon
