@@ -6,14 +6,14 @@ import {
 import type { Project } from "@sheetwright/core/records/project";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type Ref, useMemo, useState } from "react";
+import { View } from "react-native";
 import { FLOATING_ACTION_CLEARANCE } from "@/components/FloatingActionButton";
 import { GroupHeader } from "@/components/GroupHeader";
+import { Text } from "@/components/Text";
 import { ProjectMenu } from "@/features/projects/components/ProjectMenu";
 import { ProjectRow } from "@/features/projects/components/ProjectRow";
+import { useProjectGrid } from "@/features/projects/hooks/useProjectGrid";
 import { useCurrentTime } from "@/lib/useCurrentTime";
-import { useWindowSizeClass } from "@/lib/useWindowSizeClass";
-
-const COLUMN_COUNTS = { compact: 1, medium: 2, expanded: 3 };
 
 type ListItem = ProjectGroup | Project;
 
@@ -29,13 +29,33 @@ function isGroup(item: ListItem): item is ProjectGroup {
   return "projects" in item;
 }
 
+function CardGroupHeading({
+  title,
+  detail,
+}: {
+  title: string;
+  detail: number;
+}): ReactElement {
+  return (
+    <View className="flex-row items-center gap-2 px-2 pt-4 pb-0.5">
+      <Text role="heading" variant="overline" className="text-gray-10">
+        {title}
+      </Text>
+      <Text variant="caption" tabular className="text-gray-9">
+        {detail}
+      </Text>
+    </View>
+  );
+}
+
 export function ProjectList({
   ref,
   projects,
   sortKey,
 }: ProjectListProps): ReactElement {
   const now = useCurrentTime();
-  const columnCount = COLUMN_COUNTS[useWindowSizeClass()];
+  const { columnCount, hasCards, horizontalPadding } = useProjectGrid();
+  const Heading = hasCards ? CardGroupHeading : GroupHeader;
   const [menuProjectId, setMenuProjectId] = useState<string>();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const menuProject = projects.find((project) => project.id === menuProjectId);
@@ -64,7 +84,7 @@ export function ProjectList({
         data={items}
         renderItem={({ item }) =>
           isGroup(item) ? (
-            <GroupHeader title={item.title} detail={item.projects.length} />
+            <Heading title={item.title} detail={item.projects.length} />
           ) : (
             <ProjectRow project={item} now={now} onOpenMenu={openMenu} />
           )
@@ -75,12 +95,15 @@ export function ProjectList({
         overrideItemLayout={(layout, item) => {
           layout.span = isGroup(item) ? columnCount : 1;
         }}
-        stickyHeaderIndices={headerIndices}
+        stickyHeaderIndices={hasCards ? undefined : headerIndices}
         // A duplicated or restored project is inserted at the top, where it must be visible.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: FLOATING_ACTION_CLEARANCE }}
+        contentContainerStyle={{
+          paddingBottom: FLOATING_ACTION_CLEARANCE,
+          paddingHorizontal: horizontalPadding,
+        }}
       />
       {menuProject && (
         <ProjectMenu

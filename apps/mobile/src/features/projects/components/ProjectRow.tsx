@@ -3,6 +3,7 @@ import { formatYield } from "@sheetwright/core/runs/formatFigures";
 import { formatDay } from "@sheetwright/core/text/formatDate";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { sumBy } from "@sheetwright/solver/collections";
+import { clsx } from "clsx";
 import { useNavigation } from "expo-router";
 import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
 import type { ReactElement } from "react";
@@ -13,6 +14,7 @@ import { Touchable } from "@/components/Touchable";
 import { openProject } from "@/features/projects/actions/openProject";
 import { ProjectBadge } from "@/features/projects/components/ProjectBadge";
 import { ProjectThumbnail } from "@/features/projects/components/ProjectThumbnail";
+import { useProjectGrid } from "@/features/projects/hooks/useProjectGrid";
 import { ProjectSyncBadge } from "@/features/sync/components/ProjectSyncBadge";
 import { playHaptic } from "@/lib/haptics";
 import { useThemeColors } from "@/lib/theme";
@@ -49,6 +51,7 @@ export function ProjectRow({
   onOpenMenu,
 }: ProjectRowProps): ReactElement {
   const { gray } = useThemeColors();
+  const { hasCards } = useProjectGrid();
   const navigation = useNavigation();
   const { data: details, error } = useProjectDetails(project.id);
   const latestRun = details?.latestRun;
@@ -67,16 +70,21 @@ export function ProjectRow({
 
   return (
     <View
-      className="border-gray-4 grow border-b"
+      className={hasCards ? "m-2 grow" : "border-gray-4 grow border-b"}
       style={{ minHeight: PROJECT_ROW_HEIGHT }}
     >
       <Touchable
         onPress={handlePress}
         onLongPress={handleLongPress}
-        className="web:-outline-offset-2 active:bg-gray-3 grow flex-row items-center gap-3.5 px-4 py-2.5"
+        className={clsx(
+          "web:-outline-offset-2 active:bg-gray-3 grow items-center gap-3.5",
+          hasCards
+            ? "border-gray-5 bg-card web:hover:border-gray-8 rounded-2xl border p-4 pb-3"
+            : "flex-row px-4 py-2.5",
+        )}
       >
         <ProjectThumbnail projectId={project.id} />
-        <View className="flex-1">
+        <View className={hasCards ? "self-stretch" : "flex-1"}>
           <View className="flex-row gap-2">
             <Text weight="semibold" numberOfLines={2} className="flex-1">
               {project.name}

@@ -3,15 +3,11 @@ import { findLatestRun } from "@sheetwright/core/runs/findLatestRun";
 import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { ErrorBoundary } from "react-error-boundary";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { LayoutThumbnail } from "@/components/LayoutThumbnail";
+import { useProjectGrid } from "@/features/projects/hooks/useProjectGrid";
 import { useRecords } from "@/records/useRecords";
 import { useRunContent } from "@/records/useRunContent";
-
-const REGULAR_SIZE = { width: 112, height: 58 };
-const NARROW_SIZE = { width: 80, height: 42 };
-/** Below this window width, divided by the font scale, the row's text needs the space. */
-const MIN_REGULAR_WINDOW_WIDTH = 350;
 
 /** Sheet 1 of the project's latest run, or a dashed outline when it has no run. */
 export function ProjectThumbnail({
@@ -19,11 +15,9 @@ export function ProjectThumbnail({
 }: {
   projectId: string;
 }): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const size = useProjectGrid().thumbnailSize;
   const { data: runs } = useRecords(getRunCollection(projectId));
   const { data: content } = useRunContent(runs && findLatestRun(runs)?.id);
-  const size =
-    width / fontScale < MIN_REGULAR_WINDOW_WIDTH ? NARROW_SIZE : REGULAR_SIZE;
 
   const placeholder = (
     <View

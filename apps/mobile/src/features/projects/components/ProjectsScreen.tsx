@@ -1,20 +1,15 @@
 import { PROJECTS } from "@sheetwright/core/records/collections";
 import { matchesQuery } from "@sheetwright/core/text/matchesQuery";
 import { router } from "expo-router";
-import { FileArrowDownIcon } from "phosphor-react-native/src/icons/FileArrowDown";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { type ReactElement, useMemo, useRef, useState } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
 import { FloatingActionButton } from "@/components/FloatingActionButton";
-import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/Screen";
-import { ScreenHeader } from "@/components/ScreenHeader";
-import { SearchField } from "@/components/SearchField";
 import { SkeletonRows } from "@/components/SkeletonRows";
 import { NEW_PROJECT_IMPORT_ROUTE } from "@/features/import/importRoutes";
-import { DrawerButton } from "@/features/navigation/components/DrawerButton";
 import { useRequireProjectCapacity } from "@/features/plans/hooks/useRequireProjectCapacity";
 import { NewProjectPrompt } from "@/features/projects/components/NewProjectPrompt";
 import { NoProjectsState } from "@/features/projects/components/NoProjectsState";
@@ -23,10 +18,10 @@ import {
   type ProjectListRef,
 } from "@/features/projects/components/ProjectList";
 import { PROJECT_ROW_HEIGHT } from "@/features/projects/components/ProjectRow";
-import { ProjectSortButton } from "@/features/projects/components/ProjectSortButton";
+import { ProjectsHeader } from "@/features/projects/components/ProjectsHeader";
+import { useProjectGrid } from "@/features/projects/hooks/useProjectGrid";
 import { useProjectSort } from "@/features/projects/hooks/useProjectSort";
 import { FirstDownloadState } from "@/features/sync/components/FirstDownloadState";
-import { WorkspaceSyncNotices } from "@/features/sync/components/WorkspaceSyncNotices";
 import { useIsDownloadIncomplete } from "@/features/sync/hooks/useIsDownloadIncomplete";
 import { describeError } from "@/lib/describeError";
 import { useRecords } from "@/records/useRecords";
@@ -36,6 +31,7 @@ export function ProjectsScreen(): ReactElement {
   const isDownloadIncomplete = useIsDownloadIncomplete();
   const { sortKey } = useProjectSort();
   const requireProjectCapacity = useRequireProjectCapacity();
+  const { hasCards } = useProjectGrid();
   const listRef = useRef<ProjectListRef>(null);
   const [query, setQuery] = useState("");
   const [isPromptOpen, setIsPromptOpen] = useState(false);
@@ -104,39 +100,17 @@ export function ProjectsScreen(): ReactElement {
 
   return (
     <Screen>
-      <ScreenHeader
-        title="Projects"
-        fade={false}
-        left={<DrawerButton />}
-        right={
-          hasProjects && (
-            <>
-              <IconButton
-                label="Import a part list"
-                icon={FileArrowDownIcon}
-                onPress={() =>
-                  requireProjectCapacity(() =>
-                    router.push(NEW_PROJECT_IMPORT_ROUTE),
-                  )
-                }
-              />
-              <ProjectSortButton />
-            </>
-          )
+      <ProjectsHeader
+        hasProjects={hasProjects}
+        query={query}
+        onChangeQuery={changeQuery}
+        onImport={() =>
+          requireProjectCapacity(() => router.push(NEW_PROJECT_IMPORT_ROUTE))
         }
-      >
-        <WorkspaceSyncNotices />
-        {hasProjects && (
-          <SearchField
-            value={query}
-            onChangeText={changeQuery}
-            placeholder="Search projects"
-            className="mb-3"
-          />
-        )}
-      </ScreenHeader>
+        onNewProject={openPrompt}
+      />
       {renderContent()}
-      {hasProjects && (
+      {hasProjects && !hasCards && (
         <FloatingActionButton label="New project" onPress={openPrompt} />
       )}
       <NewProjectPrompt
