@@ -131,12 +131,20 @@ function listCellLines(cell: TableCell, column: PlacedColumn): CellLine[] {
   ];
 }
 
+export function getRowHeight(
+  lineCount: number,
+  { fontSize, rowPadding }: TableDensity,
+): number {
+  return lineCount * fontSize * LINE_HEIGHT_EM + 2 * rowPadding;
+}
+
 function buildRowBlock(
   cells: TableCell[],
   columns: PlacedColumn[],
-  { fontSize, rowPadding }: TableDensity,
+  density: TableDensity,
   ruleColor: string,
 ): Block {
+  const { fontSize, rowPadding } = density;
   const lineHeight = fontSize * LINE_HEIGHT_EM;
   const cellLines = cells.map((cell, index) =>
     listCellLines(cell, columns[index]),
@@ -162,7 +170,7 @@ function buildRowBlock(
   }
 
   return {
-    height: lineCount * lineHeight + 2 * rowPadding,
+    height: getRowHeight(lineCount, density),
     draw: (box) => [
       ...cells.flatMap((_, index) => drawCell(box, index)),
       drawRule({ x: box.x, y: box.y + box.h }, box.w, ruleColor),

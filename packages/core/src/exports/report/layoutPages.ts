@@ -8,6 +8,7 @@ import {
 } from "../../documents/pageFlow";
 import {
   buildTableBlocks,
+  getRowHeight,
   type Table,
   type TableDensity,
 } from "../../documents/table";
@@ -42,16 +43,16 @@ const TABLE_WIDTHS: Record<LengthUnit, number> = { mm: 200, cm: 200, in: 236 };
 const COLUMN_GAP = 20;
 const MAX_MATERIAL_NAME_WIDTH = 190;
 
-const REGULAR_DENSITY: TableDensity = {
-  fontSize: 8.5,
-  rowPadding: 3.5,
+/** In order of preference. */
+const OPEN_DENSITIES: TableDensity[] = [
+  { fontSize: 8.5, rowPadding: 3.5, columnGap: 7 },
+  { fontSize: 8, rowPadding: 2.2, columnGap: 7 },
+];
+const COMPACT_DENSITY: TableDensity = {
+  fontSize: 7.5,
+  rowPadding: 1,
   columnGap: 7,
 };
-/** A page takes the first with which its tables fit beside the diagram, or else the last. */
-const FALLBACK_DENSITIES: TableDensity[] = [
-  { fontSize: 8, rowPadding: 2.2, columnGap: 7 },
-  { fontSize: 7.5, rowPadding: 1, columnGap: 7 },
-];
 const SIZE_TABLE_DENSITY: TableDensity = {
   fontSize: 7,
   rowPadding: 0.8,
@@ -106,6 +107,23 @@ function measureBlocks(blocks: readonly Block[]): number {
   );
 }
 
+/** Returns the blocks of `tables` in the first density that fits `height`, or else in the compact one. */
+function fitTables(
+  tables: readonly Table[],
+  width: number,
+  height: number,
+): Block[] {
+  const buildBlocks = (density: TableDensity): Block[] =>
+    tables.flatMap((table) => buildTableBlocks(table, width, density));
+  const rowCount = sumBy(tables, ({ rows }) => rows.length);
+  for (const density of OPEN_DENSITIES) {
+    if (rowCount * getRowHeight(1, density) > height) continue;
+    const blocks = buildBlocks(density);
+    if (measureBlocks(blocks) <= height) return blocks;
+  }
+  return buildBlocks(COMPACT_DENSITY);
+}
+
 /** Returns the diagram's page, followed by the pages on which its tables continue. */
 export function buildLayoutPages(
   context: ReportContext,
@@ -142,24 +160,17 @@ export function buildLayoutPages(
     };
   }
 
-  function buildBlocks(tables: Table[], density: TableDensity): Block[] {
-    return tables.flatMap((table) =>
-      buildTableBlocks(table, TABLE_WIDTHS[unit], density),
-    );
-  }
-
   const partCounts = countSheetParts(layout);
   const partTable = createPartTable(
     layout.count > 1 ? "Parts on each sheet" : "Parts on this sheet",
     partCounts,
     unit,
   );
-  const tables = [partTable, createCutTable(sheet, unit)];
-  let blocks = buildBlocks(tables, REGULAR_DENSITY);
-  for (const density of FALLBACK_DENSITIES) {
-    if (measureBlocks(blocks) > bodyBox.h)
-      blocks = buildBlocks(tables, density);
-  }
+  const blocks = fitTables(
+    [partTable, createCutTable(sheet, unit)],
+    TABLE_WIDTHS[unit],
+    bodyBox.h,
+  );
   const partBlocks = blocks.slice(0, 1 + partTable.rows.length);
   if (measureBlocks(partBlocks) <= bodyBox.h) {
     return paginateBlocks(

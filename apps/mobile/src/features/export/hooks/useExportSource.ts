@@ -1,17 +1,9 @@
 import type { ExportSource } from "@sheetwright/core/exports/exportSource";
-import type { Project } from "@sheetwright/core/records/project";
-import type { Run } from "@sheetwright/core/records/run";
-import type { RunContent } from "@sheetwright/core/records/runContent";
 import type { Session } from "@sheetwright/core/session/session";
 import { useMemo } from "react";
 import { useSession } from "@/features/auth/hooks/useSession";
+import type { RunResult } from "@/features/result/runResult";
 import { useIsRunProvisional } from "@/features/sync/hooks/useIsRunProvisional";
-
-export interface LoadedRun {
-  project: Project;
-  run: Run;
-  content: RunContent;
-}
 
 function getWorkspaceName(session: Session | null): string | null {
   if (session?.kind !== "user") return null;
@@ -22,7 +14,7 @@ function getWorkspaceName(session: Session | null): string | null {
 }
 
 export function useExportSource(
-  { project, run, content }: LoadedRun,
+  { project, run, content }: Pick<RunResult, "project" | "run" | "content">,
   hasWatermark: boolean,
 ): ExportSource {
   const workspaceName = getWorkspaceName(useSession());

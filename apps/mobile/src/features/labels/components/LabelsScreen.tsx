@@ -1,44 +1,130 @@
-import { Redirect } from "expo-router";
-import type { ReactElement } from "react";
-import { z } from "zod";
-import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
+import {
+  buildLabelDocument,
+  countLabelPages,
+  LABEL_BATCH_SIZE,
+} from "@sheetwright/core/labels/labelDocument";
+import {
+  describeLabelStock,
+  LABEL_STOCK_IDS,
+  LABEL_STOCKS,
+} from "@sheetwright/core/labels/labelStocks";
+import { listLabels } from "@sheetwright/core/labels/listLabels";
+import { hasFeature } from "@sheetwright/core/plans/features";
+import { formatCount } from "@sheetwright/core/units/formatQuantities";
+import { type ReactElement, useMemo, useState } from "react";
+import { View } from "react-native";
+import { BackButton } from "@/components/BackButton";
+import { ListSection } from "@/components/ListSection";
+import { Screen } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { SelectRow } from "@/components/SelectRow";
+import { Text } from "@/components/Text";
+import { useDependencies } from "@/dependencies";
+import { WatermarkBanner } from "@/features/export/components/WatermarkBanner";
+import { useExportSource } from "@/features/export/hooks/useExportSource";
+import { useHasFeature } from "@/features/plans/hooks/useFeature";
 import { getResultRoute } from "@/features/projects/projectRoutes";
-import { useProjectDetails } from "@/records/useProjectDetails";
-import { useRunContent } from "@/records/useRunContent";
-import { LabelsView } from "./LabelsView";
+import type { LoadedRun } from "@/features/result/components/RunLoader";
+import { useLabelFormat } from "../hooks/useLabelFormat";
+import { AlignmentRow } from "./AlignmentRow";
+import { BatchRow } from "./BatchRow";
+import { LabelActions } from "./LabelActions";
+import { LabelGrid } from "./LabelGrid";
+import { SheetFilter } from "./SheetFilter";
+import { StartLabelRow } from "./StartLabelRow";
 
-export type LabelsParams = {
-  projectId: string;
-  runId: string;
-  /** A missing or invalid value selects all sheets. */
-  sheetIndex?: string;
-};
+const STOCK_OPTIONS = LABEL_STOCK_IDS.map((id) => ({
+  value: id,
+  label: LABEL_STOCKS[id].name,
+  description: describeLabelStock(LABEL_STOCKS[id]),
+}));
 
 export function LabelsScreen({
-  projectId,
-  runId,
-  sheetIndex,
-}: LabelsParams): ReactElement {
-  const detailsQuery = useProjectDetails(projectId);
-  const contentQuery = useRunContent(runId);
-  if (!detailsQuery.data) return <ProjectFallbackScreen query={detailsQuery} />;
+  initialSheetIndex,
+  ...loadedRun
+}: LoadedRun): ReactElement {
+  const { project, run } = loadedRun;
+  const { serverUrl } = useDependencies();
+  // An operator on Free prints clean labels for a run that was made on Pro.
+  const isClean =
+    useHasFeature("cleanExports") || hasFeature(run.plan, "cleanExports");
+  const source = useExportSource(loadedRun, !isClean);
+  const format = useLabelFormat();
+  const [{ sheetIndex, batchIndex }, setSelection] = useState({
+    sheetIndex: initialSheetIndex,
+    batchIndex: 0,
+  });
+  const allLabels = useMemo(
+    () => listLabels(source, serverUrl, sheetIndex),
+    [source, serverUrl, sheetIndex],
+  );
+  const labels = allLabels.slice(
+    batchIndex * LABEL_BATCH_SIZE,
+    (batchIndex + 1) * LABEL_BATCH_SIZE,
+  );
+  const isRoll = format.stock.paperSize === null;
+  const medium = isRoll
+    ? "a roll"
+    : formatCount(countLabelPages(labels.length, format), "page");
 
-  const { project, runs } = detailsQuery.data;
-  const run = runs.find(({ id }) => id === runId);
-  const content = contentQuery.data;
-  // Result explains a run that is missing, not downloaded or empty.
-  if (!run?.sheetsUsed || content === null)
-    return <Redirect href={getResultRoute(projectId, runId)} />;
-  if (!content) return <ProjectFallbackScreen query={contentQuery} />;
+  const header = (
+    <View className="gap-4 pt-1">
+      <ListSection>
+        <SelectRow
+          title="Label type"
+          options={STOCK_OPTIONS}
+          value={format.stockId}
+          onChange={format.selectStock}
+        />
+        {!isRoll && <StartLabelRow format={format} />}
+        <AlignmentRow format={format} />
+        {allLabels.length > LABEL_BATCH_SIZE && (
+          <BatchRow
+            labelCount={allLabels.length}
+            batchIndex={batchIndex}
+            onChange={(index) =>
+              setSelection({ sheetIndex, batchIndex: index })
+            }
+          />
+        )}
+      </ListSection>
+      {source.hasWatermark && <WatermarkBanner />}
+      <Text
+        role="heading"
+        variant="overline"
+        className="text-gray-10 px-1 pt-1"
+      >
+        {`${formatCount(labels.length, "label")} on ${medium}`}
+      </Text>
+    </View>
+  );
 
-  const sheetIndexSchema = z.coerce.number().int().min(0).lt(run.sheetsUsed);
   return (
-    <LabelsView
-      key={runId}
-      project={project}
-      run={run}
-      content={content}
-      initialSheetIndex={sheetIndexSchema.safeParse(sheetIndex).data ?? null}
-    />
+    <Screen>
+      <ScreenHeader
+        title="Part labels"
+        subtitle={project.name}
+        left={<BackButton fallbackHref={getResultRoute(project.id, run.id)} />}
+      >
+        {run.sheetsUsed > 1 && (
+          <SheetFilter
+            sheetCount={run.sheetsUsed}
+            sheetIndex={sheetIndex}
+            onChange={(index) =>
+              setSelection({ sheetIndex: index, batchIndex: 0 })
+            }
+          />
+        )}
+      </ScreenHeader>
+      <LabelGrid
+        labels={labels}
+        source={source}
+        stock={format.stock}
+        header={header}
+      />
+      <LabelActions
+        buildDocument={() => buildLabelDocument(source, labels, format)}
+      />
+    </Screen>
   );
 }

@@ -1,10 +1,15 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
+import { LabelsScreen } from "@/features/labels/components/LabelsScreen";
 import {
-  type LabelsParams,
-  LabelsScreen,
-} from "@/features/labels/components/LabelsScreen";
+  RunLoader,
+  type RunParams,
+} from "@/features/result/components/RunLoader";
 
 export default function LabelsRoute(): ReactElement {
-  return <LabelsScreen {...useLocalSearchParams<LabelsParams>()} />;
+  return (
+    <RunLoader {...useLocalSearchParams<RunParams>()}>
+      {(loadedRun) => <LabelsScreen {...loadedRun} />}
+    </RunLoader>
+  );
 }
