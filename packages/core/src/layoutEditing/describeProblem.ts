@@ -82,10 +82,12 @@ export function describeProblem(
   }
 }
 
-export function describeBlockedRotation(group: PlacementGroup): Description {
-  const isGrainLocked = group.placedParts.every(
-    ({ part }) => part.rotationAllowed,
-  );
+export function describeBlockedRotation(
+  group: PlacementGroup,
+  stock: Stock,
+): Description {
+  const isGrainLocked =
+    stock.hasGrain && group.placedParts.some(({ part }) => part.grainLocked);
   return {
     title: `${formatGroupName(group)} can't be turned`,
     message: isGrainLocked

@@ -1,5 +1,5 @@
 import type { Rectangle } from "@sheetwright/solver/model/layout";
-import { intersectRectangles, moveInside } from "../diagram/rectangles";
+import { moveInside } from "../diagram/rectangles";
 import type { Point } from "../shapes/outline";
 import { type LengthUnit, MM_PER_UNIT } from "../units/lengthUnit";
 import { findCollisions, getOverhang, type Surroundings } from "./collision";
@@ -23,8 +23,6 @@ export interface Drag extends Surroundings {
 export interface DragFrame extends SnapResult {
   /** Changes whenever the group collides with something else. Null in free space. */
   collisionKey: string | null;
-  /** The largest region that the group shares with an obstacle. Its size is 0 without one. */
-  overlap: Rectangle;
 }
 
 /** The center stays on the sheet, so that the group remains within reach. */
@@ -41,23 +39,6 @@ function getUnsnappedBounds(
     { x, y, w, h },
     { x: -w / 2, y: -h / 2, w: stock.bounds.w + w, h: stock.bounds.h + h },
   );
-}
-
-function findLargestOverlap(
-  bounds: Rectangle,
-  obstacles: readonly Rectangle[],
-): Rectangle {
-  "worklet";
-  let largestOverlap = { ...bounds, w: 0, h: 0 };
-  for (const obstacle of obstacles) {
-    const overlap = intersectRectangles(bounds, obstacle);
-    if (
-      overlap.w > 0 &&
-      overlap.w * overlap.h > largestOverlap.w * largestOverlap.h
-    )
-      largestOverlap = overlap;
-  }
-  return largestOverlap;
 }
 
 /** Returns the state of `drag` when the finger is `offset` mm from where it started. */
@@ -78,6 +59,5 @@ export function computeDragFrame(drag: Drag, offset: Point): DragFrame {
       isInTrim || collisions.length > 0
         ? JSON.stringify([isInTrim, isOffSheet, collisions])
         : null,
-    overlap: findLargestOverlap(bounds, collisions),
   };
 }

@@ -1,10 +1,5 @@
 import type { Rectangle } from "@sheetwright/solver/model/layout";
-import {
-  fitAlongLongSide,
-  ONE_LINE_MIN_SIDE,
-  SIZE_FONT_SIZE,
-  TWO_LINE_MIN_SIDE,
-} from "../diagram/labelForms";
+import { drawHatchedBox } from "../diagram/layers/hatching";
 import { drawParts } from "../diagram/layers/parts";
 import { drawSelection } from "../diagram/layers/selection";
 import { formatRectangle } from "../diagram/paths";
@@ -15,14 +10,22 @@ import {
   intersectRectangles,
 } from "../diagram/rectangles";
 import { createPartScene, type DiagramView } from "../diagram/scene";
-import { createSpan, drawTextBlock } from "../diagram/textBlock";
+import {
+  createSpan,
+  drawTextBlock,
+  getBlockHeight,
+  getBlockWidth,
+} from "../diagram/textBlock";
 import { transformRectangle } from "../diagram/transform";
 import type { LengthUnit } from "../units/lengthUnit";
-import { drawGroup, drawInvalidGroup, drawOverlap } from "./drawGroup";
+import { drawGroup, drawInvalidGroup } from "./drawGroup";
 import type { LayoutProblem } from "./findProblems";
 import type { PlacementGroup } from "./placementGroup";
 import type { SheetFeedback } from "./sheetFeedback";
 
+const LABEL_FONT_SIZE = 11;
+const LABEL_PADDING = 6;
+const OVERLAP_OPACITY = 0.6;
 const DASHED_STROKE = { strokeWidth: 1.25, strokeOpacity: 1, dashLength: 3.5 };
 
 export interface EditorMarks extends SheetFeedback {
@@ -65,15 +68,13 @@ function drawFreePosition(view: DiagramView, bounds: Rectangle): Primitive[] {
   const { success, successSurface } = view.palette;
   const box = transformRectangle(view.transform, bounds);
   const words = ["Fits", "here"].map((word) =>
-    createSpan(word, SIZE_FONT_SIZE, "semibold"),
+    createSpan(word, LABEL_FONT_SIZE, "semibold"),
   );
-  const label =
-    fitAlongLongSide([words], box, ONE_LINE_MIN_SIDE) ??
-    fitAlongLongSide(
-      words.map((word) => [word]),
-      box,
-      TWO_LINE_MIN_SIDE,
-    );
+  const label = [[words], words.map((word) => [word])].find(
+    (block) =>
+      getBlockWidth(block) + LABEL_PADDING <= box.w &&
+      getBlockHeight(block) + LABEL_PADDING <= box.h,
+  );
   return [
     {
       ...drawSelection(view, bounds),
@@ -81,9 +82,7 @@ function drawFreePosition(view: DiagramView, bounds: Rectangle): Primitive[] {
       stroke: success,
       ...DASHED_STROKE,
     },
-    ...(label
-      ? drawTextBlock(label.block, getCenter(box), label.isUpward, success)
-      : []),
+    ...(label ? drawTextBlock(label, getCenter(box), false, success) : []),
   ];
 }
 
@@ -97,13 +96,18 @@ function drawOverlaps(
     )
     .map((box) => intersectRectangles(box, viewport))
     .filter((box) => getShortSide(box) > 0)
-    .map((box) => drawOverlap(box, palette));
+    .map((box) => ({
+      ...drawHatchedBox(box, palette),
+      stroke: palette.card,
+      strokeOpacity: OVERLAP_OPACITY,
+    }));
 }
 
 /** The dragged group is omitted: it is a separate view that follows the finger. */
 function drawProblems(
   view: DiagramView,
   { problems, drag }: EditorMarks,
+  unit: LengthUnit,
 ): Primitive[] {
   const otherGroups = new Set(
     problems.flatMap((problem) => problem.otherGroups),
@@ -117,7 +121,9 @@ function drawProblems(
       ...drawSelection(view, bounds),
       stroke: view.palette.error,
     })),
-    ...[...invalidGroups].flatMap((group) => drawInvalidGroup(view, group)),
+    ...[...invalidGroups].flatMap((group) =>
+      drawInvalidGroup(view, group, unit),
+    ),
     ...staticProblems.flatMap((problem) => drawOverlaps(view, problem)),
   ];
 }
@@ -138,6 +144,6 @@ export function drawEditorMarks(
     ...(selectedGroup && !drag && !detachedGroups.includes(selectedGroup)
       ? [drawSelection(view, selectedGroup.bounds)]
       : []),
-    ...drawProblems(view, marks),
+    ...drawProblems(view, marks, unit),
   ];
 }

@@ -1,17 +1,15 @@
 import type { Rectangle } from "@sheetwright/solver/model/layout";
 import { fitCodeLabel, fitPartLabel } from "../diagram/labelForms";
 import { drawBands } from "../diagram/layers/bands";
-import { drawHatchedBox } from "../diagram/layers/hatching";
 import { drawPartLabels } from "../diagram/layers/partLabels";
 import { drawParts } from "../diagram/layers/parts";
 import { drawSelection } from "../diagram/layers/selection";
 import { formatLine } from "../diagram/paths";
-import type { PathPrimitive, Primitive } from "../diagram/primitives";
+import type { Primitive } from "../diagram/primitives";
 import { centerRectangle, getCenter, moveInside } from "../diagram/rectangles";
 import { createPartScene, type DiagramView } from "../diagram/scene";
 import { createSpan, drawTextBlock } from "../diagram/textBlock";
 import { transformRectangle } from "../diagram/transform";
-import type { Palette } from "../theme/palette";
 import type { LengthUnit } from "../units/lengthUnit";
 import type { PlacementGroup } from "./placementGroup";
 
@@ -63,19 +61,11 @@ function drawErrorDisc(
   ];
 }
 
-/** Hatches `box`, in points, on top of an invalid group. */
-export function drawOverlap(box: Rectangle, palette: Palette): PathPrimitive {
-  return {
-    ...drawHatchedBox(box, palette),
-    stroke: palette.card,
-    strokeOpacity: 0.6,
-  };
-}
-
 /** Draws `group` in the error color, with a "!" disc. It draws nothing for a group outside the viewport. */
 export function drawInvalidGroup(
   view: DiagramView,
   group: PlacementGroup,
+  unit: LengthUnit,
 ): Primitive[] {
   const { error, errorSurface, card } = view.palette;
   const scene = createPartScene(view, group.placedParts);
@@ -87,7 +77,7 @@ export function drawInvalidGroup(
       fill: error,
       stroke: error,
     })),
-    ...drawPartLabels(scene, "mm", fitCodeLabel).map((label) => ({
+    ...drawPartLabels(scene, unit, fitCodeLabel).map((label) => ({
       ...label,
       fill: card,
     })),

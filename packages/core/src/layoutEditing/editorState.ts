@@ -15,12 +15,17 @@ import {
   transferGroup,
 } from "./sheetEdits";
 
-/** One entry of the undo history. */
 interface Draft {
   sheets: readonly DraftSheet[];
   /** The visible sheet. */
   sheetIndex: number;
   selectedGroup: PlacementGroup | null;
+}
+
+/** Both drafts are kept, so that undo and redo each show the sheet that they change. */
+interface Edit {
+  before: Draft;
+  after: Draft;
 }
 
 export type EditorMode =
@@ -31,8 +36,8 @@ export type EditorMode =
 
 export interface EditorState {
   draft: Draft;
-  undoStack: readonly Draft[];
-  redoStack: readonly Draft[];
+  undoStack: readonly Edit[];
+  redoStack: readonly Edit[];
   mode: EditorMode;
 }
 
@@ -77,13 +82,14 @@ function commitEdit(
   sheets: readonly DraftSheet[],
   sheetIndex = draft.sheetIndex,
 ): EditorState {
+  const after = {
+    sheets,
+    sheetIndex,
+    selectedGroup: sheets[sheetIndex].groups.at(-1) ?? null,
+  };
   return {
-    draft: {
-      sheets,
-      sheetIndex,
-      selectedGroup: sheets[sheetIndex].groups.at(-1) ?? null,
-    },
-    undoStack: [...undoStack, draft],
+    draft: after,
+    undoStack: [...undoStack, { before: draft, after }],
     redoStack: [],
     mode: IDLE_MODE,
   };
@@ -182,22 +188,22 @@ function showSheet(state: EditorState, sheetIndex: number): EditorState {
 }
 
 function undoEdit(state: EditorState): EditorState {
-  const draft = state.undoStack.at(-1);
-  if (!draft) return state;
+  const edit = state.undoStack.at(-1);
+  if (!edit) return state;
   return {
-    draft,
+    draft: edit.before,
     undoStack: state.undoStack.slice(0, -1),
-    redoStack: [...state.redoStack, state.draft],
+    redoStack: [...state.redoStack, edit],
     mode: IDLE_MODE,
   };
 }
 
 function redoEdit(state: EditorState): EditorState {
-  const draft = state.redoStack.at(-1);
-  if (!draft) return state;
+  const edit = state.redoStack.at(-1);
+  if (!edit) return state;
   return {
-    draft,
-    undoStack: [...state.undoStack, state.draft],
+    draft: edit.after,
+    undoStack: [...state.undoStack, edit],
     redoStack: state.redoStack.slice(0, -1),
     mode: IDLE_MODE,
   };

@@ -28,8 +28,11 @@ export function findProblems(
     unplacedParts: [],
   }).filter((violation) => "placementIndexes" in violation);
 
+  const overlapsFirst = sortDescending(violations, ({ kind }) =>
+    Number(kind === "overlap"),
+  );
   return sortDescending(
-    violations,
+    overlapsFirst,
     ({ placementIndexes }) => placementIndexes[placementIndexes.length - 1],
   ).map(({ kind, placementIndexes }) => {
     const involvedGroups = new Set(

@@ -75,9 +75,12 @@ function getDraftNotice({
 
 /** Returns the most immediate state: the last gesture's, then the visible sheet's, then the whole draft's. */
 export function getEditorNotice(editor: LayoutEditor): Notice {
-  const { mode, feedback, dispatch } = editor;
+  const { sheet, mode, feedback, dispatch } = editor;
   if (mode.kind === "rotationBlocked")
-    return { tone: "warning", ...describeBlockedRotation(mode.group) };
+    return {
+      tone: "warning",
+      ...describeBlockedRotation(mode.group, sheet.stock),
+    };
   if (mode.kind === "swapping") {
     return {
       icon: SwapIcon,

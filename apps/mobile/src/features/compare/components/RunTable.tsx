@@ -33,7 +33,13 @@ export function RunTable({
   selectedRun,
   onSelect,
 }: RunTableProps): ReactElement {
-  const table = useTableLayout(runs.length);
+  const figuresByColumn = runs.map((run) =>
+    compareFigures(run, metrics, ranking),
+  );
+  const table = useTableLayout(
+    runs.length,
+    figuresByColumn.flat().map(({ value }) => value),
+  );
   const [sheetIndex, setSheetIndex] = useState(0);
   const sheetCount = Math.max(...runs.map((run) => run.sheetsUsed));
   const { columnWidth, visibleColumnCount } = table;
@@ -62,11 +68,11 @@ export function RunTable({
         initialNumToRender={visibleColumnCount + 1}
         windowSize={WINDOW_SIZE}
         alwaysBounceHorizontal={false}
-        renderItem={({ item: run }) => (
+        renderItem={({ item: run, index }) => (
           <RunColumn
             projectId={projectId}
             run={run}
-            figures={compareFigures(run, metrics, ranking)}
+            figures={figuresByColumn[index]}
             sheetIndex={sheetIndex}
             table={table}
             isSelected={run.id === selectedRun.id}

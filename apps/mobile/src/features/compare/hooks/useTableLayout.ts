@@ -1,3 +1,4 @@
+import { estimateTextWidth } from "@sheetwright/core/diagram/estimateTextWidth";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -9,12 +10,14 @@ const MAX_CONTENT_WIDTH = 640;
 const HORIZONTAL_INSET = 38;
 const LABEL_WIDTH = 76;
 const MIN_COLUMN_WIDTH = 86;
+const VALUE_FONT_SIZE = 15;
+const VALUE_PADDING = 8;
 /** The part of a further column that shows, as the cue to scroll. */
 const PEEK_WIDTH = 18;
 const HEADING_HEIGHT = 54;
 const LAYOUT_HEIGHT = 164;
-const FIGURE_HEIGHT = 56;
-const STATUS_HEIGHT = 62;
+const FIGURE_HEIGHT = 52;
+const STATUS_HEIGHT = 58;
 
 export interface TableLayout {
   labelWidth: number;
@@ -26,7 +29,11 @@ export interface TableLayout {
   statusHeight: number;
 }
 
-export function useTableLayout(runCount: number): TableLayout {
+/** Every column is wide enough for the longest of `values`. */
+export function useTableLayout(
+  runCount: number,
+  values: readonly string[],
+): TableLayout {
   const { width, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const textScale = Math.min(Math.max(fontScale, 1), MAX_TEXT_SCALE);
@@ -35,7 +42,10 @@ export function useTableLayout(runCount: number): TableLayout {
     Math.min(width - insets.left - insets.right, MAX_CONTENT_WIDTH) -
     HORIZONTAL_INSET -
     labelWidth;
-  const minColumnWidth = MIN_COLUMN_WIDTH * textScale;
+  const valueWidths = values.map(
+    (value) => estimateTextWidth(value, VALUE_FONT_SIZE) + VALUE_PADDING,
+  );
+  const minColumnWidth = Math.max(MIN_COLUMN_WIDTH, ...valueWidths) * textScale;
   const visibleColumnCount = Math.max(
     1,
     Math.min(runCount, Math.floor(listWidth / minColumnWidth)),

@@ -5,7 +5,6 @@ import type { DragFrame } from "@sheetwright/core/layoutEditing/dragFrame";
 import {
   drawGroup,
   drawInvalidGroup,
-  drawOverlap,
   ERROR_DISC_SIZE,
 } from "@sheetwright/core/layoutEditing/drawGroup";
 import type { PlacementGroup } from "@sheetwright/core/layoutEditing/placementGroup";
@@ -20,6 +19,8 @@ import { Drawing } from "@/components/Drawing";
 
 /** Android backs an SVG with a bitmap, so a larger group is drawn at this size and scaled up. */
 const MAX_DRAWN_SIDE = 700;
+/** What the group collides with stays visible through it. */
+const COLLISION_OPACITY = 0.85;
 const MARGIN = ERROR_DISC_SIZE / 2;
 
 const styles = StyleSheet.create({
@@ -30,7 +31,6 @@ const styles = StyleSheet.create({
     transformOrigin: "left top",
     pointerEvents: "none",
   },
-  overlap: { position: "absolute", overflow: "hidden" },
 });
 
 /** Returns the view that contains only `group` and a margin. */
@@ -76,8 +76,7 @@ export function DraggedGroup({
   const size = { width: view.viewport.w, height: view.viewport.h };
   const startBounds = group.bounds;
   const sheetTransform = sheetView.transform;
-  const groupTransform = view.transform;
-  const scale = sheetTransform.pointsPerMm / groupTransform.pointsPerMm;
+  const scale = sheetTransform.pointsPerMm / view.transform.pointsPerMm;
 
   const positionStyle = useAnimatedStyle(() => {
     const { x, y } = transformRectangle(
@@ -92,42 +91,29 @@ export function DraggedGroup({
       ],
     };
   });
-  const collisionStyle = useAnimatedStyle(() => ({
-    opacity: liveFrame.get()?.collisionKey ? 1 : 0,
+  const normalStyle = useAnimatedStyle(() => ({
+    opacity: liveFrame.get()?.collisionKey ? 0 : 1,
   }));
-  const overlapStyle = useAnimatedStyle(() => {
-    const { bounds, overlap } = liveFrame.get() ?? {
-      bounds: startBounds,
-      overlap: startBounds,
-    };
-    const { x, y, w, h } = transformRectangle(groupTransform, {
-      ...overlap,
-      x: startBounds.x + overlap.x - bounds.x,
-      y: startBounds.y + overlap.y - bounds.y,
-    });
-    return { left: x, top: y, width: w, height: h };
-  });
+  const collisionStyle = useAnimatedStyle(() => ({
+    opacity: liveFrame.get()?.collisionKey ? COLLISION_OPACITY : 0,
+  }));
 
   return (
-    <Animated.View style={[styles.layer, positionStyle]}>
-      <Drawing
-        primitives={[
-          ...drawGroup(view, group, unit),
-          drawSelection(view, startBounds),
-        ]}
-        {...size}
-      />
+    <Animated.View style={[styles.layer, size, positionStyle]}>
+      <Animated.View style={[styles.layer, normalStyle]}>
+        <Drawing
+          primitives={[
+            ...drawGroup(view, group, unit),
+            drawSelection(view, startBounds),
+          ]}
+          {...size}
+        />
+      </Animated.View>
       <Animated.View
         testID="drag-collision"
         style={[styles.layer, collisionStyle]}
       >
-        <Drawing primitives={drawInvalidGroup(view, group)} {...size} />
-        <Animated.View style={[styles.overlap, overlapStyle]}>
-          <Drawing
-            primitives={[drawOverlap(view.viewport, view.palette)]}
-            {...size}
-          />
-        </Animated.View>
+        <Drawing primitives={drawInvalidGroup(view, group, unit)} {...size} />
       </Animated.View>
     </Animated.View>
   );

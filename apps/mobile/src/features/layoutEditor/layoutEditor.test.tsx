@@ -1,0 +1,240 @@
+import { createAccount } from "@sheetwright/core/test/accountFactories";
+import {
+  DOOR,
+  PINWHEEL_GAP,
+  PINWHEEL_PARTS,
+  SHELF,
+} from "@sheetwright/core/test/draftFactories";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
+import { router } from "expo-router";
+import { State } from "react-native-gesture-handler";
+import { Text as SvgText } from "react-native-svg";
+import { pinchTopEdge } from "@/test/diagramSteps";
+import { pressButton } from "@/test/editorSteps";
+import {
+  dragPart,
+  dragPartWithoutDrop,
+  getSaveButton,
+  pressPart,
+  renderLayoutEditor,
+} from "./test/layoutEditorSteps";
+
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual("expo-haptics"),
+  notificationAsync: jest.fn(async () => {}),
+}));
+
+const FREE_POSITION = { x: 1500, y: 500 };
+const OVERLAPPING_POSITION = { x: 300, y: 100 };
+
+beforeEach(() => jest.mocked(notificationAsync).mockClear());
+
+describe("dragging", () => {
+  it("names a collision and disables Save", async () => {
+    await renderLayoutEditor();
+
+    await dragPart(DOOR, OVERLAPPING_POSITION);
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/^Door overlaps Shelf/);
+    expect(getSaveButton()).toBeDisabled();
+  });
+
+  it("turns red before the drop, with one warning haptic", async () => {
+    await renderLayoutEditor();
+
+    await dragPartWithoutDrop(DOOR, OVERLAPPING_POSITION, { x: -100, y: 100 });
+
+    expect(screen.getByTestId("drag-collision")).toBeVisible();
+    expect(jest.mocked(notificationAsync).mock.calls).toEqual([
+      [NotificationFeedbackType.Warning],
+    ]);
+  });
+
+  it("renders no other part again", async () => {
+    await renderLayoutEditor();
+    const getLabelProps = () =>
+      screen
+        .UNSAFE_getAllByType(SvgText)
+        .filter(({ props }) => props.children === "Shelf")[0].props;
+    const initialProps = getLabelProps();
+
+    await dragPartWithoutDrop(DOOR, OVERLAPPING_POSITION, FREE_POSITION);
+
+    expect(getLabelProps()).toBe(initialProps);
+  });
+
+  it("leaves the part in position when the system cancels the gesture", async () => {
+    await renderLayoutEditor();
+
+    await dragPart(DOOR, FREE_POSITION, State.CANCELLED);
+
+    expect(screen.getByText("Drag a part to move it")).toBeOnTheScreen();
+  });
+
+  it("does not snap while Snap is off", async () => {
+    const { user } = await renderLayoutEditor();
+    await user.press(screen.getByRole("switch", { name: "Snap" }));
+
+    await dragPart(DOOR, { ...DOOR, x: 612 });
+
+    expect(screen.getByText("Door is too close to Shelf")).toBeOnTheScreen();
+  });
+
+  it("moves half as far on a sheet that is magnified twice", async () => {
+    const { user } = await renderLayoutEditor({
+      parts: [{ ...SHELF, widthMm: 1200 }],
+    });
+    await pinchTopEdge(2);
+
+    await dragPart({ x: 10, y: 500 }, { x: 1010, y: 500 });
+
+    await pressButton(user, "Move");
+    expect(screen.getByText(/at 510 along, 10 across/)).toBeOnTheScreen();
+  });
+});
+
+describe("pressing", () => {
+  it("rotates a part on a tap", async () => {
+    const { user } = await renderLayoutEditor();
+
+    await pressPart("tap", DOOR);
+
+    await pressButton(user, "Move");
+    expect(screen.getByText(/^400 × 300 mm at/)).toBeOnTheScreen();
+  });
+
+  it("explains that the grain blocks a rotation", async () => {
+    await renderLayoutEditor({
+      sheet: { grain: "length" },
+      parts: [{ ...SHELF, grainLocked: true }],
+    });
+
+    await pressPart("tap", SHELF);
+
+    expect(screen.getByText("Shelf can't be turned")).toBeOnTheScreen();
+  });
+
+  it("swaps two long-pressed parts", async () => {
+    const { user } = await renderLayoutEditor();
+
+    await pressPart("long-press", SHELF);
+    await pressPart("long-press", DOOR);
+
+    await pressButton(user, "Move");
+    expect(screen.getByText(/^600 × 400 mm at 314 along/)).toBeOnTheScreen();
+  });
+});
+
+describe("moving without a gesture", () => {
+  it("lets a screen reader choose a part and step it", async () => {
+    const { user } = await renderLayoutEditor();
+    fireEvent(screen.getByLabelText(/^Editable layout/), "accessibilityTap");
+    await pressButton(user, /Door/);
+
+    await pressButton(user, "Move further across the sheet");
+
+    expect(screen.getByText(/at 614 along, 414 across/)).toBeOnTheScreen();
+  });
+
+  it("saves a sheet when its last part moves to another", async () => {
+    const { user } = await renderLayoutEditor({
+      parts: [SHELF],
+      sheetCount: 2,
+    });
+
+    for (const name of [
+      "Move",
+      /Shelf/,
+      "Move to another sheet",
+      /^Sheet 2/,
+      "Save",
+    ])
+      await pressButton(user, name);
+
+    expect(await screen.findByLabelText("Sheets: 1")).toBeOnTheScreen();
+  });
+});
+
+describe("saving", () => {
+  async function saveInterlockedParts(options?) {
+    const { user } = await renderLayoutEditor(
+      { parts: PINWHEEL_PARTS },
+      options,
+    );
+    await dragPart(PINWHEEL_PARTS[3], PINWHEEL_GAP);
+    await pressButton(user, "Fix");
+    await pressButton(user, /^Save as nested/);
+  }
+
+  it("is blocked by a problem on another sheet", async () => {
+    const { user } = await renderLayoutEditor({ sheetCount: 2 });
+    await dragPart(DOOR, OVERLAPPING_POSITION);
+
+    await user.press(screen.getByRole("tab", { name: /^Sheet 2/ }));
+
+    expect(screen.getByText("Fix sheet 1 to save.")).toBeOnTheScreen();
+    expect(getSaveButton()).toBeDisabled();
+  });
+
+  it("saves a layout that cannot be sawn as nested on Pro", async () => {
+    await saveInterlockedParts({
+      account: createAccount({ productId: "pro_monthly" }),
+    });
+
+    expect(await screen.findByText(/^Run 2.* · nested/)).toBeOnTheScreen();
+  });
+
+  it("opens Plans for that layout on Free", async () => {
+    await saveInterlockedParts();
+
+    expect(await screen.findByText("Restore purchases")).toBeOnTheScreen();
+  });
+
+  it("keeps the edits when the write fails", async () => {
+    const { user, storage } = await renderLayoutEditor();
+    await dragPart(DOOR, FREE_POSITION);
+    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+    jest
+      .spyOn(storage, "setItem")
+      .mockRejectedValueOnce(new Error("Disk is full"));
+    await pressButton(user, "Save");
+    await screen.findByText(/^That was not saved/);
+
+    await pressButton(user, "Save");
+
+    expect(await screen.findByText("Edited by hand")).toBeOnTheScreen();
+  });
+});
+
+describe("leaving", () => {
+  it("asks before the back action discards changes", async () => {
+    const { user } = await renderLayoutEditor();
+    await dragPart(DOOR, FREE_POSITION);
+
+    act(() => router.back());
+    await pressButton(user, "Keep editing");
+
+    expect(await screen.findByText("Ready to save")).toBeOnTheScreen();
+  });
+
+  it("returns to the original run on Discard", async () => {
+    const { user } = await renderLayoutEditor();
+    await dragPart(DOOR, FREE_POSITION);
+
+    await pressButton(user, "Cancel");
+    await pressButton(user, "Discard");
+
+    expect(await screen.findByText(/^Run 1 · /)).toBeOnTheScreen();
+  });
+
+  it("does not ask after every edit is undone", async () => {
+    const { user } = await renderLayoutEditor();
+    await dragPart(DOOR, FREE_POSITION);
+    await pressButton(user, "Undo");
+
+    await pressButton(user, "Cancel");
+
+    expect(await screen.findByText(/^Run 1 · /)).toBeOnTheScreen();
+  });
+});
