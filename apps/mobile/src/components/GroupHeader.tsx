@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useThemeColors } from "@/lib/theme";
 import { Text } from "./Text";
@@ -9,12 +9,15 @@ interface GroupHeaderProps {
   /** A count or total, shown on the right. */
   detail?: string | number;
   icon?: IconComponent;
+  /** A control after `detail`. */
+  trailing?: ReactNode;
 }
 
 export function GroupHeader({
   title,
   detail,
   icon: Icon,
+  trailing,
 }: GroupHeaderProps): ReactElement {
   const { gray } = useThemeColors();
 
@@ -33,6 +36,7 @@ export function GroupHeader({
       <Text variant="caption" className="text-gray-10">
         {detail}
       </Text>
+      {trailing}
     </View>
   );
 }

@@ -1,9 +1,11 @@
 import { sortDescending } from "@sheetwright/solver/collections";
 import type { MaterialGroup, PartProblem } from "../checks/checkProject";
+import { listGroups, type NamedGroup } from "../groups/partGroups";
 import type { Part } from "../records/part";
 
 export type PartListItem =
   | { type: "header" | "notice"; key: string; group: MaterialGroup }
+  | { type: "groupHeader"; key: string; group: NamedGroup }
   | { type: "part"; key: string; part: Part; problem: PartProblem | undefined };
 
 function listGroupItems(group: MaterialGroup): PartListItem[] {
@@ -34,4 +36,25 @@ export function buildPartList(
   return sortDescending(groups, (group) =>
     Number(group.partProblems.size > 0),
   ).flatMap(listGroupItems);
+}
+
+/** Lists `parts` under their cabinet or room. `materialGroups` supplies their problems. */
+export function buildGroupedPartList(
+  parts: readonly Part[],
+  materialGroups: readonly MaterialGroup[],
+): PartListItem[] {
+  const problems = new Map(
+    materialGroups.flatMap(({ partProblems }) => [...partProblems]),
+  );
+  return listGroups(parts).flatMap((group): PartListItem[] => [
+    { type: "groupHeader", key: `group/${group.name}`, group },
+    ...group.parts.map(
+      (part): PartListItem => ({
+        type: "part",
+        key: part.id,
+        part,
+        problem: problems.get(part.id),
+      }),
+    ),
+  ]);
 }

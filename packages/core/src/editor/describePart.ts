@@ -1,3 +1,4 @@
+import { sumBy } from "@sheetwright/solver/collections";
 import { RECTANGLE_SHAPE_ID } from "../records/part";
 import { getShapeName } from "../shapes/catalog";
 import { getBandedEdges } from "../shapes/edgeLengths";
@@ -31,4 +32,12 @@ export function describePartOptions(part: PartDraft): string {
 export function describePart(part: PartDraft, unit: LengthUnit): string {
   const size = formatSize(part.lengthMm, part.widthMm, unit);
   return part.name ? `${part.name}, ${size}` : size;
+}
+
+/** Returns the sum of the quantities: `9 parts`. */
+export function formatInstanceCount(parts: readonly { qty: number }[]): string {
+  return formatCount(
+    sumBy(parts, (part) => part.qty),
+    "part",
+  );
 }

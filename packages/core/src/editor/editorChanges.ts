@@ -47,15 +47,21 @@ export function buildDuplicatePartChange(
   });
 }
 
+export function buildUpdatePartsChanges(
+  projectId: string,
+  parts: readonly Part[],
+  values: Partial<PartDraft>,
+): RecordChange[] {
+  const collection = getPartCollection(projectId);
+  return parts.map((part) => buildUpdateChange(collection, part, values));
+}
+
 export function buildSetMaterialChanges(
   projectId: string,
   parts: readonly Part[],
   material: MaterialSpec,
 ): RecordChange[] {
-  const collection = getPartCollection(projectId);
-  return parts.map((part) =>
-    buildUpdateChange(collection, part, pickMaterial(material)),
-  );
+  return buildUpdatePartsChanges(projectId, parts, pickMaterial(material));
 }
 
 export function buildAddSheetChange(

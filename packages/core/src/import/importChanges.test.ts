@@ -1,13 +1,15 @@
 import { describe, expect, it } from "vitest";
 import { loadProjectInputs } from "../projects/loadProjectInputs";
 import { buildProjectChanges } from "../projects/projectChanges";
+import { buildUndoChanges } from "../records/changes";
 import { partValuesSchema } from "../records/part";
 import {
   createProjectInputs,
   createSheet,
   openRecordStore,
 } from "../test/factories";
-import { buildImportChanges, buildUndoChanges } from "./importChanges";
+import { buildImportChanges } from "./importChanges";
+import { matchBands } from "./matchBands";
 import { createMatchingSheet, matchMaterials } from "./matchMaterials";
 import { importContent } from "./test/importSteps";
 
@@ -31,6 +33,7 @@ async function importOakParts(replacesParts = false) {
   const plan = {
     parts,
     materials: matchMaterials(parts, before.sheets, [OAK_SHEET]),
+    bands: matchBands(parts, []),
     replacesParts,
   };
   const changes = buildImportChanges(

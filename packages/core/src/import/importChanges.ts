@@ -1,5 +1,5 @@
-import { EDGES } from "@sheetwright/solver/model/job";
 import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
+import { mapEdges } from "../bands/mapEdges";
 import { pickMaterial } from "../editor/projectMaterials";
 import { isSameSheet } from "../materials/library";
 import { formatPartCode, getNextPartCodeIndex } from "../projects/partCode";
@@ -7,30 +7,21 @@ import {
   getNextSortIndex,
   type ProjectInputValues,
 } from "../projects/projectInputs";
-import {
-  buildCreateChange,
-  buildDeleteChange,
-  buildRestoreChange,
-} from "../records/changes";
+import { buildCreateChange, buildDeleteChange } from "../records/changes";
 import { getPartCollection, getSheetCollection } from "../records/collections";
 import type { RecordChange } from "../records/operation";
-import {
-  type BandEdges,
-  NO_BAND_EDGES,
-  type Part,
-  PROJECT_BAND_ID,
-  RECTANGLE_SHAPE_ID,
-} from "../records/part";
+import { type Part, RECTANGLE_SHAPE_ID } from "../records/part";
 import { isLiveRecord } from "../records/recordMetadata";
 import type { StockSheet, StockSheetValues } from "../records/stockSheet";
 import type { ImportedPart } from "./importedParts";
+import type { BandMatch } from "./matchBands";
 import type { MaterialMatch } from "./matchMaterials";
-import type { BandTexts } from "./rows/parseBands";
 
 /** What the user confirmed in the preview. */
 export interface ImportPlan {
   parts: ImportedPart[];
   materials: MaterialMatch[];
+  bands: BandMatch[];
   replacesParts: boolean;
 }
 
@@ -38,14 +29,6 @@ export interface ImportPlan {
 interface ExistingRecords {
   sheets: readonly StockSheet[];
   parts: readonly Part[];
-}
-
-function getBandEdges(bandTexts: BandTexts): BandEdges {
-  const bandEdges = { ...NO_BAND_EDGES };
-  for (const edge of EDGES) {
-    if (bandTexts[edge] !== null) bandEdges[edge] = PROJECT_BAND_ID;
-  }
-  return bandEdges;
 }
 
 /** Returns each sheet of `materials` once, unless the project already has it. */
@@ -81,6 +64,9 @@ export function buildImportValues(
   const targets = new Map(
     plan.materials.map(({ materialKey, target }) => [materialKey, target]),
   );
+  const bandIds = new Map<string | null, string | null>(
+    plan.bands.map(({ text, bandId }) => [text, bandId]),
+  );
   const firstCodeIndex = plan.replacesParts
     ? 0
     : getNextPartCodeIndex(existing.parts);
@@ -94,7 +80,7 @@ export function buildImportValues(
       isCutSize: part.sizeKind === "cut",
       shapeId: RECTANGLE_SHAPE_ID,
       shapeParams: {},
-      bandEdges: getBandEdges(part.bandTexts),
+      bandEdges: mapEdges((edge) => bandIds.get(part.bandTexts[edge]) ?? null),
       sortIndex: firstSortIndex + index,
       deletedAt: null,
     })),
@@ -122,20 +108,4 @@ export function buildImportChanges(
     ),
     ...parts.map((part) => buildCreateChange(partCollection, createId(), part)),
   ];
-}
-
-/** Deletes what `importChanges` created and restores what they deleted. */
-export function buildUndoChanges(
-  importChanges: readonly RecordChange[],
-  now: Date,
-): RecordChange[] {
-  return importChanges.map((change) =>
-    change.previousValues === null
-      ? {
-          ...change,
-          previousValues: change.changedValues,
-          changedValues: { deletedAt: now.toISOString() },
-        }
-      : buildRestoreChange(change, change.entityId),
-  );
 }

@@ -1,5 +1,7 @@
 import { sumBy } from "@sheetwright/solver/collections";
 import type { Rectangle } from "@sheetwright/solver/model/layout";
+import { buildCutOutline } from "../bands/cutOutline";
+import { describeFinishedSize } from "../bands/describeSizes";
 import { formatDoubleArrow } from "../diagram/paths";
 import type { Primitive } from "../diagram/primitives";
 import { fitRectangle, getCenter, insetRectangle } from "../diagram/rectangles";
@@ -21,7 +23,6 @@ import {
 import { WATERMARK_TEXT } from "../documents/watermark";
 import type { ExportSource } from "../exports/exportSource";
 import type { SnapshotPart } from "../records/runContent";
-import { buildOutline } from "../shapes/buildOutline";
 import { getBandedEdges } from "../shapes/edgeLengths";
 import { placeOutline } from "../shapes/placeOutline";
 import { formatEdgesPath, formatOutlinePath } from "../shapes/svgPath";
@@ -39,6 +40,8 @@ import type { Label, PartLabel } from "./listLabels";
 const BADGE_SIZE = 18;
 const DETAIL_FONT_SIZE = 7.8;
 const MAX_DETAIL_HEIGHT_RATIO = 0.54;
+/** The most that a one-inch label holds. */
+const MAX_DETAIL_LINE_COUNT = 5;
 const MIN_FONT_SIZE = 5.5;
 const NOTICE_LINE_HEIGHT = 12;
 
@@ -59,7 +62,7 @@ function drawGlyph(
   { glyphBox, scale }: LabelLayout,
 ): Primitive[] {
   const bounds = fitRectangle(part, insetRectangle(glyphBox, scale), 9 * scale);
-  const outline = placeOutline(buildOutline(part), {
+  const outline = placeOutline(buildCutOutline(part), {
     ...bounds,
     x: glyphBox.x + glyphBox.w - scale - bounds.w,
   });
@@ -157,7 +160,8 @@ function listDetails(
     stock.thicknessMm === null
       ? ""
       : ` ${formatLength(stock.thicknessMm, source.unit)}`;
-  return [
+  const lines = [
+    describeFinishedSize(part, source.unit) ?? "",
     part.groupName,
     truncateBeforeSuffix(formatMaterialName(stock), thickness),
     truncateBeforeSuffix(
@@ -166,6 +170,11 @@ function listDetails(
     ),
     `Sheet ${sheetIndex + 1} · ${instance + 1} of ${part.qty}`,
     source.hasWatermark ? WATERMARK_TEXT : "",
+  ].filter(Boolean);
+  const lastIndex = MAX_DETAIL_LINE_COUNT - 1;
+  return [
+    ...lines.slice(0, lastIndex),
+    lines.slice(lastIndex).join(" · "),
   ].filter(Boolean);
 }
 

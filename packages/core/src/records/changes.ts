@@ -109,3 +109,19 @@ export function buildRestoreChange(
     changedValues: { deletedAt: null },
   };
 }
+
+/** Deletes what `changes` created, restores what they deleted and reverts what they updated. */
+export function buildUndoChanges(
+  changes: readonly RecordChange[],
+  now: Date,
+): RecordChange[] {
+  return changes.map((change) => {
+    const { entityId, previousValues, changedValues } = change;
+    if (changedValues.deletedAt) return buildRestoreChange(change, entityId);
+    return {
+      ...change,
+      previousValues: changedValues,
+      changedValues: previousValues ?? { deletedAt: now.toISOString() },
+    };
+  });
+}

@@ -1,5 +1,7 @@
 import { EDGES } from "@sheetwright/solver/model/job";
+import { formatBand } from "../bands/formatBand";
 import { PAPER_SIZE_NAMES } from "../documents/paperSize";
+import type { Band } from "../records/band";
 import type { EntityValues } from "../records/entities";
 import type { FieldValues } from "../records/operation";
 import { CUT_TYPE_NAMES } from "../runs/cutTypeNames";
@@ -13,6 +15,8 @@ import type { LengthUnit } from "../units/lengthUnit";
 export interface ValueFormat {
   unit: LengthUnit;
   currency: string;
+  /** Names the bands of a part. */
+  bands?: readonly Band[];
 }
 
 /** The fields of every entity that users edit. A formatter reads only its own field and those coupled to it. */
@@ -58,6 +62,17 @@ function formatShape(
   return [getShapeName(shapeId), ...lengths].join(" · ");
 }
 
+function formatBandEdges(
+  { bandEdges }: EditableValues,
+  { unit, bands }: ValueFormat,
+): string {
+  const edgeTexts = getBandedEdges(bandEdges).map((edge) => {
+    const band = bands?.find(({ id }) => id === bandEdges[edge]);
+    return band ? `${edge} (${formatBand(band, unit)})` : edge;
+  });
+  return edgeTexts.join(", ") || EMPTY_TEXT;
+}
+
 const FIELD_TEXTS: Partial<Record<string, FieldText>> = {
   name: ["Name", ({ name }) => name || EMPTY_TEXT],
   code: ["Code", ({ code }) => code],
@@ -78,10 +93,7 @@ const FIELD_TEXTS: Partial<Record<string, FieldText>> = {
     "Rotation",
     ({ rotationAllowed }) => formatSwitch(rotationAllowed),
   ],
-  bandEdges: [
-    "Banded edges",
-    ({ bandEdges }) => getBandedEdges(bandEdges).join(", ") || EMPTY_TEXT,
-  ],
+  bandEdges: ["Banded edges", formatBandEdges],
   sortIndex: [
     "Position in the list",
     ({ sortIndex }) => formatInteger(Math.ceil(sortIndex) + 1),

@@ -1,4 +1,7 @@
 import { EDGES } from "@sheetwright/solver/model/job";
+import { formatBand } from "../../bands/formatBand";
+import { isSameSize } from "../../bands/partSizes";
+import { createBandLookup } from "../../bands/usedBands";
 import type { SnapshotPart } from "../../records/runContent";
 import { countPlacedParts, countUnplacedParts } from "../../runs/partCounts";
 import { getShapeName } from "../../shapes/catalog";
@@ -45,27 +48,53 @@ function formatFlag(isSet: boolean): string {
   return isSet ? "Yes" : "No";
 }
 
-function listPartHeadings(unit: LengthUnit): string[] {
-  return [
-    "Code",
-    "Name",
-    "Group",
-    ...formatLengthHeadings(["Length", "Width"], unit),
-  ];
-}
-
-function listPartCells(
-  { code, name, groupName, lengthMm, widthMm }: SnapshotPart,
+/**
+ * Returns the columns that identify a part. A run with cut sizes names them in its headings,
+ * so that an importer does not deduct the bands again, and adds the finished sizes.
+ */
+function createPartColumns(
+  parts: readonly SnapshotPart[],
   unit: LengthUnit,
-): CsvRow {
-  return [code, name, groupName, ...convertLengths([lengthMm, widthMm], unit)];
+): { headings: string[]; listCells: (part: SnapshotPart) => CsvRow } {
+  const hasCutSizes = parts.some(
+    (part) => part.isCutSize || !isSameSize(part, part.finishedSize),
+  );
+  const sizeNames = hasCutSizes
+    ? ["Cut length", "Cut width", "Finished length", "Finished width"]
+    : ["Length", "Width"];
+  return {
+    headings: [
+      "Code",
+      "Name",
+      "Group",
+      ...formatLengthHeadings(sizeNames, unit),
+    ],
+    listCells(part) {
+      const sizes = hasCutSizes ? [part, part.finishedSize] : [part];
+      const lengthsMm = sizes.flatMap((size) => [size.lengthMm, size.widthMm]);
+      return [
+        part.code,
+        part.name,
+        part.groupName,
+        ...convertLengths(lengthsMm, unit),
+      ];
+    },
+  };
 }
 
 /** One row per part, with the headings that the importer recognizes. */
 export function createPartsTable({ content, unit }: ExportSource): CsvTable {
+  const partColumns = createPartColumns(content.snapshot.parts, unit);
+  const getBand = createBandLookup(content.snapshot.bands);
+
+  function formatBandCell(bandId: string | null): string {
+    const band = getBand(bandId);
+    return band ? formatBand(band, "mm") : formatFlag(bandId !== null);
+  }
+
   return {
     headings: [
-      ...listPartHeadings(unit),
+      ...partColumns.headings,
       "Quantity",
       "Material",
       `Thickness (${unit})`,
@@ -76,13 +105,13 @@ export function createPartsTable({ content, unit }: ExportSource): CsvTable {
       NOT_PLACED,
     ],
     rows: countPlacedParts(content).map(({ part, count }) => [
-      ...listPartCells(part, unit),
+      ...partColumns.listCells(part),
       part.qty,
       part.material,
       ...convertLengths([part.thicknessMm], unit),
       formatFlag(part.grainLocked),
       formatFlag(part.rotationAllowed),
-      ...EDGES.map((edge) => formatFlag(part.bandEdges[edge] !== null)),
+      ...EDGES.map((edge) => formatBandCell(part.bandEdges[edge])),
       getShapeName(part.shapeId),
       part.qty - count,
     ]),
@@ -94,11 +123,12 @@ export function createPlacementsTable({
   content,
   unit,
 }: ExportSource): CsvTable {
+  const partColumns = createPartColumns(content.snapshot.parts, unit);
   const placedRows = buildCutSheets(content).flatMap(
     ({ sheetIndex, layout: { stock }, instances }) =>
       instances.map(({ part, instance, bounds, rotated }) => [
         sheetIndex + 1,
-        ...listPartCells(part, unit),
+        ...partColumns.listCells(part),
         instance + 1,
         stock.material,
         ...convertLengths([stock.thicknessMm, bounds.x, bounds.y], unit),
@@ -108,14 +138,14 @@ export function createPlacementsTable({
   const unplacedRows = countUnplacedParts(content).flatMap(({ part, count }) =>
     Array.from({ length: count }, (_, index) => [
       NOT_PLACED,
-      ...listPartCells(part, unit),
+      ...partColumns.listCells(part),
       part.qty - count + index + 1,
     ]),
   );
   return {
     headings: [
       "Sheet",
-      ...listPartHeadings(unit),
+      ...partColumns.headings,
       "Copy",
       "Material",
       ...formatLengthHeadings(["Thickness", "X", "Y"], unit),

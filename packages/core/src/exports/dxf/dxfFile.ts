@@ -1,4 +1,5 @@
 import { strToU8, zipSync } from "fflate";
+import { buildCutOutline } from "../../bands/cutOutline";
 import { getCenter, getShortSide } from "../../diagram/rectangles";
 import { type ExportFile, formatFileName } from "../../documents/exportFile";
 import { TEXT_STYLES, truncateText } from "../../documents/text";
@@ -38,7 +39,7 @@ function addPart(
   drawing: SheetDrawing,
   { part, bounds, rotated }: PlacedPart,
 ): void {
-  const outline = placeOutline(buildOutline(part), bounds, Number(rotated));
+  const outline = placeOutline(buildCutOutline(part), bounds, Number(rotated));
   const box = findLabelBox(outline);
   const text = `${part.code} ${part.name}`;
   drawing.addOutline("PARTS", outline);

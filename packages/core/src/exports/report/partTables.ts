@@ -1,3 +1,4 @@
+import { describeFinishedSize } from "../../bands/describeSizes";
 import { centerRectangle, getCenter } from "../../diagram/rectangles";
 import { drawBox, drawCenteredText } from "../../documents/graphics";
 import type { Table, TableCell, TableColumn } from "../../documents/table";
@@ -47,10 +48,15 @@ function describeBandEdges({ top, bottom, left, right }: BandEdges): string {
   );
 }
 
-function createNameCell({ name, shapeId }: SnapshotPart): TableCell {
-  return shapeId === RECTANGLE_SHAPE_ID
-    ? name
-    : { text: name, detail: getShapeName(shapeId) };
+function createNameCell(part: SnapshotPart, unit: LengthUnit): TableCell {
+  const detail = [
+    describeFinishedSize(part, unit),
+    part.shapeId !== RECTANGLE_SHAPE_ID && getShapeName(part.shapeId),
+    part.groupName,
+  ]
+    .filter(Boolean)
+    .join(" · ");
+  return detail === "" ? part.name : { text: part.name, detail };
 }
 
 export function createPartTable(
@@ -69,7 +75,7 @@ export function createPartTable(
     ],
     rows: partCounts.map(({ part, count }) => [
       createCodeCell(part),
-      createNameCell(part),
+      createNameCell(part, unit),
       formatSizeValue(part.lengthMm, part.widthMm, unit),
       describeBandEdges(part.bandEdges),
       String(count),

@@ -1,4 +1,5 @@
 import type { Rectangle } from "@sheetwright/solver/model/layout";
+import { formatBand } from "../../bands/formatBand";
 import { buildThumbnail } from "../../diagram/buildThumbnail";
 import type { Primitive } from "../../diagram/primitives";
 import { centerRectangle, getCenter } from "../../diagram/rectangles";
@@ -45,14 +46,9 @@ const LAYOUT_DENSITY: TableDensity = { ...LIST_DENSITY, rowPadding: 14 };
 const THUMBNAIL = { w: 64, h: 32 };
 
 function createShoppingTable(
-  { sheetLines, bandLengthMm }: RunFigures,
+  { sheetLines, bandLines }: RunFigures,
   unit: LengthUnit,
 ): Table {
-  const bandRow = [
-    "Edge band",
-    "",
-    formatMeasure(getBandLengthMeasure(bandLengthMm)),
-  ];
   return {
     title: "Shopping list",
     columns: [
@@ -66,7 +62,13 @@ function createShoppingTable(
         formatSize(sheet.lengthMm, sheet.widthMm, unit),
         formatCount(count, "sheet"),
       ]),
-      ...(bandLengthMm > 0 ? [bandRow] : []),
+      ...bandLines.map(({ band, netLengthMm, orderLengthMm }) => [
+        formatBand(band, unit),
+        band.overhangMm > 0
+          ? `${formatMeasure(getBandLengthMeasure(netLengthMm))} net`
+          : "",
+        formatMeasure(getBandLengthMeasure(orderLengthMm)),
+      ]),
     ],
   };
 }

@@ -1,12 +1,19 @@
 import type { ProjectCheck } from "@sheetwright/core/checks/checkProject";
-import { formatCount } from "@sheetwright/core/units/formatQuantities";
+import { formatInstanceCount } from "@sheetwright/core/editor/describePart";
+import {
+  formatCount,
+  formatInteger,
+} from "@sheetwright/core/units/formatQuantities";
 import { router } from "expo-router";
+import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { BackButton } from "@/components/BackButton";
+import { Button } from "@/components/Button";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { UnitSwitch } from "@/components/UnitSwitch";
+import type { PartSelection } from "@/features/groups/hooks/usePartSelection";
 import { ProjectMenuButton } from "@/features/projects/components/ProjectMenuButton";
 import { ProjectSyncNotice } from "@/features/sync/components/ProjectSyncNotice";
 import { useWindowLayout } from "@/lib/windowLayout";
@@ -28,6 +35,7 @@ interface EditorHeaderProps {
   details: ProjectDetails;
   check: ProjectCheck;
   tab: EditorTab;
+  selection: PartSelection;
   onTabChange: (tab: EditorTab) => void;
   onOpenForm: (form: EditorForm) => void;
 }
@@ -49,25 +57,58 @@ export function EditorHeader({
   details,
   check,
   tab,
+  selection,
   onTabChange,
   onOpenForm,
 }: EditorHeaderProps): ReactElement {
   const store = useRecordStore();
   const { isLarge } = useWindowLayout();
-  const { project } = details;
+  const { project, parts } = details;
+  const selectAction = {
+    label: "Select parts",
+    description: "Change or delete several at once",
+    icon: CheckCircleIcon,
+    onPress: () => selection.addParts([]),
+  };
+  const titleProps = selection.isActive
+    ? {
+        title: `${formatInteger(selection.parts.length)} selected`,
+        subtitle: formatInstanceCount(selection.parts),
+        left: (
+          <Button
+            label={selection.hasParts(parts) ? "None" : "All"}
+            variant="text"
+            onPress={() => selection.toggleParts(parts)}
+          />
+        ),
+        right: (
+          <Button
+            label="Done"
+            variant="text"
+            onPress={selection.endSelection}
+          />
+        ),
+      }
+    : {
+        title: project.name,
+        subtitle: formatSubtitle(details, check),
+        left: (
+          <BackButton
+            onPress={isLarge ? () => router.dismissTo("/") : undefined}
+          />
+        ),
+        right: (
+          <ProjectMenuButton
+            project={project}
+            screenActions={
+              tab === "parts" && parts.length > 0 ? [selectAction] : []
+            }
+          />
+        ),
+      };
 
   return (
-    <ScreenHeader
-      title={project.name}
-      subtitle={formatSubtitle(details, check)}
-      left={
-        <BackButton
-          onPress={isLarge ? () => router.dismissTo("/") : undefined}
-        />
-      }
-      right={<ProjectMenuButton project={project} />}
-      fade={tab !== "parts"}
-    >
+    <ScreenHeader {...titleProps} fade={tab !== "parts"}>
       <ProjectSyncNotice projectId={project.id} />
       {/* In a wide window the two rows share one line, which leaves more height for the list. */}
       <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2.5">

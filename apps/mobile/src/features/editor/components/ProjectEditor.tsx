@@ -4,6 +4,9 @@ import type { FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { Screen } from "@/components/Screen";
+import { SelectionBar } from "@/features/groups/components/selection/SelectionBar";
+import { usePartSelection } from "@/features/groups/hooks/usePartSelection";
+import type { PartGrouping } from "@/features/groups/types";
 import { useUsableRemnants } from "@/features/remnants/hooks/useUsableRemnants";
 import type { ProjectDetails } from "@/records/useProjectDetails";
 import type { EditorForm } from "../editorForm";
@@ -25,6 +28,8 @@ export function ProjectEditor({
       : "parts",
   );
   const [openForm, setOpenForm] = useState<EditorForm | null>(null);
+  const [grouping, setGrouping] = useState<PartGrouping>("material");
+  const selection = usePartSelection(details.parts);
   const partListRef = useRef<FlashListRef<PartListItem>>(null);
   const { data: remnants } = useUsableRemnants(details.project.id);
   const check = useMemo(
@@ -35,7 +40,13 @@ export function ProjectEditor({
   function showBlocker(): void {
     const kind = check.blocker?.kind;
     setTab(kind === "noSheets" || kind === "invalidTrim" ? "sheets" : "parts");
+    setGrouping("material");
     partListRef.current?.scrollToTop({ animated: true });
+  }
+
+  function changeTab(nextTab: EditorTab): void {
+    setTab(nextTab);
+    selection.endSelection();
   }
 
   function startPartEntry(): void {
@@ -49,7 +60,8 @@ export function ProjectEditor({
         details={details}
         check={check}
         tab={tab}
-        onTabChange={setTab}
+        selection={selection}
+        onTabChange={changeTab}
         onOpenForm={setOpenForm}
       />
       <View className="flex-1">
@@ -63,20 +75,26 @@ export function ProjectEditor({
         )}
         {tab === "parts" && (
           <PartsTab
-            project={details.project}
-            sheets={details.sheets}
-            groups={check.groups}
+            inputs={details}
+            materialGroups={check.groups}
+            grouping={grouping}
+            selection={selection}
             listRef={partListRef}
+            onGroupingChange={setGrouping}
             onOpenForm={setOpenForm}
           />
         )}
         {tab === "settings" && <SettingsTab project={details.project} />}
       </View>
-      <CalculateBar
-        details={details}
-        check={check}
-        onShowBlocker={showBlocker}
-      />
+      {selection.isActive ? (
+        <SelectionBar inputs={details} selection={selection} />
+      ) : (
+        <CalculateBar
+          details={details}
+          check={check}
+          onShowBlocker={showBlocker}
+        />
+      )}
       {openForm && (
         <EditorFormSheet
           form={openForm}

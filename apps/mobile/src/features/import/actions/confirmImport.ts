@@ -1,11 +1,11 @@
 import {
   buildImportChanges,
   buildImportValues,
-  buildUndoChanges,
   type ImportPlan,
 } from "@sheetwright/core/import/importChanges";
 import { PROJECT_DEFAULTS } from "@sheetwright/core/projects/projectDefaults";
 import { suggestProjectName } from "@sheetwright/core/projects/projectNames";
+import { buildUndoChanges } from "@sheetwright/core/records/changes";
 import {
   getPartCollection,
   getSheetCollection,

@@ -8,6 +8,7 @@ import type { ImportDraft } from "../hooks/useImportDraft";
 import type { PartListLoader } from "../hooks/usePartListLoader";
 import type { PreviewSheet } from "../previewSheet";
 import { AllColumnsSheet } from "./AllColumnsSheet";
+import { BandMatchesSheet } from "./BandMatchesSheet";
 import { ColumnSelectSheet } from "./ColumnSelectSheet";
 import { FileSettingsSheet } from "./FileSettingsSheet";
 import { MaterialMatchesSheet } from "./MaterialMatchesSheet";
@@ -77,6 +78,10 @@ export function PreviewSheetHost({
           unit={sheetUnit}
           onClose={onClose}
         />
+      );
+    case "bands":
+      return (
+        <BandMatchesSheet draft={draft} unit={sheetUnit} onClose={onClose} />
       );
     case "row":
       return (

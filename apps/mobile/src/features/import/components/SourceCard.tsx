@@ -2,24 +2,27 @@ import {
   getHeaderRow,
   replaceSideUnit,
 } from "@sheetwright/core/import/importSettings";
+import { isUnmatchedBand } from "@sheetwright/core/import/matchBands";
 import type { MaterialMatch } from "@sheetwright/core/import/matchMaterials";
 import type { Part } from "@sheetwright/core/records/part";
 import { formatMaterial } from "@sheetwright/core/units/formatMaterial";
-import { formatCount } from "@sheetwright/core/units/formatQuantities";
+import {
+  formatCount,
+  formatInteger,
+} from "@sheetwright/core/units/formatQuantities";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { sumBy } from "@sheetwright/solver/collections";
-import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { ClipboardTextIcon } from "phosphor-react-native/src/icons/ClipboardText";
 import { FileCsvIcon } from "phosphor-react-native/src/icons/FileCsv";
 import { FileXlsIcon } from "phosphor-react-native/src/icons/FileXls";
 import { SlidersHorizontalIcon } from "phosphor-react-native/src/icons/SlidersHorizontal";
+import { SquareHalfBottomIcon } from "phosphor-react-native/src/icons/SquareHalfBottom";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { ListSection } from "@/components/ListSection";
 import { Switch } from "@/components/Switch";
 import { Text } from "@/components/Text";
-import { Touchable } from "@/components/Touchable";
 import type { IconComponent } from "@/components/types";
 import { UnitSwitch } from "@/components/UnitSwitch";
 import { useThemeColors } from "@/lib/theme";
@@ -31,6 +34,7 @@ import {
 } from "../importOptions";
 import type { PreviewSheet } from "../previewSheet";
 import { SelectButton } from "./SelectButton";
+import { SettingsRow } from "./SettingsRow";
 
 interface SourceCardProps {
   draft: ImportDraft;
@@ -64,6 +68,13 @@ function describeMaterials(matches: MaterialMatch[], unit: LengthUnit): string {
   return target ? formatMaterial(target.material, unit) : "Choose a sheet";
 }
 
+function describeSizesAndBands({ settings, plan }: ImportDraft): string {
+  const sizes = settings.sizeKind === "cut" ? "Cut sizes" : "Finished sizes";
+  return plan.bands.length === 0
+    ? sizes
+    : `${sizes} · ${formatCount(plan.bands.length, "band")}`;
+}
+
 function getSourceIcon({ fileName, workbook }: ImportDraft): IconComponent {
   if (fileName === null) return ClipboardTextIcon;
   return workbook.format === "xlsx" ? FileXlsIcon : FileCsvIcon;
@@ -79,6 +90,7 @@ export function SourceCard({
   const { settings, plan } = draft;
   const Icon = getSourceIcon(draft);
   const materialsText = describeMaterials(plan.materials, sheetUnit);
+  const unmatchedBandCount = plan.bands.filter(isUnmatchedBand).length;
   const replaceLabel = `Replace the ${formatCount(
     sumBy(existingParts, (part) => part.qty),
     "part",
@@ -131,21 +143,23 @@ export function SourceCard({
           />
         )}
       </View>
-      <Touchable
-        aria-label={`File settings, ${describeFormat(draft)}`}
-        className="active:bg-gray-3 min-h-11 flex-row items-center gap-2 px-4 py-1.5"
+      <SettingsRow
+        label="File settings"
+        text={describeFormat(draft)}
+        icon={SlidersHorizontalIcon}
         onPress={() => onOpenSheet({ type: "fileSettings" })}
-      >
-        <SlidersHorizontalIcon size={18} color={colors.gray[11]} />
-        <Text
-          variant="footnote"
-          numberOfLines={2}
-          className="text-gray-11 flex-1"
-        >
-          {describeFormat(draft)}
-        </Text>
-        <CaretRightIcon size={14} weight="bold" color={colors.gray[10]} />
-      </Touchable>
+      />
+      <SettingsRow
+        label="Sizes and bands"
+        text={describeSizesAndBands(draft)}
+        icon={SquareHalfBottomIcon}
+        warning={
+          unmatchedBandCount > 0
+            ? `${formatInteger(unmatchedBandCount)} not matched`
+            : undefined
+        }
+        onPress={() => onOpenSheet({ type: "bands" })}
+      />
       {existingParts.length > 0 && (
         <View className="min-h-12 flex-row items-center gap-3 px-4">
           <Text variant="footnote" className="text-gray-11 flex-1">

@@ -16,6 +16,7 @@ import {
   type ImportNotice,
   listNotices,
 } from "@sheetwright/core/import/listNotices";
+import { matchBands } from "@sheetwright/core/import/matchBands";
 import {
   type MaterialTarget,
   matchMaterials,
@@ -31,6 +32,7 @@ import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { MaterialSpec } from "@sheetwright/solver/model/job";
 import { useMemo, useState } from "react";
 import { showToast } from "@/components/showToast";
+import { useBands } from "@/features/bands/hooks/useBands";
 import { useMaterials } from "@/features/materials/hooks/useMaterials";
 import type { LoadedPartList } from "../actions/loadPartList";
 
@@ -54,6 +56,7 @@ export interface ImportDraft {
     materialKey: string,
     target: MaterialTarget | null,
   ) => void;
+  setBandTarget: (text: string, bandId: string | null) => void;
   setReplacesParts: (replacesParts: boolean) => void;
 }
 
@@ -63,12 +66,16 @@ export function useImportDraft(
   projectUnit: LengthUnit,
 ): ImportDraft {
   const { data: library } = useMaterials();
+  const { data: libraryBands } = useBands();
   const [settings, setSettings] = useState(detectedSettings);
   const [corrections, setCorrections] = useState(
     new Map<number, RowCorrection>(),
   );
   const [chosenTargets, setChosenTargets] = useState(
     new Map<string, MaterialTarget | null>(),
+  );
+  const [chosenBandIds, setChosenBandIds] = useState(
+    new Map<string, string | null>(),
   );
   const [replacesParts, setReplacesParts] = useState(false);
 
@@ -103,6 +110,14 @@ export function useImportDraft(
     const target = chosenTargets.get(match.materialKey);
     return target === undefined ? match : { ...match, target };
   });
+  const suggestedBands = useMemo(
+    () => matchBands(parts, libraryBands ?? []),
+    [parts, libraryBands],
+  );
+  const bands = suggestedBands.map((match) => {
+    const bandId = chosenBandIds.get(match.text);
+    return bandId === undefined ? match : { ...match, bandId };
+  });
 
   /** Returns false, and keeps the current table, when the other one is over the row limit. */
   function switchTable(tableSettings: ImportSettings): boolean {
@@ -123,8 +138,9 @@ export function useImportDraft(
     rows,
     notices,
     unit: DISPLAY_UNITS[settings.units.length],
-    plan: { parts, materials, replacesParts },
-    hasUserInput: corrections.size > 0 || chosenTargets.size > 0,
+    plan: { parts, materials, bands, replacesParts },
+    hasUserInput:
+      corrections.size > 0 || chosenTargets.size > 0 || chosenBandIds.size > 0,
     updateSettings: (values) => setSettings({ ...settings, ...values }),
     selectWorksheet(worksheetIndex) {
       if (worksheetIndex === settings.worksheetIndex) return;
@@ -149,6 +165,8 @@ export function useImportDraft(
       setCorrections(new Map(corrections).set(rowNumber, correction)),
     setMaterialTarget: (materialKey, target) =>
       setChosenTargets(new Map(chosenTargets).set(materialKey, target)),
+    setBandTarget: (text, bandId) =>
+      setChosenBandIds(new Map(chosenBandIds).set(text, bandId)),
     setReplacesParts,
   };
 }

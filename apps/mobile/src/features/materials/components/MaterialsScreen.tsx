@@ -1,101 +1,79 @@
+import { formatBand } from "@sheetwright/core/bands/formatBand";
 import { matchesSheetQuery } from "@sheetwright/core/materials/library";
-import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
-import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
-import { type ReactElement, useState } from "react";
-import { Button } from "@/components/Button";
-import { ColumnScreen } from "@/components/ColumnScreen";
-import { EmptyState } from "@/components/EmptyState";
-import { ErrorState } from "@/components/ErrorState";
-import { FloatingActionButton } from "@/components/FloatingActionButton";
-import { ScreenHeader } from "@/components/ScreenHeader";
-import { SearchField } from "@/components/SearchField";
-import { SkeletonRows } from "@/components/SkeletonRows";
+import { matchesQuery } from "@sheetwright/core/text/matchesQuery";
+import type { ReactElement } from "react";
+import { useState } from "react";
+import { SegmentedControl } from "@/components/SegmentedControl";
 import { useDefaultUnit } from "@/features/account/hooks/useDefaultUnit";
-import { DrawerButton } from "@/features/navigation/components/DrawerButton";
-import { describeError } from "@/lib/describeError";
+import { addBand } from "@/features/bands/actions/bandActions";
+import { BandDrawing } from "@/features/bands/components/BandDrawing";
+import { BandForm } from "@/features/bands/components/BandForm";
+import { BandList } from "@/features/bands/components/BandList";
+import { useBands } from "@/features/bands/hooks/useBands";
+import { useRecordStore } from "@/records/recordStoreContext";
 import { useMaterials } from "../hooks/useMaterials";
 import { AddMaterialSheet } from "./AddMaterialSheet";
+import { LibraryScreen } from "./LibraryScreen";
 import { MaterialList } from "./MaterialList";
 import { MaterialsIllustration } from "./MaterialsIllustration";
 
-const CARD_HEIGHT = 190;
+const TABS = [
+  { value: "sheets", label: "Sheets" },
+  { value: "bands", label: "Edge bands" },
+] as const;
 
 export function MaterialsScreen(): ReactElement {
-  const { data: materials, error, retry } = useMaterials();
+  const store = useRecordStore();
+  const materialsQuery = useMaterials();
+  const bandsQuery = useBands();
   const unit = useDefaultUnit();
-  const [query, setQuery] = useState("");
-  const [isAdding, setIsAdding] = useState(false);
-  const hasMaterials = materials !== undefined && materials.length > 0;
+  const [tab, setTab] = useState<"sheets" | "bands">("sheets");
+  const tabs = (
+    <SegmentedControl options={TABS} value={tab} onChange={setTab} />
+  );
 
-  function startAdding(): void {
-    // An active query would hide the new material.
-    setQuery("");
-    setIsAdding(true);
-  }
-
-  function renderContent(): ReactElement {
-    if (error)
-      return (
-        <ErrorState
-          title="Couldn’t load your materials"
-          message={describeError(error)}
-          onRetry={retry}
-        />
-      );
-    if (!materials)
-      return <SkeletonRows rowCount={3} rowHeight={CARD_HEIGHT} />;
-    if (!hasMaterials) {
-      return (
-        <EmptyState
-          illustration={<MaterialsIllustration />}
-          title="Keep the sheets you buy"
-          message="Save each size and price once, then add it to any project in one tap."
-        >
-          <Button label="Add material" icon={PlusIcon} onPress={startAdding} />
-        </EmptyState>
-      );
-    }
-
-    const matchingMaterials = materials.filter((material) =>
-      matchesSheetQuery(material, query, unit),
-    );
-    if (matchingMaterials.length > 0)
-      return <MaterialList materials={matchingMaterials} unit={unit} />;
+  if (tab === "bands") {
     return (
-      <EmptyState
-        icon={MagnifyingGlassIcon}
-        tone="neutral"
-        title="No matching materials"
-        message="Search by name, thickness or size."
-      >
-        <Button
-          label="Show all materials"
-          variant="secondary"
-          onPress={() => setQuery("")}
-        />
-      </EmptyState>
-    );
-  }
-
-  return (
-    <ColumnScreen>
-      <ScreenHeader title="Materials" fade={false} left={<DrawerButton />}>
-        {hasMaterials && (
-          <SearchField
-            value={query}
-            onChangeText={setQuery}
-            placeholder="Search materials"
-            className="mb-3"
+      <LibraryScreen
+        noun="band"
+        tabs={tabs}
+        itemsQuery={bandsQuery}
+        emptyState={{
+          illustration: <BandDrawing thicknessMm={0.5} scale={3} />,
+          title: "Keep the bands you use",
+          message:
+            "Enter finished sizes, and each band’s thickness comes off the size that you cut.",
+        }}
+        isMatch={(band, query) => matchesQuery(formatBand(band, unit), query)}
+        renderList={(bands) => <BandList bands={bands} unit={unit} />}
+        renderAddSheet={(onClose) => (
+          <BandForm
+            preferredUnit={unit}
+            onSave={(draft) => addBand(store, draft)}
+            onClose={onClose}
           />
         )}
-      </ScreenHeader>
-      {renderContent()}
-      {hasMaterials && (
-        <FloatingActionButton label="Add material" onPress={startAdding} />
+      />
+    );
+  }
+  return (
+    <LibraryScreen
+      noun="material"
+      tabs={tabs}
+      itemsQuery={materialsQuery}
+      emptyState={{
+        illustration: <MaterialsIllustration />,
+        title: "Keep the sheets you buy",
+        message:
+          "Save each size and price once, then add it to any project in one tap.",
+      }}
+      isMatch={(material, query) => matchesSheetQuery(material, query, unit)}
+      renderList={(materials) => (
+        <MaterialList materials={materials} unit={unit} />
       )}
-      {isAdding && (
-        <AddMaterialSheet unit={unit} onClose={() => setIsAdding(false)} />
+      renderAddSheet={(onClose) => (
+        <AddMaterialSheet unit={unit} onClose={onClose} />
       )}
-    </ColumnScreen>
+    />
   );
 }

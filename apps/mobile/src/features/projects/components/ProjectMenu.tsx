@@ -9,6 +9,7 @@ import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { type ReactElement, useState } from "react";
+import type { SheetAction } from "@/components/ActionSheet";
 import { ActionSheet } from "@/components/ActionSheet";
 import { showToast } from "@/components/showToast";
 import { TextPromptSheet } from "@/components/TextPromptSheet";
@@ -25,6 +26,8 @@ import { useRecordStore } from "@/records/recordStoreContext";
 
 interface ProjectMenuProps {
   project: Project;
+  /** Actions of the current screen, listed first. */
+  screenActions?: SheetAction[];
   visible: boolean;
   onClose: () => void;
   /** Called after the deletion is stored. */
@@ -34,6 +37,7 @@ interface ProjectMenuProps {
 /** Rename, duplicate and delete. Keep it mounted while not `visible`: it also shows the rename prompt. */
 export function ProjectMenu({
   project,
+  screenActions = [],
   visible,
   onClose,
   onDeleted,
@@ -70,6 +74,7 @@ export function ProjectMenu({
         onClose={onClose}
         title={project.name}
         actions={[
+          ...screenActions,
           {
             label: "Rename",
             icon: PencilSimpleIcon,

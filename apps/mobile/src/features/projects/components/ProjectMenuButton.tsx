@@ -2,14 +2,17 @@ import type { Project } from "@sheetwright/core/records/project";
 import { router } from "expo-router";
 import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
 import { type ReactElement, useState } from "react";
+import type { SheetAction } from "@/components/ActionSheet";
 import { IconButton } from "@/components/IconButton";
 import { ProjectMenu } from "@/features/projects/components/ProjectMenu";
 
 /** The right header button of a project's screens. Deleting the project returns to Projects. */
 export function ProjectMenuButton({
   project,
+  screenActions,
 }: {
   project: Project;
+  screenActions?: SheetAction[];
 }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
@@ -23,6 +26,7 @@ export function ProjectMenuButton({
       />
       <ProjectMenu
         project={project}
+        screenActions={screenActions}
         visible={isOpen}
         onClose={() => setIsOpen(false)}
         onDeleted={() => router.dismissTo("/")}

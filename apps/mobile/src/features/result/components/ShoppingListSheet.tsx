@@ -1,8 +1,9 @@
+import { formatBand } from "@sheetwright/core/bands/formatBand";
 import {
   formatMeasure,
   getBandLengthMeasure,
 } from "@sheetwright/core/runs/formatFigures";
-import type { SheetLine } from "@sheetwright/core/runs/runCosts";
+import type { BandLine, SheetLine } from "@sheetwright/core/runs/runCosts";
 import { formatSize } from "@sheetwright/core/units/formatLength";
 import { formatMaterial } from "@sheetwright/core/units/formatMaterial";
 import {
@@ -67,7 +68,7 @@ export function ShoppingListSheet({
   onClose: () => void;
 }): ReactElement {
   const { project, content, figures, missingSheets } = result;
-  const { currency, bandPricePerM } = content.snapshot;
+  const { currency } = content.snapshot;
   const remnantCount = content.layouts.filter(
     ({ remnantId }) => remnantId !== null,
   ).length;
@@ -91,6 +92,30 @@ export function ShoppingListSheet({
     );
   }
 
+  function renderBandLine({
+    band,
+    netLengthMm,
+    orderLengthMm,
+    cost,
+  }: BandLine): ReactElement {
+    const details = [
+      band.overhangMm > 0 &&
+        `${formatMeasure(getBandLengthMeasure(netLengthMm))} net, plus overhang`,
+      band.pricePerM !== null &&
+        `${formatMoney(band.pricePerM, currency)} a metre`,
+    ];
+    return (
+      <PurchaseRow
+        key={band.id}
+        title={formatBand(band, project.unit)}
+        subtitle={details.filter(Boolean).join(" · ")}
+        quantity={formatMeasure(getBandLengthMeasure(orderLengthMm))}
+        cost={cost}
+        currency={currency}
+      />
+    );
+  }
+
   return (
     <BottomSheet
       visible
@@ -107,19 +132,7 @@ export function ShoppingListSheet({
         }
       >
         {figures.sheetLines.map(renderSheetLine)}
-        {figures.bandLengthMm > 0 && (
-          <PurchaseRow
-            title="Edge band"
-            subtitle={
-              bandPricePerM === null
-                ? undefined
-                : `${formatMoney(bandPricePerM, currency)} a metre`
-            }
-            quantity={formatMeasure(getBandLengthMeasure(figures.bandLengthMm))}
-            cost={figures.bandLines[0].cost}
-            currency={currency}
-          />
-        )}
+        {figures.bandLines.map(renderBandLine)}
         {figures.totalCost !== null && (
           <TotalRow amount={formatMoney(figures.totalCost, currency)} />
         )}
@@ -136,7 +149,7 @@ export function ShoppingListSheet({
               ? "Add prices to see the cost"
               : "The total is incomplete"
           }
-          message="Enter sheet prices under Sheets and the band price under Settings, then calculate again."
+          message="Enter sheet prices under Sheets and band prices under Settings or in Materials, then calculate again."
         />
       )}
     </BottomSheet>

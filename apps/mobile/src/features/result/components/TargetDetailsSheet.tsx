@@ -1,3 +1,5 @@
+import { getFinishedGeometry } from "@sheetwright/core/bands/cutOutline";
+import { describeFinishedSize } from "@sheetwright/core/bands/describeSizes";
 import type { DiagramTarget } from "@sheetwright/core/diagram/findTarget";
 import { describePartOptions } from "@sheetwright/core/editor/describePart";
 import {
@@ -89,7 +91,10 @@ function PartDetailsSheet({
   const instanceCount = layout.placements.filter(
     ({ partId }) => partId === part.id,
   ).length;
-  const bandLengthMm = getBandLengthMm(part);
+  const bandLengthMm = getBandLengthMm({
+    ...part,
+    ...getFinishedGeometry(part),
+  });
 
   return (
     <BottomSheet
@@ -101,7 +106,12 @@ function PartDetailsSheet({
       <ListSection>
         <SizeRow
           size={formatSize(part.lengthMm, part.widthMm, unit)}
-          description={describePartOptions(part)}
+          description={[
+            describeFinishedSize(part, unit),
+            describePartOptions(part),
+          ]
+            .filter(Boolean)
+            .join(" · ")}
         >
           <PartGlyph part={part} />
         </SizeRow>

@@ -1,4 +1,4 @@
-import { PROJECTS } from "@sheetwright/core/records/collections";
+import { BANDS, PROJECTS } from "@sheetwright/core/records/collections";
 import type { RecordChange } from "@sheetwright/core/records/operation";
 import type { SyncConflict } from "@sheetwright/core/records/syncConflict";
 import {
@@ -28,6 +28,7 @@ export function ConflictCard({
   const currency = useCurrency();
   const account = useAccount();
   const { data: projects } = useAllRecords(PROJECTS);
+  const { data: bands } = useAllRecords(BANDS);
   const { data: records } = useAllRecords(getConflictCollection(conflict));
   const record = records?.find(({ id }) => id === conflict.entityId);
   if (!record || !account) return null;
@@ -35,7 +36,11 @@ export function ConflictCard({
   const unit =
     projects?.find(({ id }) => id === conflict.projectId)?.unit ??
     account.user.defaultUnit;
-  const description = describeConflict(conflict, record, { unit, currency });
+  const description = describeConflict(conflict, record, {
+    unit,
+    currency,
+    bands,
+  });
 
   function commitChanges(changes: RecordChange[]): void {
     void runUserAction(() => store.commitChanges(changes));

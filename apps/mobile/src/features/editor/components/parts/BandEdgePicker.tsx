@@ -1,7 +1,6 @@
 import { fitRectangle, getCenter } from "@sheetwright/core/diagram/rectangles";
 import {
   type BandEdges,
-  PROJECT_BAND_ID,
   RECTANGLE_SHAPE_ID,
 } from "@sheetwright/core/records/part";
 import { buildOutline } from "@sheetwright/core/shapes/buildOutline";
@@ -63,6 +62,7 @@ interface BandEdgePickerProps {
   geometry: DraftGeometry;
   tintIndex: number;
   grainLocked: boolean;
+  newBandId: string;
   value: BandEdges;
   onChange: (bandEdges: BandEdges) => void;
 }
@@ -89,6 +89,7 @@ export function BandEdgePicker({
   geometry,
   tintIndex,
   grainLocked,
+  newBandId,
   value,
   onChange,
 }: BandEdgePickerProps): ReactElement {
@@ -113,7 +114,7 @@ export function BandEdgePicker({
     playHaptic("selection");
     onChange({
       ...value,
-      [edge]: value[edge] === null ? PROJECT_BAND_ID : null,
+      [edge]: value[edge] === null ? newBandId : null,
     });
   }
 

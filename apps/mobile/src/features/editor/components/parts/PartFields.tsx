@@ -1,12 +1,20 @@
+import {
+  findRecentBandId,
+  listBandIds,
+} from "@sheetwright/core/bands/bandEdits";
 import { resolveMaterial } from "@sheetwright/core/editor/projectMaterials";
 import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
 import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
 import type { ReactElement } from "react";
+import { useMemo } from "react";
 import { View } from "react-native";
 import { DimensionFieldRow } from "@/components/DimensionFieldRow";
 import { InlineError } from "@/components/InlineError";
 import { SelectField } from "@/components/SelectField";
 import { TextField } from "@/components/TextField";
+import { BandChip } from "@/features/bands/components/BandChip";
+import { SizeSummary } from "@/features/bands/components/SizeSummary";
+import { GroupChip } from "@/features/groups/components/GroupChip";
 import type { PartForm } from "../../hooks/usePartForm";
 import { getMaterialSelectProps } from "../../materialSelectProps";
 import { PartOptionsCard } from "./PartOptionsCard";
@@ -19,12 +27,14 @@ interface PartFieldsProps {
 
 export function PartFields({
   partForm,
-  inputs: { project, sheets },
+  inputs,
   tintIndex,
 }: PartFieldsProps): ReactElement {
+  const { project, sheets, parts, bands } = inputs;
   const { form, keypad, values, updateValues } = partForm;
   const { errors } = form.formState;
   const material = resolveMaterial(values, sheets);
+  const recentBandId = useMemo(() => findRecentBandId(inputs), [inputs]);
 
   return (
     <>
@@ -58,7 +68,31 @@ export function PartFields({
         partForm={partForm}
         unit={project.unit}
         tintIndex={tintIndex}
+        newBandId={listBandIds([values.bandEdges]).at(0) ?? recentBandId}
       />
+      <SizeSummary
+        values={values}
+        geometry={partForm.geometry}
+        inputs={inputs}
+        onChangeIsCutSize={(isCutSize) => updateValues({ isCutSize })}
+      />
+      <View className="flex-row gap-2">
+        <View className="shrink">
+          <GroupChip
+            value={values.groupName}
+            parts={parts}
+            onChange={(groupName) => updateValues({ groupName })}
+          />
+        </View>
+        <View className="shrink">
+          <BandChip
+            value={values.bandEdges}
+            bands={bands}
+            unit={project.unit}
+            onChange={(bandEdges) => updateValues({ bandEdges })}
+          />
+        </View>
+      </View>
     </>
   );
 }

@@ -1,10 +1,11 @@
+import { buildCutOutline } from "@sheetwright/core/bands/cutOutline";
 import { fitRectangle, getCenter } from "@sheetwright/core/diagram/rectangles";
 import { getPartCodeIndex } from "@sheetwright/core/projects/partCode";
 import type { Part } from "@sheetwright/core/records/part";
+import type { SnapshotPart } from "@sheetwright/core/records/runContent";
 import { buildOutline } from "@sheetwright/core/shapes/buildOutline";
 import { getBandedEdges } from "@sheetwright/core/shapes/edgeLengths";
 import { placeOutline } from "@sheetwright/core/shapes/placeOutline";
-import type { PartGeometry } from "@sheetwright/core/shapes/shape";
 import {
   formatEdgesPath,
   formatOutlinePath,
@@ -28,7 +29,7 @@ const FRAME = {
 const MAX_ARROW_LENGTH = 16;
 
 interface PartGlyphProps {
-  part: PartGeometry & Pick<Part, "code" | "bandEdges" | "grainLocked">;
+  part: Part | SnapshotPart;
   /** Draws the part in the error color instead of its tint. */
   hasProblem?: boolean;
 }
@@ -40,7 +41,7 @@ export function PartGlyph({ part, hasProblem }: PartGlyphProps): ReactElement {
     ? { fill: colors.card, stroke: colors.error }
     : getPartTint(colors, getPartCodeIndex(part.code));
   const outline = placeOutline(
-    buildOutline(part),
+    "finishedSize" in part ? buildCutOutline(part) : buildOutline(part),
     fitRectangle(part, FRAME, MIN_SIDE),
   );
   const bandPath = formatEdgesPath(outline, getBandedEdges(part.bandEdges));

@@ -1,3 +1,5 @@
+import type { PartSizes } from "@sheetwright/core/bands/partSizes";
+import { isSameSize } from "@sheetwright/core/bands/partSizes";
 import type { PartProblem } from "@sheetwright/core/checks/checkProject";
 import { describeFitProblem } from "@sheetwright/core/checks/describeFitProblem";
 import {
@@ -8,10 +10,12 @@ import { findSheetOfMaterial } from "@sheetwright/core/editor/projectMaterials";
 import type { Part } from "@sheetwright/core/records/part";
 import type { Project } from "@sheetwright/core/records/project";
 import type { StockSheet } from "@sheetwright/core/records/stockSheet";
+import { formatSize } from "@sheetwright/core/units/formatLength";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/Text";
 import type { LabeledAction } from "@/components/types";
+import type { PartSelection } from "@/features/groups/hooks/usePartSelection";
 import { useRecordStore } from "@/records/recordStoreContext";
 import {
   deletePart,
@@ -32,7 +36,10 @@ interface PartListRowProps<Problem> {
   project: Project;
   sheets: StockSheet[];
   part: Part;
+  sizes: PartSizes;
+  context: string;
   problem: Problem;
+  selection: PartSelection;
   onOpenForm: (form: EditorForm) => void;
 }
 
@@ -40,12 +47,17 @@ function FitProblemDetails({
   project,
   sheets,
   part,
+  sizes,
   problem,
   onOpenForm,
 }: PartListRowProps<FitProblem>): ReactElement {
   const store = useRecordStore();
   const { excess, reason } = describeFitProblem(problem, project.unit);
   const { stock, rotationBlocker } = problem;
+  const { cutSize } = sizes;
+  const subject = isSameSize(cutSize, part)
+    ? "It"
+    : `Cut at ${formatSize(cutSize.lengthMm, cutSize.widthMm, project.unit)}, it`;
   const initialValues = {
     ...findSheetOfMaterial(sheets, stock.materialKey),
     qty: null,
@@ -72,7 +84,7 @@ function FitProblemDetails({
 
   return (
     <ProblemDetails fixes={fixes}>
-      It is <Text weight="semibold">{excess}</Text>. {reason}
+      {subject} is <Text weight="semibold">{excess}</Text>. {reason}
     </ProblemDetails>
   );
 }
@@ -81,14 +93,17 @@ function FitProblemDetails({
 export function PartListRow(
   props: PartListRowProps<PartProblem | undefined>,
 ): ReactElement {
-  const { project, part, problem, onOpenForm } = props;
+  const { project, part, sizes, context, problem, selection, onOpenForm } =
+    props;
   const store = useRecordStore();
   const editPart = (): void => onOpenForm({ type: "editPart", part });
+  const togglePart = (): void => selection.toggleParts([part]);
 
   return (
     <View className="border-gray-4 border-b">
       <SwipeableRow
         recordId={part.id}
+        enabled={!selection.isActive}
         onDuplicate={() => duplicatePart(store, project.id, part)}
         onDelete={() => deletePart(store, project.id, part)}
       >
@@ -96,13 +111,19 @@ export function PartListRow(
           part={part}
           unit={project.unit}
           problem={problem}
-          onPress={editPart}
+          sizes={sizes}
+          context={context}
+          isSelected={
+            selection.isActive ? selection.hasParts([part]) : undefined
+          }
+          onPress={selection.isActive ? togglePart : editPart}
+          onLongPress={togglePart}
         />
       </SwipeableRow>
       {problem?.kind === "doesNotFit" && (
         <FitProblemDetails {...props} problem={problem} />
       )}
-      {problem?.kind === "invalidShape" && (
+      {problem && "message" in problem && (
         <ProblemDetails fixes={[{ label: "Edit part", onPress: editPart }]}>
           {problem.message}
         </ProblemDetails>

@@ -21,6 +21,8 @@ interface PartOptionsCardProps {
   partForm: PartForm;
   unit: LengthUnit;
   tintIndex: number;
+  /** The band that a tap puts on an edge. */
+  newBandId: string;
 }
 
 /** Banding, grain, rotation and shape. */
@@ -28,6 +30,7 @@ export function PartOptionsCard({
   partForm,
   unit,
   tintIndex,
+  newBandId,
 }: PartOptionsCardProps): ReactElement {
   const { values, geometry, updateValues, updateGeometry } = partForm;
   const { gray } = useThemeColors();
@@ -41,6 +44,7 @@ export function PartOptionsCard({
           geometry={geometry}
           tintIndex={tintIndex}
           grainLocked={values.grainLocked}
+          newBandId={newBandId}
           value={values.bandEdges}
           onChange={(bandEdges) => updateValues({ bandEdges })}
         />

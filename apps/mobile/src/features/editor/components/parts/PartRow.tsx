@@ -1,3 +1,6 @@
+import { describeDerivedSize } from "@sheetwright/core/bands/describeSizes";
+import type { PartSizes } from "@sheetwright/core/bands/partSizes";
+import { hasValidSizes } from "@sheetwright/core/bands/partSizes";
 import type { PartProblem } from "@sheetwright/core/checks/checkProject";
 import { PART_PROBLEM_LABELS } from "@sheetwright/core/checks/describeProblems";
 import {
@@ -14,6 +17,7 @@ import { View } from "react-native";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { usePartHover } from "@/features/diagram/hooks/usePartHover";
+import { SelectionMark } from "@/features/groups/components/selection/SelectionMark";
 import { ProBadge } from "@/features/plans/components/ProBadge";
 import { usePaneDimensions } from "@/lib/paneDimensions";
 import { useThemeColors } from "@/lib/theme";
@@ -28,7 +32,13 @@ interface PartRowProps {
   part: Part;
   unit: LengthUnit;
   problem: PartProblem | undefined;
+  sizes: PartSizes;
+  /** The part's group or material, shown before its options; empty for none. */
+  context: string;
+  /** When defined, the row is a checkbox. */
+  isSelected: boolean | undefined;
   onPress: () => void;
+  onLongPress: () => void;
 }
 
 /** In a narrower window the size moves under the name. */
@@ -45,7 +55,11 @@ export function PartRow({
   part,
   unit,
   problem,
+  sizes,
+  context,
+  isSelected,
   onPress,
+  onLongPress,
 }: PartRowProps): ReactElement {
   const colors = useThemeColors();
   const hoverProps = usePartHover(part.id);
@@ -53,19 +67,43 @@ export function PartRow({
   const hasSizeColumn = width / fontScale >= estimateRowWidth(part, unit);
   const status = problem
     ? PART_PROBLEM_LABELS[problem.kind]
-    : describePartOptions(part);
-  const sizeText = <PartSizeText size={part} unit={unit} problem={problem} />;
+    : [context, describePartOptions(part)].filter(Boolean).join(" · ");
+  const derivedSize =
+    hasValidSizes(sizes) && describeDerivedSize(sizes, part.isCutSize, unit);
+  const sizeText = (
+    <View className={clsx(hasSizeColumn && "items-end")}>
+      <PartSizeText size={part} unit={unit} problem={problem} />
+      {derivedSize ? (
+        <Text variant="micro" tabular className="text-gray-10 pr-2">
+          {derivedSize}
+        </Text>
+      ) : null}
+    </View>
+  );
 
   return (
     <Touchable
-      aria-label={`Part ${part.code}, ${describePart(part, unit)}, quantity ${part.qty}, ${status}`}
+      role={isSelected === undefined ? "button" : "checkbox"}
+      aria-checked={isSelected}
+      aria-label={[
+        `Part ${part.code}`,
+        describePart(part, unit),
+        derivedSize,
+        `quantity ${part.qty}`,
+        status,
+      ]
+        .filter(Boolean)
+        .join(", ")}
+      onLongPress={onLongPress}
       onPress={onPress}
       {...hoverProps}
       className={clsx(
         "web:-outline-offset-2 active:bg-gray-3 min-h-[47px] flex-row items-center gap-2.5 px-4 py-1 active:opacity-100",
         problem ? "bg-error-surface" : "bg-card web:hover:bg-gray-3",
+        isSelected && "bg-accent-2 web:hover:bg-accent-2",
       )}
     >
+      {isSelected !== undefined && <SelectionMark isSelected={isSelected} />}
       <PartGlyph part={part} hasProblem={problem !== undefined} />
       <View className="flex-1">
         <View className="flex-row gap-1.5">

@@ -1,57 +1,98 @@
+import { createSizeResolver } from "@sheetwright/core/bands/partSizes";
 import type { MaterialGroup } from "@sheetwright/core/checks/checkProject";
 import {
+  buildGroupedPartList,
   buildPartList,
   type PartListItem,
 } from "@sheetwright/core/editor/buildPartList";
-import type { Project } from "@sheetwright/core/records/project";
-import type { StockSheet } from "@sheetwright/core/records/stockSheet";
+import type { NamedGroup } from "@sheetwright/core/groups/partGroups";
+import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
+import type { Part } from "@sheetwright/core/records/part";
 import { formatMaterial } from "@sheetwright/core/units/formatMaterial";
-import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { router } from "expo-router";
-import { FileArrowDownIcon } from "phosphor-react-native/src/icons/FileArrowDown";
-import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
+import { DresserIcon } from "phosphor-react-native/src/icons/Dresser";
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
-import { type ReactElement, type Ref, useMemo } from "react";
+import { type ReactElement, type Ref, useMemo, useState } from "react";
 import { View } from "react-native";
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { GroupHeader } from "@/components/GroupHeader";
-import { getImportRoute } from "@/features/import/importRoutes";
+import { GroupingBar } from "@/features/groups/components/GroupingBar";
+import { GroupMenu } from "@/features/groups/components/GroupMenu";
+import { SectionHeader } from "@/features/groups/components/SectionHeader";
+import type { PartSelection } from "@/features/groups/hooks/usePartSelection";
+import type { PartGrouping } from "@/features/groups/types";
 import type { EditorForm } from "../../editorForm";
 import { MaterialNotice } from "./MaterialNotice";
+import { NoPartsState } from "./NoPartsState";
 import { PartListRow } from "./PartListRow";
-import { PartsIllustration } from "./PartsIllustration";
 
 interface PartsTabProps {
-  project: Project;
-  sheets: StockSheet[];
-  groups: MaterialGroup[];
+  inputs: ProjectInputs;
+  materialGroups: MaterialGroup[];
+  grouping: PartGrouping;
+  selection: PartSelection;
   listRef: Ref<FlashListRef<PartListItem>>;
+  onGroupingChange: (grouping: PartGrouping) => void;
   onOpenForm: (form: EditorForm) => void;
 }
 
 export function PartsTab({
-  project,
-  sheets,
-  groups,
+  inputs,
+  materialGroups,
+  grouping,
+  selection,
   listRef,
+  onGroupingChange,
   onOpenForm,
 }: PartsTabProps): ReactElement {
-  const items = useMemo(() => buildPartList(groups), [groups]);
+  const { project, sheets, parts, bands } = inputs;
+  const [menuGroup, setMenuGroup] = useState<NamedGroup | null>(null);
+  const hasGroups = parts.some((part) => part.groupName !== "");
+  const isByGroup = hasGroups && grouping === "group";
+  const resolveSizes = useMemo(
+    () => createSizeResolver({ sheets, bands }),
+    [sheets, bands],
+  );
+  const items = useMemo(
+    () =>
+      isByGroup
+        ? buildGroupedPartList(parts, materialGroups)
+        : buildPartList(materialGroups),
+    [isByGroup, parts, materialGroups],
+  );
   const headerIndices = useMemo(
-    () => [...items.keys()].filter((index) => items[index].type === "header"),
+    () =>
+      items.flatMap(({ type }, index) =>
+        type === "header" || type === "groupHeader" ? index : [],
+      ),
     [items],
   );
+
+  /** Returns what the part's section header does not say: its material or its group. */
+  function getContext(part: Part): string {
+    if (!isByGroup) return part.groupName;
+    return materialGroups.length > 1 ? formatMaterial(part, project.unit) : "";
+  }
 
   function renderItem({ item }: { item: PartListItem }): ReactElement {
     switch (item.type) {
       case "header":
         return (
-          <GroupHeader
+          <SectionHeader
             icon={StackIcon}
             title={formatMaterial(item.group.material, project.unit)}
-            detail={formatCount(item.group.instanceCount, "part")}
+            parts={item.group.parts}
+            selection={selection}
+          />
+        );
+      case "groupHeader":
+        return (
+          <SectionHeader
+            icon={DresserIcon}
+            title={item.group.name || "No group"}
+            parts={item.group.parts}
+            selection={selection}
+            onOpenMenu={
+              item.group.name ? () => setMenuGroup(item.group) : undefined
+            }
           />
         );
       case "notice":
@@ -69,34 +110,23 @@ export function PartsTab({
             project={project}
             sheets={sheets}
             part={item.part}
+            sizes={resolveSizes(item.part)}
+            context={getContext(item.part)}
             problem={item.problem}
+            selection={selection}
             onOpenForm={onOpenForm}
           />
         );
     }
   }
 
-  if (items.length === 0) {
+  if (items.length === 0)
     return (
-      <EmptyState
-        illustration={<PartsIllustration />}
-        title="List your parts"
-        message="Enter each part's length, width and quantity. A name is optional."
-      >
-        <Button
-          label="Add your first part"
-          icon={PlusIcon}
-          onPress={() => onOpenForm({ type: "addPart" })}
-        />
-        <Button
-          label="Import a part list"
-          icon={FileArrowDownIcon}
-          variant="secondary"
-          onPress={() => router.push(getImportRoute(project.id))}
-        />
-      </EmptyState>
+      <NoPartsState
+        projectId={project.id}
+        onAddPart={() => onOpenForm({ type: "addPart" })}
+      />
     );
-  }
 
   return (
     <View className="mt-2.5 flex-1 overflow-hidden">
@@ -107,9 +137,26 @@ export function PartsTab({
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         stickyHeaderIndices={headerIndices}
+        ListHeaderComponent={
+          hasGroups ? (
+            <GroupingBar
+              value={grouping}
+              selection={selection}
+              onChange={onGroupingChange}
+            />
+          ) : null
+        }
         // A part that moves to the top with a problem must come into view, not hide above it.
         maintainVisibleContentPosition={{ disabled: true }}
       />
+      {menuGroup && (
+        <GroupMenu
+          group={menuGroup}
+          inputs={inputs}
+          onSelectParts={selection.addParts}
+          onClose={() => setMenuGroup(null)}
+        />
+      )}
     </View>
   );
 }

@@ -53,6 +53,7 @@ function SwipeAction({
 interface SwipeableRowProps {
   /** Identifies the content, which changes when the list recycles the row. */
   recordId: string;
+  enabled: boolean;
   onDuplicate: () => void;
   onDelete: () => void;
   children: ReactNode;
@@ -61,6 +62,7 @@ interface SwipeableRowProps {
 /** Reveals Duplicate and Delete on a swipe to the left. They are mounted only then, to keep scrolling cheap. */
 export function SwipeableRow({
   recordId,
+  enabled,
   onDuplicate,
   onDelete,
   children,
@@ -107,6 +109,7 @@ export function SwipeableRow({
   return (
     <Swipeable
       ref={swipeableRef}
+      enabled={enabled}
       overshootRight={false}
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={() => setSwipedRecordId(recordId)}

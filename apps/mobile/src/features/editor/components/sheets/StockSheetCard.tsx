@@ -1,6 +1,7 @@
 import type { SheetDraft } from "@sheetwright/core/editor/sheetForm";
 import { getAreaPrice } from "@sheetwright/core/materials/library";
 import {
+  formatLength,
   formatLengthValue,
   formatSize,
 } from "@sheetwright/core/units/formatLength";
@@ -109,6 +110,11 @@ export function StockSheetCard({
             <Text variant="label" className="text-gray-11">
               {formatSize(sheet.lengthMm, sheet.widthMm, unit)}
             </Text>
+            {sheet.allowanceMm > 0 && (
+              <Text variant="caption" className="text-gray-10">
+                {formatLength(sheet.allowanceMm, unit)} allowance per edge
+              </Text>
+            )}
             {caption ? (
               <Text variant="caption" className="text-gray-10">
                 {caption}

@@ -9,10 +9,14 @@ import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import type { ReactElement } from "react";
+import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
+import { View } from "react-native";
 import { Button } from "@/components/Button";
+import { Chip } from "@/components/Chip";
 import { DimensionFieldRow } from "@/components/DimensionFieldRow";
 import { KeypadSheet } from "@/components/KeypadSheet";
+import { Text } from "@/components/Text";
 import { useDimensionKeypad } from "@/components/useDimensionKeypad";
 import { useCurrency } from "@/records/useCurrency";
 import { RecordActions } from "../RecordActions";
@@ -52,6 +56,7 @@ export function StockSheetForm({
   onClose,
 }: StockSheetFormProps): ReactElement {
   const currency = useCurrency();
+  const [hasAllowance, setHasAllowance] = useState(draft.allowanceMm > 0);
   const form = useForm({
     defaultValues: getSheetFormValues(draft, unit),
     resolver: zodResolver(createSheetFormSchema(draft, unit)),
@@ -82,12 +87,23 @@ export function StockSheetForm({
         placeholder: "Optional",
         suffix: currency,
       },
+      allowanceMm: {
+        label: "Allowance per edge",
+        format: unit,
+        placeholder: "None",
+        isHidden: !hasAllowance,
+      },
     },
     (values) => closeAfterWrite(onSave(values)),
   );
 
   async function closeAfterWrite(write: Promise<boolean>): Promise<void> {
     if (await write) onClose();
+  }
+
+  function showAllowance(): void {
+    setHasAllowance(true);
+    keypad.focusField("allowanceMm");
   }
 
   return (
@@ -115,6 +131,22 @@ export function StockSheetForm({
           subject === "sheet" ? ["qty", "pricePerSheet"] : ["pricePerSheet"]
         }
       />
+      {hasAllowance ? (
+        <>
+          <DimensionFieldRow keypad={keypad} names={["allowanceMm"]} />
+          <Text variant="caption" className="text-gray-10 px-1">
+            Parts are cut this much larger, for grinding or planing.
+          </Text>
+        </>
+      ) : (
+        <View className="flex-row">
+          <Chip
+            label="Grinding or planing allowance"
+            icon={PlusIcon}
+            onPress={showAllowance}
+          />
+        </View>
+      )}
       {recordActions && (
         <RecordActions
           onDuplicate={form.handleSubmit((values) =>

@@ -1,0 +1,36 @@
+import type { BandDraft } from "@sheetwright/core/bands/bandForm";
+import type { Band } from "@sheetwright/core/records/band";
+import {
+  buildCreateChange,
+  buildUpdateChange,
+} from "@sheetwright/core/records/changes";
+import { BANDS } from "@sheetwright/core/records/collections";
+import type { RecordStore } from "@sheetwright/core/records/recordStore";
+import { deleteWithUndo } from "@/features/editor/actions/deleteWithUndo";
+import { runUserAction } from "@/lib/runUserAction";
+
+// Each action shows its own failure and resolves to whether it was saved.
+
+export function addBand(
+  store: RecordStore,
+  draft: BandDraft,
+  bandId: string = store.createId(),
+): Promise<boolean> {
+  return runUserAction(() =>
+    store.commitChanges([buildCreateChange(BANDS, bandId, draft)]),
+  );
+}
+
+export function updateBand(
+  store: RecordStore,
+  band: Band,
+  draft: BandDraft,
+): Promise<boolean> {
+  return runUserAction(() =>
+    store.commitChanges([buildUpdateChange(BANDS, band, draft)]),
+  );
+}
+
+export function deleteBand(store: RecordStore, band: Band): Promise<boolean> {
+  return deleteWithUndo(store, BANDS, band, "Band deleted. Its parts keep it.");
+}

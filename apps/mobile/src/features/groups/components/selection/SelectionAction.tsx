@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+import { useState } from "react";
+import type { IconComponent } from "@/components/types";
+import { ResultIconAction } from "@/features/result/components/ResultIconAction";
+
+interface SheetButtonProps {
+  label: string;
+  icon: IconComponent;
+  disabled: boolean;
+  renderSheet: (onClose: () => void) => ReactElement;
+}
+
+/** A button of the selection bar that opens a sheet. */
+export function SelectionAction({
+  renderSheet,
+  ...buttonProps
+}: SheetButtonProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <ResultIconAction {...buttonProps} onPress={() => setIsOpen(true)} />
+      {isOpen && renderSheet(() => setIsOpen(false))}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import type { Part } from "@sheetwright/core/records/part";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useMemo, useState } from "react";
+import { playHaptic } from "@/lib/haptics";
+import { subscribeToDismissRequests } from "@/platform/dismissRequests";
+
+export interface PartSelection {
+  /** True from `addParts` until `endSelection`, also while no part is selected. */
+  isActive: boolean;
+  /** In the order in which they were selected. */
+  parts: Part[];
+  hasParts: (parts: readonly Part[]) => boolean;
+  addParts: (parts: readonly Part[]) => void;
+  /** Deselects `parts` when all of them are selected, and selects them otherwise. */
+  toggleParts: (parts: readonly Part[]) => void;
+  endSelection: () => void;
+}
+
+export function usePartSelection(projectParts: readonly Part[]): PartSelection {
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(
+    null,
+  );
+  const isActive = selectedIds !== null;
+  const selectedParts = useMemo(() => {
+    if (!selectedIds) return [];
+    const partsById = new Map(projectParts.map((part) => [part.id, part]));
+    return [...selectedIds].flatMap((id) => partsById.get(id) ?? []);
+  }, [projectParts, selectedIds]);
+
+  useFocusEffect(
+    useCallback(
+      () =>
+        isActive
+          ? subscribeToDismissRequests(() => setSelectedIds(null))
+          : undefined,
+      [isActive],
+    ),
+  );
+
+  function hasParts(parts: readonly Part[]): boolean {
+    return parts.every(({ id }) => selectedIds?.has(id));
+  }
+
+  function setPartsSelected(parts: readonly Part[], isSelected: boolean): void {
+    const nextIds = new Set(selectedIds);
+    for (const { id } of parts) {
+      if (isSelected) nextIds.add(id);
+      else nextIds.delete(id);
+    }
+    playHaptic("selection");
+    setSelectedIds(nextIds);
+  }
+
+  return {
+    isActive,
+    parts: selectedParts,
+    hasParts,
+    addParts: (parts) => setPartsSelected(parts, true),
+    toggleParts: (parts) => setPartsSelected(parts, !hasParts(parts)),
+    endSelection: () => setSelectedIds(null),
+  };
+}

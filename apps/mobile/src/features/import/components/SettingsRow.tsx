@@ -1,0 +1,49 @@
+import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
+import type { ReactElement } from "react";
+import { Badge } from "@/components/Badge";
+import { Text } from "@/components/Text";
+import { Touchable } from "@/components/Touchable";
+import type { IconComponent } from "@/components/types";
+import { useThemeColors } from "@/lib/theme";
+
+interface SettingsRowProps {
+  /** The name that screen readers announce before `text`. */
+  label: string;
+  text: string;
+  icon: IconComponent;
+  /** Shown as a badge. */
+  warning?: string;
+  onPress: () => void;
+}
+
+/** A summary of some import settings, which opens them. */
+export function SettingsRow({
+  label,
+  text,
+  icon: Icon,
+  warning,
+  onPress,
+}: SettingsRowProps): ReactElement {
+  const { gray } = useThemeColors();
+
+  return (
+    <Touchable
+      aria-label={[label, text, warning].filter(Boolean).join(", ")}
+      className="active:bg-gray-3 min-h-11 flex-row items-center gap-2 px-4 py-1.5"
+      onPress={onPress}
+    >
+      <Icon size={18} color={gray[11]} />
+      <Text
+        variant="footnote"
+        numberOfLines={2}
+        className="text-gray-11 flex-1"
+      >
+        {text}
+      </Text>
+      {warning ? (
+        <Badge label={warning} tone="warning" className="self-center" />
+      ) : null}
+      <CaretRightIcon size={14} weight="bold" color={gray[10]} />
+    </Touchable>
+  );
+}
