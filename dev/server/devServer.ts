@@ -5,7 +5,9 @@ import { createProductionDependencies } from "@sheetwright/server/dependencies";
 import { startHttpServer } from "@sheetwright/server/http/httpServer";
 import { createLogger } from "@sheetwright/server/logger";
 import type { MailMessage } from "@sheetwright/server/mail/mailer";
+import { startWorker } from "@sheetwright/server/startWorker";
 import { createMissingDatabase } from "@sheetwright/server/test/localDatabase";
+import { LOOPBACK_POLICY } from "@sheetwright/server/test/loopbackPolicy";
 import { TEST_SETTINGS } from "@sheetwright/server/test/settings";
 import { Hono } from "hono";
 import createPrettyStream from "pino-pretty";
@@ -13,10 +15,9 @@ import { fakeReceiptVerifier } from "../billing/fakeReceiptVerifier";
 import { startMailServer } from "./mailServer";
 import { createOpenIdProvider } from "./openIdProvider";
 import { seedTestLogins } from "./seed";
-import { createWebsiteRoutes } from "./websiteRoutes";
 
 /**
- * Starts the production app with stand-ins for mail, Apple, Google and the store. `settings`
+ * Starts the production app and worker with stand-ins for mail, Apple, Google and the store. `settings`
  * needs `DATABASE_URL` and `PUBLIC_URL`. Resolves to a function that stops the server.
  */
 export async function startDevServer(
@@ -39,17 +40,18 @@ export async function startDevServer(
     ...createProductionDependencies(config, logger),
     identityProviders: openIdProvider.identityProviders,
     receiptVerifier: fakeReceiptVerifier,
+    webhookPolicy: LOOPBACK_POLICY,
   };
 
   await createMissingDatabase(config.DATABASE_URL);
   await migrateDatabase(dependencies.database);
   await seedTestLogins(dependencies);
+  await dependencies.jobQueue.start();
+  const stopWorker = await startWorker(dependencies);
 
   const app = new Hono()
     .route("/", mailServer.routes)
     .route("/", openIdProvider.routes);
-  if (settings.WEB_DIRECTORY)
-    app.route("/", createWebsiteRoutes(settings.WEB_DIRECTORY));
   app.mount("/", createApp(dependencies).fetch, { replaceRequest: false });
   const httpServer = await startHttpServer({
     fetch: app.fetch,
@@ -58,6 +60,8 @@ export async function startDevServer(
 
   return async () => {
     await httpServer.close();
+    await stopWorker();
+    await dependencies.threadPool.terminateThreads();
     await mailServer.close();
     await dependencies.database.$client.end();
   };

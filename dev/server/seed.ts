@@ -5,6 +5,7 @@ import {
   getAccount,
   type ResolvedUser,
 } from "@sheetwright/server/features/accounts/service";
+import { insertApiKey } from "@sheetwright/server/features/apiKeys/service";
 import { grantPlan } from "@sheetwright/server/features/billing/grantPlan";
 import { uploadRun } from "@sheetwright/server/features/runs/upload";
 import { pushOperations } from "@sheetwright/server/features/sync/push";
@@ -15,7 +16,7 @@ import {
   createRunUpload,
 } from "@sheetwright/server/test/factories";
 import { createTeamProjects } from "./teamProjects";
-import { TEST_LOGINS, type TestLogin } from "./testLogins";
+import { TEST_API_KEY, TEST_LOGINS, type TestLogin } from "./testLogins";
 
 const PLAN_DAY_COUNT = 3650;
 
@@ -38,6 +39,20 @@ function seedLogin(
       );
     }
     return user;
+  });
+}
+
+async function seedApiKey(
+  { database, getCurrentTime }: ServerDependencies,
+  userId: string,
+): Promise<void> {
+  const createdAt = getCurrentTime();
+  const { ownWorkspaceId } = await getAccount(database, userId, createdAt);
+  await insertApiKey(database, TEST_API_KEY, {
+    workspaceId: ownWorkspaceId,
+    userId,
+    label: "Development",
+    createdAt,
   });
 }
 
@@ -77,9 +92,13 @@ async function seedTeam(
 export async function seedTestLogins(
   dependencies: ServerDependencies,
 ): Promise<void> {
-  const { teamAdmin, teamMember, ...otherLogins } = TEST_LOGINS;
+  const { proApi, teamAdmin, teamMember, ...otherLogins } = TEST_LOGINS;
   for (const login of Object.values(otherLogins))
     await seedLogin(dependencies, login);
+
+  const integrator = await seedLogin(dependencies, proApi);
+  if (integrator.isNewAccount)
+    await seedApiKey(dependencies, integrator.userId);
 
   const member = await seedLogin(dependencies, teamMember);
   const admin = await seedLogin(dependencies, teamAdmin);

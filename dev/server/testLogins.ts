@@ -33,3 +33,6 @@ export const TEST_LOGINS = {
     plan: "free",
   },
 } satisfies Record<string, TestLogin>;
+
+/** Belongs to `TEST_LOGINS.proApi`. */
+export const TEST_API_KEY = "sw_development_key";

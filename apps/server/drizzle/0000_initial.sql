@@ -1,4 +1,5 @@
 CREATE TYPE "public"."length_unit" AS ENUM('mm', 'cm', 'in');--> statement-breakpoint
+CREATE TYPE "public"."api_job_status" AS ENUM('queued', 'running', 'completed', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."product_id" AS ENUM('pro_weekly', 'pro_monthly', 'pro_yearly', 'pro_api_monthly', 'pass_7_day');--> statement-breakpoint
 CREATE TYPE "public"."grain" AS ENUM('none', 'length', 'width');--> statement-breakpoint
 CREATE TYPE "public"."oauth_provider" AS ENUM('apple', 'google');--> statement-breakpoint
@@ -19,6 +20,37 @@ CREATE TABLE "users" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
 	CONSTRAINT "users_email_check" CHECK ("users"."email" = lower("users"."email"))
+);
+--> statement-breakpoint
+CREATE TABLE "api_jobs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "api_jobs_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"name" text NOT NULL,
+	"status" "api_job_status" DEFAULT 'queued' NOT NULL,
+	"queue_round" integer NOT NULL,
+	"idempotency_key" text,
+	"request" json NOT NULL,
+	"content" json,
+	"summary" json,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"finished_at" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "api_jobs_idempotency_key_unique" UNIQUE("workspace_id","user_id","idempotency_key")
+);
+--> statement-breakpoint
+CREATE TABLE "api_keys" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"hash" text NOT NULL,
+	"label" text NOT NULL,
+	"suffix" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_used_at" timestamp (3) with time zone,
+	"revoked_at" timestamp (3) with time zone,
+	CONSTRAINT "api_keys_hash_unique" UNIQUE("hash")
 );
 --> statement-breakpoint
 CREATE TABLE "email_codes" (
@@ -392,6 +424,19 @@ CREATE TABLE "sync_conflicts" (
 	CONSTRAINT "sync_conflicts_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "webhooks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"url" text NOT NULL,
+	"events" text[] NOT NULL,
+	"secret_ciphertext" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_attempt_at" timestamp (3) with time zone,
+	"last_status" integer,
+	"is_disabled" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"workspace_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -409,6 +454,8 @@ CREATE TABLE "workspaces" (
 	CONSTRAINT "workspaces_owner_id_unique" UNIQUE("owner_id")
 );
 --> statement-breakpoint
+ALTER TABLE "api_jobs" ADD CONSTRAINT "api_jobs_membership_fk" FOREIGN KEY ("workspace_id","user_id") REFERENCES "public"."memberships"("workspace_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_membership_fk" FOREIGN KEY ("workspace_id","user_id") REFERENCES "public"."memberships"("workspace_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cut_marks" ADD CONSTRAINT "cut_marks_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -453,9 +500,13 @@ ALTER TABLE "sync_conflicts" ADD CONSTRAINT "sync_conflicts_created_by_users_id_
 ALTER TABLE "sync_conflicts" ADD CONSTRAINT "sync_conflicts_kept_by_users_id_fk" FOREIGN KEY ("kept_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_conflicts" ADD CONSTRAINT "sync_conflicts_replaced_by_users_id_fk" FOREIGN KEY ("replaced_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_conflicts" ADD CONSTRAINT "sync_conflicts_project_fk" FOREIGN KEY ("workspace_id","project_id") REFERENCES "public"."projects"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "webhooks" ADD CONSTRAINT "webhooks_membership_fk" FOREIGN KEY ("workspace_id","user_id") REFERENCES "public"."memberships"("workspace_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "workspaces" ADD CONSTRAINT "workspaces_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "api_jobs_workspace_id_user_id_sequence_number_index" ON "api_jobs" USING btree ("workspace_id","user_id","sequence_number");--> statement-breakpoint
+CREATE INDEX "api_jobs_queue_round_index" ON "api_jobs" USING btree ("queue_round") WHERE "api_jobs"."status" = 'queued';--> statement-breakpoint
+CREATE INDEX "api_keys_workspace_id_user_id_index" ON "api_keys" USING btree ("workspace_id","user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "purchases_store_original_transaction_id_index" ON "purchases" USING btree ("store","original_transaction_id");--> statement-breakpoint
@@ -500,4 +551,5 @@ CREATE UNIQUE INDEX "sync_conflicts_workspace_id_revision_index" ON "sync_confli
 CREATE INDEX "sync_conflicts_created_by_index" ON "sync_conflicts" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "sync_conflicts_kept_by_index" ON "sync_conflicts" USING btree ("kept_by");--> statement-breakpoint
 CREATE INDEX "sync_conflicts_replaced_by_index" ON "sync_conflicts" USING btree ("replaced_by");--> statement-breakpoint
+CREATE INDEX "webhooks_workspace_id_user_id_index" ON "webhooks" USING btree ("workspace_id","user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");

@@ -1,9 +1,13 @@
 import { secondsInDay } from "date-fns/constants";
+import { compress } from "hono/compress";
 import { cors } from "hono/cors";
 import { secureHeaders } from "hono/secure-headers";
 import { listWebsiteOrigins } from "./config";
 import type { ServerDependencies } from "./dependencies";
 import { accountRoutes } from "./features/accounts/routes";
+import { restApi } from "./features/apiJobs/restApi";
+import { apiKeyRoutes } from "./features/apiKeys/routes";
+import { apiReferenceRoutes } from "./features/apiReference/routes";
 import { appLinkRoutes } from "./features/appLinks/routes";
 import { authRoutes } from "./features/auth/routes";
 import { billingRoutes } from "./features/billing/routes";
@@ -15,6 +19,11 @@ import { projectRoutes } from "./features/projects/routes";
 import { runRoutes } from "./features/runs/routes";
 import { shareRoutes } from "./features/share/routes";
 import { syncRoutes } from "./features/sync/routes";
+import { webhookRoutes } from "./features/webhooks/routes";
+import {
+  createPageFallback,
+  createWebsiteFileRoutes,
+} from "./features/website/website";
 import { workspaceRoutes } from "./features/workspaces/routes";
 import { limitBodySize } from "./http/bodyLimit";
 import { handleError, handleNotFound } from "./http/errorHandlers";
@@ -35,9 +44,14 @@ const FEATURE_ROUTERS = [
   shareRoutes,
   planRoutes,
   billingRoutes,
+  apiKeyRoutes,
+  webhookRoutes,
+  restApi,
+  apiReferenceRoutes,
 ];
 
 export function createApp(dependencies: ServerDependencies): Router {
+  const { WEB_DIRECTORY } = dependencies.config;
   const app = createRouter();
   app.use((context, next) => {
     context.set("dependencies", dependencies);
@@ -53,9 +67,14 @@ export function createApp(dependencies: ServerDependencies): Router {
       maxAge: secondsInDay,
     }),
   );
+  // The website's files are compressed by the build, so they come before `compress`.
+  if (WEB_DIRECTORY) app.route("/", createWebsiteFileRoutes(WEB_DIRECTORY));
+  app.use(compress());
   app.on(["POST", "PUT", "PATCH"], "*", limitBodySize);
   for (const router of FEATURE_ROUTERS) app.route("/", router);
-  app.notFound(handleNotFound);
+  app.notFound(
+    WEB_DIRECTORY ? createPageFallback(WEB_DIRECTORY) : handleNotFound,
+  );
   app.onError(handleError);
   return app;
 }

@@ -13,6 +13,7 @@ describe("parseServerConfig", () => {
     "DATABASE_URL",
     "PUBLIC_URL",
     "AUTH_SECRET",
+    "WEBHOOK_ENCRYPTION_KEY",
     "SMTP_URL",
     "MAIL_FROM",
   ])("names a missing %s", (name) => {
@@ -23,6 +24,7 @@ describe("parseServerConfig", () => {
 
   it.each([
     ["AUTH_SECRET", "short"],
+    ["WEBHOOK_ENCRYPTION_KEY", "c2hvcnQ="],
     ["PORT", "http"],
     ["WEBSITE_ORIGINS", "https://a.example,nonsense"],
   ])("names an invalid %s", (name, value) => {

@@ -8,6 +8,7 @@ import {
   createOperation,
   createRunUpload,
 } from "./test/factories";
+import { createJobRequest, signInIntegrator } from "./test/integrator";
 import { setUpTestServer } from "./test/testServer";
 
 /* These tests read the app's route table, so a new route is covered without being listed. */
@@ -25,12 +26,16 @@ const PUBLIC_ROUTES = [
 ];
 const GUEST_ROUTES = ["POST /quota/consume", "POST /auth/sign-out"];
 
+const STATIC_PATH_PATTERN =
+  /^\/(\*$|\.well-known\/|v1\/docs|v1\/openapi\.json)/;
+
 const server = setUpTestServer();
 
 const listFieldNames = (schema) => Object.keys(schema?.shape ?? {});
 
-const routes = server.app.openAPIRegistry.definitions.map(
-  ({ route: { method, path, request } }) => {
+const routes = server.app.openAPIRegistry.definitions
+  .filter(({ type }) => type === "route")
+  .map(({ route: { method, path, request } }) => {
     const queryFields = listFieldNames(request?.query);
     const bodyFields = listFieldNames(
       request?.body?.content["application/json"]?.schema,
@@ -44,22 +49,28 @@ const routes = server.app.openAPIRegistry.definitions.map(
       name: `${method.toUpperCase()} ${path}`,
       method: method.toUpperCase(),
       path,
+      needsApiKey: path.startsWith("/v1/"),
       queryFields,
       bodyFields,
       idFields: fields.filter((field) => field.endsWith("Id")),
     };
-  },
-);
+  });
 const protectedRoutes = routes.filter(
   ({ name }) => !PUBLIC_ROUTES.includes(name),
 );
 
 /** Returns a valid value for each request field. The IDs are those of a new workspace. */
 async function createFieldValues() {
-  const owner = await server.signIn();
+  const {
+    user: owner,
+    api,
+    apiKeyId,
+    addWebhook,
+  } = await signInIntegrator(server);
   const inputs = await owner.pushProject();
   const run = createUnsavedRun(inputs);
   await owner.uploadRun(run);
+  const webhookUrl = server.url.replace("http:", "https:");
   return {
     ...createRunUpload(owner.workspaceId, createUnsavedRun(inputs)),
     runId: run.id,
@@ -72,6 +83,12 @@ async function createFieldValues() {
     ).body.id,
     userId: (await server.addMember(owner)).userId,
     invitationId: (await server.invite(owner)).id,
+    apiKeyId,
+    webhookId: (await addWebhook(webhookUrl)).id,
+    jobId: (await api.post("/v1/jobs", createJobRequest())).body.id,
+    label: "Web shop",
+    url: webhookUrl,
+    events: ["job.completed"],
     email: createEmail(),
     name: "Renamed",
     role: "admin",
@@ -95,7 +112,10 @@ function callRoute(client, route, fieldValues) {
     ...fieldValues,
     operations: createOperations(route.path, fieldValues.runId),
   };
-  const pickValues = (fields) => fields.map((field) => [field, values[field]]);
+  const pickValues = (fields) =>
+    fields
+      .filter((field) => field in values)
+      .map((field) => [field, values[field]]);
   const path = route.path.replace(/\{(\w+)\}/g, (_, field) => values[field]);
   const query = new URLSearchParams(pickValues(route.queryFields));
   const body =
@@ -111,9 +131,9 @@ describe("the route table", () => {
     foreignValues = await createFieldValues();
   });
 
-  it("holds every handler but the association files", () => {
+  it("holds every handler but the static documents", () => {
     const handlerNames = server.app.routes
-      .filter(({ path }) => path !== "/*" && !path.startsWith("/.well-known/"))
+      .filter(({ path }) => !STATIC_PATH_PATTERN.test(path))
       .map(
         ({ method, path }) => `${method} ${path.replace(/:(\w+)/g, "{$1}")}`,
       );
@@ -145,15 +165,19 @@ describe("the route table", () => {
         foreignValues,
       );
 
-      expect(response.errorCode).toBe("account_required");
+      expect(response.errorCode).toBe(
+        route.needsApiKey ? "unauthorized" : "account_required",
+      );
     },
   );
 
   it.each(protectedRoutes.filter(({ idFields }) => idFields.length > 0))(
     "$name refuses another workspace's IDs",
     async (route) => {
+      const { user, api } = await signInIntegrator(server);
+
       const response = await callRoute(
-        await server.signIn(),
+        route.needsApiKey ? api : user,
         route,
         foreignValues,
       );

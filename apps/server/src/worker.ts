@@ -1,45 +1,32 @@
 import closeWithGrace from "close-with-grace";
-import PgBoss from "pg-boss";
-import { parseBaseConfig } from "./config";
+import { parseWorkerConfig } from "./config";
 import { connectDatabase } from "./database/database";
-import { deleteExpiredRows } from "./database/deleteExpiredRows";
-import { purgeDeletedProjects } from "./features/projects/purge";
+import { PUBLIC_HTTPS_POLICY } from "./features/webhooks/policy";
 import { createLogger } from "./logger";
+import { STOP_TIMEOUT_MS, startWorker } from "./startWorker";
+import { ThreadPool } from "./threads/threadPool";
 
-/** Each `run` resolves to the number of rows that it deleted. */
-const SCHEDULED_JOBS = [
-  {
-    name: "purge-deleted-projects",
-    cron: "10 * * * *",
-    run: purgeDeletedProjects,
-  },
-  { name: "delete-expired-rows", cron: "40 * * * *", run: deleteExpiredRows },
-];
-
-const config = parseBaseConfig(process.env);
+const config = parseWorkerConfig(process.env);
 const logger = createLogger(config);
 const database = connectDatabase(config, logger);
-const boss = new PgBoss(config.DATABASE_URL);
-boss.on("error", (error) => logger.error(error, "Job queue failed"));
-await boss.start();
+const threadCount = config.WORKER_THREAD_COUNT;
+const threadPool = new ThreadPool({
+  minThreads: threadCount,
+  maxThreads: threadCount,
+});
+const stopWorker = await startWorker({
+  config,
+  logger,
+  database,
+  threadPool,
+  webhookPolicy: PUBLIC_HTTPS_POLICY,
+  getCurrentTime: () => new Date(),
+});
+logger.info({ threadCount }, "Worker started");
 
-for (const { name, cron, run } of SCHEDULED_JOBS) {
-  await boss.createQueue(name);
-  await boss.schedule(name, cron);
-  await boss.work(name, async () => {
-    try {
-      const rowCount = await run(database, new Date());
-      logger.info({ job: name, rowCount }, "Job completed");
-    } catch (error) {
-      logger.error({ job: name, err: error }, "Job failed");
-      throw error;
-    }
-  });
-}
-logger.info("Worker started");
-
-closeWithGrace({ logger }, async ({ signal, err }) => {
+closeWithGrace({ logger, delay: STOP_TIMEOUT_MS }, async ({ signal, err }) => {
   logger[err ? "fatal" : "info"]({ signal, err }, "Worker stopping");
-  await boss.stop();
+  await stopWorker();
+  await threadPool.terminateThreads();
   await database.$client.end();
 });

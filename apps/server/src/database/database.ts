@@ -4,6 +4,7 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import { Pool } from "pg";
 import type { Logger } from "pino";
 import type { BaseConfig } from "../config";
+import { migrateJobQueue } from "./jobQueue";
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL("../../drizzle", import.meta.url),
@@ -24,6 +25,7 @@ export function connectDatabase(config: BaseConfig, logger: Logger): Database {
   return drizzle({ client: pool, casing: "snake_case" });
 }
 
-export function migrateDatabase(database: Database): Promise<void> {
-  return migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
+export async function migrateDatabase(database: Database): Promise<void> {
+  await migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
+  await migrateJobQueue(database);
 }

@@ -1,10 +1,17 @@
 import { lt } from "drizzle-orm";
+import { apiJobs } from "../features/apiJobs/tables";
 import { emailCodes, sessions } from "../features/auth/tables";
 import { pendingIdentities, usedNonces } from "../features/oauth/tables";
 import { rateLimits } from "../features/rateLimits/tables";
 import type { Database } from "./database";
 
-const EXPIRING_TABLES = [sessions, emailCodes, pendingIdentities, usedNonces];
+const EXPIRING_TABLES = [
+  sessions,
+  emailCodes,
+  pendingIdentities,
+  usedNonces,
+  apiJobs,
+];
 
 /** Resolves to the number of deleted rows. */
 export async function deleteExpiredRows(

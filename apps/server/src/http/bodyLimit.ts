@@ -4,26 +4,37 @@ import { bodyLimit } from "hono/body-limit";
 import { routePath } from "hono/route";
 import { ApiError } from "./apiError";
 
+const BYTES_PER_MB = 1024 * 1024;
+export const MAX_JOB_BODY_MB = 4;
+
 /** In Hono's notation for path parameters. */
 const SYNC_PATHS = new Set<string>([
   ...Object.values(PUSH_PATHS).map((path) => path.replace("{runId}", ":runId")),
   RUN_UPLOAD_PATH,
 ]);
 
-function rejectBody(): never {
-  throw new ApiError(
-    "payload_too_large",
-    "This is too large to send to the server.",
-  );
+function createBodyLimit(
+  maxSize: number,
+  message = "This is too large to send to the server.",
+): MiddlewareHandler {
+  return bodyLimit({
+    maxSize,
+    onError: () => {
+      throw new ApiError("payload_too_large", message);
+    },
+  });
 }
 
-const limitDefaultBody = bodyLimit({ maxSize: 64 * 1024, onError: rejectBody });
-const limitSyncBody = bodyLimit({
-  maxSize: 16 * 1024 * 1024,
-  onError: rejectBody,
-});
+const limitDefaultBody = createBodyLimit(64 * 1024);
+const limitSyncBody = createBodyLimit(16 * BYTES_PER_MB);
+const limitJobBody = createBodyLimit(
+  MAX_JOB_BODY_MB * BYTES_PER_MB,
+  `The body must be at most ${MAX_JOB_BODY_MB} MB.`,
+);
 
-export const limitBodySize: MiddlewareHandler = (context, next) =>
-  SYNC_PATHS.has(routePath(context, -1))
-    ? limitSyncBody(context, next)
-    : limitDefaultBody(context, next);
+export const limitBodySize: MiddlewareHandler = (context, next) => {
+  const path = routePath(context, -1);
+  if (SYNC_PATHS.has(path)) return limitSyncBody(context, next);
+  if (path === "/v1/jobs") return limitJobBody(context, next);
+  return limitDefaultBody(context, next);
+};

@@ -17,13 +17,15 @@ interface JsonContent<T> {
 
 export const NO_CONTENT_RESPONSE = { 204: { description: "No content" } };
 
-export function createRouter(): Router {
+export function createRouter(
+  describeIssue = (issue: z.core.$ZodIssue): string => issue.message,
+): Router {
   return new OpenAPIHono<AppEnv>({
     defaultHook: (result) => {
       if (result.success) return;
-      const [{ message, path }] = result.error.issues;
-      throw new ApiError("invalid_request", message, {
-        field: path.join(".") || undefined,
+      const [issue] = result.error.issues;
+      throw new ApiError("invalid_request", describeIssue(issue), {
+        field: issue.path.join(".") || undefined,
       });
     },
   });

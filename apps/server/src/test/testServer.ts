@@ -65,6 +65,7 @@ class TestServer {
   async start() {
     await createMissingDatabase(this.dependencies.config.DATABASE_URL);
     await migrateDatabase(this.dependencies.database);
+    await this.dependencies.jobQueue.start();
     const { port, close } = await startHttpServer({
       fetch: this.app.fetch,
       hostname: "127.0.0.1",
@@ -76,6 +77,7 @@ class TestServer {
 
   async stop() {
     await this.closeHttpServer?.();
+    await this.dependencies.threadPool.terminateThreads();
     await this.dependencies.database.$client.end();
     await dropDatabase(this.dependencies.config.DATABASE_URL);
   }

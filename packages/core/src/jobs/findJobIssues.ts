@@ -1,17 +1,20 @@
-import {
-  type CuttingJob,
-  MAX_INSTANCE_COUNT,
-} from "@sheetwright/solver/model/job";
+import { MAX_INSTANCE_COUNT } from "@sheetwright/solver/model/job";
 import { createMaterialMatcher } from "@sheetwright/solver/model/materialKey";
 import { canFitPart, listStock } from "@sheetwright/solver/model/stock";
+import { hasValidSizes } from "../bands/partSizes";
+import type { RunSnapshot } from "../records/runContent";
+import { getShape } from "../shapes/catalog";
+import { validateShape } from "../shapes/validateShape";
+import { buildJobSnapshot } from "./buildJobSnapshot";
+import type { JobDocument } from "./jobSchema";
 
 interface JobIssue {
   path: (string | number)[];
   message: string;
 }
 
-function* checkUniqueIds(job: CuttingJob): Generator<JobIssue> {
-  for (const key of ["sheets", "remnants", "parts"] as const) {
+function* checkUniqueIds(job: JobDocument): Generator<JobIssue> {
+  for (const key of ["sheets", "remnants", "bands", "parts"] as const) {
     const seenIds = new Set<string>();
     for (const [index, { id }] of job[key].entries()) {
       if (seenIds.has(id)) {
@@ -25,7 +28,7 @@ function* checkUniqueIds(job: CuttingJob): Generator<JobIssue> {
   }
 }
 
-function* checkInstanceCount({ parts }: CuttingJob): Generator<JobIssue> {
+function* checkInstanceCount({ parts }: JobDocument): Generator<JobIssue> {
   const instanceCount = parts.reduce((sum, part) => sum + part.qty, 0);
   if (instanceCount > MAX_INSTANCE_COUNT) {
     yield {
@@ -35,11 +38,45 @@ function* checkInstanceCount({ parts }: CuttingJob): Generator<JobIssue> {
   }
 }
 
-function* checkTrims(job: CuttingJob): Generator<JobIssue> {
-  const sheets = listStock({ ...job, useRemnants: false });
+function* checkBandIds({ bands, parts }: JobDocument): Generator<JobIssue> {
+  const bandIds = new Set(bands.map(({ id }) => id));
+  for (const [index, { bandEdges }] of parts.entries()) {
+    for (const [edge, value] of Object.entries(bandEdges)) {
+      if (typeof value === "string" && !bandIds.has(value)) {
+        yield {
+          path: ["parts", index, "bandEdges", edge],
+          message: `No entry of bands has the id "${value}"`,
+        };
+      }
+    }
+  }
+}
+
+function* checkShapes({ parts }: JobDocument): Generator<JobIssue> {
+  for (const [index, part] of parts.entries()) {
+    const paramKeys = Object.keys(getShape(part.shapeId).parameters);
+    for (const key of Object.keys(part.shapeParams)) {
+      if (paramKeys.includes(key)) continue;
+      yield {
+        path: ["parts", index, "shapeParams", key],
+        message: `The parameters of shapeId ${part.shapeId} are [${paramKeys.join(", ")}]`,
+      };
+    }
+
+    const issue = validateShape(part, "mm");
+    if (!issue) continue;
+    const { fieldKey, message } = issue;
+    const fieldPath =
+      fieldKey === "widthMm" ? [fieldKey] : ["shapeParams", fieldKey];
+    yield { path: ["parts", index, ...fieldPath], message };
+  }
+}
+
+function* checkTrims(snapshot: RunSnapshot): Generator<JobIssue> {
+  const sheets = listStock({ ...snapshot, useRemnants: false });
   for (const [index, { usableBounds }] of sheets.entries()) {
     if (Math.min(usableBounds.w, usableBounds.h) <= 0) {
-      const key = job.sheets[index].edgeTrimsMm ? "edgeTrimsMm" : "trimMm";
+      const key = snapshot.sheets[index].edgeTrimsMm ? "edgeTrimsMm" : "trimMm";
       yield {
         path: ["sheets", index, key],
         message: `${key} leaves no usable area`,
@@ -48,10 +85,21 @@ function* checkTrims(job: CuttingJob): Generator<JobIssue> {
   }
 }
 
-function* checkParts(job: CuttingJob): Generator<JobIssue> {
-  const stockList = listStock(job);
-  const matchMaterial = createMaterialMatcher(job.sheets);
-  for (const [index, part] of job.parts.entries()) {
+function* checkCutSizes({ parts }: RunSnapshot): Generator<JobIssue> {
+  for (const [index, part] of parts.entries()) {
+    if (!hasValidSizes({ ...part, cutSize: part })) {
+      yield {
+        path: ["parts", index],
+        message: `The bands or the allowance consume a whole side of part "${part.id}"`,
+      };
+    }
+  }
+}
+
+function* checkFit(snapshot: RunSnapshot): Generator<JobIssue> {
+  const stockList = listStock(snapshot);
+  const matchMaterial = createMaterialMatcher(snapshot.sheets);
+  for (const [index, part] of snapshot.parts.entries()) {
     const materialKeys = matchMaterial(part);
     if (materialKeys.length !== 1) {
       yield {
@@ -73,11 +121,20 @@ function* checkParts(job: CuttingJob): Generator<JobIssue> {
 }
 
 /** Checks the rules that span several fields of a job. */
-export function findJobIssues(job: CuttingJob): JobIssue[] {
-  return [
+export function findJobIssues(job: JobDocument): JobIssue[] {
+  const issues = [
     ...checkUniqueIds(job),
     ...checkInstanceCount(job),
-    ...checkTrims(job),
-    ...checkParts(job),
+    ...checkBandIds(job),
+    ...checkShapes(job),
+  ];
+  // Cut sizes exist only for valid bands and shapes.
+  if (issues.length > 0) return issues;
+
+  const snapshot = buildJobSnapshot(job);
+  return [
+    ...checkTrims(snapshot),
+    ...checkCutSizes(snapshot),
+    ...checkFit(snapshot),
   ];
 }

@@ -4,13 +4,14 @@ import { ApiError } from "../../http/apiError";
 import type { AppEnv } from "../../http/router";
 import { consumeRateLimit } from "../rateLimits/service";
 import { resumeSession, type Session } from "./sessions";
+import { parseBearerToken } from "./tokens";
 
 async function authenticateRequest(
   dependencies: ServerDependencies,
   authorizationHeader: string | undefined,
 ): Promise<Session> {
   const { database, getCurrentTime } = dependencies;
-  const token = authorizationHeader?.match(/^Bearer (\S+)$/i)?.[1];
+  const token = parseBearerToken(authorizationHeader);
   const session =
     token && (await resumeSession(database, token, getCurrentTime()));
   if (!session) {

@@ -10,3 +10,9 @@ export function generateToken(): string {
 export function hashToken(token: string): string {
   return createHash("sha256").update(token).digest("hex");
 }
+
+export function parseBearerToken(
+  authorizationHeader: string | undefined,
+): string | undefined {
+  return authorizationHeader?.match(/^Bearer (\S+)$/i)?.[1];
+}

@@ -59,7 +59,7 @@ async function requireFairUseWait(
   }
 }
 
-async function requireQuota(
+export async function requireQuota(
   transaction: Transaction,
   userId: string,
   now: Date,

@@ -10,6 +10,8 @@ import { rateLimits } from "./tables";
 const WINDOW_SECONDS = {
   RATE_LIMIT_IP_PER_MINUTE: secondsInMinute,
   RATE_LIMIT_SESSION_PER_MINUTE: secondsInMinute,
+  RATE_LIMIT_API_PER_MINUTE: secondsInMinute,
+  RATE_LIMIT_WEBHOOK_TESTS_PER_HOUR: secondsInHour,
   RATE_LIMIT_CODES_PER_HOUR: secondsInHour,
   RATE_LIMIT_INVITATIONS_PER_HOUR: secondsInHour,
 };
