@@ -8,7 +8,8 @@ import {
   createOperation,
   createRunUpload,
 } from "./test/factories";
-import { createJobRequest, signInIntegrator } from "./test/integrator";
+import { signInIntegrator } from "./test/integrator";
+import { createJobRequest } from "./test/jobFactories";
 import { setUpTestServer } from "./test/testServer";
 
 /* These tests read the app's route table, so a new route is covered without being listed. */

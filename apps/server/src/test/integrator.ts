@@ -11,15 +11,6 @@ type TestServer = ReturnType<typeof setUpTestServer>;
 export const API_PLAN_DAY_COUNT = 30;
 export const WAIT_OPTIONS = { timeout: 40_000, interval: 100 };
 
-export function createJobRequest(overrides = {}) {
-  return {
-    timeLimitMs: 100,
-    sheets: [{ id: "mdf", lengthMm: 2440, widthMm: 1220, kerfMm: 3 }],
-    parts: [{ id: "side", lengthMm: 720, widthMm: 560, qty: 2 }],
-    ...overrides,
-  };
-}
-
 /** Gives `existingUser`, or a new user, the API plan and a key. `api` sends requests with that key. */
 export async function signInIntegrator(
   server: TestServer,
