@@ -11,6 +11,7 @@ export const MIME_TYPES = {
   pdf: "application/pdf",
   csv: "text/csv",
   dxf: "image/vnd.dxf",
+  svg: "image/svg+xml",
   zip: "application/zip",
 } as const;
 
