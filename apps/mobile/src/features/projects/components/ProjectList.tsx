@@ -10,6 +10,7 @@ import { View } from "react-native";
 import { FLOATING_ACTION_CLEARANCE } from "@/components/FloatingActionButton";
 import { GroupHeader } from "@/components/GroupHeader";
 import { Text } from "@/components/Text";
+import { useStickyHeaders } from "@/components/useStickyHeaders";
 import { ProjectMenu } from "@/features/projects/components/ProjectMenu";
 import { ProjectRow } from "@/features/projects/components/ProjectRow";
 import { useProjectGrid } from "@/features/projects/hooks/useProjectGrid";
@@ -72,6 +73,8 @@ export function ProjectList({
     };
   }, [projects, sortKey, now]);
 
+  const stickyHeaderProps = useStickyHeaders(headerIndices);
+
   function openMenu(projectId: string): void {
     setMenuProjectId(projectId);
     setIsMenuOpen(true);
@@ -95,7 +98,7 @@ export function ProjectList({
         overrideItemLayout={(layout, item) => {
           layout.span = isGroup(item) ? columnCount : 1;
         }}
-        stickyHeaderIndices={hasCards ? undefined : headerIndices}
+        {...(!hasCards && stickyHeaderProps)}
         // A duplicated or restored project is inserted at the top, where it must be visible.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"

@@ -14,6 +14,7 @@ import { DresserIcon } from "phosphor-react-native/src/icons/Dresser";
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import { type ReactElement, type Ref, useMemo, useState } from "react";
 import { View } from "react-native";
+import { useStickyHeaders } from "@/components/useStickyHeaders";
 import { GroupingBar } from "@/features/groups/components/GroupingBar";
 import { GroupMenu } from "@/features/groups/components/GroupMenu";
 import { SectionHeader } from "@/features/groups/components/SectionHeader";
@@ -65,6 +66,7 @@ export function PartsTab({
       ),
     [items],
   );
+  const stickyHeaderProps = useStickyHeaders(headerIndices);
 
   /** Returns what the part's section header does not say: its material or its group. */
   function getContext(part: Part): string {
@@ -136,7 +138,7 @@ export function PartsTab({
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
-        stickyHeaderIndices={headerIndices}
+        {...stickyHeaderProps}
         ListHeaderComponent={
           hasGroups ? (
             <GroupingBar
