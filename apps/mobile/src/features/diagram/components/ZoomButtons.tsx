@@ -9,6 +9,7 @@ import { MAX_ZOOM_SCALE, scaleZoom } from "../zoom";
 
 const ZOOM_STEP = 2;
 
+/** For a mouse, so the buttons are smaller than a touch target. */
 export function ZoomButtons({
   controls: { limits, settledZoom, animateZoom },
 }: {
@@ -24,7 +25,7 @@ export function ZoomButtons({
 
   return (
     <View
-      className="border-gray-5 bg-card absolute right-0 bottom-0 rounded-full border"
+      className="border-gray-5 bg-card absolute -right-1.5 bottom-2 rounded-full border"
       style={SHADOWS.raised}
     >
       <IconButton
@@ -32,6 +33,7 @@ export function ZoomButtons({
         iconSize={16}
         weight="bold"
         label="Zoom in"
+        className="h-8 w-8"
         disabled={settledZoom.scale === MAX_ZOOM_SCALE}
         onPress={() => multiplyScale(ZOOM_STEP)}
       />
@@ -40,6 +42,7 @@ export function ZoomButtons({
         iconSize={16}
         weight="bold"
         label="Zoom out"
+        className="h-8 w-8"
         disabled={settledZoom.scale === 1}
         onPress={() => multiplyScale(1 / ZOOM_STEP)}
       />

@@ -59,7 +59,7 @@ export function DrawerContent({
             onPress={() => openSection(path)}
           />
         ))}
-        <ContinueCutting onNavigate={() => onNavigate?.()} />
+        <ContinueCutting onNavigate={onNavigate} />
       </View>
       <Card className="mb-2">
         <PlanSummary onNavigate={onNavigate} />

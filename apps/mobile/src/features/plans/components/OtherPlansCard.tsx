@@ -7,12 +7,13 @@ import {
 import { isAutoRenewing } from "@sheetwright/core/plans/purchases";
 import { FREE_MONTHLY_CALCULATION_LIMIT } from "@sheetwright/core/plans/quota";
 import { clsx } from "clsx";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { Badge } from "@/components/Badge";
 import { ListSection } from "@/components/ListSection";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { useWindowLayout } from "@/lib/windowLayout";
 import {
   getCurrentOption,
   type PlanOption,
@@ -35,6 +36,7 @@ function OptionRow({
   onSelect,
 }: OptionRowProps): ReactElement {
   const isCurrent = getCurrentOption(usePlan()) === option;
+  const { isLarge } = useWindowLayout();
   const isSelected = selectedOption === option;
 
   return (
@@ -44,7 +46,10 @@ function OptionRow({
       onPress={() => onSelect(option)}
       className={clsx(
         "web:-outline-offset-2 min-h-[57px] flex-row items-center gap-3 px-4 py-2",
-        isSelected ? "bg-accent-2" : "active:bg-gray-3",
+        isSelected
+          ? "border-accent-9 bg-accent-2"
+          : "border-gray-5 bg-card active:bg-gray-3",
+        isLarge && "grow rounded-2xl border",
       )}
     >
       <RadioMark isSelected={isSelected} />
@@ -66,12 +71,19 @@ function OptionRow({
   );
 }
 
+/** Separate cards that share the height of the Pro card beside them. */
+function CardColumn({ children }: { children: ReactNode }): ReactElement {
+  return <View className="grow gap-3">{children}</View>;
+}
+
 export function OtherPlansCard(props: PlanOptionsProps): ReactElement {
   const { purchase } = usePlan();
   const isSubscriber = purchase !== null && isAutoRenewing(purchase);
 
+  const Container = useWindowLayout().isLarge ? CardColumn : ListSection;
+
   return (
-    <ListSection>
+    <Container>
       {!isSubscriber && (
         <OptionRow
           option={PASS_PRODUCT_ID}
@@ -89,6 +101,6 @@ export function OtherPlansCard(props: PlanOptionsProps): ReactElement {
         description={`${FREE_MONTHLY_CALCULATION_LIMIT} calculations a month, ${FREE_PROJECT_LIMIT} projects`}
         {...props}
       />
-    </ListSection>
+    </Container>
   );
 }

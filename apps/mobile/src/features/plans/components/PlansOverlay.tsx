@@ -3,6 +3,7 @@ import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import { type ReactElement, use, useEffect, useEffectEvent } from "react";
 import { FullScreenPanel } from "@/components/overlay/FullScreenPanel";
 import { Overlay } from "@/components/overlay/Overlay";
+import { useCloseOnNavigation } from "@/features/plans/hooks/useCloseOnNavigation";
 import { SessionRecordsContext } from "@/records/useSyncEngine";
 import { type PlansRequest, usePlan } from "../plansContext";
 import { PlansScreen } from "./PlansScreen";
@@ -28,6 +29,8 @@ export function PlansOverlay({
   useEffect(() => {
     if (isUnlocked && store) resumeAction(store);
   }, [isUnlocked, store]);
+
+  useCloseOnNavigation(onClose);
 
   return (
     <Overlay onClose={onClose}>

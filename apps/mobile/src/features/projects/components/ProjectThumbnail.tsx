@@ -4,6 +4,7 @@ import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { View } from "react-native";
+import { DotGrid } from "@/components/DotGrid";
 import { LayoutThumbnail } from "@/components/LayoutThumbnail";
 import { useProjectGrid } from "@/features/projects/hooks/useProjectGrid";
 import { useRecords } from "@/records/useRecords";
@@ -15,18 +16,20 @@ export function ProjectThumbnail({
 }: {
   projectId: string;
 }): ReactElement {
-  const size = useProjectGrid().thumbnailSize;
+  const { thumbnailSize: size, hasCards } = useProjectGrid();
   const { data: runs } = useRecords(getRunCollection(projectId));
   const { data: content } = useRunContent(runs && findLatestRun(runs)?.id);
 
   const placeholder = (
     <View
       className={clsx(
-        "rounded",
+        "overflow-hidden rounded",
         runs?.length === 0 ? "border-gray-7 border border-dashed" : "bg-gray-3",
       )}
       style={size}
-    />
+    >
+      {hasCards && <DotGrid {...size} />}
+    </View>
   );
   if (!content) return placeholder;
 

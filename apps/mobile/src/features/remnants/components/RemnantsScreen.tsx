@@ -13,10 +13,10 @@ import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingG
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { Button } from "@/components/Button";
+import { ColumnScreen } from "@/components/ColumnScreen";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
 import { FloatingActionButton } from "@/components/FloatingActionButton";
-import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { SearchField } from "@/components/SearchField";
 import { SkeletonRows } from "@/components/SkeletonRows";
@@ -126,7 +126,7 @@ export function RemnantsScreen({
   }
 
   return (
-    <Screen>
+    <ColumnScreen>
       <ScreenHeader
         title="Remnants"
         subtitle={
@@ -161,6 +161,6 @@ export function RemnantsScreen({
           onClose={() => setOpenForm(null)}
         />
       )}
-    </Screen>
+    </ColumnScreen>
   );
 }

@@ -26,7 +26,7 @@ export function LatestResultScreen({
       <EmptyState
         illustration={<LayoutPlaceholder />}
         title="Your layout appears here"
-        message="Add your sheets and parts, then press Calculate."
+        message="Add sheets and parts, then calculate the layout with the least waste."
       />
     </Screen>
   );

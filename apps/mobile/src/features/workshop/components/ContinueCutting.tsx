@@ -57,7 +57,7 @@ function RunRow({
 export function ContinueCutting({
   onNavigate,
 }: {
-  onNavigate: () => void;
+  onNavigate?: () => void;
 }): ReactElement | null {
   const store = useRecordStore();
   const projects = useRecentProjects();
@@ -84,7 +84,7 @@ export function ContinueCutting({
           project={project}
           runId={runId}
           onPress={() => {
-            onNavigate();
+            onNavigate?.();
             router.push(getWorkshopRoute(project.id, runId));
           }}
         />

@@ -9,6 +9,7 @@ import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { getLabelsRoute } from "@/features/labels/labelRoutes";
 import { useThemeColors } from "@/lib/theme";
+import { PageTitle } from "@/platform/PageTitle";
 import { closeWorkshop } from "../closeWorkshop";
 import { useWorkshopLayout } from "../hooks/useWorkshopLayout";
 import { CutListSheet } from "./CutListSheet";
@@ -28,6 +29,7 @@ export function WorkshopHeader({
 
   return (
     <View className="flex-row items-center gap-2">
+      <PageTitle title="Workshop" />
       <HeaderButton
         label="Close"
         icon={XIcon}
