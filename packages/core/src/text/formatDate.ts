@@ -17,6 +17,12 @@ export function formatDay(timestamp: string, now: Date): string {
   return formatDate(timestamp, "d MMM", now);
 }
 
+/** Like `formatDay`, for the middle of a sentence: today, yesterday, 5 Jan. */
+export function formatDayInSentence(timestamp: string, now: Date): string {
+  const day = formatDay(timestamp, now);
+  return day[0].toLowerCase() + day.slice(1);
+}
+
 /** Formats the week or month of `timestamp` relative to `now`: This week, Last week, December. */
 export function formatPeriod(timestamp: string, now: Date): string {
   // Negative when `timestamp` comes from a clock that is ahead of this device's.

@@ -11,6 +11,7 @@ import { GuestHeader } from "@/features/account/components/GuestHeader";
 import { PaperSizeRow } from "@/features/account/components/PaperSizeRow";
 import { SignOutRow } from "@/features/account/components/SignOutRow";
 import { UserHeader } from "@/features/account/components/UserHeader";
+import { ApiSettingsRow } from "@/features/apiSettings/components/ApiSettingsRow";
 import { useAccount } from "@/features/auth/hooks/useSession";
 import { DrawerButton } from "@/features/navigation/components/DrawerButton";
 import { PlanSummary } from "@/features/plans/components/PlanSummary";
@@ -28,6 +29,7 @@ export function AccountScreen(): ReactElement {
         {account ? <UserHeader user={account.user} /> : <GuestHeader />}
         <ListSection title="Plan">
           <PlanSummary />
+          <ApiSettingsRow />
         </ListSection>
         <ListSection title="Defaults">
           <DefaultUnitRow />

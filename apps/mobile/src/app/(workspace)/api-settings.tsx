@@ -1,0 +1,3 @@
+import { ApiSettingsScreen } from "@/features/apiSettings/components/ApiSettingsScreen";
+
+export default ApiSettingsScreen;

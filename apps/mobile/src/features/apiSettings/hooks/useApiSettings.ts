@@ -1,0 +1,38 @@
+import type { ApiSettings } from "@sheetwright/core/api/apiSettings";
+import type { ApiClient } from "@sheetwright/core/client/apiClient";
+import { fetchApiSettings } from "@sheetwright/core/client/apiSettingsRequests";
+import {
+  type UseMutationResult,
+  type UseQueryResult,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
+import { useAccount } from "@/features/auth/hooks/useSession";
+import { useApiClient } from "@/features/auth/sessionStoreContext";
+
+const API_SETTINGS_QUERY_KEY = "apiSettings";
+
+export function useApiSettings(
+  workspaceId: string,
+): UseQueryResult<ApiSettings> {
+  const apiClient = useApiClient();
+  const userId = useAccount()?.user.id;
+  return useQuery({
+    queryKey: [API_SETTINGS_QUERY_KEY, workspaceId, userId],
+    queryFn: () => fetchApiSettings(apiClient, workspaceId),
+  });
+}
+
+/** Sends a request that changes keys or webhooks, and stays pending until they have reloaded. */
+export function useApiSettingsMutation<Result, Variables = void>(
+  sendRequest: (apiClient: ApiClient, variables: Variables) => Promise<Result>,
+): UseMutationResult<Result, Error, Variables> {
+  const apiClient = useApiClient();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (variables: Variables) => sendRequest(apiClient, variables),
+    onSuccess: () =>
+      queryClient.invalidateQueries({ queryKey: [API_SETTINGS_QUERY_KEY] }),
+  });
+}
