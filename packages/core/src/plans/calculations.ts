@@ -25,8 +25,9 @@ const EXHAUSTED_STATUSES = {
   unknown: "quotaUnknown",
 } as const;
 
-/** Edited runs and runs of the unedited sample kitchen are free. */
+/** Edited runs, recuts and runs of the unedited sample kitchen are free. */
 export function isChargedRun({ kind, inputsHash }: FieldValues): boolean {
+  if (kind === "continuation") return true;
   return kind === "computed" && inputsHash !== SAMPLE_KITCHEN_INPUTS_HASH;
 }
 

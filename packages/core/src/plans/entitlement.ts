@@ -53,6 +53,14 @@ function getPurchasePlan(purchase: Purchase | null): Plan {
   return purchase ? PRODUCT_PLANS[purchase.productId] : "free";
 }
 
+/** Returns the plan that `purchases` provide at `time` on a device that may be offline. */
+export function getOfflinePlan(
+  purchases: readonly Purchase[],
+  time: Date,
+): Plan {
+  return getPurchasePlan(findActivePurchase(purchases, time, OFFLINE_GRACE_MS));
+}
+
 export function buildEntitlement(
   purchases: readonly Purchase[],
   usage: Usage,

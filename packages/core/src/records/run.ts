@@ -11,9 +11,10 @@ const countSchema = z.int32().nonnegative();
 export const runValuesSchema = deletableSchema.extend({
   /** Provisional until the server assigns it on upload. */
   number: z.int32().positive(),
-  kind: z.enum(["computed", "edited"]),
+  /** A recut replaces one spoiled instance of its parent. A continuation replaces its parent's unstarted sheets. */
+  kind: z.enum(["computed", "edited", "recut", "continuation"]),
   parentRunId: idSchema.nullable(),
-  /** The plan of the user who calculated it. An edited run has its parent's. */
+  /** The plan of the user who calculated it. An edited run or a recut has its parent's. */
   plan: z.enum(PLANS),
   /** See `hashInputs`. */
   inputsHash: z.string().regex(/^[0-9a-z]{1,64}$/),

@@ -1,6 +1,7 @@
 import { EDGES, MAX_INSTANCE_COUNT } from "@sheetwright/solver/model/job";
 import { z } from "zod";
 import { bandValuesSchema } from "./band";
+import { sheetIndexSchema } from "./cutMark";
 import { currencySchema, idSchema } from "./fields";
 import { partValuesSchema } from "./part";
 import { projectValuesSchema } from "./project";
@@ -8,9 +9,13 @@ import { stockSheetValuesSchema } from "./stockSheet";
 
 const countSchema = z.int().min(1).max(MAX_INSTANCE_COUNT);
 
+/** `qty` is 0 in a continuation whose earlier runs have used up the stock. */
 const snapshotSheetSchema = stockSheetValuesSchema
   .omit({ deletedAt: true })
-  .extend({ id: idSchema });
+  .extend({
+    id: idSchema,
+    qty: stockSheetValuesSchema.shape.qty.or(z.literal(0)),
+  });
 const snapshotBandSchema = bandValuesSchema
   .omit({ deletedAt: true })
   .extend({ id: idSchema });
@@ -73,15 +78,45 @@ const sheetLayoutSchema = z.object({
   cutLengthMm: z.number(),
 });
 
+/** The spoiled instance that a recut replaces, as its label names it. */
+const recutSchema = z.object({
+  runId: idSchema,
+  sheetIndex: sheetIndexSchema,
+  instance: z.int().nonnegative(),
+  /** The part's `qty` in that run. */
+  qty: countSchema,
+  /** Null when the recut takes a library remnant or a new sheet. */
+  offcut: z
+    .object({
+      /** Null for the offcut of an earlier recut. */
+      sheetIndex: sheetIndexSchema.nullable(),
+      runId: idSchema,
+      /** False when the recut itself added the offcut to the library. */
+      wasKept: z.boolean(),
+    })
+    .nullable(),
+});
+
+/** What a continuation leaves of its parent run. */
+const continuationSchema = z.object({
+  keptSheetIndices: z.array(sheetIndexSchema),
+  /** The parts on those sheets that the project no longer has in that size, shape or material. */
+  outdatedPartIds: z.array(idSchema),
+});
+
 export const runContentSchema = z.object({
   solverVersion: z.int().positive(),
   snapshot: runSnapshotSchema,
   /** Identical sheets appear once, with their `count`. */
   layouts: z.array(sheetLayoutSchema),
   unplacedParts: z.array(z.object({ partId: idSchema, qty: countSchema })),
+  recut: recutSchema.optional(),
+  continuation: continuationSchema.optional(),
 });
 
 export type RunContent = z.infer<typeof runContentSchema>;
 export type RunSnapshot = RunContent["snapshot"];
 export type SnapshotPart = z.infer<typeof snapshotPartSchema>;
 export type SnapshotBand = z.infer<typeof snapshotBandSchema>;
+export type Recut = z.infer<typeof recutSchema>;
+export type Continuation = z.infer<typeof continuationSchema>;

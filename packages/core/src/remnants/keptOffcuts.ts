@@ -5,32 +5,36 @@ import { buildCreateChange, buildRestoreChange } from "../records/changes";
 import { REMNANTS } from "../records/collections";
 import type { RecordChange } from "../records/operation";
 import type { RemnantValues } from "../records/remnant";
+import { isActiveSheet } from "../workshop/cutSheets";
 import type { CuttingRun } from "../workshop/cuttingRun";
 import { NO_CLAIM } from "./remnantStatus";
 
-/** An offcut of one physical sheet that is large enough for the library. */
-export interface KeepableOffcut {
+/** An offcut of one physical sheet, with the remnant that it becomes. */
+export interface SheetOffcut {
   /** The same on every device, so that keeping an offcut twice adds one remnant. */
   remnantId: string;
   sheetIndex: number;
   offcutIndex: number;
   isKept: boolean;
+  /** A recut or another run has claimed it. */
+  isUsed: boolean;
   values: Omit<RemnantValues, "deletedAt">;
 }
 
-export function listKeepableOffcuts(
+export function listSheetOffcuts(
   run: CuttingRun,
   sheetIndex: number,
-): KeepableOffcut[] {
-  const { offcuts, stock } = run.sheets[sheetIndex].layout;
-  return offcuts.flatMap((offcut, offcutIndex): KeepableOffcut[] => {
-    if (getReusableArea(offcut) === 0) return [];
+): SheetOffcut[] {
+  const sheet = run.sheets[sheetIndex];
+  if (!isActiveSheet(sheet)) return [];
 
+  const { offcuts, stock } = sheet.layout;
+  return offcuts.map((offcut, offcutIndex) => {
     const remnantId = createNameBasedId(
       `${sheetIndex}/${offcutIndex}`,
       run.runId,
     );
-    const values: KeepableOffcut["values"] = {
+    const values: SheetOffcut["values"] = {
       ...pickMaterial(stock),
       // The layout's x axis follows the grain, so the sides must not be sorted.
       lengthMm: offcut.w,
@@ -42,15 +46,28 @@ export function listKeepableOffcuts(
       reservedProjectId: null,
       ...NO_CLAIM,
     };
-    const isKept = run.remnantsById.get(remnantId)?.deletedAt === null;
-    return [{ remnantId, sheetIndex, offcutIndex, isKept, values }];
+    const remnant = run.remnantsById.get(remnantId);
+    const isKept = remnant?.deletedAt === null;
+    const isUsed = Boolean(remnant?.usedByRunId);
+    return { remnantId, sheetIndex, offcutIndex, isKept, isUsed, values };
   });
+}
+
+/** Returns the offcuts that are large enough for the library. */
+export function listKeepableOffcuts(
+  run: CuttingRun,
+  sheetIndex: number,
+): SheetOffcut[] {
+  const { offcuts } = run.sheets[sheetIndex].layout;
+  return listSheetOffcuts(run, sheetIndex).filter(
+    ({ offcutIndex }) => getReusableArea(offcuts[offcutIndex]) > 0,
+  );
 }
 
 /** Adds `offcuts` to the library. One that was kept and then deleted is restored. */
 export function buildKeepChanges(
   run: CuttingRun,
-  offcuts: KeepableOffcut[],
+  offcuts: SheetOffcut[],
 ): RecordChange[] {
   return offcuts.map(({ remnantId, values }) =>
     run.remnantsById.has(remnantId)

@@ -5,6 +5,7 @@ import { REMNANTS } from "../records/collections";
 import type { RecordChange } from "../records/operation";
 import { isLiveRecord } from "../records/recordMetadata";
 import type { Remnant } from "../records/remnant";
+import { isActiveSheet } from "../workshop/cutSheets";
 import type { CuttingRun } from "../workshop/cuttingRun";
 import { canUseRemnant, NO_CLAIM } from "./remnantStatus";
 
@@ -46,12 +47,14 @@ function findProblem(
 
 /** Leaves out a remnant whose record has not reached this device. */
 export function listRunRemnants(run: CuttingRun): RunRemnant[] {
-  return run.sheets.flatMap(({ sheetIndex, layout: { remnantId, stock } }) => {
-    const remnant = remnantId && run.remnantsById.get(remnantId);
-    return remnant
-      ? { remnant, sheetIndex, problem: findProblem(run, remnant, stock) }
-      : [];
-  });
+  return run.sheets
+    .filter(isActiveSheet)
+    .flatMap(({ sheetIndex, layout: { remnantId, stock } }) => {
+      const remnant = remnantId && run.remnantsById.get(remnantId);
+      return remnant
+        ? { remnant, sheetIndex, problem: findProblem(run, remnant, stock) }
+        : [];
+    });
 }
 
 /** Returns the remnants of `run` that are still in stock. */
@@ -71,16 +74,19 @@ export function buildClaimChanges(run: CuttingRun): RecordChange[] {
   );
 }
 
-/** Releases each remnant that `run` has claimed and has no mark on. */
-export function buildReleaseChanges(run: CuttingRun): RecordChange[] {
+/** Returns the remnants that `run` has claimed and has no mark on. */
+export function listReleasableRemnants(run: CuttingRun): RunRemnant[] {
   const markedSheetIndices = new Set(
     run.marks.map(({ sheetIndex }) => sheetIndex),
   );
-  return listRunRemnants(run)
-    .filter(
-      ({ remnant, sheetIndex }) =>
-        remnant.usedByRunId === run.runId &&
-        !markedSheetIndices.has(sheetIndex),
-    )
-    .map(({ remnant }) => buildUpdateChange(REMNANTS, remnant, NO_CLAIM));
+  return listRunRemnants(run).filter(
+    ({ remnant, sheetIndex }) =>
+      remnant.usedByRunId === run.runId && !markedSheetIndices.has(sheetIndex),
+  );
+}
+
+export function buildReleaseChanges(run: CuttingRun): RecordChange[] {
+  return listReleasableRemnants(run).map(({ remnant }) =>
+    buildUpdateChange(REMNANTS, remnant, NO_CLAIM),
+  );
 }

@@ -17,7 +17,7 @@ function omitMetadata<T extends LiveRecord>({
   return values;
 }
 
-function pickJobRemnant({
+export function pickJobRemnant({
   id,
   material,
   thicknessMm,

@@ -7,6 +7,7 @@ export function sortRuns(runs: readonly Run[]): Run[] {
   );
 }
 
+/** Ignores recuts, which do not stand for the project. */
 export function findLatestRun(runs: readonly Run[]): Run | undefined {
-  return sortRuns(runs).at(-1);
+  return sortRuns(runs.filter(({ kind }) => kind !== "recut")).at(-1);
 }

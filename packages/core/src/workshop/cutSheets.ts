@@ -1,5 +1,5 @@
 import type { CutType } from "@sheetwright/solver/model/job";
-import type { RunContent } from "../records/runContent";
+import type { Continuation, RunContent } from "../records/runContent";
 import {
   type PlacedPart,
   type ResolvedLayout,
@@ -16,6 +16,8 @@ export interface PartInstance extends PlacedPart {
   placementIndex: number;
   /** The step that frees it. */
   stepIndex: number;
+  /** True when the part has changed and a continuation has planned it again. */
+  isOutdated?: boolean;
 }
 
 /** One physical sheet. Identical sheets share their `layout` and `steps`. */
@@ -47,6 +49,7 @@ function buildCutSteps(layout: ResolvedLayout, cutType: CutType): CutStep[] {
 
 /** Returns the physical sheets of a run in cut order, so that `sheetIndex` is the array index. */
 export function buildCutSheets(content: RunContent): CutSheet[] {
+  const { recut } = content;
   const instanceCounts = new Map<string, number>();
 
   function listInstances(
@@ -65,6 +68,11 @@ export function buildCutSheets(content: RunContent): CutSheet[] {
           sheetIndex,
           placementIndex,
           stepIndex,
+          // A replacement is numbered like the spoiled instance.
+          ...(recut && {
+            instance: recut.instance,
+            part: { ...placedPart.part, qty: recut.qty },
+          }),
         };
       }),
     );
@@ -78,4 +86,28 @@ export function buildCutSheets(content: RunContent): CutSheet[] {
       return { sheetIndex, layout, steps, instances };
     });
   });
+}
+
+/** Empties the sheets that `continuation` has replaced. They keep their indices, which marks and labels name. */
+export function applyContinuation(
+  sheets: readonly CutSheet[],
+  continuation: Continuation | undefined,
+): readonly CutSheet[] {
+  if (!continuation) return sheets;
+  const keptSheetIndices = new Set(continuation.keptSheetIndices);
+  const outdatedPartIds = new Set(continuation.outdatedPartIds);
+  return sheets.map((sheet) => {
+    if (!keptSheetIndices.has(sheet.sheetIndex))
+      return { ...sheet, steps: [], instances: [] };
+    const instances = sheet.instances.map((instance) => ({
+      ...instance,
+      isOutdated: outdatedPartIds.has(instance.part.id),
+    }));
+    return { ...sheet, instances };
+  });
+}
+
+/** Returns false for a sheet that a continuation has replaced. */
+export function isActiveSheet({ steps }: CutSheet): boolean {
+  return steps.length > 0;
 }

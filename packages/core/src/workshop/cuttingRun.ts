@@ -1,5 +1,6 @@
 import type { CutMark } from "../records/cutMark";
 import type { Remnant } from "../records/remnant";
+import type { Recut } from "../records/runContent";
 import type { RunProgress } from "../records/runProgress";
 import type { CutSheet } from "./cutSheets";
 
@@ -14,4 +15,6 @@ export interface CuttingRun {
   progress: RunProgress | undefined;
   /** The whole library, deleted remnants included. */
   remnantsById: ReadonlyMap<string, Remnant>;
+  /** Defined when the run is a recut. */
+  recut?: Recut;
 }

@@ -1,5 +1,7 @@
 import { getReusableArea } from "@sheetwright/solver/cutPlan/reusableOffcuts";
 import type { Rectangle } from "@sheetwright/solver/model/layout";
+import type { SnapshotPart } from "../records/runContent";
+import { describeOffcutOrigin } from "../recuts/describeRecut";
 import { describeRemnantLocation } from "../remnants/describeRemnantLocation";
 import { formatMaterial } from "../units/formatMaterial";
 import type { LengthUnit } from "../units/lengthUnit";
@@ -24,6 +26,11 @@ export function listFreedReusableOffcuts(
     .filter((offcut) => getReusableArea(offcut) > 0);
 }
 
+/** Returns `C Door`, or `Part C` without a name. */
+export function formatPartTitle({ code, name }: SnapshotPart): string {
+  return name ? `${code} ${name}` : `Part ${code}`;
+}
+
 /** Names what `step` frees: `C Door`, `C Door + 1 more`, `Edge trim` or `Strip`. */
 export function describeFreedPieces(
   { layout }: CutSheet,
@@ -31,8 +38,7 @@ export function describeFreedPieces(
 ): string {
   const [placementIndex, ...otherIndices] = step.placementIndices;
   if (placementIndex !== undefined) {
-    const { code, name } = layout.placedParts[placementIndex].part;
-    const partName = name ? `${code} ${name}` : `Part ${code}`;
+    const partName = formatPartTitle(layout.placedParts[placementIndex].part);
     return otherIndices.length > 0
       ? `${partName} + ${otherIndices.length} more`
       : partName;
@@ -41,12 +47,16 @@ export function describeFreedPieces(
   return step.fence?.partCount ? "Strip" : "Offcut";
 }
 
-/** Names what to fetch for `sheet`: its material, or a remnant's code and location. */
+/** Names what to fetch for `sheet`: its material, a remnant's code and location, or a recut's offcut. */
 export function describeSheetStock(
   run: CuttingRun,
   { layout }: CutSheet,
   unit: LengthUnit,
 ): string {
+  const { recut } = run;
+  if (recut?.offcut && !recut.offcut.wasKept)
+    return describeOffcutOrigin(recut.offcut, recut.runId);
+
   const remnant = layout.remnantId && run.remnantsById.get(layout.remnantId);
   return remnant
     ? `Remnant ${describeRemnantLocation(remnant)}`

@@ -15,12 +15,15 @@ import {
 import { countCuts, listStepMarks, type StepAddress } from "./cutProgress";
 import type { CuttingRun } from "./cuttingRun";
 
-function buildProgressChanges({
+export function buildProgressChanges({
   projectId,
   runId,
   sheets,
   progress,
-}: CuttingRun): RecordChange[] {
+}: Pick<
+  CuttingRun,
+  "projectId" | "runId" | "sheets" | "progress"
+>): RecordChange[] {
   if (progress) return [];
   const collection = getRunProgressCollection(projectId);
   return [

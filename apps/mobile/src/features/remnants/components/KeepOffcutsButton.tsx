@@ -1,6 +1,6 @@
 import {
   buildKeepChanges,
-  type KeepableOffcut,
+  type SheetOffcut,
 } from "@sheetwright/core/remnants/keptOffcuts";
 import {
   indexDoneCuts,
@@ -18,7 +18,7 @@ interface KeepOffcutsButtonProps
   extends Omit<ComponentProps<typeof Button>, "onPress"> {
   run: CuttingRun;
   /** Of one sheet. Must not be empty. */
-  offcuts: KeepableOffcut[];
+  offcuts: SheetOffcut[];
 }
 
 /** Adds `offcuts` to the library. It asks first when their sheet is not cut yet. */

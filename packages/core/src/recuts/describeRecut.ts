@@ -1,0 +1,59 @@
+import type { Recut } from "../records/runContent";
+import { describeRemnantLocation } from "../remnants/describeRemnantLocation";
+import { getShortCode } from "../text/shortCode";
+import { formatInteger } from "../units/formatQuantities";
+import type { PartInstance } from "../workshop/cutSheets";
+import { getOffcutOrigin } from "./planRecut";
+import type { OffcutSource, RecutSource } from "./recutSources";
+
+/** Returns `2 of 3`. */
+export function formatInstanceNumber({ instance, part }: PartInstance): string {
+  return `${formatInteger(instance + 1)} of ${formatInteger(part.qty)}`;
+}
+
+/** Returns `Offcut of sheet 2`. It names the sheet's run unless that is `parentRunId`. */
+export function describeOffcutOrigin(
+  { runId, sheetIndex }: NonNullable<Recut["offcut"]>,
+  parentRunId: string,
+): string {
+  if (sheetIndex === null) return "Offcut of an earlier recut";
+  const name = `Offcut of sheet ${sheetIndex + 1}`;
+  return runId === parentRunId ? name : `${name}, run ${getShortCode(runId)}`;
+}
+
+function describeOffcutStatus({
+  run,
+  offcut,
+  pendingStepIndex,
+}: OffcutSource): string {
+  if (pendingStepIndex !== null)
+    return `Comes free at cut ${pendingStepIndex + 1}`;
+  const remnant = run.remnantsById.get(offcut.remnantId);
+  return remnant && offcut.isKept
+    ? `Kept as ${describeRemnantLocation(remnant)}`
+    : "Already cut";
+}
+
+/** Says which piece `source` is, and where or when to get it. */
+export function describeRecutSource(
+  source: RecutSource,
+  parentRunId: string,
+): { name: string; status: string } {
+  switch (source.kind) {
+    case "offcut":
+      return {
+        name: describeOffcutOrigin(getOffcutOrigin(source), parentRunId),
+        status: describeOffcutStatus(source),
+      };
+    case "remnant":
+      return {
+        name: `Remnant ${getShortCode(source.record.id)}`,
+        status: source.record.location || "In the library",
+      };
+    case "sheet":
+      return {
+        name: "New sheet",
+        status: source.isInStock ? "One more sheet" : "None left in stock",
+      };
+  }
+}

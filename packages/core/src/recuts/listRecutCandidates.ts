@@ -1,0 +1,33 @@
+import { sortDescending } from "@sheetwright/solver/collections";
+import type { PartInstance } from "../workshop/cutSheets";
+import type { CuttingRun } from "../workshop/cuttingRun";
+
+export interface RecutCandidate extends PartInstance {
+  isCut: boolean;
+}
+
+/** Returns the instances of `run`, most recently cut first. Uncut ones follow in cut order. */
+export function listRecutCandidates({
+  sheets,
+  marks,
+}: CuttingRun): RecutCandidate[] {
+  const markIndices = new Map(
+    marks.map(({ sheetIndex, cutOrder }, index) => [
+      `${sheetIndex}/${cutOrder}`,
+      index,
+    ]),
+  );
+
+  function getMarkIndex({ sheetIndex, stepIndex }: PartInstance): number {
+    const [cutOrder] = sheets[sheetIndex].steps[stepIndex].cutOrders;
+    return markIndices.get(`${sheetIndex}/${cutOrder}`) ?? -1;
+  }
+
+  const instances = sheets
+    .flatMap((sheet) => sheet.instances)
+    .filter(({ isOutdated }) => !isOutdated);
+  return sortDescending(instances, getMarkIndex).map((instance) => ({
+    ...instance,
+    isCut: getMarkIndex(instance) >= 0,
+  }));
+}

@@ -1,0 +1,101 @@
+import {
+  getCutMarkCollection,
+  getRunCollection,
+  getRunProgressCollection,
+  REMNANTS,
+} from "../records/collections";
+import { isLiveRecord } from "../records/recordMetadata";
+import type { RecordStore } from "../records/recordStore";
+import type { Run } from "../records/run";
+import type { RunContent } from "../records/runContent";
+import { ignoreCorruption } from "../storage/storageError";
+import { applyContinuation, buildCutSheets } from "../workshop/cutSheets";
+import type { CuttingRun } from "../workshop/cuttingRun";
+import { findContinuation, listLinkedRuns } from "./linkedRuns";
+
+export interface StoredRun extends CuttingRun {
+  summary: Run;
+  content: RunContent;
+}
+
+/** A run with its linked runs. Together they cut a project once. */
+export interface RunGroup {
+  run: StoredRun;
+  /** Includes `run`. */
+  linkedRuns: StoredRun[];
+  /** False when `linkedRuns` lacks a run whose content is not on this device. */
+  isComplete: boolean;
+}
+
+async function readContent(
+  store: RecordStore,
+  runId: string,
+): Promise<RunContent | null> {
+  return (
+    (await store.storage.readRunContent(runId).catch(ignoreCorruption)) ?? null
+  );
+}
+
+async function loadStoredRun(
+  store: RecordStore,
+  projectId: string,
+  summary: Run,
+  continuation: Run | undefined,
+): Promise<StoredRun | null> {
+  const runId = summary.id;
+  const content = await readContent(store, runId);
+  if (!content) return null;
+
+  const nextContent =
+    continuation && (await readContent(store, continuation.id));
+  const marks = await store.loadRecords(getCutMarkCollection(runId));
+  const progressRecords = await store.loadRecords(
+    getRunProgressCollection(projectId),
+  );
+  const remnants = await store.loadRecords(REMNANTS);
+  return {
+    projectId,
+    runId,
+    summary,
+    content,
+    recut: content.recut,
+    sheets: applyContinuation(
+      buildCutSheets(content),
+      nextContent?.continuation,
+    ),
+    marks: marks.filter(isLiveRecord),
+    progress: progressRecords
+      .filter(isLiveRecord)
+      .find(({ id }) => id === runId),
+    remnantsById: new Map(remnants.map((remnant) => [remnant.id, remnant])),
+  };
+}
+
+/** Reads only from the device. Resolves to null when it lacks `runId` or its content. */
+export async function loadRunGroup(
+  store: RecordStore,
+  projectId: string,
+  runId: string,
+): Promise<RunGroup | null> {
+  const runs = (await store.loadRecords(getRunCollection(projectId))).filter(
+    isLiveRecord,
+  );
+  const summary = runs.find(({ id }) => id === runId);
+  if (!summary) return null;
+
+  const storedRuns = await Promise.all(
+    listLinkedRuns(runs, summary).map((linkedRun) =>
+      loadStoredRun(
+        store,
+        projectId,
+        linkedRun,
+        findContinuation(runs, linkedRun.id),
+      ),
+    ),
+  );
+  const linkedRuns = storedRuns.filter((storedRun) => storedRun !== null);
+  const run = linkedRuns.find((linkedRun) => linkedRun.runId === runId);
+  return run
+    ? { run, linkedRuns, isComplete: !storedRuns.includes(null) }
+    : null;
+}

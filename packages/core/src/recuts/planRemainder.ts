@@ -1,0 +1,135 @@
+import type { ProjectInputs } from "../projects/projectInputs";
+import { buildDeleteChange, buildUpdateChange } from "../records/changes";
+import { getRunProgressCollection, REMNANTS } from "../records/collections";
+import type { RecordChange } from "../records/operation";
+import type { Remnant } from "../records/remnant";
+import type { Run } from "../records/run";
+import type { Continuation } from "../records/runContent";
+import { listSheetOffcuts } from "../remnants/keptOffcuts";
+import { canUseRemnant, NO_CLAIM } from "../remnants/remnantStatus";
+import { listReleasableRemnants } from "../remnants/runRemnants";
+import { countCuts, indexDoneCuts } from "../workshop/cutProgress";
+import {
+  type CutSheet,
+  isActiveSheet,
+  type PartInstance,
+} from "../workshop/cutSheets";
+import type { CuttingRun } from "../workshop/cuttingRun";
+import type { RunGroup } from "./loadRunGroup";
+import { matchKeptParts } from "./matchKeptParts";
+import { getRemainingQty } from "./remainingStock";
+
+/** What is left to calculate of a project after the started sheets of `parentRun`. */
+export interface Remainder {
+  parentRun: Run;
+  /** The project with only the missing parts and the remaining stock. */
+  inputs: ProjectInputs;
+  /** The usable remnants, including those on the sheets that are replaced. */
+  remnants: Remnant[];
+  /** Of `parentRun` and of the runs that it continues. */
+  keptSheets: CutSheet[];
+  keptInstanceCount: number;
+  /** The instances on `keptSheets` that the project no longer needs. */
+  unmatchedInstances: PartInstance[];
+  continuation: Continuation;
+  /** Commit these with the new run. They release the replaced sheets. */
+  changes: RecordChange[];
+}
+
+/** A sheet without marks also stays when the library or a recut relies on one of its offcuts. */
+function listStartedSheets(run: CuttingRun): CutSheet[] {
+  const doneCuts = indexDoneCuts(run.marks);
+  return run.sheets.filter(
+    ({ sheetIndex }) =>
+      doneCuts.has(sheetIndex) ||
+      listSheetOffcuts(run, sheetIndex).some(({ isKept }) => isKept),
+  );
+}
+
+/** Makes `run` complete when `startedSheets` are cut. */
+function buildCutCountChanges(
+  { projectId, progress }: CuttingRun,
+  startedSheets: CutSheet[],
+  now: Date,
+): RecordChange[] {
+  if (!progress) return [];
+  const collection = getRunProgressCollection(projectId);
+  const cutCount = countCuts(startedSheets);
+  return [
+    cutCount > 0
+      ? buildUpdateChange(collection, progress, { cutCount })
+      : buildDeleteChange(collection, progress, now),
+  ];
+}
+
+/** Compares snapshot objects, because an earlier run can have a part of the same ID in another size. */
+function listOutdatedPartIds(
+  startedSheets: CutSheet[],
+  matchedInstances: PartInstance[],
+): string[] {
+  const parts = new Set(
+    startedSheets.flatMap(({ instances }) => instances.map(({ part }) => part)),
+  );
+  for (const { part } of matchedInstances) parts.delete(part);
+  return [...parts].map(({ id }) => id);
+}
+
+/** Returns null when no cutting has started or a linked run is missing. The group's run must have no continuation. */
+export function planRemainder(
+  { run, linkedRuns, isComplete }: RunGroup,
+  inputs: ProjectInputs,
+  now: Date,
+): Remainder | null {
+  const hasStarted =
+    run.summary.kind === "continuation" ||
+    (run.progress !== undefined && run.marks.length > 0);
+  if (!hasStarted || !isComplete) return null;
+
+  const startedSheets = listStartedSheets(run);
+  const keptSheetIndices = startedSheets.map(({ sheetIndex }) => sheetIndex);
+  const keptRuns = linkedRuns.map((linkedRun) =>
+    linkedRun === run ? { ...run, sheets: startedSheets } : linkedRun,
+  );
+  const keptSheets = keptRuns
+    .filter(({ recut }) => !recut)
+    .flatMap(({ sheets }) => sheets.filter(isActiveSheet));
+  const { missingParts, matchedInstances, unmatchedInstances } = matchKeptParts(
+    inputs,
+    keptSheets,
+  );
+  const releasedRemnants = listReleasableRemnants(run)
+    .filter(({ sheetIndex }) => !keptSheetIndices.includes(sheetIndex))
+    .map(({ remnant }) => remnant);
+
+  return {
+    parentRun: run.summary,
+    inputs: {
+      ...inputs,
+      parts: missingParts,
+      sheets: inputs.sheets.map((sheet) => ({
+        ...sheet,
+        qty: getRemainingQty(sheet, keptRuns),
+      })),
+    },
+    remnants: [...run.remnantsById.values()]
+      .map((remnant) =>
+        releasedRemnants.includes(remnant)
+          ? { ...remnant, ...NO_CLAIM }
+          : remnant,
+      )
+      .filter((remnant) => canUseRemnant(remnant, run.projectId)),
+    keptSheets,
+    keptInstanceCount: matchedInstances.length,
+    unmatchedInstances,
+    continuation: {
+      keptSheetIndices,
+      outdatedPartIds: listOutdatedPartIds(startedSheets, matchedInstances),
+    },
+    changes: [
+      ...buildCutCountChanges(run, startedSheets, now),
+      ...releasedRemnants.map((remnant) =>
+        buildUpdateChange(REMNANTS, remnant, NO_CLAIM),
+      ),
+    ],
+  };
+}

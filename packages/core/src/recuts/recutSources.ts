@@ -1,0 +1,138 @@
+import type { JobSheet } from "@sheetwright/solver/model/job";
+import type { Remnant } from "../records/remnant";
+import { listSheetOffcuts, type SheetOffcut } from "../remnants/keptOffcuts";
+import { canUseRemnant } from "../remnants/remnantStatus";
+import { pickJobRemnant } from "../runs/buildSnapshot";
+import { getDoneFlags, indexDoneCuts } from "../workshop/cutProgress";
+import type { CutSheet } from "../workshop/cutSheets";
+import type { RunGroup, StoredRun } from "./loadRunGroup";
+import type { RecutStock } from "./recutContent";
+import { getRemainingQty } from "./remainingStock";
+
+interface SizedStock extends RecutStock {
+  areaMm2: number;
+}
+
+export interface OffcutSource extends SizedStock {
+  kind: "offcut";
+  run: StoredRun;
+  offcut: SheetOffcut;
+  /** The open step that frees the offcut; null when it is already cut. */
+  pendingStepIndex: number | null;
+}
+
+interface RemnantSource extends SizedStock {
+  kind: "remnant";
+  record: Remnant;
+}
+
+interface SheetSource extends SizedStock {
+  kind: "sheet";
+  isInStock: boolean;
+}
+
+/** A piece from which a replacement could be cut. */
+export type RecutSource = OffcutSource | RemnantSource | SheetSource;
+
+function getAreaMm2({
+  lengthMm,
+  widthMm,
+}: Pick<JobSheet, "lengthMm" | "widthMm">): number {
+  return lengthMm * widthMm;
+}
+
+/** No step of a nested sheet names an offcut, so there it comes free with the last one. */
+function findFreeingStepIndex(
+  { steps }: CutSheet,
+  offcutIndex: number,
+): number {
+  const stepIndex = steps.findIndex(({ offcutIndices }) =>
+    offcutIndices.includes(offcutIndex),
+  );
+  return stepIndex >= 0 ? stepIndex : steps.length - 1;
+}
+
+function listOffcutSources(run: StoredRun): OffcutSource[] {
+  const doneCuts = indexDoneCuts(run.marks);
+  return run.sheets.flatMap((sheet) => {
+    const doneFlags = getDoneFlags(sheet, doneCuts);
+    return listSheetOffcuts(run, sheet.sheetIndex).flatMap(
+      (offcut): OffcutSource[] => {
+        // The library's record, if there is one, has the piece's current size.
+        const record = run.remnantsById.get(offcut.remnantId);
+        if (
+          record &&
+          !canUseRemnant({ ...record, deletedAt: null }, run.projectId)
+        )
+          return [];
+
+        const remnant = pickJobRemnant(
+          record ?? { ...offcut.values, id: offcut.remnantId },
+        );
+        const stepIndex = findFreeingStepIndex(sheet, offcut.offcutIndex);
+        return [
+          {
+            kind: "offcut",
+            run,
+            offcut,
+            remnant,
+            stockSheetId: null,
+            areaMm2: getAreaMm2(remnant),
+            pendingStepIndex: doneFlags[stepIndex] ? null : stepIndex,
+          },
+        ];
+      },
+    );
+  });
+}
+
+function listRemnantSources(run: StoredRun): RemnantSource[] {
+  return [...run.remnantsById.values()]
+    .filter((record) => canUseRemnant(record, run.projectId))
+    .map((record) => ({
+      kind: "remnant",
+      record,
+      remnant: pickJobRemnant(record),
+      stockSheetId: null,
+      areaMm2: getAreaMm2(record),
+    }));
+}
+
+function listSheetSources({ run, linkedRuns }: RunGroup): SheetSource[] {
+  // A continuation's snapshot already excludes the sheets of the runs before it.
+  const consumingRuns = linkedRuns.filter(
+    ({ summary }) => summary.number >= run.summary.number,
+  );
+  return run.content.snapshot.sheets.map((sheet) => ({
+    kind: "sheet",
+    remnant: null,
+    stockSheetId: sheet.id,
+    areaMm2: getAreaMm2(sheet),
+    isInStock: getRemainingQty(sheet, consumingRuns) !== 0,
+  }));
+}
+
+/** Returns false for an offcut that is not cut yet and for a sheet that is out of stock. */
+export function isSourceReady(source: RecutSource): boolean {
+  if (source.kind === "offcut") return source.pendingStepIndex === null;
+  return source.kind === "remnant" || source.isInStock;
+}
+
+function compareSources(first: RecutSource, second: RecutSource): number {
+  return (
+    Number(isSourceReady(second)) - Number(isSourceReady(first)) ||
+    first.areaMm2 - second.areaMm2
+  );
+}
+
+/** Returns three lists: the group's offcuts, other remnants and new sheets. Each has ready pieces first, then small ones. */
+export function listRecutSources(group: RunGroup): RecutSource[][] {
+  const offcuts = group.linkedRuns.flatMap(listOffcutSources);
+  const offcutIds = new Set(offcuts.map(({ offcut }) => offcut.remnantId));
+  const remnants = listRemnantSources(group.run).filter(
+    ({ record }) => !offcutIds.has(record.id),
+  );
+  return [offcuts, remnants, listSheetSources(group)].map((sources) =>
+    sources.sort(compareSources),
+  );
+}

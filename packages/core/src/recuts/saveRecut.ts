@@ -1,0 +1,100 @@
+import { buildDeleteChange } from "../records/changes";
+import {
+  getRunCollection,
+  getRunProgressCollection,
+  REMNANTS,
+} from "../records/collections";
+import type { RecordChange } from "../records/operation";
+import type { RecordStore } from "../records/recordStore";
+import { buildKeepChanges } from "../remnants/keptOffcuts";
+import { buildUnclaimChanges } from "../remnants/releaseRemnants";
+import { NO_CLAIM } from "../remnants/remnantStatus";
+import { listReleasableRemnants } from "../remnants/runRemnants";
+import { saveRun } from "../runs/saveRun";
+import { buildCutSheets } from "../workshop/cutSheets";
+import type { CuttingRun } from "../workshop/cuttingRun";
+import { buildProgressChanges } from "../workshop/workshopChanges";
+import type { StoredRun } from "./loadRunGroup";
+import type { RecutOption } from "./planRecut";
+import type { RecutSource } from "./recutSources";
+
+/** An offcut is claimed as the remnant that keeping it creates, so the server arbitrates it like any other. */
+function buildSourceChanges(
+  source: RecutSource,
+  projectId: string,
+  runId: string,
+): RecordChange[] {
+  if (!source.remnant) return [];
+  const claim = {
+    ...REMNANTS,
+    entityId: source.remnant.id,
+    previousValues: NO_CLAIM,
+    changedValues: {
+      usedByProjectId: projectId,
+      usedByRunId: runId,
+      usedSheetIndex: 0,
+    },
+  };
+  return source.kind === "offcut" && !source.offcut.isKept
+    ? [...buildKeepChanges(source.run, [source.offcut]), claim]
+    : [claim];
+}
+
+/** Stores a started recut of `parent` and claims its piece. Resolves to the recut's ID. */
+export async function saveRecut(
+  store: RecordStore,
+  parent: StoredRun,
+  { source, content }: RecutOption,
+): Promise<string> {
+  const { projectId, summary } = parent;
+  const runId = store.createId();
+  await saveRun(
+    store,
+    {
+      id: runId,
+      projectId,
+      content,
+      kind: "recut",
+      parentRunId: summary.id,
+      plan: summary.plan,
+      inputsHash: summary.inputsHash,
+      stopReason: "optimal",
+      isSheetCountMinimal: false,
+    },
+    [
+      ...buildProgressChanges({
+        projectId,
+        runId,
+        sheets: buildCutSheets(content),
+        progress: undefined,
+      }),
+      ...buildSourceChanges(source, projectId, runId),
+    ],
+  );
+  return runId;
+}
+
+/** Deletes the recut `run` and releases its piece unless that has a mark. */
+export async function cancelRecut(
+  store: RecordStore,
+  run: CuttingRun,
+  now: Date,
+): Promise<void> {
+  const runCollection = getRunCollection(run.projectId);
+  const summary = (await store.loadRecords(runCollection)).find(
+    ({ id }) => id === run.runId,
+  );
+  const changes = listReleasableRemnants(run).flatMap(({ remnant }) =>
+    buildUnclaimChanges(remnant, run.recut, now),
+  );
+  if (run.progress)
+    changes.push(
+      buildDeleteChange(
+        getRunProgressCollection(run.projectId),
+        run.progress,
+        now,
+      ),
+    );
+  if (summary) changes.push(buildDeleteChange(runCollection, summary, now));
+  await store.commitChanges(changes);
+}
