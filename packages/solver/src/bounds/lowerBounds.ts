@@ -45,8 +45,6 @@ function findCheapestCover(
     if (!stockType) return;
     const countForArea = (minArea - area) / stockType.area;
     const relaxedCost = Math.max(minCost, cost + countForArea * stockType.cost);
-    if (++nodeCount > SEARCH_CONFIG.bounds.maxCoverNodeCount)
-      bestCost = Math.min(bestCost, relaxedCost);
 
     const countForCost =
       stockType.cost > 0 ? (minCost - cost) / stockType.cost : 0;
@@ -60,11 +58,15 @@ function findCheapestCover(
       count >= minCount && relaxedCost < bestCost;
       count--
     ) {
-      branch(
-        typeIndex + 1,
-        area + count * stockType.area,
-        cost + count * stockType.cost,
-      );
+      // Past the node limit, the fractional cost is still a valid bound.
+      if (++nodeCount > SEARCH_CONFIG.bounds.maxCoverNodeCount)
+        bestCost = relaxedCost;
+      else
+        branch(
+          typeIndex + 1,
+          area + count * stockType.area,
+          cost + count * stockType.cost,
+        );
     }
   }
 

@@ -67,13 +67,14 @@ export class ColumnGeneration {
       const plan = new PartialPlan(this.context.problem);
       const master = yield* this.solveRelaxation(
         plan,
-        effort * CONFIG.rootRoundCount,
+        CONFIG.rootRoundCount,
+        effort,
       );
       const costEstimate = master.estimateCost();
       this.warmStart = getWarmStart(master);
       yield* this.roundSolution(plan, master, effort);
       for (let count = 0; count < CONFIG.partialDiveCount; count++)
-        yield* this.replaceWorstSheets(effort);
+        yield* this.replaceWorstSheets(costEstimate, effort);
       this.costEstimates.push(costEstimate);
     }
   }
@@ -81,6 +82,7 @@ export class ColumnGeneration {
   private solveRelaxation(
     plan: PartialPlan,
     roundCount: number,
+    effort: number,
   ): Steps<MasterProblem> {
     const packings = [
       ...new Set(this.context.incumbent.packings),
@@ -91,6 +93,7 @@ export class ColumnGeneration {
       plan,
       { packings, duals: this.warmStart.duals },
       roundCount,
+      effort,
     );
   }
 
@@ -108,9 +111,12 @@ export class ColumnGeneration {
   }
 
   /** Keeps the incumbent's sheets of lowest reduced cost and dives for the rest, within a cheaper stock mix. */
-  private *replaceWorstSheets(effort: number): Steps {
+  private *replaceWorstSheets(costEstimate: number, effort: number): Steps {
     const { problem, incumbent, random } = this.context;
-    const mix = this.mixSelector.selectCheaperMix(incumbent.packings);
+    const mix = this.mixSelector.selectCheaperMix(
+      incumbent.packings,
+      costEstimate - CONFIG.estimateTolerance,
+    );
     if (!mix) return;
 
     const sortedPackings = sortDescending(incumbent.packings, (packing) => {
@@ -124,12 +130,14 @@ export class ColumnGeneration {
       );
     });
     const plan = new PartialPlan(problem);
+    // With one stock type the limit would only make the relaxation infeasible.
     if (mix.length > 1) plan.supplies.set(mix);
     for (const packing of sortedPackings.slice(0, -CONFIG.replacedSheetCount))
       plan.addCopies(packing, 1);
     const master = yield* this.solveRelaxation(
       plan,
-      effort * CONFIG.partialRoundCount,
+      CONFIG.partialRoundCount,
+      effort,
     );
     yield* this.roundSolution(plan, master, effort);
   }

@@ -62,7 +62,8 @@ export function* diveToPlan(
       context,
       plan,
       getWarmStart(master),
-      effort * CONFIG.roundsPerLevel,
+      CONFIG.roundsPerLevel,
+      effort,
     );
   }
   return yield* completePlan(context, plan.packings, CONFIG.completionEffort);

@@ -49,14 +49,19 @@ function* priceByLocalSearch(
   }
 }
 
-/** Alternates pricing and master steps for `roundCount` rounds, on the open demand of `plan`. */
+/** Alternates pricing and master steps for `effort` × `roundCount` rounds, on the open demand of `plan`. */
 export function* generateColumns(
   context: SearchContext,
   plan: PartialPlan,
   warmStart: WarmStart,
   roundCount: number,
+  effort: number,
 ): Steps<MasterProblem> {
-  const master = new MasterProblem(plan, warmStart.duals.slice());
+  const { temperaturePerWaste, coolingExponent } = SEARCH_CONFIG.masterProblem;
+  const temperature =
+    (temperaturePerWaste * context.incumbent.wasteShare) /
+    effort ** coolingExponent;
+  const master = new MasterProblem(plan, warmStart.duals.slice(), temperature);
   for (const packing of warmStart.packings) {
     master.addPacking(packing);
     yield;
@@ -64,7 +69,11 @@ export function* generateColumns(
   yield* master.improveSolution();
 
   const stockTypes = plan.listAvailableStockTypes();
-  for (let round = 1; round <= roundCount && stockTypes.length > 0; round++) {
+  for (
+    let round = 1;
+    round <= effort * roundCount && stockTypes.length > 0;
+    round++
+  ) {
     const knapsack = new Knapsack(context, master.duals, plan.demands);
     const stockType = context.random.sampleItem(stockTypes);
     if (

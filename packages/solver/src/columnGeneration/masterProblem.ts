@@ -34,6 +34,7 @@ export class MasterProblem {
   constructor(
     { demands, supplies }: PartialPlan,
     readonly duals: Float64Array,
+    private readonly temperature: number,
   ) {
     this.limits = new Float64Array([...demands, ...supplies]);
     this.coverage = new Float64Array(this.limits.length);
@@ -67,7 +68,8 @@ export class MasterProblem {
   offerPacking(packing: Packing, value: number): void {
     const reducedCost =
       packing.stockType.relativeCost - this.duals[getStockRow(packing)] - value;
-    if (reducedCost < CONFIG.maxAdmittedReducedCost) this.addPacking(packing);
+    if (reducedCost < CONFIG.admissionTemperatures * this.temperature)
+      this.addPacking(packing);
   }
 
   /** Moves the solution towards the optimum, and drops the least used columns when there are too many. */
@@ -104,7 +106,7 @@ export class MasterProblem {
     for (const column of this.columns) {
       const { rows, coefficients, maxCopyCount } = column;
       const weight = Math.exp(
-        -getReducedCost(column, duals) / CONFIG.temperature,
+        -getReducedCost(column, duals) / this.temperature,
       );
       const level = Math.min(
         CONFIG.maxLevelFactor * maxCopyCount,
@@ -124,7 +126,7 @@ export class MasterProblem {
       const shortfall = Math.log(limits[row] / coverage[row]);
       const step =
         CONFIG.stepSize *
-        CONFIG.temperature *
+        this.temperature *
         Math.max(
           -CONFIG.maxShortfall,
           Math.min(CONFIG.maxShortfall, shortfall),

@@ -69,7 +69,7 @@ export function* improvePacking(
       knapsack,
       candidate,
       value,
-      bestValue * (1 - CONFIG.acceptedLoss),
+      bestValue * (1 - CONFIG.acceptedLossPerWaste * knapsack.wasteShare),
     );
     if (newValue === null) continue;
     if (Math.abs(newValue - value) > VALUE_TOLERANCE * value)

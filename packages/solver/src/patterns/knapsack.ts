@@ -1,20 +1,19 @@
 import type { CutType } from "../model/job";
 import { createPacking } from "../packing/createPacking";
+import { HORIZONTAL, VERTICAL } from "../packing/cutTree";
 import type { DraftPacking } from "../packing/packing";
-import type {
-  Footprint,
-  FootprintTable,
-  PartType,
-  StockType,
-} from "../problem/problem";
+import type { FootprintTable, PartType, StockType } from "../problem/problem";
 import type { Random } from "../search/random";
 import type { SearchContext } from "../search/searchContext";
+import { FootprintIndex } from "./footprintIndex";
 
 /**
  * The problem of packing the most valuable parts on one sheet. Typed arrays are
  * indexed by part type. The caller may lower `demands` between packings.
  */
 export class Knapsack {
+  /** The share of a sheet that good packings are expected to waste. */
+  readonly wasteShare: number;
   readonly cutType: CutType;
   readonly random: Random;
   /** The part types in demand, in descending order of value. */
@@ -23,13 +22,14 @@ export class Knapsack {
   readonly availableCounts: Int32Array;
   /** Buffers for the local search. */
   readonly drafts: readonly [DraftPacking, DraftPacking];
-  private readonly footprintCache = new Map<FootprintTable, Footprint[]>();
+  private readonly indexCache = new Map<FootprintTable, FootprintIndex[]>();
 
   constructor(
-    { problem, random }: SearchContext,
+    { problem, random, incumbent }: SearchContext,
     readonly values: Float64Array,
     readonly demands: Int32Array,
   ) {
+    this.wasteShare = incumbent.wasteShare;
     this.cutType = problem.cutType;
     this.random = random;
     this.partTypes = problem.partTypes
@@ -40,16 +40,11 @@ export class Knapsack {
     this.drafts = [draft, draft.createDraft()];
   }
 
-  /** Returns the footprints of `partTypes` in ascending order of width. */
-  listFootprints({ footprints: table }: StockType): readonly Footprint[] {
-    let footprints = this.footprintCache.get(table);
-    if (!footprints) {
-      footprints = table.byWidth.filter(
-        ({ partType }) => this.demands[partType.index] > 0,
-      );
-      this.footprintCache.set(table, footprints);
-    }
-    return footprints;
+  /** Returns the footprints of `partTypes`, indexed once per dimension. */
+  getFootprintIndexes({
+    footprints: table,
+  }: StockType): readonly FootprintIndex[] {
+    return this.indexCache.get(table) ?? this.buildIndexes(table);
   }
 
   sumValues(parts: readonly PartType[]): number {
@@ -68,5 +63,18 @@ export class Knapsack {
 
   releaseAllParts(): void {
     this.availableCounts.set(this.demands);
+  }
+
+  private buildIndexes(table: FootprintTable): FootprintIndex[] {
+    const { demands } = this;
+    const indexes = [table.byWidth, table.byHeight].map(
+      (footprints) =>
+        new FootprintIndex(
+          footprints.filter(({ partType }) => demands[partType.index] > 0),
+          footprints === table.byWidth ? HORIZONTAL : VERTICAL,
+        ),
+    );
+    this.indexCache.set(table, indexes);
+    return indexes;
   }
 }

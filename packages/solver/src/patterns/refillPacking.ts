@@ -1,6 +1,8 @@
+import { HORIZONTAL } from "../packing/cutTree";
 import { canFitSlot, type DraftPacking, type Slot } from "../packing/packing";
-import type { Footprint, PartType, StockType } from "../problem/problem";
+import type { Footprint, PartType } from "../problem/problem";
 import { SEARCH_CONFIG } from "../search/config";
+import type { FootprintIndex } from "./footprintIndex";
 import type { Knapsack } from "./knapsack";
 
 const CONFIG = SEARCH_CONFIG.refill;
@@ -8,7 +10,7 @@ const CONFIG = SEARCH_CONFIG.refill;
 /** Sampled per refill, so that refills range from "most valuable part" to "tightest fit". */
 interface GainWeights {
   areaPrice: number;
-  /** The share of a usable remainder that is expected to become waste. */
+  /** The share of the remainder behind a part that is expected to become waste. */
   remainderShare: number;
   noise: number;
 }
@@ -19,52 +21,44 @@ interface Choice {
   gain: number;
 }
 
-/** Returns the area of `footprint` plus the waste that it is expected to cause in `slot`. */
-function getConsumedArea(
-  slot: Slot,
-  { width, height }: Footprint,
-  { footprints }: StockType,
-  remainderShare: number,
-): number {
-  const consumedWidth =
-    slot.width - width < footprints.minWidth ? slot.width : width;
-  const consumedHeight =
-    slot.height - height < footprints.minHeight ? slot.height : height;
-  const remainderArea = Math.min(
-    (slot.width - consumedWidth) * height,
-    (slot.height - consumedHeight) * width,
-  );
-  return consumedWidth * consumedHeight + remainderShare * remainderArea;
-}
-
-/** Updates `choice` with every available footprint that gains more in `slot`. */
+/** Updates `choice` with the available footprints that come closest to spanning `slot` in the dimension of `index`. */
 function scanSlot(
   knapsack: Knapsack,
-  stockType: StockType,
+  index: FootprintIndex,
   slot: Slot,
   weights: GainWeights,
   choice: Choice,
 ): void {
   const { random, values, availableCounts } = knapsack;
+  const { lengths, breadths, partTypeIndexes } = index;
   const { areaPrice, remainderShare, noise } = weights;
-  for (const footprint of knapsack.listFootprints(stockType)) {
-    if (footprint.width > slot.width) break;
-    if (!canFitSlot(slot, footprint)) continue;
-    const { index } = footprint.partType;
-    const value = values[index];
+  const maxLength = index.dimension === HORIZONTAL ? slot.width : slot.height;
+  const maxBreadth = index.dimension === HORIZONTAL ? slot.height : slot.width;
+  let openCount = CONFIG.candidateCount;
+
+  for (
+    let position = index.findLastPosition(maxLength);
+    position >= 0 && openCount > 0;
+    position--
+  ) {
+    const breadth = breadths[position];
     if (
-      value - areaPrice * footprint.width * footprint.height <= choice.gain ||
-      availableCounts[index] === 0
+      breadth > maxBreadth ||
+      availableCounts[partTypeIndexes[position]] === 0
     )
       continue;
-
-    const gain =
-      value -
-      areaPrice * getConsumedArea(slot, footprint, stockType, remainderShare);
+    openCount--;
+    const length = lengths[position];
+    const value = values[partTypeIndexes[position]];
+    const consumedLength = length + remainderShare * (maxLength - length);
+    const gain = value - areaPrice * breadth * consumedLength;
     if (gain <= choice.gain) continue;
+
     const noisyGain = gain - noise * value * random.sampleFloat();
+    const footprint = index.footprints[position];
     if (
       noisyGain <= choice.gain ||
+      !canFitSlot(slot, footprint) ||
       random.sampleBoolean(CONFIG.skipProbability)
     )
       continue;
@@ -81,17 +75,14 @@ function chooseInsertion(
   weights: GainWeights,
 ): Choice {
   const { items, count } = draft.getSlots();
+  const indexes = knapsack.getFootprintIndexes(draft.stockType);
   const choice: Choice = { slot: null, footprint: null, gain: -Infinity };
   const firstIndex = knapsack.random.sampleIndex(count);
   for (let offset = 0; offset < count; offset++) {
     if (choice.slot && offset >= CONFIG.scannedSlotCount) break;
-    scanSlot(
-      knapsack,
-      draft.stockType,
-      items[(firstIndex + offset) % count],
-      weights,
-      choice,
-    );
+    const slot = items[(firstIndex + offset) % count];
+    for (const index of indexes)
+      scanSlot(knapsack, index, slot, weights, choice);
   }
   return choice;
 }

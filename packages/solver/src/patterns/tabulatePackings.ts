@@ -2,7 +2,7 @@ import { sumBy } from "../collections";
 import { createPacking } from "../packing/createPacking";
 import { CutTree, HORIZONTAL, NO_NODE, VERTICAL } from "../packing/cutTree";
 import type { Packing } from "../packing/packing";
-import type { StockType } from "../problem/problem";
+import { getFootprints, type StockType } from "../problem/problem";
 import { SEARCH_CONFIG } from "../search/config";
 import type { Steps } from "../search/steps";
 import type { Knapsack } from "./knapsack";
@@ -86,12 +86,14 @@ export function* tabulatePackings(
   const cellCount = Math.round(
     CONFIG.minCellCount * knapsack.random.sampleNoise(CONFIG.cellCountNoise),
   );
-  const partBlocks = knapsack.listFootprints(stockType).map((footprint) => ({
-    width: footprint.width,
-    height: footprint.height,
-    value: knapsack.values[footprint.partType.index],
-    content: footprint,
-  }));
+  const partBlocks = knapsack.partTypes
+    .flatMap((partType) => getFootprints(stockType, partType))
+    .map((footprint) => ({
+      width: footprint.width,
+      height: footprint.height,
+      value: knapsack.values[footprint.partType.index],
+      content: footprint,
+    }));
   const columns = Array.from(
     { length: cellCount },
     () => new TableLine(VERTICAL, height / cellCount, cellCount),

@@ -1,4 +1,5 @@
-import type { Packing } from "../packing/packing";
+import { sumBy } from "../collections";
+import { getFreeArea, type Packing } from "../packing/packing";
 import type { Problem } from "../problem/problem";
 import {
   compareMaterialUse,
@@ -6,6 +7,19 @@ import {
   type PlanScore,
   scorePlan,
 } from "./planScore";
+
+const MIN_WASTE_SHARE = 0.005;
+
+function getWasteShare(
+  packings: readonly Packing[],
+  { maxFreeArea }: PlanScore,
+): number {
+  const wasteArea = sumBy(packings, getFreeArea) - maxFreeArea;
+  return Math.max(
+    MIN_WASTE_SHARE,
+    wasteArea / sumBy(packings, ({ stockType }) => stockType.area),
+  );
+}
 
 /** The best plan so far. A plan has one packing per physical sheet. */
 export class Incumbent {
@@ -15,6 +29,8 @@ export class Incumbent {
   revision = 0;
   /** Increases with every plan that uses material better. */
   materialRevision = 0;
+  /** The free share of the sheets, without the emptiest. It sets the scale of tolerances. */
+  wasteShare = MIN_WASTE_SHARE;
 
   constructor(private readonly problem: Problem) {
     this.score = scorePlan(problem, []);
@@ -40,6 +56,7 @@ export class Incumbent {
     if (compareMaterialUse(score, this.score) < 0) this.materialRevision++;
     this.packings = packings;
     this.score = score;
+    this.wasteShare = getWasteShare(packings, score);
     this.revision++;
   }
 }

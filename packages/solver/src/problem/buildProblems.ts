@@ -100,18 +100,23 @@ function buildFootprintTable(
     })),
   );
   const footprints = byPartType.flat();
-  const getMinimum = (getValue: (size: Size) => number): number =>
-    footprints.reduce(
-      (minimum, size) => Math.min(minimum, getValue(size)),
-      getValue(footprints[0]),
-    );
+  const byWidth = [...footprints].sort(
+    (first, second) => first.width - second.width,
+  );
+  const byHeight = [...footprints].sort(
+    (first, second) => first.height - second.height,
+  );
   return {
     partTypes,
     byPartType,
-    byWidth: footprints.sort((first, second) => first.width - second.width),
-    minWidth: getMinimum((size) => size.width),
-    minHeight: getMinimum((size) => size.height),
-    minArea: getMinimum((size) => size.width * size.height),
+    byWidth,
+    byHeight,
+    minWidth: byWidth[0].width,
+    minHeight: byHeight[0].height,
+    minArea: footprints.reduce(
+      (area, { width, height }) => Math.min(area, width * height),
+      Infinity,
+    ),
   };
 }
 

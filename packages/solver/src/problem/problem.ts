@@ -34,8 +34,9 @@ export interface Footprint extends Size {
 export interface FootprintTable {
   readonly partTypes: readonly PartType[];
   readonly byPartType: readonly (readonly Footprint[])[];
-  /** In ascending order of width. */
+  /** Both are in ascending order. */
   readonly byWidth: readonly Footprint[];
+  readonly byHeight: readonly Footprint[];
   readonly minWidth: number;
   readonly minHeight: number;
   readonly minArea: number;

@@ -33,7 +33,10 @@ export class StockMixSelector {
   }
 
   /** Returns a cheaper mix near that of `packings` with much spare area, or null when no sample has any. */
-  selectCheaperMix(packings: readonly Packing[]): StockMix | null {
+  selectCheaperMix(
+    packings: readonly Packing[],
+    minRelativeCost = 0,
+  ): StockMix | null {
     const partArea = sumBy(packings, (packing) => packing.partArea);
     const currentMix = this.getCurrentMix(packings);
     const sampleCount = this.sheetTypes.length > 1 ? CONFIG.sampleCount : 1;
@@ -41,6 +44,11 @@ export class StockMixSelector {
     let bestPriority = 0;
     for (let sample = 0; sample < sampleCount; sample++) {
       const mix = this.sampleCheaperMix(currentMix);
+      const relativeCost = sumBy(
+        this.sheetTypes,
+        (stockType) => mix[stockType.index] * stockType.relativeCost,
+      );
+      if (relativeCost < minRelativeCost) continue;
       const area = sumBy(
         this.context.problem.stockTypes,
         (stockType) => mix[stockType.index] * stockType.area,
@@ -86,16 +94,17 @@ export class StockMixSelector {
       mix[stockType.index]--;
       cost -= stockType.cost;
     }
-    for (;;) {
+    for (let count = 0; count < CONFIG.maxAddedSheetCount; count++) {
       const affordableTypes = this.sheetTypes.filter(
         (stockType) =>
           mix[stockType.index] < stockType.supply &&
           compareTotals(cost + stockType.cost, incumbent.score.cost) < 0,
       );
-      if (affordableTypes.length === 0) return mix;
+      if (affordableTypes.length === 0) break;
       const stockType = random.sampleItem(affordableTypes);
       mix[stockType.index]++;
       cost += stockType.cost;
     }
+    return mix;
   }
 }

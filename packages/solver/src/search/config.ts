@@ -1,8 +1,10 @@
 /** Every tunable parameter of the search. A move is one ruin and one recreate or refill. */
 export const SEARCH_CONFIG = {
   schedule: {
+    /** Value correction improves fastest at first, so it starts alone. */
+    valueCorrectionLead: 10000,
     /** Iterations per turn of each algorithm. */
-    valueCorrectionTurn: 600,
+    valueCorrectionTurn: 200,
     ruinRecreateTurn: 600,
     columnGenerationTurn: 4000,
     /** Each share is of the budget that remains when its phase starts. */
@@ -57,16 +59,18 @@ export const SEARCH_CONFIG = {
   },
   packingImprovement: {
     maxRemovalCount: 2,
-    /** A share of the best value so far. */
-    acceptedLoss: 0.0015,
+    /** The share of the best value that a move may lose, over the waste share of the incumbent. */
+    acceptedLossPerWaste: 0.1,
   },
   refill: {
     /** Each refill samples its three weights up to these maxima. */
-    maxAreaDiscount: 0.5,
-    maxRemainderShare: 1.01,
+    maxAreaDiscount: 0.3,
+    maxRemainderShare: 1,
     maxValueNoise: 0.1,
     skipProbability: 0.1,
-    scannedSlotCount: 2,
+    scannedSlotCount: 1,
+    /** Footprints evaluated per slot and dimension. */
+    candidateCount: 5,
     maxInsertionCount: 48,
   },
   tabulation: {
@@ -93,31 +97,35 @@ export const SEARCH_CONFIG = {
     /** Effort starts at 1, grows with each dive and multiplies round and move counts. */
     effortGrowth: 1.5,
     maxEffort: 16,
-    rootRoundCount: 30,
+    rootRoundCount: 45,
     /** Of scarce stock, for its first dual. */
     expectedFillRatio: 0.85,
     /** Ruin and recreate on the emptiest sheets after a dive. */
-    repairMoveCount: 600,
-    repairSheetCount: 10,
+    repairMoveCount: 1000,
+    repairSheetCount: 16,
     /** Dives that replace only the worst sheets of the incumbent, per full dive. */
-    partialDiveCount: 1,
+    partialDiveCount: 3,
+    /** They are skipped for a mix that costs this many sheets less than the relaxation. */
+    estimateTolerance: 0.02,
     partialRoundCount: 12,
     replacedSheetCount: 14,
     replacementNoise: 0.01,
   },
   masterProblem: {
-    /** The reduced cost, in sheets, that divides a level by e. */
-    temperature: 0.001,
+    /** The temperature is the reduced cost, in sheets, that divides a level by e. It falls with waste and effort. */
+    temperaturePerWaste: 0.065,
+    coolingExponent: 0.3,
     /** The level of a column with a reduced cost of 0. */
     neutralLevel: 0.03,
     negligibleLevel: 0.00001,
     /** A level is at most this multiple of the copies that demand allows. */
     maxLevelFactor: 2,
-    stepCount: 6,
+    stepCount: 5,
     stepSize: 0.5,
     /** Caps the logarithm of demand over coverage in one step. */
     maxShortfall: 1.5,
-    maxAdmittedReducedCost: 0.002,
+    /** A column enters when its reduced cost is below this many temperatures. */
+    admissionTemperatures: 2,
     minColumnCount: 50,
     columnsPerRow: 3,
     pruningFactor: 1.3,
@@ -126,7 +134,7 @@ export const SEARCH_CONFIG = {
     minAttemptCount: 4,
     attemptsPerPartType: 0.1,
     movesPerAttempt: 12,
-    newPackingProbability: 0.25,
+    newPackingProbability: 0.15,
     minStartLevel: 0.005,
     /** Rounds between runs of the dynamic program. */
     tabulationInterval: 8,
@@ -134,8 +142,8 @@ export const SEARCH_CONFIG = {
   dive: {
     /** Of the open sheets, per level. */
     fixedShare: 0.2,
-    roundsPerLevel: 6,
-    largePartBias: 2,
+    roundsPerLevel: 5,
+    largePartBias: 1.5,
     priorityNoise: 0.2,
     /** The last sheets are packed sequentially. */
     greedySheetCount: 2,
@@ -158,15 +166,16 @@ export const SEARCH_CONFIG = {
   },
   annealing: {
     /** Temperatures are shares of the mean part area. */
-    startTemperature: 0.1,
+    startTemperature: 0.04,
     endTemperature: 0.004,
-    freeAreaWeight: 1,
+    freeAreaWeight: 0.6,
     /** A move ends when its pending area passes the threshold by this share of a sheet. */
-    abortMargin: 0.02,
+    abortMargin: 0.008,
   },
   stockMix: {
     sampleCount: 200,
     maxRemovedSheetCount: 8,
+    maxAddedSheetCount: 24,
     droppedSheetPenalty: 0.5,
   },
 

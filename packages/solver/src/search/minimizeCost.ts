@@ -67,18 +67,27 @@ export function* minimizeCost(
       CONFIG.stalledIterationsPerInstance * countInstances(problem),
     );
 
+  function* runTurn(steps: Steps, iterationCount: number): Steps {
+    for (let iteration = 0; iteration < iterationCount; iteration++) {
+      if (isCostOptimal(incumbent.score, bounds)) return;
+      steps.next();
+      yield;
+    }
+  }
+
+  yield* runTurn(
+    valueCorrection,
+    CONFIG.valueCorrectionLead * getMoveScale(context),
+  );
   let stalledCount = 0;
   while (
     stalledCount < maxStalledCount &&
+    !isCostOptimal(incumbent.score, bounds) &&
     !isSavingUnlikely(context, columnGeneration.costEstimates)
   ) {
     const { materialRevision } = incumbent;
     for (const { steps, iterationCount } of turns) {
-      for (let iteration = 0; iteration < iterationCount; iteration++) {
-        if (isCostOptimal(incumbent.score, bounds)) return;
-        steps.next();
-        yield;
-      }
+      yield* runTurn(steps, iterationCount);
       stalledCount += iterationCount;
     }
     if (incumbent.materialRevision !== materialRevision) stalledCount = 0;
