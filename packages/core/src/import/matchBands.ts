@@ -82,10 +82,10 @@ export function isUnmatchedBand({ text, bandId }: BandMatch): boolean {
   return text !== "" && bandId === PROJECT_BAND_ID;
 }
 
-/** Returns the values of a library band for `text`, without the thickness that `formatBand` appends to a name. */
+/** Returns the values of a library band for `text`, without the size at the end of its name. */
 export function suggestBandDraft(text: string): Partial<BandDraft> {
   return {
-    name: text.replace(/ · [\d.]+ mm$/, ""),
+    name: text.replace(/[\s·]+[\d.,]+ ?mm$/, ""),
     thicknessMm: parseBandThickness(text),
   };
 }

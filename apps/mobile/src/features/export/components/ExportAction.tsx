@@ -1,7 +1,7 @@
 import { DownloadSimpleIcon } from "phosphor-react-native/src/icons/DownloadSimple";
 import { ShareNetworkIcon } from "phosphor-react-native/src/icons/ShareNetwork";
 import { type ReactElement, useState } from "react";
-import { ResultIconAction } from "@/features/result/components/ResultIconAction";
+import { IconAction } from "@/components/IconAction";
 import type { RunResult } from "@/features/result/runResult";
 import { type ExportSection, ExportSheet } from "./ExportSheet";
 
@@ -22,7 +22,7 @@ export function ExportAction({
 
   return (
     <>
-      <ResultIconAction
+      <IconAction
         {...BUTTONS[section]}
         disabled={result.run.sheetsUsed === 0}
         onPress={() => setIsSheetOpen(true)}

@@ -2,7 +2,7 @@ import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { router } from "expo-router";
 import { ReceiptIcon } from "phosphor-react-native/src/icons/Receipt";
 import type { ReactElement } from "react";
-import { ResultIconAction } from "@/features/result/components/ResultIconAction";
+import { IconAction } from "@/components/IconAction";
 import type { RunResult } from "@/features/result/runResult";
 import { getQuoteRoute } from "../quoteRoutes";
 
@@ -17,7 +17,7 @@ export function QuoteAction({
       : undefined;
 
   return (
-    <ResultIconAction
+    <IconAction
       label="Quote"
       icon={ReceiptIcon}
       disabledReason={disabledReason}

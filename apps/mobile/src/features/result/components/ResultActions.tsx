@@ -5,6 +5,7 @@ import { PlayIcon } from "phosphor-react-native/src/icons/Play";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
+import { IconAction } from "@/components/IconAction";
 import { ExportAction } from "@/features/export/components/ExportAction";
 import {
   getCompareRoute,
@@ -13,7 +14,6 @@ import {
 } from "@/features/projects/projectRoutes";
 import { QuoteAction } from "@/features/quotes/components/QuoteAction";
 import type { RunResult } from "../runResult";
-import { ResultIconAction } from "./ResultIconAction";
 
 interface ResultActionsProps {
   result: RunResult;
@@ -30,7 +30,7 @@ export function ResultActions({
 
   return (
     <View className="border-gray-4 flex-row flex-wrap items-center justify-between gap-x-0.5 gap-y-1 border-t pt-3">
-      <ResultIconAction
+      <IconAction
         label="Edit"
         icon={PencilSimpleIcon}
         disabled={run.sheetsUsed === 0}
@@ -41,7 +41,7 @@ export function ResultActions({
       <QuoteAction result={result} />
       <ExportAction result={result} section="files" />
       <ExportAction result={result} section="link" />
-      <ResultIconAction
+      <IconAction
         label="Compare"
         icon={ColumnsIcon}
         onPress={() => router.navigate(getCompareRoute(project.id, run.id))}

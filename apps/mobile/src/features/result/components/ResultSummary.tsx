@@ -4,7 +4,11 @@ import {
   getYieldMeasure,
 } from "@sheetwright/core/runs/formatFigures";
 import type { RunFigures } from "@sheetwright/core/runs/runFigures";
-import { formatMoney } from "@sheetwright/core/units/formatQuantities";
+import {
+  formatCount,
+  formatInteger,
+  formatMoney,
+} from "@sheetwright/core/units/formatQuantities";
 import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -13,8 +17,8 @@ import { useHasSidePanel } from "@/features/diagram/hooks/useHasSidePanel";
 import { RemnantProblemNotice } from "@/features/remnants/components/RemnantProblemNotice";
 import { usePaneDimensions } from "@/lib/paneDimensions";
 import type { RunResult } from "../runResult";
+import { PurchaseTotal } from "./PurchaseTotal";
 import { RunStatusNotice } from "./RunStatusNotice";
-import { SheetsTotal } from "./SheetsTotal";
 import { UnplacedPartsNotice } from "./UnplacedPartsNotice";
 
 /** In a narrower window the five totals need smaller type to share one row. */
@@ -37,12 +41,7 @@ function RunTotals({ result }: { result: RunResult }): ReactElement {
   const hasSidePanel = useHasSidePanel();
   const size = width < REGULAR_TOTALS_MIN_WIDTH ? "compact" : "regular";
   const className = clsx(hasSidePanel && "min-w-[30%]");
-  const totals = [
-    { label: "Total yield", ...getYieldMeasure(figures.yieldPct) },
-    { label: "Waste", ...getAreaMeasure(figures.wasteAreaMm2, project.unit) },
-    { label: "Band", ...getBandLengthMeasure(figures.bandLengthMm) },
-    getCostTotal(figures, content.snapshot.currency),
-  ];
+  const metricProps = { size, className } as const;
 
   return (
     <View
@@ -53,15 +52,39 @@ function RunTotals({ result }: { result: RunResult }): ReactElement {
         !hasSidePanel && "justify-between",
       )}
     >
-      <SheetsTotal result={result} size={size} className={className} />
-      {totals.map((total) => (
-        <Metric
-          key={total.label}
-          {...total}
-          size={size}
-          className={className}
-        />
-      ))}
+      <PurchaseTotal
+        result={result}
+        label="Sheets"
+        value={formatInteger(figures.sheetsUsed)}
+        actionLabel="Shopping list"
+        hasIcon
+        {...metricProps}
+      />
+      <Metric
+        label="Total yield"
+        {...getYieldMeasure(figures.yieldPct)}
+        {...metricProps}
+      />
+      <Metric
+        label="Waste"
+        {...getAreaMeasure(figures.wasteAreaMm2, project.unit)}
+        {...metricProps}
+      />
+      <PurchaseTotal
+        result={result}
+        label={
+          figures.bandLines.length > 1
+            ? formatCount(figures.bandLines.length, "band")
+            : "Band"
+        }
+        {...getBandLengthMeasure(figures.bandLengthMm)}
+        actionLabel="Length of each band"
+        {...metricProps}
+      />
+      <Metric
+        {...getCostTotal(figures, content.snapshot.currency)}
+        {...metricProps}
+      />
     </View>
   );
 }

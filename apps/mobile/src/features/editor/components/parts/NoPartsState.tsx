@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { FileArrowDownIcon } from "phosphor-react-native/src/icons/FileArrowDown";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import type { ReactElement } from "react";

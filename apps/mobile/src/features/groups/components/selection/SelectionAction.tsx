@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useState } from "react";
+import { IconAction } from "@/components/IconAction";
 import type { IconComponent } from "@/components/types";
-import { ResultIconAction } from "@/features/result/components/ResultIconAction";
 
 interface SheetButtonProps {
   label: string;
@@ -19,7 +19,7 @@ export function SelectionAction({
 
   return (
     <>
-      <ResultIconAction {...buttonProps} onPress={() => setIsOpen(true)} />
+      <IconAction {...buttonProps} onPress={() => setIsOpen(true)} />
       {isOpen && renderSheet(() => setIsOpen(false))}
     </>
   );

@@ -3,7 +3,7 @@ import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { BottomActionBar } from "@/components/BottomActionBar";
-import { ResultIconAction } from "@/features/result/components/ResultIconAction";
+import { IconAction } from "@/components/IconAction";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { deleteParts } from "../../actions/groupActions";
@@ -44,7 +44,7 @@ export function SelectionBar({
         <BandingAction {...actionProps} />
         <GrainAction {...actionProps} />
         <GroupAction {...actionProps} />
-        <ResultIconAction
+        <IconAction
           label="Delete"
           icon={TrashIcon}
           disabled={parts.length === 0}

@@ -1,4 +1,3 @@
-import { formatInteger } from "@sheetwright/core/units/formatQuantities";
 import { ShoppingCartSimpleIcon } from "phosphor-react-native/src/icons/ShoppingCartSimple";
 import { type ComponentProps, type ReactElement, useState } from "react";
 import { View } from "react-native";
@@ -8,38 +7,46 @@ import { useThemeColors } from "@/lib/theme";
 import type { RunResult } from "../runResult";
 import { ShoppingListSheet } from "./ShoppingListSheet";
 
-interface SheetsTotalProps
-  extends Pick<ComponentProps<typeof Metric>, "size" | "className"> {
+interface PurchaseTotalProps
+  extends Pick<
+    ComponentProps<typeof Metric>,
+    "label" | "value" | "unit" | "size" | "className"
+  > {
   result: RunResult;
+  /** The name that screen readers announce for the button. */
+  actionLabel: string;
+  hasIcon?: boolean;
 }
 
-/** The sheet count, which opens the shopping list. */
-export function SheetsTotal({
+/** A total of something to buy, which opens the shopping list. */
+export function PurchaseTotal({
   result,
-  size,
+  actionLabel,
+  hasIcon,
   className,
-}: SheetsTotalProps): ReactElement {
+  ...metricProps
+}: PurchaseTotalProps): ReactElement {
   const { accent } = useThemeColors();
   const [isListOpen, setIsListOpen] = useState(false);
 
   return (
     <View className={className}>
       <Metric
-        label="Sheets"
-        value={formatInteger(result.figures.sheetsUsed)}
-        size={size}
+        {...metricProps}
         accessory={
-          <View className="bg-accent-3 ml-0.5 h-5 w-[22px] items-center justify-center self-center rounded-md">
-            <ShoppingCartSimpleIcon
-              size={13}
-              weight="bold"
-              color={accent[11]}
-            />
-          </View>
+          hasIcon && (
+            <View className="bg-accent-3 ml-0.5 h-5 w-[22px] items-center justify-center self-center rounded-md">
+              <ShoppingCartSimpleIcon
+                size={13}
+                weight="bold"
+                color={accent[11]}
+              />
+            </View>
+          )
         }
       />
       <Touchable
-        aria-label="Shopping list"
+        aria-label={actionLabel}
         onPress={() => setIsListOpen(true)}
         className="active:bg-gray-12/10 absolute -inset-1 rounded-lg"
       />

@@ -7,20 +7,20 @@ import { useThemeColors } from "@/lib/theme";
 
 const MAX_TEXT_SCALE = 1.3;
 
-interface ResultIconActionProps extends LabeledAction {
+interface IconActionProps extends LabeledAction {
   icon: IconComponent;
   /** Disables the action; a press then shows this text. */
   disabledReason?: string;
 }
 
-/** An icon above its label, in Result's action row. */
-export function ResultIconAction({
+/** An icon above its label, in a row of actions. */
+export function IconAction({
   label,
   icon: Icon,
   disabled,
   disabledReason,
   onPress,
-}: ResultIconActionProps): ReactElement {
+}: IconActionProps): ReactElement {
   const { gray } = useThemeColors();
   const isDimmed = disabled || disabledReason !== undefined;
 
