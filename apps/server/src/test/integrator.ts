@@ -3,6 +3,7 @@ import { onTestFinished, vi } from "vitest";
 import type { WorkerDependencies } from "../dependencies";
 import { grantPlan } from "../features/billing/grantPlan";
 import { startWorker } from "../startWorker";
+import { createJobRequest } from "./jobFactories";
 import type { TestClient, TestUser } from "./testClient";
 import type { setUpTestServer } from "./testServer";
 
