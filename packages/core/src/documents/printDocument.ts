@@ -47,7 +47,7 @@ export function renderDocumentHtml(
 <style>
 ${fonts.map(renderFontFace)}
 @page { size: ${pageSize.width}pt ${pageSize.height}pt; margin: 0; }
-body { margin: 0; }
+body { margin: 0; font-variant-ligatures: no-contextual; }
 svg { display: block; width: 100%; }
 svg + svg { page-break-before: always; }
 @media screen {
