@@ -1,8 +1,8 @@
-import { copyLink } from "@/lib/copyLink";
+import { copyText } from "@/lib/copyText";
 
 /** Opens the browser's share sheet. Many desktop browsers have none, and copy the link. */
 export async function sendLink(url: string, title: string): Promise<void> {
-  if (!navigator.share) return copyLink(url);
+  if (!navigator.share) return copyText(url, "Link copied");
   try {
     await navigator.share({ title, url });
   } catch (error) {

@@ -63,6 +63,13 @@ jest.mock("expo-crypto", () => {
   };
 });
 
+jest.mock("expo-print", () => ({
+  Orientation: { portrait: "portrait", landscape: "landscape" },
+  printAsync: jest.fn(),
+  printToFileAsync: jest.fn(),
+}));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
 jest.mock("expo-font", () => ({
   ...jest.requireActual("expo-font"),
   useFonts: () => [true, null],

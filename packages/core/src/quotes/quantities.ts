@@ -1,19 +1,21 @@
 import type { QuoteLine } from "../records/quote";
 import { roundHalfUp } from "../units/money";
 
-type LineUnit = QuoteLine["unit"];
+interface UnitNames {
+  singular: string;
+  plural: string;
+  /** Completes "Cost per". */
+  rate: string;
+}
 
-export const UNIT_NAMES: Record<
-  LineUnit,
-  { singular: string; plural: string }
-> = {
-  item: { singular: "", plural: "" },
-  sheet: { singular: "sheet", plural: "sheets" },
-  squareMetre: { singular: "m²", plural: "m²" },
-  squareFoot: { singular: "ft²", plural: "ft²" },
-  metre: { singular: "m", plural: "m" },
-  hour: { singular: "h", plural: "h" },
-  cut: { singular: "cut", plural: "cuts" },
+export const UNIT_NAMES: Record<QuoteLine["unit"], UnitNames> = {
+  item: { singular: "", plural: "", rate: "item" },
+  sheet: { singular: "sheet", plural: "sheets", rate: "sheet" },
+  squareMetre: { singular: "m²", plural: "m²", rate: "m²" },
+  squareFoot: { singular: "ft²", plural: "ft²", rate: "ft²" },
+  metre: { singular: "m", plural: "m", rate: "metre" },
+  hour: { singular: "h", plural: "h", rate: "hour" },
+  cut: { singular: "cut", plural: "cuts", rate: "cut" },
 };
 
 /** Rounds to the two decimals that a quote prints. A positive `qty` stays positive. */

@@ -1,43 +1,17 @@
 import { createAccount } from "@sheetwright/core/test/accountFactories";
 import { createPart, createSheet } from "@sheetwright/core/test/factories";
 import { screen, waitFor } from "@testing-library/react-native";
-import { File, Paths } from "expo-file-system";
 import { printAsync, printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
-import { deviceExporter } from "@/platform/exporter/deviceExporter";
+import {
+  readSharedFile,
+  setUpDeviceExporter,
+} from "@/test/deviceExporterSteps";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { createStoredRun } from "@/test/resultSteps";
 
-jest.mock("expo-print", () => ({
-  Orientation: { portrait: "portrait", landscape: "landscape" },
-  printAsync: jest.fn(),
-  printToFileAsync: jest.fn(),
-}));
-jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
-jest.mock("expo-asset", () => ({
-  Asset: {
-    fromModule: () => ({
-      downloadAsync: async () => ({ localUri: mockFontFile.uri }),
-    }),
-  },
-}));
-
-function createCachedFile(name, text) {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
-  file.write(text);
-  return file;
-}
-
-const mockFontFile = createCachedFile("Inter.ttf", "font");
-
-beforeEach(() => {
-  jest.clearAllMocks();
-  printToFileAsync.mockImplementation(async ({ html }) => ({
-    uri: createCachedFile("print.pdf", html).uri,
-  }));
-});
+const deviceExporter = setUpDeviceExporter();
 
 async function openExportSheet(options = {}, inputOverrides = {}) {
   const app = await renderApp({
@@ -47,13 +21,6 @@ async function openExportSheet(options = {}, inputOverrides = {}) {
   });
   await pressButton(app.user, "Export");
   return app;
-}
-
-/** The stand-in for expo-print writes the HTML into the PDF file, so `text` is that HTML. */
-async function readSharedFile() {
-  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
-  const [uri, { mimeType, dialogTitle }] = shareAsync.mock.lastCall;
-  return { name: dialogTitle, mimeType, text: await new File(uri).text() };
 }
 
 describe("the cutting report", () => {

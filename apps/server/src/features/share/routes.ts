@@ -6,7 +6,6 @@ import {
   shareRequestSchema,
 } from "@sheetwright/core/api/share";
 import { idSchema } from "@sheetwright/core/records/fields";
-import { compress } from "hono/compress";
 import { z } from "zod";
 import {
   createRouter,
@@ -94,7 +93,6 @@ shareRoutes.openapi(
   createRoute({
     method: "get",
     path: `${SHARE_PAGE_PATH}/{token}`,
-    middleware: compress(),
     request: {
       params: z.object({ token: z.string() }),
       query: z.object({ page: z.coerce.number().int().positive().catch(1) }),

@@ -15,7 +15,7 @@ import { formatQuoteDate } from "../quoteDates";
 const LINE_HEIGHT_EM = 1.4;
 const TITLE_WIDTH = 170;
 const MIN_LETTERHEAD_HEIGHT = 50;
-const DATE_WIDTH = 112;
+const DATE_WIDTH = 120;
 const COLUMN_GAP = 12;
 
 const TITLE_STYLE: TextStyle = {
@@ -146,7 +146,7 @@ export function buildReferenceBlock(
   ];
   const valueOffsetY = 13;
   return {
-    marginTop: 34,
+    marginTop: 28,
     height: valueOffsetY + Math.max(...fields.map(({ value }) => value.height)),
     draw: ({ x, y }) =>
       fields.flatMap(({ label, offsetX, anchor, value }) => [

@@ -24,21 +24,19 @@ import type { CustomerQuote } from "../customerQuote";
 
 export const COLUMN_GAP = 32;
 const COLUMN_COUNT = 2;
-const ROW_HEIGHT = 25;
-const GLYPH = { w: 24, h: 15 };
+const ROW_HEIGHT = 22;
+const GLYPH = { w: 24, h: 14 };
 const NAME_OFFSET = 34;
 const QUANTITY_WIDTH = 36;
 
 const SIZE_STYLE: TextStyle = {
   ...TEXT_STYLES.secondary,
   anchor: "end",
-  isTabular: true,
 };
 const QUANTITY_STYLE: TextStyle = {
   ...TEXT_STYLES.body,
   fontWeight: "semibold",
   anchor: "end",
-  isTabular: true,
 };
 
 function drawGlyph(part: SnapshotPart, rowBox: Rectangle): Primitive {

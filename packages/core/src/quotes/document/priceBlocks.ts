@@ -73,7 +73,7 @@ function drawSum(
     drawFittedText(
       amount,
       { x: x + width, y: getCenteredBaseline(box, style.amount.fontSize) },
-      { ...style.amount, anchor: "end", isTabular: true },
+      { ...style.amount, anchor: "end" },
       width * (1 - style.labelShare),
       5,
     ),

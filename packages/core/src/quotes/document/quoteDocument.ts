@@ -1,3 +1,4 @@
+import type { Primitive } from "../../diagram/primitives";
 import { drawRule } from "../../documents/graphics";
 import {
   type Block,
@@ -59,6 +60,22 @@ function buildNoteBlocks(notes: string, width: number): Block[] {
   ];
 }
 
+/** Keeps the last of `blocks` with the signature lines, so that nobody signs an empty page. */
+function appendSignature(blocks: Block[]): Block[] {
+  const lastBlock = {
+    ...blocks[blocks.length - 1],
+    minHeightBelow: SIGNATURE_BLOCK.height,
+  };
+  return [...blocks.slice(0, -1), lastBlock, SIGNATURE_BLOCK];
+}
+
+/** Some PDF readers copy Inter's tabular figures as private-use characters, and customers copy amounts. */
+function disableTabularFigures(primitive: Primitive): Primitive {
+  return primitive.kind === "text"
+    ? { ...primitive, isTabular: false }
+    : primitive;
+}
+
 export function buildQuoteDocument(
   quote: CustomerQuote,
   { paperSize, hasWatermark }: { paperSize: PaperSize; hasWatermark: boolean },
@@ -70,10 +87,12 @@ export function buildQuoteDocument(
     buildReferenceBlock(quote, contentBox.w),
     ...buildPriceBlocks(quote, contentBox.w),
     ...buildNoteBlocks(quote.notes, contentBox.w),
-    ...buildPartBlocks(quote),
-    SIGNATURE_BLOCK,
+    ...appendSignature(buildPartBlocks(quote)),
   ];
-  return buildFramedDocument(paginateBlocks(blocks, template, template), {
+  const pages = paginateBlocks(blocks, template, template).map((page) =>
+    page.map(disableTabularFigures),
+  );
+  return buildFramedDocument(pages, {
     title: `${quote.projectName} quote ${quote.number}`,
     paperSize,
     footerText: [quote.letterhead.businessName, `Quote ${quote.number}`]

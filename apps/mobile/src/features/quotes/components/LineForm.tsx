@@ -102,7 +102,7 @@ export function LineForm({
         <FormTextField
           {...numberFieldProps}
           name="unitCost"
-          label={`Cost per ${UNIT_NAMES[unit].singular || "item"}`}
+          label={`Cost per ${UNIT_NAMES[unit].rate}`}
           suffix={quote.currency}
           autoFocus={!isNew && !line.unitCostMinor}
           onSubmitEditing={() => submitLine()}

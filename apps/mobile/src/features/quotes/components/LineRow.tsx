@@ -22,7 +22,7 @@ interface LineRowProps {
 }
 
 function describeLine(line: QuoteLine, currency: string): string {
-  if (line.unitCostMinor === null) return formatQuantity(line);
+  if (line.unitCostMinor === null) return "Tap to enter its cost";
   if (line.kind === "labour" && line.unitCostMinor === 0)
     return "No charge · tap to set a rate";
   return `${formatQuantity(line)} × ${formatMinorUnits(line.unitCostMinor, currency)}`;

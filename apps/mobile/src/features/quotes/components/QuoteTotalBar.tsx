@@ -9,6 +9,7 @@ import type { QuoteEditor } from "../hooks/useQuoteEditor";
 
 /** In a shorter window the button moves beside the total, which leaves room for the form. */
 const STACKED_MIN_WINDOW_HEIGHT = 480;
+const DISPLAY_TOTAL_MIN_WIDTH = 360;
 
 interface QuoteTotalBarProps {
   editor: QuoteEditor;
@@ -21,13 +22,14 @@ export function QuoteTotalBar({
   children,
 }: QuoteTotalBarProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const isStacked = useWindowDimensions().height >= STACKED_MIN_WINDOW_HEIGHT;
+  const { width, height } = useWindowDimensions();
+  const isStacked = height >= STACKED_MIN_WINDOW_HEIGHT;
   const total = formatMinorUnits(totals.totalMinor, quote.currency);
   const status = isSaved ? "saved" : "draft";
 
   return (
     <View
-      className="bg-card rounded-t-3xl pt-3"
+      className="bg-card border-gray-4 rounded-t-3xl border border-b-0 pt-3"
       style={[SHADOWS.sheet, { paddingBottom: Math.max(insets.bottom, 12) }]}
     >
       <View
@@ -54,7 +56,7 @@ export function QuoteTotalBar({
             </Text>
           </View>
           <Text
-            variant="display"
+            variant={width >= DISPLAY_TOTAL_MIN_WIDTH ? "display" : "title"}
             tabular
             numberOfLines={1}
             adjustsFontSizeToFit

@@ -73,9 +73,11 @@ export function useQuoteEditor({
   const draftWrite = useMutation({ mutationFn: writeUnsavedDrafts, gcTime: 0 });
   const isSavingRef = useRef(false);
   const drafts = listDrafts(unsavedDrafts, quotes, source.runId);
-  const [draft, setDraft] = useState(
-    () => findDraft(initialQuoteId) ?? drafts.at(0) ?? createDraft(),
-  );
+  const [defaultDraft] = useState(createDraft);
+  const [selectedDraft, setSelectedDraft] = useState<QuoteDraft>();
+  // Until the user edits or opens a quote, the screen follows the ones that sync delivers.
+  const draft =
+    selectedDraft ?? findDraft(initialQuoteId) ?? drafts.at(0) ?? defaultDraft;
   const otherDrafts = unsavedDrafts.filter(
     ({ quoteId }) => quoteId !== draft.quoteId,
   );
@@ -99,13 +101,13 @@ export function useQuoteEditor({
 
   function updateQuote(values: Partial<QuoteContent>): void {
     const nextDraft = { ...draft, content: { ...draft.content, ...values } };
-    setDraft(nextDraft);
+    setSelectedDraft(nextDraft);
     draftWrite.mutate([nextDraft, ...otherDrafts]);
   }
 
   /** Removes the open draft from the device and opens `nextDraft`. */
   function replaceDraft(nextDraft: QuoteDraft): void {
-    setDraft(nextDraft);
+    setSelectedDraft(nextDraft);
     draftWrite.mutate(otherDrafts);
   }
 
@@ -148,7 +150,8 @@ export function useQuoteEditor({
     issuedOn: unchangedQuote?.issuedOn ?? formatIsoDay(new Date()),
     draftError: draftWrite.error,
     updateQuote,
-    openQuote: (quoteId) => setDraft(findDraft(quoteId) ?? createDraft()),
+    openQuote: (quoteId) =>
+      setSelectedDraft(findDraft(quoteId) ?? createDraft()),
     discardChanges: () =>
       replaceDraft(
         savedQuote ? createDraftFromQuote(savedQuote) : createDraft(),

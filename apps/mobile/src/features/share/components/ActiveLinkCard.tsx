@@ -1,4 +1,5 @@
 import type { ShareLink } from "@sheetwright/core/api/share";
+import { formatDayInSentence } from "@sheetwright/core/text/formatDate";
 import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
 import { EyeIcon } from "phosphor-react-native/src/icons/Eye";
 import { LinkIcon } from "phosphor-react-native/src/icons/Link";
@@ -9,12 +10,11 @@ import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
-import { copyLink } from "@/lib/copyLink";
+import { copyText } from "@/lib/copyText";
 import { runUserAction } from "@/lib/runUserAction";
 import { useIsOnline } from "@/lib/useIsOnline";
 import { usePageViewer } from "@/platform/pageViewer/usePageViewer";
 import { sendLink } from "@/platform/sendLink";
-import { describeCreation } from "../describeCreation";
 
 interface ActiveLinkCardProps {
   link: ShareLink;
@@ -49,13 +49,15 @@ export function ActiveLinkCard({
         <ListRow
           icon={LinkIcon}
           title="Anyone with the link can view"
-          subtitle={`Run ${link.runNumber}, no prices · ${describeCreation(link)}`}
+          subtitle={`Run ${link.runNumber}, no prices · created ${formatDayInSentence(link.createdAt, new Date())}`}
           trailing={
             <IconButton
               label="Copy link"
               icon={CopyIcon}
               iconSize={20}
-              onPress={() => runUserAction(() => copyLink(link.url))}
+              onPress={() =>
+                runUserAction(() => copyText(link.url, "Link copied"))
+              }
             />
           }
           className="py-2 pr-1.5"

@@ -1,4 +1,5 @@
 import type { ShareLink } from "@sheetwright/core/api/share";
+import { formatDayInSentence } from "@sheetwright/core/text/formatDate";
 import { LinkIcon } from "phosphor-react-native/src/icons/Link";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/Button";
@@ -6,7 +7,6 @@ import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
 import type { RunResult } from "@/features/result/runResult";
 import { useCurrentWorkspace } from "@/features/team/hooks/useCurrentWorkspace";
-import { describeCreation } from "../describeCreation";
 import { useShareLinks } from "../hooks/useShareLinks";
 import { ActiveLinkCard } from "./ActiveLinkCard";
 import { CreateLinkCard } from "./CreateLinkCard";
@@ -27,7 +27,7 @@ function OtherRunLinks({
           key={link.id}
           icon={LinkIcon}
           title={`Run ${link.runNumber}`}
-          subtitle={`Link ${describeCreation(link)}`}
+          subtitle={`Link created ${formatDayInSentence(link.createdAt, new Date())}`}
           trailing={
             <Button
               label="Revoke"

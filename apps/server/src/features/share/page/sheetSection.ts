@@ -1,8 +1,4 @@
-import {
-  buildDiagram,
-  fitDiagram,
-  measureDiagram,
-} from "@sheetwright/core/diagram/buildDiagram";
+import { buildFittedDiagram } from "@sheetwright/core/diagram/buildFittedDiagram";
 import { buildThumbnail } from "@sheetwright/core/diagram/buildThumbnail";
 import { html, type Markup } from "@sheetwright/core/documents/markup";
 import { renderSvg } from "@sheetwright/core/documents/renderSvg";
@@ -41,12 +37,11 @@ function renderDiagram(
   unit: LengthUnit,
   variant: keyof typeof DIAGRAM_FRAMES,
 ): Markup {
-  const size = measureDiagram(layout.stock.bounds, DIAGRAM_FRAMES[variant]);
-  const viewport = { x: 0, y: 0, w: size.width, h: size.height };
-  const transform = fitDiagram(layout.stock.bounds, viewport, true);
-  const primitives = buildDiagram(
-    { layout, transform, viewport, palette: CSS_PALETTE },
-    { unit, labels: "detailed", hasRulers: true },
+  const { primitives, size } = buildFittedDiagram(
+    layout,
+    DIAGRAM_FRAMES[variant],
+    CSS_PALETTE,
+    unit,
   );
   return html`<div class="diagram ${variant}" style="max-width:${size.width}px" role="img" aria-label="Cutting layout of ${formatSheetName(layout)}">${renderSvg(primitives, size)}</div>`;
 }
