@@ -1,40 +1,19 @@
-import { expect, type Locator, type Page } from "@playwright/test";
+import { expect } from "@playwright/test";
 import {
   createEmail,
   inviteMember,
   joinWorkspace,
   signIn,
 } from "./support/accountSteps";
-import { addPart, addSheet, tapButton, tapKeys } from "./support/editorSteps";
+import { tapButton, tapKeys } from "./support/editorSteps";
 import { test } from "./support/fixtures";
+import { openDrawerEntry, startAsGuest } from "./support/projectSteps";
+import { getDiagram } from "./support/resultSteps";
 import {
-  createProject,
-  openDrawerEntry,
-  startAsGuest,
-} from "./support/projectSteps";
-import { calculateLayout, getDiagram } from "./support/resultSteps";
-
-/** Workshop ignores a second press within this time. */
-const MIN_PRESS_INTERVAL_MS = 400;
-
-/** Starts on Projects and ends on Result. */
-async function calculateShelves(page: Page): Promise<void> {
-  await createProject(page, "Shelves");
-  await addSheet(page, { material: "Birch ply", thickness: "18" });
-  await addPart(page, { length: "600", width: "400", qty: "4" });
-  await calculateLayout(page);
-}
-
-function getProgress(page: Page, doneCutCount: number): Locator {
-  return page.getByRole("progressbar", {
-    name: new RegExp(`^${doneCutCount} of \\d+ cuts done`),
-  });
-}
-
-async function markCut(page: Page): Promise<void> {
-  await tapButton(page, "Cut");
-  await page.waitForTimeout(MIN_PRESS_INTERVAL_MS);
-}
+  calculateShelves,
+  getProgress,
+  markCut,
+} from "./support/workshopSteps";
 
 test("sheet 1 is an available remnant of the same material and thickness", async ({
   page,

@@ -6,7 +6,7 @@ CREATE TYPE "public"."oauth_provider" AS ENUM('apple', 'google');--> statement-b
 CREATE TYPE "public"."cut_type" AS ENUM('guillotine', 'multistage', 'nested');--> statement-breakpoint
 CREATE TYPE "public"."labour_basis" AS ENUM('hour', 'cut', 'metre');--> statement-breakpoint
 CREATE TYPE "public"."material_basis" AS ENUM('sheets', 'area');--> statement-breakpoint
-CREATE TYPE "public"."run_kind" AS ENUM('computed', 'edited');--> statement-breakpoint
+CREATE TYPE "public"."run_kind" AS ENUM('computed', 'edited', 'recut', 'continuation');--> statement-breakpoint
 CREATE TYPE "public"."run_plan" AS ENUM('free', 'pro', 'pro_api');--> statement-breakpoint
 CREATE TYPE "public"."stop_reason" AS ENUM('optimal', 'converged', 'timeout', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."paper_size" AS ENUM('a4', 'letter');--> statement-breakpoint

@@ -1,4 +1,4 @@
-import { act, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import {
   fireGestureHandler,
@@ -36,4 +36,11 @@ export function listDiagramTexts() {
   return diagram
     .UNSAFE_getAllByType(SvgText)
     .map((text) => text.props.children);
+}
+
+/** Jest has no layout engine, so this reports the room that a phone gives Workshop's diagram. */
+export async function layOutStepDiagram() {
+  fireEvent(await screen.findByTestId("step-diagram"), "layout", {
+    nativeEvent: { layout: { width: 238, height: 440 } },
+  });
 }

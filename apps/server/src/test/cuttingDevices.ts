@@ -30,7 +30,7 @@ type TestServer = ReturnType<typeof setUpTestServer>;
 const FIRST_STEP = { sheetIndex: 0, stepIndex: 0 };
 
 /** Opens the app's record store and sync engine. Changes stay on the device until `syncChanges`. */
-async function openDevice(server: TestServer, user: TestUser) {
+export async function openDevice(server: TestServer, user: TestUser) {
   const { engine, store } = await openSyncDevice(
     {
       account: await user.getAccount(),
@@ -66,6 +66,7 @@ async function openDevice(server: TestServer, user: TestUser) {
   }
 
   return {
+    store,
     loadRun,
     syncChanges: () => engine.syncNow(),
     startRun: createAction(buildStartChanges),

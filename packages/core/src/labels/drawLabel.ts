@@ -139,7 +139,7 @@ function createTextBlock(
 }
 
 function listDetails(
-  { partInstance, stock }: PartLabel,
+  { runId, partInstance, stock }: PartLabel,
   source: ExportSource,
   { textBox }: LabelLayout,
 ): string[] {
@@ -164,10 +164,7 @@ function listDetails(
     describeFinishedSize(part, source.unit) ?? "",
     part.groupName,
     truncateBeforeSuffix(formatMaterialName(stock), thickness),
-    truncateBeforeSuffix(
-      source.projectName,
-      ` · ${getShortCode(source.runId)}`,
-    ),
+    truncateBeforeSuffix(source.projectName, ` · ${getShortCode(runId)}`),
     `Sheet ${sheetIndex + 1} · ${instance + 1} of ${part.qty}`,
     source.hasWatermark ? WATERMARK_TEXT : "",
   ].filter(Boolean);

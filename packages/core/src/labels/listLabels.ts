@@ -9,6 +9,7 @@ import { formatLabelPath, type InstanceAddress } from "./labelLink";
 
 export interface PartLabel {
   kind: "part";
+  runId: string;
   partInstance: PartInstance;
   /** The sheet's material, which a part can leave blank. */
   stock: MaterialSpec;
@@ -22,10 +23,14 @@ export type Label = PartLabel | { kind: "notice"; text: string };
  * when it is null, for all. A last label names the parts that are not placed.
  */
 export function listLabels(
-  { content, runId }: ExportSource,
+  source: ExportSource,
   serverUrl: string,
   sheetIndex: number | null,
 ): Label[] {
+  const { content } = source;
+  // A replacement gets the label of the spoiled instance.
+  const { recut } = content;
+  const runId = recut?.runId ?? source.runId;
   const origin = serverUrl.replace(/\/$/, "");
   const partLabels = buildCutSheets(content)
     .filter((sheet) => sheetIndex === null || sheet.sheetIndex === sheetIndex)
@@ -34,7 +39,10 @@ export function listLabels(
         const { part, instance } = partInstance;
         return {
           kind: "part",
-          partInstance,
+          runId,
+          partInstance: recut
+            ? { ...partInstance, sheetIndex: recut.sheetIndex }
+            : partInstance,
           stock,
           url:
             origin + formatLabelPath({ runId, partCode: part.code, instance }),

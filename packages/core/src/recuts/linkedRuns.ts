@@ -48,3 +48,15 @@ export function listLinkedRuns(runs: readonly Run[], run: Run): Run[] {
     ...listLaterRuns(runs, run),
   ].flatMap((linkedRun) => [linkedRun, ...listRecuts(runs, linkedRun.id)]);
 }
+
+/** Returns whether `run` needs recalculating for `inputsHash`. A recut or a run with a continuation never does. */
+export function isRunOutOfDate(
+  run: Run,
+  { runs, inputsHash }: { runs: readonly Run[]; inputsHash: string },
+): boolean {
+  return (
+    run.inputsHash !== inputsHash &&
+    run.kind !== "recut" &&
+    !findContinuation(runs, run.id)
+  );
+}

@@ -47,6 +47,16 @@ export function describeFreedPieces(
   return step.fence?.partCount ? "Strip" : "Offcut";
 }
 
+/** Returns `Sheet 2 of 4`, or `Recut of C` in a recut. */
+export function describeSheetPosition(
+  run: CuttingRun,
+  { sheetIndex, instances }: CutSheet,
+): string {
+  return run.recut
+    ? `Recut of ${instances[0].part.code}`
+    : `Sheet ${sheetIndex + 1} of ${run.sheets.length}`;
+}
+
 /** Names what to fetch for `sheet`: its material, a remnant's code and location, or a recut's offcut. */
 export function describeSheetStock(
   run: CuttingRun,

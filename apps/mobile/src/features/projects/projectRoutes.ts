@@ -4,8 +4,10 @@ export function getEditorRoute(projectId: string): Href {
   return `/projects/${projectId}`;
 }
 
-export function getCalculatingRoute(projectId: string): Href {
-  return `/projects/${projectId}/calculating`;
+/** `runId` is the run that is being recalculated. */
+export function getCalculatingRoute(projectId: string, runId?: string): Href {
+  const query = runId === undefined ? "" : `?sourceRunId=${runId}`;
+  return `/projects/${projectId}/calculating${query}`;
 }
 
 export function getResultRoute(projectId: string, runId: string): Href {

@@ -22,6 +22,7 @@ import { buildStartChanges } from "@sheetwright/core/workshop/workshopChanges";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { impactAsync, notificationAsync } from "expo-haptics";
 import { deviceStorage } from "@/platform/deviceStorage";
+import { layOutStepDiagram } from "@/test/diagramSteps";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { createStoredRun } from "@/test/resultSteps";
@@ -143,10 +144,7 @@ describe("a step", () => {
 
   it("keeps its drawing when the phone turns to landscape", async () => {
     await renderWorkshop({ doneCutCount: 5 });
-    const layout = { width: 480, height: 290 };
-    fireEvent(await screen.findByLabelText("Sheet 1 at cut 6"), "layout", {
-      nativeEvent: { layout },
-    });
+    await layOutStepDiagram();
 
     act(() => setWindowSize({ width: 844, height: 390 }));
 
@@ -264,6 +262,7 @@ describe("Workshop", () => {
 
     await user.press(await screen.findByRole("tab", { name: /^Sheet 2/ }));
     await pressButton(user, /^Cut 6,/);
+    await layOutStepDiagram();
 
     expect(await screen.findByLabelText("Sheet 2 at cut 6")).toBeOnTheScreen();
   });

@@ -5,16 +5,23 @@ import {
   clampCalculationTime,
   isSampleSnapshot,
 } from "@sheetwright/core/plans/calculations";
+import { getOfflinePlan } from "@sheetwright/core/plans/entitlement";
+import {
+  comparePlans,
+  PLANS,
+  type Plan,
+} from "@sheetwright/core/plans/products";
 import { summarizeRun } from "@sheetwright/core/runs/summarizeRun";
 import { and, eq, max } from "drizzle-orm";
 import type { Transaction } from "../../database/database";
 import type { ServerDependencies } from "../../dependencies";
+import { listPurchases } from "../billing/listPurchases";
 import { recordCalculation } from "../plans/quota";
 import { buildResult } from "../sync/operationResults";
 import { applyOperations } from "../sync/push";
 import { lockWorkspace, requireMember } from "../workspaces/access";
-import { findEditError } from "./findEditError";
 import { isValidContent } from "./isValidContent";
+import { findParentError, findParentRun, type ParentRun } from "./parentRun";
 import { runContents, runs } from "./tables";
 
 const INVALID_LAYOUT: ErrorDetails = {
@@ -36,6 +43,7 @@ async function chargeRun(
   const { operation, userId, calculatedAt, entitlementIssuedAt, now } = upload;
   const isFree =
     operation.changedValues.kind === "edited" ||
+    operation.changedValues.kind === "recut" ||
     isSampleSnapshot(upload.content.snapshot);
   if (isFree) return;
 
@@ -46,13 +54,41 @@ async function chargeRun(
   });
 }
 
+/** Caps the plan that the upload states by the parent's and by the user's, now or when calculating. */
+async function getRunPlan(
+  transaction: Transaction,
+  upload: Upload,
+  parent: ParentRun | undefined,
+): Promise<Plan> {
+  const { operation, userId, calculatedAt, entitlementIssuedAt, now } = upload;
+  const { kind, plan: statedPlan } = operation.changedValues;
+  const purchases = await listPurchases(transaction, userId);
+  const entitledPlans = [
+    getOfflinePlan(purchases, now),
+    getOfflinePlan(
+      purchases,
+      clampCalculationTime(calculatedAt, entitlementIssuedAt, now),
+    ),
+  ];
+  // A continuation is a calculation of new inputs, so it inherits nothing.
+  if (parent && kind !== "continuation") entitledPlans.push(parent.plan);
+
+  const [maxPlan] = entitledPlans.sort(comparePlans).reverse();
+  return (
+    PLANS.find(
+      (plan) => plan === statedPlan && comparePlans(plan, maxPlan) <= 0,
+    ) ?? maxPlan
+  );
+}
+
 async function insertRun(
   transaction: Transaction,
   upload: Upload,
 ): Promise<OperationResult> {
   const { workspaceId, userId, operation, content, now } = upload;
-  const editError = await findEditError(transaction, upload);
-  if (editError) return buildResult(operation.operationId, editError);
+  const parent = await findParentRun(transaction, upload);
+  const parentError = findParentError(upload, parent);
+  if (parentError) return buildResult(operation.operationId, parentError);
 
   const [{ lastNumber }] = await transaction
     .select({ lastNumber: max(runs.number) })
@@ -67,6 +103,7 @@ async function insertRun(
   const changedValues = {
     ...operation.changedValues,
     ...summarizeRun(content),
+    plan: await getRunPlan(transaction, upload, parent),
     number: (lastNumber ?? 0) + 1,
   };
   const { results, changedRecords } = await applyOperations(

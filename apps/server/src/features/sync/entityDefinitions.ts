@@ -62,7 +62,14 @@ export const ENTITY_DEFINITIONS: Record<EntityType, EntityDefinition> = {
   stockSheet: defineEntity("stockSheet", stockSheets, "editable"),
   part: defineEntity("part", parts, "editable"),
   run: defineEntity("run", runs, "insertOnly"),
-  runProgress: defineEntity("runProgress", runProgress, "insertOnly"),
+  runProgress: {
+    ...defineEntity("runProgress", runProgress, "insertOnly"),
+    // A continuation reduces `cutCount` to the sheets that it keeps.
+    patchSchema: ENTITIES.runProgress.schema
+      .omit({ doneCutCount: true })
+      .partial()
+      .strict(),
+  },
   quote: defineEntity("quote", quotes, "insertOnly"),
   cutMark: defineEntity("cutMark", cutMarks, "insertOnly"),
   syncConflict: defineEntity("syncConflict", syncConflicts, "serverWritten"),

@@ -34,7 +34,7 @@ export function calculateRun({
       if (isCancelled) return;
 
       onStatusChange({ phase: "finishing" });
-      await saveRun(request.store, run);
+      await saveRun(request.store, run, request.remainder?.changes);
       onStatusChange({ phase: "saved", runId: run.id });
     } catch (error) {
       logger.warn(

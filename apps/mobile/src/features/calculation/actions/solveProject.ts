@@ -5,6 +5,7 @@ import {
 } from "@sheetwright/core/records/collections";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import type { RunContent } from "@sheetwright/core/records/runContent";
+import type { Remainder } from "@sheetwright/core/recuts/planRemainder";
 import { canUseRemnant } from "@sheetwright/core/remnants/remnantStatus";
 import { buildJob } from "@sheetwright/core/runs/buildJob";
 import { buildRunContent } from "@sheetwright/core/runs/buildRunContent";
@@ -24,6 +25,8 @@ export interface SolveRequest {
   store: RecordStore;
   solverHost: SolverHost;
   details: ProjectDetails;
+  /** Null calculates the whole project. */
+  remainder: Remainder | null;
   onProgress: (progress: CalculationProgress) => void;
 }
 
@@ -43,15 +46,16 @@ async function readUnchangedRun(
 
 /** Searches for the project's best layout. Aborting `signal` returns the best one so far. */
 export async function solveProject(
-  { store, solverHost, details, onProgress, plan }: SolveRequest,
+  { store, solverHost, details, remainder, onProgress, plan }: SolveRequest,
   signal: AbortSignal,
 ): Promise<UnsavedRun> {
   const settings = await store.loadRecords(WORKSPACE_SETTINGS);
   const remnants = await store.loadRecords(REMNANTS);
   const snapshot = buildSnapshot(
-    details,
+    remainder?.inputs ?? details,
     settings.at(0)?.currency ?? getDeviceCurrency(),
-    remnants.filter((remnant) => canUseRemnant(remnant, details.project.id)),
+    remainder?.remnants ??
+      remnants.filter((remnant) => canUseRemnant(remnant, details.project.id)),
   );
   const job = buildJob(snapshot);
   const previousContent = await readUnchangedRun(store, details);
@@ -77,12 +81,15 @@ export async function solveProject(
   return {
     id: store.createId(),
     projectId: details.project.id,
-    kind: "computed",
-    parentRunId: null,
+    kind: remainder ? "continuation" : "computed",
+    parentRunId: remainder?.parentRun.id ?? null,
     plan,
     inputsHash: details.inputsHash,
     stopReason: result.stopReason,
     isSheetCountMinimal: result.isSheetCountMinimal,
-    content: buildRunContent(snapshot, result),
+    content: {
+      ...buildRunContent(snapshot, result),
+      continuation: remainder?.continuation,
+    },
   };
 }

@@ -22,7 +22,7 @@ import {
   type ProjectDetails,
   useProjectDetails,
 } from "@/records/useProjectDetails";
-import { CalculationBody } from "./CalculationBody";
+import { ScopedCalculation } from "./ScopedCalculation";
 
 function BlockedState({
   projectId,
@@ -50,9 +50,11 @@ function BlockedState({
 function ProjectCalculation({
   initialDetails,
   initialRemnants,
+  sourceRunId,
 }: {
   initialDetails: ProjectDetails;
   initialRemnants: Remnant[];
+  sourceRunId: string | undefined;
 }): ReactElement {
   // Later changes to the project, such as the new run itself, must not restart the search.
   const [details] = useState(initialDetails);
@@ -82,7 +84,7 @@ function ProjectCalculation({
         <BlockedState projectId={id} blocker={blocker} />
       ) : (
         <CalculationGuard details={details}>
-          <CalculationBody details={details} />
+          <ScopedCalculation details={details} runId={sourceRunId} />
         </CalculationGuard>
       )}
     </Screen>
@@ -91,8 +93,10 @@ function ProjectCalculation({
 
 export function CalculatingScreen({
   projectId,
+  sourceRunId,
 }: {
   projectId: string;
+  sourceRunId?: string;
 }): ReactElement {
   const query = useProjectDetails(projectId);
   const remnants = useUsableRemnants(projectId);
@@ -103,6 +107,7 @@ export function CalculatingScreen({
       key={projectId}
       initialDetails={query.data}
       initialRemnants={remnants.data}
+      sourceRunId={sourceRunId}
     />
   );
 }

@@ -1,3 +1,4 @@
+import type { Remainder } from "@sheetwright/core/recuts/planRemainder";
 import { router, useIsFocused } from "expo-router";
 import { type ReactElement, useEffect } from "react";
 import { ErrorState } from "@/components/ErrorState";
@@ -16,11 +17,13 @@ import { PreviewSkeleton } from "./PreviewSkeleton";
 /** Calculates `details`, then replaces the screen with the new run's Result. */
 export function CalculationBody({
   details,
+  remainder,
 }: {
   details: ProjectDetails;
+  remainder: Remainder | null;
 }): ReactElement | null {
   const { project, sheets } = details;
-  const calculation = useCalculation(details);
+  const calculation = useCalculation(details, remainder);
   const { status, progress } = calculation;
   const runId = status.phase === "saved" ? status.runId : undefined;
   // With the content in the cache, Result's first frame is complete.

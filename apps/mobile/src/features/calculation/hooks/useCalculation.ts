@@ -1,3 +1,4 @@
+import type { Remainder } from "@sheetwright/core/recuts/planRemainder";
 import { useEffect, useRef, useState } from "react";
 import { useDependencies } from "@/dependencies";
 import { usePlan } from "@/features/plans/plansContext";
@@ -19,7 +20,10 @@ export interface Calculation extends Omit<CalculationControls, "cancel"> {
 }
 
 /** Calculates a run of `details`. Unmounting cancels it. */
-export function useCalculation(details: ProjectDetails): Calculation {
+export function useCalculation(
+  details: ProjectDetails,
+  remainder: Remainder | null,
+): Calculation {
   const store = useRecordStore();
   const { solverHost } = useDependencies();
   // Read once, so that a plan that expires does not restart the search.
@@ -35,13 +39,14 @@ export function useCalculation(details: ProjectDetails): Calculation {
       store,
       solverHost,
       details,
+      remainder,
       plan,
       onProgress: setProgress,
       onStatusChange: setStatus,
     });
     controlsRef.current = controls;
     return controls.cancel;
-  }, [store, solverHost, details, plan]);
+  }, [store, solverHost, details, remainder, plan]);
 
   return {
     status,

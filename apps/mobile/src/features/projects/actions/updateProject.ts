@@ -6,6 +6,7 @@ import {
 import { PROJECTS } from "@sheetwright/core/records/collections";
 import type { Project } from "@sheetwright/core/records/project";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
+import { loadProjectReleaseChanges } from "@sheetwright/core/remnants/releaseRemnants";
 
 export function renameProject(
   store: RecordStore,
@@ -15,13 +16,15 @@ export function renameProject(
   return store.commitChanges([buildUpdateChange(PROJECTS, project, { name })]);
 }
 
-/** Soft-deletes `project`. Its sheets, parts and runs are untouched, so a restore is complete. */
-export function deleteProject(
+/** Soft-deletes `project` and releases its uncut remnants. Its sheets, parts and runs are untouched, so a restore is complete. */
+export async function deleteProject(
   store: RecordStore,
   project: Project,
 ): Promise<void> {
-  return store.commitChanges([
-    buildDeleteChange(PROJECTS, project, new Date()),
+  const now = new Date();
+  await store.commitChanges([
+    ...(await loadProjectReleaseChanges(store, project.id, now)),
+    buildDeleteChange(PROJECTS, project, now),
   ]);
 }
 

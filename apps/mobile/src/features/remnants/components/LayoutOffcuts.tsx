@@ -34,6 +34,13 @@ function SingleOffcut({
     (other) => other.offcutIndex === offcutIndex,
   );
   if (!offcut) return null;
+  if (offcut.isUsed)
+    return (
+      <Banner
+        title="Already used"
+        message="A recut or another job has taken this offcut."
+      />
+    );
   return offcut.isKept ? (
     <Banner
       tone="success"

@@ -1,4 +1,7 @@
-import { listKeepableOffcuts } from "@sheetwright/core/remnants/keptOffcuts";
+import {
+  listKeepableOffcuts,
+  type SheetOffcut,
+} from "@sheetwright/core/remnants/keptOffcuts";
 import {
   formatMeasure,
   getAreaMeasure,
@@ -9,6 +12,7 @@ import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { Badge } from "@/components/Badge";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
 import { Text } from "@/components/Text";
@@ -21,7 +25,8 @@ interface OffcutListProps {
   unit: LengthUnit;
 }
 
-function KeptCode({ remnantId }: { remnantId: string }): ReactElement {
+function KeptCode({ remnantId, isUsed }: SheetOffcut): ReactElement {
+  if (isUsed) return <Badge label="Already used" />;
   return (
     <View
       accessible
@@ -54,7 +59,7 @@ export function OffcutList({
       <ListSection
         title="Usable offcuts"
         footer={
-          unkeptOffcuts.length < offcuts.length
+          offcuts.some(({ isKept, isUsed }) => isKept && !isUsed)
             ? "Write the code on the piece to find it again."
             : undefined
         }
@@ -71,7 +76,7 @@ export function OffcutList({
               className="px-3 py-2"
               trailing={
                 offcut.isKept ? (
-                  <KeptCode remnantId={offcut.remnantId} />
+                  <KeptCode {...offcut} />
                 ) : (
                   <KeepOffcutsButton
                     run={run}

@@ -9,19 +9,22 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import { getCalculatingRoute } from "@/features/projects/projectRoutes";
+import { useCancelRecut } from "@/features/recuts/hooks/useCancelRecut";
 import { useRunReference } from "../hooks/useRunReference";
 
 interface ProblemBannerProps extends RunRemnant {
-  projectId: string;
+  run: CuttingRun;
   problem: RemnantProblem;
 }
 
 function ProblemBanner({
-  projectId,
+  run,
   remnant,
   sheetIndex,
   problem,
 }: ProblemBannerProps): ReactElement {
+  const { projectId, runId } = run;
+  const cancelRecut = useCancelRecut(run);
   const otherProjectId =
     remnant.usedByProjectId ?? remnant.reservedProjectId ?? projectId;
   const { projectName, runNumber } = useRunReference(
@@ -41,10 +44,15 @@ function ProblemBanner({
       tone="warning"
       title={`This remnant ${predicates[problem]}`}
       message={`Sheet ${sheetIndex + 1} · ${getShortCode(remnant.id)}`}
-      action={{
-        label: "Recalculate",
-        onPress: () => router.replace(getCalculatingRoute(projectId)),
-      }}
+      action={
+        cancelRecut
+          ? { label: "Cancel recut", onPress: cancelRecut }
+          : {
+              label: "Recalculate",
+              onPress: () =>
+                router.replace(getCalculatingRoute(projectId, runId)),
+            }
+      }
       className="py-2"
     />
   );
@@ -61,10 +69,6 @@ export function RemnantProblemNotice({
   );
   if (!runRemnant?.problem) return null;
   return (
-    <ProblemBanner
-      {...runRemnant}
-      problem={runRemnant.problem}
-      projectId={run.projectId}
-    />
+    <ProblemBanner {...runRemnant} problem={runRemnant.problem} run={run} />
   );
 }

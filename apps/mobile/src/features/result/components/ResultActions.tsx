@@ -1,3 +1,4 @@
+import { isPartialRun } from "@sheetwright/core/recuts/linkedRuns";
 import { router } from "expo-router";
 import { ColumnsIcon } from "phosphor-react-native/src/icons/Columns";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
@@ -27,25 +28,34 @@ export function ResultActions({
   sheetIndex,
 }: ResultActionsProps): ReactElement {
   const { project, run } = result;
+  const isWholeProject = !isPartialRun(run);
 
   return (
     <View className="border-gray-4 flex-row flex-wrap items-center justify-between gap-x-0.5 gap-y-1 border-t pt-3">
-      <IconAction
-        label="Edit"
-        icon={PencilSimpleIcon}
-        disabled={run.sheetsUsed === 0}
-        onPress={() =>
-          router.navigate(getLayoutEditorRoute(project.id, run.id, sheetIndex))
-        }
-      />
-      <QuoteAction result={result} />
+      {isWholeProject && (
+        <>
+          <IconAction
+            label="Edit"
+            icon={PencilSimpleIcon}
+            disabled={run.sheetsUsed === 0}
+            onPress={() =>
+              router.navigate(
+                getLayoutEditorRoute(project.id, run.id, sheetIndex),
+              )
+            }
+          />
+          <QuoteAction result={result} />
+        </>
+      )}
       <ExportAction result={result} section="files" />
       <ExportAction result={result} section="link" />
-      <IconAction
-        label="Compare"
-        icon={ColumnsIcon}
-        onPress={() => router.navigate(getCompareRoute(project.id, run.id))}
-      />
+      {isWholeProject && (
+        <IconAction
+          label="Compare"
+          icon={ColumnsIcon}
+          onPress={() => router.navigate(getCompareRoute(project.id, run.id))}
+        />
+      )}
       <Button
         label="Workshop"
         icon={PlayIcon}

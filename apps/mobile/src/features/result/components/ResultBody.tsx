@@ -1,5 +1,6 @@
 import type { Run } from "@sheetwright/core/records/run";
 import type { RunContent } from "@sheetwright/core/records/runContent";
+import { isRunOutOfDate } from "@sheetwright/core/recuts/linkedRuns";
 import {
   findLayoutIndex,
   resolveLayouts,
@@ -32,7 +33,7 @@ interface ResultBodyProps {
 }
 
 function LoadedResult({
-  details: { project, inputsHash },
+  details,
   run,
   content,
   onRecalculate,
@@ -40,6 +41,7 @@ function LoadedResult({
   content: RunContent;
   onRecalculate: () => void;
 }): ReactElement {
+  const { project } = details;
   const figures = useMemo(() => computeRunFigures(content), [content]);
   const layouts = useMemo(() => resolveLayouts(content), [content]);
   const missingSheets = useMissingSheets(run.id, content);
@@ -47,7 +49,7 @@ function LoadedResult({
   const linkedInstance = useLinkedInstance(content);
   const [sheetIndex, setSheetIndex] = useState(linkedInstance?.sheetIndex ?? 0);
   const layout = layouts.at(findLayoutIndex(layouts, sheetIndex));
-  const isOutOfDate = run.inputsHash !== inputsHash;
+  const isOutOfDate = isRunOutOfDate(run, details);
   const result = {
     project,
     run,
@@ -91,7 +93,7 @@ function LoadedResult({
 
 export function ResultBody({ details, run }: ResultBodyProps): ReactElement {
   const { data: content, error, retry } = useRunContent(run.id);
-  const recalculate = useRecalculate(details);
+  const recalculate = useRecalculate(details, run.id);
   const isSignedIn = useAccount() !== null;
   if (content)
     return (

@@ -1,14 +1,17 @@
 import type { DiagramTarget } from "@sheetwright/core/diagram/findTarget";
+import { findRecutCandidate } from "@sheetwright/core/recuts/recutCandidates";
 import {
   findLayoutIndex,
   type ResolvedLayout,
 } from "@sheetwright/core/runs/resolveLayouts";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import type { PartInstance } from "@sheetwright/core/workshop/cutSheets";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { type ReactElement, useState } from "react";
 import { SheetTabs } from "@/features/diagram/components/SheetTabs";
 import { SheetView } from "@/features/diagram/components/SheetView";
 import { ZoomableDiagram } from "@/features/diagram/components/ZoomableDiagram";
+import { RecutSheet } from "@/features/recuts/components/RecutSheet";
 import { playHaptic } from "@/lib/haptics";
 import { SheetDetails } from "./SheetDetails";
 import { TargetDetailsSheet } from "./TargetDetailsSheet";
@@ -31,8 +34,21 @@ export function ResultSheets({
 }): ReactElement | null {
   const layoutIndex = findLayoutIndex(layouts, sheetIndex);
   const [target, setTarget] = useState(initialTarget);
+  const [spoiledInstance, setSpoiledInstance] = useState<PartInstance | null>(
+    null,
+  );
   const layout = layouts.at(layoutIndex);
   if (!layout) return null;
+
+  const instance =
+    cuttingRun &&
+    target?.part &&
+    findRecutCandidate(cuttingRun, sheetIndex, target.bounds);
+
+  function markAsSpoiled(partInstance: PartInstance): void {
+    setTarget(null);
+    setSpoiledInstance(partInstance);
+  }
 
   function selectTarget(nextTarget: DiagramTarget): void {
     playHaptic("selection");
@@ -75,7 +91,17 @@ export function ResultSheets({
           cuttingRun={cuttingRun}
           layout={layout}
           unit={unit}
+          onRecut={instance ? () => markAsSpoiled(instance) : undefined}
           onClose={() => setTarget(null)}
+        />
+      )}
+      {spoiledInstance && cuttingRun && (
+        <RecutSheet
+          run={cuttingRun}
+          instance={spoiledInstance}
+          unit={unit}
+          origin="result"
+          onClose={() => setSpoiledInstance(null)}
         />
       )}
     </>

@@ -14,6 +14,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Metric } from "@/components/Metric";
 import { useHasSidePanel } from "@/features/diagram/hooks/useHasSidePanel";
+import { LinkedRunNotices } from "@/features/recuts/components/LinkedRunNotices";
 import { RemnantProblemNotice } from "@/features/remnants/components/RemnantProblemNotice";
 import { usePaneDimensions } from "@/lib/paneDimensions";
 import type { RunResult } from "../runResult";
@@ -99,6 +100,7 @@ export function ResultSummary({ result }: { result: RunResult }): ReactElement {
       )}
       {result.cuttingRun && <RemnantProblemNotice run={result.cuttingRun} />}
       <RunStatusNotice result={result} />
+      <LinkedRunNotices result={result} />
     </View>
   );
 }

@@ -22,10 +22,12 @@ import {
   MIN_REUSABLE_OFFCUT_MM,
 } from "@sheetwright/solver/cutPlan/reusableOffcuts";
 import type { Rectangle } from "@sheetwright/solver/model/layout";
+import { ArrowsClockwiseIcon } from "phosphor-react-native/src/icons/ArrowsClockwise";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { Badge } from "@/components/Badge";
 import { BottomSheet } from "@/components/BottomSheet";
+import { Button } from "@/components/Button";
 import { ListSection } from "@/components/ListSection";
 import { Metric } from "@/components/Metric";
 import { Text } from "@/components/Text";
@@ -36,6 +38,8 @@ interface DetailsProps {
   layout: ResolvedLayout;
   cuttingRun: CuttingRun | undefined;
   unit: LengthUnit;
+  /** Undefined when the target cannot be recut. */
+  onRecut?: () => void;
   onClose: () => void;
 }
 
@@ -86,6 +90,7 @@ function PartDetailsSheet({
   rotated,
   layout,
   unit,
+  onRecut,
   onClose,
 }: PlacedPart & DetailsProps): ReactElement {
   const instanceCount = layout.placements.filter(
@@ -126,6 +131,14 @@ function PartDetailsSheet({
           }}
         />
       </ListSection>
+      {onRecut && (
+        <Button
+          label="Mark as spoiled"
+          variant="secondary"
+          icon={ArrowsClockwiseIcon}
+          onPress={onRecut}
+        />
+      )}
     </BottomSheet>
   );
 }

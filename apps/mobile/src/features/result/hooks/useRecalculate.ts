@@ -4,10 +4,13 @@ import { getCalculatingRoute } from "@/features/projects/projectRoutes";
 import type { ProjectDetails } from "@/records/useProjectDetails";
 
 /** Returns the function that replaces the screen with a new calculation, once the plan allows one. */
-export function useRecalculate(details: ProjectDetails): () => void {
+export function useRecalculate(
+  details: ProjectDetails,
+  runId: string,
+): () => void {
   const { requireCalculation } = useCalculationGate(details);
   return () =>
     requireCalculation(() =>
-      router.replace(getCalculatingRoute(details.project.id)),
+      router.replace(getCalculatingRoute(details.project.id, runId)),
     );
 }

@@ -1,7 +1,8 @@
 import type { WorkspaceSummary } from "@sheetwright/core/api/account";
 import { renameWorkspace } from "@sheetwright/core/client/teamRequests";
-import { PROJECTS } from "@sheetwright/core/records/collections";
+import { PROJECTS, REMNANTS } from "@sheetwright/core/records/collections";
 import { nameSchema } from "@sheetwright/core/records/fields";
+import { getRemnantStatus } from "@sheetwright/core/remnants/remnantStatus";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { type ReactElement, useState } from "react";
 import { ProfileHeader } from "@/components/ProfileHeader";
@@ -19,11 +20,19 @@ export function WorkspaceHeader({
   canManage,
 }: WorkspaceHeaderProps): ReactElement {
   const { data: projects = [] } = useRecords(PROJECTS);
+  const { data: remnants = [] } = useRecords(REMNANTS);
   const [isRenaming, setIsRenaming] = useState(false);
   const rename = useTeamMutation((apiClient, name: string) =>
     renameWorkspace(apiClient, workspace.id, name),
   );
   const projectCountText = formatCount(projects.length, "project");
+  const remnantCount = remnants.filter(
+    (remnant) => getRemnantStatus(remnant) !== "used",
+  ).length;
+  const contentText =
+    remnantCount > 0
+      ? `${projectCountText} and ${formatCount(remnantCount, "remnant")}`
+      : projectCountText;
 
   return (
     <>
@@ -31,8 +40,8 @@ export function WorkspaceHeader({
         name={workspace.name}
         subtitle={
           workspace.memberCount > 1
-            ? `Sharing ${projectCountText}`
-            : `Only you · ${projectCountText}`
+            ? `Sharing ${contentText}`
+            : `Only you · ${contentText}`
         }
         avatarShape="square"
         editAction={

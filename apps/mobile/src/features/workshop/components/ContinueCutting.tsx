@@ -1,5 +1,7 @@
 import type { Project } from "@sheetwright/core/records/project";
+import { isActiveSheet } from "@sheetwright/core/workshop/cutSheets";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
+import { describeSheetPosition } from "@sheetwright/core/workshop/describeStep";
 import { loadRunsInWorkshop } from "@sheetwright/core/workshop/runStatus";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
@@ -37,7 +39,7 @@ function LoadedRunRow({
     <ListRow
       leading={<SheetThumbnail layout={sheet.layout} width={22} height={42} />}
       title={project.name}
-      subtitle={`Sheet ${sheet.sheetIndex + 1} of ${run.sheets.length} · ${stepText}`}
+      subtitle={`${describeSheetPosition(run, sheet)} · ${stepText}`}
       chevron
       onPress={onPress}
       className="rounded-xl px-3 py-2"
@@ -50,7 +52,9 @@ function RunRow({
   ...rowProps
 }: RunRowProps & { runId: string }): ReactElement | null {
   const { data: run } = useCuttingRun(rowProps.project.id, runId);
-  return run ? <LoadedRunRow run={run} {...rowProps} /> : null;
+  return run?.sheets.some(isActiveSheet) ? (
+    <LoadedRunRow run={run} {...rowProps} />
+  ) : null;
 }
 
 /** The drawer's links to the runs that are being cut. */

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from "react-native";
 import { BottomSheet } from "@/components/BottomSheet";
 import { Button } from "@/components/Button";
 import { ConfirmDialog } from "@/components/ConfirmDialog";
+import { useCancelRecut } from "@/features/recuts/hooks/useCancelRecut";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { closeWorkshop } from "../closeWorkshop";
@@ -15,6 +16,19 @@ import type { WorkshopProps } from "./types";
 const LIST_HEIGHT_RATIO = 0.55;
 /** The done rows that stay visible above the current one. */
 const CONTEXT_ROW_COUNT = 2;
+
+const STOP_RUN_TEXT = {
+  title: "Stop cutting this job?",
+  message:
+    "It becomes a draft again, and remnants that you have not cut go back to the library. Marked cuts stay marked.",
+  confirmLabel: "Stop cutting",
+};
+const CANCEL_RECUT_TEXT = {
+  title: "Cancel this recut?",
+  message:
+    "It is removed from the job. Its piece is free again unless you have cut into it.",
+  confirmLabel: "Cancel recut",
+};
 
 /** The sheets of the run and the cuts of the current one. Selecting either jumps to it. */
 export function CutListSheet({
@@ -27,6 +41,8 @@ export function CutListSheet({
   const store = useRecordStore();
   const { height } = useWindowDimensions();
   const [isConfirmingCancel, setIsConfirmingCancel] = useState(false);
+  const cancelRecut = useCancelRecut(run);
+  const cancelText = cancelRecut ? CANCEL_RECUT_TEXT : STOP_RUN_TEXT;
 
   function selectStep(index: number): void {
     moveCursor({ sheetIndex, stepIndex: index, isPinned: doneFlags[index] });
@@ -34,8 +50,12 @@ export function CutListSheet({
   }
 
   function cancelRun(): void {
-    // Leaving first keeps "Start cutting?" from appearing for the released remnants.
     onClose();
+    if (cancelRecut) {
+      cancelRecut();
+      return;
+    }
+    // Leaving first keeps "Start cutting?" from appearing for the released remnants.
     closeWorkshop(run);
     void runUserAction(() =>
       store.commitChanges(buildCancelChanges(run, new Date())),
@@ -54,7 +74,7 @@ export function CutListSheet({
         footer={
           run.progress && (
             <Button
-              label="Stop cutting"
+              label={cancelText.confirmLabel}
               variant="destructiveText"
               onPress={() => setIsConfirmingCancel(true)}
             />
@@ -87,9 +107,7 @@ export function CutListSheet({
       <ConfirmDialog
         visible={isConfirmingCancel}
         onClose={() => setIsConfirmingCancel(false)}
-        title="Stop cutting this job?"
-        message="It becomes a draft again, and remnants that you have not cut go back to the library. Marked cuts stay marked."
-        confirmLabel="Stop cutting"
+        {...cancelText}
         cancelLabel="Keep cutting"
         destructive
         onConfirm={cancelRun}

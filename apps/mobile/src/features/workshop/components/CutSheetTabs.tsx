@@ -1,5 +1,8 @@
 import { getDoneFlags } from "@sheetwright/core/workshop/cutProgress";
-import type { CutSheet } from "@sheetwright/core/workshop/cutSheets";
+import {
+  type CutSheet,
+  isActiveSheet,
+} from "@sheetwright/core/workshop/cutSheets";
 import { FlashList } from "@shopify/flash-list";
 import { clsx } from "clsx";
 import type { ReactElement } from "react";
@@ -74,14 +77,15 @@ export function CutSheetTabs({
 }: {
   workshop: Workshop;
 }): ReactElement {
-  const { sheetIndex } = workshop.sheet;
+  const sheets = workshop.run.sheets.filter(isActiveSheet);
+  const tabIndex = sheets.indexOf(workshop.sheet);
 
   return (
     <View role="tablist" aria-label="Sheets" className="h-14">
       <FlashList
         horizontal
-        data={workshop.run.sheets}
-        initialScrollIndex={sheetIndex > 1 ? sheetIndex - 1 : undefined}
+        data={sheets}
+        initialScrollIndex={tabIndex > 1 ? tabIndex - 1 : undefined}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
         renderItem={({ item }) => (

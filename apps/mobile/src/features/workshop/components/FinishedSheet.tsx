@@ -1,5 +1,7 @@
+import type { Run } from "@sheetwright/core/records/run";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { isSheetFinished } from "@sheetwright/core/workshop/cutProgress";
+import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { sumBy } from "@sheetwright/solver/collections";
 import { router } from "expo-router";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
@@ -12,12 +14,39 @@ import { Button } from "@/components/Button";
 import { SheetThumbnail } from "@/components/LayoutThumbnail";
 import { Text } from "@/components/Text";
 import { getLabelsRoute } from "@/features/labels/labelRoutes";
+import { RecutButton } from "@/features/recuts/components/RecutButton";
+import { RecutList } from "@/features/recuts/components/RecutList";
+import { useChildRuns } from "@/features/recuts/hooks/useChildRuns";
+import { openRecutWorkshop } from "@/features/recuts/recutNavigation";
 import { OffcutList } from "@/features/remnants/components/OffcutList";
 import { useThemeColors } from "@/lib/theme";
 import { useWorkshopLayout } from "../hooks/useWorkshopLayout";
 import type { WorkshopProps } from "./types";
 
 const TICK_FADE_MS = 240;
+
+function describeFinishedRun(
+  run: CuttingRun,
+  continuation: Run | undefined,
+): { title: string; message: string } {
+  if (run.recut)
+    return {
+      title: "Recut finished",
+      message: "The new part takes the spoiled part’s label.",
+    };
+  if (continuation)
+    return {
+      title: "Sheets finished",
+      message: `The job continues in run ${continuation.number}.`,
+    };
+
+  const { sheets } = run;
+  const partCount = sumBy(sheets, ({ instances }) => instances.length);
+  return {
+    title: "Job finished",
+    message: `${formatCount(partCount, "part")} cut from ${formatCount(sheets.length, "sheet")}`,
+  };
+}
 
 /** The end of a sheet, or of the whole job, with the sheet's offcuts. */
 export function FinishedSheet({
@@ -26,17 +55,19 @@ export function FinishedSheet({
 }: WorkshopProps): ReactElement {
   const { card } = useThemeColors();
   const { size } = useWorkshopLayout();
+  const { recuts, continuation } = useChildRuns(run.projectId, run.runId);
   const openSheetCount = run.sheets.filter(
     (other) => !isSheetFinished(other, doneCuts),
   ).length;
-  const isJobFinished = openSheetCount === 0;
-  const Icon = isJobFinished ? FlagCheckeredIcon : CheckIcon;
-  const message = isJobFinished
-    ? `${formatCount(
-        sumBy(run.sheets, ({ instances }) => instances.length),
-        "part",
-      )} cut from ${formatCount(run.sheets.length, "sheet")}`
-    : `${formatCount(sheet.instances.length, "part")} cut · ${formatCount(openSheetCount, "sheet")} to go`;
+  const Icon =
+    openSheetCount === 0 && !continuation ? FlagCheckeredIcon : CheckIcon;
+  const { title, message } =
+    openSheetCount === 0
+      ? describeFinishedRun(run, continuation)
+      : {
+          title: `Sheet ${sheet.sheetIndex + 1} finished`,
+          message: `${formatCount(sheet.instances.length, "part")} cut · ${formatCount(openSheetCount, "sheet")} to go`,
+        };
 
   return (
     <ScrollView
@@ -61,12 +92,19 @@ export function FinishedSheet({
           variant="display"
           className="text-center"
         >
-          {isJobFinished
-            ? "Job finished"
-            : `Sheet ${sheet.sheetIndex + 1} finished`}
+          {title}
         </Text>
         <Text className="text-gray-11 text-center">{message}</Text>
       </View>
+      <RecutList
+        title="Recuts"
+        projectId={run.projectId}
+        recuts={recuts}
+        unit={unit}
+        onOpen={(recutId) =>
+          openRecutWorkshop(run.projectId, recutId, "workshop")
+        }
+      />
       <OffcutList run={run} sheetIndex={sheet.sheetIndex} unit={unit} />
       <Button
         label="Labels for this sheet"
@@ -77,6 +115,12 @@ export function FinishedSheet({
             getLabelsRoute(run.projectId, run.runId, sheet.sheetIndex),
           )
         }
+        className="min-h-14"
+      />
+      <RecutButton
+        run={run}
+        unit={unit}
+        label="Recut a spoiled part"
         className="min-h-14"
       />
     </ScrollView>

@@ -1,6 +1,6 @@
 import { getPartCodeIndex } from "@sheetwright/core/projects/partCode";
+import { formatInstanceNumber } from "@sheetwright/core/recuts/describeRecut";
 import { getPartTint } from "@sheetwright/core/theme/palette";
-import { formatInteger } from "@sheetwright/core/units/formatQuantities";
 import {
   describeFreedPieces,
   listFreedReusableOffcuts,
@@ -53,7 +53,8 @@ export function FreedPieces({
     );
   }
 
-  const [{ part, instance }, ...otherInstances] = instances;
+  const [firstInstance, ...otherInstances] = instances;
+  const { part, isOutdated } = firstInstance;
   const otherCodes = [
     ...new Set(otherInstances.map((other) => other.part.code)),
   ];
@@ -64,7 +65,7 @@ export function FreedPieces({
       value={part.name || "Part"}
       notes={[
         formatFactSize(part.lengthMm, part.widthMm, unit),
-        `${formatInteger(instance + 1)} of ${formatInteger(part.qty)}`,
+        isOutdated ? "No longer needed" : formatInstanceNumber(firstInstance),
         ...(otherInstances.length > 0
           ? [`+ ${otherInstances.length} more: ${otherCodes.join(", ")}`]
           : offcutNotes),

@@ -7,6 +7,7 @@ import {
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { Text } from "@/components/Text";
+import { RecutButton } from "@/features/recuts/components/RecutButton";
 import { useWorkshopLayout } from "../hooks/useWorkshopLayout";
 import { FreedPieces } from "./FreedPieces";
 import { formatFactSize, StepFact } from "./StepFact";
@@ -67,6 +68,16 @@ export function StepDetails(props: StepProps): ReactElement {
       value={formatFactSize(piece.w, piece.h, unit)}
     />
   );
+  const recutButton = (
+    <RecutButton
+      run={workshop.run}
+      unit={unit}
+      label="Recut"
+      size="compact"
+      hitSlop={6}
+      className="mt-1 min-h-11 rounded-2xl"
+    />
+  );
 
   if (isLandscape && size === "small") {
     return (
@@ -82,6 +93,7 @@ export function StepDetails(props: StepProps): ReactElement {
         </View>
         <View className="flex-1">
           <FreedPieces {...props} />
+          {recutButton}
         </View>
       </ScrollView>
     );
@@ -100,6 +112,7 @@ export function StepDetails(props: StepProps): ReactElement {
         <FreedPieces {...props} />
         {divider}
         <NextStepFact {...props} />
+        {recutButton}
       </ScrollView>
     </View>
   );

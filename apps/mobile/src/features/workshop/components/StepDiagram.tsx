@@ -1,52 +1,28 @@
-import { insetRectangle } from "@sheetwright/core/diagram/rectangles";
-import { fitSheet } from "@sheetwright/core/diagram/transform";
-import { buildStepDiagram } from "@sheetwright/core/workshop/buildStepDiagram";
+import type { PartInstance } from "@sheetwright/core/workshop/cutSheets";
 import { FENCE_TAB_THICKNESS } from "@sheetwright/core/workshop/drawFence";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
-import { Drawing } from "@/components/Drawing";
 import type { Size } from "@/features/diagram/zoom";
-import { useThemeColors } from "@/lib/theme";
+import { RecutSheet } from "@/features/recuts/components/RecutSheet";
 import type { StepProps } from "./types";
+import { ZoomableStep } from "./ZoomableStep";
 
 const CROSS_FADE_MS = 220;
 const MIN_SIDE = 3 * FENCE_TAB_THICKNESS;
 
-function StepDrawing({
-  workshop: { sheet, doneFlags },
-  stepIndex,
-  unit,
-  width,
-  height,
-}: StepProps & Size): ReactElement {
-  const palette = useThemeColors();
-  const primitives = useMemo(() => {
-    const { layout } = sheet;
-    const viewport = { x: 0, y: 0, w: width, h: height };
-    const transform = fitSheet(
-      layout.stock.bounds,
-      insetRectangle(viewport, FENCE_TAB_THICKNESS),
-    );
-    return buildStepDiagram(
-      { layout, transform, viewport, palette },
-      { sheet, stepIndex, doneFlags, unit },
-    );
-  }, [sheet, stepIndex, doneFlags, unit, width, height, palette]);
-
-  return <Drawing primitives={primitives} width={width} height={height} />;
-}
-
-/** Fills its parent with the sheet at the current step. */
+/** Fills its parent with the sheet at the current step. Each step starts with the whole sheet in view. */
 export function StepDiagram(props: StepProps): ReactElement {
   const [size, setSize] = useState<Size | null>(null);
+  const [spoiledInstance, setSpoiledInstance] = useState<PartInstance | null>(
+    null,
+  );
+  const { run } = props.workshop;
   const label = `Sheet ${props.workshop.sheet.sheetIndex + 1} at cut ${props.stepIndex + 1}`;
 
   return (
     <View
-      accessible
-      role="img"
-      aria-label={label}
+      testID="step-diagram"
       className="mr-1.5 flex-1"
       onLayout={({
         nativeEvent: {
@@ -64,8 +40,23 @@ export function StepDiagram(props: StepProps): ReactElement {
           exiting={FadeOut.duration(CROSS_FADE_MS)}
           style={StyleSheet.absoluteFill}
         >
-          <StepDrawing {...props} {...size} />
+          <ZoomableStep
+            key={`${size.width} ${size.height}`}
+            {...props}
+            {...size}
+            label={label}
+            onSelect={setSpoiledInstance}
+          />
         </Animated.View>
+      )}
+      {spoiledInstance && !run.recut && (
+        <RecutSheet
+          run={run}
+          instance={spoiledInstance}
+          unit={props.unit}
+          origin="workshop"
+          onClose={() => setSpoiledInstance(null)}
+        />
       )}
     </View>
   );

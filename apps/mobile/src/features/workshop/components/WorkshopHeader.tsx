@@ -1,4 +1,7 @@
-import { describeSheetStock } from "@sheetwright/core/workshop/describeStep";
+import {
+  describeSheetPosition,
+  describeSheetStock,
+} from "@sheetwright/core/workshop/describeStep";
 import { router } from "expo-router";
 import { CaretDownIcon } from "phosphor-react-native/src/icons/CaretDown";
 import { QrCodeIcon } from "phosphor-react-native/src/icons/QrCode";
@@ -49,7 +52,7 @@ export function WorkshopHeader({
             maxFontSizeMultiplier={MAX_TEXT_SCALE}
             className="shrink"
           >
-            {`Sheet ${sheet.sheetIndex + 1} of ${run.sheets.length}`}
+            {describeSheetPosition(run, sheet)}
           </Text>
           <CaretDownIcon size={14} weight="bold" color={gray[10]} />
         </View>

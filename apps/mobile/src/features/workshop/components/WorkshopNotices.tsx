@@ -1,23 +1,27 @@
 import type { Run } from "@sheetwright/core/records/run";
+import { isRunOutOfDate } from "@sheetwright/core/recuts/linkedRuns";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import { RemnantProblemNotice } from "@/features/remnants/components/RemnantProblemNotice";
+import { useRecalculate } from "@/features/result/hooks/useRecalculate";
+import type { ProjectDetails } from "@/records/useProjectDetails";
 
 interface WorkshopNoticesProps {
   run: CuttingRun;
   summary: Run;
-  /** The hash of the project's current inputs. */
-  inputsHash: string;
+  details: ProjectDetails;
 }
 
 export function WorkshopNotices({
   run,
   summary,
-  inputsHash,
+  details,
 }: WorkshopNoticesProps): ReactElement {
+  const recalculate = useRecalculate(details, run.runId);
+
   return (
     <>
       <RemnantProblemNotice run={run} />
@@ -28,11 +32,12 @@ export function WorkshopNotices({
           className="py-1.5"
         />
       )}
-      {summary.inputsHash !== inputsHash && (
+      {isRunOutOfDate(summary, details) && (
         <Banner
           tone="warning"
           icon={PencilSimpleIcon}
           title={`Project changed since run ${summary.number}`}
+          action={{ label: "Recalculate", onPress: recalculate }}
           className="py-1.5"
         />
       )}

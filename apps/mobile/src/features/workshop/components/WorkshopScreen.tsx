@@ -1,3 +1,4 @@
+import { isActiveSheet } from "@sheetwright/core/workshop/cutSheets";
 import { Redirect } from "expo-router";
 import type { ReactElement } from "react";
 import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
@@ -20,8 +21,8 @@ export function WorkshopScreen({
   if (!details) return <ProjectFallbackScreen query={detailsQuery} />;
 
   const summary = details.runs.find(({ id }) => id === runId);
-  // Result explains a run that is missing, not downloaded or empty.
-  if (!summary || summary.sheetsUsed === 0 || run === null) {
+  // Result explains a run that is missing, not downloaded, empty or replaced.
+  if (!summary || run === null || run?.sheets.some(isActiveSheet) === false) {
     return <Redirect href={getResultRoute(projectId, runId)} />;
   }
   if (!run) return <ProjectFallbackScreen query={runQuery} />;

@@ -58,11 +58,7 @@ export function WorkshopView({
           <View className="gap-2.5 px-4">
             <WorkshopHeader workshop={workshop} unit={unit} />
             <StepProgress workshop={workshop} />
-            <WorkshopNotices
-              run={run}
-              summary={summary}
-              inputsHash={details.inputsHash}
-            />
+            <WorkshopNotices run={run} summary={summary} details={details} />
           </View>
           {stepProps ? (
             <View className="flex-1 flex-row">

@@ -3,9 +3,13 @@ import {
   getRunProgressCollection,
   REMNANTS,
 } from "@sheetwright/core/records/collections";
-import { buildCutSheets } from "@sheetwright/core/workshop/cutSheets";
+import {
+  applyContinuation,
+  buildCutSheets,
+} from "@sheetwright/core/workshop/cutSheets";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { useMemo } from "react";
+import { useChildRuns } from "@/features/recuts/hooks/useChildRuns";
 import { useAllRecords, useRecords } from "@/records/useRecords";
 import { useRunContent } from "@/records/useRunContent";
 import type { StorageQuery } from "@/records/useStorageQuery";
@@ -19,9 +23,19 @@ export function useCuttingRun(
   const marks = useRecords(getCutMarkCollection(runId));
   const progress = useRecords(getRunProgressCollection(projectId));
   const remnants = useAllRecords(REMNANTS);
+  const nextRun = useChildRuns(projectId, runId).continuation;
+  const nextContent = useRunContent(nextRun?.id);
+  const isLoadingContinuation =
+    nextRun !== undefined &&
+    nextContent.data === undefined &&
+    !nextContent.error;
+  const continuation = nextContent.data?.continuation;
+  const recut = content.data?.recut;
   const sheets = useMemo(
-    () => content.data && buildCutSheets(content.data),
-    [content.data],
+    () =>
+      content.data &&
+      applyContinuation(buildCutSheets(content.data), continuation),
+    [content.data, continuation],
   );
 
   const data = useMemo(() => {
@@ -32,16 +46,28 @@ export function useCuttingRun(
       projectId,
       runId,
       sheets,
+      recut,
       marks: marks.data,
       progress: progress.data.find(({ id }) => id === runId),
       remnantsById: new Map(
         remnants.data.map((remnant) => [remnant.id, remnant]),
       ),
     };
-  }, [projectId, runId, sheets, marks.data, progress.data, remnants.data]);
+  }, [
+    projectId,
+    runId,
+    sheets,
+    recut,
+    marks.data,
+    progress.data,
+    remnants.data,
+  ]);
 
   const failedQuery = [content, marks, progress, remnants].find(
     ({ error }) => error,
   );
-  return { ...(failedQuery ?? content), data };
+  return {
+    ...(failedQuery ?? content),
+    data: isLoadingContinuation ? undefined : data,
+  };
 }

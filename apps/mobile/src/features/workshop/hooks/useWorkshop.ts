@@ -7,7 +7,10 @@ import {
   indexDoneCuts,
   type StepAddress,
 } from "@sheetwright/core/workshop/cutProgress";
-import type { CutSheet } from "@sheetwright/core/workshop/cutSheets";
+import {
+  type CutSheet,
+  isActiveSheet,
+} from "@sheetwright/core/workshop/cutSheets";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { useMemo, useState } from "react";
 import { useAccount } from "@/features/auth/hooks/useSession";
@@ -31,7 +34,7 @@ export interface Workshop {
   moveCursor: (cursor: Cursor) => void;
 }
 
-/** Tracks the step on screen. It starts after the user's last mark. `run` must have a sheet. */
+/** Tracks the step on screen. It starts after the user's last mark. `run` must have an active sheet. */
 export function useWorkshop(run: CuttingRun): Workshop {
   const { sheets, marks } = run;
   const userId = useAccount()?.user.id ?? null;
@@ -43,7 +46,7 @@ export function useWorkshop(run: CuttingRun): Workshop {
   const [cursor, moveCursor] = useState<Cursor>(
     () =>
       findOpenStep(sheets, doneCuts, lastOwnStep) ?? {
-        sheetIndex: sheets.length - 1,
+        sheetIndex: sheets.map(isActiveSheet).lastIndexOf(true),
         stepIndex: 0,
       },
   );

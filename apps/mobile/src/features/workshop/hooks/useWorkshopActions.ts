@@ -7,10 +7,15 @@ import {
   buildMarkChanges,
   buildUnmarkChanges,
 } from "@sheetwright/core/workshop/workshopChanges";
+import { router, useFocusEffect } from "expo-router";
+import { ArrowLeftIcon } from "phosphor-react-native/src/icons/ArrowLeft";
 import { ArrowRightIcon } from "phosphor-react-native/src/icons/ArrowRight";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
-import { useRef } from "react";
+import { useCallback, useRef } from "react";
 import type { IconComponent } from "@/components/types";
+import { getWorkshopRoute } from "@/features/projects/projectRoutes";
+import { useChildRuns } from "@/features/recuts/hooks/useChildRuns";
+import { useReturnToParent } from "@/features/recuts/recutNavigation";
 import { playHaptic } from "@/lib/haptics";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
@@ -38,6 +43,19 @@ export function useWorkshopActions(workshop: Workshop): WorkshopActions {
   const { sheetIndex } = workshop.sheet;
   const store = useRecordStore();
   const lastPressTimeRef = useRef(Number.NEGATIVE_INFINITY);
+  const returnToParent = useReturnToParent(run);
+  const { continuation } = useChildRuns(run.projectId, run.runId);
+
+  // The second tap of a double "Back to job" lands on this screen's Cut.
+  const hasLostFocusRef = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      if (hasLostFocusRef.current) lastPressTimeRef.current = performance.now();
+      return () => {
+        hasLostFocusRef.current = true;
+      };
+    }, []),
+  );
 
   async function saveStep(
     address: StepAddress,
@@ -62,6 +80,28 @@ export function useWorkshopActions(workshop: Workshop): WorkshopActions {
       playHaptic("lightImpact");
   }
 
+  function getFinalAction(): PrimaryAction {
+    if (returnToParent)
+      return {
+        label: "Back to job",
+        icon: ArrowLeftIcon,
+        onPress: returnToParent,
+      };
+    if (continuation) {
+      return {
+        label: "Next run",
+        icon: ArrowRightIcon,
+        onPress: () =>
+          router.replace(getWorkshopRoute(run.projectId, continuation.id)),
+      };
+    }
+    return {
+      label: "Done",
+      icon: CheckIcon,
+      onPress: () => closeWorkshop(run),
+    };
+  }
+
   function getPrimaryAction(): PrimaryAction {
     if (stepIndex !== null) {
       const address = { sheetIndex, stepIndex };
@@ -83,7 +123,7 @@ export function useWorkshopActions(workshop: Workshop): WorkshopActions {
           icon: ArrowRightIcon,
           onPress: () => moveCursor(openStep),
         }
-      : { label: "Done", icon: CheckIcon, onPress: () => closeWorkshop(run) };
+      : getFinalAction();
   }
 
   const action = getPrimaryAction();

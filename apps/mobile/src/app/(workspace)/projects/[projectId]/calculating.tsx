@@ -3,6 +3,9 @@ import type { ReactElement } from "react";
 import { CalculatingScreen } from "@/features/calculation/components/CalculatingScreen";
 
 export default function CalculatingRoute(): ReactElement {
-  const { projectId } = useLocalSearchParams<{ projectId: string }>();
-  return <CalculatingScreen projectId={projectId} />;
+  const { projectId, sourceRunId } = useLocalSearchParams<{
+    projectId: string;
+    sourceRunId?: string;
+  }>();
+  return <CalculatingScreen projectId={projectId} sourceRunId={sourceRunId} />;
 }

@@ -1,4 +1,5 @@
 import { sortDescending } from "@sheetwright/solver/collections";
+import type { Rectangle } from "@sheetwright/solver/model/layout";
 import type { PartInstance } from "../workshop/cutSheets";
 import type { CuttingRun } from "../workshop/cuttingRun";
 
@@ -30,4 +31,16 @@ export function listRecutCandidates({
     ...instance,
     isCut: getMarkIndex(instance) >= 0,
   }));
+}
+
+/** Returns the instance at `bounds` of a sheet; undefined in a recut and for one that a continuation has replaced. */
+export function findRecutCandidate(
+  run: CuttingRun,
+  sheetIndex: number,
+  { x, y }: Rectangle,
+): PartInstance | undefined {
+  if (run.recut) return undefined;
+  return run.sheets[sheetIndex].instances.find(
+    ({ bounds, isOutdated }) => bounds.x === x && bounds.y === y && !isOutdated,
+  );
 }

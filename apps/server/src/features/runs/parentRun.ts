@@ -1,15 +1,26 @@
 import { isDeepStrictEqual } from "node:util";
 import type { ErrorDetails } from "@sheetwright/core/api/errors";
 import type { RunUploadRequest } from "@sheetwright/core/api/runs";
+import type { Plan } from "@sheetwright/core/plans/products";
 import { idSchema } from "@sheetwright/core/records/fields";
-import type { RunSnapshot } from "@sheetwright/core/records/runContent";
+import type {
+  RunContent,
+  RunSnapshot,
+} from "@sheetwright/core/records/runContent";
+import { isRecutOf } from "@sheetwright/core/recuts/recutContent";
 import { and, eq } from "drizzle-orm";
 import type { Transaction } from "../../database/database";
 import { runContents, runs } from "./tables";
 
+export interface ParentRun {
+  id: string;
+  plan: Plan;
+  content: RunContent;
+}
+
 const MISSING_PARENT_RUN: ErrorDetails = {
   code: "not_found",
-  message: "The run that this layout was edited from isn't in this project.",
+  message: "The run that this layout is based on isn't in this project.",
   field: "parentRunId",
 };
 
@@ -20,17 +31,24 @@ const CHANGED_INPUTS: ErrorDetails = {
   field: "content.snapshot",
 };
 
-async function findParentSnapshot(
+const INVALID_RECUT: ErrorDetails = {
+  code: "invalid_layout",
+  message: "A recut must be one unchanged part of its original run.",
+  field: "content.snapshot",
+};
+
+/** Finds the run that the upload names as its parent, in the same project. */
+export async function findParentRun(
   transaction: Transaction,
   { workspaceId, operation }: RunUploadRequest,
-): Promise<RunSnapshot | undefined> {
+): Promise<ParentRun | undefined> {
   const parentRunId = idSchema.safeParse(
     operation.changedValues.parentRunId,
   ).data;
   if (!parentRunId) return undefined;
 
   const [parent] = await transaction
-    .select({ content: runContents.content })
+    .select({ id: runs.id, plan: runs.plan, content: runContents.content })
     .from(runs)
     .innerJoin(
       runContents,
@@ -46,7 +64,7 @@ async function findParentSnapshot(
         eq(runs.parentId, operation.parentId),
       ),
     );
-  return parent?.content.snapshot;
+  return parent;
 }
 
 /** A snapshot lists only the remnants in use, so an edit that empties one has fewer. */
@@ -63,17 +81,18 @@ function hasParentInputs(snapshot: RunSnapshot, parent: RunSnapshot): boolean {
   );
 }
 
-/** An edited run uses no quota, so it needs a parent in its project with the same parts and stock. */
-export async function findEditError(
-  transaction: Transaction,
-  upload: RunUploadRequest,
-): Promise<ErrorDetails | null> {
-  const { kind, parentRunId } = upload.operation.changedValues;
-  if (kind !== "edited" && !parentRunId) return null;
+/** Edited runs and recuts use no quota, so their inputs must come from `parent`. */
+export function findParentError(
+  { operation, content }: RunUploadRequest,
+  parent: ParentRun | undefined,
+): ErrorDetails | null {
+  const { kind, parentRunId } = operation.changedValues;
+  if (kind === "computed" && !parentRunId) return null;
+  if (!parent) return MISSING_PARENT_RUN;
+  if (kind === "continuation") return null;
 
-  const parentSnapshot = await findParentSnapshot(transaction, upload);
-  if (!parentSnapshot) return MISSING_PARENT_RUN;
-  return hasParentInputs(upload.content.snapshot, parentSnapshot)
-    ? null
-    : CHANGED_INPUTS;
+  const { snapshot } = parent.content;
+  if (kind === "recut")
+    return isRecutOf(content, parent.id, snapshot) ? null : INVALID_RECUT;
+  return hasParentInputs(content.snapshot, snapshot) ? null : CHANGED_INPUTS;
 }

@@ -1,0 +1,126 @@
+import { isPartialRun } from "@sheetwright/core/recuts/linkedRuns";
+import { formatCount } from "@sheetwright/core/units/formatQuantities";
+import { isActiveSheet } from "@sheetwright/core/workshop/cutSheets";
+import { describeSheetStock } from "@sheetwright/core/workshop/describeStep";
+import { router } from "expo-router";
+import { ArrowBendDownRightIcon } from "phosphor-react-native/src/icons/ArrowBendDownRight";
+import { ArrowsClockwiseIcon } from "phosphor-react-native/src/icons/ArrowsClockwise";
+import { type ReactElement, useState } from "react";
+import { Banner } from "@/components/Banner";
+import { BottomSheet } from "@/components/BottomSheet";
+import { getResultRoute } from "@/features/projects/projectRoutes";
+import { useRunReference } from "@/features/remnants/hooks/useRunReference";
+import type { RunResult } from "@/features/result/runResult";
+import { useChildRuns } from "../hooks/useChildRuns";
+import { RecutList } from "./RecutList";
+
+function ParentNotice({
+  project,
+  run,
+  cuttingRun,
+}: RunResult): ReactElement | null {
+  const { parentRunId } = run;
+  const { runNumber } = useRunReference(project.id, parentRunId);
+  if (!parentRunId || runNumber === undefined || !isPartialRun(run))
+    return null;
+
+  const noticeProps =
+    run.kind === "recut"
+      ? {
+          icon: ArrowsClockwiseIcon,
+          title: `Recut for run ${runNumber}`,
+          message:
+            cuttingRun &&
+            describeSheetStock(cuttingRun, cuttingRun.sheets[0], project.unit),
+        }
+      : {
+          icon: ArrowBendDownRightIcon,
+          title: `The rest of run ${runNumber}`,
+          message: "Started sheets stay there.",
+        };
+  return (
+    <Banner
+      {...noticeProps}
+      action={{
+        label: `Open run ${runNumber}`,
+        onPress: () => router.replace(getResultRoute(project.id, parentRunId)),
+      }}
+      className="py-2"
+    />
+  );
+}
+
+function ContinuationNotice({
+  project,
+  run,
+  cuttingRun,
+}: RunResult): ReactElement | null {
+  const { continuation } = useChildRuns(project.id, run.id);
+  if (!continuation) return null;
+
+  return (
+    <Banner
+      icon={ArrowBendDownRightIcon}
+      title={`Continues in run ${continuation.number}`}
+      message={
+        cuttingRun &&
+        `${formatCount(cuttingRun.sheets.filter(isActiveSheet).length, "started sheet")} kept here`
+      }
+      action={{
+        label: `Open run ${continuation.number}`,
+        onPress: () =>
+          router.replace(getResultRoute(project.id, continuation.id)),
+      }}
+      className="py-2"
+    />
+  );
+}
+
+function RecutsNotice({ project, run }: RunResult): ReactElement | null {
+  const { recuts } = useChildRuns(project.id, run.id);
+  const [isListOpen, setIsListOpen] = useState(false);
+  if (recuts.length === 0) return null;
+
+  function openRecut(recutId: string): void {
+    setIsListOpen(false);
+    router.push(getResultRoute(project.id, recutId));
+  }
+
+  return (
+    <>
+      <Banner
+        icon={ArrowsClockwiseIcon}
+        title={formatCount(recuts.length, "recut")}
+        action={{ label: "Show", onPress: () => setIsListOpen(true) }}
+        className="py-2"
+      />
+      <BottomSheet
+        visible={isListOpen}
+        onClose={() => setIsListOpen(false)}
+        title="Recuts"
+      >
+        <RecutList
+          projectId={project.id}
+          recuts={recuts}
+          unit={project.unit}
+          onOpen={openRecut}
+        />
+      </BottomSheet>
+    </>
+  );
+}
+
+/** Result's links to a run's parent, continuation and recuts. */
+export function LinkedRunNotices({
+  result,
+}: {
+  result: RunResult;
+}): ReactElement {
+  return (
+    <>
+      <ParentNotice {...result} />
+      <ContinuationNotice {...result} />
+      <RecutsNotice {...result} />
+    </>
+  );
+}

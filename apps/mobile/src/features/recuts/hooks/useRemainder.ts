@@ -1,0 +1,35 @@
+import { findContinuation } from "@sheetwright/core/recuts/linkedRuns";
+import {
+  planRemainder,
+  type Remainder,
+} from "@sheetwright/core/recuts/planRemainder";
+import { useMemo } from "react";
+import type { ProjectDetails } from "@/records/useProjectDetails";
+import { useRunGroup } from "./useRunGroup";
+
+/**
+ * Returns what the started run `runId`, by default the latest one, leaves to calculate.
+ * Returns undefined while loading, and null when only a full calculation is possible.
+ */
+export function useRemainder(
+  details: ProjectDetails,
+  runId: string | undefined,
+): Remainder | null | undefined {
+  const { project, runs, latestRun, inputsHash } = details;
+  const run =
+    runs.find(({ id }) => id === runId && !findContinuation(runs, id)) ??
+    latestRun;
+  const canContinue =
+    run && (run.inputsHash !== inputsHash || run.kind === "continuation");
+  const { data: group, error } = useRunGroup(
+    project.id,
+    canContinue ? run.id : undefined,
+  );
+  const remainder = useMemo(
+    () => group && planRemainder(group, details, new Date()),
+    [group, details],
+  );
+
+  // An unreadable run must not block a new one.
+  return canContinue && !error ? remainder : null;
+}

@@ -1,0 +1,152 @@
+import { createAccount } from "@sheetwright/core/test/accountFactories";
+import { openRecordStore } from "@sheetwright/core/test/factories";
+import {
+  createShelfInputs,
+  createShelfRun,
+  RunDriver,
+} from "@sheetwright/core/test/recutFactories";
+import { act, screen } from "@testing-library/react-native";
+import { createProjectStorage } from "@/test/createProjectStorage";
+import { layOutStepDiagram, pinchTopEdge } from "@/test/diagramSteps";
+import { pressButton } from "@/test/editorSteps";
+import { renderApp } from "@/test/renderApp";
+
+/** Stores a run of three sheets with one part each, of which the first is cut. `partChanges` apply after the run. */
+async function createStartedRun(partChanges = {}) {
+  const inputs = createShelfInputs({ qty: 3 });
+  const run = createShelfRun(inputs);
+  const storage = await createProjectStorage(
+    [{ ...inputs, parts: [{ ...inputs.parts[0], ...partChanges }] }],
+    [run],
+  );
+  const driver = new RunDriver(
+    await openRecordStore(storage),
+    run.projectId,
+    run.id,
+  );
+  await driver.markFirstCut();
+  return {
+    storage,
+    driver,
+    resultUrl: `/projects/${run.projectId}/runs/${run.id}`,
+  };
+}
+
+async function renderWorkshop(partChanges = {}, options = {}) {
+  const { storage, resultUrl } = await createStartedRun(partChanges);
+  return renderApp({
+    storage,
+    initialUrl: `${resultUrl}/workshop`,
+    ...options,
+  });
+}
+
+async function startRecut(user) {
+  await pressButton(user, "Recut");
+  await pressButton(user, /^A Shelf · 1 of 3/);
+  await screen.findByText("Already cut");
+  await pressButton(user, "Start recut");
+}
+
+async function finishRecut(user) {
+  await screen.findByText("Recut of A");
+  await pressButton(user, "Cut");
+  await act(() => jest.advanceTimersByTimeAsync(400));
+  await pressButton(user, "Back to job");
+}
+
+describe("Recut", () => {
+  it("returns to the same cut, even after a double tap", async () => {
+    const { user } = await renderWorkshop();
+    await startRecut(user);
+
+    await finishRecut(user);
+    await pressButton(user, "Cut");
+
+    expect(screen.getByText("Sheet 2 of 3")).toBeOnTheScreen();
+    expect(screen.getByLabelText("0 of 1 cuts done")).toBeOnTheScreen();
+  });
+
+  it("frees the offcut when it is cancelled", async () => {
+    const { user } = await renderWorkshop();
+    await startRecut(user);
+
+    await pressButton(user, /^Recut of A/);
+    await pressButton(user, "Cancel recut");
+    await screen.findByText("Cancel this recut?");
+    await pressButton(user, "Cancel recut");
+    await pressButton(user, "Recut");
+    await pressButton(user, /^A Shelf · 1 of 3/);
+
+    expect(
+      await screen.findByRole("radio", { name: /^Offcut of sheet 1/ }),
+    ).toBeChecked();
+  });
+
+  it("starts from the instance of a scanned label", async () => {
+    const { storage, resultUrl } = await createStartedRun();
+    const { user } = await renderApp({
+      storage,
+      initialUrl: `${resultUrl}?partCode=A&instance=2`,
+    });
+
+    await pressButton(user, "Mark as spoiled");
+
+    expect(await screen.findByText("A Shelf · 3 of 3")).toBeOnTheScreen();
+  });
+
+  it("opens from its parent's Result", async () => {
+    const { storage, driver, resultUrl } = await createStartedRun();
+    await driver.saveRecut();
+    const { user } = await renderApp({ storage, initialUrl: resultUrl });
+
+    await pressButton(user, "Show");
+    await pressButton(user, /^A Shelf · 1 of 3/);
+
+    expect(await screen.findByText("Recut for run 1")).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Export" })).toBeEnabled();
+  });
+
+  it("is left out of Compare", async () => {
+    const { storage, driver, resultUrl } = await createStartedRun();
+    await driver.saveRecut();
+
+    await renderApp({ storage, initialUrl: `${resultUrl}/compare` });
+
+    await screen.findAllByText(/run 1/i);
+    expect(screen.queryByText(/run 2/i)).not.toBeOnTheScreen();
+  });
+});
+
+describe("Recalculate the rest", () => {
+  it("plans a resized part again", async () => {
+    const { user } = await renderWorkshop(
+      { lengthMm: 590 },
+      { account: createAccount() },
+    );
+
+    await pressButton(user, "Recalculate");
+
+    expect(await screen.findByText("Plan 3 parts")).toBeOnTheScreen();
+    expect(screen.getByText("1 × A Shelf")).toBeOnTheScreen();
+  });
+
+  it("asks a guest who has used the trial to sign in", async () => {
+    const { user, getPathname } = await renderWorkshop({ qty: 4 });
+
+    await pressButton(user, "Recalculate");
+
+    expect(getPathname()).toBe("/welcome");
+  });
+});
+
+it("magnifies Workshop's diagram with a pinch", async () => {
+  await renderWorkshop();
+  await layOutStepDiagram();
+
+  await pinchTopEdge(3);
+
+  expect(
+    await screen.findByRole("button", { name: "Show the whole sheet" }),
+  ).toBeOnTheScreen();
+});

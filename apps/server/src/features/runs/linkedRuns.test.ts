@@ -1,0 +1,224 @@
+import { buildRecutContent } from "@sheetwright/core/recuts/recutContent";
+import { cancelRecut } from "@sheetwright/core/recuts/saveRecut";
+import { listRunRemnants } from "@sheetwright/core/remnants/runRemnants";
+import {
+  createShelfInputs,
+  createShelfRun,
+  RunDriver,
+} from "@sheetwright/core/test/recutFactories";
+import { createUnsavedRun } from "@sheetwright/core/test/runFactories";
+import { getRunStatus } from "@sheetwright/core/workshop/runStatus";
+import { describe, expect, it } from "vitest";
+import { openDevice, syncInOrder } from "../../test/cuttingDevices";
+import { setUpTestServer } from "../../test/testServer";
+import { grantPlan } from "../billing/grantPlan";
+
+const server = setUpTestServer();
+
+async function signInAsPro() {
+  const user = await server.signIn();
+  await grantPlan(
+    server.dependencies.database,
+    { email: user.email, plan: "pro", dayCount: 2 },
+    server.currentTime,
+  );
+  return user;
+}
+
+async function uploadParent(user, overrides = {}) {
+  const inputs = await user.pushProject(createShelfInputs());
+  const parent = { ...createShelfRun(inputs), plan: "pro" };
+  await user.uploadRun(parent, overrides);
+  return { inputs, parent };
+}
+
+function createRecut(
+  { inputs, parent },
+  { part = {}, snapshot = {}, recut = {} } = {},
+) {
+  const parentSnapshot = parent.content.snapshot;
+  const content = buildRecutContent(
+    { ...parentSnapshot, ...snapshot },
+    { ...parentSnapshot.parts[0], ...part },
+    { remnant: null, stockSheetId: inputs.sheets[0].id },
+  );
+  return createUnsavedRun(inputs, {
+    kind: "recut",
+    parentRunId: parent.id,
+    plan: "pro",
+    content: {
+      ...content,
+      recut: {
+        runId: parent.id,
+        sheetIndex: 0,
+        instance: 0,
+        qty: 2,
+        offcut: null,
+        ...recut,
+      },
+    },
+  });
+}
+
+function createContinuation({ inputs, parent }) {
+  return createUnsavedRun(inputs, {
+    kind: "continuation",
+    parentRunId: parent.id,
+    plan: "pro",
+  });
+}
+
+async function listRunPlans(user) {
+  return (await user.pullRecords("run")).map(({ plan }) => plan);
+}
+
+describe("uploading a linked run", () => {
+  it.each([
+    ["does not charge a recut", createRecut, 1],
+    ["charges a continuation", createContinuation, 2],
+  ])("%s", async (_, createRun, expectedCount) => {
+    const user = await server.signIn();
+
+    const response = await user.uploadRun(createRun(await uploadParent(user)));
+
+    expect(response).toMatchObject({
+      result: { status: "applied" },
+      entitlement: { monthlyCalcCount: expectedCount },
+    });
+  });
+
+  it.each([
+    ["another size", { part: { lengthMm: 500 } }],
+    ["another cut type", { snapshot: { cutType: "nested" } }],
+    ["an instance that its parent lacks", { recut: { instance: 2 } }],
+  ])("rejects a recut with %s", async (_, overrides) => {
+    const user = await server.signIn();
+
+    const { result } = await user.uploadRun(
+      createRecut(await uploadParent(user), overrides),
+    );
+
+    expect(result).toMatchObject({
+      error: { code: "invalid_layout", field: "content.snapshot" },
+    });
+  });
+
+  it("rejects a whole layout that is declared a recut", async () => {
+    const user = await server.signIn();
+    const upload = await uploadParent(user);
+    const recut = createRecut(upload);
+
+    const { result } = await user.uploadRun({
+      ...recut,
+      content: { ...recut.content, ...upload.parent.content },
+    });
+
+    expect(result).toMatchObject({
+      error: { code: "invalid_layout", field: "content.snapshot" },
+    });
+  });
+
+  it("rejects a recut without a parent", async () => {
+    const user = await server.signIn();
+
+    const { result } = await user.uploadRun({
+      ...createRecut(await uploadParent(user)),
+      parentRunId: null,
+    });
+
+    expect(result).toMatchObject({ error: { field: "parentRunId" } });
+  });
+});
+
+describe("the stored plan of a run", () => {
+  it("is Free when a Free user states Pro", async () => {
+    const user = await server.signIn();
+
+    await user.uploadRun(createRecut(await uploadParent(user)));
+
+    expect(await listRunPlans(user)).toEqual(["free", "free"]);
+  });
+
+  it("is Pro when Pro expired between calculation and upload", async () => {
+    const user = await signInAsPro();
+    const calculatedAt = server.currentTime.toISOString();
+    server.advanceTime({ days: 3 });
+
+    await uploadParent(user, {
+      calculatedAt,
+      entitlementIssuedAt: calculatedAt,
+    });
+
+    expect(await listRunPlans(user)).toEqual(["pro"]);
+  });
+
+  it.each([
+    ["pro", "recut", createRecut],
+    ["free", "continuation", createContinuation],
+  ])(
+    "is %s for a Free teammate's %s of a Pro run",
+    async (expectedPlan, _, createRun) => {
+      const user = await signInAsPro();
+      const teammate = await server.addMember(user);
+
+      await teammate.uploadRun(createRun(await uploadParent(user)));
+
+      expect(await listRunPlans(user)).toEqual(["pro", expectedPlan]);
+    },
+  );
+});
+
+describe("syncing linked runs", () => {
+  async function openRunDevice(user, { projectId, id }) {
+    const device = await openDevice(server, user);
+    await expect
+      .poll(() => device.store.storage.readRunContent(id))
+      .not.toBeNull();
+    return { ...device, driver: new RunDriver(device.store, projectId, id) };
+  }
+
+  async function createTeam() {
+    const user = await server.signIn();
+    const { inputs, parent } = await uploadParent(user);
+    const maya = await openRunDevice(user, parent);
+    const tom = await openRunDevice(await server.addMember(user), parent);
+    return { user, inputs, maya, tom };
+  }
+
+  it("warns the later of two offline recuts that took the same offcut", async () => {
+    const { maya, tom } = await createTeam();
+    const mayaRecut = await maya.driver.saveRecut();
+    const tomRecut = await tom.driver.saveRecut();
+
+    await syncInOrder(maya, tom);
+
+    expect(listRunRemnants(await tomRecut.loadRun())).toMatchObject([
+      { problem: "used", remnant: { usedByRunId: mayaRecut.runId } },
+    ]);
+  });
+
+  it("frees a cancelled recut's offcut without a conflict", async () => {
+    const { user, maya } = await createTeam();
+    const recut = await maya.driver.saveRecut();
+    await cancelRecut(maya.store, await recut.loadRun(), server.currentTime);
+
+    await maya.syncChanges();
+
+    expect(await user.pullRecords("remnant")).toMatchObject([
+      { usedByRunId: null, deletedAt: expect.any(String) },
+    ]);
+    expect(await user.pullRecords("syncConflict")).toEqual([]);
+  });
+
+  it("completes a continued run on a teammate's device", async () => {
+    const { inputs, maya, tom } = await createTeam();
+    await maya.driver.markFirstCut();
+    await maya.driver.saveContinuation(inputs);
+
+    await syncInOrder(maya, tom);
+
+    expect(getRunStatus((await tom.driver.loadRun()).progress)).toBe(
+      "completed",
+    );
+  });
+});

@@ -1,0 +1,26 @@
+import type { Locator, Page } from "@playwright/test";
+import { addPart, addSheet, tapButton } from "./editorSteps";
+import { createProject } from "./projectSteps";
+import { calculateLayout } from "./resultSteps";
+
+/** Workshop ignores a second press within this time. */
+const MIN_PRESS_INTERVAL_MS = 400;
+
+/** Starts on Projects and ends on Result. */
+export async function calculateShelves(page: Page): Promise<void> {
+  await createProject(page, "Shelves");
+  await addSheet(page, { material: "Birch ply", thickness: "18" });
+  await addPart(page, { length: "600", width: "400", qty: "4" });
+  await calculateLayout(page);
+}
+
+export function getProgress(page: Page, doneCutCount: number): Locator {
+  return page.getByRole("progressbar", {
+    name: new RegExp(`^${doneCutCount} of \\d+ cuts done`),
+  });
+}
+
+export async function markCut(page: Page): Promise<void> {
+  await tapButton(page, "Cut");
+  await page.waitForTimeout(MIN_PRESS_INTERVAL_MS);
+}

@@ -1,0 +1,169 @@
+import { describe, expect, it } from "vitest";
+import { listPendingCalculations } from "../plans/calculations";
+import { REMNANTS } from "../records/collections";
+import { createRunDriver, createShelfInputs } from "../test/recutFactories";
+import { createRunContent, createUnsavedRun } from "../test/runFactories";
+import { createRemnant } from "../test/workshopFactories";
+import { isActiveSheet } from "../workshop/cutSheets";
+import { getRunStatus } from "../workshop/runStatus";
+
+/** Returns a run of three sheets with one part each, of which the first is cut. */
+async function createStartedRun(sheet = {}) {
+  const inputs = createShelfInputs({ qty: 3 }, sheet);
+  const driver = await createRunDriver({ inputs });
+  await driver.markFirstCut();
+  return { driver, inputs };
+}
+
+function updatePart(inputs, values) {
+  return { ...inputs, parts: [{ ...inputs.parts[0], ...values }] };
+}
+
+describe("planRemainder", () => {
+  it("returns null for a draft", async () => {
+    const inputs = createShelfInputs();
+
+    expect(
+      await (await createRunDriver({ inputs })).planRemainder(inputs),
+    ).toBeNull();
+  });
+
+  it.each([
+    ["quantity", { qty: 5 }, 4],
+    ["name", { name: "Base" }, 2],
+    ["size", { lengthMm: 590 }, 3],
+    ["shape", { shapeId: 2 }, 3],
+    ["material", { material: "Oak" }, 3],
+  ])(
+    "plans the missing instances after a change of %s",
+    async (_, values, expectedQty) => {
+      const { driver, inputs } = await createStartedRun();
+
+      const remainder = await driver.planRemainder(updatePart(inputs, values));
+
+      expect(remainder?.inputs.parts).toMatchObject([{ qty: expectedQty }]);
+    },
+  );
+
+  it("plans nothing when the started sheets hold every part", async () => {
+    const { driver, inputs } = await createStartedRun();
+
+    expect(
+      (await driver.planRemainder(updatePart(inputs, { qty: 1 })))?.inputs
+        .parts,
+    ).toEqual([]);
+  });
+
+  it("subtracts the started sheets from a limited stock", async () => {
+    const { driver, inputs } = await createStartedRun({ qty: 3 });
+
+    expect((await driver.planRemainder(inputs))?.inputs.sheets).toMatchObject([
+      { qty: 2 },
+    ]);
+  });
+
+  it("keeps an uncut sheet whose offcut a recut needs", async () => {
+    const { driver, inputs } = await createStartedRun();
+    await driver.saveRecut();
+    await driver.saveRecut();
+
+    expect(
+      (await driver.planRemainder(inputs))?.continuation.keptSheetIndices,
+    ).toEqual([0, 1]);
+  });
+
+  it("does not count a replacement as a further instance", async () => {
+    const { driver, inputs } = await createStartedRun();
+    await driver.saveRecut();
+
+    expect((await driver.planRemainder(inputs))?.inputs.parts).toMatchObject([
+      { qty: 2 },
+    ]);
+  });
+
+  it("counts the started sheets of every earlier run", async () => {
+    const { driver, inputs } = await createStartedRun();
+    const continuation = await driver.saveContinuation(inputs);
+    await continuation.markFirstCut();
+
+    const remainder = await continuation.planRemainder(
+      updatePart(inputs, { qty: 4 }),
+    );
+
+    expect(remainder?.inputs.parts).toMatchObject([{ qty: 1 }]);
+  });
+});
+
+describe("a continuation", () => {
+  it("leaves only the started sheets in its parent", async () => {
+    const { driver, inputs } = await createStartedRun();
+
+    await driver.saveContinuation(inputs);
+
+    expect((await driver.loadRun()).sheets.map(isActiveSheet)).toEqual([
+      true,
+      false,
+      false,
+    ]);
+  });
+
+  it("completes its parent once the started sheets are cut", async () => {
+    const { driver, inputs } = await createStartedRun();
+
+    await driver.saveContinuation(inputs);
+
+    const { progress, marks } = await driver.loadRun();
+    expect(getRunStatus(progress, marks)).toBe("completed");
+  });
+
+  it("flags a resized part in its parent", async () => {
+    const { driver, inputs } = await createStartedRun();
+
+    await driver.saveContinuation(updatePart(inputs, { lengthMm: 590 }));
+
+    expect((await driver.loadRun()).sheets[0].instances).toMatchObject([
+      { isOutdated: true },
+    ]);
+  });
+
+  it("reports unplaced parts when the started sheets were the whole stock", async () => {
+    const inputs = createShelfInputs({ qty: 1 }, { qty: 1 });
+    const driver = await createRunDriver({ inputs });
+    await driver.markFirstCut();
+
+    const continuation = await driver.saveContinuation(
+      updatePart(inputs, { qty: 2 }),
+    );
+
+    expect((await continuation.loadRun()).summary).toMatchObject({
+      sheetsUsed: 0,
+      unplacedCount: 1,
+    });
+  });
+
+  it("releases the remnant of a replaced sheet", async () => {
+    const inputs = createShelfInputs({ qty: 3 });
+    const remnants = [createRemnant()];
+    const run = createUnsavedRun(inputs, {
+      content: createRunContent(inputs, { remnants }),
+    });
+    const driver = await createRunDriver({ inputs, run, remnants });
+    await driver.markFirstCut(1);
+
+    await driver.saveContinuation(inputs);
+
+    expect(await driver.store.loadRecords(REMNANTS)).toMatchObject([
+      { usedByRunId: null },
+    ]);
+  });
+
+  it("counts as a calculation", async () => {
+    const { driver, inputs } = await createStartedRun();
+
+    await driver.saveContinuation(inputs);
+
+    expect(
+      listPendingCalculations(driver.store.state.getState().outbox),
+    ).toHaveLength(2);
+  });
+});
