@@ -7,6 +7,8 @@ import { createProject } from "./support/projectSteps";
 import { calculateLayout, readLayouts } from "./support/resultSteps";
 
 const DRAG_STEP_COUNT = 8;
+/** Chromium treats a finger that lifts while moving as a fling, and suppresses the next tap. */
+const DROP_DELAY_MS = 150;
 
 function getEditor(page: Page) {
   return page.getByRole("img", { name: /^Editable layout/ });
@@ -54,6 +56,7 @@ async function dragPart(page: Page, code: string, end: Point) {
       y: start.y + (end.y - start.y) * progress,
     });
   }
+  await page.waitForTimeout(DROP_DELAY_MS);
   await endTouch();
 }
 

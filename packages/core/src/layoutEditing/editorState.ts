@@ -28,7 +28,7 @@ interface Edit {
   after: Draft;
 }
 
-export type EditorMode =
+type EditorMode =
   | { kind: "idle" }
   | { kind: "dragging"; group: PlacementGroup; position: Point }
   | ({ kind: "swapping" } & GroupLocation)
