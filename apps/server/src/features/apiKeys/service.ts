@@ -1,15 +1,17 @@
+import { randomBytes } from "node:crypto";
 import type { ApiKey, CreatedSecret } from "@sheetwright/core/api/apiSettings";
 import { and, desc, eq, isNull } from "drizzle-orm";
 import type { Executor } from "../../database/database";
 import type { ServerDependencies } from "../../dependencies";
 import { ApiError } from "../../http/apiError";
-import { generateToken, hashToken } from "../auth/tokens";
+import { hashToken } from "../auth/tokens";
 import type { MemberKey } from "../workspaces/access";
 import { matchOwner } from "../workspaces/memberOwnership";
 import { lockApiAccess } from "./apiAccess";
 import { apiKeys } from "./tables";
 
 const KEY_PREFIX = "sw_";
+const KEY_BYTE_COUNT = 20;
 const SUFFIX_LENGTH = 4;
 export const MAX_API_KEY_COUNT = 20;
 
@@ -64,7 +66,7 @@ export function createApiKey(
         `You can have up to ${MAX_API_KEY_COUNT} keys. Revoke one first.`,
       );
     }
-    const secret = `${KEY_PREFIX}${generateToken()}`;
+    const secret = `${KEY_PREFIX}${randomBytes(KEY_BYTE_COUNT).toString("hex")}`;
     return insertApiKey(transaction, secret, { ...owner, label, createdAt });
   });
 }

@@ -18,7 +18,11 @@ export function renderReferencePage(scriptNonce: string | undefined): Markup {
   .swagger-ui .info .title, .swagger-ui .opblock-tag { color: ${gray[12]} }
   .swagger-ui .renderedMarkdown code { padding: 2px 5px; color: ${accent[11]} }
   .swagger-ui .scheme-container { margin: 0; padding: 0; background: none; box-shadow: none }
-  .swagger-ui .opblock-tag-section .opblock { border-color: ${gray[6]}; border-radius: 12px; background: ${card}; box-shadow: none }
+  #reference .opblock { border-color: ${gray[6]}; border-radius: 12px; background: ${card}; box-shadow: none }
+  #reference .opblock-summary { border-color: ${gray[6]} }
+  #reference .opblock-summary-method, #reference .title small { background: ${gray[11]} }
+  #reference .opblock-post .opblock-summary-method, #reference .execute { border: 0; background: ${accent[9]} }
+  #reference .authorize, #reference .authorize svg, #reference .info a { border-color: currentColor; color: ${accent[11]}; fill: currentColor }
 </style>
 <main id="reference"></main>
 <script src="docs/swagger-ui-bundle.js"></script>
