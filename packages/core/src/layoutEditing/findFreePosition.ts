@@ -1,4 +1,8 @@
-import { type Box, getLength } from "@sheetwright/solver/geometry/box";
+import {
+  type Box,
+  getLength,
+  type Interval,
+} from "@sheetwright/solver/geometry/box";
 import { convertUnitsToMm } from "@sheetwright/solver/geometry/fixedPoint";
 import { findFreeBoxes } from "@sheetwright/solver/geometry/freeBoxes";
 import {
@@ -14,18 +18,18 @@ import { moveGroup, type PlacementGroup } from "./placementGroup";
 /** Each candidate costs one validation of the sheet. */
 const MAX_CANDIDATE_COUNT = 24;
 
-/** Returns the positions that put a box of `width` × `height` units in a corner of `freeBox`. */
-function listCornerPositions(
-  freeBox: Box,
-  width: number,
-  height: number,
-): Point[] {
-  if (getLength(freeBox.x) < width || getLength(freeBox.y) < height) return [];
-  return [freeBox.x.start, freeBox.x.end - width].flatMap((x) =>
-    [freeBox.y.start, freeBox.y.end - height].map((y) => ({
-      x: convertUnitsToMm(x),
-      y: convertUnitsToMm(y),
-    })),
+/** Returns the starts, in mm, that put `interval` inside `freeInterval`: the nearest one and both ends. */
+function listStarts(freeInterval: Interval, interval: Interval): number[] {
+  const minStart = freeInterval.start;
+  const maxStart = freeInterval.end - getLength(interval);
+  if (maxStart < minStart) return [];
+  const nearestStart = Math.min(Math.max(interval.start, minStart), maxStart);
+  return [...new Set([nearestStart, minStart, maxStart])].map(convertUnitsToMm);
+}
+
+function listPositions(freeBox: Box, groupBox: Box): Point[] {
+  return listStarts(freeBox.x, groupBox.x).flatMap((x) =>
+    listStarts(freeBox.y, groupBox.y).map((y) => ({ x, y })),
   );
 }
 
@@ -35,13 +39,12 @@ function listFreePositions(
 ): Point[] {
   const { kerf, usableBox } = getSheetGeometry(stock);
   const groupBox = convertRectangleToBox(group.bounds, kerf);
-  const width = getLength(groupBox.x);
-  const height = getLength(groupBox.y);
+  const minSide = Math.min(getLength(groupBox.x), getLength(groupBox.y));
   const obstacles = groups.map(({ bounds }) =>
     convertRectangleToBox(bounds, kerf),
   );
-  return findFreeBoxes(usableBox, obstacles, Math.min(width, height)).flatMap(
-    (freeBox) => listCornerPositions(freeBox, width, height),
+  return findFreeBoxes(usableBox, obstacles, minSide).flatMap((freeBox) =>
+    listPositions(freeBox, groupBox),
   );
 }
 
@@ -61,7 +64,7 @@ function canAddGroup(
 }
 
 /**
- * Returns the corner of free space nearest to `group` where `cutType` can cut it, or null.
+ * Returns the free position nearest to `group` where `cutType` can cut it, or null.
  * `sheet` must not contain `group`.
  */
 export function findFreePosition(

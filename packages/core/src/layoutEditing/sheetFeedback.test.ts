@@ -32,7 +32,7 @@ describe("getSheetFeedback", () => {
 
   it("suggests the nearest free position", () => {
     expect(getDragFeedback("Door", { x: 50, y: 300 }).freeBounds).toEqual({
-      x: 10,
+      x: 50,
       y: 414,
       w: 300,
       h: 400,
