@@ -1,7 +1,9 @@
 import { describeRanking } from "@sheetwright/core/compare/describeRanking";
 import { createMetrics } from "@sheetwright/core/compare/metrics";
 import { rankRuns } from "@sheetwright/core/compare/rankRuns";
+import type { Project } from "@sheetwright/core/records/project";
 import type { Run } from "@sheetwright/core/records/run";
+import { isPartialRun } from "@sheetwright/core/recuts/linkedRuns";
 import { sortRuns } from "@sheetwright/core/runs/findLatestRun";
 import { Redirect, router } from "expo-router";
 import { type ReactElement, useState } from "react";
@@ -16,10 +18,7 @@ import { ScreenScrollView } from "@/components/ScreenScrollView";
 import { getResultRoute } from "@/features/projects/projectRoutes";
 import { playHaptic } from "@/lib/haptics";
 import { useCurrency } from "@/records/useCurrency";
-import {
-  type ProjectDetails,
-  useProjectDetails,
-} from "@/records/useProjectDetails";
+import { useProjectDetails } from "@/records/useProjectDetails";
 import {
   type CompareOptions,
   CompareOptionsButton,
@@ -31,13 +30,17 @@ const DEFAULT_OPTIONS: CompareOptions = {
   requiresSameInputs: false,
 };
 
-function RunComparison({
-  details: { project, runs },
-  sourceRun,
-}: {
-  details: ProjectDetails;
+interface RunComparisonProps {
+  project: Project;
+  runs: Run[];
   sourceRun: Run;
-}): ReactElement {
+}
+
+function RunComparison({
+  project,
+  runs,
+  sourceRun,
+}: RunComparisonProps): ReactElement {
   const metrics = createMetrics(project.unit, useCurrency());
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const [selectedRunId, setSelectedRunId] = useState<string | null>(null);
@@ -104,7 +107,7 @@ function RunComparison({
   );
 }
 
-/** Compares all runs of a project. `runId` is the run whose Result opened the screen. */
+/** Compares the runs that cover a whole project. `runId` is the run whose Result opened the screen. */
 export function CompareScreen({
   projectId,
   runId,
@@ -115,8 +118,15 @@ export function CompareScreen({
   const query = useProjectDetails(projectId);
   if (!query.data) return <ProjectFallbackScreen query={query} />;
 
-  const sourceRun = query.data.runs.find(({ id }) => id === runId);
-  // Result explains a run that is missing.
+  const runs = query.data.runs.filter((run) => !isPartialRun(run));
+  const sourceRun = runs.find(({ id }) => id === runId);
+  // Result explains a run that is missing or partial.
   if (!sourceRun) return <Redirect href={getResultRoute(projectId, runId)} />;
-  return <RunComparison details={query.data} sourceRun={sourceRun} />;
+  return (
+    <RunComparison
+      project={query.data.project}
+      runs={runs}
+      sourceRun={sourceRun}
+    />
+  );
 }

@@ -1,15 +1,24 @@
-import { useLocalSearchParams } from "expo-router";
+import { isPartialRun } from "@sheetwright/core/recuts/linkedRuns";
+import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { LayoutEditorScreen } from "@/features/layoutEditor/components/LayoutEditorScreen";
+import { getResultRoute } from "@/features/projects/projectRoutes";
 import {
   RunLoader,
   type RunParams,
 } from "@/features/result/components/RunLoader";
 
 export default function LayoutEditorRoute(): ReactElement {
+  const params = useLocalSearchParams<RunParams>();
   return (
-    <RunLoader {...useLocalSearchParams<RunParams>()}>
-      {(loadedRun) => <LayoutEditorScreen {...loadedRun} />}
+    <RunLoader {...params}>
+      {(loadedRun) =>
+        isPartialRun(loadedRun.run) ? (
+          <Redirect href={getResultRoute(params.projectId, params.runId)} />
+        ) : (
+          <LayoutEditorScreen {...loadedRun} />
+        )
+      }
     </RunLoader>
   );
 }
