@@ -1,5 +1,6 @@
 import { clsx } from "clsx";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { playHaptic } from "@/lib/haptics";
 import { useThemeColors } from "@/lib/theme";
 import { CompactPill } from "./CompactPill";
@@ -43,7 +44,11 @@ export function Chip({
             : "border-gray-5 bg-card border"
         }
       />
-      {Icon && <Icon size={15} weight="bold" color={color} />}
+      {Icon && (
+        <View>
+          <Icon size={15} weight="bold" color={color} />
+        </View>
+      )}
       <Text
         variant="footnote"
         weight="medium"

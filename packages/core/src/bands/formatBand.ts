@@ -3,11 +3,18 @@ import { PROJECT_BAND_ID } from "../records/part";
 import { formatLength } from "../units/formatLength";
 import type { LengthUnit } from "../units/lengthUnit";
 
-/** Band is sold in millimetres everywhere, so only an exact inch size is shown in inches. */
+/** Band is usually sold in millimetres, so only an exact inch size is shown in inches. */
 export function getBandUnit(thicknessMm: number, unit: LengthUnit): LengthUnit {
   return unit === "in" && !formatLength(thicknessMm, unit).startsWith("≈")
     ? "in"
     : "mm";
+}
+
+export function formatBandThickness(
+  thicknessMm: number,
+  unit: LengthUnit,
+): string {
+  return formatLength(thicknessMm, getBandUnit(thicknessMm, unit));
 }
 
 /** Formats a band with its thickness, if it has one: `Oak ABS · 2 mm`. */
@@ -17,7 +24,7 @@ export function formatBand(
 ): string {
   return thicknessMm === 0
     ? name
-    : `${name} · ${formatLength(thicknessMm, getBandUnit(thicknessMm, unit))}`;
+    : `${name} · ${formatBandThickness(thicknessMm, unit)}`;
 }
 
 /** Names the one band that all of `bandIds` are. Null is an edge without a band. */

@@ -105,7 +105,7 @@ export function BandForm({
       <View className="flex-row items-start gap-2">
         <TextField
           label="Band name"
-          placeholder="Such as Oak ABS"
+          placeholder="Oak ABS"
           value={name.field.value}
           onChangeText={name.field.onChange}
           error={name.fieldState.error?.message}

@@ -1,6 +1,6 @@
 import { listSelectableBands } from "@sheetwright/core/bands/bandEdits";
 import type { BandDraft } from "@sheetwright/core/bands/bandForm";
-import { formatBand } from "@sheetwright/core/bands/formatBand";
+import { formatBandThickness } from "@sheetwright/core/bands/formatBand";
 import type { Band } from "@sheetwright/core/records/band";
 import { PROJECT_BAND_ID } from "@sheetwright/core/records/part";
 import { isLiveRecord } from "@sheetwright/core/records/recordMetadata";
@@ -85,7 +85,8 @@ export function BandSelectSheet({
           {listSelectableBands(bands, value).map((band) => (
             <ListRow
               key={band.id}
-              title={formatBand(band, unit)}
+              title={band.name}
+              value={formatBandThickness(band.thicknessMm, unit)}
               subtitle={
                 isLiveRecord(band) ? undefined : "Deleted from Materials"
               }

@@ -63,9 +63,10 @@ export function EdgeBandList({
       <ListRow
         key={target}
         title={titles[target]}
-        value={describeBandIds(listTargetBandIds(target), bands, unit)}
+        subtitle={describeBandIds(listTargetBandIds(target), bands, unit)}
         leading={<EdgeIcon edges={edges} />}
         chevron
+        className="py-2"
         onPress={() => setOpenTarget(target)}
       />
     );

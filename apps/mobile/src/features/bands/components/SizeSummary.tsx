@@ -56,20 +56,23 @@ export function SizeSummary({
         aria-label={`Finished size ${finishedText}, cut size ${cutText}`}
         accessibilityHint="Chooses which size you enter"
         onPress={() => setIsOpen(true)}
-        className="bg-gray-3 active:bg-gray-4 min-h-12 flex-row items-center gap-3 rounded-xl px-3 py-1.5"
+        className="bg-gray-3 active:bg-gray-4 min-h-12 flex-row items-center gap-1 rounded-xl px-3 py-1.5"
       >
-        <Metric
-          label="Finished size"
-          value={finishedText}
-          size="compact"
-          className="flex-1"
-        />
-        <Metric
-          label={values.isCutSize ? "Cut as entered" : "Cut size"}
-          value={cutText}
-          size="compact"
-          className="flex-1"
-        />
+        <View className="flex-1 flex-row flex-wrap gap-x-3 gap-y-1">
+          {" "}
+          <Metric
+            label="Finished size"
+            value={finishedText}
+            size="compact"
+            className="min-w-[44%]"
+          />
+          <Metric
+            label={values.isCutSize ? "Cut as entered" : "Cut size"}
+            value={cutText}
+            size="compact"
+            className="min-w-[44%]"
+          />
+        </View>{" "}
         <CaretRightIcon size={14} weight="bold" color={gray[10]} />
       </Touchable>
       <SelectSheet

@@ -42,7 +42,7 @@ export function MaterialsScreen(): ReactElement {
           illustration: <BandDrawing thicknessMm={0.5} scale={3} />,
           title: "Keep the bands you use",
           message:
-            "Enter finished sizes, and each band’s thickness comes off the size that you cut.",
+            "Save each band once, and its thickness comes off every cut size.",
         }}
         isMatch={(band, query) => matchesQuery(formatBand(band, unit), query)}
         renderList={(bands) => <BandList bands={bands} unit={unit} />}

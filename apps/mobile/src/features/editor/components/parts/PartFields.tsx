@@ -77,7 +77,7 @@ export function PartFields({
         onChangeIsCutSize={(isCutSize) => updateValues({ isCutSize })}
       />
       <View className="flex-row gap-2">
-        <View className="shrink">
+        <View className="max-w-[52%]">
           <GroupChip
             value={values.groupName}
             parts={parts}

@@ -74,7 +74,7 @@ export function PartRow({
     <View className={clsx(hasSizeColumn && "items-end")}>
       <PartSizeText size={part} unit={unit} problem={problem} />
       {derivedSize ? (
-        <Text variant="micro" tabular className="text-gray-10 pr-2">
+        <Text variant="micro" tabular className="text-gray-10 pr-2.5">
           {derivedSize}
         </Text>
       ) : null}

@@ -39,17 +39,16 @@ export function PartSizeText({
       <Text variant={variant} className="text-gray-9">
         ×
       </Text>
-      <Text
-        variant={variant}
-        weight="medium"
-        tabular
-        className={clsx(
-          unit === "in" ? "min-w-[66px]" : "min-w-[38px]",
-          fitProblem?.excessWidthMm && "text-error",
-        )}
-      >
-        {formatSide(size.widthMm, unit)}
-      </Text>
+      <View className={unit === "in" ? "min-w-[66px]" : "min-w-[38px]"}>
+        <Text
+          variant={variant}
+          weight="medium"
+          tabular
+          className={clsx(fitProblem?.excessWidthMm && "text-error")}
+        >
+          {formatSide(size.widthMm, unit)}
+        </Text>
+      </View>
     </View>
   );
 }

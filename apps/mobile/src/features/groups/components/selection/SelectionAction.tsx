@@ -3,7 +3,7 @@ import { useState } from "react";
 import { IconAction } from "@/components/IconAction";
 import type { IconComponent } from "@/components/types";
 
-interface SheetButtonProps {
+interface SelectionButtonProps {
   label: string;
   icon: IconComponent;
   disabled: boolean;
@@ -14,7 +14,7 @@ interface SheetButtonProps {
 export function SelectionAction({
   renderSheet,
   ...buttonProps
-}: SheetButtonProps): ReactElement {
+}: SelectionButtonProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
   return (
