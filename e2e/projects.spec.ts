@@ -12,6 +12,19 @@ import {
 
 test.beforeEach(({ page }) => startAsGuest(page));
 
+test("the part list pins its first header after Back from Result", async ({
+  page,
+}) => {
+  await openSampleKitchen(page);
+
+  await navigateBack(page);
+
+  // The header in the list, and its pinned copy.
+  await expect(
+    page.getByRole("heading", { name: /^Oak veneer ply/ }),
+  ).toHaveCount(2);
+});
+
 test("a project renamed through a long press survives a reload", async ({
   page,
 }) => {

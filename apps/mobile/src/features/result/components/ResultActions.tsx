@@ -1,4 +1,5 @@
 import { isPartialRun } from "@sheetwright/core/recuts/linkedRuns";
+import { clsx } from "clsx";
 import { router } from "expo-router";
 import { ColumnsIcon } from "phosphor-react-native/src/icons/Columns";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
@@ -14,6 +15,7 @@ import {
   getWorkshopRoute,
 } from "@/features/projects/projectRoutes";
 import { QuoteAction } from "@/features/quotes/components/QuoteAction";
+import { useWindowLayout } from "@/lib/windowLayout";
 import type { RunResult } from "../runResult";
 
 interface ResultActionsProps {
@@ -28,10 +30,16 @@ export function ResultActions({
   sheetIndex,
 }: ResultActionsProps): ReactElement {
   const { project, run } = result;
+  const { isLarge, hasFigureColumn } = useWindowLayout();
   const isWholeProject = !isPartialRun(run);
 
   return (
-    <View className="border-gray-4 flex-row flex-wrap items-center justify-between gap-x-0.5 gap-y-1 border-t pt-3">
+    <View
+      className={clsx(
+        "border-gray-4 flex-row flex-wrap items-center justify-between gap-y-1 border-t pt-3",
+        isLarge && !hasFigureColumn ? "gap-x-2.5" : "gap-x-0.5",
+      )}
+    >
       {isWholeProject && (
         <>
           <IconAction

@@ -1,0 +1,131 @@
+import { createProjectInputs } from "@sheetwright/core/test/factories";
+import { act, screen } from "@testing-library/react-native";
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from "react-native-gesture-handler/jest-utils";
+import { createProjectStorage } from "@/test/createProjectStorage";
+import { pressButton, selectTab } from "@/test/editorSteps";
+import { renderApp } from "@/test/renderApp";
+import {
+  createStoredRun,
+  renderResult,
+  waitForResult,
+} from "@/test/resultSteps";
+import { setWindowSize } from "@/test/setWindowSize";
+
+const TABLET_PORTRAIT = { width: 834, height: 1194 };
+const TABLET_LANDSCAPE = { width: 1194, height: 834 };
+
+async function renderUncalculatedProject() {
+  const inputs = createProjectInputs();
+  return renderApp({
+    storage: await createProjectStorage([inputs]),
+    initialUrl: `/projects/${inputs.project.id}`,
+  });
+}
+
+describe("a phone", () => {
+  it("shows Result without the editor in landscape", async () => {
+    setWindowSize({ width: 932, height: 430 });
+
+    await renderResult();
+
+    expect(screen.queryByLabelText("Editor")).toBeNull();
+  });
+
+  it("opens the drawer on an edge swipe", async () => {
+    await renderApp();
+    await screen.findByRole("button", { name: "Open menu" });
+
+    act(() => fireGestureHandler(getByGestureTestId("edge-swipe")));
+
+    expect(await screen.findByLabelText("Menu")).toBeOnTheScreen();
+  });
+});
+
+describe("a tablet in portrait", () => {
+  beforeEach(() => setWindowSize(TABLET_PORTRAIT));
+
+  it("shows a placeholder before the first run", async () => {
+    await renderUncalculatedProject();
+
+    expect(
+      await screen.findByText("Your layout appears here"),
+    ).toBeOnTheScreen();
+  });
+
+  it("opens a project with its latest run beside the editor", async () => {
+    const { storage } = await createStoredRun();
+    const { user } = await renderApp({ storage });
+
+    await pressButton(user, /^Kitchen/);
+
+    expect(await screen.findByLabelText("Totals")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Editor")).toBeOnTheScreen();
+  });
+
+  it("keeps the editor's tab through a calculation", async () => {
+    const { user } = await renderUncalculatedProject();
+    await selectTab(user, "Sheets");
+
+    await pressButton(user, "Calculate");
+    await waitForResult();
+
+    expect(screen.getByRole("tab", { name: "Sheets" })).toBeSelected();
+  });
+
+  it("keeps an open form's text on rotation", async () => {
+    const { user } = await renderUncalculatedProject();
+    await pressButton(user, "Add part");
+    await user.paste(screen.getByLabelText("Name"), "Door");
+
+    act(() => setWindowSize(TABLET_LANDSCAPE));
+
+    expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Door");
+  });
+
+  it("hides the keypad after a hardware key", async () => {
+    const { user } = await renderUncalculatedProject();
+    await pressButton(user, "Add part");
+
+    await user.type(screen.getByLabelText("Length"), "7");
+
+    expect(screen.queryByLabelText("Keypad")).toBeNull();
+  });
+
+  it("restores the hidden keypad on request", async () => {
+    const { user } = await renderUncalculatedProject();
+    await pressButton(user, "Add part");
+    await user.type(screen.getByLabelText("Length"), "7");
+
+    await pressButton(user, "Show the number keys");
+
+    expect(screen.getByLabelText("Keypad")).toBeOnTheScreen();
+  });
+});
+
+describe("a tablet in landscape", () => {
+  beforeEach(() => setWindowSize(TABLET_LANDSCAPE));
+
+  it("replaces the menu button with the sidebar", async () => {
+    await renderApp();
+
+    expect(
+      await screen.findByRole("button", { name: "Materials" }),
+    ).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Open menu" })).toBeNull();
+  });
+
+  it.each(["Workshop", "Edit"])(
+    "gives %s the whole window",
+    async (buttonName) => {
+      const { user } = await renderResult();
+
+      await pressButton(user, buttonName);
+
+      expect(screen.queryByRole("button", { name: "Materials" })).toBeNull();
+      expect(screen.queryByLabelText("Editor")).toBeNull();
+    },
+  );
+});
