@@ -8,6 +8,7 @@ import { formatSizeValue } from "@sheetwright/core/units/formatLength";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import type { ReactElement } from "react";
 import { useState } from "react";
+import { View } from "react-native";
 import { Metric } from "@/components/Metric";
 import { SelectSheet } from "@/components/SelectSheet";
 import { Touchable } from "@/components/Touchable";
