@@ -4,12 +4,7 @@ import { createBandedInputs } from "@sheetwright/core/test/bandFactories";
 import { openRecordStore } from "@sheetwright/core/test/factories";
 import { screen } from "@testing-library/react-native";
 import { renderEditor } from "@/features/editor/test/renderEditor";
-import {
-  pressButton,
-  pressKeys,
-  selectTab,
-  waitUntilFormCloses,
-} from "@/test/editorSteps";
+import { pressButton, pressKeys, selectTab } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 
 describe("the band library", () => {
@@ -39,7 +34,7 @@ describe("the band library", () => {
 
     await user.press(screen.getByRole("radio", { name: "in" }));
     await pressKeys(user, ["Add"]);
-    await waitUntilFormCloses();
+    await screen.findByText(/ thick$/);
 
     const store = await openRecordStore(storage);
     expect(await store.loadRecords(BANDS)).toMatchObject([{ thicknessMm: 2 }]);

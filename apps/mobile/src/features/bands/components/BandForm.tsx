@@ -30,7 +30,7 @@ const LENGTH_FIELDS = ["thicknessMm", "overhangMm"] as const;
 /** Each write resolves to whether it was saved. The form stays open after a failure. */
 interface BandFormProps {
   draft?: Partial<BandDraft>;
-  /** The form starts in inches or millimetres accordingly, and has its own unit switch. */
+  /** Applies to a saved thickness. A new band starts in millimetres, and the form has its own unit switch. */
   preferredUnit: LengthUnit;
   onSave: (draft: BandDraft) => Promise<boolean>;
   /** Given when the form edits a saved band. */
@@ -50,7 +50,7 @@ export function BandForm({
 }: BandFormProps): ReactElement {
   const currency = useCurrency();
   const [unit, setUnit] = useState(
-    getBandUnit(draft.thicknessMm ?? 0, preferredUnit),
+    draft.thicknessMm ? getBandUnit(draft.thicknessMm, preferredUnit) : "mm",
   );
   const [exactDraft, setExactDraft] = useState(draft);
   const form = useForm({
