@@ -4,6 +4,7 @@ CREATE TYPE "public"."product_id" AS ENUM('pro_weekly', 'pro_monthly', 'pro_year
 CREATE TYPE "public"."grain" AS ENUM('none', 'length', 'width');--> statement-breakpoint
 CREATE TYPE "public"."oauth_provider" AS ENUM('apple', 'google');--> statement-breakpoint
 CREATE TYPE "public"."cut_type" AS ENUM('guillotine', 'multistage', 'nested');--> statement-breakpoint
+CREATE TYPE "public"."first_cut" AS ENUM('any', 'along', 'across');--> statement-breakpoint
 CREATE TYPE "public"."labour_basis" AS ENUM('hour', 'cut', 'metre');--> statement-breakpoint
 CREATE TYPE "public"."material_basis" AS ENUM('sheets', 'area');--> statement-breakpoint
 CREATE TYPE "public"."run_kind" AS ENUM('computed', 'edited', 'recut', 'continuation');--> statement-breakpoint
@@ -156,6 +157,7 @@ CREATE TABLE "materials" (
 	"kerf_mm" numeric NOT NULL,
 	"trim_mm" numeric NOT NULL,
 	"edge_trims_mm" jsonb,
+	"min_break_off_mm" numeric NOT NULL,
 	"allowance_mm" numeric NOT NULL,
 	"grain" "grain" NOT NULL,
 	"price_per_sheet" numeric,
@@ -216,6 +218,7 @@ CREATE TABLE "parts" (
 	"shape_params" jsonb NOT NULL,
 	"grain_locked" boolean NOT NULL,
 	"rotation_allowed" boolean NOT NULL,
+	"grain_set" jsonb,
 	"band_edges" jsonb NOT NULL,
 	"sort_index" double precision NOT NULL,
 	CONSTRAINT "parts_workspace_id_id_pk" PRIMARY KEY("workspace_id","id"),
@@ -242,6 +245,7 @@ CREATE TABLE "projects" (
 	"name" text NOT NULL,
 	"unit" "length_unit" NOT NULL,
 	"cut_type" "cut_type" NOT NULL,
+	"first_cut" "first_cut" NOT NULL,
 	"use_remnants" boolean NOT NULL,
 	"band_price_per_m" numeric,
 	"labour_rate" numeric,
@@ -268,6 +272,7 @@ CREATE TABLE "stock_sheets" (
 	"kerf_mm" numeric NOT NULL,
 	"trim_mm" numeric NOT NULL,
 	"edge_trims_mm" jsonb,
+	"min_break_off_mm" numeric NOT NULL,
 	"allowance_mm" numeric NOT NULL,
 	"grain" "grain" NOT NULL,
 	"price_per_sheet" numeric,

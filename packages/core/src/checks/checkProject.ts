@@ -16,7 +16,12 @@ import { type Part, RECTANGLE_SHAPE_ID } from "../records/part";
 import { validateShape } from "../shapes/validateShape";
 import type { LengthUnit } from "../units/lengthUnit";
 import { countMissingSheets } from "./countMissingSheets";
+import {
+  type BreakOffProblem,
+  findBreakOffProblem,
+} from "./findBreakOffProblem";
 import { type FitProblem, findFitProblem } from "./findFitProblem";
+import { findSetProblems, type SetProblem } from "./findSetProblems";
 import { findSizeProblem, type SizeProblem } from "./findSizeProblem";
 import { findTrimError } from "./findTrimError";
 
@@ -30,7 +35,12 @@ interface ShapeProblem {
 }
 
 export type PartProblem =
-  MaterialProblem | FitProblem | ShapeProblem | SizeProblem;
+  | MaterialProblem
+  | FitProblem
+  | ShapeProblem
+  | SizeProblem
+  | BreakOffProblem
+  | SetProblem;
 
 /** The parts of one material. */
 export interface MaterialGroup {
@@ -76,9 +86,11 @@ function findShapeProblem(part: Part, unit: LengthUnit): ShapeProblem | null {
 }
 
 function checkMaterialGroups(
-  { project, sheets, parts, bands }: ProjectInputs,
+  inputs: ProjectInputs,
   usableStock: Stock[],
 ): MaterialGroup[] {
+  const { project, sheets, parts, bands } = inputs;
+  const setProblems = findSetProblems(inputs, usableStock);
   const materials = indexMaterials(sheets);
   const matchMaterial = createMaterialMatcher(sheets);
   const resolveSizes = createSizeResolver({ sheets, bands });
@@ -105,8 +117,10 @@ function checkMaterialGroups(
       const problem =
         materialProblem ??
         findSizeProblem(part, sizes, bands) ??
+        findBreakOffProblem(cutPart, stockList, project.unit) ??
         findFitProblem(cutPart, stockList) ??
-        findShapeProblem(part, project.unit);
+        findShapeProblem(part, project.unit) ??
+        setProblems.get(part.id);
       if (problem) partProblems.set(part.id, problem);
     }
     return {

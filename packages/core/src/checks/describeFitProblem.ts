@@ -1,5 +1,4 @@
-import { convertMmToUnits } from "@sheetwright/solver/geometry/fixedPoint";
-import type { Stock } from "@sheetwright/solver/model/stock";
+import { listTrims, type Stock } from "@sheetwright/solver/model/stock";
 import { formatLength, formatSize } from "../units/formatLength";
 import { convertToMm, type LengthUnit } from "../units/lengthUnit";
 import type { FitProblem } from "./findFitProblem";
@@ -23,18 +22,13 @@ function formatExcess(excessMm: number, unit: LengthUnit): string {
     : formatLength(excessMm, unit);
 }
 
-function describeUsableSize(
-  { bounds, usableBounds, remnantId }: Stock,
-  unit: LengthUnit,
-): string {
-  const { x, y, w, h } = usableBounds;
+export function describeUsableSize(stock: Stock, unit: LengthUnit): string {
+  const { x, w, h } = stock.usableBounds;
   const size = formatSize(w, h, unit);
-  if (remnantId !== null) return `The closest remnant is ${size}.`;
+  if (stock.remnantId !== null) return `The closest remnant is ${size}.`;
 
-  const distinctTrims = new Set(
-    [x, y, bounds.w - w - x, bounds.h - h - y].map(convertMmToUnits),
-  );
-  if (distinctTrims.size > 1) return `After trim, this sheet gives ${size}.`;
+  if (new Set(listTrims(stock)).size > 1)
+    return `After trim, this sheet gives ${size}.`;
   return x === 0
     ? `This sheet is ${size}.`
     : `After ${formatLength(x, unit)} of trim on each edge, this sheet gives ${size}.`;

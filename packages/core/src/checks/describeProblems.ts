@@ -10,6 +10,9 @@ import type {
 
 export const PART_PROBLEM_LABELS: Record<PartProblem["kind"], string> = {
   doesNotFit: "Does not fit",
+  thinStrip: "Too thin to break off",
+  setDoesNotFit: "Set does not fit",
+  invalidSet: "Set doesn’t match",
   invalidShape: "Impossible shape",
   invalidCutSize: "Too small to cut",
   missingBand: "Band not synced",
@@ -37,6 +40,21 @@ export function describeBlocker({ kind, count }: CalculationBlocker): {
     case "doesNotFit":
       return {
         title: `${formatCount(count, "part does", "parts do")} not fit`,
+        hint,
+      };
+    case "thinStrip":
+      return {
+        title: `${formatCount(count, "strip is", "strips are")} too thin`,
+        hint,
+      };
+    case "setDoesNotFit":
+      return {
+        title: `${formatCount(count, "set does", "sets do")} not fit`,
+        hint,
+      };
+    case "invalidSet":
+      return {
+        title: `${formatCount(count, "set doesn’t", "sets don’t")} match`,
         hint,
       };
     case "invalidShape":

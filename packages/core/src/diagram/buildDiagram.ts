@@ -3,6 +3,7 @@ import type { LengthUnit } from "../units/lengthUnit";
 import { fitCodeLabel, fitPartLabel } from "./labelForms";
 import { drawBands } from "./layers/bands";
 import { drawCuts } from "./layers/cuts";
+import { drawGrainSets } from "./layers/grainSets";
 import { drawHatching } from "./layers/hatching";
 import { drawOffcutLabels } from "./layers/offcutLabels";
 import { drawPartLabels } from "./layers/partLabels";
@@ -72,6 +73,7 @@ export function buildDiagram(
     ...drawParts(scene),
     ...drawBands(scene),
     ...drawCuts(scene),
+    ...drawGrainSets(scene),
     ...(options.hasRulers ? drawRulers(scene, options.unit) : []),
     ...drawLabels(scene, options),
   ];

@@ -23,6 +23,7 @@ export function buildAddPartChange(
 ): RecordChange {
   return buildCreateChange(getPartCollection(projectId), partId, {
     ...draft,
+    grainSet: null,
     code: formatPartCode(getNextPartCodeIndex(existingParts)),
     sortIndex: getNextSortIndex(existingParts),
   });
@@ -42,6 +43,7 @@ export function buildDuplicatePartChange(
   );
   return buildCreateChange(getPartCollection(projectId), partId, {
     ...original,
+    grainSet: null,
     code: formatPartCode(getNextPartCodeIndex(existingParts)),
     sortIndex: (original.sortIndex + followingSortIndex) / 2,
   });

@@ -47,6 +47,7 @@ export function getNewPartFormValues({
     shapeParams: {},
     grainLocked: false,
     rotationAllowed: true,
+    grainSet: null,
     bandEdges: NO_BAND_EDGES,
   };
 }

@@ -1,4 +1,6 @@
-import type { z } from "zod";
+import type { Edge } from "@sheetwright/solver/model/job";
+import { z } from "zod";
+import { mapEdges } from "../bands/mapEdges";
 import { findTrimError } from "../checks/findTrimError";
 import { LENGTH_RULES } from "../records/fields";
 import {
@@ -22,11 +24,19 @@ type SheetNumberField =
   | "thicknessMm"
   | "kerfMm"
   | "trimMm"
+  | "minBreakOffMm"
   | "allowanceMm"
   | "qty"
   | "pricePerSheet";
-export type SheetFormValues = Omit<SheetDraft, SheetNumberField> &
-  Record<SheetNumberField, string>;
+export type SheetFormValues = Omit<
+  SheetDraft,
+  SheetNumberField | "edgeTrimsMm"
+> &
+  Record<SheetNumberField, string> & {
+    /** Selects `edgeTrimsMm` instead of `trimMm`. */
+    hasEdgeTrims: boolean;
+    edgeTrimsMm: Record<Edge, string>;
+  };
 
 const METRIC_DEFAULTS = {
   lengthMm: 2440,
@@ -56,6 +66,7 @@ export function createSheetDraft(
     kerfMm,
     trimMm,
     edgeTrimsMm: null,
+    minBreakOffMm: 0,
     allowanceMm: 0,
     grain: "none",
     qty: null,
@@ -74,7 +85,11 @@ export function getSheetFormValues(
     widthMm: formatLengthText(draft.widthMm, unit),
     kerfMm: formatLengthText(draft.kerfMm, unit),
     trimMm: formatLengthText(draft.trimMm, unit),
-    edgeTrimsMm: draft.edgeTrimsMm,
+    hasEdgeTrims: draft.edgeTrimsMm !== null,
+    edgeTrimsMm: mapEdges((edge) =>
+      formatLengthText(draft.edgeTrimsMm?.[edge] ?? null, unit),
+    ),
+    minBreakOffMm: formatLengthText(draft.minBreakOffMm || null, unit),
     allowanceMm: formatLengthText(draft.allowanceMm || null, unit),
     grain: draft.grain,
     qty: formatNumberText(draft.qty),
@@ -82,14 +97,36 @@ export function getSheetFormValues(
   };
 }
 
-/** Parses the form that was opened with `draft`. An empty kerf, trim or allowance means 0. */
+/** An empty field means 0. */
+function createOptionalLengthSchema(
+  rule: z.ZodNumber,
+  unit: LengthUnit,
+  storedMm: number,
+): z.ZodType<number, string> {
+  return createLengthTextSchema(unit, storedMm)
+    .transform((lengthMm) => lengthMm ?? 0)
+    .pipe(rule);
+}
+
+/** Four equal trims are stored as one. */
+function mergeEdgeTrims(
+  edgeTrimsMm: Record<Edge, number>,
+): Pick<SheetDraft, "trimMm" | "edgeTrimsMm"> {
+  const trimsMm = Object.values(edgeTrimsMm);
+  return {
+    trimMm: Math.max(...trimsMm),
+    edgeTrimsMm: new Set(trimsMm).size > 1 ? edgeTrimsMm : null,
+  };
+}
+
+/** Parses the form that was opened with `draft`. */
 export function createSheetFormSchema(
   draft: SheetDraft,
   unit: LengthUnit,
 ): z.ZodType<SheetDraft, SheetFormValues> {
   const rules = { ...stockSheetValuesSchema.shape, ...LENGTH_RULES[unit] };
   return stockSheetValuesSchema
-    .pick({ material: true, edgeTrimsMm: true, grain: true })
+    .pick({ material: true, grain: true })
     .extend({
       lengthMm: createLengthTextSchema(unit, draft.lengthMm).pipe(
         rules.lengthMm,
@@ -98,22 +135,39 @@ export function createSheetFormSchema(
       thicknessMm: createLengthTextSchema(unit, draft.thicknessMm).pipe(
         rules.thicknessMm.nullable(),
       ),
-      kerfMm: createLengthTextSchema(unit, draft.kerfMm)
-        .transform((kerfMm) => kerfMm ?? 0)
-        .pipe(rules.kerfMm),
-      trimMm: createLengthTextSchema(unit, draft.trimMm)
-        .transform((trimMm) => trimMm ?? 0)
-        .pipe(rules.trimMm),
-      allowanceMm: createLengthTextSchema(unit, draft.allowanceMm)
-        .transform((allowanceMm) => allowanceMm ?? 0)
-        .pipe(rules.allowanceMm),
+      kerfMm: createOptionalLengthSchema(rules.kerfMm, unit, draft.kerfMm),
+      trimMm: createOptionalLengthSchema(rules.trimMm, unit, draft.trimMm),
+      hasEdgeTrims: z.boolean(),
+      edgeTrimsMm: z.object(
+        mapEdges((edge) =>
+          createOptionalLengthSchema(
+            rules.trimMm,
+            unit,
+            draft.edgeTrimsMm?.[edge] ?? draft.trimMm,
+          ),
+        ),
+      ),
+      minBreakOffMm: createOptionalLengthSchema(
+        rules.minBreakOffMm,
+        unit,
+        draft.minBreakOffMm,
+      ),
+      allowanceMm: createOptionalLengthSchema(
+        rules.allowanceMm,
+        unit,
+        draft.allowanceMm,
+      ),
       qty: numberTextSchema.pipe(rules.qty),
       pricePerSheet: numberTextSchema.pipe(rules.pricePerSheet),
     })
-    .transform((sheet, context) => {
+    .transform(({ hasEdgeTrims, edgeTrimsMm, ...values }, context) => {
+      const sheet = {
+        ...values,
+        ...(hasEdgeTrims ? mergeEdgeTrims(edgeTrimsMm) : { edgeTrimsMm: null }),
+      };
       const message = findTrimError(sheet, unit);
-      if (message)
-        context.addIssue({ code: "custom", path: ["trimMm"], message });
+      const path = hasEdgeTrims ? ["edgeTrimsMm", "top"] : ["trimMm"];
+      if (message) context.addIssue({ code: "custom", path, message });
       return sheet;
     });
 }

@@ -1,5 +1,6 @@
 import { groupBy, sortDescending } from "@sheetwright/solver/collections";
 import type { z } from "zod";
+import { copyGrainSets } from "../grainSets/copyGrainSets";
 import { formatPartCode, getNextPartCodeIndex } from "../projects/partCode";
 import { getNextSortIndex } from "../projects/projectInputs";
 import { buildCreateChange } from "../records/changes";
@@ -48,7 +49,7 @@ export function buildCopyGroupChanges(
 ): RecordChange[] {
   const firstCodeIndex = getNextPartCodeIndex(existingParts);
   const firstSortIndex = getNextSortIndex(existingParts);
-  return group.parts.map((part, index) =>
+  return copyGrainSets(group.parts, createId).map((part, index) =>
     buildCreateChange(getPartCollection(projectId), createId(), {
       ...part,
       groupName: group.name,

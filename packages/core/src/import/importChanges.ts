@@ -80,6 +80,7 @@ export function buildImportValues(
       isCutSize: part.sizeKind === "cut",
       shapeId: RECTANGLE_SHAPE_ID,
       shapeParams: {},
+      grainSet: null,
       bandEdges: mapEdges((edge) => bandIds.get(part.bandTexts[edge]) ?? null),
       sortIndex: firstSortIndex + index,
       deletedAt: null,

@@ -1,5 +1,7 @@
+import type { SetMembership } from "@sheetwright/solver/model/job";
 import { mapEdges } from "../bands/mapEdges";
 import { createSizeResolver } from "../bands/partSizes";
+import { createMembership } from "../grainSets/createMembership";
 import { formatPartCode } from "../projects/partCode";
 import { PROJECT_BAND_ID } from "../records/part";
 import type { RunSnapshot } from "../records/runContent";
@@ -10,8 +12,26 @@ function getBandId(edgeValue: string | boolean | undefined): string | null {
   return edgeValue === true ? PROJECT_BAND_ID : edgeValue || null;
 }
 
-/** Converts `job` to the inputs of a run, so that the app's cut sizes, figures and exports apply to it. */
-export function buildJobSnapshot(job: JobDocument): RunSnapshot {
+/** Returns the membership of each part that is in a set, by part ID. */
+function indexMemberships(
+  grainSets: JobDocument["grainSets"],
+): Map<string, SetMembership> {
+  return new Map(
+    grainSets.flatMap((set, index) =>
+      set.partIds.map((partId) => [
+        partId,
+        createMembership({ ...set, id: String(index) }, partId),
+      ]),
+    ),
+  );
+}
+
+/** Converts a job to the inputs of a run, so that the app's cut sizes, figures and exports apply to it. */
+export function buildJobSnapshot({
+  grainSets,
+  ...job
+}: JobDocument): RunSnapshot {
+  const memberships = indexMemberships(grainSets);
   const sheets = job.sheets.map((sheet, sortIndex) => ({
     ...sheet,
     sortIndex,
@@ -27,6 +47,7 @@ export function buildJobSnapshot(job: JobDocument): RunSnapshot {
         ...part,
         code: formatPartCode(sortIndex),
         name: part.name ?? part.id,
+        grainSet: memberships.get(part.id) ?? null,
         bandEdges: mapEdges((edge) => getBandId(part.bandEdges[edge])),
         sortIndex,
       },

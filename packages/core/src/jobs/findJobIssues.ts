@@ -1,17 +1,18 @@
 import { MAX_INSTANCE_COUNT } from "@sheetwright/solver/model/job";
 import { createMaterialMatcher } from "@sheetwright/solver/model/materialKey";
-import { canFitPart, listStock } from "@sheetwright/solver/model/stock";
+import {
+  canFitPart,
+  hasThinTrim,
+  listStock,
+} from "@sheetwright/solver/model/stock";
 import { hasValidSizes } from "../bands/partSizes";
 import type { RunSnapshot } from "../records/runContent";
 import { getShape } from "../shapes/catalog";
 import { validateShape } from "../shapes/validateShape";
 import { buildJobSnapshot } from "./buildJobSnapshot";
+import { checkGrainSets, checkSetPartIds } from "./checkGrainSets";
+import type { JobIssue } from "./jobIssue";
 import type { JobDocument } from "./jobSchema";
-
-interface JobIssue {
-  path: (string | number)[];
-  message: string;
-}
 
 function* checkUniqueIds(job: JobDocument): Generator<JobIssue> {
   for (const key of ["sheets", "remnants", "bands", "parts"] as const) {
@@ -74,14 +75,16 @@ function* checkShapes({ parts }: JobDocument): Generator<JobIssue> {
 
 function* checkTrims(snapshot: RunSnapshot): Generator<JobIssue> {
   const sheets = listStock({ ...snapshot, useRemnants: false });
-  for (const [index, { usableBounds }] of sheets.entries()) {
-    if (Math.min(usableBounds.w, usableBounds.h) <= 0) {
-      const key = snapshot.sheets[index].edgeTrimsMm ? "edgeTrimsMm" : "trimMm";
+  for (const [index, stock] of sheets.entries()) {
+    const key = snapshot.sheets[index].edgeTrimsMm ? "edgeTrimsMm" : "trimMm";
+    const path = ["sheets", index, key];
+    if (Math.min(stock.usableBounds.w, stock.usableBounds.h) <= 0)
+      yield { path, message: `${key} leaves no usable area` };
+    if (hasThinTrim(stock))
       yield {
-        path: ["sheets", index, key],
-        message: `${key} leaves no usable area`,
+        path,
+        message: `${key} must be 0 or at least minBreakOffMm + kerfMm`,
       };
-    }
   }
 }
 
@@ -127,6 +130,7 @@ export function findJobIssues(job: JobDocument): JobIssue[] {
     ...checkInstanceCount(job),
     ...checkBandIds(job),
     ...checkShapes(job),
+    ...checkSetPartIds(job),
   ];
   // Cut sizes exist only for valid bands and shapes.
   if (issues.length > 0) return issues;
@@ -136,5 +140,6 @@ export function findJobIssues(job: JobDocument): JobIssue[] {
     ...checkTrims(snapshot),
     ...checkCutSizes(snapshot),
     ...checkFit(snapshot),
+    ...checkGrainSets(snapshot),
   ];
 }

@@ -1,4 +1,9 @@
-import { EDGES, MAX_INSTANCE_COUNT } from "@sheetwright/solver/model/job";
+import {
+  EDGES,
+  FIRST_CUTS,
+  MAX_INSTANCE_COUNT,
+  SET_DIRECTIONS,
+} from "@sheetwright/solver/model/job";
 import { z } from "zod";
 import { bandValuesSchema } from "../records/band";
 import {
@@ -10,6 +15,7 @@ import {
 } from "../records/fields";
 import { materialValuesSchema } from "../records/material";
 import {
+  MAX_SET_SIZE,
   PROJECT_BAND_ID,
   partValuesSchema,
   RECTANGLE_SHAPE_ID,
@@ -19,6 +25,7 @@ import { findJobIssues } from "./findJobIssues";
 const MAX_SHEET_COUNT = 200;
 const MAX_REMNANT_COUNT = 2_000;
 const MAX_BAND_COUNT = 200;
+const MAX_SET_COUNT = 2_000;
 
 const fields = materialValuesSchema.shape;
 const bandFields = bandValuesSchema.shape;
@@ -57,6 +64,9 @@ const sheetSchema = remnantSchema.extend({
   edgeTrimsMm: fields.edgeTrimsMm
     .default(null)
     .describe("A trim for each of the four edges. Replaces `trimMm`."),
+  minBreakOffMm: fields.minBreakOffMm
+    .default(0)
+    .describe("No cut leaves a narrower strip. For glass; 0 means no limit."),
   allowanceMm: fields.allowanceMm
     .default(0)
     .describe(
@@ -110,10 +120,28 @@ const partSchema = panelSchema.extend({
     ),
 });
 
+const grainSetSchema = z.object({
+  partIds: createListSchema(nameSchema, 2, MAX_SET_SIZE).describe(
+    "The parts of one copy of the set, in order. An ID can repeat.",
+  ),
+  direction: z
+    .enum(SET_DIRECTIONS)
+    .default("endToEnd")
+    .describe(
+      "`endToEnd` follows the parts' lengths, and `sideBySide` their widths.",
+    ),
+});
+
 /** The JSON format of a job, for the command line and the REST API. Unknown keys are dropped. */
 export const jobSchema = z
   .object({
     cutType: cutTypeSchema.default("guillotine"),
+    firstCut: z
+      .enum(FIRST_CUTS)
+      .default("any")
+      .describe(
+        "The direction of the first cuts after the trim, relative to the sheet's longer side. Nested layouts ignore it.",
+      ),
     useRemnants: z.boolean().default(false),
     currency: currencySchema
       .default("USD")
@@ -126,6 +154,9 @@ export const jobSchema = z
     remnants: createListSchema(remnantSchema, 0, MAX_REMNANT_COUNT).default([]),
     bands: createListSchema(bandSchema, 0, MAX_BAND_COUNT).default([]),
     parts: createListSchema(partSchema, 1, MAX_INSTANCE_COUNT),
+    grainSets: createListSchema(grainSetSchema, 0, MAX_SET_COUNT)
+      .default([])
+      .describe("Parts that are cut adjacent, in order and one kerf apart."),
   })
   .superRefine((job, context) => {
     if (context.issues.length > 0) return;

@@ -143,7 +143,7 @@ function listDetails(
   source: ExportSource,
   { textBox }: LabelLayout,
 ): string[] {
-  const { part, instance, sheetIndex } = partInstance;
+  const { part, instance, sheetIndex, setLabel } = partInstance;
   const smallStyle = createStyle(MIN_FONT_SIZE + 0.5, "regular");
 
   function truncateBeforeSuffix(name: string, suffix: string): string {
@@ -162,7 +162,7 @@ function listDetails(
       : ` ${formatLength(stock.thicknessMm, source.unit)}`;
   const lines = [
     describeFinishedSize(part, source.unit) ?? "",
-    part.groupName,
+    [setLabel, part.groupName].filter(Boolean).join(" · "),
     truncateBeforeSuffix(formatMaterialName(stock), thickness),
     truncateBeforeSuffix(source.projectName, ` · ${getShortCode(runId)}`),
     `Sheet ${sheetIndex + 1} · ${instance + 1} of ${part.qty}`,

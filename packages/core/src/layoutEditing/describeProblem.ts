@@ -1,4 +1,5 @@
 import type { Stock } from "@sheetwright/solver/model/stock";
+import { formatSetName } from "../grainSets/describeSet";
 import { formatLength } from "../units/formatLength";
 import type { LengthUnit } from "../units/lengthUnit";
 import { getOverhang } from "./collision";
@@ -15,9 +16,11 @@ interface Description {
   message: string;
 }
 
-export function formatGroupName({
-  placedParts: [{ part }],
-}: PlacementGroup): string {
+export function formatGroupName({ placedParts }: PlacementGroup): string {
+  const members = placedParts.map(({ part }) => part);
+  if (members.length > 1) return formatSetName({ members });
+
+  const [part] = members;
   return part.name && part.name.length <= MAX_NAME_LENGTH
     ? part.name
     : `Part ${part.code}`;
@@ -62,6 +65,21 @@ export function describeProblem(
       return {
         title: `${name} needs a fourth stage`,
         message: "Line it up with a strip.",
+      };
+    case "thinStrip":
+      return {
+        title: `${name} leaves too thin a strip`,
+        message: `Leave none, or at least ${formatLength(stock.minBreakOffMm, unit)}.`,
+      };
+    case "firstCut":
+      return {
+        title: `${name} blocks the first cut`,
+        message: "Line it up with a strip.",
+      };
+    case "brokenSet":
+      return {
+        title: `${name} is apart from its set`,
+        message: "Undo to put it back.",
       };
     case "grain":
       return {

@@ -57,7 +57,7 @@ describe("planTransfer", () => {
       planTransfer(
         SOURCE.group,
         { sheet, sheetIndex: 1, isNew: false },
-        "guillotine",
+        { cutType: "guillotine", firstCut: "any" },
       ),
     ).toMatchObject({ hasRoom, group: { bounds } });
   });

@@ -1,4 +1,4 @@
-import type { CutType, CuttingJob } from "@sheetwright/solver/model/job";
+import type { CuttingJob, SawSettings } from "@sheetwright/solver/model/job";
 import {
   canRotatePart,
   listStock,
@@ -76,12 +76,12 @@ export function listDestinations(
 export function planTransfer(
   group: PlacementGroup,
   { sheet, sheetIndex }: Destination,
-  cutType: CutType,
+  settings: SawSettings,
 ): TransferTarget & { hasRoom: boolean } {
   const { stock } = sheet;
   const orientations = listOrientations(group, stock);
   for (const orientation of orientations) {
-    const position = findFreePosition(sheet, orientation, cutType);
+    const position = findFreePosition(sheet, orientation, settings);
     if (position)
       return {
         sheetIndex,

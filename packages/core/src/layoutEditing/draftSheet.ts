@@ -18,10 +18,10 @@ export interface DraftSheet {
 
 /** Returns one entry per physical sheet, so that an edit changes only one of several identical sheets. */
 export function createDraftSheets(content: RunContent): DraftSheet[] {
-  return resolveLayouts(content).flatMap(({ stock, placedParts, count }) =>
-    new Array<DraftSheet>(count).fill({
-      stock,
-      groups: groupPlacedParts(placedParts),
+  return resolveLayouts(content).flatMap((layout) =>
+    new Array<DraftSheet>(layout.count).fill({
+      stock: layout.stock,
+      groups: groupPlacedParts(layout),
     }),
   );
 }

@@ -1,6 +1,7 @@
 import type { Rectangle } from "@sheetwright/solver/model/layout";
 import { fitCodeLabel, fitPartLabel } from "../diagram/labelForms";
 import { drawBands } from "../diagram/layers/bands";
+import { drawGrainSets } from "../diagram/layers/grainSets";
 import { drawPartLabels } from "../diagram/layers/partLabels";
 import { drawParts } from "../diagram/layers/parts";
 import { drawSelection } from "../diagram/layers/selection";
@@ -27,6 +28,7 @@ export function drawGroup(
   return [
     ...drawParts(scene),
     ...drawBands(scene),
+    ...drawGrainSets(scene),
     ...drawPartLabels(scene, unit, fitPartLabel),
   ];
 }

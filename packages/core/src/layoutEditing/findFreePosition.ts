@@ -9,7 +9,7 @@ import {
   convertRectangleToBox,
   getSheetGeometry,
 } from "@sheetwright/solver/geometry/sheetGeometry";
-import type { CutType } from "@sheetwright/solver/model/job";
+import type { SawSettings } from "@sheetwright/solver/model/job";
 import { validateGeometry } from "@sheetwright/solver/validation/validateGeometry";
 import type { Point } from "../shapes/outline";
 import { type DraftSheet, listPlacedParts } from "./draftSheet";
@@ -52,25 +52,25 @@ function listFreePositions(
 function canAddGroup(
   sheet: DraftSheet,
   { placedParts }: PlacementGroup,
-  cutType: CutType,
+  settings: SawSettings,
 ): boolean {
   const rectangles = [...placedParts, ...listPlacedParts(sheet)].map(
     ({ bounds }) => bounds,
   );
-  return validateGeometry(sheet.stock, rectangles, cutType).every(
+  return validateGeometry(sheet.stock, rectangles, settings).every(
     ({ placementIndexes }) =>
       placementIndexes.every((index) => index >= placedParts.length),
   );
 }
 
 /**
- * Returns the free position nearest to `group` where `cutType` can cut it, or null.
+ * Returns the free position nearest to `group` where it can be cut with `settings`, or null.
  * `sheet` must not contain `group`.
  */
 export function findFreePosition(
   sheet: DraftSheet,
   group: PlacementGroup,
-  cutType: CutType,
+  settings: SawSettings,
 ): Point | null {
   function getDistance({ x, y }: Point): number {
     return Math.hypot(x - group.bounds.x, y - group.bounds.y);
@@ -81,7 +81,7 @@ export function findFreePosition(
     .slice(0, MAX_CANDIDATE_COUNT);
   return (
     candidates.find((position) =>
-      canAddGroup(sheet, moveGroup(group, position), cutType),
+      canAddGroup(sheet, moveGroup(group, position), settings),
     ) ?? null
   );
 }

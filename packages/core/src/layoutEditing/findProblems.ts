@@ -45,5 +45,7 @@ export function findProblems(
 
 /** Returns whether `problem` disappears when the layout is nested. */
 export function isSawingProblem({ kind }: LayoutProblem): boolean {
-  return kind === "notGuillotine" || kind === "stageLimit";
+  return (
+    kind === "notGuillotine" || kind === "stageLimit" || kind === "firstCut"
+  );
 }

@@ -1,11 +1,9 @@
-import {
-  convertMmToUnits,
-  convertUnitsToMm,
-} from "@sheetwright/solver/geometry/fixedPoint";
+import { addLengths } from "@sheetwright/solver/geometry/fixedPoint";
 import type { Rectangle } from "@sheetwright/solver/model/layout";
 import { canRotatePart, type Stock } from "@sheetwright/solver/model/stock";
 import { moveInside } from "../diagram/rectangles";
-import type { PlacedPart } from "../runs/resolveLayouts";
+import { listPlacedSets } from "../grainSets/placedSets";
+import type { PlacedPart, ResolvedLayout } from "../runs/resolveLayouts";
 import type { Point } from "../shapes/outline";
 
 /** Placements that move, rotate and swap as one. */
@@ -16,21 +14,24 @@ export interface PlacementGroup {
   bounds: Rectangle;
 }
 
-/** Returns one group for each part instance. */
-export function groupPlacedParts(
-  placedParts: readonly PlacedPart[],
-): PlacementGroup[] {
-  return placedParts.map((placedPart) => ({
-    placedParts: [placedPart],
-    bounds: placedPart.bounds,
-  }));
-}
-
-/** Adds in fixed point, so that repeated moves accumulate no rounding error. */
-function addLengths(firstMm: number, secondMm: number): number {
-  return convertUnitsToMm(
-    convertMmToUnits(firstMm) + convertMmToUnits(secondMm),
+/** Returns one group for each grain-matched set, and one for each other part instance. */
+export function groupPlacedParts(layout: ResolvedLayout): PlacementGroup[] {
+  const setGroups = listPlacedSets(layout).map(
+    ({ placementIndexes, bounds }) => ({
+      placedParts: placementIndexes.map((index) => layout.placedParts[index]),
+      bounds,
+    }),
   );
+  const setMembers = new Set(
+    setGroups.flatMap(({ placedParts }) => placedParts),
+  );
+  const singleGroups = layout.placedParts
+    .filter((placedPart) => !setMembers.has(placedPart))
+    .map((placedPart) => ({
+      placedParts: [placedPart],
+      bounds: placedPart.bounds,
+    }));
+  return [...setGroups, ...singleGroups];
 }
 
 /** Returns `group` with its top left corner at `position`. */
@@ -65,25 +66,32 @@ export function canRotateGroup(
   );
 }
 
-function transposeRectangle({ x, y, w, h }: Rectangle): Rectangle {
-  return { x: y, y: x, w: h, h: w };
+/** Turns a part a quarter turn clockwise, or back when it is rotated, within a group of `size` at the origin. */
+function rotatePart(
+  { part, rotated, bounds }: PlacedPart,
+  size: Rectangle,
+): PlacedPart {
+  const { x, y, w, h } = bounds;
+  const position = rotated
+    ? { x: y, y: size.w - x - w }
+    : { x: size.h - y - h, y: x };
+  return { part, rotated: !rotated, bounds: { ...position, w: h, h: w } };
 }
 
 /** Rotates `group` by 90°. It keeps its top left corner unless it would then extend into the trim. */
 export function rotateGroup(
-  { placedParts, bounds }: PlacementGroup,
+  group: PlacementGroup,
   stock: Stock,
 ): PlacementGroup {
-  const transposedGroup = {
-    placedParts: placedParts.map((placedPart) => ({
-      ...placedPart,
-      rotated: !placedPart.rotated,
-      bounds: transposeRectangle(placedPart.bounds),
-    })),
-    bounds: transposeRectangle(bounds),
-  };
+  const { placedParts, bounds } = moveGroup(group, { x: 0, y: 0 });
+  const size = { w: bounds.h, h: bounds.w };
   return moveGroup(
-    transposedGroup,
-    moveInside({ ...bounds, w: bounds.h, h: bounds.w }, stock.usableBounds),
+    {
+      placedParts: placedParts.map((placedPart) =>
+        rotatePart(placedPart, bounds),
+      ),
+      bounds: { ...bounds, ...size },
+    },
+    moveInside({ ...group.bounds, ...size }, stock.usableBounds),
   );
 }

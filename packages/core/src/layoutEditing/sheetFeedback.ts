@@ -45,7 +45,7 @@ export function getSheetFeedback(
   const freePosition = findFreePosition(
     removeGroups(sheets[sheetIndex], [group]),
     group,
-    job.cutType,
+    job,
   );
   return {
     problems,

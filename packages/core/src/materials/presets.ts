@@ -149,6 +149,7 @@ export function listPresets(
     kerfMm: convertToMm(kerf, unit),
     trimMm: convertToMm(trim, unit),
     edgeTrimsMm: null,
+    minBreakOffMm: 0,
     allowanceMm: 0,
     grain: category === "Plywood" ? "length" : "none",
     qty: null,

@@ -20,6 +20,7 @@ const FULL_SHEET = {
   kerfMm: 3,
   trimMm: 10,
   edgeTrimsMm: null,
+  minBreakOffMm: 0,
   allowanceMm: 0,
   deletedAt: null,
 };
@@ -90,6 +91,7 @@ function buildPart(
     lengthMm,
     widthMm,
     isCutSize: false,
+    grainSet: null,
     qty,
     shapeId: RECTANGLE_SHAPE_ID,
     shapeParams: {},

@@ -14,6 +14,7 @@ export const MAX_NAME_LENGTH = 120;
 export const MIN_LENGTH_MM = 0.01;
 const MAX_THICKNESS_MM = 500;
 const MAX_KERF_MM = 20;
+const MAX_BREAK_OFF_MM = 100;
 const MAX_ALLOWANCE_MM = 50;
 const MAX_BAND_THICKNESS_MM = 50;
 const MAX_OVERHANG_MM = 500;
@@ -57,6 +58,7 @@ type LengthRules = Record<
   | "widthMm"
   | "thicknessMm"
   | "kerfMm"
+  | "minBreakOffMm"
   | "allowanceMm"
   | "bandThicknessMm"
   | "overhangMm",
@@ -84,6 +86,7 @@ function createLengthRules(unit: LengthUnit): LengthRules {
     widthMm: createSizeSchema("Width", MAX_LENGTH_MM),
     thicknessMm: createSizeSchema("Thickness", MAX_THICKNESS_MM),
     kerfMm: createNonnegativeSchema("Blade kerf", MAX_KERF_MM),
+    minBreakOffMm: createNonnegativeSchema("Break-off width", MAX_BREAK_OFF_MM),
     allowanceMm: createNonnegativeSchema("Allowance", MAX_ALLOWANCE_MM),
     bandThicknessMm: createNonnegativeSchema(
       "Thickness",
@@ -105,6 +108,7 @@ export const {
   widthMm: widthMmSchema,
   thicknessMm: thicknessMmSchema,
   kerfMm: kerfMmSchema,
+  minBreakOffMm: minBreakOffMmSchema,
   allowanceMm: allowanceMmSchema,
   bandThicknessMm: bandThicknessMmSchema,
 } = LENGTH_RULES.mm;

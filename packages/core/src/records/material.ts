@@ -5,6 +5,7 @@ import {
   grainSchema,
   kerfMmSchema,
   lengthMmSchema,
+  minBreakOffMmSchema,
   optionalNameSchema,
   priceSchema,
   thicknessMmSchema,
@@ -23,6 +24,8 @@ export const materialValuesSchema = deletableSchema.extend({
   trimMm: trimMmSchema,
   /** Replaces `trimMm` when not null. */
   edgeTrimsMm: z.record(z.enum(EDGES), trimMmSchema).nullable(),
+  /** No cut may leave a narrower strip. 0 means no limit. */
+  minBreakOffMm: minBreakOffMmSchema,
   /** Added to each edge of every part of this material, for grinding or planing. */
   allowanceMm: allowanceMmSchema,
   grain: grainSchema,

@@ -1,4 +1,4 @@
-import { EDGES } from "@sheetwright/solver/model/job";
+import { EDGES, SET_DIRECTIONS } from "@sheetwright/solver/model/job";
 import { z } from "zod";
 import {
   idSchema,
@@ -17,6 +17,15 @@ const MAX_SHAPE_ID = 45;
 export const PROJECT_BAND_ID = "project";
 
 const bandIdSchema = z.union([z.literal(PROJECT_BAND_ID), idSchema]);
+
+/** The maximum number of part instances in one copy of a grain-matched set. */
+export const MAX_SET_SIZE = 20;
+
+const setMembershipSchema = z.object({
+  id: idSchema,
+  direction: z.enum(SET_DIRECTIONS),
+  positions: z.array(z.int().nonnegative()).min(1).max(MAX_SET_SIZE),
+});
 
 export const partValuesSchema = deletableSchema.extend({
   /** A to Z without I and O, then AA. It identifies the part in lists, diagrams and reports. */
@@ -39,6 +48,8 @@ export const partValuesSchema = deletableSchema.extend({
   ),
   grainLocked: z.boolean(),
   rotationAllowed: z.boolean(),
+  /** Null for a part in no grain-matched set. The `id` is unique within the project. */
+  grainSet: setMembershipSchema.nullable(),
   /** The band on each edge; null on an edge without one. */
   bandEdges: z.record(z.enum(EDGES), bandIdSchema.nullable()),
   sortIndex: z.number(),

@@ -1,3 +1,4 @@
+import { FIRST_CUTS } from "@sheetwright/solver/model/job";
 import { z } from "zod";
 import {
   cutTypeSchema,
@@ -18,6 +19,7 @@ export const projectValuesSchema = deletableSchema.extend({
   /** The display unit. Lengths are always stored in mm. */
   unit: lengthUnitSchema,
   cutType: cutTypeSchema,
+  firstCut: z.enum(FIRST_CUTS),
   useRemnants: z.boolean(),
   bandPricePerM: priceSchema.nullable(),
   /** The price of one `labourBasis`. */

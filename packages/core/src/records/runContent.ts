@@ -40,7 +40,12 @@ const snapshotRemnantSchema = snapshotSheetSchema.pick({
 
 /** The inputs of a run, copied so that later edits leave the run intact. */
 const runSnapshotSchema = projectValuesSchema
-  .pick({ cutType: true, useRemnants: true, bandPricePerM: true })
+  .pick({
+    cutType: true,
+    firstCut: true,
+    useRemnants: true,
+    bandPricePerM: true,
+  })
   .extend({
     currency: currencySchema,
     sheets: z.array(snapshotSheetSchema),

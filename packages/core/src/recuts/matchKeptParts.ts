@@ -1,4 +1,8 @@
 import { groupBy } from "@sheetwright/solver/collections";
+import {
+  countSetPositions,
+  indexGrainSets,
+} from "@sheetwright/solver/model/grainSet";
 import { createMaterialMatcher } from "@sheetwright/solver/model/materialKey";
 import type { Stock } from "@sheetwright/solver/model/stock";
 import { canRotatePart } from "@sheetwright/solver/model/stock";
@@ -51,18 +55,34 @@ export function matchKeptParts(
     })),
   );
   const instancesByCode = groupBy(instances, ({ part }) => part.code);
+  const setsByPartId = indexGrainSets(inputs.parts);
   const matchedInstances = new Set<KeptInstance>();
   const missingParts: Part[] = [];
 
-  for (const part of inputs.parts) {
+  function listCandidates(part: Part): KeptInstance[] {
     const cutPart = { ...part, ...resolveSizes(part).cutSize };
-    const matches = (instancesByCode.get(part.code) ?? [])
-      // The operator may have discarded an instance that an earlier continuation declared outdated.
-      .filter(
-        (instance) => !instance.isOutdated && !matchedInstances.has(instance),
-      )
-      .filter((instance) => matchesPart(instance, cutPart, matchMaterial(part)))
-      .slice(0, part.qty);
+    // The operator may have discarded an instance that an earlier continuation declared outdated.
+    return (instancesByCode.get(part.code) ?? []).filter(
+      (instance) =>
+        !instance.isOutdated &&
+        matchesPart(instance, cutPart, matchMaterial(part)),
+    );
+  }
+
+  /** A grain-matched set that lacks one member is cut again as a whole. */
+  function getMaxMatchCount(part: Part): number {
+    const set = setsByPartId.get(part.id);
+    if (!set) return part.qty;
+    const keptCopyCounts = set.members.map((member) =>
+      Math.floor(listCandidates(member).length / countSetPositions(member)),
+    );
+    return Math.min(set.copyCount, ...keptCopyCounts) * countSetPositions(part);
+  }
+
+  for (const part of inputs.parts) {
+    const matches = listCandidates(part)
+      .filter((instance) => !matchedInstances.has(instance))
+      .slice(0, getMaxMatchCount(part));
     for (const instance of matches) matchedInstances.add(instance);
     if (matches.length < part.qty)
       missingParts.push({ ...part, qty: part.qty - matches.length });

@@ -29,7 +29,7 @@ function buildRecutSnapshot(
     useRemnants: true,
     remnants,
     sheets: parent.sheets.map((sheet) => ({ ...sheet, qty: null })),
-    parts: [{ ...part, qty: 1 }],
+    parts: [{ ...part, qty: 1, grainSet: null }],
   };
 }
 

@@ -18,6 +18,7 @@ function buildJobSheet(sheet: JobSheet): JobSheet {
     kerfMm: sheet.kerfMm,
     trimMm: sheet.trimMm,
     edgeTrimsMm: sheet.edgeTrimsMm,
+    minBreakOffMm: sheet.minBreakOffMm,
     qty: sheet.qty,
     pricePerSheet: sheet.pricePerSheet,
   };
@@ -33,6 +34,7 @@ function buildJobPart(part: SnapshotPart): JobPart {
     qty: part.qty,
     grainLocked: part.grainLocked,
     rotationAllowed: part.rotationAllowed,
+    grainSet: part.grainSet,
   };
 }
 
@@ -40,6 +42,7 @@ function buildJobPart(part: SnapshotPart): JobPart {
 export function buildJob(snapshot: JobInputs): CuttingJob {
   return {
     cutType: snapshot.cutType,
+    firstCut: snapshot.firstCut,
     useRemnants: snapshot.useRemnants,
     sheets: snapshot.sheets.map(buildJobSheet),
     remnants: snapshot.remnants,

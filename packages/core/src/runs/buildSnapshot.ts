@@ -45,6 +45,7 @@ export function buildSnapshot(
   const resolveSizes = createSizeResolver({ sheets, bands });
   return {
     cutType: project.cutType,
+    firstCut: project.firstCut,
     useRemnants: project.useRemnants,
     bandPricePerM: project.bandPricePerM,
     currency,

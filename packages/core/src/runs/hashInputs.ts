@@ -11,7 +11,10 @@ type SheetInputs = Omit<StockSheetValues, "deletedAt">;
 type PartInputs = Omit<PartValues, "deletedAt">;
 
 interface RunInputs
-  extends Pick<ProjectValues, "cutType" | "useRemnants" | "bandPricePerM"> {
+  extends Pick<
+    ProjectValues,
+    "cutType" | "firstCut" | "useRemnants" | "bandPricePerM"
+  > {
   sheets: SheetInputs[];
   parts: PartInputs[];
   bands: readonly SnapshotBand[];
@@ -27,6 +30,7 @@ function listSheetInputs(sheet: SheetInputs): unknown[] {
     sheet.widthMm,
     sheet.kerfMm,
     EDGES.map((edge) => sheet.edgeTrimsMm?.[edge] ?? sheet.trimMm),
+    sheet.minBreakOffMm,
     sheet.allowanceMm,
     sheet.grain,
     sheet.qty,
@@ -56,6 +60,11 @@ function listPartInputs(
     Object.entries(part.shapeParams).sort(),
     part.grainLocked,
     part.rotationAllowed,
+    part.grainSet && [
+      part.grainSet.id,
+      part.grainSet.direction,
+      part.grainSet.positions,
+    ],
     EDGES.map((edge) => {
       const band = getBand(part.bandEdges[edge]);
       return band ? listBandInputs(band) : part.bandEdges[edge];
@@ -69,6 +78,7 @@ function listPartInputs(
  */
 export function serializeInputs({
   cutType,
+  firstCut,
   useRemnants,
   bandPricePerM,
   sheets,
@@ -78,6 +88,7 @@ export function serializeInputs({
   const getBand = createBandLookup(bands);
   return JSON.stringify([
     cutType,
+    firstCut,
     useRemnants,
     bandPricePerM,
     sheets.map(listSheetInputs),

@@ -18,6 +18,7 @@ const SHEET_FIELDS = [
   "kerfMm",
   "trimMm",
   "edgeTrimsMm",
+  "minBreakOffMm",
   "allowanceMm",
   "sortIndex",
 ] as const;
@@ -35,6 +36,7 @@ const PART_FIELDS = [
   "shapeParams",
   "grainLocked",
   "rotationAllowed",
+  "grainSet",
   "bandEdges",
   "sortIndex",
 ] as const;
@@ -61,6 +63,7 @@ function pickAllowed<T, Key extends keyof T>(
 function buildSharedSnapshot(snapshot: RunSnapshot): RunSnapshot {
   return {
     cutType: snapshot.cutType,
+    firstCut: snapshot.firstCut,
     useRemnants: snapshot.useRemnants,
     currency: NO_CURRENCY,
     bandPricePerM: null,

@@ -1,10 +1,12 @@
 import { EDGES } from "@sheetwright/solver/model/job";
 import { formatBand } from "../bands/formatBand";
 import { PAPER_SIZE_NAMES } from "../documents/paperSize";
+import { SET_DIRECTION_NAMES } from "../grainSets/describeSet";
 import type { Band } from "../records/band";
 import type { EntityValues } from "../records/entities";
 import type { FieldValues } from "../records/operation";
 import { CUT_TYPE_NAMES } from "../runs/cutTypeNames";
+import { FIRST_CUT_NAMES } from "../runs/sawSettings";
 import { getShapeName } from "../shapes/catalog";
 import { getBandedEdges } from "../shapes/edgeLengths";
 import { formatLength } from "../units/formatLength";
@@ -73,6 +75,12 @@ function formatBandEdges(
   return edgeTexts.join(", ") || EMPTY_TEXT;
 }
 
+function formatGrainSet({ grainSet }: EditableValues): string {
+  if (!grainSet) return EMPTY_TEXT;
+  const positions = grainSet.positions.map((position) => position + 1);
+  return `${SET_DIRECTION_NAMES[grainSet.direction]}, position ${positions.join(", ")}`;
+}
+
 const FIELD_TEXTS: Partial<Record<string, FieldText>> = {
   name: ["Name", ({ name }) => name || EMPTY_TEXT],
   code: ["Code", ({ code }) => code],
@@ -93,6 +101,7 @@ const FIELD_TEXTS: Partial<Record<string, FieldText>> = {
     "Rotation",
     ({ rotationAllowed }) => formatSwitch(rotationAllowed),
   ],
+  grainSet: ["Grain-matched set", formatGrainSet],
   bandEdges: ["Banded edges", formatBandEdges],
   sortIndex: [
     "Position in the list",
@@ -100,6 +109,10 @@ const FIELD_TEXTS: Partial<Record<string, FieldText>> = {
   ],
   kerfMm: ["Blade kerf", ({ kerfMm }, { unit }) => formatLength(kerfMm, unit)],
   trimMm: ["Edge trim", formatTrim],
+  minBreakOffMm: [
+    "Break-off width",
+    ({ minBreakOffMm }, { unit }) => formatLength(minBreakOffMm, unit),
+  ],
   allowanceMm: [
     "Allowance",
     ({ allowanceMm }, { unit }) => formatLength(allowanceMm, unit),
@@ -135,6 +148,7 @@ const FIELD_TEXTS: Partial<Record<string, FieldText>> = {
   ],
   unit: ["Unit", ({ unit }) => unit],
   cutType: ["Cut type", ({ cutType }) => CUT_TYPE_NAMES[cutType]],
+  firstCut: ["First cut", ({ firstCut }) => FIRST_CUT_NAMES[firstCut]],
   useRemnants: ["Use remnants", ({ useRemnants }) => formatSwitch(useRemnants)],
   bandPricePerM: [
     "Edge band per metre",

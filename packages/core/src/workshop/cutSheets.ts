@@ -1,4 +1,5 @@
 import type { CutType } from "@sheetwright/solver/model/job";
+import { createSetLabeler } from "../grainSets/placedSets";
 import type { Continuation, RunContent } from "../records/runContent";
 import {
   type PlacedPart,
@@ -14,6 +15,8 @@ export interface PartInstance extends PlacedPart {
   instance: number;
   sheetIndex: number;
   placementIndex: number;
+  /** Its grain-matched set and its position there, if it is in one. */
+  setLabel?: string;
   /** The step that frees it. */
   stepIndex: number;
   /** True when the part has changed and a continuation has planned it again. */
@@ -51,12 +54,14 @@ function buildCutSteps(layout: ResolvedLayout, cutType: CutType): CutStep[] {
 export function buildCutSheets(content: RunContent): CutSheet[] {
   const { recut } = content;
   const instanceCounts = new Map<string, number>();
+  const labelSets = createSetLabeler();
 
   function listInstances(
     layout: ResolvedLayout,
     steps: CutStep[],
     sheetIndex: number,
   ): PartInstance[] {
+    const setLabels = labelSets(layout);
     return steps.flatMap(({ placementIndices }, stepIndex) =>
       placementIndices.map((placementIndex) => {
         const placedPart = layout.placedParts[placementIndex];
@@ -68,6 +73,7 @@ export function buildCutSheets(content: RunContent): CutSheet[] {
           sheetIndex,
           placementIndex,
           stepIndex,
+          setLabel: setLabels.get(placementIndex),
           // A replacement is numbered like the spoiled instance.
           ...(recut && {
             instance: recut.instance,

@@ -6,12 +6,13 @@ import {
   getPlacementRectangle,
   getSheetGeometry,
 } from "../geometry/sheetGeometry";
-import { type CutType, type CuttingJob, getMaxStage } from "../model/job";
+import type { CuttingJob, SawSettings } from "../model/job";
 import type { Cut, Pattern, Rectangle, SheetLayout } from "../model/layout";
 import { findStock, listStock, type Stock } from "../model/stock";
 import { planGuillotineCuts } from "./planGuillotineCuts";
 import { planNestedCuts } from "./planNestedCuts";
 import type { CutLine } from "./sheetPlan";
+import { getStageLimits } from "./stageLimits";
 
 function convertLineToCut(
   { axis, position, span, stage }: CutLine,
@@ -26,20 +27,24 @@ function convertLineToCut(
     : { order, x1: start, y1: centre, x2: end, y2: centre, stage };
 }
 
-/** Returns null when `partRectangles` cannot be freed with `cutType`. */
+/** Returns null when `partRectangles` cannot be freed with `settings`. */
 function planSheet(
   stock: Stock,
   partRectangles: readonly Rectangle[],
-  cutType: CutType,
+  settings: SawSettings,
 ): Omit<SheetLayout, keyof Pattern> | null {
   const sheet = getSheetGeometry(stock);
   const partBoxes = partRectangles.map((rectangle) =>
     convertRectangleToBox(rectangle, sheet.kerf),
   );
   const plan =
-    cutType === "nested"
+    settings.cutType === "nested"
       ? planNestedCuts(sheet, partBoxes)
-      : planGuillotineCuts(sheet, partBoxes, getMaxStage(cutType));
+      : planGuillotineCuts(
+          sheet,
+          partBoxes,
+          getStageLimits(settings, stock, partBoxes),
+        );
   if (!plan) return null;
 
   const partArea = partRectangles.reduce((sum, { w, h }) => sum + w * h, 0);
@@ -86,7 +91,7 @@ export function buildCutPlan(
       }
       return getPlacementRectangle(placement, part);
     });
-    const plan = planSheet(stock, partRectangles, job.cutType);
+    const plan = planSheet(stock, partRectangles, job);
     if (!plan) {
       throw new RangeError(
         `patterns[${patternIndex}] has no cut plan for cutType ${job.cutType}`,

@@ -1,12 +1,8 @@
-import {
-  type Axis,
-  type Box,
-  getCrossAxis,
-  type Interval,
-} from "../geometry/box";
+import { type Axis, type Box, getCrossAxis } from "../geometry/box";
 import type { SheetGeometry } from "../geometry/sheetGeometry";
+import { avoidThinStrips } from "./avoidThinStrips";
 import { createPiece, type Piece, splitPiece } from "./pieceTree";
-import { hasGap } from "./sheetPlan";
+import { fillsInterval, hasGap } from "./sheetPlan";
 import {
   type Block,
   findStrips,
@@ -80,8 +76,18 @@ function cutStrips(
   return stripPieces;
 }
 
-function fillsInterval(inner: Interval, outer: Interval): boolean {
-  return !hasGap(outer.start, inner.start) && !hasGap(inner.end, outer.end);
+function planStrips(
+  { piece, blocks, axis }: PendingPiece,
+  { minPieceSize }: SheetGeometry,
+  { mergesStrips }: SplitStrategy,
+): Strip[] {
+  const tightStrips = findStrips(blocks, axis);
+  const strips = mergesStrips
+    ? mergeAlignedStrips(tightStrips, piece.box[getCrossAxis(axis)])
+    : tightStrips;
+  return minPieceSize > 0
+    ? avoidThinStrips(strips, axis, piece.box[axis], minPieceSize)
+    : strips;
 }
 
 function fillsPiece({ box }: Block, piece: Piece): boolean {
@@ -101,18 +107,15 @@ export function buildPieceTree(
   ];
 
   for (let pending = stack.pop(); pending; pending = stack.pop()) {
-    const { piece, axis } = pending;
+    const { piece } = pending;
     if (pending.blocks.length === 1 && fillsPiece(pending.blocks[0], piece)) {
       piece.placementIndex = pending.blocks[0].placementIndex;
       continue;
     }
 
-    const strips = findStrips(pending.blocks, axis);
     const stripPieces = cutStrips(
       pending,
-      strategy.mergesStrips
-        ? mergeAlignedStrips(strips, piece.box[getCrossAxis(axis)])
-        : strips,
+      planStrips(pending, sheet, strategy),
     );
     if (!piece.split || pending.stage > strategy.maxStage) {
       return { root: null, blocks: pending.blocks };

@@ -9,10 +9,9 @@ import { buildPieceTree } from "./buildPieceTree";
 import { listPieces, type Piece } from "./pieceTree";
 import { getReusableBoxArea, listOffcutCandidates } from "./reusableOffcuts";
 import { type CutLine, hasGap, type SheetPlan } from "./sheetPlan";
+import type { StageLimits } from "./stageLimits";
 import { type Block, createPartBlocks } from "./strips";
 
-/** On a tie the first axis wins: "y" starts with rip cuts, along the sheet's length. */
-const FIRST_AXES = ["y", "x"] as const;
 const MAX_OFFCUT_CANDIDATE_COUNT = 8;
 
 interface GuillotinePlan extends SheetPlan {
@@ -71,10 +70,10 @@ function comparePlans(first: GuillotinePlan, second: GuillotinePlan): number {
 function findBestPlan(
   sheet: SheetGeometry,
   blocks: readonly Block[],
-  maxStage: number,
+  { firstAxes, maxStage }: StageLimits,
 ): GuillotinePlan | null {
   let bestPlan: GuillotinePlan | null = null;
-  for (const firstAxis of FIRST_AXES) {
+  for (const firstAxis of firstAxes) {
     for (const mergesStrips of [false, true]) {
       const { root } = buildPieceTree(sheet, blocks, {
         firstAxis,
@@ -91,16 +90,16 @@ function findBestPlan(
 }
 
 /**
- * Returns edge-to-edge cuts that free `partBoxes` within `maxStage` stages, or null
+ * Returns edge-to-edge cuts that free `partBoxes` within `limits`, or null
  * when none exist. Prefers the largest reusable offcut, then few and short cuts.
  */
 export function planGuillotineCuts(
   sheet: SheetGeometry,
   partBoxes: readonly Box[],
-  maxStage: number,
+  limits: StageLimits,
 ): GuillotinePlan | null {
   const partBlocks = createPartBlocks(partBoxes);
-  const basePlan = findBestPlan(sheet, partBlocks, maxStage);
+  const basePlan = findBestPlan(sheet, partBlocks, limits);
   if (!basePlan) return null;
 
   // A larger empty region stays whole if the sheet can be cut with that region as a block.
@@ -113,7 +112,7 @@ export function planGuillotineCuts(
     const plan = findBestPlan(
       sheet,
       [...partBlocks, { box, placementIndex: null }],
-      maxStage,
+      limits,
     );
     if (plan) return plan;
   }

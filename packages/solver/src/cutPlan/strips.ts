@@ -50,6 +50,12 @@ export function findStrips(blocks: readonly Block[], axis: Axis): Strip[] {
   return strips;
 }
 
+/** Extends `strip` in place over `nextStrip`, on the cut axis only. */
+export function appendStrip(strip: Strip, nextStrip: Strip): void {
+  strip.end = nextStrip.end;
+  for (const block of nextStrip.blocks) strip.blocks.push(block);
+}
+
 /**
  * Joins consecutive strips that leave the same margin in `crossInterval`, so that
  * one cut removes that margin from all of them. Reuses the elements of `strips`.
@@ -69,8 +75,7 @@ export function mergeAlignedStrips(
       previous?.crossStart === strip.crossStart &&
       previous.crossEnd === strip.crossEnd
     ) {
-      previous.end = strip.end;
-      for (const block of strip.blocks) previous.blocks.push(block);
+      appendStrip(previous, strip);
     } else {
       mergedStrips.push(strip);
     }

@@ -8,3 +8,10 @@ export function convertMmToUnits(lengthMm: number): number {
 export function convertUnitsToMm(lengthUnits: number): number {
   return lengthUnits / UNITS_PER_MM;
 }
+
+/** Adds in fixed point, so that repeated additions accumulate no rounding error. */
+export function addLengths(firstMm: number, secondMm: number): number {
+  return convertUnitsToMm(
+    convertMmToUnits(firstMm) + convertMmToUnits(secondMm),
+  );
+}

@@ -3,15 +3,18 @@
  * included, is one kerf longer at its right and bottom edges. Parts that are one
  * kerf apart then touch, and a cut at position p removes [p - kerf, p).
  */
-import type { JobPart } from "../model/job";
+import type { JobPart, SawSettings } from "../model/job";
 import type { Placement, Rectangle } from "../model/layout";
 import type { Stock } from "../model/stock";
-import { type Box, getLength } from "./box";
+import { type Axis, type Box, getCrossAxis, getLength } from "./box";
+import { getMinPieceSize } from "./breakOff";
 import { convertMmToUnits, convertUnitsToMm } from "./fixedPoint";
 
 /** A stock sheet or remnant as padded boxes. */
 export interface SheetGeometry {
   kerf: number;
+  /** 0 without a break-off width. */
+  minPieceSize: number;
   sheetBox: Box;
   usableBox: Box;
 }
@@ -38,9 +41,20 @@ export function getSheetGeometry(stock: Stock): SheetGeometry {
   const kerf = convertMmToUnits(stock.kerfMm);
   return {
     kerf,
+    minPieceSize: getMinPieceSize(stock),
     sheetBox: convertRectangleToBox(stock.bounds, kerf),
     usableBox: convertRectangleToBox(stock.usableBounds, kerf),
   };
+}
+
+/** Returns the axis that the cuts of stage 1 must divide, or null when either will do. */
+export function getFirstAxis(
+  { cutType, firstCut }: SawSettings,
+  { bounds }: Stock,
+): Axis | null {
+  if (firstCut === "any" || cutType === "nested") return null;
+  const longAxis = bounds.w >= bounds.h ? "x" : "y";
+  return firstCut === "across" ? longAxis : getCrossAxis(longAxis);
 }
 
 /** Returns the region that `part` covers at `placement`, in mm and without kerf. */

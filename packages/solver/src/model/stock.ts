@@ -1,5 +1,7 @@
+import { getMinPieceSize, isThinStrip } from "../geometry/breakOff";
 import { convertMmToUnits, convertUnitsToMm } from "../geometry/fixedPoint";
 import type {
+  Blank,
   CuttingJob,
   Edge,
   JobPart,
@@ -18,6 +20,7 @@ export interface Stock extends StockReference, MaterialSpec {
   /** The region inside the trim, in mm. */
   usableBounds: Rectangle;
   kerfMm: number;
+  minBreakOffMm: number;
   hasGrain: boolean;
   qty: number | null;
   pricePerSheet: number | null;
@@ -61,13 +64,14 @@ function convertSheetToStock(sheet: JobSheet): Stock {
     ),
     usableBounds: alignWithGrain(getUsableBounds(sheet), sheet),
     kerfMm: sheet.kerfMm,
+    minBreakOffMm: sheet.minBreakOffMm,
     hasGrain: sheet.grain !== "none",
     qty: sheet.qty,
     pricePerSheet: sheet.pricePerSheet,
   };
 }
 
-/** A remnant is free, has no trim and takes the largest kerf of `matchingSheets`. */
+/** A remnant is free, has no trim and takes the largest kerf and break-off width of `matchingSheets`. */
 function convertRemnantToStock(
   remnant: JobRemnant,
   matchingSheets: Stock[],
@@ -75,6 +79,9 @@ function convertRemnantToStock(
   const stock = convertSheetToStock({
     ...remnant,
     kerfMm: Math.max(...matchingSheets.map((sheet) => sheet.kerfMm)),
+    minBreakOffMm: Math.max(
+      ...matchingSheets.map((sheet) => sheet.minBreakOffMm),
+    ),
     trimMm: 0,
     edgeTrimsMm: null,
     qty: 1,
@@ -118,12 +125,40 @@ export function canRotatePart(
   return part.rotationAllowed && !(part.grainLocked && stock.hasGrain);
 }
 
-/** Returns whether `part` fits inside the trim in an allowed orientation. Ignores the material. */
-export function canFitPart(part: JobPart, stock: Stock): boolean {
-  const length = convertMmToUnits(part.lengthMm);
-  const width = convertMmToUnits(part.widthMm);
-  const sizeX = convertMmToUnits(stock.usableBounds.w);
-  const sizeY = convertMmToUnits(stock.usableBounds.h);
-  if (length <= sizeX && width <= sizeY) return true;
-  return canRotatePart(part, stock) && width <= sizeX && length <= sizeY;
+/** Returns the left, top, right and bottom trim in layout coordinates, in fixed-point units. */
+export function listTrims({ bounds, usableBounds }: Stock): number[] {
+  const { x, y, w, h } = usableBounds;
+  return [x, y, bounds.w - x - w, bounds.h - y - h].map(convertMmToUnits);
+}
+
+/** Returns whether a trim cut leaves a strip under the break-off width. Such stock is unusable. */
+export function hasThinTrim(stock: Stock): boolean {
+  return listTrims(stock).some((trim) =>
+    isThinStrip(trim, getMinPieceSize(stock)),
+  );
+}
+
+function canFitSide(sideMm: number, usableMm: number, stock: Stock): boolean {
+  const remainder = convertMmToUnits(usableMm) - convertMmToUnits(sideMm);
+  return (
+    remainder >= 0 &&
+    sideMm >= stock.minBreakOffMm &&
+    !isThinStrip(remainder, getMinPieceSize(stock))
+  );
+}
+
+/**
+ * Returns whether `part` fits inside the trim in an allowed orientation that
+ * respects the break-off width. Ignores the material.
+ */
+export function canFitPart(part: Blank, stock: Stock): boolean {
+  const { w, h } = stock.usableBounds;
+  if (hasThinTrim(stock)) return false;
+  if (canFitSide(part.lengthMm, w, stock) && canFitSide(part.widthMm, h, stock))
+    return true;
+  return (
+    canRotatePart(part, stock) &&
+    canFitSide(part.widthMm, w, stock) &&
+    canFitSide(part.lengthMm, h, stock)
+  );
 }

@@ -16,16 +16,14 @@ function createLengthArbitrary(
   minMm: number,
   maxMm: number,
 ): fc.Arbitrary<number> {
-  return fc
-    .constantFrom(1, 100, 1.5875)
-    .chain((stepMm) =>
-      fc
-        .integer({
-          min: Math.ceil(minMm / stepMm),
-          max: Math.floor(maxMm / stepMm),
-        })
-        .map((stepCount) => Number((stepCount * stepMm).toFixed(6))),
-    );
+  return fc.constantFrom(1, 100, 1.5875).chain((stepMm) =>
+    fc
+      .integer({
+        min: Math.ceil(minMm / stepMm),
+        max: Math.floor(maxMm / stepMm),
+      })
+      .map((stepCount) => Number((stepCount * stepMm).toFixed(6))),
+  );
 }
 
 const kerfArbitrary = fc.constantFrom(0, 2.5, 3.175, 4, 20);
@@ -45,6 +43,7 @@ const sheetArbitrary = fc.record({
   kerfMm: kerfArbitrary,
   trimMm: trimArbitrary,
   edgeTrimsMm: fc.option(edgeTrimsArbitrary, { freq: 2 }),
+  minBreakOffMm: fc.constant(0),
   qty: fc.option(fc.integer({ min: 1, max: 4 }), { freq: 2 }),
   pricePerSheet: fc.option(fc.nat(200)),
 });
@@ -66,6 +65,7 @@ const partArbitrary = fc.record({
   ),
   grainLocked: fc.boolean(),
   rotationAllowed: fc.boolean(),
+  grainSet: fc.constant(null),
 });
 
 function assignIdsAndMaterials<Row extends { materialIndex: number }>(
@@ -83,6 +83,7 @@ function assignIdsAndMaterials<Row extends { materialIndex: number }>(
 export const jobArbitrary: fc.Arbitrary<CuttingJob> = fc
   .record({
     cutType: fc.constantFrom(...CUT_TYPES),
+    firstCut: fc.constant("any" as const),
     useRemnants: fc.boolean(),
     sheets: fc.array(sheetArbitrary, { minLength: 1, maxLength: 4 }),
     remnants: fc.array(remnantArbitrary, { maxLength: 3 }),

@@ -1,9 +1,10 @@
 import type {
-  CutType,
   CuttingJob,
   JobPart,
   JobRemnant,
   JobSheet,
+  SawSettings,
+  SetDirection,
 } from "../model/job";
 import type { Pattern, Placement } from "../model/layout";
 
@@ -18,6 +19,7 @@ export function createJobSheet(overrides: Partial<JobSheet> = {}): JobSheet {
     kerfMm: 4,
     trimMm: 10,
     edgeTrimsMm: null,
+    minBreakOffMm: 0,
     qty: null,
     pricePerSheet: 50,
     ...overrides,
@@ -48,13 +50,26 @@ export function createJobPart(overrides: Partial<JobPart> = {}): JobPart {
     qty: 4,
     grainLocked: false,
     rotationAllowed: true,
+    grainSet: null,
     ...overrides,
   };
+}
+
+/** Returns `parts` as the members of one grain-matched set, in their order. */
+export function createSetMembers<Part extends JobPart>(
+  parts: Part[],
+  direction: SetDirection = "endToEnd",
+): Part[] {
+  return parts.map((part, index) => ({
+    ...part,
+    grainSet: { id: parts[0].id, direction, positions: [index] },
+  }));
 }
 
 export function createJob(overrides: Partial<CuttingJob> = {}): CuttingJob {
   return {
     cutType: "guillotine",
+    firstCut: "any",
     useRemnants: true,
     sheets: [createJobSheet()],
     remnants: [],
@@ -89,8 +104,9 @@ export function createPlacedJob(
   rectangles: RectangleTuple[],
   {
     cutType = "guillotine",
+    firstCut = "any",
     ...sheetOverrides
-  }: Partial<JobSheet> & { cutType?: CutType } = {},
+  }: Partial<JobSheet & SawSettings> = {},
 ): PlacedJob {
   const sheet = createJobSheet({
     lengthMm: 1000,
@@ -106,7 +122,7 @@ export function createPlacedJob(
     createPlacement({ partId: `p${index}`, x, y }),
   );
   return {
-    job: createJob({ cutType, sheets: [sheet], parts }),
+    job: createJob({ cutType, firstCut, sheets: [sheet], parts }),
     patterns: [createPattern({ placements })],
   };
 }

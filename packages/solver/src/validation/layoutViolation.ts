@@ -13,14 +13,20 @@ type PlacementViolationKind =
   | "outOfBounds"
   /** The part is on the sheet but extends into the trim. */
   | "trim"
-  /** Two parts overlap. */
+  /** Two parts overlap, or a part lies in the bounding box of a grain-matched set. */
   | "overlap"
   /** Two parts are less than one kerf apart. */
   | "kerfGap"
   /** No edge-to-edge cut separates the parts. */
   | "notGuillotine"
   /** Edge-to-edge cuts free the parts, but not within the cut type's stages. */
-  | "stageLimit";
+  | "stageLimit"
+  /** Freeing the parts leaves a strip under the stock's `minBreakOffMm`. */
+  | "thinStrip"
+  /** The parts come free only when the first cut runs in the other direction. */
+  | "firstCut"
+  /** The parts belong to a grain-matched set but form no complete copy of it. */
+  | "brokenSet";
 
 export interface PlacementViolation {
   kind: PlacementViolationKind;
@@ -28,6 +34,8 @@ export interface PlacementViolation {
   /** Ascending indexes into the pattern's `placements`. */
   placementIndexes: number[];
 }
+
+export type SheetViolation = Omit<PlacementViolation, "patternIndex">;
 
 interface PatternViolation {
   kind: "unknownStock" | "emptySheet";

@@ -1,5 +1,6 @@
 import { getPlacementRectangle } from "../geometry/sheetGeometry";
-import type { CutType, CuttingJob, JobPart } from "../model/job";
+import { type GrainSet, indexGrainSets } from "../model/grainSet";
+import type { CuttingJob, JobPart, SawSettings } from "../model/job";
 import type { Pattern, Placement, Rectangle } from "../model/layout";
 import { createMaterialMatcher } from "../model/materialKey";
 import type { UnplacedPart } from "../model/solution";
@@ -9,9 +10,10 @@ import {
   listStock,
   type Stock,
 } from "../model/stock";
-import type { LayoutViolation } from "./layoutViolation";
+import type { LayoutViolation, SheetViolation } from "./layoutViolation";
 import { validatePartCounts, validateStockCounts } from "./validateCounts";
-import { type SheetViolation, validateGeometry } from "./validateGeometry";
+import { validateGeometry } from "./validateGeometry";
+import { validateGrainSets } from "./validateGrainSets";
 
 interface Layout {
   patterns: readonly Pattern[];
@@ -21,6 +23,12 @@ interface Layout {
 interface ResolvedPart extends JobPart {
   /** The keys of the sheet materials that the part matches. */
   materialKeys: string[];
+}
+
+interface ResolvedJob {
+  settings: SawSettings;
+  partsById: ReadonlyMap<string, ResolvedPart>;
+  setsByPartId: ReadonlyMap<string, GrainSet>;
 }
 
 function resolveParts({
@@ -39,8 +47,7 @@ function resolveParts({
 function validatePlacements(
   placements: readonly Placement[],
   stock: Stock,
-  partsById: ReadonlyMap<string, ResolvedPart>,
-  cutType: CutType,
+  { settings, partsById, setsByPartId }: ResolvedJob,
 ): SheetViolation[] {
   const violations: SheetViolation[] = [];
   const partRectangles: Rectangle[] = [];
@@ -63,9 +70,19 @@ function validatePlacements(
   });
 
   const hasUnknownPart = partRectangles.length < placements.length;
-  return hasUnknownPart
-    ? violations
-    : violations.concat(validateGeometry(stock, partRectangles, cutType));
+  if (hasUnknownPart) return violations;
+
+  const geometryViolations = validateGeometry(stock, partRectangles, settings);
+  return violations.concat(
+    geometryViolations.length > 0
+      ? geometryViolations
+      : validateGrainSets(
+          placements,
+          partRectangles,
+          setsByPartId,
+          stock.kerfMm,
+        ),
+  );
 }
 
 /** Returns the reasons why the layout is not a solution of `job`; empty when it is valid. */
@@ -75,6 +92,11 @@ export function validateLayout(
 ): LayoutViolation[] {
   const stockList = listStock(job);
   const partsById = resolveParts(job);
+  const resolvedJob = {
+    settings: job,
+    partsById,
+    setsByPartId: indexGrainSets(job.parts),
+  };
 
   const patternViolations = patterns.flatMap(
     (pattern, patternIndex): LayoutViolation[] => {
@@ -82,12 +104,9 @@ export function validateLayout(
       if (!stock) return [{ kind: "unknownStock", patternIndex }];
       if (pattern.placements.length === 0)
         return [{ kind: "emptySheet", patternIndex }];
-      return validatePlacements(
-        pattern.placements,
-        stock,
-        partsById,
-        job.cutType,
-      ).map((violation) => ({ ...violation, patternIndex }));
+      return validatePlacements(pattern.placements, stock, resolvedJob).map(
+        (violation) => ({ ...violation, patternIndex }),
+      );
     },
   );
 

@@ -27,6 +27,7 @@ export const sheetColumns = () => ({
   kerfMm: decimal().notNull(),
   trimMm: decimal().notNull(),
   edgeTrimsMm: jsonb(),
+  minBreakOffMm: decimal().notNull(),
   allowanceMm: decimal().notNull(),
   grain: grain().notNull(),
   pricePerSheet: decimal(),

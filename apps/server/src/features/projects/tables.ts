@@ -1,6 +1,6 @@
 import { MAX_QTY } from "@sheetwright/core/records/fields";
 import { LABOUR_BASES } from "@sheetwright/core/records/project";
-import { CUT_TYPES } from "@sheetwright/solver/model/job";
+import { CUT_TYPES, FIRST_CUTS } from "@sheetwright/solver/model/job";
 import { isNotNull } from "drizzle-orm";
 import {
   bigint,
@@ -29,6 +29,7 @@ import {
 import { workspaceReference } from "../workspaces/tables";
 
 export const cutType = pgEnum("cut_type", CUT_TYPES);
+export const firstCut = pgEnum("first_cut", FIRST_CUTS);
 export const labourBasis = pgEnum("labour_basis", LABOUR_BASES);
 
 export const projects = pgTable(
@@ -38,6 +39,7 @@ export const projects = pgTable(
     name: text().notNull(),
     unit: lengthUnit().notNull(),
     cutType: cutType().notNull(),
+    firstCut: firstCut().notNull(),
     useRemnants: boolean().notNull(),
     bandPricePerM: decimal(),
     labourRate: decimal(),
@@ -84,6 +86,7 @@ export const parts = pgTable(
     shapeParams: jsonb().notNull(),
     grainLocked: boolean().notNull(),
     rotationAllowed: boolean().notNull(),
+    grainSet: jsonb(),
     bandEdges: jsonb().notNull(),
     sortIndex: doublePrecision().notNull(),
   },

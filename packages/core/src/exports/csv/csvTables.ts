@@ -2,6 +2,7 @@ import { EDGES } from "@sheetwright/solver/model/job";
 import { formatBand } from "../../bands/formatBand";
 import { isSameSize } from "../../bands/partSizes";
 import { createBandLookup } from "../../bands/usedBands";
+import { describeMemberships } from "../../grainSets/describeSet";
 import type { SnapshotPart } from "../../records/runContent";
 import { countPlacedParts, countUnplacedParts } from "../../runs/partCounts";
 import { getShapeName } from "../../shapes/catalog";
@@ -16,6 +17,7 @@ import type { ExportSource } from "../exportSource";
 /** Seven decimals are finer than the stored resolution in every unit, so a length imports back exactly. */
 const LENGTH_RESOLUTION = 1e7;
 const NOT_PLACED = "Not placed";
+const SET_HEADING = "Matched set";
 
 type CsvRow = (string | number | null)[];
 
@@ -42,6 +44,11 @@ function formatLengthHeadings(
   unit: LengthUnit,
 ): string[] {
   return names.map((name) => `${name} (${unit})`);
+}
+
+/** For a last column that most runs do not have. */
+function listOptionalCell(text: string | false | undefined): string[] {
+  return text ? [text] : [];
 }
 
 function formatFlag(isSet: boolean): string {
@@ -86,6 +93,7 @@ function createPartColumns(
 export function createPartsTable({ content, unit }: ExportSource): CsvTable {
   const partColumns = createPartColumns(content.snapshot.parts, unit);
   const getBand = createBandLookup(content.snapshot.bands);
+  const memberships = describeMemberships(content.snapshot.parts);
 
   function formatBandCell(bandId: string | null): string {
     const band = getBand(bandId);
@@ -103,6 +111,7 @@ export function createPartsTable({ content, unit }: ExportSource): CsvTable {
       ...EDGES.map((edge) => `Band ${edge}`),
       "Shape",
       NOT_PLACED,
+      ...listOptionalCell(memberships.size > 0 && SET_HEADING),
     ],
     rows: countPlacedParts(content).map(({ part, count }) => [
       ...partColumns.listCells(part),
@@ -114,6 +123,7 @@ export function createPartsTable({ content, unit }: ExportSource): CsvTable {
       ...EDGES.map((edge) => formatBandCell(part.bandEdges[edge])),
       getShapeName(part.shapeId),
       part.qty - count,
+      ...listOptionalCell(memberships.get(part.id)),
     ]),
   };
 }
@@ -124,15 +134,17 @@ export function createPlacementsTable({
   unit,
 }: ExportSource): CsvTable {
   const partColumns = createPartColumns(content.snapshot.parts, unit);
+  const hasSets = describeMemberships(content.snapshot.parts).size > 0;
   const placedRows = buildCutSheets(content).flatMap(
     ({ sheetIndex, layout: { stock }, instances }) =>
-      instances.map(({ part, instance, bounds, rotated }) => [
+      instances.map(({ part, instance, bounds, rotated, setLabel }) => [
         sheetIndex + 1,
         ...partColumns.listCells(part),
         instance + 1,
         stock.material,
         ...convertLengths([stock.thicknessMm, bounds.x, bounds.y], unit),
         formatFlag(rotated),
+        ...listOptionalCell(setLabel),
       ]),
   );
   const unplacedRows = countUnplacedParts(content).flatMap(({ part, count }) =>
@@ -150,6 +162,7 @@ export function createPlacementsTable({
       "Material",
       ...formatLengthHeadings(["Thickness", "X", "Y"], unit),
       "Rotated",
+      ...listOptionalCell(hasSets && SET_HEADING),
     ],
     rows: [...placedRows, ...unplacedRows],
   };

@@ -25,6 +25,7 @@ import { countSheetParts } from "../../runs/partCounts";
 import type { ResolvedLayout } from "../../runs/resolveLayouts";
 import { computeSheetFigures } from "../../runs/runFigures";
 import { getShortCode } from "../../text/shortCode";
+import { formatLength } from "../../units/formatLength";
 import { formatMaterialName } from "../../units/formatMaterial";
 import type { LengthUnit } from "../../units/lengthUnit";
 import type { CutSheet } from "../../workshop/cutSheets";
@@ -78,6 +79,8 @@ function describeStock(
       MAX_MATERIAL_NAME_WIDTH,
     ),
     describeThicknessAndKerf(stock, unit),
+    stock.minBreakOffMm > 0 &&
+      `break-off ${formatLength(stock.minBreakOffMm, unit)}`,
   ]
     .filter(Boolean)
     .join(" · ");

@@ -10,7 +10,7 @@ import {
   TEXT_STYLES,
   type TextStyle,
 } from "../../documents/text";
-import { CUT_TYPE_NAMES } from "../../runs/cutTypeNames";
+import { describeSawSettings } from "../../runs/sawSettings";
 import { getShortCode } from "../../text/shortCode";
 import { LIGHT_PALETTE } from "../../theme/palette";
 import type { LengthUnit } from "../../units/lengthUnit";
@@ -48,7 +48,7 @@ function describeRun({
   return [
     runNumber === null ? `Run ${code}` : `Run ${runNumber} (${code})`,
     format(runCreatedAt, "d MMMM yyyy"),
-    CUT_TYPE_NAMES[content.snapshot.cutType].toLowerCase(),
+    describeSawSettings(content.snapshot),
     `sizes in ${UNIT_NAMES[unit]}`,
   ].join(" · ");
 }

@@ -2,6 +2,7 @@ import { describeFinishedSize } from "../../bands/describeSizes";
 import { centerRectangle, getCenter } from "../../diagram/rectangles";
 import { drawBox, drawCenteredText } from "../../documents/graphics";
 import type { Table, TableCell, TableColumn } from "../../documents/table";
+import { describeMemberships } from "../../grainSets/describeSet";
 import { getPartCodeIndex } from "../../projects/partCode";
 import { type BandEdges, RECTANGLE_SHAPE_ID } from "../../records/part";
 import type { SnapshotPart } from "../../records/runContent";
@@ -48,8 +49,13 @@ function describeBandEdges({ top, bottom, left, right }: BandEdges): string {
   );
 }
 
-function createNameCell(part: SnapshotPart, unit: LengthUnit): TableCell {
+function createNameCell(
+  part: SnapshotPart,
+  membership: string | undefined,
+  unit: LengthUnit,
+): TableCell {
   const detail = [
+    membership,
     describeFinishedSize(part, unit),
     part.shapeId !== RECTANGLE_SHAPE_ID && getShapeName(part.shapeId),
     part.groupName,
@@ -64,6 +70,7 @@ export function createPartTable(
   partCounts: readonly PartCount[],
   unit: LengthUnit,
 ): Table {
+  const memberships = describeMemberships(partCounts.map(({ part }) => part));
   return {
     title,
     columns: [
@@ -75,7 +82,7 @@ export function createPartTable(
     ],
     rows: partCounts.map(({ part, count }) => [
       createCodeCell(part),
-      createNameCell(part, unit),
+      createNameCell(part, memberships.get(part.id), unit),
       formatSizeValue(part.lengthMm, part.widthMm, unit),
       describeBandEdges(part.bandEdges),
       String(count),

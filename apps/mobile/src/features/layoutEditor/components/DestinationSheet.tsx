@@ -37,7 +37,7 @@ function DestinationRow({
     destination.sheetIndex,
   );
   const { w, h } = layout.stock.bounds;
-  const target = planTransfer(group, destination, job.cutType);
+  const target = planTransfer(group, destination, job);
 
   return (
     <ListRow

@@ -1,3 +1,4 @@
+import { formatGroupName } from "@sheetwright/core/layoutEditing/describeProblem";
 import type { PlacementGroup } from "@sheetwright/core/layoutEditing/placementGroup";
 import {
   formatLengthValue,
@@ -20,12 +21,15 @@ export function GroupRow({
   onPress,
 }: GroupRowProps): ReactElement {
   const [{ part }] = group.placedParts;
+  const isNamedPart = group.placedParts.length === 1 && part.name !== "";
   const { x, y, w, h } = group.bounds;
 
   return (
     <ListRow
       leading={<PartGlyph part={part} />}
-      title={part.name ? `${part.code} · ${part.name}` : `Part ${part.code}`}
+      title={
+        isNamedPart ? `${part.code} · ${part.name}` : formatGroupName(group)
+      }
       subtitle={`${formatSize(w, h, unit)} at ${formatLengthValue(x, unit)} along, ${formatLengthValue(y, unit)} across`}
       chevron
       onPress={onPress}

@@ -1,0 +1,4 @@
+export interface JobIssue {
+  path: (string | number)[];
+  message: string;
+}

@@ -1,0 +1,59 @@
+import { buildPieceTree } from "../cutPlan/buildPieceTree";
+import { NO_STAGE_LIMITS, type StageLimits } from "../cutPlan/stageLimits";
+import { type Block, createPartBlocks } from "../cutPlan/strips";
+import { AXES, type Box } from "../geometry/box";
+import type { SheetGeometry } from "../geometry/sheetGeometry";
+import type { SheetViolation } from "./layoutViolation";
+
+/** Returns the indexes of a group of parts that no cuts within `limits` free, or null when all come free. */
+function findUncuttableParts(
+  sheet: SheetGeometry,
+  partBoxes: readonly Box[],
+  { firstAxes, maxStage }: StageLimits,
+): number[] | null {
+  const blocks = createPartBlocks(partBoxes);
+  let smallestGroup: readonly Block[] = blocks;
+  for (const firstAxis of AXES.filter((axis) => firstAxes.includes(axis))) {
+    const result = buildPieceTree(sheet, blocks, {
+      firstAxis,
+      maxStage,
+      mergesStrips: false,
+    });
+    if (result.root) return null;
+    if (result.blocks.length < smallestGroup.length)
+      smallestGroup = result.blocks;
+  }
+  return smallestGroup
+    .flatMap((block) => block.placementIndex ?? [])
+    .sort((first, second) => first - second);
+}
+
+/** Checks that edge-to-edge cuts free the disjoint `partBoxes`, and names the most basic constraint that prevents it. */
+export function validateSawing(
+  sheet: SheetGeometry,
+  partBoxes: readonly Box[],
+  limits: StageLimits,
+): SheetViolation[] {
+  const uncuttableIndexes = findUncuttableParts(sheet, partBoxes, limits);
+  if (!uncuttableIndexes) return [];
+
+  const sheetWithoutBreakOff = { ...sheet, minPieceSize: 0 };
+  const limitsWithoutFirstCut = {
+    ...NO_STAGE_LIMITS,
+    maxStage: limits.maxStage,
+  };
+  const relaxations = [
+    ["notGuillotine", sheetWithoutBreakOff, NO_STAGE_LIMITS],
+    ["stageLimit", sheetWithoutBreakOff, limitsWithoutFirstCut],
+    ["thinStrip", sheet, limitsWithoutFirstCut],
+  ] as const;
+  for (const [kind, relaxedSheet, relaxedLimits] of relaxations) {
+    const placementIndexes = findUncuttableParts(
+      relaxedSheet,
+      partBoxes,
+      relaxedLimits,
+    );
+    if (placementIndexes) return [{ kind, placementIndexes }];
+  }
+  return [{ kind: "firstCut", placementIndexes: uncuttableIndexes }];
+}
