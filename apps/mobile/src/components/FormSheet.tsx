@@ -6,15 +6,17 @@ import { DiscardChangesDialog } from "./DiscardChangesDialog";
 interface FormSheetProps {
   title: string;
   hasUnsavedChanges: boolean;
+  isSubmitDisabled?: boolean;
   onSubmit: () => void;
   onClose: () => void;
   children: ReactNode;
 }
 
-/** A sheet of text fields with a Save button. Dismissing it with unsaved changes asks first. */
+/** A sheet of fields with a Save button. Dismissing it with unsaved changes asks first. */
 export function FormSheet({
   title,
   hasUnsavedChanges,
+  isSubmitDisabled,
   onSubmit,
   onClose,
   children,
@@ -30,7 +32,9 @@ export function FormSheet({
           hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose
         }
         action={{ label: "Cancel", onPress: onClose }}
-        footer={<Button label="Save" onPress={onSubmit} />}
+        footer={
+          <Button label="Save" disabled={isSubmitDisabled} onPress={onSubmit} />
+        }
       >
         {children}
       </BottomSheet>

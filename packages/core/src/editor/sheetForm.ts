@@ -18,7 +18,7 @@ import {
 /** The values that the sheet form edits. */
 export type SheetDraft = Omit<StockSheetValues, "deletedAt" | "sortIndex">;
 
-type SheetNumberField =
+export type SheetNumberField =
   | "lengthMm"
   | "widthMm"
   | "thicknessMm"

@@ -6,19 +6,20 @@ import {
   countSetPositions,
   indexGrainSets,
 } from "@sheetwright/solver/model/grainSet";
+import type { SnapshotPart } from "../records/runContent";
 import type { ResolvedLayout } from "../runs/resolveLayouts";
 import { formatSetName, formatSetPosition } from "./describeSet";
 
 type SheetParts = Pick<ResolvedLayout, "stock" | "placedParts">;
 
+export function listDistinctParts({ placedParts }: SheetParts): SnapshotPart[] {
+  return [...new Set(placedParts.map(({ part }) => part))];
+}
+
 /** Returns the copies of grain-matched sets on a sheet. Their indexes refer to `placedParts`. */
-export function listPlacedSets({
-  stock,
-  placedParts,
-}: SheetParts): PlacedSet[] {
-  const setsByPartId = indexGrainSets([
-    ...new Set(placedParts.map(({ part }) => part)),
-  ]);
+export function listPlacedSets(sheet: SheetParts): PlacedSet[] {
+  const { stock, placedParts } = sheet;
+  const setsByPartId = indexGrainSets(listDistinctParts(sheet));
   if (setsByPartId.size === 0) return [];
   const placements = placedParts.map(({ part, bounds: { x, y }, rotated }) => ({
     partId: part.id,

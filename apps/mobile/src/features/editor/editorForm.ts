@@ -5,8 +5,13 @@ import type { StockSheet } from "@sheetwright/core/records/stockSheet";
 /** A form that opens over the editor, with what it starts from. */
 export type EditorForm =
   | { type: "addSheet"; initialValues?: Partial<SheetDraft> }
-  | { type: "editSheet"; sheet: StockSheet }
+  | {
+      type: "editSheet";
+      sheet: StockSheet;
+      initialValues?: Partial<SheetDraft>;
+    }
   | { type: "pickMaterial" }
   | { type: "addPart" }
   | { type: "editPart"; part: Part }
+  | { type: "editGrainSet"; parts: Part[] }
   | { type: "chooseMaterial"; parts: Part[] };

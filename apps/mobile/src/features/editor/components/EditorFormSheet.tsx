@@ -2,6 +2,7 @@ import { createSheetDraft } from "@sheetwright/core/editor/sheetForm";
 import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
 import type { ReactElement } from "react";
 import { SelectSheet } from "@/components/SelectSheet";
+import { GrainSetForm } from "@/features/grainSets/components/GrainSetForm";
 import { saveSheetToLibrary } from "@/features/materials/actions/materialActions";
 import { MaterialPickerSheet } from "@/features/materials/components/MaterialPickerSheet";
 import { useRecordStore } from "@/records/recordStoreContext";
@@ -43,7 +44,7 @@ export function EditorFormSheet({
     case "editSheet":
       return (
         <StockSheetForm
-          draft={form.sheet}
+          draft={{ ...form.sheet, ...form.initialValues }}
           unit={project.unit}
           onSave={(draft) => updateSheet(store, inputs, form.sheet, draft)}
           recordActions={{
@@ -68,6 +69,10 @@ export function EditorFormSheet({
     case "editPart":
       return (
         <EditPartForm inputs={inputs} part={form.part} onClose={onClose} />
+      );
+    case "editGrainSet":
+      return (
+        <GrainSetForm inputs={inputs} parts={form.parts} onClose={onClose} />
       );
     case "chooseMaterial":
       return (

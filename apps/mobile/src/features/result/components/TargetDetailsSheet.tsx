@@ -2,6 +2,8 @@ import { getFinishedGeometry } from "@sheetwright/core/bands/cutOutline";
 import { describeFinishedSize } from "@sheetwright/core/bands/describeSizes";
 import type { DiagramTarget } from "@sheetwright/core/diagram/findTarget";
 import { describePartOptions } from "@sheetwright/core/editor/describePart";
+import { describeMemberships } from "@sheetwright/core/grainSets/describeSet";
+import { listDistinctParts } from "@sheetwright/core/grainSets/placedSets";
 import {
   formatMeasure,
   getAreaMeasure,
@@ -113,6 +115,7 @@ function PartDetailsSheet({
           size={formatSize(part.lengthMm, part.widthMm, unit)}
           description={[
             describeFinishedSize(part, unit),
+            describeMemberships(listDistinctParts(layout)).get(part.id),
             describePartOptions(part),
           ]
             .filter(Boolean)

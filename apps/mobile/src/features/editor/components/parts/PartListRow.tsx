@@ -6,6 +6,7 @@ import {
   type FitProblem,
   ROTATION_FIXES,
 } from "@sheetwright/core/checks/findFitProblem";
+import { findTrimFix } from "@sheetwright/core/checks/findTrimFix";
 import { findSheetOfMaterial } from "@sheetwright/core/editor/projectMaterials";
 import type { Part } from "@sheetwright/core/records/part";
 import type { Project } from "@sheetwright/core/records/project";
@@ -63,6 +64,8 @@ function FitProblemDetails({
     qty: null,
     pricePerSheet: null,
   };
+  const sheet = sheets.find(({ id }) => id === stock.stockSheetId);
+  const trimFix = sheet && findTrimFix({ ...part, ...cutSize }, sheet);
 
   const fixes: LabeledAction[] = [
     {
@@ -74,6 +77,17 @@ function FitProblemDetails({
       onPress: () => onOpenForm({ type: "addSheet", initialValues }),
     },
   ];
+  if (trimFix) {
+    fixes.unshift({
+      label: "Trim per edge",
+      onPress: () =>
+        onOpenForm({
+          type: "editSheet",
+          sheet,
+          initialValues: { edgeTrimsMm: trimFix.edgeTrimsMm },
+        }),
+    });
+  }
   if (rotationBlocker) {
     fixes.unshift({
       label: ROTATION_FIX_LABELS[rotationBlocker],
@@ -84,7 +98,8 @@ function FitProblemDetails({
 
   return (
     <ProblemDetails fixes={fixes}>
-      {subject} is <Text weight="semibold">{excess}</Text>. {reason}
+      {subject} is <Text weight="semibold">{excess}</Text>.{" "}
+      {[reason, trimFix?.hint].filter(Boolean).join(" ")}
     </ProblemDetails>
   );
 }
@@ -98,6 +113,13 @@ export function PartListRow(
   const store = useRecordStore();
   const editPart = (): void => onOpenForm({ type: "editPart", part });
   const togglePart = (): void => selection.toggleParts([part]);
+  const fixes: LabeledAction[] = [{ label: "Edit part", onPress: editPart }];
+  if (problem?.kind === "setDoesNotFit" || problem?.kind === "invalidSet") {
+    fixes.unshift({
+      label: "Edit set",
+      onPress: () => onOpenForm({ type: "editGrainSet", parts: [part] }),
+    });
+  }
 
   return (
     <View className="border-gray-4 border-b">
@@ -124,9 +146,7 @@ export function PartListRow(
         <FitProblemDetails {...props} problem={problem} />
       )}
       {problem && "message" in problem && (
-        <ProblemDetails fixes={[{ label: "Edit part", onPress: editPart }]}>
-          {problem.message}
-        </ProblemDetails>
+        <ProblemDetails fixes={fixes}>{problem.message}</ProblemDetails>
       )}
     </View>
   );

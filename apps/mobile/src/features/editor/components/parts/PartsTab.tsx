@@ -5,6 +5,7 @@ import {
   buildPartList,
   type PartListItem,
 } from "@sheetwright/core/editor/buildPartList";
+import { describeMemberships } from "@sheetwright/core/grainSets/describeSet";
 import type { NamedGroup } from "@sheetwright/core/groups/partGroups";
 import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
 import type { Part } from "@sheetwright/core/records/part";
@@ -15,6 +16,7 @@ import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import { type ReactElement, type Ref, useMemo, useState } from "react";
 import { View } from "react-native";
 import { useStickyHeaders } from "@/components/useStickyHeaders";
+import { GrainSetBar } from "@/features/grainSets/components/GrainSetBar";
 import { GroupingBar } from "@/features/groups/components/GroupingBar";
 import { GroupMenu } from "@/features/groups/components/GroupMenu";
 import { SectionHeader } from "@/features/groups/components/SectionHeader";
@@ -52,6 +54,7 @@ export function PartsTab({
     () => createSizeResolver({ sheets, bands }),
     [sheets, bands],
   );
+  const memberships = useMemo(() => describeMemberships(parts), [parts]);
   const items = useMemo(
     () =>
       isByGroup
@@ -113,7 +116,9 @@ export function PartsTab({
             sheets={sheets}
             part={item.part}
             sizes={resolveSizes(item.part)}
-            context={getContext(item.part)}
+            context={[memberships.get(item.part.id), getContext(item.part)]
+              .filter(Boolean)
+              .join(" · ")}
             problem={item.problem}
             selection={selection}
             onOpenForm={onOpenForm}
@@ -140,13 +145,21 @@ export function PartsTab({
         getItemType={(item) => item.type}
         {...stickyHeaderProps}
         ListHeaderComponent={
-          hasGroups ? (
-            <GroupingBar
-              value={grouping}
-              selection={selection}
-              onChange={onGroupingChange}
+          <>
+            {hasGroups && (
+              <GroupingBar
+                value={grouping}
+                selection={selection}
+                onChange={onGroupingChange}
+              />
+            )}
+            <GrainSetBar
+              parts={parts}
+              onEditSet={(members) =>
+                onOpenForm({ type: "editGrainSet", parts: members })
+              }
             />
-          ) : null
+          </>
         }
         // A part that moves to the top with a problem must come into view, not hide above it.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,12 +1,14 @@
 import type { PriceField } from "@sheetwright/core/editor/pricesForm";
 import type { Project } from "@sheetwright/core/records/project";
 import { CUT_TYPE_NAMES } from "@sheetwright/core/runs/cutTypeNames";
+import { FIRST_CUT_NAMES } from "@sheetwright/core/runs/sawSettings";
 import { formatMoney } from "@sheetwright/core/units/formatQuantities";
-import { CUT_TYPES } from "@sheetwright/solver/model/job";
+import { CUT_TYPES, FIRST_CUTS } from "@sheetwright/solver/model/job";
 import { type ReactElement, useState } from "react";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
+import { SelectRow } from "@/components/SelectRow";
 import { Switch } from "@/components/Switch";
 import { ProBadge } from "@/features/plans/components/ProBadge";
 import { useRequireFeature } from "@/features/plans/hooks/useFeature";
@@ -22,6 +24,16 @@ const CUT_TYPE_DESCRIPTIONS = {
   multistage: "Simpler sawing, up to 3 stages",
   nested: "Free placement, for CNC",
 };
+const FIRST_CUT_DESCRIPTIONS = {
+  any: "Whichever wastes least",
+  along: "Rip long strips first, as on a table saw",
+  across: "Crosscut first, for shorter pieces to handle",
+};
+const FIRST_CUT_OPTIONS = FIRST_CUTS.map((value) => ({
+  value,
+  label: FIRST_CUT_NAMES[value],
+  description: FIRST_CUT_DESCRIPTIONS[value],
+}));
 const RATE_SUFFIXES = { hour: "an hour", cut: "a cut", metre: "a metre" };
 
 export function SettingsTab({ project }: { project: Project }): ReactElement {
@@ -99,6 +111,21 @@ export function SettingsTab({ project }: { project: Project }): ReactElement {
           onPress={() => setEditedField("marginPct")}
         />
       </ListSection>
+      {project.cutType !== "nested" && (
+        <ListSection
+          title="Saw"
+          footer="Blade kerf, trim and break-off width are set on each sheet."
+        >
+          <SelectRow
+            title="First cut"
+            options={FIRST_CUT_OPTIONS}
+            value={project.firstCut}
+            onChange={(firstCut) =>
+              updateProjectSettings(store, project, { firstCut })
+            }
+          />
+        </ListSection>
+      )}
       {editedField && (
         <PricesForm
           project={project}

@@ -45,6 +45,19 @@ function getLengthMetric(
     : { value: formatLengthValue(lengthMm, unit), unit };
 }
 
+function getTrimMetric(
+  { trimMm, edgeTrimsMm }: SheetDraft,
+  unit: LengthUnit,
+): { value: string; unit?: string } {
+  if (!edgeTrimsMm) return getLengthMetric(trimMm, unit);
+  const trimsMm = Object.values(edgeTrimsMm);
+  const rangeMm = [Math.min(...trimsMm), Math.max(...trimsMm)];
+  return {
+    value: rangeMm.map((limitMm) => formatLengthValue(limitMm, unit)).join("–"),
+    unit,
+  };
+}
+
 function formatPrice(price: number | null, currency: string): string {
   return price === null ? "Not set" : formatMoney(price, currency);
 }
@@ -80,7 +93,7 @@ export function StockSheetCard({
     [
       { label: "Thickness", ...getLengthMetric(sheet.thicknessMm, unit) },
       { label: "Blade kerf", ...getLengthMetric(sheet.kerfMm, unit) },
-      { label: "Edge trim", ...getLengthMetric(sheet.trimMm, unit) },
+      { label: "Edge trim", ...getTrimMetric(sheet, unit) },
     ],
     [
       { label: "Grain", value: GRAIN_TEXTS[sheet.grain].label },
@@ -110,6 +123,11 @@ export function StockSheetCard({
             <Text variant="label" className="text-gray-11">
               {formatSize(sheet.lengthMm, sheet.widthMm, unit)}
             </Text>
+            {sheet.minBreakOffMm > 0 && (
+              <Text variant="caption" className="text-gray-10">
+                {formatLength(sheet.minBreakOffMm, unit)} break-off width
+              </Text>
+            )}
             {sheet.allowanceMm > 0 && (
               <Text variant="caption" className="text-gray-10">
                 {formatLength(sheet.allowanceMm, unit)} allowance per edge

@@ -1,26 +1,17 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import {
-  createSheetFormSchema,
-  getSheetFormValues,
-  type SheetDraft,
-} from "@sheetwright/core/editor/sheetForm";
+import type { SheetDraft } from "@sheetwright/core/editor/sheetForm";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import type { ReactElement } from "react";
-import { useState } from "react";
-import { useController, useForm } from "react-hook-form";
-import { View } from "react-native";
+import { useController } from "react-hook-form";
 import { Button } from "@/components/Button";
-import { Chip } from "@/components/Chip";
 import { DimensionFieldRow } from "@/components/DimensionFieldRow";
 import { KeypadSheet } from "@/components/KeypadSheet";
-import { Text } from "@/components/Text";
-import { useDimensionKeypad } from "@/components/useDimensionKeypad";
-import { useCurrency } from "@/records/useCurrency";
+import { useSheetForm } from "../../hooks/useSheetForm";
 import { RecordActions } from "../RecordActions";
 import { MaterialGrainRow } from "./MaterialGrainRow";
+import { SheetOptions } from "./SheetOptions";
 
 const ADD_LABELS = {
   submitLabel: "Add",
@@ -55,55 +46,18 @@ export function StockSheetForm({
   recordActions,
   onClose,
 }: StockSheetFormProps): ReactElement {
-  const currency = useCurrency();
-  const [hasAllowance, setHasAllowance] = useState(draft.allowanceMm > 0);
-  const form = useForm({
-    defaultValues: getSheetFormValues(draft, unit),
-    resolver: zodResolver(createSheetFormSchema(draft, unit)),
+  const controller = useSheetForm({
+    draft,
+    unit,
+    hasQty: subject === "sheet",
+    onSubmit: (values) => closeAfterWrite(onSave(values)),
   });
+  const { form, keypad, hasEdgeTrims } = controller;
   const material = useController({ control: form.control, name: "material" });
   const grain = useController({ control: form.control, name: "grain" });
-  const keypad = useDimensionKeypad(
-    form,
-    {
-      lengthMm: { label: "Length", format: unit },
-      widthMm: { label: "Width", format: unit },
-      thicknessMm: {
-        label: "Thickness",
-        format: unit,
-        placeholder: "Optional",
-      },
-      kerfMm: { label: "Blade kerf", format: unit, placeholder: "None" },
-      trimMm: { label: "Edge trim", format: unit, placeholder: "None" },
-      qty: {
-        label: "Quantity",
-        format: "integer",
-        placeholder: "Unlimited",
-        isHidden: subject === "material",
-      },
-      pricePerSheet: {
-        label: "Price each",
-        format: "decimal",
-        placeholder: "Optional",
-        suffix: currency,
-      },
-      allowanceMm: {
-        label: "Allowance per edge",
-        format: unit,
-        placeholder: "None",
-        isHidden: !hasAllowance,
-      },
-    },
-    (values) => closeAfterWrite(onSave(values)),
-  );
 
   async function closeAfterWrite(write: Promise<boolean>): Promise<void> {
     if (await write) onClose();
-  }
-
-  function showAllowance(): void {
-    setHasAllowance(true);
-    keypad.focusField("allowanceMm");
   }
 
   return (
@@ -124,29 +78,27 @@ export function StockSheetForm({
         keypad={keypad}
         names={["lengthMm", "widthMm", "thicknessMm"]}
       />
-      <DimensionFieldRow keypad={keypad} names={["kerfMm", "trimMm"]} />
+      {hasEdgeTrims ? (
+        <>
+          <DimensionFieldRow
+            keypad={keypad}
+            names={["kerfMm", "edgeTrimsMm.top", "edgeTrimsMm.bottom"]}
+          />
+          <DimensionFieldRow
+            keypad={keypad}
+            names={["edgeTrimsMm.left", "edgeTrimsMm.right"]}
+          />
+        </>
+      ) : (
+        <DimensionFieldRow keypad={keypad} names={["kerfMm", "trimMm"]} />
+      )}
       <DimensionFieldRow
         keypad={keypad}
         names={
           subject === "sheet" ? ["qty", "pricePerSheet"] : ["pricePerSheet"]
         }
       />
-      {hasAllowance ? (
-        <>
-          <DimensionFieldRow keypad={keypad} names={["allowanceMm"]} />
-          <Text variant="caption" className="text-gray-10 px-1">
-            Parts are cut this much larger, for grinding or planing.
-          </Text>
-        </>
-      ) : (
-        <View className="flex-row">
-          <Chip
-            label="Grinding or planing allowance"
-            icon={PlusIcon}
-            onPress={showAllowance}
-          />
-        </View>
-      )}
+      <SheetOptions {...controller} />
       {recordActions && (
         <RecordActions
           onDuplicate={form.handleSubmit((values) =>

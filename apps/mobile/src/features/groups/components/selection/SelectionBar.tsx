@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { BottomActionBar } from "@/components/BottomActionBar";
 import { IconAction } from "@/components/IconAction";
+import { MatchGrainAction } from "@/features/grainSets/components/MatchGrainAction";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { deleteParts } from "../../actions/groupActions";
@@ -43,6 +44,7 @@ export function SelectionBar({
         <MaterialAction {...actionProps} />
         <BandingAction {...actionProps} />
         <GrainAction {...actionProps} />
+        <MatchGrainAction {...actionProps} />
         <GroupAction {...actionProps} />
         <IconAction
           label="Delete"
