@@ -1,3 +1,4 @@
+import { sumBy } from "@sheetwright/solver/collections";
 import type { ProjectInputs } from "../projects/projectInputs";
 import { buildDeleteChange, buildUpdateChange } from "../records/changes";
 import { getRunProgressCollection, REMNANTS } from "../records/collections";
@@ -29,6 +30,7 @@ export interface Remainder {
   /** Of `parentRun` and of the runs that it continues. */
   keptSheets: CutSheet[];
   keptInstanceCount: number;
+  missingInstanceCount: number;
   /** The instances on `keptSheets` that the project no longer needs. */
   unmatchedInstances: PartInstance[];
   continuation: Continuation;
@@ -120,6 +122,7 @@ export function planRemainder(
       .filter((remnant) => canUseRemnant(remnant, run.projectId)),
     keptSheets,
     keptInstanceCount: matchedInstances.length,
+    missingInstanceCount: sumBy(missingParts, ({ qty }) => qty),
     unmatchedInstances,
     continuation: {
       keptSheetIndices,

@@ -16,13 +16,18 @@ import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { CalculationGuard } from "@/features/plans/components/CalculationGuard";
 import { getEditorRoute } from "@/features/projects/projectRoutes";
+import {
+  type CalculationScope,
+  RemainderChoice,
+} from "@/features/recuts/components/RemainderChoice";
+import { useRemainder } from "@/features/recuts/hooks/useRemainder";
 import { useUsableRemnants } from "@/features/remnants/hooks/useUsableRemnants";
 import { useWindowLayout } from "@/lib/windowLayout";
 import {
   type ProjectDetails,
   useProjectDetails,
 } from "@/records/useProjectDetails";
-import { ScopedCalculation } from "./ScopedCalculation";
+import { CalculationBody } from "./CalculationBody";
 
 function BlockedState({
   projectId,
@@ -63,12 +68,17 @@ function ProjectCalculation({
   );
   const { isLarge } = useWindowLayout();
   const { id, name } = details.project;
+  const remainder = useRemainder(details, sourceRunId);
+  const [scope, setScope] = useState<CalculationScope | null>(null);
+  const isChoosingScope = remainder && !scope;
+  const selectedRemainder =
+    remainder && scope === "remainder" ? remainder : null;
 
   return (
     <Screen>
       <ScreenHeader
-        title="Calculating"
-        subtitle={`${name} · ${formatCount(instanceCount, "part")}`}
+        title={isChoosingScope ? "Recalculate" : "Calculating"}
+        subtitle={`${name} · ${formatCount(selectedRemainder?.missingInstanceCount ?? instanceCount, "part")}`}
         left={
           <BackButton
             variant="close"
@@ -80,11 +90,14 @@ function ProjectCalculation({
         }
         fade={false}
       />
-      {blocker ? (
-        <BlockedState projectId={id} blocker={blocker} />
-      ) : (
+      {blocker && <BlockedState projectId={id} blocker={blocker} />}
+      {!blocker && remainder !== undefined && (
         <CalculationGuard details={details}>
-          <ScopedCalculation details={details} runId={sourceRunId} />
+          {isChoosingScope ? (
+            <RemainderChoice remainder={remainder} onSelect={setScope} />
+          ) : (
+            <CalculationBody details={details} remainder={selectedRemainder} />
+          )}
         </CalculationGuard>
       )}
     </Screen>

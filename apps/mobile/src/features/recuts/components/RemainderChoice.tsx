@@ -1,7 +1,7 @@
 import type { Remainder } from "@sheetwright/core/recuts/planRemainder";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { formatPartTitle } from "@sheetwright/core/workshop/describeStep";
-import { groupBy, sumBy } from "@sheetwright/solver/collections";
+import { groupBy } from "@sheetwright/solver/collections";
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
 import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
@@ -34,13 +34,12 @@ export function RemainderChoice({
 }: RemainderChoiceProps): ReactElement {
   const {
     parentRun,
-    inputs,
+    missingInstanceCount: missingCount,
     keptSheets,
     keptInstanceCount,
     unmatchedInstances,
   } = remainder;
-  const missingCount = sumBy(inputs.parts, ({ qty }) => qty);
-  const lastSheet = keptSheets.at(-1);
+  const firstSheet = keptSheets.at(0);
 
   return (
     <>
@@ -49,9 +48,9 @@ export function RemainderChoice({
         contentContainerClassName="w-full max-w-[640px] grow justify-center gap-5 self-center px-4 py-5"
       >
         <View className="items-center gap-1">
-          {lastSheet && (
+          {firstSheet && (
             <SheetThumbnail
-              layout={lastSheet.layout}
+              layout={firstSheet.layout}
               width={200}
               height={102}
             />
@@ -59,7 +58,7 @@ export function RemainderChoice({
           <Text role="heading" variant="title" className="pt-3 text-center">
             Cutting has started
           </Text>
-          <Text className="text-gray-11 text-center">{`Keep what run ${parentRun.number} has begun and plan only what is missing.`}</Text>
+          <Text className="text-gray-11 text-center">{`You can keep what run ${parentRun.number} has begun.`}</Text>
         </View>
         <ListSection
           footer={

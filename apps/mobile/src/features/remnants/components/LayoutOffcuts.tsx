@@ -2,6 +2,7 @@ import { listKeepableOffcuts } from "@sheetwright/core/remnants/keptOffcuts";
 import type { ResolvedLayout } from "@sheetwright/core/runs/resolveLayouts";
 import { getShortCode } from "@sheetwright/core/text/shortCode";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { isActiveSheet } from "@sheetwright/core/workshop/cutSheets";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { CaretLeftIcon } from "phosphor-react-native/src/icons/CaretLeft";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
@@ -84,6 +85,12 @@ export function LayoutOffcuts({
             onPress={() => setCopyIndex(copyIndex + 1)}
           />
         </View>
+      )}
+      {!isActiveSheet(run.sheets[sheetIndex]) && (
+        <Banner
+          title="This sheet won't be cut"
+          message="A later run has planned its parts again."
+        />
       )}
       {offcutIndex === undefined ? (
         <OffcutList run={run} sheetIndex={sheetIndex} unit={unit} />
