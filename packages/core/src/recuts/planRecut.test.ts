@@ -1,12 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { CUT_TYPES } from "@sheetwright/solver/model/job";
 import { describe, expect, it } from "vitest";
+import { buildCuttingReport } from "../exports/report/cuttingReport";
 import { listLabels } from "../labels/listLabels";
 import { listPendingCalculations } from "../plans/calculations";
 import { buildUpdateChange } from "../records/changes";
 import { getRunCollection, REMNANTS } from "../records/collections";
 import { buildKeepChanges, listKeepableOffcuts } from "../remnants/keptOffcuts";
 import { findLatestRun } from "../runs/findLatestRun";
+import { createExportSource, listTexts } from "../test/exportFactories";
 import { createProject } from "../test/factories";
 import { createRunDriver, createShelfInputs } from "../test/recutFactories";
 import { createRemnant } from "../test/workshopFactories";
@@ -175,6 +177,15 @@ describe("saveRecut", () => {
       getRunCollection(driver.projectId),
     );
     expect(findLatestRun(runs)?.id).toBe(driver.runId);
+  });
+
+  it("stores a run that has its own cutting report", async () => {
+    const recut = await (await createRunDriver()).saveRecut();
+    const { content } = await recut.loadRun();
+
+    const { pages } = buildCuttingReport(createExportSource({ content }), "a4");
+
+    expect(pages.flatMap(listTexts)).toContain("Shelf");
   });
 
   it("gives the replacement the spoiled instance's label", async () => {
