@@ -15,7 +15,8 @@ const FONT_BASE64 = readFileSync(
 const STYLESHEET = raw(`
 @font-face { font-family: Inter; font-weight: 100 900; src: url(data:font/woff2;base64,${FONT_BASE64}) }
 ${THEME_CSS}
-${readFileSync(resolve("./styles.css"), "utf8")}`);
+${readFileSync(resolve("./page.css"), "utf8")}
+${readFileSync(resolve("./sheet.css"), "utf8")}`);
 
 function renderLogo({ accent, accentContrast }: Palette): Markup {
   return html`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 64 64" aria-hidden="true"><rect width="64" height="64" rx="15" fill="${accent[9]}"/><path fill="${accentContrast}" d="${LOGO_LETTER_PATH}"/></svg>`;

@@ -174,93 +174,6 @@ dd small {
   text-align: right;
 }
 
-.diagram {
-  margin: 0 auto;
-}
-.wide {
-  display: none;
-}
-figcaption {
-  display: flex;
-  flex-wrap: wrap;
-  justify-content: center;
-  gap: 4px 12px;
-  margin-top: 10px;
-  color: var(--gray-10);
-  font-size: 11px;
-}
-figcaption i {
-  display: inline-block;
-  width: 16px;
-  margin-right: 5px;
-  vertical-align: middle;
-}
-.cut {
-  border-top: 1px solid var(--gray-10);
-}
-.band {
-  height: 11px;
-  border-bottom: 2px solid var(--partTints-0-stroke);
-  background: var(--partTints-0-fill);
-}
-.trim {
-  height: 4px;
-  background: var(--gray-7);
-}
-.hatched {
-  height: 11px;
-  border: 1px solid var(--gray-7);
-  border-radius: 2px;
-  background: repeating-linear-gradient(
-    135deg,
-    var(--gray-6) 0 1px,
-    var(--card) 1px 5px
-  );
-}
-
-table {
-  width: 100%;
-  margin-top: 10px;
-  border-collapse: collapse;
-  font-size: 14px;
-}
-th,
-td {
-  padding: 6px 0 6px 14px;
-  text-align: right;
-  white-space: nowrap;
-  font-variant-numeric: tabular-nums;
-}
-th {
-  color: var(--gray-10);
-  font-size: 12px;
-  font-weight: 400;
-}
-td {
-  border-top: 1px solid var(--gray-4);
-}
-tr > :first-child {
-  width: 100%;
-  padding-left: 0;
-  text-align: left;
-  white-space: normal;
-  font-variant-numeric: normal;
-}
-.part {
-  display: flex;
-  align-items: center;
-  gap: 8px;
-}
-.part b {
-  flex: none;
-  min-width: 24px;
-  padding: 2px 4px;
-  border-radius: 6px;
-  color: var(--partText);
-  font-size: 12px;
-  text-align: center;
-}
-
 .unavailable {
   align-items: center;
   gap: 4px;
@@ -272,23 +185,23 @@ tr > :first-child {
   color: var(--gray-11);
   font-size: 15px;
 }
-.empty-sheet {
-  width: 168px;
-  height: 88px;
-  margin-bottom: 24px;
-  border: 1.5px dashed var(--gray-8);
-  border-radius: 8px;
+
+@media (max-width: 359px) {
+  .card {
+    padding: 12px;
+  }
+  dd {
+    font-size: 15px;
+  }
+  dt,
+  dd small {
+    font-size: 11px;
+  }
 }
 
 @media (min-width: 700px) {
   h1 {
     font-size: 32px;
-  }
-  .narrow {
-    display: none;
-  }
-  .wide {
-    display: block;
   }
 }
 
