@@ -13,6 +13,12 @@ function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole("button", { name, exact: true });
 }
 
+async function createProject(page: Page): Promise<void> {
+  await getButton(page, "New project").click();
+  await getButton(page, "Create project").click();
+  await expect(page.getByRole("region", { name: "Editor" })).toBeVisible();
+}
+
 async function openPartForm(page: Page): Promise<void> {
   await getButton(page, "Add part").click();
   await expect(getField(page, "Length")).toBeFocused();
@@ -25,8 +31,7 @@ test.beforeEach(async ({ page }) => {
 
 test.describe("the part form", () => {
   test.beforeEach(async ({ page }) => {
-    await getButton(page, "New project").click();
-    await getButton(page, "Create project").click();
+    await createProject(page);
     await page.getByRole("tab", { name: "Parts" }).click();
     await openPartForm(page);
   });
@@ -121,6 +126,21 @@ test.describe("Result", () => {
 
     await expect(page).toHaveTitle("Projects · Sheetwright");
   });
+});
+
+test("the browser's Back returns from a sidebar section to the project", async ({
+  page,
+}) => {
+  await createProject(page);
+  await page
+    .getByRole("navigation")
+    .getByRole("button", { name: "Remnants" })
+    .click();
+  await expect(page).toHaveURL("/remnants");
+
+  await page.goBack();
+
+  await expect(page.getByRole("region", { name: "Editor" })).toBeVisible();
 });
 
 test("the browser's Back closes Plans", async ({ page }) => {

@@ -12,17 +12,17 @@ import { DrawerSyncLine } from "@/features/sync/components/DrawerSyncLine";
 import { WorkspaceCard } from "@/features/team/components/WorkspaceCard";
 import { ContinueCutting } from "@/features/workshop/components/ContinueCutting";
 
-/** Keeps Projects at the bottom of the stack and at most one other section above it. */
+/** Keeps Projects, with its open project, at the bottom of the stack and at most one other section above it. */
 function navigateToSection(path: string, currentPath: string): void {
   if (path === currentPath) return;
-  if (currentPath === "/") router.push(path);
+  if (path !== "/" && getSectionPath(currentPath) === "/") router.push(path);
   else router.dismissTo(path);
 }
 
 /** Returns the path of the section that `path` belongs to. */
 function getSectionPath(path: string): string {
   if (path.startsWith("/projects/") || path === "/import") return "/";
-  return path.startsWith("/api") ? "/account" : path;
+  return path === "/api-settings" ? "/account" : path;
 }
 
 export function DrawerContent({

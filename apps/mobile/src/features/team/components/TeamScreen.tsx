@@ -1,10 +1,10 @@
 import { UsersIcon } from "phosphor-react-native/src/icons/Users";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/Button";
+import { ColumnScreen } from "@/components/ColumnScreen";
 import { EmptyState } from "@/components/EmptyState";
 import { FloatingActionButton } from "@/components/FloatingActionButton";
 import { OfflineBanner } from "@/components/OfflineBanner";
-import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
 import { useOpenSignIn } from "@/features/auth/hooks/useOpenSignIn";
@@ -23,7 +23,7 @@ export function TeamScreen(): ReactElement {
   const canManage = workspace?.role === "admin" && isOnline;
 
   return (
-    <Screen>
+    <ColumnScreen>
       <ScreenHeader title="Team" left={<DrawerButton />} />
       {workspace ? (
         <ScreenScrollView contentClassName="pb-24">
@@ -55,6 +55,6 @@ export function TeamScreen(): ReactElement {
           onClose={() => setIsInviting(false)}
         />
       )}
-    </Screen>
+    </ColumnScreen>
   );
 }
