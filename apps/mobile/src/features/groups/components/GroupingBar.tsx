@@ -16,7 +16,7 @@ interface GroupingBarProps {
   onChange: (grouping: PartGrouping) => void;
 }
 
-/** The first row of the part list of a project that has groups. */
+/** Shown above the part list of a project that has groups. */
 export function GroupingBar({
   value,
   selection,

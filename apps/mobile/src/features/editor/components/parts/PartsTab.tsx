@@ -16,7 +16,6 @@ import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import { type ReactElement, type Ref, useMemo, useState } from "react";
 import { View } from "react-native";
 import { useStickyHeaders } from "@/components/useStickyHeaders";
-import { GrainSetBar } from "@/features/grainSets/components/GrainSetBar";
 import { GroupingBar } from "@/features/groups/components/GroupingBar";
 import { GroupMenu } from "@/features/groups/components/GroupMenu";
 import { SectionHeader } from "@/features/groups/components/SectionHeader";
@@ -136,34 +135,28 @@ export function PartsTab({
     );
 
   return (
-    <View className="mt-2.5 flex-1 overflow-hidden">
-      <FlashList
-        ref={listRef}
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={(item) => item.key}
-        getItemType={(item) => item.type}
-        {...stickyHeaderProps}
-        ListHeaderComponent={
-          <>
-            {hasGroups && (
-              <GroupingBar
-                value={grouping}
-                selection={selection}
-                onChange={onGroupingChange}
-              />
-            )}
-            <GrainSetBar
-              parts={parts}
-              onEditSet={(members) =>
-                onOpenForm({ type: "editGrainSet", parts: members })
-              }
-            />
-          </>
-        }
-        // A part that moves to the top with a problem must come into view, not hide above it.
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
+    <View className="mt-2.5 flex-1">
+      {hasGroups && (
+        <GroupingBar
+          value={grouping}
+          selection={selection}
+          onChange={onGroupingChange}
+        />
+      )}
+      <View className="flex-1 overflow-hidden">
+        <FlashList
+          // The key returns the list to its top when the grouping changes.
+          key={String(isByGroup)}
+          ref={listRef}
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={(item) => item.key}
+          getItemType={(item) => item.type}
+          {...stickyHeaderProps}
+          // A part that moves to the top with a problem must come into view, not hide above it.
+          maintainVisibleContentPosition={{ disabled: true }}
+        />
+      </View>
       {menuGroup && (
         <GroupMenu
           group={menuGroup}
