@@ -27,6 +27,9 @@ export class MasterProblem {
   private readonly hashes = new Set<number>();
   private readonly limits: Float64Array;
   private readonly coverage: Float64Array;
+  private readonly velocities: Float64Array;
+  /** Scales steps so that their sum over a sheet does not depend on its part count. */
+  private readonly meanPartDual: number;
   private readonly activeRows: number[];
   private readonly partRowCount: number;
 
@@ -42,6 +45,11 @@ export class MasterProblem {
       (row) => this.limits[row] > 0 && this.limits[row] < Infinity,
     );
     this.partRowCount = demands.length;
+    this.velocities = new Float64Array(this.limits.length);
+    const partRows = [...demands.keys()];
+    this.meanPartDual =
+      sumBy(partRows, (row) => demands[row] * duals[row]) /
+      sumBy(partRows, (row) => demands[row]);
   }
 
   /** Adds a copy of `packing` without the parts that exceed the open demand. */
@@ -121,19 +129,22 @@ export class MasterProblem {
 
   /** Raises the duals of undercovered parts, and lowers those of overcovered parts and overused stock. */
   private updateDuals(): void {
-    const { duals, limits, coverage } = this;
+    const { duals, limits, coverage, velocities } = this;
     for (const row of this.activeRows) {
       const shortfall = Math.log(limits[row] / coverage[row]);
-      const step =
-        CONFIG.stepSize *
-        this.temperature *
+      velocities[row] =
+        CONFIG.momentum * velocities[row] +
         Math.max(
           -CONFIG.maxShortfall,
           Math.min(CONFIG.maxShortfall, shortfall),
         );
+      const step = CONFIG.stepSize * this.temperature * velocities[row];
       duals[row] =
         row < this.partRowCount
-          ? Math.max(MIN_PART_DUAL, duals[row] + step * Math.sqrt(duals[row]))
+          ? Math.max(
+              MIN_PART_DUAL,
+              duals[row] + step * Math.sqrt(duals[row] * this.meanPartDual),
+            )
           : Math.min(0, duals[row] + step);
     }
   }

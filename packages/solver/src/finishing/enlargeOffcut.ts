@@ -134,7 +134,7 @@ export function* enlargeOffcut(
   const { stockType } = selectedSheets[0];
   let sheets = selectedSheets;
 
-  for (const { growthShare, moveCount } of CONFIG.steps) {
+  for (const { growthShare, moveCount, sheetCount } of CONFIG.steps) {
     for (;;) {
       const [lastSheet, ...otherSheets] = sheets;
       const offcut = findLargestOffcut(stockType, lastSheet);
@@ -153,13 +153,13 @@ export function* enlargeOffcut(
       ]) {
         newSheets ??= yield* shrinkLastSheet(
           context,
-          sheets,
+          sheets.slice(0, sheetCount),
           subtractOffcut(stockType, { dimension, area }),
           moveCount * getMoveScale(context),
         );
       }
       if (!newSheets) break;
-      sheets = newSheets;
+      sheets = [...newSheets, ...sheets.slice(sheetCount)];
     }
   }
 }

@@ -1,3 +1,4 @@
+import { groupBy, sortDescending, sumBy } from "../collections";
 import type { PartType } from "../problem/problem";
 import {
   type CutTree,
@@ -8,20 +9,34 @@ import {
 } from "./cutTree";
 import type { PlacedPart } from "./packing";
 
-/** Returns the children from broadest to narrowest, so that equal sizes are adjacent. */
-export function listSortedChildren(tree: CutTree, node: number): number[] {
-  const dimension = tree.getDimension(node);
-  const crossDimension = getCrossDimension(dimension);
+function listChildren(tree: CutTree, node: number): number[] {
   const children: number[] = [];
   let child = tree.getFirstChild(node);
   for (; child !== NO_NODE; child = tree.getNextSibling(child))
     children.push(child);
-  return children.sort(
-    (first, second) =>
-      tree.getSize(second, crossDimension) -
-        tree.getSize(first, crossDimension) ||
-      tree.getSize(second, dimension) - tree.getSize(first, dimension),
+  return children;
+}
+
+function getLeafArea(tree: CutTree, node: number): number {
+  return tree.isLeaf(node)
+    ? tree.getSize(node, HORIZONTAL) * tree.getSize(node, VERTICAL)
+    : sumBy(listChildren(tree, node), (child) => getLeafArea(tree, child));
+}
+
+/** Orders the children so that equal sizes are adjacent and the waste lies at the far end. */
+function listOrderedChildren(tree: CutTree, node: number): number[] {
+  const dimension = tree.getDimension(node);
+  const getLength = (child: number): number => tree.getSize(child, dimension);
+  const groupsByBreadth = groupBy(
+    sortDescending(listChildren(tree, node), getLength),
+    (child) => tree.getSize(child, getCrossDimension(dimension)),
   );
+  return sortDescending(
+    [...groupsByBreadth.values()],
+    (group) =>
+      sumBy(group, (child) => getLeafArea(tree, child)) /
+      sumBy(group, getLength),
+  ).flat();
 }
 
 export function countLeaves(tree: CutTree, node: number): number {
@@ -66,7 +81,7 @@ export function placeLeaves(
     }
     const dimension = tree.getDimension(node);
     let offset = 0;
-    for (const child of listSortedChildren(tree, node)) {
+    for (const child of listOrderedChildren(tree, node)) {
       if (dimension === HORIZONTAL) placeNode(child, x + offset, y);
       else placeNode(child, x, y + offset);
       offset += tree.getSize(child, dimension);

@@ -40,6 +40,7 @@ interface Generation {
   tree: CutTree;
   /** The directions in which strips may run. */
   dimensions: readonly Dimension[];
+  maxSampleCount: number;
 }
 
 function getLength(footprint: Footprint, dimension: Dimension): number {
@@ -153,7 +154,7 @@ function findDensestStrip(
   if (!isUsableSize(stockType, width, height)) return null;
   const candidates = listCandidates(generation, width, height);
   const sampleCount = Math.min(
-    CONFIG.sampleCount,
+    generation.maxSampleCount,
     candidates.length * dimensions.length,
   );
   let bestStrip: Strip | null = null;
@@ -235,6 +236,7 @@ function* fillRectangle(
 export function* generatePacking(
   knapsack: Knapsack,
   stockType: StockType,
+  maxSampleCount: number = CONFIG.sampleCount,
 ): Steps<Packing> {
   const bothDimensions: Dimension[] = [HORIZONTAL, VERTICAL];
   const dimensions =
@@ -244,7 +246,7 @@ export function* generatePacking(
   knapsack.releaseAllParts();
   const tree = new CutTree();
   const root = yield* fillRectangle(
-    { knapsack, stockType, tree, dimensions },
+    { knapsack, stockType, tree, dimensions, maxSampleCount },
     stockType.width,
     stockType.height,
   );

@@ -29,7 +29,12 @@ function* packSheet(
   stockType: StockType,
   effort: number,
 ): Steps<ValuedPacking> {
-  const firstPacking = yield* generatePacking(knapsack, stockType);
+  const { sampleCount, greedySampleCount } = SEARCH_CONFIG.stripGeneration;
+  const firstPacking = yield* generatePacking(
+    knapsack,
+    stockType,
+    effort === 0 ? greedySampleCount : sampleCount,
+  );
   let best = {
     packing: firstPacking,
     value: knapsack.sumValues(firstPacking.listParts()),

@@ -57,7 +57,7 @@ function fillRow(
   return row;
 }
 
-/** The table ignores stages and demand, so it suits only part types that each fill about a sheet or more. */
+/** The table ignores stages and demand, so each part type should fill about a sheet or more. */
 export function canTabulate(
   { cutType, partTypes, demands }: Knapsack,
   { area, footprints }: StockType,

@@ -1,4 +1,4 @@
-import { groupBy, sortDescending } from "../collections";
+import { countItems, groupBy, sortDescending, sumBy } from "../collections";
 import { convertMmToUnits, convertUnitsToMm } from "../geometry/fixedPoint";
 import type { JobPart } from "../model/job";
 import type { Pattern, Placement } from "../model/layout";
@@ -65,14 +65,17 @@ export function exportPatterns(
   const openPartsByType = problem.partTypes.map(({ parts }) =>
     parts.map((part) => ({ part, openCount: part.qty })),
   );
-  const groups = sortDescending(
-    [...groupBy(packings, getPackingKey).values()],
+  const sortedCounts = sortDescending(
+    [...countItems(packings)],
     ([packing]) => packing.partArea / packing.stockType.area,
   );
+  const groups = groupBy(sortedCounts, ([packing]) => getPackingKey(packing));
   const patterns: Pattern[] = [];
-  for (const group of groups) {
-    for (let openCount = group.length; openCount > 0;) {
-      const pattern = takePattern(group[0], openCount, openPartsByType);
+  for (const group of groups.values()) {
+    const [[packing]] = group;
+    let openCount = sumBy(group, ([, count]) => count);
+    while (openCount > 0) {
+      const pattern = takePattern(packing, openCount, openPartsByType);
       patterns.push(pattern);
       openCount -= pattern.count;
     }

@@ -9,7 +9,7 @@ export const SEARCH_CONFIG = {
     columnGenerationTurn: 4000,
     /** Each share is of the budget that remains when its phase starts. */
     costShare: 0.92,
-    guillotineShareOfNested: 0.5,
+    guillotineShareOfNested: 0.7,
     remnantShare: 0.25,
     offcutShare: 0.4,
     /** The search ends after the smaller of these counts passes without a saving. */
@@ -52,6 +52,8 @@ export const SEARCH_CONFIG = {
   stripGeneration: {
     /** Strips sampled per rectangle; the densest is kept. */
     sampleCount: 12,
+    /** For the first plan, which must be fast. */
+    greedySampleCount: 3,
     /** Footprints considered per rectangle. */
     maxCandidateCount: 300,
     /** A higher exponent favours more valuable leading parts. */
@@ -75,7 +77,7 @@ export const SEARCH_CONFIG = {
   },
   tabulation: {
     /** Grid cells per side of the sheet. */
-    minCellCount: 110,
+    minCellCount: 90,
     cellCountNoise: 0.8,
     packingCount: 20,
     minSheetsPerPartType: 1,
@@ -97,7 +99,7 @@ export const SEARCH_CONFIG = {
     /** Effort starts at 1, grows with each dive and multiplies round and move counts. */
     effortGrowth: 1.5,
     maxEffort: 16,
-    rootRoundCount: 45,
+    rootRoundCount: 40,
     /** Of scarce stock, for its first dual. */
     expectedFillRatio: 0.85,
     /** Ruin and recreate on the emptiest sheets after a dive. */
@@ -120,22 +122,24 @@ export const SEARCH_CONFIG = {
     negligibleLevel: 0.00001,
     /** A level is at most this multiple of the copies that demand allows. */
     maxLevelFactor: 2,
-    stepCount: 5,
-    stepSize: 0.5,
+    /** Gradient steps per round. */
+    stepCount: 8,
+    stepSize: 1,
+    momentum: 0.5,
     /** Caps the logarithm of demand over coverage in one step. */
     maxShortfall: 1.5,
     /** A column enters when its reduced cost is below this many temperatures. */
     admissionTemperatures: 2,
     minColumnCount: 50,
-    columnsPerRow: 3,
+    columnsPerRow: 2,
     pruningFactor: 1.3,
   },
   pricing: {
     minAttemptCount: 4,
     attemptsPerPartType: 0.1,
     movesPerAttempt: 12,
-    newPackingProbability: 0.15,
-    minStartLevel: 0.005,
+    newPackingProbability: 0.1,
+    minStartLevel: 0.04,
     /** Rounds between runs of the dynamic program. */
     tabulationInterval: 8,
   },
@@ -185,11 +189,12 @@ export const SEARCH_CONFIG = {
     remnantAreaWeight: 0.000001,
   },
   offcut: {
-    /** Each step asks for `growthShare` of the rest of the sheet, and repeats until it fails. */
+    /** Each step asks for `growthShare` of the rest of the sheet, repacks `sheetCount` sheets and repeats until it fails. */
     steps: [
-      { growthShare: 0.2, moveCount: 200 },
-      { growthShare: 0.05, moveCount: 1000 },
-      { growthShare: 0.005, moveCount: 4000 },
+      { growthShare: 0.2, moveCount: 100, sheetCount: 1 },
+      { growthShare: 0.02, moveCount: 300, sheetCount: 1 },
+      { growthShare: 0.08, moveCount: 1000, sheetCount: Infinity },
+      { growthShare: 0.005, moveCount: 4000, sheetCount: Infinity },
     ],
     maxSheetCount: 30,
     maxSheetCountWithCopies: 4,

@@ -1,0 +1,45 @@
+import { describe, expect, it } from "vitest";
+import { completePlan } from "../patterns/packSequentially";
+import { PartialPlan } from "../plan/partialPlan";
+import {
+  createSearchContext,
+  createSquareJob,
+  runSteps,
+} from "../test/searchFactories";
+import { createWarmStart } from "./columnGeneration";
+import { diveToPlan } from "./dive";
+import { generateColumns } from "./generateColumns";
+
+/** Full-length strips that fill 9 sheets exactly. Packing the widest first takes 11. */
+const STRIPS = [
+  [1000, 510, 6],
+  [1000, 270, 6],
+  [1000, 260, 6],
+  [1000, 230, 12],
+];
+
+function solveRelaxation(parts) {
+  const context = createSearchContext(createSquareJob(parts));
+  context.incumbent.offerPlan(runSteps(completePlan(context, [], 0)));
+  const plan = new PartialPlan(context.problem);
+  const master = runSteps(
+    generateColumns(context, plan, createWarmStart(context), 100, 1),
+  );
+  return { context, plan, master };
+}
+
+describe("generateColumns", () => {
+  it("estimates the fractional number of sheets", () => {
+    expect(solveRelaxation([[400, 400, 10]]).master.estimateCost()).toBeCloseTo(
+      2.5,
+      1,
+    );
+  });
+});
+
+describe("diveToPlan", () => {
+  it("rounds the relaxation to the optimal plan", () => {
+    const { context, plan, master } = solveRelaxation(STRIPS);
+    expect(runSteps(diveToPlan(context, plan, master, 1))).toHaveLength(9);
+  });
+});
