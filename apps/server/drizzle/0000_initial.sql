@@ -371,6 +371,8 @@ CREATE TABLE "runs" (
 	"cut_length_mm" numeric NOT NULL,
 	"band_length_mm" numeric NOT NULL,
 	"total_cost" numeric,
+	"currency" char(3) NOT NULL,
+	"unit_prices" jsonb NOT NULL,
 	CONSTRAINT "runs_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
 );
 --> statement-breakpoint

@@ -7,7 +7,7 @@ import { describeRanking } from "./describeRanking";
 import { createMetrics } from "./metrics";
 import { rankRuns } from "./rankRuns";
 
-const METRICS = createMetrics("mm", "GBP");
+const METRICS = createMetrics("mm");
 const FOUR_SHEETS = {
   sheetsUsed: 4,
   yieldPct: 80.1,
@@ -31,12 +31,20 @@ const INCOMPLETE = {
   cutLengthMm: 9000,
   unplacedCount: 30,
 };
+const NO_PRICES = { totalCost: null, unitPrices: { sheet: null } };
 const SHEET_PRICE = formatMoney(86, "GBP");
 
 /** Ranks one run per entry, numbered from 1. */
 function createRanking(runs: Partial<Run>[]) {
   return rankRuns(
-    runs.map((run, index) => createRun({ ...run, number: index + 1 })),
+    runs.map((run, index) =>
+      createRun({
+        currency: "GBP",
+        unitPrices: { sheet: 86 },
+        ...run,
+        number: index + 1,
+      }),
+    ),
     METRICS,
   );
 }
@@ -60,8 +68,7 @@ describe("rankRuns", () => {
 
   it("does not treat a run without prices as free", () => {
     expect(
-      createRanking([{ ...FIVE_SHEETS, totalCost: null }, FOUR_SHEETS])
-        .bestRuns,
+      createRanking([{ ...FIVE_SHEETS, ...NO_PRICES }, FOUR_SHEETS]).bestRuns,
     ).toMatchObject([{ number: 2 }]);
   });
 
@@ -133,8 +140,8 @@ describe("describeRanking", () => {
     ],
     ["It saves 0.2 m of cutting against run 2.", [FOUR_SHEETS, LONGER_CUTS]],
     [
-      "It saves 1 sheet and 2.97 m² of waste against run 1.",
-      [{ ...FIVE_SHEETS, totalCost: null }, FOUR_SHEETS],
+      "It saves 1 sheet and 2.97 m² of waste against run 1. Some prices are missing, so the runs are ranked by waste.",
+      [{ ...FIVE_SHEETS, ...NO_PRICES }, FOUR_SHEETS],
     ],
     ["It is the only one that places every part.", [INCOMPLETE, FIVE_SHEETS]],
     [
@@ -146,4 +153,50 @@ describe("describeRanking", () => {
       expectedMessage,
     );
   });
+});
+
+describe.each([
+  [
+    "Some prices are missing",
+    { unitPrices: { sheet: 86, backPanel: null } },
+    `From ${formatMoney(100, "GBP")}`,
+  ],
+  ["The currency changed", { currency: "EUR" }, formatMoney(100, "EUR")],
+  ["Prices changed", { unitPrices: { sheet: 20 } }, formatMoney(100, "GBP")],
+])(
+  "a run with more sheets and a lower total (%s)",
+  (reason, prices, expectedCost) => {
+    const runs = [{ ...FIVE_SHEETS, totalCost: 100, ...prices }, FOUR_SHEETS];
+
+    it("is not the best", () => {
+      expect(createRanking(runs).bestRuns).toMatchObject([{ number: 2 }]);
+    });
+
+    it("shows its own cost without a mark or a difference", () => {
+      expect(listFiguresByRank(runs)[1]).toContainEqual({
+        label: "Cost",
+        value: expectedCost,
+        isBest: false,
+        difference: null,
+      });
+    });
+
+    it("is explained in the message", () => {
+      expect(describeRanking(createRanking(runs), METRICS).message).toContain(
+        `${reason}, so the runs are ranked by waste.`,
+      );
+    });
+  },
+);
+
+it("ranks runs on different stock sheets by cost", () => {
+  const cheaperStock = {
+    ...FIVE_SHEETS,
+    totalCost: 100,
+    unitPrices: { otherSheet: 20 },
+  };
+
+  expect(createRanking([cheaperStock, FOUR_SHEETS]).bestRuns).toMatchObject([
+    { number: 1 },
+  ]);
 });

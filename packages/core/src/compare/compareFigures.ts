@@ -1,5 +1,5 @@
 import type { Run } from "../records/run";
-import { findBestValue, formatGap, type Metric, type Metrics } from "./metrics";
+import { findBestRun, formatGap, type Metric, type Metrics } from "./metrics";
 import type { Ranking } from "./rankRuns";
 
 export interface ComparedFigure {
@@ -14,16 +14,17 @@ function compareFigure(
   run: Run,
   metric: Metric,
   { runs, completeRuns }: Ranking,
+  isComparable: boolean,
 ): ComparedFigure {
   const value = metric.getValue(run);
   const figure = {
     label: metric.label,
-    value: value === null ? "No prices" : metric.formatValue(value),
+    value: value === null ? "No prices" : metric.formatValue(value, run),
   };
-  if (value === null || !completeRuns.includes(run))
+  if (!isComparable || !completeRuns.includes(run))
     return { ...figure, isBest: false, difference: null };
 
-  const gap = formatGap(metric, value, findBestValue(metric, completeRuns));
+  const gap = formatGap(metric, run, findBestRun(metric, completeRuns));
   const sign = metric.isHigherBetter ? "−" : "+";
   return {
     ...figure,
@@ -39,6 +40,11 @@ export function compareFigures(
   ranking: Ranking,
 ): ComparedFigure[] {
   return Object.values(metrics).map((metric) =>
-    compareFigure(run, metric, ranking),
+    compareFigure(
+      run,
+      metric,
+      ranking,
+      metric !== metrics.cost || ranking.costMismatch === null,
+    ),
   );
 }

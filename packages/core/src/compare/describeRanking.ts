@@ -1,6 +1,6 @@
-import type { Run } from "../records/run";
 import { formatCount } from "../units/formatQuantities";
-import { formatGap, type Metric, type Metrics } from "./metrics";
+import type { CostMismatch } from "./findCostMismatch";
+import { formatGap, type Metrics } from "./metrics";
 import type { Ranking } from "./rankRuns";
 
 interface RankingDescription {
@@ -9,8 +9,20 @@ interface RankingDescription {
   message: string;
 }
 
-function formatRunGap(metric: Metric, first: Run, second: Run): string | null {
-  return formatGap(metric, metric.getValue(first), metric.getValue(second));
+const COST_MISMATCH_TEXTS: Record<CostMismatch, string> = {
+  missingPrices: "Some prices are missing",
+  currencies: "The currency changed",
+  prices: "Prices changed",
+};
+
+/** Returns the sentence, with a leading space, that qualifies the ranking; empty when there is none. */
+function describeCaveat({ runs, costMismatch }: Ranking): string {
+  if (costMismatch && runs.some((run) => run.totalCost !== null))
+    return ` ${COST_MISMATCH_TEXTS[costMismatch]}, so the runs are ranked by waste.`;
+  const hasSameInputs = runs.every(
+    (run) => run.inputsHash === runs[0].inputsHash,
+  );
+  return hasSameInputs ? "" : " The project changed between runs.";
 }
 
 /** Compares with the next run that is worse in the primary metric or, without one, in cut length. */
@@ -23,20 +35,21 @@ function describeSaving(
     return "It is the only one that places every part.";
 
   const worseRun = otherRuns.find(
-    (run) => formatRunGap(primaryMetric, run, bestRun) !== null,
+    (run) => formatGap(primaryMetric, run, bestRun) !== null,
   );
   if (!worseRun) {
-    return `It saves ${formatRunGap(metrics.cutLength, otherRuns[0], bestRun)} of cutting against run ${otherRuns[0].number}.`;
+    return `It saves ${formatGap(metrics.cutLength, otherRuns[0], bestRun)} of cutting against run ${otherRuns[0].number}.`;
   }
 
   const savedSheetCount = worseRun.sheetsUsed - bestRun.sheetsUsed;
   const sheetSaving =
     savedSheetCount > 0 ? `${formatCount(savedSheetCount, "sheet")} and ` : "";
   const suffix = primaryMetric === metrics.waste ? " of waste" : "";
-  return `It saves ${sheetSaving}${formatRunGap(primaryMetric, worseRun, bestRun)}${suffix} against run ${worseRun.number}.`;
+  return `It saves ${sheetSaving}${formatGap(primaryMetric, worseRun, bestRun)}${suffix} against run ${worseRun.number}.`;
 }
 
-function describeTie({ bestRuns, primaryMetric }: Ranking): RankingDescription {
+function describeTie(ranking: Ranking): RankingDescription {
+  const { bestRuns, primaryMetric } = ranking;
   const numbers = bestRuns
     .map((run) => run.number)
     .sort((first, second) => first - second);
@@ -47,7 +60,7 @@ function describeTie({ bestRuns, primaryMetric }: Ranking): RankingDescription {
   return {
     tone: "success",
     title: `${subject} tie for best`,
-    message: `They have the same ${primaryMetric.label.toLowerCase()} and cut length.`,
+    message: `They have the same ${primaryMetric.label.toLowerCase()} and cut length.${describeCaveat(ranking)}`,
   };
 }
 
@@ -73,13 +86,9 @@ export function describeRanking(
   }
   if (bestRuns.length > 1) return describeTie(ranking);
 
-  const hasSameInputs = runs.every(
-    (run) => run.inputsHash === runs[0].inputsHash,
-  );
-  const caveat = hasSameInputs ? "" : " The project changed between runs.";
   return {
     tone: "success",
     title: `Run ${bestRuns[0].number} is the best of these`,
-    message: describeSaving(ranking, metrics) + caveat,
+    message: describeSaving(ranking, metrics) + describeCaveat(ranking),
   };
 }

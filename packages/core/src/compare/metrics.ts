@@ -1,3 +1,4 @@
+import { sortDescending } from "@sheetwright/solver/collections";
 import type { Run } from "../records/run";
 import {
   formatMeasure,
@@ -8,13 +9,14 @@ import {
 } from "../runs/formatFigures";
 import { formatInteger, formatMoney } from "../units/formatQuantities";
 import type { LengthUnit } from "../units/lengthUnit";
+import { hasMissingPrices } from "./findCostMismatch";
 
 /** One figure by which runs are compared. */
 export interface Metric {
   label: string;
   /** Returns null when the run has no such figure. */
   getValue: (run: Run) => number | null;
-  formatValue: (value: number) => string;
+  formatValue: (value: number, run: Run) => string;
   /** The default is `formatValue`. */
   formatDifference?: (difference: number) => string;
   isHigherBetter?: boolean;
@@ -26,7 +28,7 @@ export type Metrics = Record<
   Metric
 >;
 
-export function createMetrics(unit: LengthUnit, currency: string): Metrics {
+export function createMetrics(unit: LengthUnit): Metrics {
   return {
     sheets: {
       label: "Sheets",
@@ -48,7 +50,9 @@ export function createMetrics(unit: LengthUnit, currency: string): Metrics {
     cost: {
       label: "Cost",
       getValue: (run) => run.totalCost,
-      formatValue: (amount) => formatMoney(amount, currency),
+      formatValue: (amount, run) =>
+        (hasMissingPrices(run) ? "From " : "") +
+        formatMoney(amount, run.currency),
     },
     cutLength: {
       label: "Cut length",
@@ -59,24 +63,22 @@ export function createMetrics(unit: LengthUnit, currency: string): Metrics {
   };
 }
 
-/** Returns null when none of `runs` has the figure. */
-export function findBestValue(
-  metric: Metric,
-  runs: readonly Run[],
-): number | null {
-  const values = runs.map(metric.getValue).filter((value) => value !== null);
-  if (values.length === 0) return null;
-  return metric.isHigherBetter ? Math.max(...values) : Math.min(...values);
+/** `runs` must not be empty, and each must have the figure. */
+export function findBestRun(metric: Metric, runs: readonly Run[]): Run {
+  const sign = metric.isHigherBetter ? 1 : -1;
+  return sortDescending(runs, (run) => sign * (metric.getValue(run) ?? 0))[0];
 }
 
 /** Formats the absolute difference. Returns null when a value is missing or the difference displays as zero. */
 export function formatGap(
   metric: Metric,
-  first: number | null,
-  second: number | null,
+  first: Run,
+  second: Run,
 ): string | null {
-  if (first === null || second === null) return null;
+  const firstValue = metric.getValue(first);
+  const secondValue = metric.getValue(second);
+  if (firstValue === null || secondValue === null) return null;
   const formatDifference = metric.formatDifference ?? metric.formatValue;
-  const text = formatDifference(Math.abs(first - second));
-  return text === formatDifference(0) ? null : text;
+  const text = formatDifference(Math.abs(firstValue - secondValue), first);
+  return text === formatDifference(0, first) ? null : text;
 }

@@ -1,5 +1,6 @@
 import type { Run } from "../records/run";
-import { findBestValue, formatGap, type Metric, type Metrics } from "./metrics";
+import { type CostMismatch, findCostMismatch } from "./findCostMismatch";
+import { findBestRun, formatGap, type Metric, type Metrics } from "./metrics";
 
 export interface Ranking {
   /** All runs, best first. */
@@ -8,23 +9,26 @@ export interface Ranking {
   completeRuns: Run[];
   /** More than one in a tie. */
   bestRuns: Run[];
-  /** Cost, or waste when a complete run has no prices. */
+  /** Why the costs of `completeRuns` are not comparable. */
+  costMismatch: CostMismatch | null;
+  /** Cost, or waste when there is a `costMismatch`. */
   primaryMetric: Metric;
 }
 
+function isCompleteRun(run: Run): boolean {
+  return run.unplacedCount === 0;
+}
+
 function filterBestRuns(runs: readonly Run[], metric: Metric): Run[] {
-  const bestValue = findBestValue(metric, runs);
-  return runs.filter(
-    (run) => formatGap(metric, metric.getValue(run), bestValue) === null,
-  );
+  if (runs.length === 0) return [];
+  const bestRun = findBestRun(metric, runs);
+  return runs.filter((run) => formatGap(metric, run, bestRun) === null);
 }
 
 /** Ranks by unplaced parts, then by the primary metric, then by cut length. */
 export function rankRuns(runs: readonly Run[], metrics: Metrics): Ranking {
-  const hasPrices = runs.every(
-    (run) => run.unplacedCount > 0 || run.totalCost !== null,
-  );
-  const primaryMetric = hasPrices ? metrics.cost : metrics.waste;
+  const costMismatch = findCostMismatch(runs.filter(isCompleteRun));
+  const primaryMetric = costMismatch ? metrics.waste : metrics.cost;
   const rankedRuns = [...runs].sort(
     (first, second) =>
       first.unplacedCount - second.unplacedCount ||
@@ -32,10 +36,16 @@ export function rankRuns(runs: readonly Run[], metrics: Metrics): Ranking {
         (primaryMetric.getValue(second) ?? 0) ||
       first.cutLengthMm - second.cutLengthMm,
   );
-  const completeRuns = rankedRuns.filter((run) => run.unplacedCount === 0);
+  const completeRuns = rankedRuns.filter(isCompleteRun);
   const bestRuns = filterBestRuns(
     filterBestRuns(completeRuns, primaryMetric),
     metrics.cutLength,
   );
-  return { runs: rankedRuns, completeRuns, bestRuns, primaryMetric };
+  return {
+    runs: rankedRuns,
+    completeRuns,
+    bestRuns,
+    costMismatch,
+    primaryMetric,
+  };
 }

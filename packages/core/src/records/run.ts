@@ -1,7 +1,7 @@
 import { STOP_REASONS } from "@sheetwright/solver/model/solution";
 import { z } from "zod";
 import { PLANS } from "../plans/products";
-import { cutTypeSchema, idSchema } from "./fields";
+import { currencySchema, cutTypeSchema, idSchema } from "./fields";
 import { deletableSchema, type RecordMetadata } from "./recordMetadata";
 
 const figureSchema = z.number().nonnegative();
@@ -30,6 +30,10 @@ export const runValuesSchema = deletableSchema.extend({
   bandLengthMm: figureSchema,
   /** Sheets plus band; null when nothing has a price. */
   totalCost: figureSchema.nullable(),
+  /** The currency of `totalCost` and `unitPrices`. */
+  currency: currencySchema,
+  /** By the ID of each stock sheet and band in use; null for one without a price. */
+  unitPrices: z.record(z.string(), figureSchema.nullable()),
 });
 
 export type RunValues = z.infer<typeof runValuesSchema>;

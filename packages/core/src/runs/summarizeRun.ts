@@ -4,7 +4,7 @@ import { computeRunFigures, type RunFigures } from "./runFigures";
 
 type RunSummary = Pick<
   RunValues,
-  "cutType" | (keyof RunValues & keyof RunFigures)
+  "cutType" | "currency" | "unitPrices" | (keyof RunValues & keyof RunFigures)
 >;
 
 /** Returns the fields of a run record that follow from its `content`. */
@@ -19,5 +19,10 @@ export function summarizeRun(content: RunContent): RunSummary {
     cutLengthMm: figures.cutLengthMm,
     bandLengthMm: figures.bandLengthMm,
     totalCost: figures.totalCost,
+    currency: content.snapshot.currency,
+    unitPrices: Object.fromEntries([
+      ...figures.sheetLines.map(({ sheet }) => [sheet.id, sheet.pricePerSheet]),
+      ...figures.bandLines.map(({ band }) => [band.id, band.pricePerM]),
+    ]),
   };
 }

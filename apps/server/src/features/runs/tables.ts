@@ -4,8 +4,10 @@ import type { RunContent } from "@sheetwright/core/records/runContent";
 import { STOP_REASONS } from "@sheetwright/solver/model/solution";
 import {
   boolean,
+  char,
   integer,
   json,
+  jsonb,
   pgEnum,
   pgTable,
   primaryKey,
@@ -45,6 +47,8 @@ export const runs = pgTable(
     cutLengthMm: decimal().notNull(),
     bandLengthMm: decimal().notNull(),
     totalCost: decimal(),
+    currency: char({ length: 3 }).notNull(),
+    unitPrices: jsonb().notNull(),
   },
   (table) => [
     ...buildRecordConstraints(table),

@@ -17,7 +17,6 @@ import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
 import { getResultRoute } from "@/features/projects/projectRoutes";
 import { playHaptic } from "@/lib/haptics";
-import { useCurrency } from "@/records/useCurrency";
 import { useProjectDetails } from "@/records/useProjectDetails";
 import {
   type CompareOptions,
@@ -41,7 +40,7 @@ function RunComparison({
   runs,
   sourceRun,
 }: RunComparisonProps): ReactElement {
-  const metrics = createMetrics(project.unit, useCurrency());
+  const metrics = createMetrics(project.unit);
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const [selectedRunId, setSelectedRunId] = useState<string | null>(null);
 
