@@ -1,31 +1,37 @@
-import {
-  createPattern,
-  createPlacement,
-} from "@sheetwright/solver/test/factories";
 import { describe, expect, it } from "vitest";
+import { createStripContent } from "../test/workshopFactories";
+import { buildCutSheets } from "../workshop/cutSheets";
 import { expandLayouts } from "./expandLayouts";
 
 describe("expandLayouts", () => {
-  it("returns one layout per physical sheet", () => {
-    const layouts = expandLayouts([
-      createPattern({ count: 2 }),
-      createPattern({ stockSheetId: "s2" }),
-    ]);
-    expect(layouts.map(({ stockSheetId }) => stockSheetId)).toEqual([
-      "s1",
-      "s1",
-      "s2",
+  it("numbers the instances across physical sheets", () => {
+    const layouts = expandLayouts(createStripContent({ sheetCount: 2 }));
+
+    expect(
+      layouts.map(({ placements }) =>
+        placements.map(({ instance }) => instance),
+      ),
+    ).toEqual([
+      [0, 1],
+      [2, 3],
     ]);
   });
 
-  it("numbers the instances of each part across sheets", () => {
-    const placements = ["a", "b", "a"].map((partId) =>
-      createPlacement({ partId }),
-    );
-    const layouts = expandLayouts([createPattern({ count: 2, placements })]);
-    const labels = layouts
-      .flatMap((layout) => layout.placements)
-      .map(({ partId, instance }) => `${partId}${instance}`);
-    expect(labels).toEqual(["a0", "b0", "a1", "a2", "b1", "a3"]);
-  });
+  it.each(["guillotine", "nested"])(
+    "numbers a %s layout as its labels do, whatever the order of its placements",
+    (cutType) => {
+      const content = createStripContent({ sheetCount: 2, cutType });
+      content.layouts[0].placements.reverse();
+
+      expect(expandLayouts(content)).toMatchObject(
+        buildCutSheets(content).map(({ instances }) => ({
+          placements: instances.map(({ instance, bounds: { x, y } }) => ({
+            instance,
+            x,
+            y,
+          })),
+        })),
+      );
+    },
+  );
 });

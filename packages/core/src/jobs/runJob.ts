@@ -21,7 +21,10 @@ export interface JobResult {
 export function runJob(job: CuttingJob, options: SolverOptions): JobResult {
   const startTimeMs = Date.now();
   const { patterns, unplacedParts, stopReason } = solveJob(job, options);
-  const layouts = expandLayouts(buildCutPlan(job, patterns));
+  const layouts = expandLayouts({
+    snapshot: job,
+    layouts: buildCutPlan(job, patterns),
+  });
   return {
     layouts,
     unplacedParts,

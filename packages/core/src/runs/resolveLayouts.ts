@@ -1,36 +1,33 @@
 import { getPlacementRectangle } from "@sheetwright/solver/geometry/sheetGeometry";
+import type { CuttingJob, JobPart } from "@sheetwright/solver/model/job";
 import type { Rectangle, SheetLayout } from "@sheetwright/solver/model/layout";
 import {
   findStock,
   listStock,
   type Stock,
 } from "@sheetwright/solver/model/stock";
-import type {
-  RunContent,
-  RunSnapshot,
-  SnapshotPart,
-} from "../records/runContent";
+import type { SnapshotPart } from "../records/runContent";
 
-export interface PlacedPart {
-  part: SnapshotPart;
+export interface PlacedPart<Part = SnapshotPart> {
+  part: Part;
   rotated: boolean;
   /** The bounding box on the sheet, in mm. */
   bounds: Rectangle;
 }
 
 /** A layout joined with the stock and the parts that it references. */
-export interface ResolvedLayout extends SheetLayout {
+export interface ResolvedLayout<Part = SnapshotPart> extends SheetLayout {
   stock: Stock;
   /** In the order of `placements`. */
-  placedParts: PlacedPart[];
+  placedParts: PlacedPart<Part>[];
   /** The zero-based index of the first of this layout's `count` physical sheets. */
   firstSheetIndex: number;
 }
 
 /** Returns a lookup that throws a RangeError for a `partId` that is not in `snapshot`. */
-export function createPartLookup(
-  snapshot: RunSnapshot,
-): (partId: string) => SnapshotPart {
+export function createPartLookup<Part extends JobPart>(snapshot: {
+  parts: readonly Part[];
+}): (partId: string) => Part {
   const partsById = new Map(snapshot.parts.map((part) => [part.id, part]));
   return (partId) => {
     const part = partsById.get(partId);
@@ -39,10 +36,21 @@ export function createPartLookup(
   };
 }
 
-export function resolveLayouts({
+/** A run's content, or a job with its cut plan. */
+export interface PlannedJob<Part = JobPart> {
+  snapshot: Pick<
+    CuttingJob,
+    "cutType" | "sheets" | "remnants" | "useRemnants"
+  > & {
+    parts: readonly Part[];
+  };
+  layouts: readonly SheetLayout[];
+}
+
+export function resolveLayouts<Part extends JobPart>({
   snapshot,
   layouts,
-}: Pick<RunContent, "snapshot" | "layouts">): ResolvedLayout[] {
+}: PlannedJob<Part>): ResolvedLayout<Part>[] {
   const stockList = listStock(snapshot);
   const getPart = createPartLookup(snapshot);
   let sheetCount = 0;

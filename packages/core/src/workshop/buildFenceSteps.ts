@@ -67,7 +67,7 @@ function createHalf({ parts, offcuts }: Piece, box: Box, axis: Axis): Piece {
 }
 
 /** Rebuilds the piece tree from the stored cuts, so that a newer cut planner never changes an old run's steps. */
-function replayCuts(layout: ResolvedLayout): {
+function replayCuts(layout: ResolvedLayout<unknown>): {
   splits: Split[];
   leaves: Set<Piece>;
 } {
@@ -117,7 +117,7 @@ function getStepKind({ cut, axis }: Split): CutStep["kind"] {
 }
 
 /** Returns one step for each cut of a guillotine or multi-stage layout. */
-export function buildFenceSteps(layout: ResolvedLayout): CutStep[] {
+export function buildFenceSteps(layout: ResolvedLayout<unknown>): CutStep[] {
   const { kerf } = getSheetGeometry(layout.stock);
   const { splits, leaves } = replayCuts(layout);
 

@@ -27,7 +27,7 @@ function findLastCutOrder(
 }
 
 /** Groups the cuts of a nested layout so that each step ends when a part comes free. A shared edge can free several. */
-export function buildOutlineSteps(layout: ResolvedLayout): CutStep[] {
+export function buildOutlineSteps(layout: ResolvedLayout<unknown>): CutStep[] {
   const { kerf } = getSheetGeometry(layout.stock);
   const cutsByPosition = groupBy(
     layout.cuts.map((cut) => getCutPosition(cut, kerf)),

@@ -32,7 +32,10 @@ export interface CutSheet {
   instances: PartInstance[];
 }
 
-function buildCutSteps(layout: ResolvedLayout, cutType: CutType): CutStep[] {
+export function buildCutSteps(
+  layout: ResolvedLayout<unknown>,
+  cutType: CutType,
+): CutStep[] {
   if (layout.cuts.length === 0) {
     return [
       {

@@ -118,7 +118,7 @@ apiJobRoutes.openapi(
     );
     const result = {
       ...summary,
-      layouts: expandLayouts(content.layouts),
+      layouts: expandLayouts(content),
       unplacedParts: content.unplacedParts,
     };
     return context.json(result, 200);

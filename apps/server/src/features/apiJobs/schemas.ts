@@ -98,7 +98,9 @@ const expandedLayoutSchema = layoutSchema.omit({ count: true }).extend({
   placements: z.array(
     layoutSchema.shape.placements.element.extend({
       partId: z.string(),
-      instance: z.int().describe("Counts from 0 per part, across all sheets."),
+      instance: z
+        .int()
+        .describe("Counts from 0 per part, in cut order across all sheets."),
     }),
   ),
 });
