@@ -12,7 +12,7 @@ async function copyProject(library) {
   await store.commitChanges(
     library.map((band) => buildCreateChange(BANDS, band.id, band)),
   );
-  await insertProjectCopies(store, [createBandedInputs()]);
+  await insertProjectCopies(store, [{ ...createBandedInputs(), runs: [] }]);
   const [project] = await store.loadRecords(PROJECTS);
   return loadProjectInputs(store, project);
 }

@@ -1,4 +1,4 @@
-import type { ProjectInputs } from "../projects/projectInputs";
+import type { LocalCopy } from "../sync/localCopies";
 import type { Collection } from "./entities";
 
 export type FieldValues = Record<string, unknown>;
@@ -34,5 +34,5 @@ export interface SyncFailure {
   message: string;
   operations: SyncOperation[];
   /** Their project as the user last saw it; null for records outside a project. */
-  localCopy: ProjectInputs | null;
+  localCopy: LocalCopy | null;
 }

@@ -73,7 +73,7 @@ export function discardUnreadableChanges(store: RecordStore): Promise<void> {
   );
 }
 
-/** Stores the local copy of `failure` as a new project, then discards the failure. */
+/** Stores the local copy of `failure` as a new project, then removes the failure. */
 export async function saveFailureAsCopy(
   store: RecordStore,
   failure: SyncFailure,
@@ -81,5 +81,5 @@ export async function saveFailureAsCopy(
   if (!failure.localCopy)
     throw new Error(`Failure ${failure.id} has no localCopy`);
   await insertProjectCopies(store, [failure.localCopy]);
-  await discardFailure(store, failure);
+  await store.updateStorage((storage) => storage.outbox.removeFailure(failure));
 }

@@ -11,3 +11,8 @@ export function getWorkspaceNamespace(
 ): string {
   return getUserPrefix(userId) + workspaceId;
 }
+
+/** Returns the start of the keys of unsaved quotes. A run's ID completes a key. */
+export function getQuoteDraftPrefix(namespace: string): string {
+  return `${namespace}/quoteDrafts/`;
+}

@@ -1,10 +1,23 @@
-import type { ProjectInputs } from "../projects/projectInputs";
+import { buildCreateChange } from "../records/changes";
+import { BANDS, MATERIALS, REMNANTS } from "../records/collections";
+import type { Collection } from "../records/entities";
+import type { RecordChange, SyncOperation } from "../records/operation";
+import { isLiveRecord } from "../records/recordMetadata";
+import type { RecordStore } from "../records/recordStore";
+import type { DocumentStore } from "../storage/documentStore";
 import { ignoreCorruption } from "../storage/storageError";
-import { loadLocalCopy } from "./localCopies";
+import {
+  insertProjectCopies,
+  type LocalCopy,
+  loadLocalCopy,
+} from "./localCopies";
+import { getQuoteDraftPrefix } from "./namespaces";
 import { listOperations } from "./outboxOperations";
-import { countUnsyncedChanges } from "./pendingChanges";
+import { countUnsyncedChanges, listPendingChanges } from "./pendingChanges";
 import { findProjectId, loadAncestors } from "./projectOwnership";
 import type { LocalWorkspace } from "./workspaceRegistry";
+
+const LIBRARY_COLLECTIONS: Collection[] = [MATERIALS, BANDS, REMNANTS];
 
 /** A workspace that is still on the device, although the user is no longer a member of it. */
 export interface RemovedWorkspace {
@@ -13,35 +26,96 @@ export interface RemovedWorkspace {
   name: string | null;
   unsyncedChangeCount: number;
   /** The projects that hold unsynced changes. */
-  localCopies: ProjectInputs[];
+  localCopies: LocalCopy[];
+  /** One create for each material, band and remnant that holds unsynced changes. */
+  libraryChanges: RecordChange[];
+  /** The unsynced changes that a copy leaves out, written for users. */
+  omittedChangeTitles: string[];
 }
 
-/** A corrupt collection can no longer be pulled again, so its project is left out of `localCopies`. */
+/** A corrupt collection can no longer be pulled again, so its project is left out. */
+async function loadChangedProjects(
+  store: RecordStore,
+  operations: SyncOperation[],
+): Promise<LocalCopy[]> {
+  const projectIds = operations
+    .filter(
+      ({ entityType, changedValues }) =>
+        !(entityType === "project" && changedValues.deletedAt),
+    )
+    .map((operation) => findProjectId(store.state.getState(), operation));
+  const localCopies = await Promise.all(
+    [...new Set(projectIds)].map((projectId) =>
+      loadLocalCopy(store, projectId).catch(ignoreCorruption),
+    ),
+  );
+  return localCopies.filter((localCopy) => localCopy !== null);
+}
+
+async function loadLibraryChanges(
+  store: RecordStore,
+  operations: SyncOperation[],
+): Promise<RecordChange[]> {
+  const changedIds = new Set(operations.map(({ entityId }) => entityId));
+  const changes: RecordChange[] = [];
+  for (const collection of LIBRARY_COLLECTIONS) {
+    const records = await store.loadRecords(collection).catch(ignoreCorruption);
+    for (const record of records ?? []) {
+      if (changedIds.has(record.id) && isLiveRecord(record))
+        changes.push(buildCreateChange(collection, record.id, record));
+    }
+  }
+  return changes;
+}
+
 export async function loadRemovedWorkspace({
   id,
   store,
 }: LocalWorkspace): Promise<RemovedWorkspace> {
-  const operations = listOperations(store.state.getState().outbox).filter(
-    ({ entityType, changedValues }) =>
-      !(entityType === "project" && changedValues.deletedAt),
-  );
+  const operations = listOperations(store.state.getState().outbox);
   await loadAncestors(store, operations).catch(ignoreCorruption);
+  const changedProjects = await loadChangedProjects(store, operations);
+  const libraryChanges = await loadLibraryChanges(store, operations);
+
   const state = store.state.getState();
-  const projectIds = new Set(
-    operations.map((operation) => findProjectId(state, operation)),
-  );
-  const localCopies = await Promise.all(
-    [...projectIds].map((projectId) =>
-      loadLocalCopy(store, projectId).catch(ignoreCorruption),
-    ),
-  );
+  const copiedIds = new Set([
+    ...changedProjects.map(({ project }) => project.id),
+    ...libraryChanges.map(({ entityId }) => entityId),
+  ]);
+  const omittedChanges = listPendingChanges([
+    {
+      operations: operations.filter(
+        (operation) =>
+          !copiedIds.has(findProjectId(state, operation) ?? operation.entityId),
+      ),
+    },
+    ...state.failures.filter(({ localCopy }) => !localCopy),
+  ]);
   return {
     id,
     name: state.feed?.workspaceName ?? null,
     unsyncedChangeCount: countUnsyncedChanges(state),
     localCopies: [
-      ...localCopies,
-      ...state.failures.map(({ localCopy }) => localCopy),
-    ].filter((localCopy) => localCopy !== null),
+      ...changedProjects,
+      ...state.failures.flatMap(({ localCopy }) => localCopy ?? []),
+    ],
+    libraryChanges,
+    omittedChangeTitles: omittedChanges.map(({ title }) => title),
   };
+}
+
+/** Adds the changed library records and projects of `source`, with their unsaved quotes, to `target`. */
+export async function copyUnsyncedWork(
+  source: LocalWorkspace,
+  target: RecordStore,
+  documents: DocumentStore,
+): Promise<void> {
+  await source.store.reloadState();
+  const { libraryChanges, localCopies } = await loadRemovedWorkspace(source);
+  await target.commitChanges(libraryChanges);
+  await documents.moveDocuments(
+    getQuoteDraftPrefix(source.store.namespace),
+    getQuoteDraftPrefix(target.namespace),
+  );
+  await insertProjectCopies(target, localCopies);
 }

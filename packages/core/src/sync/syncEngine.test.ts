@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it, vi } from "vitest";
 import { loadProjectInputs } from "../projects/loadProjectInputs";
+import { buildDeleteChange } from "../records/changes";
 import { PROJECTS } from "../records/collections";
 import { createSingleTabCoordinator } from "../storage/tabCoordinator";
 import { createAccount, createWorkspace } from "../test/accountFactories";
@@ -104,6 +105,17 @@ describe("a removed member", () => {
     expect(await loadProjectInputs(store, copy)).toMatchObject({
       parts: [{ qty: 9 }],
     });
+  });
+
+  it("is told which changes a copy leaves out", async () => {
+    const { engine, store, inputs, endMembership } = await createTeamDevice();
+    await store.commitChanges([
+      buildDeleteChange(PROJECTS, inputs.project, new Date()),
+    ]);
+    await endMembership();
+    expect(engine.state.getState().removedWorkspaces).toMatchObject([
+      { omittedChangeTitles: ["Project deleted"] },
+    ]);
   });
 
   it("has nothing of the workspace left after discarding it", async () => {

@@ -6,10 +6,10 @@ import type { OutboxEntry } from "../records/operation";
 import type { RecordStore } from "../records/recordStore";
 import type { RunContent } from "../records/runContent";
 import { adoptGuestWork } from "./guestWork";
-import { insertProjectCopies } from "./localCopies";
 import { getWorkspaceNamespace } from "./namespaces";
 import { countUnsyncedChanges } from "./pendingChanges";
 import {
+  copyUnsyncedWork,
   loadRemovedWorkspace,
   type RemovedWorkspace,
 } from "./removedWorkspace";
@@ -124,15 +124,13 @@ export class SyncEngine {
     else await this.discardWorkspace(id);
   }
 
-  /** Copies the projects with unsynced changes to the user's own workspace, then discards the workspace `id`. */
+  /** Copies the unsynced work to the user's own workspace, then discards the workspace `id`. */
   async copyToOwnWorkspace(id: string): Promise<void> {
     const source = await this.registry.openWorkspace(id);
     const target = await this.registry.openWorkspace(
       this.session.getAccount().ownWorkspaceId,
     );
-    await source.store.reloadState();
-    const { localCopies } = await loadRemovedWorkspace(source);
-    await insertProjectCopies(target.store, localCopies);
+    await copyUnsyncedWork(source, target.store, this.device.documents);
     await this.discardWorkspace(id);
     this.scheduler.runAfterEdit();
   }

@@ -196,6 +196,18 @@ describe("rejected operations", () => {
     ]);
   });
 
+  it("return to their run when the workspace still has it", async () => {
+    const device = await createDeviceWithRun();
+    const { engine, store, server, run } = device;
+    await markCut(device, run);
+    server.setError("PUT /runs/:runId/cuts", "invalid_request");
+    await engine.syncNow();
+    await saveFailureAsCopy(store, store.state.getState().failures[0]);
+    expect(await store.loadRecords(getCutMarkCollection(run.id))).toHaveLength(
+      2,
+    );
+  });
+
   it("are isolated from the rest of a batch that the server refuses whole", async () => {
     const device = await createSyncedDevice();
     const { engine, store, server, workspace, partCollection } = device;

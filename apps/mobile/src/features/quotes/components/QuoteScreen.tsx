@@ -4,6 +4,7 @@ import {
   WORKSPACE_SETTINGS,
 } from "@sheetwright/core/records/collections";
 import { computeRunFigures } from "@sheetwright/core/runs/runFigures";
+import { getQuoteDraftPrefix } from "@sheetwright/core/sync/namespaces";
 import { Redirect } from "expo-router";
 import { type ReactElement, useMemo } from "react";
 import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
@@ -32,7 +33,7 @@ function QuoteLoader({
   const settingsQuery = useRecords(WORKSPACE_SETTINGS);
   const quotesQuery = useRecords(getQuoteCollection(project.id));
   const draftsQuery = useStoredDocument(
-    `${namespace}/quoteDrafts/${run.id}`,
+    getQuoteDraftPrefix(namespace) + run.id,
     unsavedDraftsSchema,
   );
   const source = useMemo(

@@ -8,19 +8,31 @@ import { runUserAction } from "@/lib/runUserAction";
 import { useSyncEngine } from "@/records/useSyncEngine";
 import { useSyncState } from "../hooks/useSyncState";
 
-function formatMessage({
+/** Names what a copy would hold; empty when there is nothing to copy. */
+function formatCopyContents({
   localCopies,
-  unsyncedChangeCount,
+  libraryChanges,
 }: RemovedWorkspace): string {
-  if (localCopies.length > 0) {
-    const projects =
-      localCopies.length === 1
-        ? `“${localCopies[0].project.name}”`
-        : formatCount(localCopies.length, "project");
-    return `Your changes to ${projects} weren’t synced. You can keep a copy of the sheets and parts in your own workspace.`;
+  return [
+    localCopies.length === 1 && `“${localCopies[0].project.name}”`,
+    localCopies.length > 1 && formatCount(localCopies.length, "project"),
+    libraryChanges.length > 0 &&
+      formatCount(libraryChanges.length, "library item"),
+  ]
+    .filter(Boolean)
+    .join(" and ");
+}
+
+function formatMessage(workspace: RemovedWorkspace): string {
+  const contents = formatCopyContents(workspace);
+  const omittedChanges = workspace.omittedChangeTitles.join(", ").toLowerCase();
+  if (contents) {
+    const omission =
+      omittedChanges && ` The copy leaves out: ${omittedChanges}.`;
+    return `Your changes to ${contents} weren’t synced. You can keep a copy in your own workspace.${omission}`;
   }
-  return unsyncedChangeCount > 0
-    ? `Its projects will be removed from this device, with ${formatCount(unsyncedChangeCount, "change")} that couldn’t sync.`
+  return omittedChanges
+    ? `Its projects will be removed from this device. These changes couldn’t sync: ${omittedChanges}.`
     : "Its projects will be removed from this device. All your changes were synced.";
 }
 
@@ -31,7 +43,7 @@ export function RemovedWorkspaceDialog(): ReactElement | null {
   const [isCopying, startCopying] = useTransition();
   if (!engine || !workspace) return null;
 
-  const hasCopies = workspace.localCopies.length > 0;
+  const hasChanges = workspace.unsyncedChangeCount > 0;
   const discardWorkspace = (): void =>
     void runUserAction(() => engine.discardWorkspace(workspace.id));
   const copyProjects = async (): Promise<void> => {
@@ -47,23 +59,23 @@ export function RemovedWorkspaceDialog(): ReactElement | null {
       title={`You’re no longer in ${workspace.name ?? "that workspace"}`}
       message={formatMessage(workspace)}
       onClose={() => {
-        if (!hasCopies) discardWorkspace();
+        if (!hasChanges) discardWorkspace();
       }}
     >
-      {hasCopies ? (
-        <>
-          <Button
-            label="Copy to my workspace"
-            loading={isCopying}
-            onPress={() => startCopying(copyProjects)}
-          />
-          <Button
-            label="Discard my changes"
-            variant="destructiveText"
-            disabled={isCopying}
-            onPress={discardWorkspace}
-          />
-        </>
+      {formatCopyContents(workspace) !== "" && (
+        <Button
+          label="Copy to my workspace"
+          loading={isCopying}
+          onPress={() => startCopying(copyProjects)}
+        />
+      )}
+      {hasChanges ? (
+        <Button
+          label="Discard my changes"
+          variant="destructiveText"
+          disabled={isCopying}
+          onPress={discardWorkspace}
+        />
       ) : (
         <Button label="OK" onPress={discardWorkspace} />
       )}
