@@ -20,6 +20,8 @@ export interface PendingCalculation {
 
 export interface QuotaInputs {
   isGuest: boolean;
+  /** The device's trial run, when it is no longer pending. */
+  trialRunId?: string | null;
   /** The last one that the server sent. */
   entitlement: Entitlement | null;
   /** From the outboxes of all the user's workspaces; see `listPendingCalculations`. */
@@ -93,13 +95,14 @@ function getAccountQuota(
 /** Returns what is left of the server's figures after the calculations that it has not counted yet. */
 export function getQuota({
   isGuest,
+  trialRunId,
   entitlement,
   pendingCalculations,
   deviceTime,
 }: QuotaInputs): Quota {
   const hasPending = pendingCalculations.length > 0;
   if (isGuest) {
-    const isTrialUsed = hasPending || entitlement?.anonymousTrialUsed;
+    const isTrialUsed = hasPending || Boolean(trialRunId);
     return { kind: "trial", remainingCount: isTrialUsed ? 0 : 1 };
   }
   if (!entitlement) {

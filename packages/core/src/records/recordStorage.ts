@@ -24,7 +24,10 @@ export interface FeedState {
   memberNames: Record<string, string>;
 }
 
-/** The key layout of one workspace's records on the device. All keys start with `namespace`. */
+/** Outside every namespace, so that it outlives a sign-out. */
+const TRIAL_KEY = "trial";
+
+/** The key layout of one workspace's records on the device. Their keys start with `namespace`. */
 export class RecordStorage {
   readonly outbox: OutboxStorage;
   private readonly documents: DocumentStore;
@@ -119,15 +122,15 @@ export class RecordStorage {
     return keys.map((key) => key.slice(prefix.length));
   }
 
-  /** Resolves to the ID of the run that was a guest's trial, if the workspace adopted one. */
+  /** Resolves to the ID of the device's trial run, once that has left the guest's outbox. */
   readTrialRunId(): Promise<string | null> {
     return this.documents
-      .readDocument<string>(this.getKey("trial"))
+      .readDocument<string>(TRIAL_KEY)
       .catch(ignoreCorruption);
   }
 
   writeTrialRunId(runId: string): Promise<void> {
-    return this.documents.writeDocument(this.getKey("trial"), runId);
+    return this.documents.writeDocument(TRIAL_KEY, runId);
   }
 
   /** The cursor is removed first, so that it never outlives the records that it covers. */

@@ -33,6 +33,8 @@ export interface RecordState extends OutboxContents {
   corruptCollections: readonly Collection[];
   /** Null until the first pull, and for a guest. */
   feed: FeedState | null;
+  /** See `RecordStorage.readTrialRunId`. */
+  trialRunId: string | null;
 }
 
 export interface RecordStoreOptions {
@@ -76,6 +78,7 @@ export class RecordStore {
     loadedCollections: {},
     corruptCollections: [],
     feed: null,
+    trialRunId: null,
   }));
   private readonly tabs: TabCoordinator;
   private readonly getEntitlementIssuedAt?: () => string;
@@ -201,6 +204,7 @@ export class RecordStore {
   private async readState(): Promise<void> {
     const oldState = this.state.getState();
     const feed = await this.storage.readFeedState();
+    const trialRunId = await this.storage.readTrialRunId();
     const contents = await this.storage.outbox.readContents();
     const outbox = reuseArray(oldState.outbox, contents.outbox);
 
@@ -223,6 +227,7 @@ export class RecordStore {
     this.publishState(
       {
         feed,
+        trialRunId,
         outbox,
         failures: reuseArray(oldState.failures, contents.failures),
         unreadableKeys: reuseArray(

@@ -19,6 +19,12 @@ export function openGuestStore(device: SyncDevice): Promise<RecordStore> {
   });
 }
 
+/** Must run before the guest's calculation leaves their outbox, which until then shows that the trial is used. */
+async function recordTrialRun(store: RecordStore): Promise<void> {
+  const [trial] = listPendingCalculations(store.state.getState().outbox);
+  if (trial) await store.storage.writeTrialRunId(trial.runId);
+}
+
 /** Does for a guest what the server's purge does for a workspace. */
 export async function purgeExpiredGuestProjects(
   store: RecordStore,
@@ -30,6 +36,7 @@ export async function purgeExpiredGuestProjects(
       listRestorableProjects([project], now).length === 0,
   );
   if (expiredProjects.length === 0) return;
+  await recordTrialRun(store);
 
   const expiredIds = new Set<string | null>(
     expiredProjects.map(({ id }) => id),
@@ -58,14 +65,10 @@ export async function adoptGuestWork(
   device: SyncDevice,
   namespace: string,
 ): Promise<void> {
-  const guestStore = await openGuestStore(device);
-  const trial = listPendingCalculations(guestStore.state.getState().outbox).at(
-    0,
-  );
-  await device.tabs.runExclusive(GUEST_NAMESPACE, async () => {
-    if (trial) await guestStore.storage.writeTrialRunId(trial.runId);
-    await device.tabs.runExclusive(namespace, () =>
+  await recordTrialRun(await openGuestStore(device));
+  await device.tabs.runExclusive(GUEST_NAMESPACE, () =>
+    device.tabs.runExclusive(namespace, () =>
       device.documents.moveDocuments(`${GUEST_NAMESPACE}/`, `${namespace}/`),
-    );
-  });
+    ),
+  );
 }

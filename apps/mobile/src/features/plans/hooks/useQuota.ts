@@ -17,14 +17,17 @@ export function useQuota(): Quota {
     useShallow((state) => engine?.listOutboxEntries() ?? state.outbox),
   );
 
+  const trialRunId = useStore(store.state, (state) => state.trialRunId);
+
   return useMemo(
     () =>
       getQuota({
         isGuest: store.userId === null,
+        trialRunId,
         entitlement,
         pendingCalculations: listPendingCalculations(outboxEntries),
         deviceTime,
       }),
-    [store, entitlement, outboxEntries, deviceTime],
+    [store, trialRunId, entitlement, outboxEntries, deviceTime],
   );
 }
