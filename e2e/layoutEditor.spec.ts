@@ -1,10 +1,11 @@
-import { expect, type Locator, type Page, test } from "@playwright/test";
+import { expect, type Page, test } from "@playwright/test";
 import type { Point } from "@sheetwright/core/shapes/outline";
 import { LIGHT_PALETTE } from "@sheetwright/core/theme/palette";
 import { signIn } from "./support/accountSteps";
 import { addPart, addSheet, tapButton } from "./support/editorSteps";
 import { createProject } from "./support/projectSteps";
 import { calculateLayout, readLayouts } from "./support/resultSteps";
+import { getCenter, startTouch } from "./support/touchSteps";
 
 const DRAG_STEP_COUNT = 8;
 /** Chromium treats a finger that lifts while moving as a fling, and suppresses the next tap. */
@@ -14,36 +15,8 @@ function getEditor(page: Page) {
   return page.getByRole("img", { name: /^Editable layout/ });
 }
 
-function getCenter(locator: Locator): Promise<Point> {
-  return locator.evaluate((element) => {
-    const { x, y, width, height } = element.getBoundingClientRect();
-    return { x: x + width / 2, y: y + height / 2 };
-  });
-}
-
 function locatePart(page: Page, code: string) {
   return getCenter(getEditor(page).getByText(code, { exact: true }).first());
-}
-
-/** Playwright's touchscreen only taps, so this sends the touch events of one finger. */
-async function startTouch(page: Page, start: Point) {
-  const session = await page.context().newCDPSession(page);
-  await session.send("Input.dispatchTouchEvent", {
-    type: "touchStart",
-    touchPoints: [start],
-  });
-  return {
-    moveTouch: (point: Point) =>
-      session.send("Input.dispatchTouchEvent", {
-        type: "touchMove",
-        touchPoints: [point],
-      }),
-    endTouch: () =>
-      session.send("Input.dispatchTouchEvent", {
-        type: "touchEnd",
-        touchPoints: [],
-      }),
-  };
 }
 
 async function dragPart(page: Page, code: string, end: Point) {

@@ -4,7 +4,7 @@ import { createProject } from "./projectSteps";
 import { calculateLayout } from "./resultSteps";
 
 /** Workshop ignores a second press within this time. */
-const MIN_PRESS_INTERVAL_MS = 400;
+export const MIN_PRESS_INTERVAL_MS = 400;
 
 /** Starts on Projects and ends on Result. */
 export async function calculateShelves(page: Page): Promise<void> {

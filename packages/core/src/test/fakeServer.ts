@@ -116,7 +116,7 @@ export class FakeServer {
     return this.requests.filter((request) => matchesRoute(request, route));
   }
 
-  private async handleRequest(request: FakeRequest): Promise<FakeResponse> {
+  async handleRequest(request: FakeRequest): Promise<FakeResponse> {
     this.requests.push(request);
     const route = Object.keys(this.handlers).find((candidate) =>
       matchesRoute(request, candidate),

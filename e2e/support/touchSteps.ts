@@ -1,0 +1,30 @@
+import type { Locator, Page } from "@playwright/test";
+import type { Point } from "@sheetwright/core/shapes/outline";
+
+export function getCenter(locator: Locator): Promise<Point> {
+  return locator.evaluate((element) => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    return { x: x + width / 2, y: y + height / 2 };
+  });
+}
+
+/** Playwright's touchscreen only taps, so this sends the touch events of one finger. */
+export async function startTouch(page: Page, start: Point) {
+  const session = await page.context().newCDPSession(page);
+  await session.send("Input.dispatchTouchEvent", {
+    type: "touchStart",
+    touchPoints: [start],
+  });
+  return {
+    moveTouch: (point: Point) =>
+      session.send("Input.dispatchTouchEvent", {
+        type: "touchMove",
+        touchPoints: [point],
+      }),
+    endTouch: () =>
+      session.send("Input.dispatchTouchEvent", {
+        type: "touchEnd",
+        touchPoints: [],
+      }),
+  };
+}
