@@ -6,17 +6,21 @@ import { DiscardChangesDialog } from "./DiscardChangesDialog";
 interface FormSheetProps {
   title: string;
   hasUnsavedChanges: boolean;
+  submitLabel?: string;
   isSubmitDisabled?: boolean;
+  isSubmitting?: boolean;
   onSubmit: () => void;
   onClose: () => void;
   children: ReactNode;
 }
 
-/** A sheet of fields with a Save button. Dismissing it with unsaved changes asks first. */
+/** A sheet of fields with a submit button. Dismissing it with unsaved changes asks first. */
 export function FormSheet({
   title,
   hasUnsavedChanges,
+  submitLabel = "Save",
   isSubmitDisabled,
+  isSubmitting,
   onSubmit,
   onClose,
   children,
@@ -33,7 +37,12 @@ export function FormSheet({
         }
         action={{ label: "Cancel", onPress: onClose }}
         footer={
-          <Button label="Save" disabled={isSubmitDisabled} onPress={onSubmit} />
+          <Button
+            label={submitLabel}
+            disabled={isSubmitDisabled}
+            loading={isSubmitting}
+            onPress={onSubmit}
+          />
         }
       >
         {children}

@@ -3,12 +3,11 @@ import {
   type WebhookRequest,
   webhookRequestSchema,
 } from "@sheetwright/core/api/apiSettings";
-import { type ReactElement, type ReactNode, useState } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useController, useForm } from "react-hook-form";
-import { BottomSheet } from "@/components/BottomSheet";
-import { Button } from "@/components/Button";
-import { DiscardChangesDialog } from "@/components/DiscardChangesDialog";
-import { TextField } from "@/components/TextField";
+import { View } from "react-native";
+import { FormSheet } from "@/components/FormSheet";
+import { FormTextField } from "@/components/FormTextField";
 import { WebhookEventsField } from "@/features/apiSettings/components/WebhookEventsField";
 import { describeError } from "@/lib/describeError";
 
@@ -31,13 +30,11 @@ export function WebhookSheet({
   onClose,
   children,
 }: WebhookSheetProps): ReactElement {
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(webhookRequestSchema),
     defaultValues: initialValues,
   });
   const { errors, isDirty, isSubmitting } = formState;
-  const { field: urlField } = useController({ control, name: "url" });
   const { field: eventsField } = useController({ control, name: "events" });
 
   const submitForm = handleSubmit(async (request) => {
@@ -50,22 +47,18 @@ export function WebhookSheet({
   });
 
   return (
-    <>
-      <BottomSheet
-        visible
-        onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-        title={title}
-        action={{ label: "Cancel", onPress: onClose }}
-        contentClassName="gap-4"
-        footer={
-          <Button
-            label={submitLabel}
-            loading={isSubmitting}
-            onPress={submitForm}
-          />
-        }
-      >
-        <TextField
+    <FormSheet
+      title={title}
+      submitLabel={submitLabel}
+      hasUnsavedChanges={isDirty}
+      isSubmitting={isSubmitting}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      <View className="gap-4">
+        <FormTextField
+          control={control}
+          name="url"
           label="URL"
           placeholder="https://"
           hint="An https address that can be reached from the internet."
@@ -74,9 +67,6 @@ export function WebhookSheet({
           autoCorrect={false}
           autoFocus={initialValues.url === ""}
           enterKeyHint="done"
-          value={urlField.value}
-          error={errors.url?.message}
-          onChangeText={urlField.onChange}
         />
         <WebhookEventsField
           events={eventsField.value}
@@ -84,12 +74,7 @@ export function WebhookSheet({
           onChange={eventsField.onChange}
         />
         {children}
-      </BottomSheet>
-      <DiscardChangesDialog
-        visible={isConfirmingDiscard}
-        onClose={() => setIsConfirmingDiscard(false)}
-        onDiscard={onClose}
-      />
-    </>
+      </View>
+    </FormSheet>
   );
 }
