@@ -49,6 +49,12 @@ function createAppConfig(projectRoot) {
     android: {
       package: APPLICATION_ID,
       intentFilters: appLinkHosts.map(createIntentFilter),
+      // Expo's template requests these. Files go through the picker and the share sheet, which need none.
+      blockedPermissions: [
+        "android.permission.READ_EXTERNAL_STORAGE",
+        "android.permission.WRITE_EXTERNAL_STORAGE",
+        "android.permission.SYSTEM_ALERT_WINDOW",
+      ],
       adaptiveIcon: {
         foregroundImage: resolveFile("assets/adaptive-icon.png"),
         monochromeImage: resolveFile("assets/adaptive-icon.png"),
@@ -68,7 +74,8 @@ function createAppConfig(projectRoot) {
         },
       ],
       "expo-font",
-      "expo-localization",
+      // The app is in English, and Android would mirror it for a right-to-left system language.
+      ["expo-localization", { supportsRTL: false }],
       ["expo-secure-store", { faceIDPermission: false }],
       "expo-web-browser",
       [
