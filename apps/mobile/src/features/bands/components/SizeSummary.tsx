@@ -60,7 +60,6 @@ export function SizeSummary({
         className="bg-gray-3 active:bg-gray-4 min-h-12 flex-row items-center gap-1 rounded-xl px-3 py-1.5"
       >
         <View className="flex-1 flex-row flex-wrap gap-x-3 gap-y-1">
-          {" "}
           <Metric
             label="Finished size"
             value={finishedText}
@@ -73,7 +72,7 @@ export function SizeSummary({
             size="compact"
             className="min-w-[44%]"
           />
-        </View>{" "}
+        </View>
         <CaretRightIcon size={14} weight="bold" color={gray[10]} />
       </Touchable>
       <SelectSheet
