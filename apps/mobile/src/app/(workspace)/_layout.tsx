@@ -4,6 +4,7 @@ import { type ReactElement, use } from "react";
 import { SignInRedirect } from "@/features/auth/components/SignInRedirect";
 import { useSession } from "@/features/auth/hooks/useSession";
 import { WorkspaceFrame } from "@/features/navigation/components/WorkspaceFrame";
+import { STACK_OPTIONS } from "@/features/navigation/stackOptions";
 import { SECTION_ROUTE_NAMES } from "@/features/navigation/workspacePanes";
 import { RemovedWorkspaceDialog } from "@/features/sync/components/RemovedWorkspaceDialog";
 import { useWindowLayout } from "@/lib/windowLayout";
@@ -25,7 +26,7 @@ export default function WorkspaceLayout(): ReactElement | null {
     <RecordStoreContext key={store.instanceId} value={store}>
       <Stack
         screenOptions={{
-          headerShown: false,
+          ...STACK_OPTIONS,
           animation: isLarge ? "fade" : "default",
         }}
         layout={({ state, children }) => (

@@ -2,6 +2,7 @@ import { router, Stack, useGlobalSearchParams } from "expo-router";
 import { type ReactElement, useEffect, useEffectEvent } from "react";
 import { useAccount } from "@/features/auth/hooks/useSession";
 import { signInParamsSchema } from "@/features/auth/signInRoutes";
+import { STACK_OPTIONS } from "@/features/navigation/stackOptions";
 
 /** Holds the sign-in steps, and closes all of them once a user is signed in. */
 export function SignInLayout(): ReactElement {
@@ -13,5 +14,5 @@ export function SignInLayout(): ReactElement {
     if (isSignedIn) closeSignIn();
   }, [isSignedIn]);
 
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <Stack screenOptions={STACK_OPTIONS} />;
 }

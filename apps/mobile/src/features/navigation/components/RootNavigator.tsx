@@ -5,6 +5,7 @@ import { useDependencies } from "@/dependencies";
 import { useAppearance } from "@/features/account/hooks/useAppearance";
 import { useSessionRefresh } from "@/features/auth/hooks/useSessionRefresh";
 import { PageTitle } from "@/platform/PageTitle";
+import { STACK_OPTIONS } from "../stackOptions";
 
 export function RootNavigator(): ReactElement | null {
   const { solverHost } = useDependencies();
@@ -22,7 +23,7 @@ export function RootNavigator(): ReactElement | null {
       hidesOverlays={isSigningIn}
     >
       <PageTitle />
-      <Stack screenOptions={{ headerShown: false, animation: "fade" }} />
+      <Stack screenOptions={{ ...STACK_OPTIONS, animation: "fade" }} />
       <solverHost.Runtime />
     </AppProviders>
   );

@@ -16,6 +16,9 @@ import { Touchable } from "@/components/Touchable";
 import type { IconComponent } from "@/components/types";
 import { useThemeColors } from "@/lib/theme";
 
+/** Leaves the left edge to the back swipe of iOS. */
+const SWIPE_HIT_SLOP = { left: -24 };
+
 interface SwipeActionProps {
   label: string;
   icon: IconComponent;
@@ -110,6 +113,7 @@ export function SwipeableRow({
     <Swipeable
       ref={swipeableRef}
       enabled={enabled}
+      hitSlop={SWIPE_HIT_SLOP}
       overshootRight={false}
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={() => setSwipedRecordId(recordId)}
