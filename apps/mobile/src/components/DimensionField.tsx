@@ -73,6 +73,8 @@ export function DimensionField<Name extends string>({
           autoFocus={isActive}
           autoComplete="off"
           autoCorrect={false}
+          // On an iPad the shortcuts bar would cover the keypad's last row.
+          disableKeyboardShortcuts
           submitBehavior="submit"
           // react-native-web does not read `submitBehavior`.
           blurOnSubmit={false}

@@ -108,15 +108,11 @@ export function useDimensionKeypad<
       pendingFocusNames.current.add(name);
       input.focus();
     }
-    setIsTextFieldFocused(false);
-    setCursor({ name, selection: nextSelection });
-  }
-
-  function handleTextFieldBlur(): void {
-    setIsTextFieldFocused(false);
     // Android leaves its keyboard open when the focus moves to an input that has none.
     if (Platform.OS === "android")
       void KeyboardController.dismiss({ keepFocus: true });
+    setIsTextFieldFocused(false);
+    setCursor({ name, selection: nextSelection });
   }
 
   function setText(name: Name, text: string): void {
@@ -139,7 +135,7 @@ export function useDimensionKeypad<
       enterKeyHint: "next",
       submitBehavior: "submit",
       onFocus: () => setIsTextFieldFocused(true),
-      onBlur: handleTextFieldBlur,
+      onBlur: () => setIsTextFieldFocused(false),
       onSubmitEditing: () => moveCursor(activeName, "all"),
     },
     getText,

@@ -9,7 +9,7 @@ interface KeyboardAvoidingLayerProps {
   children: ReactNode;
 }
 
-/** Positions a panel between the status bar and the keyboard. Presses beside it reach the backdrop. */
+/** Positions a panel in the safe area above the keyboard. Presses beside it reach the backdrop. */
 export function KeyboardAvoidingLayer({
   justifyContent,
   children,
@@ -27,6 +27,8 @@ export function KeyboardAvoidingLayer({
         alignItems: "center",
         justifyContent,
         paddingTop: insets.top + TOP_MARGIN,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
       }}
     >
       {children}

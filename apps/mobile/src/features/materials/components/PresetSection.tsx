@@ -46,6 +46,7 @@ export function PresetSection({
     >
       <ScrollView
         horizontal
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="gap-1 px-1.5 py-2"
       >
