@@ -2,11 +2,13 @@ import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useThemeColors } from "@/lib/theme";
+import { useLiveRegion } from "@/lib/useLiveRegion";
 import { Text } from "./Text";
 
 /** The error below a field or a row of fields. */
 export function InlineError({ message }: { message: string }): ReactElement {
   const colors = useThemeColors();
+  useLiveRegion(message);
 
   return (
     <View

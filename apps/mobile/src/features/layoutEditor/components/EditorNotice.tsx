@@ -1,8 +1,8 @@
 import { isSawingProblem } from "@sheetwright/core/layoutEditing/findProblems";
 import { type ReactElement, useEffect } from "react";
-import { AccessibilityInfo, Platform } from "react-native";
 import { Banner } from "@/components/Banner";
 import { playHaptic } from "@/lib/haptics";
+import { useLiveRegion } from "@/lib/useLiveRegion";
 import { getEditorNotice } from "../editorNotice";
 import type { LayoutEditor } from "../hooks/useLayoutEditor";
 
@@ -26,11 +26,7 @@ export function EditorNotice({
     if (hasProblem) playHaptic("warning");
   }, [hasProblem]);
 
-  useEffect(() => {
-    // iOS has no live regions.
-    if (Platform.OS === "ios")
-      AccessibilityInfo.announceForAccessibility(notice.title);
-  }, [notice.title]);
+  useLiveRegion(notice.title);
 
   return (
     <Banner

@@ -3,6 +3,7 @@ import { formatLengthValue } from "@sheetwright/core/units/formatLength";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/Text";
+import { useLiveRegion } from "@/lib/useLiveRegion";
 import { useWorkshopLayout } from "../hooks/useWorkshopLayout";
 import { FenceStatus } from "./FenceStatus";
 import type { StepProps } from "./types";
@@ -25,6 +26,7 @@ export function FenceReadout(props: StepProps): ReactElement {
 
   const partTitle =
     kind === "wholeSheet" ? "Use the whole sheet as part" : "Cut out part";
+  const title = fence ? "Set fence to" : partTitle;
   const value = fence
     ? formatLengthValue(fence.distanceMm, unit)
     : sheet.layout.placedParts[placementIndices[0]].part.code;
@@ -33,6 +35,7 @@ export function FenceReadout(props: StepProps): ReactElement {
     estimateTextWidth(value.replace(/\d/g, WIDEST_DIGIT), 1) +
     estimateTextWidth(suffix, SUFFIX_SCALE);
   const fontSize = Math.min(readoutFontSize, Math.floor(width / widthPerPoint));
+  useLiveRegion(`${title} ${value}${suffix}`);
 
   return (
     <View
@@ -50,7 +53,7 @@ export function FenceReadout(props: StepProps): ReactElement {
           maxFontSizeMultiplier={1.2}
           className="text-gray-11 shrink-0"
         >
-          {fence ? "Set fence to" : partTitle}
+          {title}
         </Text>
         <FenceStatus {...props} />
       </View>
