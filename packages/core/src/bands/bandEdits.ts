@@ -3,6 +3,7 @@ import type { ProjectInputs } from "../projects/projectInputs";
 import type { Band } from "../records/band";
 import { type BandEdges, PROJECT_BAND_ID } from "../records/part";
 import { isLiveRecord } from "../records/recordMetadata";
+import { compareNames } from "../text/compareNames";
 import { mapEdges } from "./mapEdges";
 
 /* `edgesByPart` holds the `bandEdges` of each part that is being edited. */
@@ -49,6 +50,6 @@ export function listSelectableBands(
   return bands
     .filter((band) => isLiveRecord(band) || band.id === selectedId)
     .sort(
-      (a, b) => a.name.localeCompare(b.name) || a.thicknessMm - b.thicknessMm,
+      (a, b) => compareNames(a.name, b.name) || a.thicknessMm - b.thicknessMm,
     );
 }

@@ -4,6 +4,7 @@ import { buildCreateChange, buildUpdateChange } from "../records/changes";
 import { MATERIALS } from "../records/collections";
 import type { Material } from "../records/material";
 import type { RecordChange } from "../records/operation";
+import { compareNames } from "../text/compareNames";
 import { matchesQuery } from "../text/matchesQuery";
 import { formatSize } from "../units/formatLength";
 import { formatMaterial } from "../units/formatMaterial";
@@ -49,7 +50,7 @@ export function getAreaPrice(
 export function sortMaterials(materials: readonly Material[]): Material[] {
   return [...materials].sort(
     (a, b) =>
-      a.material.localeCompare(b.material) ||
+      compareNames(a.material, b.material) ||
       (a.thicknessMm ?? 0) - (b.thicknessMm ?? 0) ||
       a.lengthMm - b.lengthMm,
   );

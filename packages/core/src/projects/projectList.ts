@@ -1,4 +1,5 @@
 import type { Project } from "../records/project";
+import { compareNames } from "../text/compareNames";
 import { formatPeriod } from "../text/formatDate";
 
 export const PROJECT_SORT_KEYS = ["updatedAt", "createdAt", "name"] as const;
@@ -9,11 +10,6 @@ export interface ProjectGroup {
   projects: Project[];
 }
 
-const NAME_COLLATOR = new Intl.Collator(undefined, {
-  numeric: true,
-  sensitivity: "base",
-});
-
 /** Sorts names ascending and timestamps descending. */
 function sortProjects(
   projects: readonly Project[],
@@ -21,7 +17,7 @@ function sortProjects(
 ): Project[] {
   return [...projects].sort((a, b) =>
     sortKey === "name"
-      ? NAME_COLLATOR.compare(a.name, b.name)
+      ? compareNames(a.name, b.name)
       : Date.parse(b[sortKey]) - Date.parse(a[sortKey]),
   );
 }

@@ -5,6 +5,7 @@ import {
 } from "@sheetwright/solver/collections";
 import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
 import type { Remnant } from "../records/remnant";
+import { compareNames } from "../text/compareNames";
 
 export interface RemnantGroup {
   materialKey: string;
@@ -25,8 +26,6 @@ export function groupRemnants(remnants: readonly Remnant[]): RemnantGroup[] {
   return [...groupBy(sortDescending(remnants, getAreaMm2), getMaterialKey)]
     .map(([materialKey, group]) => ({ materialKey, remnants: group }))
     .sort((first, second) =>
-      first.materialKey.localeCompare(second.materialKey, undefined, {
-        numeric: true,
-      }),
+      compareNames(first.materialKey, second.materialKey),
     );
 }

@@ -1,14 +1,12 @@
-import { formatMoney } from "./formatQuantities";
+import { formatMoney, getCurrencyFormat } from "./formatQuantities";
 
 /** A double holds this many significant decimal digits exactly. */
 const DOUBLE_PRECISION = 15;
 
 /** Returns the number of decimals of the ISO 4217 `currency`: 0 for JPY, 3 for KWD. */
 export function getCurrencyDigitCount(currency: string): number {
-  const { maximumFractionDigits = 2 } = new Intl.NumberFormat("en", {
-    style: "currency",
-    currency,
-  }).resolvedOptions();
+  const { maximumFractionDigits = 2 } =
+    getCurrencyFormat(currency).resolvedOptions();
   return maximumFractionDigits;
 }
 

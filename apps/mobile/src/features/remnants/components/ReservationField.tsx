@@ -1,4 +1,5 @@
 import { PROJECTS } from "@sheetwright/core/records/collections";
+import { compareNames } from "@sheetwright/core/text/compareNames";
 import type { ReactElement } from "react";
 import { SelectField } from "@/components/SelectField";
 import { useRecords } from "@/records/useRecords";
@@ -20,7 +21,7 @@ export function ReservationField({
   const { data: projects = [] } = useRecords(PROJECTS);
   const projectOptions = projects
     .map(({ id, name }) => ({ value: id, label: `Reserved for ${name}` }))
-    .sort((first, second) => first.label.localeCompare(second.label));
+    .sort((first, second) => compareNames(first.label, second.label));
 
   return (
     <SelectField
