@@ -29,6 +29,7 @@ import { limitBodySize } from "./http/bodyLimit";
 import { handleError, handleNotFound } from "./http/errorHandlers";
 import { logRequest } from "./http/requestLog";
 import { createRouter, type Router } from "./http/router";
+import { setJsonLength } from "./http/setJsonLength";
 
 const FEATURE_ROUTERS = [
   healthRoutes,
@@ -69,7 +70,7 @@ export function createApp(dependencies: ServerDependencies): Router {
   );
   // The website's files are compressed by the build, so they come before `compress`.
   if (WEB_DIRECTORY) app.route("/", createWebsiteFileRoutes(WEB_DIRECTORY));
-  app.use(compress());
+  app.use(compress(), setJsonLength);
   app.on(["POST", "PUT", "PATCH"], "*", limitBodySize);
   for (const router of FEATURE_ROUTERS) app.route("/", router);
   app.notFound(

@@ -71,6 +71,10 @@ describe("the website", () => {
     );
   });
 
+  it("leaves a small response uncompressed", async () => {
+    expect((await fetchPath("/me")).headers.get("Content-Encoding")).toBeNull();
+  });
+
   it("sends security headers with the page", async () => {
     expect(Object.fromEntries((await fetchPath("/")).headers)).toMatchObject({
       "content-security-policy": expect.stringContaining("default-src 'self'"),
