@@ -26,13 +26,14 @@ describe("jobSchema", () => {
       parts: [{ id: "p1", lengthMm: 600, widthMm: 400 }],
     });
     const unspecified = { material: "", thicknessMm: null };
+    const { grainSet, ...part } = createJobPart({ ...unspecified, qty: 1 });
     expect(job).toMatchObject(
       createJob({
         useRemnants: false,
         sheets: [
           createJobSheet({ ...unspecified, trimMm: 0, pricePerSheet: null }),
         ],
-        parts: [createJobPart({ ...unspecified, qty: 1 })],
+        parts: [part],
       }),
     );
   });

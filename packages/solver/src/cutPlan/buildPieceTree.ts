@@ -1,8 +1,13 @@
-import { type Axis, type Box, getCrossAxis } from "../geometry/box";
+import {
+  type Axis,
+  type Box,
+  getCrossAxis,
+  type Interval,
+} from "../geometry/box";
 import type { SheetGeometry } from "../geometry/sheetGeometry";
 import { avoidThinStrips } from "./avoidThinStrips";
 import { createPiece, type Piece, splitPiece } from "./pieceTree";
-import { fillsInterval, hasGap } from "./sheetPlan";
+import { hasGap } from "./sheetPlan";
 import {
   type Block,
   findStrips,
@@ -88,6 +93,10 @@ function planStrips(
   return minPieceSize > 0
     ? avoidThinStrips(strips, axis, piece.box[axis], minPieceSize)
     : strips;
+}
+
+function fillsInterval(inner: Interval, outer: Interval): boolean {
+  return !hasGap(outer.start, inner.start) && !hasGap(inner.end, outer.end);
 }
 
 function fillsPiece({ box }: Block, piece: Piece): boolean {

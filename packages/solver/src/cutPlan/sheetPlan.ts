@@ -23,7 +23,3 @@ export interface SheetPlan {
 export function hasGap(start: number, end: number): boolean {
   return end - start >= CUT_TOLERANCE;
 }
-
-export function fillsInterval(inner: Interval, outer: Interval): boolean {
-  return !hasGap(outer.start, inner.start) && !hasGap(inner.end, outer.end);
-}

@@ -1,8 +1,8 @@
-import type { Axis, Box } from "../geometry/box";
+import { type Axis, type Box, getLength } from "../geometry/box";
 import { getFirstAxis, getSheetGeometry } from "../geometry/sheetGeometry";
 import { getMaxStage, type SawSettings } from "../model/job";
 import type { Stock } from "../model/stock";
-import { fillsInterval } from "./sheetPlan";
+import { hasGap } from "./sheetPlan";
 
 export interface StageLimits {
   /** The axes that the cuts of stage 1 may divide, in order of preference. */
@@ -22,11 +22,17 @@ export function getStageLimits(
   stock: Stock,
   partBoxes: readonly Box[],
 ): StageLimits {
-  const { usableBox } = getSheetGeometry(stock);
+  const { usableBox, minPieceSize } = getSheetGeometry(stock);
   const axis = getFirstAxis(settings, stock);
   const isAxisFree =
     axis === null ||
-    partBoxes.some((box) => fillsInterval(box[axis], usableBox[axis]));
+    partBoxes.some(
+      (box) =>
+        !hasGap(
+          getLength(box[axis]) + minPieceSize,
+          getLength(usableBox[axis]),
+        ),
+    );
   return {
     firstAxes: isAxisFree ? NO_STAGE_LIMITS.firstAxes : [axis],
     maxStage: getMaxStage(settings.cutType),

@@ -57,7 +57,8 @@ export function findBestFit(
         const penalty = getPenalty(slot, footprint, packing);
         if (
           penalty >= bestPenalty ||
-          random.sampleBoolean(CONFIG.skipProbability)
+          random.sampleBoolean(CONFIG.skipProbability) ||
+          !packing.canInsertPart(slot, footprint)
         )
           continue;
         bestPenalty = penalty;

@@ -60,7 +60,9 @@ export function convertToTree(
     );
     if (root === NO_NODE) continue;
     tree.attachNode(NO_NODE, root);
-    return createPacking(packing.stockType, cutType, tree);
+    const treePacking = createPacking(packing.stockType, cutType, tree);
+    if (treePacking.listParts().length === packing.listParts().length)
+      return treePacking;
   }
   return null;
 }

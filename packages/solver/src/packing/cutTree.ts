@@ -1,3 +1,4 @@
+import { isThinStrip } from "../geometry/breakOff";
 import type { Footprint } from "../problem/problem";
 
 /** An axis as an array index. */
@@ -35,6 +36,7 @@ export class CutTree {
   private fields: Int32Array;
   private usedLength = 0;
   private firstUnusedNode = NO_NODE;
+  private minPieceSize = 0;
 
   constructor(nodeCapacity = INITIAL_NODE_CAPACITY) {
     this.fields = new Int32Array(nodeCapacity * FIELD_COUNT);
@@ -87,12 +89,19 @@ export class CutTree {
     this.root = source.root;
     this.usedLength = source.usedLength;
     this.firstUnusedNode = source.firstUnusedNode;
+    this.minPieceSize = source.minPieceSize;
   }
 
   clone(): CutTree {
     const tree = new CutTree(this.fields.length / FIELD_COUNT);
     tree.copyFrom(this);
     return tree;
+  }
+
+  /** From now on a container is `minPieceSize` broader whenever trimming a child would leave a thin strip. */
+  setMinPieceSize(minPieceSize: number): void {
+    this.minPieceSize = minPieceSize;
+    if (this.root !== NO_NODE) this.updateSubtree(this.root);
   }
 
   /** Returns a detached leaf. */
@@ -183,6 +192,26 @@ export class CutTree {
     }
     this.fields[container + dimension] = length;
     this.fields[container + crossDimension] = breadth;
+    if (this.minPieceSize > 0) this.addMargin(container, crossDimension);
+  }
+
+  private addMargin(container: number, dimension: Dimension): void {
+    const breadth = this.getSize(container, dimension);
+    let child = this.getFirstChild(container);
+    for (; child !== NO_NODE; child = this.getNextSibling(child)) {
+      if (
+        isThinStrip(breadth - this.getSize(child, dimension), this.minPieceSize)
+      )
+        this.fields[container + dimension] = breadth + this.minPieceSize;
+    }
+  }
+
+  private updateSubtree(node: number): void {
+    if (this.isLeaf(node)) return;
+    let child = this.getFirstChild(node);
+    for (; child !== NO_NODE; child = this.getNextSibling(child))
+      this.updateSubtree(child);
+    this.updateSize(node);
   }
 
   private updateSizesFrom(container: number): void {

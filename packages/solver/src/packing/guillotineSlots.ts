@@ -7,6 +7,7 @@ import {
   VERTICAL,
 } from "./cutTree";
 import type { TreeSlotList } from "./treeSlot";
+import { listChildren } from "./treeTraversal";
 
 /**
  * Returns the total length of `node` and its siblings that are no broader, or 0
@@ -50,7 +51,8 @@ function addInnerSlots(
     // The gap beside the broadest child is already a slot of the container.
     if (gap >= minGap && breadth < tree.getSize(container, crossDimension)) {
       const runLength = getRunLength(tree, container, child);
-      if (runLength > 0)
+      // With a break-off margin even the broadest child is narrower than its container.
+      if (runLength > 0 && runLength + slack < maxLength)
         slots.addSlot("run", child, crossDimension, gap, runLength + slack);
     }
     if (!tree.isLeaf(child))
@@ -58,11 +60,36 @@ function addInnerSlots(
   }
 }
 
+/** The slot beside the whole root would change the first cut, so the longest strips need slots of their own. */
+function addStripEndSlots(
+  slots: TreeSlotList,
+  tree: CutTree,
+  sheetSize: readonly number[],
+): void {
+  const dimension = tree.getDimension(tree.root);
+  const stripDimension = getCrossDimension(dimension);
+  const slack = sheetSize[dimension] - tree.getSize(tree.root, dimension);
+  const strips = listChildren(tree, tree.root);
+  const maxLength = Math.max(
+    ...strips.map((strip) => tree.getSize(strip, stripDimension)),
+  );
+  for (const strip of strips) {
+    if (tree.getSize(strip, stripDimension) === maxLength)
+      slots.addSlot(
+        "node",
+        strip,
+        stripDimension,
+        sheetSize[stripDimension] - maxLength,
+        tree.getSize(strip, dimension) + slack,
+      );
+  }
+}
+
 /** Adds the slots that keep the non-empty `tree` a guillotine layout of any depth. */
 export function addGuillotineSlots(
   slots: TreeSlotList,
   tree: CutTree,
-  { width, height, footprints }: StockType,
+  { width, height, footprints, constraints }: StockType,
 ): void {
   const { root } = tree;
   const minGap = Math.min(footprints.minWidth, footprints.minHeight);
@@ -83,4 +110,6 @@ export function addGuillotineSlots(
   if (tree.getDimension(root) === HORIZONTAL)
     addInnerSlots(slots, tree, root, width, height, minGap);
   else addInnerSlots(slots, tree, root, height, width, minGap);
+  if (constraints?.firstDimension === tree.getDimension(root))
+    addStripEndSlots(slots, tree, [width, height]);
 }

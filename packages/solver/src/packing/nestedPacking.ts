@@ -59,6 +59,10 @@ export class NestedPacking implements DraftPacking {
     return this.slots;
   }
 
+  canInsertPart(): boolean {
+    return true;
+  }
+
   listParts(): PartType[] {
     return this.placedParts.map(({ partType }) => partType);
   }

@@ -27,6 +27,8 @@ export interface Packing {
   readonly stockType: StockType;
   readonly partArea: number;
   getSlots(): SlotList;
+  /** Returns whether the saw settings allow `footprint`, which must fit `slot`, to go there. */
+  canInsertPart(slot: Slot, footprint: Footprint): boolean;
   listParts(): PartType[];
   listPlacedParts(): readonly PlacedPart[];
   /** Returns a copy, on `stockType` if given. The parts must fit it. */

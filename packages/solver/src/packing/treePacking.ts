@@ -1,8 +1,10 @@
 import { sumBy } from "../collections";
+import { isAllowedFootprint } from "../problem/allowedFootprints";
 import type { Footprint, PartType, StockType } from "../problem/problem";
 import { SEARCH_CONFIG } from "../search/config";
 import type { Random } from "../search/random";
-import { type CutTree, HORIZONTAL, NO_NODE } from "./cutTree";
+import { CutTree, HORIZONTAL, NO_NODE } from "./cutTree";
+import { findInfeasibleNode } from "./findInfeasibleNode";
 import type { DraftPacking, PlacedPart } from "./packing";
 import { insertIntoSlot, type TreeSlot, TreeSlotList } from "./treeSlot";
 import { collectParts, countLeaves, placeLeaves } from "./treeTraversal";
@@ -14,7 +16,10 @@ export type SlotRule = (
   stockType: StockType,
 ) => void;
 
-/** A packing that edge-to-edge cuts can produce. */
+/** The buffer in which an insertion is checked before it is made. */
+const trialTree = new CutTree();
+
+/** A packing that edge-to-edge cuts can produce. It always meets the constraints of its stock type. */
 export class TreePacking implements DraftPacking {
   private readonly slots: TreeSlotList;
   private areSlotsCurrent = false;
@@ -28,6 +33,7 @@ export class TreePacking implements DraftPacking {
     this.slots = new TreeSlotList(stockType);
   }
 
+  /** Drops the parts of `tree` that break the constraints of `stockType`. */
   static fromTree(
     stockType: StockType,
     slotRule: SlotRule,
@@ -35,6 +41,10 @@ export class TreePacking implements DraftPacking {
   ): TreePacking {
     const packing = new TreePacking(stockType, slotRule, tree, 0);
     packing.partArea = sumBy(packing.listParts(), ({ area }) => area);
+    if (stockType.constraints) {
+      tree.setMinPieceSize(stockType.constraints.minPieceSize);
+      packing.removeInfeasibleNodes([]);
+    }
     return packing;
   }
 
@@ -53,6 +63,15 @@ export class TreePacking implements DraftPacking {
     else this.addSlots(slots, tree, stockType);
     this.areSlotsCurrent = true;
     return slots;
+  }
+
+  canInsertPart(slot: TreeSlot, footprint: Footprint): boolean {
+    const { stockType } = this;
+    if (stockType.constraints === null) return true;
+    if (!isAllowedFootprint(stockType, footprint)) return false;
+    trialTree.copyFrom(this.tree);
+    insertIntoSlot(trialTree, slot, footprint);
+    return findInfeasibleNode(trialTree, stockType) === NO_NODE;
   }
 
   listParts(): PartType[] {
@@ -100,6 +119,7 @@ export class TreePacking implements DraftPacking {
       countLeaves(tree, node) > SEARCH_CONFIG.packing.maxRemovedPartCount
     );
     this.removeSubtree(node, removedParts);
+    this.removeInfeasibleNodes(removedParts);
   }
 
   removeParts(shouldRemove: (partType: PartType) => boolean): void {
@@ -114,6 +134,18 @@ export class TreePacking implements DraftPacking {
       )
         this.removeSubtree(node, []);
     }
+    this.removeInfeasibleNodes([]);
+  }
+
+  /** A removal can break the constraints too, for example by leaving two strips of nearly equal length. */
+  private removeInfeasibleNodes(removedParts: PartType[]): void {
+    let node = findInfeasibleNode(this.tree, this.stockType);
+    for (
+      ;
+      node !== NO_NODE;
+      node = findInfeasibleNode(this.tree, this.stockType)
+    )
+      this.removeSubtree(node, removedParts);
   }
 
   private removeSubtree(node: number, removedParts: PartType[]): void {

@@ -115,7 +115,7 @@ export function insertIntoSlot(
       tree,
       parent,
       dimension,
-      tree.getSize(base, dimension),
+      tree.getSize(node, dimension),
     );
     if (sibling === NO_NODE) break;
     tree.detachNode(sibling);

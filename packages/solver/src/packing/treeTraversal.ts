@@ -9,7 +9,7 @@ import {
 } from "./cutTree";
 import type { PlacedPart } from "./packing";
 
-function listChildren(tree: CutTree, node: number): number[] {
+export function listChildren(tree: CutTree, node: number): number[] {
   const children: number[] = [];
   let child = tree.getFirstChild(node);
   for (; child !== NO_NODE; child = tree.getNextSibling(child))

@@ -8,6 +8,7 @@ import {
   VERTICAL,
 } from "../packing/cutTree";
 import type { Packing } from "../packing/packing";
+import { isAllowedFootprint } from "../problem/allowedFootprints";
 import {
   type Footprint,
   getFootprints,
@@ -65,7 +66,11 @@ function listCandidates(
     )
       continue;
     for (const footprint of getFootprints(stockType, partType)) {
-      if (footprint.width <= width && footprint.height <= height)
+      if (
+        footprint.width <= width &&
+        footprint.height <= height &&
+        isAllowedFootprint(stockType, footprint)
+      )
         candidates.push(footprint);
     }
     if (candidates.length >= CONFIG.maxCandidateCount) break;
@@ -232,17 +237,25 @@ function* fillRectangle(
   );
 }
 
+function selectStripDimensions(
+  { cutType, random }: Knapsack,
+  { constraints }: StockType,
+): Dimension[] {
+  const firstDimension = constraints?.firstDimension ?? null;
+  if (firstDimension !== null) return [getCrossDimension(firstDimension)];
+  const bothDimensions: Dimension[] = [HORIZONTAL, VERTICAL];
+  return cutType === "multistage"
+    ? [random.sampleItem(bothDimensions)]
+    : bothDimensions;
+}
+
 /** Packs one sheet strip by strip with a randomized greedy heuristic. */
 export function* generatePacking(
   knapsack: Knapsack,
   stockType: StockType,
   maxSampleCount: number = CONFIG.sampleCount,
 ): Steps<Packing> {
-  const bothDimensions: Dimension[] = [HORIZONTAL, VERTICAL];
-  const dimensions =
-    knapsack.cutType === "multistage"
-      ? [knapsack.random.sampleItem(bothDimensions)]
-      : bothDimensions;
+  const dimensions = selectStripDimensions(knapsack, stockType);
   knapsack.releaseAllParts();
   const tree = new CutTree();
   const root = yield* fillRectangle(

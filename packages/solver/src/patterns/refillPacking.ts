@@ -24,6 +24,7 @@ interface Choice {
 /** Updates `choice` with the available footprints that come closest to spanning `slot` in the dimension of `index`. */
 function scanSlot(
   knapsack: Knapsack,
+  draft: DraftPacking,
   index: FootprintIndex,
   slot: Slot,
   weights: GainWeights,
@@ -59,7 +60,8 @@ function scanSlot(
     if (
       noisyGain <= choice.gain ||
       !canFitSlot(slot, footprint) ||
-      random.sampleBoolean(CONFIG.skipProbability)
+      random.sampleBoolean(CONFIG.skipProbability) ||
+      !draft.canInsertPart(slot, footprint)
     )
       continue;
     choice.slot = slot;
@@ -82,7 +84,7 @@ function chooseInsertion(
     if (choice.slot && offset >= CONFIG.scannedSlotCount) break;
     const slot = items[(firstIndex + offset) % count];
     for (const index of indexes)
-      scanSlot(knapsack, index, slot, weights, choice);
+      scanSlot(knapsack, draft, index, slot, weights, choice);
   }
   return choice;
 }

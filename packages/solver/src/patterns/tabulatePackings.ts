@@ -2,6 +2,7 @@ import { sumBy } from "../collections";
 import { createPacking } from "../packing/createPacking";
 import { CutTree, HORIZONTAL, NO_NODE, VERTICAL } from "../packing/cutTree";
 import type { Packing } from "../packing/packing";
+import { isAllowedFootprint } from "../problem/allowedFootprints";
 import { getFootprints, type StockType } from "../problem/problem";
 import { SEARCH_CONFIG } from "../search/config";
 import type { Steps } from "../search/steps";
@@ -88,6 +89,7 @@ export function* tabulatePackings(
   );
   const partBlocks = knapsack.partTypes
     .flatMap((partType) => getFootprints(stockType, partType))
+    .filter((footprint) => isAllowedFootprint(stockType, footprint))
     .map((footprint) => ({
       width: footprint.width,
       height: footprint.height,

@@ -1,9 +1,14 @@
 import { countItems, groupBy, sortDescending, sumBy } from "../collections";
 import { convertMmToUnits, convertUnitsToMm } from "../geometry/fixedPoint";
+import { arrangeSet } from "../geometry/setGeometry";
 import type { JobPart } from "../model/job";
 import type { Pattern, Placement } from "../model/layout";
 import type { Packing, PlacedPart } from "../packing/packing";
-import type { Problem, StockType } from "../problem/problem";
+import {
+  getFootprints,
+  type Problem,
+  type StockType,
+} from "../problem/problem";
 
 /** A part with the number of its instances that have no placement yet. */
 interface OpenPart {
@@ -18,17 +23,41 @@ function getPackingKey(packing: Packing): string {
   return `${packing.stockType.index}:${partKeys.sort().join(";")}`;
 }
 
-function createPlacement(
-  { x, y, width }: PlacedPart,
+/** Returns the placement of `part`, or those of all members when it represents a set. */
+function createPlacements(
+  { x, y, width, height, partType }: PlacedPart,
   part: JobPart,
-  { source, kerf }: StockType,
-): Placement {
-  return {
-    partId: part.id,
+  stockType: StockType,
+): Placement[] {
+  const { source, kerf } = stockType;
+  const { grainSet } = partType;
+  const position = {
     x: convertUnitsToMm(convertMmToUnits(source.usableBounds.x) + x),
     y: convertUnitsToMm(convertMmToUnits(source.usableBounds.y) + y),
-    rotated: width - kerf !== convertMmToUnits(part.lengthMm),
   };
+  if (!grainSet)
+    return [
+      {
+        partId: part.id,
+        ...position,
+        rotated: width - kerf !== convertMmToUnits(part.lengthMm),
+      },
+    ];
+
+  const rotated = width !== getFootprints(stockType, partType)[0].width;
+  const frame = {
+    ...position,
+    w: convertUnitsToMm(width - kerf),
+    h: convertUnitsToMm(height - kerf),
+  };
+  return arrangeSet(grainSet, source.kerfMm, frame, rotated).map(
+    (bounds, index) => ({
+      partId: grainSet.members[index].id,
+      x: bounds.x,
+      y: bounds.y,
+      rotated,
+    }),
+  );
 }
 
 /** Assigns parts from `openPartsByType` to as many of `maxCount` copies of `packing` as can be identical. */
@@ -38,13 +67,13 @@ function takePattern(
   openPartsByType: OpenPart[][],
 ): Pattern {
   const usedCounts = new Map<OpenPart, number>();
-  const placements = packing.listPlacedParts().map((placedPart) => {
+  const placements = packing.listPlacedParts().flatMap((placedPart) => {
     const openParts = openPartsByType[placedPart.partType.index];
     while (openParts[0].openCount === 0) openParts.shift();
     const [openPart] = openParts;
     openPart.openCount--;
     usedCounts.set(openPart, (usedCounts.get(openPart) ?? 0) + 1);
-    return createPlacement(placedPart, openPart.part, packing.stockType);
+    return createPlacements(placedPart, openPart.part, packing.stockType);
   });
 
   let repeatCount = maxCount - 1;

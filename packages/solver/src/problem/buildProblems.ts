@@ -1,18 +1,25 @@
 import { groupBy, sumBy } from "../collections";
+import { getMinPieceSize } from "../geometry/breakOff";
 import { convertMmToUnits } from "../geometry/fixedPoint";
+import { getFirstAxis } from "../geometry/sheetGeometry";
 import {
-  type CutType,
   type CuttingJob,
-  type JobPart,
   MAX_INSTANCE_COUNT,
+  type SawSettings,
 } from "../model/job";
 import { createMaterialMatcher } from "../model/materialKey";
+import { listStock, type Stock } from "../model/stock";
+import { HORIZONTAL, VERTICAL } from "../packing/cutTree";
 import {
-  canFitPart,
-  canRotatePart,
-  listStock,
-  type Stock,
-} from "../model/stock";
+  buildFootprintTable,
+  buildPartTypes,
+  canFitItem,
+  getOrientationKey,
+  getSizeWithKerf,
+  type Item,
+  listItems,
+  listMembers,
+} from "./buildPartTypes";
 import {
   type FootprintTable,
   getSheetAreaM2,
@@ -20,6 +27,7 @@ import {
   type Problem,
   type Size,
   type StockType,
+  type TreeConstraints,
 } from "./problem";
 
 /** Break ties in `relativeCost` by area, with remnants before new sheets. */
@@ -29,94 +37,28 @@ const REMNANT_AREA_WEIGHT = 1e-6;
 /** Makes the search save sheets whose price is 0, after all others. */
 const FREE_SHEET_COST_PER_M2 = 1e-6;
 
-function getSizeWithKerf(
-  widthMm: number,
-  heightMm: number,
-  kerfMm: number,
-): Size {
-  const kerf = convertMmToUnits(kerfMm);
-  return {
-    width: convertMmToUnits(widthMm) + kerf,
-    height: convertMmToUnits(heightMm) + kerf,
-  };
-}
-
 function getUsableSize({ usableBounds, kerfMm }: Stock): Size {
   return getSizeWithKerf(usableBounds.w, usableBounds.h, kerfMm);
 }
 
-function listOrientations(part: JobPart, stock: Stock): Size[] {
-  const size = getSizeWithKerf(part.lengthMm, part.widthMm, stock.kerfMm);
-  const hasSecondOrientation =
-    canRotatePart(part, stock) && size.width !== size.height;
-  return hasSecondOrientation
-    ? [size, { width: size.height, height: size.width }]
-    : [size];
-}
-
-/** Stock with equal keys gives every part the same orientations. */
-function getOrientationKey(stock: Stock): string {
-  return `${stock.kerfMm}|${stock.hasGrain}`;
-}
-
-function buildPartTypes(parts: JobPart[], stockList: Stock[]): PartType[] {
-  const minKerfMm = Math.min(...stockList.map((stock) => stock.kerfMm));
-  const distinctStock = [...groupBy(stockList, getOrientationKey).values()].map(
-    ([stock]) => stock,
-  );
-  const getPartKey = (part: JobPart): string =>
-    distinctStock
-      .map((stock) =>
-        listOrientations(part, stock)
-          .map(({ width, height }) => `${width}x${height}`)
-          .sort(),
-      )
-      .join("|");
-
-  return [...groupBy(parts, getPartKey).values()].map((equalParts, index) => {
-    const [{ lengthMm, widthMm }] = equalParts;
-    const { width, height } = getSizeWithKerf(lengthMm, widthMm, minKerfMm);
-    return {
-      index,
-      parts: equalParts,
-      demand: sumBy(equalParts, (part) => part.qty),
-      shortSide: Math.min(width, height),
-      longSide: Math.max(width, height),
-      area: width * height,
-      netArea: convertMmToUnits(lengthMm) * convertMmToUnits(widthMm),
-    };
-  });
-}
-
-function buildFootprintTable(
-  partTypes: PartType[],
+function buildConstraints(
+  settings: SawSettings,
   stock: Stock,
-): FootprintTable {
-  const byPartType = partTypes.map((partType) =>
-    listOrientations(partType.parts[0], stock).map(({ width, height }) => ({
-      width,
-      height,
-      partType,
-    })),
-  );
-  const footprints = byPartType.flat();
-  const byWidth = [...footprints].sort(
-    (first, second) => first.width - second.width,
-  );
-  const byHeight = [...footprints].sort(
-    (first, second) => first.height - second.height,
-  );
+  hasSets: boolean,
+): TreeConstraints | null {
+  const firstAxis = getFirstAxis(settings, stock);
+  const minPieceSize = getMinPieceSize(stock);
+  const hasStageLimit = settings.cutType === "multistage";
+  // Three-stage slots take a set for one part, although separating its members needs a stage.
+  if (firstAxis === null && minPieceSize === 0 && !(hasStageLimit && hasSets))
+    return null;
+
+  const { width, height } = getUsableSize(stock);
   return {
-    partTypes,
-    byPartType,
-    byWidth,
-    byHeight,
-    minWidth: byWidth[0].width,
-    minHeight: byHeight[0].height,
-    minArea: footprints.reduce(
-      (area, { width, height }) => Math.min(area, width * height),
-      Infinity,
-    ),
+    sheetSize: [width, height],
+    firstDimension: firstAxis && (firstAxis === "x" ? HORIZONTAL : VERTICAL),
+    minPieceSize,
+    hasStageLimit,
   };
 }
 
@@ -127,6 +69,7 @@ function getStockCost(stock: Stock, hasPrices: boolean): number {
 }
 
 function buildStockTypes(
+  settings: SawSettings,
   stockList: Stock[],
   partTypes: PartType[],
   hasPrices: boolean,
@@ -135,6 +78,7 @@ function buildStockTypes(
   const maxCost =
     Math.max(...stockList.map((stock) => getStockCost(stock, hasPrices))) || 1;
   const maxArea = Math.max(...stockList.map(getSheetAreaM2));
+  const hasSets = partTypes.some(({ grainSet }) => grainSet !== null);
   return stockList.map((stock, index) => {
     const key = getOrientationKey(stock);
     const footprints =
@@ -157,33 +101,34 @@ function buildStockTypes(
       supply: stock.qty ?? Infinity,
       isRemnant,
       footprints,
+      constraints: buildConstraints(settings, stock, hasSets),
     };
   });
 }
 
 function buildProblem(
-  cutType: CutType,
-  parts: JobPart[],
+  settings: SawSettings,
+  items: Item[],
   stockList: Stock[],
 ): Problem {
   const usableStock = stockList.filter(
-    (stock) => stock.qty !== 0 && parts.some((part) => canFitPart(part, stock)),
+    (stock) => stock.qty !== 0 && items.some((item) => canFitItem(item, stock)),
   );
-  const fittingParts = parts.filter((part) =>
-    usableStock.some((stock) => canFitPart(part, stock)),
+  const fittingItems = items.filter((item) =>
+    usableStock.some((stock) => canFitItem(item, stock)),
   );
   const hasPrices = stockList.every((stock) => stock.pricePerSheet !== null);
-  const partTypes = buildPartTypes(fittingParts, usableStock);
+  const partTypes = buildPartTypes(fittingItems, usableStock);
   return {
-    cutType,
+    cutType: settings.cutType,
     partTypes,
-    stockTypes: buildStockTypes(usableStock, partTypes, hasPrices),
+    stockTypes: buildStockTypes(settings, usableStock, partTypes, hasPrices),
   };
 }
 
 /**
- * Returns one problem per material key. A part without exactly one key, or
- * that fits no stock, is in none of them.
+ * Returns one problem per material key. A part or set without exactly one
+ * key, or that fits no stock, is in none of them.
  */
 export function buildProblems(job: CuttingJob): Problem[] {
   const instanceCount = sumBy(job.parts, (part) => part.qty);
@@ -194,20 +139,18 @@ export function buildProblems(job: CuttingJob): Problem[] {
   }
 
   const matchMaterial = createMaterialMatcher(job.sheets);
-  const partsByMaterialKey = groupBy(
-    job.parts.filter((part) => part.qty > 0),
-    (part) => {
-      const materialKeys = matchMaterial(part);
+  const itemsByMaterialKey = groupBy(
+    listItems(job.parts).filter(({ part }) => part.qty > 0),
+    (item) => {
+      const materialKeys = [
+        ...new Set(listMembers(item).flatMap((part) => matchMaterial(part))),
+      ];
       return materialKeys.length === 1 ? materialKeys[0] : null;
     },
   );
   return [...groupBy(listStock(job), (stock) => stock.materialKey)]
     .map(([materialKey, stockList]) =>
-      buildProblem(
-        job.cutType,
-        partsByMaterialKey.get(materialKey) ?? [],
-        stockList,
-      ),
+      buildProblem(job, itemsByMaterialKey.get(materialKey) ?? [], stockList),
     )
     .filter((problem) => problem.partTypes.length > 0);
 }

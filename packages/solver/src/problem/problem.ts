@@ -1,6 +1,9 @@
 import { sumBy } from "../collections";
+import type { GrainSet } from "../model/grainSet";
 import type { CutType, JobPart } from "../model/job";
 import type { Stock } from "../model/stock";
+import type { Dimension } from "../packing/cutTree";
+import { isAllowedFootprint } from "./allowedFootprints";
 
 /*
  * The search's view of one material. Lengths are fixed-point units. One kerf is
@@ -12,10 +15,12 @@ export interface Size {
   readonly height: number;
 }
 
-/** Parts of equal size and equal rotation constraints. */
+/** Parts of equal size and equal rotation constraints, or the bounding box of one grain-matched set. */
 export interface PartType {
   readonly index: number;
+  /** A set has one entry, whose `qty` is its number of copies. */
   readonly parts: readonly JobPart[];
+  readonly grainSet: GrainSet | null;
   readonly demand: number;
   /** The sides and `area` include the smallest kerf of the material. */
   readonly shortSide: number;
@@ -23,6 +28,8 @@ export interface PartType {
   readonly area: number;
   /** The area without kerf. */
   readonly netArea: number;
+  /** The shortest side of a part or set member, without kerf. */
+  readonly minNetSide: number;
 }
 
 /** One orientation of a part type, kerf included. */
@@ -42,6 +49,17 @@ export interface FootprintTable {
   readonly minArea: number;
 }
 
+/** The rules for a cut tree that its slots alone do not ensure. */
+export interface TreeConstraints {
+  /** The whole usable sheet, also in a stock type that excludes an offcut. */
+  readonly sheetSize: readonly [width: number, height: number];
+  /** The dimension that the cuts of stage 1 must divide. */
+  readonly firstDimension: Dimension | null;
+  /** 0 without a break-off width. */
+  readonly minPieceSize: number;
+  readonly hasStageLimit: boolean;
+}
+
 export interface StockType extends Size {
   readonly index: number;
   readonly source: Stock;
@@ -55,6 +73,8 @@ export interface StockType extends Size {
   readonly supply: number;
   readonly isRemnant: boolean;
   readonly footprints: FootprintTable;
+  /** Null in a job without saw settings, whose search skips all their checks. */
+  readonly constraints: TreeConstraints | null;
 }
 
 /** Every part type fits at least one stock type, and vice versa. */
@@ -94,8 +114,10 @@ export function getFootprints(
 }
 
 export function canFitStock(stockType: StockType, partType: PartType): boolean {
-  return getFootprints(stockType, partType).some((footprint) =>
-    canContain(stockType, footprint),
+  return getFootprints(stockType, partType).some(
+    (footprint) =>
+      canContain(stockType, footprint) &&
+      isAllowedFootprint(stockType, footprint),
   );
 }
 

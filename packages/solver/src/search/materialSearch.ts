@@ -164,7 +164,16 @@ export class MaterialSearch {
       (packing) =>
         packing.listParts().length > SEARCH_CONFIG.nested.maxPartCount,
     );
-    if (isCrowded || isCostOptimal(incumbent.score, this.bounds)) return;
+    // Only cut trees respect a break-off width.
+    const hasConstraints = this.problem.stockTypes.some(
+      ({ constraints }) => constraints !== null,
+    );
+    if (
+      isCrowded ||
+      hasConstraints ||
+      isCostOptimal(incumbent.score, this.bounds)
+    )
+      return;
 
     const context = this.getContext("nested");
     const columnGeneration = new ColumnGeneration(context, {

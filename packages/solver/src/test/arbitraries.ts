@@ -1,6 +1,13 @@
 import fc from "fast-check";
-import { CUT_TYPES, type CuttingJob, GRAINS } from "../model/job";
 import {
+  CUT_TYPES,
+  type CuttingJob,
+  FIRST_CUTS,
+  GRAINS,
+  SET_DIRECTIONS,
+} from "../model/job";
+import {
+  createJobPart,
   createPlacedJob,
   type PlacedJob,
   type RectangleTuple,
@@ -99,6 +106,77 @@ export const jobArbitrary: fc.Arbitrary<CuttingJob> = fc
         materialIndex: sheets[sheetIndex % sheets.length].materialIndex,
       })),
       "p",
+    ),
+  }));
+
+const setArbitrary = fc.record({
+  direction: fc.constantFrom(...SET_DIRECTIONS),
+  copyCount: fc.integer({ min: 1, max: 6 }),
+  breadthMm: createLengthArbitrary(100, 600),
+  grainLocked: fc.boolean(),
+  members: fc.array(
+    fc.record({
+      sizeMm: createLengthArbitrary(30, 300),
+      breadthReductionMm: fc.constantFrom(0, 0, 0, 4, 60),
+      instanceCount: fc.integer({ min: 1, max: 2 }),
+    }),
+    { minLength: 1, maxLength: 3 },
+  ),
+});
+
+function createSetParts(
+  { members, direction, copyCount, breadthMm, grainLocked },
+  id,
+  { material, thicknessMm },
+) {
+  return members.map(({ sizeMm, breadthReductionMm, instanceCount }, index) => {
+    const sidesMm = [sizeMm, breadthMm - breadthReductionMm];
+    const [lengthMm, widthMm] =
+      direction === "endToEnd" ? sidesMm : sidesMm.reverse();
+    const positions = [index, index + members.length].slice(0, instanceCount);
+    return createJobPart({
+      id: `${id}-${index}`,
+      material,
+      thicknessMm,
+      lengthMm,
+      widthMm,
+      qty: copyCount * instanceCount,
+      grainLocked,
+      grainSet: { id, direction, positions },
+    });
+  });
+}
+
+/** Like `jobArbitrary`, with any combination of first cut, break-off widths and grain-matched sets. */
+export const constrainedJobArbitrary: fc.Arbitrary<CuttingJob> = fc
+  .record({
+    job: jobArbitrary,
+    firstCut: fc.constantFrom(...FIRST_CUTS),
+    breakOffs: fc.array(
+      fc.constantFrom(
+        {},
+        { minBreakOffMm: 5 },
+        { minBreakOffMm: 20, trimMm: 0, edgeTrimsMm: null },
+        {
+          minBreakOffMm: 50,
+          edgeTrimsMm: { top: 0, bottom: 70, left: 100, right: 0 },
+        },
+      ),
+      { minLength: 1, maxLength: 2 },
+    ),
+    sets: fc.array(setArbitrary, { maxLength: 3 }),
+  })
+  .map(({ job, firstCut, breakOffs, sets }) => ({
+    ...job,
+    firstCut,
+    sheets: job.sheets.map((sheet, index) => ({
+      ...sheet,
+      ...breakOffs[index % breakOffs.length],
+    })),
+    parts: job.parts.concat(
+      sets.flatMap((set, index) =>
+        createSetParts(set, `g${index}`, job.sheets[0]),
+      ),
     ),
   }));
 

@@ -23,7 +23,7 @@ export function GrainSetBar({
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      className="-mt-1"
+      className="-mt-1 shrink-0 grow-0"
       contentContainerClassName="gap-1.5 px-4 pt-1 pb-2.5"
     >
       {sets.map((set) => (

@@ -16,6 +16,7 @@ import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import { type ReactElement, type Ref, useMemo, useState } from "react";
 import { View } from "react-native";
 import { useStickyHeaders } from "@/components/useStickyHeaders";
+import { GrainSetBar } from "@/features/grainSets/components/GrainSetBar";
 import { GroupingBar } from "@/features/groups/components/GroupingBar";
 import { GroupMenu } from "@/features/groups/components/GroupMenu";
 import { SectionHeader } from "@/features/groups/components/SectionHeader";
@@ -143,6 +144,12 @@ export function PartsTab({
           onChange={onGroupingChange}
         />
       )}
+      <GrainSetBar
+        parts={parts}
+        onEditSet={(members) =>
+          onOpenForm({ type: "editGrainSet", parts: members })
+        }
+      />
       <View className="flex-1 overflow-hidden">
         <FlashList
           // The key returns the list to its top when the grouping changes.
