@@ -1,3 +1,5 @@
+import { RECTANGLE_SHAPE_ID } from "../records/part";
+import { getShapeName } from "../shapes/catalog";
 import { formatLength } from "../units/formatLength";
 import { formatCount } from "../units/formatQuantities";
 import type { LengthUnit } from "../units/lengthUnit";
@@ -31,6 +33,14 @@ export function describeRowIssue(rowNumber: number, issue: RowIssue): string {
   return `Row ${rowNumber}: ${fieldName} ${VALUE_PROBLEM_TEXTS[issue.problem]}`;
 }
 
+function describeShape({ shape }: ImportRow): string {
+  if (!shape) return "shape not understood";
+  if (shape.shapeId === RECTANGLE_SHAPE_ID) return "";
+  return (
+    getShapeName(shape.shapeId) + (shape.finishedSize ? ", finished size" : "")
+  );
+}
+
 /** Summarizes what the preview has no column for: `Sink base · Oak · 18 mm · 2 edges banded`. */
 export function describeRowDetails(row: ImportRow, unit: LengthUnit): string {
   const thicknessMm = row.numbers.thickness.value;
@@ -43,6 +53,7 @@ export function describeRowDetails(row: ImportRow, unit: LengthUnit): string {
     thicknessMm !== null && formatLength(thicknessMm, unit),
     bandedEdgeCount > 0 && `${formatCount(bandedEdgeCount, "edge")} banded`,
     row.hasUnreadBands && "banding not understood",
+    describeShape(row),
     row.isCrossGrain && "grain along the width",
     !row.rotationAllowed && "no rotation",
   ]

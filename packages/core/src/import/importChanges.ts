@@ -10,7 +10,7 @@ import {
 import { buildCreateChange, buildDeleteChange } from "../records/changes";
 import { getPartCollection, getSheetCollection } from "../records/collections";
 import type { RecordChange } from "../records/operation";
-import { type Part, RECTANGLE_SHAPE_ID } from "../records/part";
+import type { Part } from "../records/part";
 import { isLiveRecord } from "../records/recordMetadata";
 import type { StockSheet, StockSheetValues } from "../records/stockSheet";
 import type { ImportedPart } from "./importedParts";
@@ -78,8 +78,7 @@ export function buildImportValues(
       ...pickMaterial(targets.get(getMaterialKey(part))?.material ?? part),
       code: formatPartCode(firstCodeIndex + index),
       isCutSize: part.sizeKind === "cut",
-      shapeId: RECTANGLE_SHAPE_ID,
-      shapeParams: {},
+
       grainSet: null,
       bandEdges: mapEdges((edge) => bandIds.get(part.bandTexts[edge]) ?? null),
       sortIndex: firstSortIndex + index,

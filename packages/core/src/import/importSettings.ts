@@ -12,6 +12,7 @@ export const IMPORT_FIELDS = [
   "thickness",
   "rotation",
   "group",
+  "shape",
   "bands",
   "bandTop",
   "bandBottom",

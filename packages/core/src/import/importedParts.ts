@@ -1,4 +1,5 @@
 import type { PartValues } from "../records/part";
+import { RECTANGLE_CELL } from "../shapes/shapeCell";
 import type { SizeKind } from "./importSettings";
 import type { ImportRow } from "./parseRows";
 import type { BandTexts } from "./rows/parseBands";
@@ -13,6 +14,8 @@ export interface ImportedPart
     | "lengthMm"
     | "widthMm"
     | "qty"
+    | "shapeId"
+    | "shapeParams"
     | "grainLocked"
     | "rotationAllowed"
   > {
@@ -43,6 +46,7 @@ export function listImportedParts(rows: readonly ImportRow[]): ImportedPart[] {
     )
       return [];
 
+    const { shapeId, shapeParams } = row.shape ?? RECTANGLE_CELL;
     const part: ImportedPart = {
       name: row.name,
       groupName: row.groupName,
@@ -51,6 +55,8 @@ export function listImportedParts(rows: readonly ImportRow[]): ImportedPart[] {
       lengthMm: length.value,
       widthMm: width.value,
       qty: qty.value,
+      shapeId,
+      shapeParams,
       grainLocked: row.grainLocked,
       rotationAllowed: row.rotationAllowed,
       bandTexts: row.bandTexts,

@@ -13,6 +13,7 @@ export interface ImportNotice {
     | "noQtyColumn"
     | "unusualSizes"
     | "unreadBands"
+    | "unreadShapes"
     | "unreadableText";
   /** A blocking notice must be resolved before the import. */
   isBlocking: boolean;
@@ -70,6 +71,9 @@ function listWarnings(
   const unreadBandCount = rows.filter(
     (row) => row.hasUnreadBands && !row.issue,
   ).length;
+  const unreadShapeCount = rows.filter(
+    (row) => !row.shape && !row.issue,
+  ).length;
 
   if (settings.areColumnsInferred) {
     warnings.push({
@@ -98,6 +102,14 @@ function listWarnings(
       kind: "unreadBands",
       title: `Banding is unclear in ${formatCount(unreadBandCount, "row")}`,
       message: "The file does not say which edges. Set them after the import.",
+    });
+  }
+  if (unreadShapeCount > 0) {
+    warnings.push({
+      kind: "unreadShapes",
+      title: `The shape is unclear in ${formatCount(unreadShapeCount, "row")}`,
+      message:
+        "Those parts come in as rectangles. Choose their shapes after the import.",
     });
   }
   if (

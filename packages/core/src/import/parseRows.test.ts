@@ -202,3 +202,13 @@ describe("notices", () => {
     expect(importContent(text).noticeKinds).toEqual([kind]);
   });
 });
+
+it.each(["Kidney", "Circle: Q=5 mm", "Circle: finished 0 x 0 mm"])(
+  "warns about the shape %j",
+  (text) => {
+    expect(
+      importContent(`Name;Length;Width;Qty;Shape\nTop;600;600;1;${text}`)
+        .noticeKinds,
+    ).toEqual(["unreadShapes"]);
+  },
+);

@@ -6,6 +6,7 @@ import {
   type ImportSettings,
   type SizeKind,
 } from "./importSettings";
+import { createNumber } from "./rowCorrection";
 import {
   NUMBER_FIELDS,
   type NumberField,
@@ -90,6 +91,18 @@ function startsOtherTable(
   );
 }
 
+/** A shape's cut outline follows from its finished one, so the finished size in its cell replaces the row's. */
+function applyShapeSize(row: ImportRow): ImportRow {
+  const size = row.shape?.finishedSize;
+  if (!size || row.issue) return row;
+  const numbers = {
+    ...row.numbers,
+    length: createNumber(size.lengthMm),
+    width: createNumber(size.widthMm),
+  };
+  return { ...row, numbers, sizeKind: "finished" };
+}
+
 /** Parses each non-blank row below the header, except repetitions of the header. */
 export function parseRows(
   workbook: Workbook,
@@ -136,5 +149,5 @@ export function parseRows(
       issue: problem ? { field: null, problem } : findNumberIssue(numbers),
     });
   }
-  return rows;
+  return rows.map(applyShapeSize);
 }

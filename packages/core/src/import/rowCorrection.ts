@@ -51,7 +51,7 @@ export function createCorrectionFormSchema(
   });
 }
 
-function createNumber(value: number | null): ParsedNumber {
+export function createNumber(value: number | null): ParsedNumber {
   return { text: formatNumberText(value), value, problem: null };
 }
 

@@ -15,6 +15,7 @@ export const FIELD_LABELS: Record<ImportField, string> = {
   thickness: "Thickness",
   rotation: "Can rotate",
   group: "Cabinet or group",
+  shape: "Shape",
   bands: "All edges in one column",
   bandTop: "Top edge",
   bandBottom: "Bottom edge",

@@ -4,6 +4,8 @@ import Papa from "papaparse";
 import { describe, expect, it } from "vitest";
 import { importContent } from "../../import/test/importSteps";
 import { NO_BAND_EDGES } from "../../records/part";
+import { SHAPES } from "../../shapes/catalog";
+import { createBandedInputs } from "../../test/bandFactories";
 import {
   createExportSource,
   createNamedSource,
@@ -78,6 +80,27 @@ describe("the part list", () => {
       expect(parts).toMatchObject(importedParts);
     });
   });
+
+  it.each(SHAPES.slice(1))(
+    "imports a banded $name back with its size and parameters",
+    (shape) => {
+      const shapeParams = Object.fromEntries(
+        Object.entries(shape.parameters).map(([key, parameter]) => [
+          key,
+          parameter.getDefaultMm(shape.sampleSize),
+        ]),
+      );
+      const part = { ...shape.sampleSize, shapeId: shape.id, shapeParams };
+      const source = createExportSource({
+        content: createRunContent(createBandedInputs({ part })),
+        unit: "in",
+      });
+
+      expect(
+        importContent(buildCsvFile(source, "parts").bytes).parts,
+      ).toMatchObject([{ ...part, sizeKind: "finished" }]);
+    },
+  );
 
   it.each(HOSTILE_NAMES)("keeps the name %j in one cell", (name) => {
     expect(readRows(createNamedSource(name), "parts")).toMatchObject([

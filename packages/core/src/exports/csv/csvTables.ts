@@ -3,9 +3,10 @@ import { formatBand } from "../../bands/formatBand";
 import { isSameSize } from "../../bands/partSizes";
 import { createBandLookup } from "../../bands/usedBands";
 import { describeMemberships } from "../../grainSets/describeSet";
+import { RECTANGLE_SHAPE_ID } from "../../records/part";
 import type { SnapshotPart } from "../../records/runContent";
 import { countPlacedParts, countUnplacedParts } from "../../runs/partCounts";
-import { getShapeName } from "../../shapes/catalog";
+import { formatShapeCell } from "../../shapes/shapeCell";
 import { type LengthUnit, MM_PER_UNIT } from "../../units/lengthUnit";
 import { buildCutSheets, type CutSheet } from "../../workshop/cutSheets";
 import {
@@ -89,6 +90,18 @@ function createPartColumns(
   };
 }
 
+/** Includes the finished size when the shape's parameters apply to it and the cut size differs. */
+function formatShape(part: SnapshotPart): string {
+  const hasOffsetOutline =
+    part.shapeId !== RECTANGLE_SHAPE_ID &&
+    !part.isCutSize &&
+    !isSameSize(part, part.finishedSize);
+  return formatShapeCell({
+    ...part,
+    finishedSize: hasOffsetOutline ? part.finishedSize : undefined,
+  });
+}
+
 /** One row per part, with the headings that the importer recognizes. */
 export function createPartsTable({ content, unit }: ExportSource): CsvTable {
   const partColumns = createPartColumns(content.snapshot.parts, unit);
@@ -121,7 +134,7 @@ export function createPartsTable({ content, unit }: ExportSource): CsvTable {
       formatFlag(part.grainLocked),
       formatFlag(part.rotationAllowed),
       ...EDGES.map((edge) => formatBandCell(part.bandEdges[edge])),
-      getShapeName(part.shapeId),
+      formatShape(part),
       part.qty - count,
       ...listOptionalCell(memberships.get(part.id)),
     ]),

@@ -115,6 +115,7 @@ export function matchColumns(columns: ColumnProfile[]): ColumnMapping {
     grain: findIndex("grain"),
     rotation: findIndex("rotation"),
     group: findIndex("group"),
+    shape: findIndex("shape"),
     enabled: findIndex("enabled"),
   };
 }

@@ -1,3 +1,5 @@
+import { RECTANGLE_SHAPE_ID } from "../../records/part";
+import { parseShapeCell, type ShapeCell } from "../../shapes/shapeCell";
 import type { ColumnMapping, ImportField } from "../importSettings";
 import { type Keyword, parseKeyword } from "../vocabulary/valueWords";
 import { formatCell, getCell, type WorksheetRow } from "../workbook";
@@ -7,6 +9,7 @@ const OPTION_FIELDS: ImportField[] = [
   "grain",
   "rotation",
   "enabled",
+  "shape",
   "bands",
   "bandName",
   "bandLengthCount",
@@ -24,6 +27,8 @@ export interface RowOptions {
   bandTexts: BandTexts;
   /** True when the banding cell does not say which edges it means. */
   hasUnreadBands: boolean;
+  /** Null when the cell is not understood, which imports a rectangle. */
+  shape: ShapeCell | null;
 }
 
 function parseOptions(getText: (field: ImportField) => string): RowOptions {
@@ -33,12 +38,16 @@ function parseOptions(getText: (field: ImportField) => string): RowOptions {
   const grain = getKeyword("grain");
   const rotation = getKeyword("rotation");
   const rotationAllowed = !FIXED_ROTATION_KEYWORDS.includes(rotation);
+  const isCrossGrain = (grain === "blank" ? rotation : grain) === "crosswise";
+  const shape = parseShapeCell(getText("shape"));
   return {
     // An unknown grain value locks the part: that can cost yield, but never spoils a panel.
     grainLocked:
       grain === "blank" ? !rotationAllowed : grain !== "no" && grain !== "any",
     rotationAllowed,
-    isCrossGrain: (grain === "blank" ? rotation : grain) === "crosswise",
+    isCrossGrain,
+    // A cross-grain row swaps its sides, which would distort any other shape.
+    shape: isCrossGrain && shape?.shapeId !== RECTANGLE_SHAPE_ID ? null : shape,
     isEnabled: getKeyword("enabled") !== "no",
     ...parseBands(getText),
   };

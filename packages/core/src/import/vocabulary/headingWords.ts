@@ -182,6 +182,15 @@ export const HEADING_WORDS = {
     pl: "jednostka",
     ru: "единица, ед. изм.",
   },
+  shape: {
+    en: "shape",
+    de: "form",
+    fr: "forme",
+    es: "forma",
+    nl: "vorm",
+    pl: "kształt",
+    ru: "форма",
+  },
   enabled: {
     en: "enabled, active, include, include in optimization",
     de: "aktiv",

@@ -9,7 +9,10 @@ import { FIELD_LABELS } from "../importOptions";
 import { ColumnSelectSheet } from "./ColumnSelectSheet";
 
 const SECTIONS: { title: string; fields: ImportField[] }[] = [
-  { title: "Part", fields: ["name", "length", "width", "qty", "group"] },
+  {
+    title: "Part",
+    fields: ["name", "length", "width", "qty", "group", "shape"],
+  },
   { title: "Material", fields: ["material", "thickness", "grain", "rotation"] },
   {
     title: "Edge banding",
