@@ -105,17 +105,20 @@ describe("preview", () => {
     });
   });
 
-  it("asks before it discards a fixed row", async () => {
-    const { user } = await renderPreview();
-    await pressButton(user, /Filler/);
-    await pressKeys(user, [..."720", "Save"]);
+  it.each([[["Close"]], [["Change", "Choose a file"]]])(
+    "asks before %j discards a fixed row",
+    async (buttonNames) => {
+      const { user } = await renderPreview();
+      await pressButton(user, /Filler/);
+      await pressKeys(user, [..."720", "Save"]);
 
-    await pressButton(user, "Close");
+      for (const name of buttonNames) await pressButton(user, name);
 
-    expect(
-      await screen.findByRole("button", { name: "Discard" }),
-    ).toBeOnTheScreen();
-  });
+      expect(
+        await screen.findByRole("button", { name: "Discard" }),
+      ).toBeOnTheScreen();
+    },
+  );
 
   it("asks for an unmatched column", async () => {
     const { user } = await renderPreview(
@@ -154,6 +157,21 @@ describe("preview", () => {
     await selectOption(user, /Windows-1250/);
 
     expect(await screen.findByText("Półka")).toBeOnTheScreen();
+  });
+
+  it("keeps a fixed row when the user declines another encoding", async () => {
+    const { user } = await renderPreview();
+    await pressButton(user, /Filler/);
+    await pressKeys(user, [..."720", "Save"]);
+    await pressButton(user, /^File settings/);
+    await pressButton(user, /^Text encoding/);
+    await selectOption(user, /Windows-1250/);
+
+    await pressButton(user, "Keep editing");
+
+    expect(
+      screen.getByText("Add 5 parts", { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
   });
 
   it("finds the part list in a workbook", async () => {

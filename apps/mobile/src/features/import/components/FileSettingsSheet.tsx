@@ -19,6 +19,7 @@ const ROW_SAMPLE_LENGTH = 80;
 
 interface FileSettingsSheetProps {
   draft: ImportDraft;
+  onChangeWorksheet: (worksheetIndex: number) => void;
   onChangeEncoding: (encoding: string) => void;
   onClose: () => void;
 }
@@ -42,6 +43,7 @@ function listHeaderOptions({ rows }: Worksheet): SelectOption<number>[] {
 
 export function FileSettingsSheet({
   draft,
+  onChangeWorksheet,
   onChangeEncoding,
   onClose,
 }: FileSettingsSheetProps): ReactElement {
@@ -61,7 +63,9 @@ export function FileSettingsSheet({
             description: formatCount(rows.length, "row"),
           }))}
           value={settings.worksheetIndex}
-          onChange={draft.selectWorksheet}
+          onChange={(index) => {
+            if (index !== settings.worksheetIndex) onChangeWorksheet(index);
+          }}
         />
       )}
       <SelectField
@@ -110,7 +114,9 @@ export function FileSettingsSheet({
           hint="Change it if letters look wrong. The preview then starts over."
           options={ENCODING_OPTIONS}
           value={encoding}
-          onChange={onChangeEncoding}
+          onChange={(value) => {
+            if (value !== encoding) onChangeEncoding(value);
+          }}
         />
       )}
     </BottomSheet>

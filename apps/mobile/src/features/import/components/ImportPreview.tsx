@@ -3,6 +3,7 @@ import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useMemo, useState } from "react";
 import { View } from "react-native";
+import { DiscardChangesDialog } from "@/components/DiscardChangesDialog";
 import type { LoadedPartList } from "../actions/loadPartList";
 import { useImportDraft } from "../hooks/useImportDraft";
 import type { PartListLoader } from "../hooks/usePartListLoader";
@@ -29,6 +30,9 @@ export function ImportPreview({
 }: ImportPreviewProps): ReactElement {
   const draft = useImportDraft(partList, inputs?.sheets, projectUnit);
   const [openSheet, setOpenSheet] = useState<PreviewSheet | null>(null);
+  const [pendingRestart, setPendingRestart] = useState<{
+    restart: () => void;
+  } | null>(null);
   const [isFilterOn, setIsFilterOn] = useState(false);
   const skippedRows = useMemo(
     () => draft.rows.filter((row) => row.issue),
@@ -36,6 +40,11 @@ export function ImportPreview({
   );
   const showsSkippedOnly = isFilterOn && skippedRows.length > 0;
   const sheetUnit = inputs?.project.unit ?? draft.unit;
+
+  function confirmRestart(restart: () => void): void {
+    if (draft.hasUserInput) setPendingRestart({ restart });
+    else restart();
+  }
 
   return (
     <>
@@ -82,7 +91,18 @@ export function ImportPreview({
           loader={loader}
           projectSheets={inputs?.sheets ?? []}
           sheetUnit={sheetUnit}
+          confirmRestart={confirmRestart}
           onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {pendingRestart && (
+        <DiscardChangesDialog
+          visible
+          onClose={() => setPendingRestart(null)}
+          onDiscard={() => {
+            setPendingRestart(null);
+            pendingRestart.restart();
+          }}
         />
       )}
     </>

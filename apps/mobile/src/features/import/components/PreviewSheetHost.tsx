@@ -20,6 +20,8 @@ interface PreviewSheetHostProps {
   loader: PartListLoader;
   projectSheets: readonly StockSheet[];
   sheetUnit: LengthUnit;
+  /** Runs `restart`, which replaces the preview, once the user has agreed to lose their fixes. */
+  confirmRestart: (restart: () => void) => void;
   onClose: () => void;
 }
 
@@ -29,6 +31,7 @@ export function PreviewSheetHost({
   loader,
   projectSheets,
   sheetUnit,
+  confirmRestart,
   onClose,
 }: PreviewSheetHostProps): ReactElement {
   switch (sheet.type) {
@@ -42,12 +45,12 @@ export function PreviewSheetHost({
             {
               label: "Choose a file",
               icon: FileArrowDownIcon,
-              onPress: loader.chooseFile,
+              onPress: () => confirmRestart(loader.chooseFile),
             },
             {
               label: "Paste rows",
               icon: ClipboardTextIcon,
-              onPress: loader.pasteRows,
+              onPress: () => confirmRestart(loader.pasteRows),
             },
           ]}
         />
@@ -56,7 +59,12 @@ export function PreviewSheetHost({
       return (
         <FileSettingsSheet
           draft={draft}
-          onChangeEncoding={loader.changeEncoding}
+          onChangeWorksheet={(index) =>
+            confirmRestart(() => draft.selectWorksheet(index))
+          }
+          onChangeEncoding={(encoding) =>
+            confirmRestart(() => loader.changeEncoding(encoding))
+          }
           onClose={onClose}
         />
       );

@@ -68,6 +68,7 @@ export function useImportDraft(
   const { data: library } = useMaterials();
   const { data: libraryBands } = useBands();
   const [settings, setSettings] = useState(detectedSettings);
+  const [hasEditedSettings, setHasEditedSettings] = useState(false);
   const [corrections, setCorrections] = useState(
     new Map<number, RowCorrection>(),
   );
@@ -127,6 +128,7 @@ export function useImportDraft(
       return false;
     }
     setSettings(tableSettings);
+    setHasEditedSettings(false);
     return true;
   }
 
@@ -140,10 +142,15 @@ export function useImportDraft(
     unit: DISPLAY_UNITS[settings.units.length],
     plan: { parts, materials, bands, replacesParts },
     hasUserInput:
-      corrections.size > 0 || chosenTargets.size > 0 || chosenBandIds.size > 0,
-    updateSettings: (values) => setSettings({ ...settings, ...values }),
+      hasEditedSettings ||
+      corrections.size > 0 ||
+      chosenTargets.size > 0 ||
+      chosenBandIds.size > 0,
+    updateSettings(values) {
+      setSettings({ ...settings, ...values });
+      setHasEditedSettings(true);
+    },
     selectWorksheet(worksheetIndex) {
-      if (worksheetIndex === settings.worksheetIndex) return;
       if (
         switchTable(
           detectWorksheetSettings(workbook, worksheetIndex, projectUnit),
