@@ -1,4 +1,4 @@
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { SessionStore } from "../session/sessionStore";
 import { DocumentStore } from "../storage/documentStore";
 import { createSingleTabCoordinator } from "../storage/tabCoordinator";
@@ -35,6 +35,7 @@ async function createDevice() {
   return {
     server,
     sessionStore,
+    storage,
     /** Each call returns a new instance, as after a restart. */
     openQueue: () =>
       new ReceiptQueue({ ...device, sessionStore, userId: account.user.id }),
@@ -151,4 +152,65 @@ it("reports a restored purchase that belongs to another account", async () => {
   ).rejects.toMatchObject({
     code: "receipt_in_use",
   });
+});
+
+async function createDeviceWithPendingPayment() {
+  const device = await createDevice();
+  const purchase = async () => ({ status: "pending" });
+  await purchaseProduct(
+    createBilling({ purchase }),
+    device.openQueue(),
+    "pass_7_day",
+  );
+  await syncReceipts(billing, device.openQueue());
+  return device;
+}
+
+describe.each([
+  ["pending", createDeviceWithPendingPayment],
+  ["unverified", createDeviceWithQueuedReceipt],
+])("a payment that is %s", (status, createPayment) => {
+  it("prevents a second one after a restart", async () => {
+    const { openQueue } = await createPayment();
+    const purchase = vi.fn();
+
+    expect(
+      await purchaseProduct(
+        createBilling({ purchase }),
+        openQueue(),
+        "pro_monthly",
+      ),
+    ).toBe(status);
+    expect(purchase).not.toHaveBeenCalled();
+  });
+
+  it("is closed when the server grants it", async () => {
+    const { openQueue } = await createPayment();
+    const getEntitlement = async () => ({ receipts: ["pass_7_day"] });
+
+    await syncReceipts(createBilling({ getEntitlement }), openQueue());
+
+    expect(await openQueue().readOpenPaymentStatus()).toBeNull();
+  });
+});
+
+it("allows a purchase once the user has reported the pending one as declined", async () => {
+  const { openQueue } = await createDeviceWithPendingPayment();
+
+  await openQueue().removePendingPayment();
+
+  expect(await purchaseProduct(billing, openQueue(), "pro_monthly")).toBe(
+    "verified",
+  );
+});
+
+it("recovers a payment from the store when the queue is corrupt", async () => {
+  const { storage, server, openQueue, getPlan } =
+    await createDeviceWithQueuedReceipt();
+  storage.values.set(`receipts/${server.account.user.id}`, "{");
+  const getEntitlement = async () => ({ receipts: ["pass_7_day"] });
+
+  await syncReceipts(createBilling({ getEntitlement }), openQueue());
+
+  expect(getPlan()).toBe("pro");
 });

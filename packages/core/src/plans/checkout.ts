@@ -1,21 +1,25 @@
 import type { Billing } from "./billing";
+import type { OpenPaymentStatus } from "./openPayment";
 import type { ProductId } from "./products";
 import type { ReceiptQueue } from "./receiptQueue";
 
 /** "unverified" is a completed payment whose receipt waits in the queue. */
-export type CheckoutStatus =
-  "verified" | "unverified" | "pending" | "cancelled";
+type CheckoutStatus = OpenPaymentStatus | "verified" | "cancelled";
 
-/** Buys `productId`. Rejects when the store fails or the server refuses the receipt. */
+/** Buys `productId` unless a payment is still open. Rejects when the store fails or the server refuses the receipt. */
 export async function purchaseProduct(
   billing: Billing,
   queue: ReceiptQueue,
   productId: ProductId,
 ): Promise<CheckoutStatus> {
+  const openStatus = await queue.readOpenPaymentStatus();
+  if (openStatus) return openStatus;
+
   const result = await billing.purchase(productId);
+  if (result.status === "pending") await queue.addPendingPayment(productId);
   if (result.status !== "purchased") return result.status;
 
-  await queue.addReceipts([result.receipt]);
+  await queue.addUnverifiedPayment(result.receipt);
   const refusals = await queue.verifyReceipts().catch(() => null);
   if (!refusals) return "unverified";
 

@@ -3,9 +3,22 @@ import { entitlementResponseSchema } from "../api/plans";
 import { type ApiError, hasErrorCode } from "../client/apiError";
 import type { SessionStore } from "../session/sessionStore";
 import type { DocumentStore } from "../storage/documentStore";
+import { ignoreCorruption } from "../storage/storageError";
 import type { TabCoordinator } from "../storage/tabCoordinator";
+import {
+  getPaidUntilMs,
+  type OpenPayment,
+  type OpenPaymentStatus,
+  openPaymentSchema,
+} from "./openPayment";
+import type { ProductId } from "./products";
 
-const receiptsSchema = z.array(z.string()).nullable();
+const contentsSchema = z.object({
+  receipts: z.array(z.string()),
+  openPayment: openPaymentSchema.nullable(),
+});
+
+type QueueContents = z.infer<typeof contentsSchema>;
 
 interface ReceiptQueueOptions {
   documents: DocumentStore;
@@ -14,7 +27,7 @@ interface ReceiptQueueOptions {
   userId: string;
 }
 
-/** One user's receipts that the server has neither accepted nor refused yet. */
+/** One user's receipts that the server has neither accepted nor refused yet, and their open payment. */
 export class ReceiptQueue {
   private readonly options: ReceiptQueueOptions;
   /** Outside the user's namespace, so that a sign-out does not discard a payment. */
@@ -27,9 +40,32 @@ export class ReceiptQueue {
 
   async addReceipts(receipts: readonly string[]): Promise<void> {
     if (receipts.length === 0) return;
-    await this.updateReceipts((stored) => [
-      ...new Set([...stored, ...receipts]),
-    ]);
+    await this.updateContents((stored) => ({
+      receipts: [...stored.receipts, ...receipts],
+    }));
+  }
+
+  addUnverifiedPayment(receipt: string): Promise<void> {
+    return this.updateContents(({ receipts }) => ({
+      receipts: [...receipts, receipt],
+      openPayment: { status: "unverified", receipt },
+    }));
+  }
+
+  addPendingPayment(productId: ProductId): Promise<void> {
+    const paidUntilMs = this.getPaidUntilMs(productId);
+    return this.updateContents(() => ({
+      openPayment: { status: "pending", productId, paidUntilMs },
+    }));
+  }
+
+  /** A store drops a pending payment without notice, so only the user can report that. */
+  removePendingPayment(): Promise<void> {
+    return this.closePayment(({ status }) => status === "pending");
+  }
+
+  async readOpenPaymentStatus(): Promise<OpenPaymentStatus | null> {
+    return (await this.readContents()).openPayment?.status ?? null;
   }
 
   /**
@@ -39,7 +75,7 @@ export class ReceiptQueue {
   async verifyReceipts(): Promise<Map<string, ApiError>> {
     const refusals = new Map<string, ApiError>();
     const transientErrors: unknown[] = [];
-    for (const receipt of await this.readReceipts()) {
+    for (const receipt of (await this.readContents()).receipts) {
       try {
         await this.verifyReceipt(receipt);
       } catch (error) {
@@ -49,10 +85,19 @@ export class ReceiptQueue {
         }
         refusals.set(receipt, error);
       }
-      await this.updateReceipts((stored) =>
-        stored.filter((other) => other !== receipt),
+      await this.closePayment(
+        (payment) =>
+          payment.status === "unverified" && payment.receipt === receipt,
       );
+      await this.updateContents(({ receipts }) => ({
+        receipts: receipts.filter((other) => other !== receipt),
+      }));
     }
+    await this.closePayment(
+      (payment) =>
+        payment.status === "pending" &&
+        this.getPaidUntilMs(payment.productId) > payment.paidUntilMs,
+    );
     if (transientErrors.length > 0) throw transientErrors[0];
     return refusals;
   }
@@ -76,23 +121,43 @@ export class ReceiptQueue {
     return sessionStore;
   }
 
-  private async readReceipts(): Promise<string[]> {
-    return (
-      receiptsSchema.parse(
-        await this.options.documents.readDocument(this.key),
-      ) ?? []
+  private getPaidUntilMs(productId: ProductId): number {
+    return getPaidUntilMs(
+      this.requireSession().getAccount()?.entitlement,
+      productId,
     );
   }
 
-  private updateReceipts(
-    update: (stored: string[]) => string[],
+  private async closePayment(
+    isClosed: (payment: OpenPayment) => boolean,
+  ): Promise<void> {
+    const { openPayment } = await this.readContents();
+    if (openPayment && isClosed(openPayment))
+      await this.updateContents(() => ({ openPayment: null }));
+  }
+
+  /** A corrupt queue starts empty: the store lists its receipts again at each launch. */
+  private async readContents(): Promise<QueueContents> {
+    const contents = await this.options.documents
+      .readValidDocument(this.key, contentsSchema)
+      .catch(ignoreCorruption);
+    return contents ?? { receipts: [], openPayment: null };
+  }
+
+  private updateContents(
+    update: (stored: QueueContents) => Partial<QueueContents>,
   ): Promise<void> {
     const { documents, tabs } = this.options;
     return tabs.runExclusive(this.key, async () => {
-      const receipts = update(await this.readReceipts());
-      if (receipts.length > 0)
-        await documents.writeDocument(this.key, receipts);
-      else await documents.removeDocument(this.key);
+      const stored = await this.readContents();
+      const { receipts, openPayment } = { ...stored, ...update(stored) };
+      if (receipts.length === 0 && !openPayment)
+        await documents.removeDocument(this.key);
+      else
+        await documents.writeDocument(this.key, {
+          receipts: [...new Set(receipts)],
+          openPayment,
+        });
     });
   }
 }

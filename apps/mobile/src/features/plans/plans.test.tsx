@@ -134,6 +134,22 @@ describe("a purchase", () => {
     expect(await screen.findByText("Your current plan")).toBeOnTheScreen();
   });
 
+  it("that is pending blocks another after a restart, until it is reported as declined", async () => {
+    const app = await openPlans({
+      billing: { purchase: async () => ({ status: "pending" }) },
+    });
+    await pressButton(app.user, YEARLY_BUTTON);
+    await screen.findByText("Payment pending");
+    const { user } = await app.restartApp("/account");
+    await pressButton(user, "See plans");
+
+    await pressButton(user, "My payment was declined");
+
+    expect(
+      await screen.findByRole("button", { name: YEARLY_BUTTON }),
+    ).toBeEnabled();
+  });
+
   it("whose verification fails is granted after reconnecting", async () => {
     const { user, setOnline } = await openPlans({ isOnline: false });
     await pressButton(user, YEARLY_BUTTON);

@@ -84,7 +84,7 @@ function CheckoutButton({
 }
 
 export function CheckoutBar(props: CheckoutBarProps): ReactElement {
-  const { openPaymentStatus } = props.checkout;
+  const { openPaymentStatus, dismissPendingPayment } = props.checkout;
   const isWide = useWindowSizeClass() !== "compact";
 
   return (
@@ -97,7 +97,10 @@ export function CheckoutBar(props: CheckoutBarProps): ReactElement {
         </View>
         <View className={clsx(isWide && "flex-1")}>
           {openPaymentStatus ? (
-            <PaymentNotice status={openPaymentStatus} />
+            <PaymentNotice
+              status={openPaymentStatus}
+              onDismiss={dismissPendingPayment}
+            />
           ) : (
             <RenewalTerms option={props.option} />
           )}

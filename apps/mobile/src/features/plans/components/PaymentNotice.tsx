@@ -1,7 +1,8 @@
+import type { OpenPaymentStatus } from "@sheetwright/core/plans/openPayment";
 import { ClockIcon } from "phosphor-react-native/src/icons/Clock";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
-import type { OpenPaymentStatus } from "../hooks/useCheckout";
+import { Button } from "@/components/Button";
 
 const NOTICES = {
   pending: {
@@ -15,10 +16,25 @@ const NOTICES = {
   },
 };
 
+interface PaymentNoticeProps {
+  status: OpenPaymentStatus;
+  onDismiss: () => void;
+}
+
 export function PaymentNotice({
   status,
-}: {
-  status: OpenPaymentStatus;
-}): ReactElement {
-  return <Banner icon={ClockIcon} {...NOTICES[status]} />;
+  onDismiss,
+}: PaymentNoticeProps): ReactElement {
+  return (
+    <Banner icon={ClockIcon} {...NOTICES[status]}>
+      {status === "pending" && (
+        <Button
+          label="My payment was declined"
+          variant="secondary"
+          size="compact"
+          onPress={onDismiss}
+        />
+      )}
+    </Banner>
+  );
 }

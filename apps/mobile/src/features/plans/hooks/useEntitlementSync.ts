@@ -1,9 +1,10 @@
 import { syncReceipts } from "@sheetwright/core/plans/checkout";
 import { isEntitlementStale } from "@sheetwright/core/plans/entitlement";
-import { skipToken, useQuery } from "@tanstack/react-query";
+import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useDependencies } from "@/dependencies";
 import { useAccount } from "@/features/auth/hooks/useSession";
 import { useSessionStore } from "@/features/auth/sessionStoreContext";
+import { reloadOpenPayment } from "./useOpenPayment";
 import { useReceiptQueue } from "./useReceiptQueue";
 
 export const ENTITLEMENT_SYNC_KEY = "entitlementSync";
@@ -12,6 +13,7 @@ export const ENTITLEMENT_SYNC_KEY = "entitlementSync";
 export function useEntitlementSync(deviceTime: Date): void {
   const { billing } = useDependencies();
   const sessionStore = useSessionStore();
+  const queryClient = useQueryClient();
   const account = useAccount();
   const queue = useReceiptQueue();
   const isStale =
@@ -21,7 +23,9 @@ export function useEntitlementSync(deviceTime: Date): void {
     queryKey: [ENTITLEMENT_SYNC_KEY, account?.user.id, isStale],
     queryFn: queue
       ? async () => {
-          await syncReceipts(billing, queue);
+          await syncReceipts(billing, queue).finally(() =>
+            reloadOpenPayment(queryClient),
+          );
           // Another device can have sent the renewal.
           if (isStale) await sessionStore.refreshAccount();
           return null;
