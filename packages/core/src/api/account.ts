@@ -22,6 +22,9 @@ const workspaceSummarySchema = z.object({
   role: roleSchema,
   memberCount: z.int(),
   adminCount: z.int(),
+  /** The signed-in user's projects that count toward the Free limit, as of `revision`. */
+  ownProjectCount: z.int(),
+  revision: z.int(),
 });
 
 /** The response of `GET /me` and `PATCH /me`. */

@@ -1,27 +1,13 @@
 import { describe, expect, it } from "vitest";
-import { createProject } from "../test/factories";
 import { canAddProject, hasFeature } from "./features";
-
-const createProjects = (lastOverrides) => [
-  createProject(),
-  createProject(),
-  createProject(lastOverrides),
-];
 
 describe("canAddProject", () => {
   it.each([
-    ["free", false],
-    ["pro", true],
-  ])("with three projects on %s is %s", (plan, expected) => {
-    expect(canAddProject(plan, createProjects(), null)).toBe(expected);
-  });
-
-  it.each([
-    ["the sample", { isSample: true }],
-    ["a deleted project", { deletedAt: "2027-01-01T00:00:00.000Z" }],
-    ["a teammate's project", { createdBy: "teammate" }],
-  ])("does not count %s", (_, overrides) => {
-    expect(canAddProject("free", createProjects(overrides), null)).toBe(true);
+    ["free", 2, true],
+    ["free", 3, false],
+    ["pro", 3, true],
+  ])("on %s with %i projects is %s", (plan, projectCount, expected) => {
+    expect(canAddProject(plan, projectCount)).toBe(expected);
   });
 });
 

@@ -1,7 +1,5 @@
 import type { ProjectInputs } from "../projects/projectInputs";
 import { RECTANGLE_SHAPE_ID } from "../records/part";
-import type { Project } from "../records/project";
-import { isLiveRecord } from "../records/recordMetadata";
 import { comparePlans, type Plan } from "./products";
 
 export const FREE_PROJECT_LIMIT = 3;
@@ -36,23 +34,10 @@ export function listRequiredFeatures({
   return features;
 }
 
-/**
- * Returns whether the user may create, duplicate or restore a project. The limit counts the
- * live `projects` that `userId` (null for a guest) created, without the sample.
- */
-export function canAddProject(
-  plan: Plan,
-  projects: readonly Project[],
-  userId: string | null,
-): boolean {
-  const countedProjects = projects.filter(
-    (project) =>
-      isLiveRecord(project) &&
-      !project.isSample &&
-      project.createdBy === userId,
-  );
+/** Returns whether the user may create, duplicate or restore a project. See `countOwnProjects`. */
+export function canAddProject(plan: Plan, ownProjectCount: number): boolean {
   return (
     hasFeature(plan, "unlimitedProjects") ||
-    countedProjects.length < FREE_PROJECT_LIMIT
+    ownProjectCount < FREE_PROJECT_LIMIT
   );
 }

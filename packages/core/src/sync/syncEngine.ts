@@ -2,6 +2,7 @@ import { sumBy } from "@sheetwright/solver/collections";
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { MAX_FEED_PAGE_SIZE } from "../api/sync";
 import { hasErrorCode } from "../client/apiError";
+import { countAllOwnProjects } from "../plans/countOwnProjects";
 import type { OutboxEntry } from "../records/operation";
 import type { RecordStore } from "../records/recordStore";
 import type { RunContent } from "../records/runContent";
@@ -113,6 +114,14 @@ export class SyncEngine {
   countUnsyncedChanges(): number {
     return sumBy(this.registry.listOpenWorkspaces(), ({ store }) =>
       countUnsyncedChanges(store.state.getState()),
+    );
+  }
+
+  /** Counts the projects, in all workspaces, to which the Free limit applies. */
+  countOwnProjects(): Promise<number> {
+    return countAllOwnProjects(
+      this.session.getAccount().workspaces,
+      this.registry.listOpenWorkspaces(),
     );
   }
 

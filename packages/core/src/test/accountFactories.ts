@@ -24,6 +24,8 @@ export function createWorkspace(
     role: "admin",
     memberCount: 1,
     adminCount: 1,
+    ownProjectCount: 0,
+    revision: 0,
     ...values,
   };
 }

@@ -1,8 +1,9 @@
 import type { User, WorkspaceSummary } from "@sheetwright/core/api/account";
 import { nameSchema } from "@sheetwright/core/records/fields";
-import { count, eq, sql } from "drizzle-orm";
+import { and, count, eq, isNull, not, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Database, Executor, Transaction } from "../../database/database";
+import { projects } from "../projects/tables";
 import { type MemberKey, requireAdmin } from "./access";
 import { memberships, workspaces } from "./tables";
 
@@ -46,6 +47,16 @@ export function listWorkspaces(
         sql`count(*) filter (where ${eq(members.role, "admin")})`.mapWith(
           Number,
         ),
+      ownProjectCount: executor.$count(
+        projects,
+        and(
+          eq(projects.workspaceId, workspaces.id),
+          eq(projects.createdBy, userId),
+          isNull(projects.deletedAt),
+          not(projects.isSample),
+        ),
+      ),
+      revision: workspaces.revision,
     })
     .from(memberships)
     .innerJoin(workspaces, eq(workspaces.id, memberships.workspaceId))
