@@ -35,6 +35,7 @@ async function createSignedInDevice() {
     storage,
     server,
     store,
+    openStore,
     readStoredState,
   };
 }
@@ -160,5 +161,58 @@ describe("SessionStore", () => {
     await Promise.all([store.getGuestToken(), store.getGuestToken()]);
 
     expect(server.listRequests("POST /auth/guest")).toHaveLength(1);
+  });
+});
+
+it.each([
+  ["session", "{"],
+  ["account", '{"version":1,"value":{"kind":"user","account":{}}}'],
+])(
+  "starts signed out when the stored %s is corrupt",
+  async (_description, text) => {
+    const { storage, readStoredState } = await createSignedInDevice();
+
+    storage.values.set("session", text);
+
+    expect(await readStoredState()).toMatchObject({
+      session: null,
+      wasCorrupt: true,
+    });
+  },
+);
+
+describe("a session that ended offline", () => {
+  async function signOutOffline() {
+    const { store, server, openStore } = await createSignedInDevice();
+    server.isReachable = false;
+    await store.revocations.addToken("first-token");
+    await store.clearSession();
+    await expect(store.revocations.revokeTokens()).rejects.toThrow();
+    server.isReachable = true;
+    return { server, store: await openStore() };
+  }
+
+  it("is revoked once after a restart", async () => {
+    const { store, server } = await signOutOffline();
+
+    await store.revocations.revokeTokens();
+    await store.revocations.revokeTokens();
+
+    expect(server.listRequests("POST /auth/sign-out")).toMatchObject([
+      { token: "first-token" },
+    ]);
+  });
+
+  it("does not end the next session when the server no longer knows it", async () => {
+    const { store, server } = await signOutOffline();
+    await store.startUserSession({
+      account: server.account,
+      token: "second-token",
+    });
+    server.setError("POST /auth/sign-out", "unauthorized");
+
+    await store.revocations.revokeTokens();
+
+    expect(store.state.getState().token).toBe("second-token");
   });
 });

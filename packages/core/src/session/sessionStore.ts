@@ -11,8 +11,10 @@ import {
 import { createGuestToken } from "../client/authRequests";
 import type { Entitlement } from "../plans/entitlement";
 import type { DocumentStore } from "../storage/documentStore";
+import { isCorruptionError } from "../storage/storageError";
 import type { TabCoordinator } from "../storage/tabCoordinator";
 import type { LengthUnit } from "../units/lengthUnit";
+import { RevocationQueue } from "./revocationQueue";
 import {
   buildUserSession,
   mergeAccount,
@@ -32,6 +34,8 @@ interface SessionState {
   session: Session | null;
   /** The user's token; null for every other kind of session. */
   token: string | null;
+  /** Whether the stored session was found corrupt. The records of its user or guest are intact. */
+  wasCorrupt: boolean;
 }
 
 interface SessionStoreOptions
@@ -49,9 +53,11 @@ function getTokenKey({ user }: Account): string {
 /** The device's session with its cached account, and the API client that carries its token. */
 export class SessionStore {
   readonly apiClient: ApiClient;
+  readonly revocations: RevocationQueue;
   readonly state: StoreApi<SessionState> = createStore<SessionState>(() => ({
     session: null,
     token: null,
+    wasCorrupt: false,
   }));
   private readonly options: SessionStoreOptions;
   private readonly mutex = new Mutex();
@@ -65,6 +71,7 @@ export class SessionStore {
       getToken: () => this.state.getState().token,
       onUnauthorized: () => void this.expireSession(),
     });
+    this.revocations = new RevocationQueue(options.tokenStore, this.apiClient);
   }
 
   static async open(options: SessionStoreOptions): Promise<SessionStore> {
@@ -103,9 +110,13 @@ export class SessionStore {
   private reloadState(): Promise<void> {
     const { documents, tokenStore } = this.options;
     return this.mutex.runExclusive(async () => {
-      const session = storedSessionSchema
-        .nullable()
-        .parse(await documents.readDocument(SESSION_KEY));
+      const session = await documents
+        .readValidDocument(SESSION_KEY, storedSessionSchema)
+        .catch((error: unknown) => {
+          if (!isCorruptionError(error)) throw error;
+          this.state.setState({ wasCorrupt: true });
+          return null;
+        });
       if (session?.kind !== "user") {
         this.state.setState({ session, token: null });
         return;

@@ -112,3 +112,26 @@ describe("DocumentStore", () => {
     });
   });
 });
+
+it("frees the chunks of a write that fills the storage", async () => {
+  const storage = createMemoryKeyValueStore();
+  storage.setItem = async (key, value) => {
+    if (storage.values.size === 2) throw new Error("Storage is full");
+    storage.values.set(key, value);
+  };
+
+  await expect(
+    new DocumentStore(storage).writeDocument("key", "x".repeat(500_000)),
+  ).rejects.toMatchObject({ failure: "write" });
+
+  expect(storage.values.size).toBe(0);
+});
+
+it("reports a header without content as corrupt", async () => {
+  const storage = createMemoryKeyValueStore();
+  storage.values.set("key", '{"version":1}');
+
+  await expect(
+    new DocumentStore(storage).readDocument("key"),
+  ).rejects.toMatchObject({ failure: "corrupt" });
+});

@@ -1,4 +1,5 @@
 import { Mutex } from "async-mutex";
+import type { z } from "zod";
 import type { KeyValueStore } from "./keyValueStore";
 import { ignoreCorruption, StorageError } from "./storageError";
 
@@ -77,6 +78,18 @@ export class DocumentStore {
     });
   }
 
+  /** Like `readDocument`. A document that does not match `schema` is corrupt. */
+  async readValidDocument<T>(
+    key: string,
+    schema: z.ZodType<T>,
+  ): Promise<T | null> {
+    const { data, error } = schema
+      .nullable()
+      .safeParse(await this.readDocument(key));
+    if (error) throw new StorageError("corrupt", key, error);
+    return data;
+  }
+
   writeDocument(key: string, value: unknown): Promise<void> {
     return this.runExclusive("write", key, async () => {
       const oldChunks = await this.readChunkAddress(key);
@@ -147,7 +160,8 @@ export class DocumentStore {
     const header = parseJson<DocumentHeader | null>(key, json);
     if (header && header.version > STORAGE_FORMAT_VERSION)
       throw new StorageError("newerFormat", key);
-    if (header?.version !== STORAGE_FORMAT_VERSION)
+    const hasContent = header?.value !== undefined || header?.chunks;
+    if (header?.version !== STORAGE_FORMAT_VERSION || !hasContent)
       throw new StorageError("corrupt", key);
     return header;
   }
@@ -176,10 +190,17 @@ export class DocumentStore {
   ): Promise<void> {
     const chunkTexts = splitIntoChunks(json);
     const chunks = { generation, count: chunkTexts.length };
-    for (const [index, chunkKey] of listChunkKeys(key, chunks).entries()) {
-      await this.storage.setItem(chunkKey, chunkTexts[index]);
+    const chunkKeys = listChunkKeys(key, chunks);
+    try {
+      for (const [index, chunkKey] of chunkKeys.entries()) {
+        await this.storage.setItem(chunkKey, chunkTexts[index]);
+      }
+      await this.writeHeader(key, { chunks });
+    } catch (error) {
+      // No header references these chunks, and they would keep a full storage full.
+      await this.storage.removeItems(chunkKeys);
+      throw error;
     }
-    await this.writeHeader(key, { chunks });
   }
 
   private async runExclusive<T>(

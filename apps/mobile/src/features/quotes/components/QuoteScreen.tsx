@@ -35,6 +35,7 @@ function QuoteLoader({
   const draftsQuery = useStoredDocument(
     getQuoteDraftPrefix(namespace) + run.id,
     unsavedDraftsSchema,
+    "Unsaved changes to this quote couldn’t be read. Saved quotes are intact.",
   );
   const source = useMemo(
     () => ({
