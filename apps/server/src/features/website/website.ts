@@ -13,6 +13,8 @@ const NON_PAGE_PATH_PATTERN = /^\/(v1|\.well-known)\/|\.\w+$/;
 /** The print and preview frames use `srcdoc`, so they inherit this policy. */
 const CONTENT_SECURITY_POLICY = [
   "default-src 'self'",
+  // Zod probes for eval once and then parses without it.
+  "script-src 'self'",
   // The solver's worker starts from a string in the bundle.
   "worker-src blob:",
   // React Native Web and printed documents insert style elements.
