@@ -32,6 +32,8 @@ export function SelectButton({
       onPress={onPress}
       className={twMerge(
         "border-gray-6 bg-card min-h-8 flex-row items-center justify-between gap-0.5 rounded-lg border pr-1 pl-1.5",
+        // The web ignores `hitSlop`.
+        "web:before:absolute web:before:inset-x-0 web:before:-inset-y-[7px]",
         state === "unset" && "border-dashed bg-transparent",
         state === "invalid" && "border-error bg-error-surface",
         className,

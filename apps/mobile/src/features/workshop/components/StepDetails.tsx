@@ -74,8 +74,7 @@ export function StepDetails(props: StepProps): ReactElement {
       unit={unit}
       label="Recut"
       size="compact"
-      hitSlop={6}
-      className="mt-1 min-h-11 rounded-2xl"
+      className="min-h-14"
     />
   );
 
