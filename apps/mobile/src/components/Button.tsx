@@ -55,6 +55,7 @@ interface ButtonProps extends Omit<PressableProps, "children" | "onPress"> {
   iconWeight?: "bold" | "fill";
   /** Shows a spinner in place of the icon and ignores presses. */
   loading?: boolean;
+  radiusClassName?: string;
 }
 
 export function Button({
@@ -66,6 +67,7 @@ export function Button({
   iconPosition = "start",
   iconWeight = "bold",
   loading = false,
+  radiusClassName = "rounded-full",
   disabled,
   className,
   ...pressableProps
@@ -84,7 +86,8 @@ export function Button({
       disabled={disabled || loading}
       onPress={() => onPress()}
       className={twMerge(
-        "web:hover:opacity-90 items-center justify-center rounded-full py-1",
+        "web:hover:opacity-90 items-center justify-center py-1",
+        radiusClassName,
         iconPosition === "start" ? "flex-row" : "flex-row-reverse",
         sizeStyle.className,
         fillClassName && (isCompact ? "-my-1 py-2" : fillClassName),
@@ -94,7 +97,7 @@ export function Button({
       {...pressableProps}
     >
       {fillClassName && isCompact ? (
-        <CompactPill className={fillClassName} />
+        <CompactPill className={twMerge(fillClassName, radiusClassName)} />
       ) : null}
       {loading && <ActivityIndicator color={color} />}
       {Icon && !loading && (

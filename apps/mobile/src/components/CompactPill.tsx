@@ -1,6 +1,6 @@
-import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { twMerge } from "tailwind-merge";
 
 /**
  * The 36-point background of a 44-point touch target, whose `-my-1` lays it out at the pill's
@@ -13,7 +13,7 @@ export function CompactPill({
 }): ReactElement {
   return (
     <View
-      className={clsx(
+      className={twMerge(
         "absolute inset-x-0 inset-y-1 -z-10 rounded-full",
         className,
       )}

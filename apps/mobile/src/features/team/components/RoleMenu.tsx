@@ -53,7 +53,8 @@ export function RoleMenu({
         size="compact"
         icon={CaretDownIcon}
         iconPosition="end"
-        className="gap-1 rounded-lg pr-2 pl-2.5"
+        radiusClassName="rounded-lg"
+        className="gap-1 pr-2 pl-2.5"
         loading={roleChange.isPending}
         onPress={() => setOpenOverlay("roles")}
       />

@@ -74,6 +74,7 @@ export function StepDetails(props: StepProps): ReactElement {
       unit={unit}
       label="Recut"
       size="compact"
+      radiusClassName="rounded-2xl"
       className="min-h-14"
     />
   );
