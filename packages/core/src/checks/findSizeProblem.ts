@@ -7,7 +7,7 @@ export interface SizeProblem {
   message: string;
 }
 
-export const INVALID_CUT_SIZE_MESSAGE =
+const INVALID_CUT_SIZE_MESSAGE =
   "The bands or the allowance use up a whole side of this part. Make it larger, or choose a thinner band or a smaller allowance.";
 
 /** Returns why `part` has no cut size, or null. The feed can deliver a part before its band. */
