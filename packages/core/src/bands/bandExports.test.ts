@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { buildCuttingReport } from "../exports/report/cuttingReport";
 import { drawLabel } from "../labels/drawLabel";
+import { listLabels } from "../labels/listLabels";
 import { createBandedInputs } from "../test/bandFactories";
 import { createExportSource, listTexts } from "../test/exportFactories";
 import { createRunContent } from "../test/runFactories";
@@ -14,11 +15,7 @@ const [sheet] = buildCutSheets(content);
 
 describe("a banded part", () => {
   it("has both sizes and its group on its label", () => {
-    const label = {
-      kind: "part",
-      partInstance: sheet.instances[0],
-      stock: sheet.layout.stock,
-    };
+    const [label] = listLabels(source, "https://sheetwright.example", null);
 
     expect(
       listTexts(drawLabel(label, source, { x: 0, y: 0, w: 189, h: 72 })),
