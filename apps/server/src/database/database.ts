@@ -4,6 +4,7 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import { Pool } from "pg";
 import type { Logger } from "pino";
 import type { BaseConfig } from "../config";
+import { handleConnectionErrors } from "./connectionErrors";
 import { migrateJobQueue } from "./jobQueue";
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(
@@ -21,7 +22,7 @@ export function connectDatabase(config: BaseConfig, logger: Logger): Database {
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
-  pool.on("error", (error) => logger.error(error, "Idle connection failed"));
+  handleConnectionErrors(pool, logger);
   return drizzle({ client: pool, casing: "snake_case" });
 }
 
