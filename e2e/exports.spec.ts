@@ -80,6 +80,8 @@ test("a PDF has the watermark on Free and none on Pro", async ({ page }) => {
   );
   expect(proTexts.at(-1)).toMatch(/Sample kitchen.*Sheet 4 of 4.*Page 5 of 5/);
   expect(proTexts.join()).not.toContain("Sheetwright Free");
+  // A private-use character cannot be searched or copied.
+  expect(proTexts.join()).not.toMatch(/\p{Co}/u);
 });
 
 test("a printed QR code opens its part on another device after sign-in", async ({

@@ -30,8 +30,8 @@ export interface TextPrimitive extends Point {
   isUpward: boolean;
   /** The default is `middle`. */
   anchor?: "start" | "middle" | "end";
-  /** Gives all digits the same width on paper. */
-  isTabular?: boolean;
+  /** Widens spaces on paper, so that `11 1/4` does not read as `111/4`. */
+  hasWideSpaces?: boolean;
 }
 
 export type Primitive = PathPrimitive | TextPrimitive;

@@ -6,6 +6,7 @@ import type {
 } from "../diagram/primitives";
 import { html, type Markup } from "./markup";
 import type { PageSize } from "./paperSize";
+import { EXTRA_SPACE_WIDTH_EM } from "./text";
 
 export const CSS_FONT_WEIGHTS: Record<FontWeight, number> = {
   regular: 400,
@@ -40,8 +41,10 @@ function renderText(primitive: TextPrimitive): Markup {
   const y = Math.round(primitive.y * 100) / 100;
   const rotation =
     primitive.isUpward && html` transform="rotate(-90 ${x} ${y})"`;
+  // Not `tabular-nums`: a PDF stores Inter's tabular figures as private-use characters, which no search finds.
   const style =
-    primitive.isTabular && html` style="font-variant-numeric:tabular-nums"`;
+    primitive.hasWideSpaces &&
+    html` style="word-spacing:${EXTRA_SPACE_WIDTH_EM}em"`;
   return html`<text x="${x}" y="${y}" font-size="${fontSize}" font-weight="${CSS_FONT_WEIGHTS[fontWeight]}" fill="${fill}" text-anchor="${anchor}"${rotation}${style}>${text}</text>`;
 }
 

@@ -21,7 +21,7 @@ export interface TableColumn {
   heading: string;
   /** `fill` takes the remaining width and wraps its text. The default is the width of the widest text. */
   width?: number | "fill";
-  /** Aligns right, with tabular figures. */
+  /** Aligns right, with wide spaces. */
   isNumeric?: boolean;
   isBold?: boolean;
 }
@@ -66,7 +66,7 @@ function getColumnStyle(
     fontWeight: isBold ? "semibold" : "regular",
     fill: TEXT_STYLES.body.fill,
     anchor: isNumeric ? "end" : "start",
-    isTabular: isNumeric,
+    hasWideSpaces: isNumeric,
   };
 }
 

@@ -5,8 +5,10 @@ import { LIGHT_PALETTE } from "../theme/palette";
 
 export type TextStyle = Pick<
   TextPrimitive,
-  "fontSize" | "fontWeight" | "fill" | "anchor" | "isTabular"
+  "fontSize" | "fontWeight" | "fill" | "anchor" | "hasWideSpaces"
 >;
+
+export const EXTRA_SPACE_WIDTH_EM = 0.12;
 
 const { gray } = LIGHT_PALETTE;
 const ELLIPSIS = "…";
@@ -27,11 +29,12 @@ export function collapseWhitespace(text: string): string {
 
 export function measureText(
   text: string,
-  { fontSize, isTabular }: TextStyle,
+  { fontSize, hasWideSpaces }: TextStyle,
 ): number {
-  return estimateTextWidth(
-    isTabular ? text.replace(/\d/g, "0") : text,
-    fontSize,
+  const wideSpaceCount = hasWideSpaces ? text.split(" ").length - 1 : 0;
+  return (
+    estimateTextWidth(text, fontSize) +
+    wideSpaceCount * EXTRA_SPACE_WIDTH_EM * fontSize
   );
 }
 
@@ -41,7 +44,7 @@ export function drawText(
   { x, y }: Point,
   style: TextStyle,
 ): TextPrimitive {
-  const { fontSize, fontWeight, fill, anchor = "start", isTabular } = style;
+  const { fontSize, fontWeight, fill, anchor = "start", hasWideSpaces } = style;
   return {
     kind: "text",
     text,
@@ -51,7 +54,7 @@ export function drawText(
     fontWeight,
     fill,
     anchor,
-    isTabular,
+    hasWideSpaces,
     isUpward: false,
   };
 }

@@ -201,10 +201,9 @@ function drawPartLabel(
     1.5 * detailStyle.fontSize,
     (MAX_DETAIL_HEIGHT_RATIO * layout.textBox.h) / details.length,
   );
-  // Proportional figures close the space in `11 1/4`.
   const sizeStyle = {
     ...createStyle(16 * scale, "bold"),
-    isTabular: source.unit === "in",
+    hasWideSpaces: source.unit === "in",
   };
   const blocks = [
     createTitleBlock(part, layout),

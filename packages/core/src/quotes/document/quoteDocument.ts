@@ -1,4 +1,3 @@
-import type { Primitive } from "../../diagram/primitives";
 import { drawRule } from "../../documents/graphics";
 import {
   type Block,
@@ -69,13 +68,6 @@ function appendSignature(blocks: Block[]): Block[] {
   return [...blocks.slice(0, -1), lastBlock, SIGNATURE_BLOCK];
 }
 
-/** Some PDF readers copy Inter's tabular figures as private-use characters, and customers copy amounts. */
-function disableTabularFigures(primitive: Primitive): Primitive {
-  return primitive.kind === "text"
-    ? { ...primitive, isTabular: false }
-    : primitive;
-}
-
 export function buildQuoteDocument(
   quote: CustomerQuote,
   { paperSize, hasWatermark }: { paperSize: PaperSize; hasWatermark: boolean },
@@ -89,9 +81,7 @@ export function buildQuoteDocument(
     ...buildNoteBlocks(quote.notes, contentBox.w),
     ...appendSignature(buildPartBlocks(quote)),
   ];
-  const pages = paginateBlocks(blocks, template, template).map((page) =>
-    page.map(disableTabularFigures),
-  );
+  const pages = paginateBlocks(blocks, template, template);
   return buildFramedDocument(pages, {
     title: `${quote.projectName} quote ${quote.number}`,
     paperSize,
