@@ -1,6 +1,7 @@
 import { dequal } from "dequal";
 import type { DocumentStore } from "../storage/documentStore";
 import { ignoreCorruption, isCorruptionError } from "../storage/storageError";
+import { getQuoteDraftPrefix } from "../sync/namespaces";
 import {
   type Collection,
   type EntityRecord,
@@ -120,6 +121,22 @@ export class RecordStorage {
     const prefix = this.getKey("runs/");
     const keys = await this.documents.listDocumentKeys(prefix);
     return keys.map((key) => key.slice(prefix.length));
+  }
+
+  /** Removes the unsaved quotes of runs that are neither stored nor in a failure's copy. */
+  async removeOrphanedQuoteDrafts(): Promise<void> {
+    const { failures } = await this.outbox.readContents();
+    const runIds = new Set([
+      ...(await this.listStoredRunIds()),
+      ...failures
+        .flatMap(({ localCopy }) => localCopy?.runs ?? [])
+        .map(({ run }) => run.id),
+    ]);
+    const prefix = getQuoteDraftPrefix(this.namespace);
+    for (const key of await this.documents.listDocumentKeys(prefix)) {
+      if (!runIds.has(key.slice(prefix.length)))
+        await this.documents.removeDocument(key);
+    }
   }
 
   /** Resolves to the ID of the device's trial run, once that has left the guest's outbox. */

@@ -64,6 +64,7 @@ export function discardFailure(
       await storage.removeRunContent(entityId);
     }
     await storage.outbox.removeFailure(failure);
+    await storage.removeOrphanedQuoteDrafts();
   });
 }
 

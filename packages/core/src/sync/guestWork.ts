@@ -49,6 +49,7 @@ export async function purgeExpiredGuestProjects(
   for (const { entityId } of operations.filter(isRunUpload).filter(isExpired)) {
     await store.storage.removeRunContent(entityId);
   }
+  await store.storage.removeOrphanedQuoteDrafts();
   // The projects go last, so that a repeat after a crash still finds their records.
   await removeOperations(
     store,

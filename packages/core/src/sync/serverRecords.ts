@@ -49,6 +49,7 @@ export async function removePurgedProjects(
   if (projectIds.length === 0) return;
 
   for (const id of projectIds) await removeDescendants(storage, "project", id);
+  await storage.removeOrphanedQuoteDrafts();
 
   const purgedIds = new Set<string | null>(projectIds);
   const conflicts = await storage.readServerRecords(SYNC_CONFLICTS);
