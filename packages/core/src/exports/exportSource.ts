@@ -1,12 +1,12 @@
 import { sumBy } from "@sheetwright/solver/collections";
-import type { RunContent } from "../records/runContent";
+import type { ContinuedRun } from "../recuts/continuedRun";
 import { countUnplacedParts } from "../runs/partCounts";
 import { getShortCode } from "../text/shortCode";
 import { formatCount } from "../units/formatQuantities";
 import type { LengthUnit } from "../units/lengthUnit";
 
 /** The input of a run's report, labels, DXF and CSV. None of them shows the prices in `content`. */
-export interface ExportSource {
+export interface ExportSource extends ContinuedRun {
   projectName: string;
   /** Null for a guest. */
   workspaceName: string | null;
@@ -15,7 +15,6 @@ export interface ExportSource {
   /** Null while it is provisional. */
   runNumber: number | null;
   runCreatedAt: string;
-  content: RunContent;
   hasWatermark: boolean;
 }
 
@@ -27,10 +26,13 @@ export function formatExportTitle(
   return `${projectName} ${getShortCode(runId)} ${description}`;
 }
 
-/** Returns `3 parts not placed: 2 × A, 1 × C`, or null when every part is placed. */
-export function describeUnplacedParts(content: RunContent): string | null {
+/** Returns `3 parts not placed: 2 × A, 1 × C`, or null when every part is placed or a continuation has planned the rest. */
+export function describeUnplacedParts({
+  content,
+  continuation,
+}: ContinuedRun): string | null {
   const partCounts = countUnplacedParts(content);
-  if (partCounts.length === 0) return null;
+  if (partCounts.length === 0 || continuation) return null;
   const total = formatCount(
     sumBy(partCounts, ({ count }) => count),
     "part",

@@ -4,6 +4,7 @@ import {
   type ExportSource,
 } from "../exports/exportSource";
 import type { RunContent } from "../records/runContent";
+import { listKeptSheets } from "../recuts/continuedRun";
 import { buildCutSheets, type PartInstance } from "../workshop/cutSheets";
 import { formatLabelPath, type InstanceAddress } from "./labelLink";
 
@@ -19,7 +20,7 @@ export interface PartLabel {
 export type Label = PartLabel | { kind: "notice"; text: string };
 
 /**
- * Returns one label per part instance in cut order, for the physical sheet `sheetIndex` or,
+ * Returns one label per needed part instance in cut order, for the physical sheet `sheetIndex` or,
  * when it is null, for all. A last label names the parts that are not placed.
  */
 export function listLabels(
@@ -27,29 +28,31 @@ export function listLabels(
   serverUrl: string,
   sheetIndex: number | null,
 ): Label[] {
-  const { content } = source;
   // A replacement gets the label of the spoiled instance.
-  const { recut } = content;
+  const { recut } = source.content;
   const runId = recut?.runId ?? source.runId;
   const origin = serverUrl.replace(/\/$/, "");
-  const partLabels = buildCutSheets(content)
+  const partLabels = listKeptSheets(source)
     .filter((sheet) => sheetIndex === null || sheet.sheetIndex === sheetIndex)
     .flatMap(({ instances, layout: { stock } }) =>
-      instances.map((partInstance): Label => {
-        const { part, instance } = partInstance;
-        return {
-          kind: "part",
-          runId,
-          partInstance: recut
-            ? { ...partInstance, sheetIndex: recut.sheetIndex }
-            : partInstance,
-          stock,
-          url:
-            origin + formatLabelPath({ runId, partCode: part.code, instance }),
-        };
-      }),
+      instances
+        .filter(({ isOutdated }) => !isOutdated)
+        .map((partInstance): Label => {
+          const { part, instance } = partInstance;
+          return {
+            kind: "part",
+            runId,
+            partInstance: recut
+              ? { ...partInstance, sheetIndex: recut.sheetIndex }
+              : partInstance,
+            stock,
+            url:
+              origin +
+              formatLabelPath({ runId, partCode: part.code, instance }),
+          };
+        }),
     );
-  const text = describeUnplacedParts(content);
+  const text = describeUnplacedParts(source);
   return text === null ? partLabels : [...partLabels, { kind: "notice", text }];
 }
 

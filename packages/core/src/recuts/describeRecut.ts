@@ -1,8 +1,10 @@
 import type { Recut } from "../records/runContent";
 import { describeRemnantLocation } from "../remnants/describeRemnantLocation";
+import { listSheetOffcuts } from "../remnants/keptOffcuts";
 import { getShortCode } from "../text/shortCode";
 import { formatInteger } from "../units/formatQuantities";
 import type { PartInstance } from "../workshop/cutSheets";
+import type { CuttingRun } from "../workshop/cuttingRun";
 import { getOffcutOrigin } from "./planRecut";
 import type { OffcutSource, RecutSource } from "./recutSources";
 
@@ -56,4 +58,21 @@ export function describeRecutSource(
         status: source.isInStock ? "One more sheet" : "None left in stock",
       };
   }
+}
+
+/** Names the remnant `remnantId` by its code or, if it is the job's own offcut, by its origin. */
+export function describeRemnantStock(
+  remnantId: string,
+  recut: Recut | undefined,
+): string {
+  return recut?.offcut && !recut.offcut.wasKept
+    ? describeOffcutOrigin(recut.offcut, recut.runId)
+    : `Remnant ${getShortCode(remnantId)}`;
+}
+
+/** Returns the warning for cancelling the recut `run`; null unless another run is planned on its leftover. */
+export function describeLeftoverUse(run: CuttingRun): string | null {
+  return run.recut && listSheetOffcuts(run, 0).some(({ isUsed }) => isUsed)
+    ? "Another recut or run is planned on this recut’s leftover. Cancel that one too, or cut its piece to size first."
+    : null;
 }

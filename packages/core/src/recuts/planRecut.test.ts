@@ -188,6 +188,15 @@ describe("saveRecut", () => {
     expect(pages.flatMap(listTexts)).toContain("Shelf");
   });
 
+  it("names the job's offcut in its report", async () => {
+    const recut = await (await createRunDriver()).saveRecut();
+    const { content } = await recut.loadRun();
+
+    const { pages } = buildCuttingReport(createExportSource({ content }), "a4");
+
+    expect(pages.flatMap(listTexts).join()).toMatch(/Offcut of sheet \d/);
+  });
+
   it("gives the replacement the spoiled instance's label", async () => {
     const driver = await createRunDriver();
 

@@ -64,13 +64,14 @@ export function formatYield(yieldPct: number): string {
   return value + unit;
 }
 
-/** Names the physical sheets of `layout`: `Sheet 1`, `Sheets 2–4` or `Remnant`. */
+/** Names the physical sheets of `layout`: `Sheet 1`, `Sheets 2–4`, `Remnant` or `Offcut`. */
 export function formatSheetName({
   remnantId,
+  isJobOffcut,
   firstSheetIndex,
   count,
 }: ResolvedLayout): string {
-  if (remnantId !== null) return "Remnant";
+  if (remnantId !== null) return isJobOffcut ? "Offcut" : "Remnant";
   if (count === 1) return `Sheet ${firstSheetIndex + 1}`;
   return `Sheets ${firstSheetIndex + 1}–${firstSheetIndex + count}`;
 }

@@ -6,7 +6,7 @@ import {
   listStock,
   type Stock,
 } from "@sheetwright/solver/model/stock";
-import type { SnapshotPart } from "../records/runContent";
+import type { Recut, SnapshotPart } from "../records/runContent";
 
 export interface PlacedPart<Part = SnapshotPart> {
   part: Part;
@@ -22,6 +22,10 @@ export interface ResolvedLayout<Part = SnapshotPart> extends SheetLayout {
   placedParts: PlacedPart<Part>[];
   /** The zero-based index of the first of this layout's `count` physical sheets. */
   firstSheetIndex: number;
+  /** True when the remnant is a recut's offcut of its own job, which has no code in the library. */
+  isJobOffcut?: boolean;
+  /** True when a continuation has replaced these sheets. */
+  isReplaced?: boolean;
 }
 
 /** Returns a lookup that throws a RangeError for a `partId` that is not in `snapshot`. */
@@ -45,14 +49,17 @@ export interface PlannedJob<Part = JobPart> {
     parts: readonly Part[];
   };
   layouts: readonly SheetLayout[];
+  recut?: Recut;
 }
 
 export function resolveLayouts<Part extends JobPart>({
   snapshot,
   layouts,
+  recut,
 }: PlannedJob<Part>): ResolvedLayout<Part>[] {
   const stockList = listStock(snapshot);
   const getPart = createPartLookup(snapshot);
+  const isJobOffcut = recut?.offcut?.wasKept === false;
   let sheetCount = 0;
 
   return layouts.map((layout, layoutIndex) => {
@@ -67,7 +74,7 @@ export function resolveLayouts<Part extends JobPart>({
     });
     const firstSheetIndex = sheetCount;
     sheetCount += layout.count;
-    return { ...layout, stock, placedParts, firstSheetIndex };
+    return { ...layout, stock, placedParts, firstSheetIndex, isJobOffcut };
   });
 }
 

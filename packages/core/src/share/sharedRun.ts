@@ -1,4 +1,5 @@
 import type { RunContent, RunSnapshot } from "../records/runContent";
+import type { ContinuedRun } from "../recuts/continuedRun";
 import type { LengthUnit } from "../units/lengthUnit";
 
 /** The ISO 4217 code for "no currency". */
@@ -42,7 +43,7 @@ const PART_FIELDS = [
 ] as const;
 
 /** Everything that a share page can show. */
-export interface SharedRun {
+export interface SharedRun extends ContinuedRun {
   projectName: string;
   unit: LengthUnit;
   runNumber: number;

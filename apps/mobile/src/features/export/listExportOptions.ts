@@ -6,6 +6,7 @@ import { buildCsvFile } from "@sheetwright/core/exports/csv/csvFile";
 import { buildDxfFile } from "@sheetwright/core/exports/dxf/dxfFile";
 import type { ExportSource } from "@sheetwright/core/exports/exportSource";
 import { buildCuttingReport } from "@sheetwright/core/exports/report/cuttingReport";
+import { getKeptContent } from "@sheetwright/core/recuts/continuedRun";
 import type { RunFigures } from "@sheetwright/core/runs/runFigures";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { FileCsvIcon } from "phosphor-react-native/src/icons/FileCsv";
@@ -26,7 +27,7 @@ export function listExportOptions(
   figures: RunFigures,
   paperSize: PaperSize,
 ): ExportOption[] {
-  const layoutCount = source.content.layouts.length;
+  const layoutCount = getKeptContent(source).layouts.length;
   return [
     {
       name: "Cutting report",

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { buildDeleteChange } from "@sheetwright/core/records/changes";
 import { PROJECTS } from "@sheetwright/core/records/collections";
 import { createBandedInputs } from "@sheetwright/core/test/bandFactories";
@@ -40,6 +41,7 @@ async function shareRun(content = createRunContent(), projectName = "Kitchen") {
     ).body;
   return {
     user,
+    run,
     project: inputs.project,
     createLink,
     link: await createLink(),
@@ -182,4 +184,20 @@ describe("the share page", () => {
       ).toHaveLength(expectedCount);
     },
   );
+});
+
+it("leaves out the sheets that a later run has replaced", async () => {
+  const { user, run, link } = await shareRun(createGridContent(2, 2, 2));
+  const continuation = { keptSheetIndices: [1], outdatedPartIds: [] };
+  await user.uploadRun({
+    ...run,
+    id: randomUUID(),
+    kind: "continuation",
+    parentRunId: run.id,
+    content: { ...createRunContent(), continuation },
+  });
+
+  const { html } = await fetchPage(link.url);
+
+  expect(html.match(/<h2>Sheet \d/g)).toEqual(["<h2>Sheet 2"]);
 });

@@ -5,10 +5,11 @@ import { createBandLookup } from "../../bands/usedBands";
 import { describeMemberships } from "../../grainSets/describeSet";
 import { RECTANGLE_SHAPE_ID } from "../../records/part";
 import type { SnapshotPart } from "../../records/runContent";
+import { getKeptContent, listKeptSheets } from "../../recuts/continuedRun";
 import { countPlacedParts, countUnplacedParts } from "../../runs/partCounts";
 import { formatShapeCell } from "../../shapes/shapeCell";
 import { type LengthUnit, MM_PER_UNIT } from "../../units/lengthUnit";
-import { buildCutSheets, type CutSheet } from "../../workshop/cutSheets";
+import type { CutSheet } from "../../workshop/cutSheets";
 import {
   describeFreedPieces,
   STEP_KIND_NAMES,
@@ -103,7 +104,9 @@ function formatShape(part: SnapshotPart): string {
 }
 
 /** One row per part, with the headings that the importer recognizes. */
-export function createPartsTable({ content, unit }: ExportSource): CsvTable {
+export function createPartsTable(source: ExportSource): CsvTable {
+  const { unit } = source;
+  const content = getKeptContent(source);
   const partColumns = createPartColumns(content.snapshot.parts, unit);
   const getBand = createBandLookup(content.snapshot.bands);
   const memberships = describeMemberships(content.snapshot.parts);
@@ -142,13 +145,12 @@ export function createPartsTable({ content, unit }: ExportSource): CsvTable {
 }
 
 /** One row per part instance in cut order, and the unplaced instances last. */
-export function createPlacementsTable({
-  content,
-  unit,
-}: ExportSource): CsvTable {
+export function createPlacementsTable(source: ExportSource): CsvTable {
+  const { unit } = source;
+  const content = getKeptContent(source);
   const partColumns = createPartColumns(content.snapshot.parts, unit);
   const hasSets = describeMemberships(content.snapshot.parts).size > 0;
-  const placedRows = buildCutSheets(content).flatMap(
+  const placedRows = listKeptSheets(source).flatMap(
     ({ sheetIndex, layout: { stock }, instances }) =>
       instances.map(({ part, instance, bounds, rotated, setLabel }) => [
         sheetIndex + 1,
@@ -208,7 +210,9 @@ function listCutRows(sheet: CutSheet, unit: LengthUnit): CsvRow[] {
 }
 
 /** One row per cut of each physical sheet, then one per part with unplaced instances. */
-export function createCutsTable({ content, unit }: ExportSource): CsvTable {
+export function createCutsTable(source: ExportSource): CsvTable {
+  const { unit } = source;
+  const content = getKeptContent(source);
   return {
     headings: [
       "Sheet",
@@ -222,7 +226,7 @@ export function createCutsTable({ content, unit }: ExportSource): CsvTable {
       ),
     ],
     rows: [
-      ...buildCutSheets(content).flatMap((sheet) => listCutRows(sheet, unit)),
+      ...listKeptSheets(source).flatMap((sheet) => listCutRows(sheet, unit)),
       ...countUnplacedParts(content).map(({ part, count }) => [
         NOT_PLACED,
         null,

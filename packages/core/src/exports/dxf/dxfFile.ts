@@ -5,8 +5,8 @@ import { type ExportFile, formatFileName } from "../../documents/exportFile";
 import { TEXT_STYLES, truncateText } from "../../documents/text";
 import { WATERMARK_TEXT } from "../../documents/watermark";
 import { RECTANGLE_SHAPE_ID } from "../../records/part";
+import { listKeptLayouts } from "../../recuts/continuedRun";
 import type { PlacedPart, ResolvedLayout } from "../../runs/resolveLayouts";
-import { resolveLayouts } from "../../runs/resolveLayouts";
 import { buildOutline } from "../../shapes/buildOutline";
 import { findLabelBox } from "../../shapes/findLabelBox";
 import { placeOutline } from "../../shapes/placeOutline";
@@ -68,7 +68,7 @@ function addNotes(
     formatMaterial(layout.stock, source.unit) +
       (layout.stock.hasGrain ? " · grain along X" : ""),
     truncateText(
-      describeUnplacedParts(source.content) ?? "",
+      describeUnplacedParts(source) ?? "",
       TEXT_STYLES.body,
       MAX_NOTE_WIDTH,
     ),
@@ -123,7 +123,7 @@ function buildLayoutFile(
 
 /** Returns the DXF of a run's only layout, or a ZIP with one DXF for each distinct layout. */
 export function buildDxfFile(source: ExportSource): ExportFile {
-  const files = resolveLayouts(source.content).map((layout) =>
+  const files = listKeptLayouts(source).map((layout) =>
     buildLayoutFile(source, layout),
   );
   if (files.length === 1) return files[0];

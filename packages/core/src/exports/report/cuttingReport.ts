@@ -1,6 +1,8 @@
+import { sumBy } from "@sheetwright/solver/collections";
 import { buildFramedDocument, getContentBox } from "../../documents/pageFrame";
 import type { PaperSize } from "../../documents/paperSize";
 import type { PrintDocument } from "../../documents/printDocument";
+import { getKeptContent, listKeptSheets } from "../../recuts/continuedRun";
 import {
   formatMeasure,
   formatYield,
@@ -8,14 +10,13 @@ import {
 } from "../../runs/formatFigures";
 import { computeRunFigures, type RunFigures } from "../../runs/runFigures";
 import { formatCount } from "../../units/formatQuantities";
-import { buildCutSheets } from "../../workshop/cutSheets";
 import { type ExportSource, formatExportTitle } from "../exportSource";
 import { buildLayoutPages } from "./layoutPages";
 import { buildSummaryPages } from "./summaryPages";
 
 function describeJob(
   figures: RunFigures,
-  workspaceName: string | null,
+  { workspaceName, continuation }: ExportSource,
 ): string {
   const totals = [
     formatCount(figures.sheetsUsed, "sheet"),
@@ -27,9 +28,10 @@ function describeJob(
   ]
     .filter(Boolean)
     .join(", ");
+  const scope = continuation ? "Started sheets only" : "Whole job";
   return workspaceName === null
-    ? `Whole job: ${totals}`
-    : `${workspaceName} · whole job: ${totals}`;
+    ? `${scope}: ${totals}`
+    : `${workspaceName} · ${scope.toLowerCase()}: ${totals}`;
 }
 
 /** Builds a summary and the pages of each distinct layout. */
@@ -38,20 +40,21 @@ export function buildCuttingReport(
   paperSize: PaperSize,
 ): PrintDocument {
   const context = { source, contentBox: getContentBox(paperSize) };
-  const figures = computeRunFigures(source.content);
-  const distinctSheets = buildCutSheets(source.content).filter(
+  const figures = computeRunFigures(getKeptContent(source));
+  const sheetCount = sumBy(source.content.layouts, ({ count }) => count);
+  const distinctSheets = listKeptSheets(source).filter(
     ({ sheetIndex, layout }) => sheetIndex === layout.firstSheetIndex,
   );
   const pages = [
     ...buildSummaryPages(context, figures, distinctSheets),
     ...distinctSheets.flatMap((sheet) =>
-      buildLayoutPages(context, sheet, figures.sheetsUsed),
+      buildLayoutPages(context, sheet, sheetCount),
     ),
   ];
   return buildFramedDocument(pages, {
     title: formatExportTitle(source, "cutting report"),
     paperSize,
-    footerText: describeJob(figures, source.workspaceName),
+    footerText: describeJob(figures, source),
     hasLogo: true,
     hasWatermark: source.hasWatermark,
   });

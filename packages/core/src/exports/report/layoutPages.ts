@@ -13,6 +13,7 @@ import {
   type TableDensity,
 } from "../../documents/table";
 import { TEXT_STYLES, truncateText } from "../../documents/text";
+import { describeRemnantStock } from "../../recuts/describeRecut";
 import { describeThicknessAndKerf } from "../../runs/describeStock";
 import {
   formatMeasure,
@@ -24,11 +25,11 @@ import {
 import { countSheetParts } from "../../runs/partCounts";
 import type { ResolvedLayout } from "../../runs/resolveLayouts";
 import { computeSheetFigures } from "../../runs/runFigures";
-import { getShortCode } from "../../text/shortCode";
 import { formatLength } from "../../units/formatLength";
 import { formatMaterialName } from "../../units/formatMaterial";
 import type { LengthUnit } from "../../units/lengthUnit";
 import type { CutSheet } from "../../workshop/cutSheets";
+import type { ExportSource } from "../exportSource";
 import { createCutTable } from "./cutTable";
 import {
   drawFigures,
@@ -69,10 +70,10 @@ const SIZE_TABLE_GAP = 4;
 
 function describeStock(
   { stock, remnantId }: ResolvedLayout,
-  unit: LengthUnit,
+  { content, unit }: ExportSource,
 ): string {
   return [
-    remnantId && `Remnant ${getShortCode(remnantId)}`,
+    remnantId && describeRemnantStock(remnantId, content.recut),
     truncateText(
       formatMaterialName(stock),
       TEXT_STYLES.secondary,
@@ -136,7 +137,11 @@ export function buildLayoutPages(
   const { unit } = context.source;
   const { layout } = sheet;
   const title = `${formatSheetName({ ...layout, remnantId: null })} of ${sheetCount}`;
-  const header = drawHeader(context, title, describeStock(layout, unit));
+  const header = drawHeader(
+    context,
+    title,
+    describeStock(layout, context.source),
+  );
   const bodyBox = getBodyBox(context, "figures");
   const continuation: PageTemplate = {
     primitives: header,

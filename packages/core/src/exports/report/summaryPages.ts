@@ -11,6 +11,8 @@ import {
   type TableDensity,
 } from "../../documents/table";
 import { drawText, TEXT_STYLES } from "../../documents/text";
+import { getKeptContent } from "../../recuts/continuedRun";
+import { describeRemnantStock } from "../../recuts/describeRecut";
 import {
   formatMeasure,
   formatSheetName,
@@ -22,13 +24,13 @@ import {
 import { countUnplacedParts } from "../../runs/partCounts";
 import type { ResolvedLayout } from "../../runs/resolveLayouts";
 import { computeSheetFigures, type RunFigures } from "../../runs/runFigures";
-import { getShortCode } from "../../text/shortCode";
 import { LIGHT_PALETTE } from "../../theme/palette";
 import { formatSize } from "../../units/formatLength";
 import { formatMaterial } from "../../units/formatMaterial";
 import { formatCount, formatInteger } from "../../units/formatQuantities";
 import type { LengthUnit } from "../../units/lengthUnit";
 import type { CutSheet } from "../../workshop/cutSheets";
+import type { ExportSource } from "../exportSource";
 import {
   drawFigures,
   drawHeader,
@@ -86,7 +88,7 @@ function drawThumbnail(
 
 function createLayoutTable(
   sheets: readonly CutSheet[],
-  unit: LengthUnit,
+  { content, unit }: ExportSource,
 ): Table {
   return {
     title: "Layouts",
@@ -106,7 +108,7 @@ function createLayoutTable(
         {
           text: formatMaterial(layout.stock, unit),
           detail: layout.remnantId
-            ? `Remnant ${getShortCode(layout.remnantId)}`
+            ? describeRemnantStock(layout.remnantId, content.recut)
             : "",
         },
         String(partCount),
@@ -147,7 +149,8 @@ export function buildSummaryPages(
   figures: RunFigures,
   sheets: readonly CutSheet[],
 ): Primitive[][] {
-  const { content, unit } = context.source;
+  const { source } = context;
+  const { unit } = source;
   const { w } = context.contentBox;
   const header = drawHeader(
     context,
@@ -168,12 +171,16 @@ export function buildSummaryPages(
         ? [createUnplacedNotice(figures.unplacedCount)]
         : []),
       ...buildTableBlocks(
-        createPartTable("Not placed", countUnplacedParts(content), unit),
+        createPartTable(
+          "Not placed",
+          countUnplacedParts(getKeptContent(source)),
+          unit,
+        ),
         w,
         LIST_DENSITY,
       ),
       ...buildTableBlocks(createShoppingTable(figures, unit), w, LIST_DENSITY),
-      ...buildTableBlocks(createLayoutTable(sheets, unit), w, LAYOUT_DENSITY),
+      ...buildTableBlocks(createLayoutTable(sheets, source), w, LAYOUT_DENSITY),
     ],
     {
       primitives: [...header, ...totals],

@@ -40,7 +40,9 @@ function SheetTab({
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={`${name}, ${sheetYield} yield`}
+      aria-label={
+        layout.isReplaced ? `${name}, replaced` : `${name}, ${sheetYield} yield`
+      }
       onPress={onPress}
       className={clsx(
         "mx-[3px] h-11 min-w-[85px] flex-row items-center gap-1.5 rounded-xl border px-[7px]",
@@ -70,8 +72,8 @@ function SheetTab({
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
           className={isSelected ? "text-gray-5" : "text-gray-10"}
         >
-          {sheetYield}
-          {layout.count > 1 && (
+          {layout.isReplaced ? "Replaced" : sheetYield}
+          {layout.count > 1 && !layout.isReplaced && (
             <Text
               weight="semibold"
               className={nameClassName}

@@ -1,10 +1,12 @@
 import { buildCuttingReport } from "@sheetwright/core/exports/report/cuttingReport";
+import { getKeptContent } from "@sheetwright/core/recuts/continuedRun";
+import { computeRunFigures } from "@sheetwright/core/runs/runFigures";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { router } from "expo-router";
 import { DownloadSimpleIcon } from "phosphor-react-native/src/icons/DownloadSimple";
 import { PrinterIcon } from "phosphor-react-native/src/icons/Printer";
 import { QrCodeIcon } from "phosphor-react-native/src/icons/QrCode";
-import type { ReactElement } from "react";
+import { type ReactElement, useMemo } from "react";
 import { ActivityIndicator } from "react-native";
 import { Banner } from "@/components/Banner";
 import { BottomSheet } from "@/components/BottomSheet";
@@ -63,9 +65,13 @@ export function ExportSheet({
   firstSection: ExportSection;
   onClose: () => void;
 }): ReactElement {
-  const { project, run, figures } = result;
+  const { project, run } = result;
   const paperSize = usePaperSize();
   const source = useExportSource(result, !useHasFeature("cleanExports"));
+  const figures = useMemo(
+    () => computeRunFigures(getKeptContent(source)),
+    [source],
+  );
   const runner = useExportTask();
   const openSignIn = useOpenSignIn();
 
@@ -102,6 +108,12 @@ export function ExportSheet({
           tone="warning"
           title={`${formatCount(figures.unplacedCount, "part")} not placed`}
           message="Every export says which parts are missing."
+        />
+      )}
+      {source.continuation && (
+        <Banner
+          title="Started sheets only"
+          message="The other sheets were planned again in a later run."
         />
       )}
       {source.hasWatermark && <WatermarkBanner />}

@@ -2,6 +2,7 @@ import type { ExportSource } from "@sheetwright/core/exports/exportSource";
 import type { Session } from "@sheetwright/core/session/session";
 import { useMemo } from "react";
 import { useSession } from "@/features/auth/hooks/useSession";
+import { useContinuation } from "@/features/recuts/hooks/useContinuation";
 import type { RunResult } from "@/features/result/runResult";
 import { useIsRunProvisional } from "@/features/sync/hooks/useIsRunProvisional";
 
@@ -20,6 +21,8 @@ export function useExportSource(
   const workspaceName = getWorkspaceName(useSession());
   const isProvisional = useIsRunProvisional(run.id);
 
+  const { continuation } = useContinuation(project.id, run.id);
+
   return useMemo(
     () => ({
       projectName: project.name,
@@ -29,8 +32,17 @@ export function useExportSource(
       runNumber: isProvisional ? null : run.number,
       runCreatedAt: run.createdAt,
       content,
+      continuation,
       hasWatermark,
     }),
-    [project, run, content, workspaceName, isProvisional, hasWatermark],
+    [
+      project,
+      run,
+      content,
+      continuation,
+      workspaceName,
+      isProvisional,
+      hasWatermark,
+    ],
   );
 }

@@ -109,6 +109,7 @@ export function LabelsScreen({
         {run.sheetsUsed > 1 && (
           <SheetFilter
             sheetCount={run.sheetsUsed}
+            keptSheetIndices={source.continuation?.keptSheetIndices}
             sheetIndex={sheetIndex}
             onChange={(index) =>
               setSelection({ sheetIndex: index, batchIndex: 0 })

@@ -7,6 +7,8 @@ const styles = StyleSheet.create({ content: { paddingHorizontal: 13 } });
 
 interface SheetFilterProps {
   sheetCount: number;
+  /** Limits the choice to the sheets that a continuation has kept. */
+  keptSheetIndices: number[] | undefined;
   /** Null selects all sheets. */
   sheetIndex: number | null;
   onChange: (sheetIndex: number | null) => void;
@@ -14,15 +16,18 @@ interface SheetFilterProps {
 
 export function SheetFilter({
   sheetCount,
+  keptSheetIndices,
   sheetIndex,
   onChange,
 }: SheetFilterProps): ReactElement {
   const sheetIndices = useMemo(
-    () => [null, ...Array(sheetCount).keys()],
-    [sheetCount],
+    () => [null, ...(keptSheetIndices ?? Array(sheetCount).keys())],
+    [sheetCount, keptSheetIndices],
   );
   // The list starts at the chip before the selected one.
-  const [initialScrollIndex] = useState(sheetIndex || undefined);
+  const [initialScrollIndex] = useState(
+    Math.max(0, sheetIndices.indexOf(sheetIndex) - 1) || undefined,
+  );
 
   return (
     <View className="-mx-4 items-center">

@@ -1,3 +1,4 @@
+import { describeLeftoverUse } from "@sheetwright/core/recuts/describeRecut";
 import {
   listRunRemnants,
   type RemnantProblem,
@@ -43,7 +44,10 @@ function ProblemBanner({
     <Banner
       tone="warning"
       title={`This remnant ${predicates[problem]}`}
-      message={`Sheet ${sheetIndex + 1} · ${getShortCode(remnant.id)}`}
+      message={
+        describeLeftoverUse(run) ??
+        `Sheet ${sheetIndex + 1} · ${getShortCode(remnant.id)}`
+      }
       action={
         cancelRecut
           ? { label: "Cancel recut", onPress: cancelRecut }

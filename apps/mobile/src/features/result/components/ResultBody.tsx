@@ -1,10 +1,8 @@
 import type { Run } from "@sheetwright/core/records/run";
 import type { RunContent } from "@sheetwright/core/records/runContent";
+import { resolveContinuedLayouts } from "@sheetwright/core/recuts/continuedRun";
 import { isRunOutOfDate } from "@sheetwright/core/recuts/linkedRuns";
-import {
-  findLayoutIndex,
-  resolveLayouts,
-} from "@sheetwright/core/runs/resolveLayouts";
+import { findLayoutIndex } from "@sheetwright/core/runs/resolveLayouts";
 import { computeRunFigures } from "@sheetwright/core/runs/runFigures";
 import { FileDashedIcon } from "phosphor-react-native/src/icons/FileDashed";
 import { type ReactElement, useMemo, useState } from "react";
@@ -15,6 +13,7 @@ import { SkeletonRows } from "@/components/SkeletonRows";
 import { useAccount } from "@/features/auth/hooks/useSession";
 import { DiagramScreenBody } from "@/features/diagram/components/DiagramScreenBody";
 import { useLinkedInstance } from "@/features/labels/hooks/useLinkedInstance";
+import { useContinuation } from "@/features/recuts/hooks/useContinuation";
 import { useCuttingRun } from "@/features/workshop/hooks/useCuttingRun";
 import { describeError } from "@/lib/describeError";
 import type { ProjectDetails } from "@/records/useProjectDetails";
@@ -43,7 +42,11 @@ function LoadedResult({
 }): ReactElement {
   const { project } = details;
   const figures = useMemo(() => computeRunFigures(content), [content]);
-  const layouts = useMemo(() => resolveLayouts(content), [content]);
+  const { continuation } = useContinuation(project.id, run.id);
+  const layouts = useMemo(
+    () => resolveContinuedLayouts({ content, continuation }),
+    [content, continuation],
+  );
   const missingSheets = useMissingSheets(run.id, content);
   const cuttingRun = useCuttingRun(project.id, run.id).data ?? undefined;
   const linkedInstance = useLinkedInstance(content);

@@ -53,14 +53,15 @@ function StockHeading({
           </Text>
         ) : null}
       </View>
-      {layout.remnantId !== null && (
+      {layout.isReplaced && <Badge tone="warning" label="Don’t cut" />}
+      {layout.remnantId !== null && !layout.isJobOffcut && (
         <Badge
           tone="success"
           icon={RecycleIcon}
           label={getShortCode(layout.remnantId)}
         />
       )}
-      {layout.count > 1 && (
+      {layout.count > 1 && !layout.isReplaced && (
         <Badge
           tone="accent"
           icon={StackIcon}

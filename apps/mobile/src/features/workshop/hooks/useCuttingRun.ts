@@ -9,7 +9,7 @@ import {
 } from "@sheetwright/core/workshop/cutSheets";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { useMemo } from "react";
-import { useChildRuns } from "@/features/recuts/hooks/useChildRuns";
+import { useContinuation } from "@/features/recuts/hooks/useContinuation";
 import { useAllRecords, useRecords } from "@/records/useRecords";
 import { useRunContent } from "@/records/useRunContent";
 import type { StorageQuery } from "@/records/useStorageQuery";
@@ -23,13 +23,10 @@ export function useCuttingRun(
   const marks = useRecords(getCutMarkCollection(runId));
   const progress = useRecords(getRunProgressCollection(projectId));
   const remnants = useAllRecords(REMNANTS);
-  const nextRun = useChildRuns(projectId, runId).continuation;
-  const nextContent = useRunContent(nextRun?.id);
-  const isLoadingContinuation =
-    nextRun !== undefined &&
-    nextContent.data === undefined &&
-    !nextContent.error;
-  const continuation = nextContent.data?.continuation;
+  const { continuation, isLoading: isLoadingContinuation } = useContinuation(
+    projectId,
+    runId,
+  );
   const recut = content.data?.recut;
   const sheets = useMemo(
     () =>

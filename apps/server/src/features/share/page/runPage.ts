@@ -1,4 +1,8 @@
 import { html, type Markup } from "@sheetwright/core/documents/markup";
+import {
+  getKeptContent,
+  listKeptLayouts,
+} from "@sheetwright/core/recuts/continuedRun";
 import { CUT_TYPE_NAMES } from "@sheetwright/core/runs/cutTypeNames";
 import {
   getAreaMeasure,
@@ -6,7 +10,6 @@ import {
   getYieldMeasure,
 } from "@sheetwright/core/runs/formatFigures";
 import { countUnplacedParts } from "@sheetwright/core/runs/partCounts";
-import { resolveLayouts } from "@sheetwright/core/runs/resolveLayouts";
 import {
   computeRunFigures,
   type RunFigures,
@@ -20,7 +23,7 @@ import { renderSheetSection, renderSheetTab } from "./sheetSection";
 const LAYOUTS_PER_PAGE = 10;
 
 function renderSummary(
-  { projectName, runNumber, unit, content }: SharedRun,
+  { projectName, runNumber, unit, content, continuation }: SharedRun,
   figures: RunFigures,
 ): Markup {
   const totals = renderFigures({
@@ -33,7 +36,7 @@ function renderSummary(
   return html`<header class="summary">
 <div>
 <h1>${projectName}</h1>
-<p>Run ${runNumber} · ${CUT_TYPE_NAMES[content.snapshot.cutType].toLowerCase()} · ${unit} · read-only</p>
+<p>Run ${runNumber} · ${CUT_TYPE_NAMES[content.snapshot.cutType].toLowerCase()} · ${unit} · read-only${continuation && " · started sheets only"}</p>
 </div>
 <section class="card" aria-label="Totals">${totals}</section>
 </header>`;
@@ -59,8 +62,8 @@ Page ${pageNumber} of ${pageCount}
 
 /** Pages count from 1. A `requestedPage` past the end gives the last page. */
 export function renderRunPage(run: SharedRun, requestedPage: number): string {
-  const figures = computeRunFigures(run.content);
-  const layouts = resolveLayouts(run.content);
+  const figures = computeRunFigures(getKeptContent(run));
+  const layouts = listKeptLayouts(run);
   const pageCount = Math.ceil(layouts.length / LAYOUTS_PER_PAGE);
   const pageNumber = Math.min(requestedPage, pageCount);
   const pageLayouts = layouts.slice(
