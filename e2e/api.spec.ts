@@ -1,24 +1,10 @@
-import { once } from "node:events";
-import { createServer } from "node:http";
-import type { AddressInfo } from "node:net";
-import { test as baseTest, expect } from "@playwright/test";
+import { expect } from "@playwright/test";
 import { createJobRequest } from "@sheetwright/server/test/jobFactories";
 import { signIn } from "./support/accountSteps";
 import { tapButton } from "./support/editorSteps";
+import { test } from "./support/fixtures";
 import { buyPlan } from "./support/planSteps";
 import { openDrawerEntry } from "./support/projectSteps";
-
-/** Adds `receiverUrl`: a server on loopback that accepts every request. */
-const test = baseTest.extend<{ receiverUrl: string }>({
-  receiverUrl: async ({ baseURL }, provideFixture) => {
-    const receiver = createServer((_request, response) => response.end());
-    await once(receiver.listen(0, "127.0.0.1"), "listening");
-    const url = new URL("/events", baseURL);
-    url.host = `127.0.0.1:${(receiver.address() as AddressInfo).port}`;
-    await provideFixture(url.href);
-    receiver.close();
-  },
-});
 
 test("an integrator buys the plan, creates a key, tests a webhook and revokes the key", async ({
   page,

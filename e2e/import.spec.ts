@@ -1,22 +1,14 @@
-import { expect, type FileChooser, type Page, test } from "@playwright/test";
+import { expect, type Page, test } from "@playwright/test";
 import {
   getField,
   getPartRow,
   selectTab,
   tapButton,
 } from "./support/editorSteps";
+import { chooseFile } from "./support/importSteps";
 import { createProject, startAsGuest } from "./support/projectSteps";
 
 const FIXTURES_DIRECTORY = "packages/core/src/import/fixtures";
-
-async function chooseFile(
-  page: Page,
-  file: Parameters<FileChooser["setFiles"]>[0],
-) {
-  const fileChooser = page.waitForEvent("filechooser");
-  await tapButton(page, "Choose a file");
-  await (await fileChooser).setFiles(file);
-}
 
 async function copyRows(page: Page) {
   await page.evaluate(

@@ -1,43 +1,16 @@
 import { expect, type Page, test } from "@playwright/test";
-import type { Point } from "@sheetwright/core/shapes/outline";
 import { LIGHT_PALETTE } from "@sheetwright/core/theme/palette";
 import { signIn } from "./support/accountSteps";
 import { addPart, addSheet, tapButton } from "./support/editorSteps";
+import {
+  dragPart,
+  getEditor,
+  holdPart,
+  locatePart,
+} from "./support/layoutEditorSteps";
 import { createProject } from "./support/projectSteps";
 import { calculateLayout, readLayouts } from "./support/resultSteps";
-import { getCenter, startTouch } from "./support/touchSteps";
-
-const DRAG_STEP_COUNT = 8;
-/** Chromium treats a finger that lifts while moving as a fling, and suppresses the next tap. */
-const DROP_DELAY_MS = 150;
-
-function getEditor(page: Page) {
-  return page.getByRole("img", { name: /^Editable layout/ });
-}
-
-function locatePart(page: Page, code: string) {
-  return getCenter(getEditor(page).getByText(code, { exact: true }).first());
-}
-
-async function dragPart(page: Page, code: string, end: Point) {
-  const start = await locatePart(page, code);
-  const { moveTouch, endTouch } = await startTouch(page, start);
-  for (let step = 1; step <= DRAG_STEP_COUNT; step++) {
-    const progress = step / DRAG_STEP_COUNT;
-    await moveTouch({
-      x: start.x + (end.x - start.x) * progress,
-      y: start.y + (end.y - start.y) * progress,
-    });
-  }
-  await page.waitForTimeout(DROP_DELAY_MS);
-  await endTouch();
-}
-
-async function holdPart(page: Page, code: string, expectedNotice: string) {
-  const { endTouch } = await startTouch(page, await locatePart(page, code));
-  await expect(page.getByText(expectedNotice)).toBeVisible();
-  await endTouch();
-}
+import { getCenter } from "./support/touchSteps";
 
 /** Waits until the server has accepted the run: before that, "(not synced)" follows its number. */
 async function saveLayout(page: Page) {

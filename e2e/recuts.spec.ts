@@ -1,4 +1,4 @@
-import { expect, type Page } from "@playwright/test";
+import { expect } from "@playwright/test";
 import { signIn } from "./support/accountSteps";
 import { addPart, tapButton } from "./support/editorSteps";
 import { test } from "./support/fixtures";
@@ -6,16 +6,10 @@ import { navigateBack, startAsGuest } from "./support/projectSteps";
 import { getDiagram, waitForResult } from "./support/resultSteps";
 import {
   calculateShelves,
+  finishSheet,
   getProgress,
   markCut,
 } from "./support/workshopSteps";
-
-async function finishSheet(page: Page): Promise<void> {
-  const cutCount = Number(
-    await getProgress(page, 0).getAttribute("aria-valuemax"),
-  );
-  for (let index = 0; index < cutCount; index++) await markCut(page);
-}
 
 test("a guest without quota recuts a part offline and returns to the same cut", async ({
   page,

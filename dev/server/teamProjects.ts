@@ -10,7 +10,7 @@ import {
 
 type PartRow = [name: string, lengthMm: number, widthMm: number, qty: number];
 
-function createKitchen(): ProjectInputs {
+export function createKitchen(): ProjectInputs {
   const { project, sheets, parts } = SAMPLE_KITCHEN;
   return {
     project: createProject({

@@ -24,3 +24,10 @@ export async function markCut(page: Page): Promise<void> {
   await tapButton(page, "Cut");
   await page.waitForTimeout(MIN_PRESS_INTERVAL_MS);
 }
+
+export async function finishSheet(page: Page): Promise<void> {
+  const cutCount = Number(
+    await getProgress(page, 0).getAttribute("aria-valuemax"),
+  );
+  for (let index = 0; index < cutCount; index++) await markCut(page);
+}
