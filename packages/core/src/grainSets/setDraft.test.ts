@@ -63,6 +63,17 @@ describe("a set draft", () => {
     ).toEqual([[0], [1, 2], [3]]);
   });
 
+  it("accepts one part that repeats", () => {
+    const parts = [createPart({ qty: 3 })];
+
+    expect(
+      findDraftError(
+        createSetDraft(parts, parts),
+        createProjectInputs({ parts }),
+      ),
+    ).toBeNull();
+  });
+
   it("refuses a single instance", () => {
     const parts = [createPart({ qty: 1 })];
 

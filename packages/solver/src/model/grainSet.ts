@@ -1,4 +1,4 @@
-import { groupBy } from "../collections";
+import { countItems, groupBy } from "../collections";
 import type { JobPart, SetDirection } from "./job";
 
 /** Parts that are cut adjacent, aligned, in order and one kerf apart. */
@@ -52,7 +52,8 @@ export function indexGrainSets<Part extends JobPart>(
 
 /** Returns whether the quantities leave no instance outside a complete copy. The solver places no such instance. */
 export function hasWholeCopies({ members, copyCount }: GrainSet): boolean {
+  const instanceCounts = countItems(members.map(({ id }) => id));
   return members.every(
-    (part) => part.qty === copyCount * countSetPositions(part),
+    ({ id, qty }) => qty / copyCount === instanceCounts.get(id),
   );
 }

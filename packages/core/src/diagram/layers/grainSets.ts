@@ -7,7 +7,7 @@ import { getShortSide, overlapsRectangle } from "../rectangles";
 import type { DiagramView } from "../scene";
 import { transformRectangle } from "../transform";
 
-const STROKE_WIDTH = 1.75;
+const STROKE_WIDTH = 1.5;
 const CORNER_RADIUS = 3;
 const TAG_SIZE = 13;
 const TAG_FONT_SIZE = 10;
@@ -58,10 +58,10 @@ export function drawGrainSets({
     {
       kind: "path",
       data: formatBoxes(placedSets),
-      stroke: palette.info,
+      stroke: palette.gray[12],
       strokeWidth: STROKE_WIDTH,
     },
-    { kind: "path", data: formatBoxes(tags), fill: palette.info },
+    { kind: "path", data: formatBoxes(tags), fill: palette.gray[12] },
     ...tags.map(({ box, text }) =>
       drawCenteredText(text, box, {
         fontSize: TAG_FONT_SIZE,
