@@ -5,7 +5,11 @@ import {
   useRef,
   useState,
 } from "react";
-import type { TextInput as NativeTextInput } from "react-native";
+import {
+  type FocusEvent,
+  type TextInput as NativeTextInput,
+  Platform,
+} from "react-native";
 import { FieldFrame } from "./FieldFrame";
 import { Text } from "./Text";
 import { TextInput, type TextInputProps } from "./TextInput";
@@ -39,6 +43,14 @@ export function TextField({
     () => inputRef.current,
   );
 
+  function handleFocus(event: FocusEvent): void {
+    setIsFocused(true);
+    // iOS applies `selectTextOnFocus` only in `focus()`, not on `autoFocus` or a tap.
+    if (Platform.OS === "ios" && inputProps.selectTextOnFocus)
+      inputRef.current?.setSelection(0, inputProps.value?.length ?? 0);
+    onFocus?.(event);
+  }
+
   return (
     <FieldFrame
       label={label}
@@ -55,10 +67,7 @@ export function TextField({
         ref={inputRef}
         aria-label={label}
         accessibilityHint={error ?? hint}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
+        onFocus={handleFocus}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);

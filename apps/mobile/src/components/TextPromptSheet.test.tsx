@@ -1,5 +1,6 @@
 import { nameSchema } from "@sheetwright/core/records/fields";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { Platform, TextInput } from "react-native";
 import { renderComponent } from "@/test/renderComponent";
 import { TextPromptSheet } from "./TextPromptSheet";
 
@@ -20,6 +21,18 @@ describe("TextPromptSheet", () => {
     fireEvent.changeText(screen.getByLabelText("Name"), text);
     return { user, onSubmit, onClose };
   }
+
+  it("selects the text on focus where the platform does not", () => {
+    const { setSelection } = TextInput.prototype;
+    setSelection.mockClear();
+    renderPrompt({ text: "Kitchen" });
+
+    fireEvent(screen.getByLabelText("Name"), "focus");
+
+    expect(setSelection.mock.calls).toEqual(
+      Platform.select({ ios: [[0, 7]], android: [] }),
+    );
+  });
 
   it("submits the parsed value and closes", async () => {
     const { user, onSubmit, onClose } = renderPrompt({ text: " Pantry " });

@@ -1,3 +1,4 @@
+import { TextInput } from "react-native";
 import { setWindowSize } from "./setWindowSize";
 
 // React's development build captures a stack for every element, and Jest's limit of 100 frames makes that slow.
@@ -74,6 +75,9 @@ jest.mock("expo-font", () => ({
   ...jest.requireActual("expo-font"),
   useFonts: () => [true, null],
 }));
+
+// React Native's mock lacks this method.
+TextInput.prototype.setSelection = jest.fn();
 
 beforeEach(() => {
   setWindowSize({ width: 390, height: 844 });
