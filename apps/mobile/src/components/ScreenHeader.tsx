@@ -50,7 +50,7 @@ export function ScreenHeader({
   const [leftWidth, setLeftWidth] = useState(44);
   const [rightWidth, setRightWidth] = useState(44);
   // Equal slots keep the title centered on the screen.
-  const slotStyle = { minWidth: Math.max(leftWidth, rightWidth) };
+  const slotStyle = { minWidth: title ? Math.max(leftWidth, rightWidth) : 0 };
 
   return (
     <View className="z-10" style={{ paddingTop: Math.max(insets.top, 8) }}>

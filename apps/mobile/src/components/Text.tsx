@@ -34,6 +34,9 @@ const VARIANTS = {
 
 const TABULAR_STYLE: TextStyle = { fontVariant: ["tabular-nums"] };
 
+/** iOS scales the font but not the line height, so a frame that is rounded down would shrink the text to 4 points. */
+const FITTED_STYLE: TextStyle = { lineHeight: undefined };
+
 const IsNestedTextContext = createContext(false);
 
 interface TextProps extends NativeTextProps {
@@ -57,6 +60,10 @@ export function Text({
   const typeStyle =
     isNested && !variant ? undefined : VARIANTS[variant ?? "body"];
   const fontWeight = weight ?? typeStyle?.weight;
+  const ownStyles = [
+    tabular && TABULAR_STYLE,
+    textProps.adjustsFontSizeToFit && FITTED_STYLE,
+  ];
 
   return (
     <NativeText
@@ -69,7 +76,8 @@ export function Text({
           className,
         ),
       )}
-      style={tabular ? [TABULAR_STYLE, style] : style}
+      // NativeWind resolves the classes again whenever `style` is a new array.
+      style={ownStyles.some(Boolean) ? [...ownStyles, style] : style}
       {...textProps}
     >
       <IsNestedTextContext value={true}>{children}</IsNestedTextContext>
