@@ -3,6 +3,11 @@ import {
   LIGHT_PALETTE,
   type Palette,
 } from "@sheetwright/core/theme/palette";
+import {
+  DefaultTheme,
+  ThemeProvider as NavigationThemeProvider,
+  type Theme,
+} from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { colorScheme, vars } from "nativewind";
@@ -23,6 +28,15 @@ function createColorVariables(palette: Palette): Record<string, string> {
   return vars(Object.fromEntries(variables));
 }
 
+/** A stack paints this background behind transitions and behind a screen that is still loading. */
+function createNavigationTheme(palette: Palette): Theme {
+  return {
+    ...DefaultTheme,
+    dark: palette === DARK_PALETTE,
+    colors: { ...DefaultTheme.colors, background: palette.background },
+  };
+}
+
 /** Supplies the palette to token classes, to `useThemeColors` and to the system's own views. */
 export function ThemeProvider({
   appearance,
@@ -34,6 +48,10 @@ export function ThemeProvider({
   const palette = isDark ? DARK_PALETTE : LIGHT_PALETTE;
   const colorVariables = useMemo(
     () => createColorVariables(palette),
+    [palette],
+  );
+  const navigationTheme = useMemo(
+    () => createNavigationTheme(palette),
     [palette],
   );
 
@@ -52,7 +70,9 @@ export function ThemeProvider({
         className="bg-background flex-1 overflow-hidden"
         style={colorVariables}
       >
-        {children}
+        <NavigationThemeProvider value={navigationTheme}>
+          {children}
+        </NavigationThemeProvider>
       </View>
     </PaletteContext>
   );
