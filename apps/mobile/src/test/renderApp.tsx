@@ -21,7 +21,7 @@ import { createTestExporter } from "./createTestExporter";
 import { createTestSolverHost } from "./createTestSolverHost";
 import { resetOverlays } from "./resetOverlays";
 
-const ROUTES_DIRECTORY = path.join(__dirname, "../app");
+export const ROUTES_DIRECTORY = path.join(__dirname, "../app");
 const SERVER_URL = "https://sheetwright.example";
 
 interface RenderAppOptions {
