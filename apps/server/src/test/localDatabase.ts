@@ -29,19 +29,32 @@ export function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-/** Runs `statement` in the maintenance database of the server of `databaseUrl`. Resolves to the row count. */
-async function runAdminStatement(
+/** Runs `statement` on a connection of its own. Resolves to the row count. */
+export async function runStatement(
   databaseUrl: string,
   statement: string,
   values: string[] = [],
 ): Promise<number | null> {
-  const client = new Client(replaceDatabaseName(databaseUrl, "postgres"));
+  const client = new Client(databaseUrl);
   try {
     await client.connect();
     return (await client.query(statement, values)).rowCount;
   } finally {
     await client.end();
   }
+}
+
+/** Runs `statement` in the maintenance database of the server of `databaseUrl`. */
+function runAdminStatement(
+  databaseUrl: string,
+  statement: string,
+  values?: string[],
+): Promise<number | null> {
+  return runStatement(
+    replaceDatabaseName(databaseUrl, "postgres"),
+    statement,
+    values,
+  );
 }
 
 export async function createMissingDatabase(

@@ -18,6 +18,7 @@ import {
   dropDatabase,
   getLocalDatabaseUrl,
   replaceDatabaseName,
+  runStatement,
 } from "./localDatabase";
 import { TEST_SETTINGS } from "./settings";
 import { TestClient, TestUser } from "./testClient";
@@ -27,19 +28,23 @@ const START_TIME = new Date("2027-01-15T12:00:00.000Z");
 
 interface TestServerOptions extends Partial<ServerDependencies> {
   settings?: Record<string, string>;
+  /** SQL that fills the database before it is migrated. */
+  databaseDump?: string;
 }
 
 /** The production server on a loopback port and a database of its own, with recorded mail and a manual clock. */
-class TestServer {
+export class TestServer {
   url = "";
   currentTime = START_TIME;
   readonly sentMessages: MailMessage[] = [];
   readonly logLines: string[] = [];
   readonly dependencies: ServerDependencies;
   readonly app: Router;
+  private readonly databaseDump?: string;
   private closeHttpServer?: () => Promise<void>;
 
-  constructor({ settings, ...overrides }: TestServerOptions) {
+  constructor({ settings, databaseDump, ...overrides }: TestServerOptions) {
+    this.databaseDump = databaseDump;
     const databaseName = `sheetwright_test_${randomUUID()}`;
     const config = parseServerConfig({
       ...TEST_SETTINGS,
@@ -63,7 +68,9 @@ class TestServer {
   }
 
   async start() {
-    await createMissingDatabase(this.dependencies.config.DATABASE_URL);
+    const { DATABASE_URL } = this.dependencies.config;
+    await createMissingDatabase(DATABASE_URL);
+    if (this.databaseDump) await runStatement(DATABASE_URL, this.databaseDump);
     await migrateDatabase(this.dependencies.database);
     await this.dependencies.jobQueue.start();
     const { port, close } = await startHttpServer({

@@ -3,7 +3,7 @@ import type { z } from "zod";
 import type { KeyValueStore } from "./keyValueStore";
 import { ignoreCorruption, StorageError } from "./storageError";
 
-const STORAGE_FORMAT_VERSION = 1;
+export const STORAGE_FORMAT_VERSION = 1;
 
 /** At most 480 KB in UTF-8. Android writes a value over about 2 MB but cannot read it back. */
 const MAX_CHUNK_LENGTH = 160_000;
