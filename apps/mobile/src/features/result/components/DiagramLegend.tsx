@@ -1,5 +1,6 @@
 import { getDiagramColors } from "@sheetwright/core/diagram/diagramColors";
 import { drawHatchedBox } from "@sheetwright/core/diagram/layers/hatching";
+import { listPlacedSets } from "@sheetwright/core/grainSets/placedSets";
 import { describeTrim } from "@sheetwright/core/runs/describeStock";
 import type { ResolvedLayout } from "@sheetwright/core/runs/resolveLayouts";
 import { getBandedEdges } from "@sheetwright/core/shapes/edgeLengths";
@@ -64,6 +65,13 @@ export function DiagramLegend({
             className="h-3 rounded-t-sm border-b-2"
             style={{ backgroundColor: tint.fill, borderColor: tint.stroke }}
           />
+        </LegendEntry>
+      )}
+      {listPlacedSets(layout).length > 0 && (
+        <LegendEntry label="Grain set">
+          <View className="border-gray-12 h-3 items-end rounded-sm border">
+            <View className="bg-gray-12 h-1.5 w-1.5" />
+          </View>
         </LegendEntry>
       )}
       <LegendEntry label="Offcut">
