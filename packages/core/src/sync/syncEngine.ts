@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { MAX_FEED_PAGE_SIZE } from "../api/sync";
 import { hasErrorCode } from "../client/apiError";
 import { countAllOwnProjects } from "../plans/countOwnProjects";
+import { countQuoteDrafts } from "../quotes/countQuoteDrafts";
 import type { OutboxEntry } from "../records/operation";
 import type { RecordStore } from "../records/recordStore";
 import type { RunContent } from "../records/runContent";
@@ -114,6 +115,14 @@ export class SyncEngine {
   countUnsyncedChanges(): number {
     return sumBy(this.registry.listOpenWorkspaces(), ({ store }) =>
       countUnsyncedChanges(store.state.getState()),
+    );
+  }
+
+  /** Counts the unsaved quotes in all workspaces. They never sync. */
+  countQuoteDrafts(): Promise<number> {
+    return countQuoteDrafts(
+      this.device.documents,
+      this.registry.listOpenWorkspaces().map(({ store }) => store.namespace),
     );
   }
 

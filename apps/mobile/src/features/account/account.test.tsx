@@ -1,7 +1,13 @@
+import { DocumentStore } from "@sheetwright/core/storage/documentStore";
+import {
+  getQuoteDraftPrefix,
+  getWorkspaceNamespace,
+} from "@sheetwright/core/sync/namespaces";
 import { createAccount } from "@sheetwright/core/test/accountFactories";
 import { USER_TOKEN } from "@sheetwright/core/test/fakeServer";
+import { createQuoteContent } from "@sheetwright/core/test/quoteFactories";
 import { focusManager } from "@tanstack/react-query";
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 
@@ -117,14 +123,44 @@ describe("Sign out", () => {
     expect(await screen.findByText("EUR €")).toBeOnTheScreen();
   });
 
-  it("empties the device on Discard and sign out", async () => {
-    jest.spyOn(console, "warn").mockImplementationOnce(jest.fn());
+  it("leaves only the token to revoke after Discard and sign out", async () => {
     const { user, storage } = await signOutWithUnsyncedChange();
 
     await pressButton(user, "Discard and sign out");
 
     await findWelcome();
-    expect(await storage.listKeys()).toEqual([]);
+    expect(await storage.listKeys()).toEqual(["token.signed-out"]);
+  });
+
+  it("revokes a session that ended offline after reconnecting", async () => {
+    const { user, server, setOnline } = await signOutWithUnsyncedChange();
+    await pressButton(user, "Discard and sign out");
+    await findWelcome();
+
+    await setOnline(true);
+
+    await waitFor(() =>
+      expect(server.listRequests("POST /auth/sign-out")).toMatchObject([
+        { token: USER_TOKEN },
+      ]),
+    );
+  });
+
+  it("asks before it deletes an unsaved quote", async () => {
+    const { user, storage, server } = await renderAccount();
+    const { account } = server;
+    const prefix = getQuoteDraftPrefix(
+      getWorkspaceNamespace(account.user.id, account.ownWorkspaceId),
+    );
+    await new DocumentStore(storage).writeDocument(`${prefix}run`, [
+      { quoteId: null, content: createQuoteContent() },
+    ]);
+
+    await pressButton(user, "Sign out");
+
+    expect(
+      await screen.findByText("1 quote has unsaved edits"),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -85,6 +85,17 @@ describe("recovery", () => {
     expect(await screen.findByText("Draft")).toBeOnTheScreen();
   });
 
+  it("reopens a guest's projects after a corrupt session", async () => {
+    const storage = await createProjectStorage([createProjectInputs()]);
+    storage.values.set("session", "{");
+    const { user } = await renderApp({ storage });
+    await screen.findByText(/^Your sign-in couldn’t be read/);
+
+    await pressButton(user, /Try once/);
+
+    expect(await screen.findByText("Kitchen")).toBeOnTheScreen();
+  });
+
   it("leads from an unknown URL to Projects", async () => {
     const { user } = await renderApp({ initialUrl: "/unknown" });
 

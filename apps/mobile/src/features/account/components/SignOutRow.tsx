@@ -10,22 +10,48 @@ import { signOut } from "@/features/account/actions/endSession";
 import { useSessionStore } from "@/features/auth/sessionStoreContext";
 import { runUserAction } from "@/lib/runUserAction";
 
+interface LossWarning {
+  title: string;
+  message: string;
+}
+
+/** Resolves to null when signing out deletes nothing that exists only on this device. */
+async function loadLossWarning(
+  syncEngine: SyncEngine,
+): Promise<LossWarning | null> {
+  const draftCount = await syncEngine.countQuoteDrafts();
+  const changeCount = syncEngine.countUnsyncedChanges();
+  if (changeCount > 0) {
+    return {
+      title: `${formatCount(changeCount + draftCount, "change hasn’t", "changes haven’t")} synced`,
+      message:
+        "That work is only on this device, and signing out deletes it. Stay signed in until it has synced.",
+    };
+  }
+  if (draftCount === 0) return null;
+  return {
+    title: `${formatCount(draftCount, "quote has", "quotes have")} unsaved edits`,
+    message:
+      "They are only on this device, and signing out deletes them. Stay signed in to save them.",
+  };
+}
+
 export function SignOutRow({
   syncEngine,
 }: {
   syncEngine: SyncEngine;
 }): ReactElement {
   const sessionStore = useSessionStore();
-  const [unsyncedCount, setUnsyncedCount] = useState(0);
+  const [warning, setWarning] = useState<LossWarning | null>(null);
   const { mutateAsync: syncAndSignOut, isPending } = useMutation({
     mutationFn: async () => {
       await syncEngine.syncNow();
-      const remainingCount = syncEngine.countUnsyncedChanges();
-      if (remainingCount > 0) setUnsyncedCount(remainingCount);
+      const lossWarning = await loadLossWarning(syncEngine);
+      if (lossWarning) setWarning(lossWarning);
       else await signOut(sessionStore, syncEngine);
     },
   });
-  const closeDialog = (): void => setUnsyncedCount(0);
+  const closeDialog = (): void => setWarning(null);
 
   function discardAndSignOut(): void {
     closeDialog();
@@ -41,19 +67,16 @@ export function SignOutRow({
         disabled={isPending}
         onPress={() => runUserAction(syncAndSignOut)}
       />
-      <Dialog
-        visible={unsyncedCount > 0}
-        onClose={closeDialog}
-        title={`${formatCount(unsyncedCount, "change hasn’t", "changes haven’t")} synced`}
-        message="That work is only on this device, and signing out deletes it. Stay signed in until it has synced."
-      >
-        <Button label="Stay signed in" onPress={closeDialog} />
-        <Button
-          label="Discard and sign out"
-          variant="destructiveText"
-          onPress={discardAndSignOut}
-        />
-      </Dialog>
+      {warning && (
+        <Dialog visible onClose={closeDialog} {...warning}>
+          <Button label="Stay signed in" onPress={closeDialog} />
+          <Button
+            label="Discard and sign out"
+            variant="destructiveText"
+            onPress={discardAndSignOut}
+          />
+        </Dialog>
+      )}
     </>
   );
 }
