@@ -1,0 +1,24 @@
+import { signIn } from "../support/accountSteps";
+import { tapButton } from "../support/editorSteps";
+import { test } from "../support/fixtures";
+import { openSampleKitchen } from "../support/projectSteps";
+import { captureMainScreen, captureState } from "./support/capture";
+
+test("exports and the link", async ({ page, context }) => {
+  await signIn(page);
+  await openSampleKitchen(page);
+  await tapButton(page, "Share");
+  await captureState(page, "share-no-link", "No link yet");
+  await tapButton(page, "Create link");
+  await captureState(page, "share-link", "Revoke link");
+  await tapButton(page, "Revoke link");
+  await tapButton(page, "Revoke");
+  await captureState(page, "share-revoked", "Link no longer available");
+  await context.setOffline(true);
+  await captureState(page, "share-offline", "need a connection");
+  await page.keyboard.press("Escape");
+  await tapButton(page, "Export");
+  await captureState(page, "export-watermark", /watermark/i);
+  await tapButton(page, /^Part labels/);
+  await captureMainScreen(page, "labels", "Label type");
+});

@@ -1,0 +1,73 @@
+import { expect, type Page } from "@playwright/test";
+
+const OUTPUT_DIRECTORY = "screenshots";
+/** Longer than the longest transition, a bottom sheet's 260 ms. */
+const TRANSITION_DURATION_MS = 350;
+/** Approximates a phone's enlarged system text, which a browser does not report to the app. */
+const LARGE_TEXT_STYLE =
+  "html, body { text-size-adjust: 130% !important } svg { text-size-adjust: 100% }";
+
+const DEVICES = {
+  phone: { width: 390, height: 844, insets: { top: 52, bottom: 34 } },
+  small: { width: 320, height: 568, insets: { top: 20 } },
+  landscape: {
+    width: 844,
+    height: 390,
+    insets: { left: 47, right: 47, bottom: 21 },
+  },
+  tablet: { width: 1024, height: 768, insets: { top: 24, bottom: 20 } },
+};
+
+async function emulateDevice(
+  page: Page,
+  deviceName: keyof typeof DEVICES,
+): Promise<void> {
+  const { insets, ...viewport } = DEVICES[deviceName];
+  const session = await page.context().newCDPSession(page);
+  await session.send("Emulation.setSafeAreaInsetsOverride", {
+    insets: { top: 0, right: 0, bottom: 0, left: 0, ...insets },
+  });
+  await page.setViewportSize(viewport);
+}
+
+async function saveScreenshot(page: Page, fileName: string): Promise<Buffer> {
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  return page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}.png` });
+}
+
+/** Waits for `expectedText`, then captures the page on a phone in both colour schemes. */
+export async function captureState(
+  page: Page,
+  stateName: string,
+  expectedText?: string | RegExp,
+): Promise<{ light: Buffer; dark: Buffer }> {
+  await emulateDevice(page, "phone");
+  if (expectedText) {
+    await expect
+      .soft(page.getByText(expectedText).filter({ visible: true }).first())
+      .toBeVisible();
+  }
+  const light = await saveScreenshot(page, `light/${stateName}`);
+  await page.emulateMedia({ colorScheme: "dark" });
+  const dark = await saveScreenshot(page, `dark/${stateName}`);
+  await page.emulateMedia({ colorScheme: "light" });
+  return { light, dark };
+}
+
+/** Like `captureState`, and also with large text, on a small phone, in landscape and on a tablet. */
+export async function captureMainScreen(
+  page: Page,
+  stateName: string,
+  expectedText?: string | RegExp,
+): Promise<void> {
+  await captureState(page, stateName, expectedText);
+  const styleTag = await page.addStyleTag({ content: LARGE_TEXT_STYLE });
+  await saveScreenshot(page, `large-text/${stateName}`);
+  await styleTag.evaluate((element) => element.remove());
+  for (const deviceName of ["small", "landscape", "tablet"] as const) {
+    await emulateDevice(page, deviceName);
+    await saveScreenshot(page, `${deviceName}/${stateName}`);
+  }
+  await emulateDevice(page, "phone");
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
+}
