@@ -5,12 +5,12 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BackButton } from "@/components/BackButton";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
+import { Wordmark } from "@/components/Wordmark";
 import { SignInOptions } from "@/features/auth/components/SignInOptions";
 import { WelcomeIllustration } from "@/features/auth/components/WelcomeIllustration";
 import { describeSignInReason } from "@/features/auth/describeSignInReason";
 import { useSession } from "@/features/auth/hooks/useSession";
 import { useSignInParams } from "@/features/auth/hooks/useSignInParams";
-import { Wordmark } from "@/features/navigation/components/Wordmark";
 import { SHADOWS } from "@/lib/designTokens";
 
 export function WelcomeScreen(): ReactElement {

@@ -6,8 +6,8 @@ import {
 } from "@sheetwright/core/records/changes";
 import { BANDS } from "@sheetwright/core/records/collections";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
-import { deleteWithUndo } from "@/features/editor/actions/deleteWithUndo";
 import { runUserAction } from "@/lib/runUserAction";
+import { deleteWithUndo } from "@/records/deleteWithUndo";
 
 // Each action shows its own failure and resolves to whether it was saved.
 

@@ -18,11 +18,12 @@ import { useController, useForm } from "react-hook-form";
 import { View } from "react-native";
 import { DimensionFieldRow } from "@/components/DimensionFieldRow";
 import { KeypadSheet } from "@/components/KeypadSheet";
+import { RecordActions } from "@/components/RecordActions";
 import { Text } from "@/components/Text";
 import { TextField } from "@/components/TextField";
 import { UnitSwitch } from "@/components/UnitSwitch";
 import { useDimensionKeypad } from "@/components/useDimensionKeypad";
-import { RecordActions } from "@/features/editor/components/RecordActions";
+import { closeAfterWrite } from "@/lib/closeAfterWrite";
 import { useCurrency } from "@/records/useCurrency";
 
 const LENGTH_FIELDS = ["thicknessMm", "overhangMm"] as const;
@@ -70,12 +71,8 @@ export function BandForm({
         suffix: currency,
       },
     },
-    (values) => closeAfterWrite(onSave(values)),
+    (values) => closeAfterWrite(onSave(values), onClose),
   );
-
-  async function closeAfterWrite(write: Promise<boolean>): Promise<void> {
-    if (await write) onClose();
-  }
 
   function changeUnit(nextUnit: LengthUnit): void {
     const nextDraft = { ...exactDraft };
@@ -128,9 +125,9 @@ export function BandForm({
       {recordActions && (
         <RecordActions
           onDuplicate={form.handleSubmit((values) =>
-            closeAfterWrite(recordActions.onDuplicate(values)),
+            closeAfterWrite(recordActions.onDuplicate(values), onClose),
           )}
-          onDelete={() => closeAfterWrite(recordActions.onDelete())}
+          onDelete={() => closeAfterWrite(recordActions.onDelete(), onClose)}
         />
       )}
     </KeypadSheet>

@@ -11,7 +11,7 @@ import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import type { MaterialSpec } from "@sheetwright/solver/model/job";
 import { showToast } from "@/components/showToast";
 import { runUserAction } from "@/lib/runUserAction";
-import { deleteWithUndo } from "./deleteWithUndo";
+import { deleteWithUndo } from "@/records/deleteWithUndo";
 
 // Each action shows its own failure and resolves to whether it was saved.
 

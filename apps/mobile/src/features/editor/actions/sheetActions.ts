@@ -8,7 +8,7 @@ import { getSheetCollection } from "@sheetwright/core/records/collections";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import type { StockSheet } from "@sheetwright/core/records/stockSheet";
 import { runUserAction } from "@/lib/runUserAction";
-import { deleteWithUndo } from "./deleteWithUndo";
+import { deleteWithUndo } from "@/records/deleteWithUndo";
 
 // Each action shows its own failure and resolves to whether it was saved.
 

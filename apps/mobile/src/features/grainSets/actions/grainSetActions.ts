@@ -4,7 +4,7 @@ import { buildSaveSetChanges } from "@sheetwright/core/grainSets/setDraft";
 import type { Part } from "@sheetwright/core/records/part";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import type { GrainSet } from "@sheetwright/solver/model/grainSet";
-import { commitWithUndo } from "@/features/editor/actions/commitWithUndo";
+import { commitWithUndo } from "@/records/commitWithUndo";
 
 // Each action is one commit with Undo, and rejects when the write fails.
 

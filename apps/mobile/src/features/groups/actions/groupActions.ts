@@ -10,7 +10,7 @@ import {
 import { getPartCollection } from "@sheetwright/core/records/collections";
 import type { Part } from "@sheetwright/core/records/part";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
-import { commitWithUndo } from "@/features/editor/actions/commitWithUndo";
+import { commitWithUndo } from "@/records/commitWithUndo";
 import type { SelectionActionProps } from "../types";
 
 // Each action is one commit with Undo, and rejects when the write fails.

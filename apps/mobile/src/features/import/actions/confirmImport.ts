@@ -1,3 +1,4 @@
+import { formatInstanceCount } from "@sheetwright/core/editor/describePart";
 import {
   buildImportChanges,
   buildImportValues,
@@ -14,26 +15,20 @@ import {
 import { nameSchema } from "@sheetwright/core/records/fields";
 import { isLiveRecord } from "@sheetwright/core/records/recordMetadata";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
-import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
-import { sumBy } from "@sheetwright/solver/collections";
 import { router } from "expo-router";
-import { showToast } from "@/components/showToast";
+import { showUndoToast } from "@/components/showUndoToast";
 import { insertProject } from "@/features/projects/actions/createProject";
 import { deleteProject } from "@/features/projects/actions/updateProject";
 import { getEditorRoute } from "@/features/projects/projectRoutes";
 import { playHaptic } from "@/lib/haptics";
-import { runUserAction } from "@/lib/runUserAction";
 
-function showUndoToast(
+function showImportToast(
   plan: ImportPlan,
   undoImport: () => Promise<void>,
 ): void {
-  const instanceCount = sumBy(plan.parts, (part) => part.qty);
   playHaptic("success");
-  showToast(`Imported ${formatCount(instanceCount, "part")}`, {
-    action: { label: "Undo", onPress: () => runUserAction(undoImport) },
-  });
+  showUndoToast(`Imported ${formatInstanceCount(plan.parts)}`, undoImport);
 }
 
 /** Writes `plan` in one commit and returns to the project's editor. */
@@ -56,7 +51,7 @@ export async function importIntoProject(
   await store.commitChanges(changes);
 
   router.dismissTo(getEditorRoute(projectId));
-  showUndoToast(plan, () =>
+  showImportToast(plan, () =>
     store.commitChanges(buildUndoChanges(changes, new Date())),
   );
 }
@@ -78,7 +73,7 @@ export async function importAsProject(
   });
 
   router.replace(getEditorRoute(projectId));
-  showUndoToast(plan, async () => {
+  showImportToast(plan, async () => {
     const project = (await store.loadRecords(PROJECTS)).find(
       ({ id }) => id === projectId,
     );

@@ -7,7 +7,7 @@ import {
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { ReactElement } from "react";
 import { ListRow } from "@/components/ListRow";
-import { PartGlyph } from "@/features/editor/components/parts/PartGlyph";
+import { PartGlyph } from "@/components/PartGlyph";
 
 interface GroupRowProps {
   group: PlacementGroup;

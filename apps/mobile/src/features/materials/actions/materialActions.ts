@@ -9,8 +9,8 @@ import type { Material } from "@sheetwright/core/records/material";
 import { isLiveRecord } from "@sheetwright/core/records/recordMetadata";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import { showToast } from "@/components/showToast";
-import { deleteWithUndo } from "@/features/editor/actions/deleteWithUndo";
 import { runUserAction } from "@/lib/runUserAction";
+import { deleteWithUndo } from "@/records/deleteWithUndo";
 
 // Each action shows its own failure and resolves to whether it was saved.
 

@@ -12,6 +12,7 @@ import { type ReactElement, useState } from "react";
 import type { SheetAction } from "@/components/ActionSheet";
 import { ActionSheet } from "@/components/ActionSheet";
 import { showToast } from "@/components/showToast";
+import { showUndoToast } from "@/components/showUndoToast";
 import { TextPromptSheet } from "@/components/TextPromptSheet";
 import { useRequireProjectCapacity } from "@/features/plans/hooks/useRequireProjectCapacity";
 import { duplicateProject } from "@/features/projects/actions/createProject";
@@ -59,12 +60,7 @@ export function ProjectMenu({
   async function handleDelete(): Promise<void> {
     await deleteProject(store, project);
     onDeleted?.();
-    showToast("Project deleted", {
-      action: {
-        label: "Undo",
-        onPress: () => runUserAction(() => restoreProject(store, project.id)),
-      },
-    });
+    showUndoToast("Project deleted", () => restoreProject(store, project.id));
   }
 
   return (

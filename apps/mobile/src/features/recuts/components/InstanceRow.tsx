@@ -5,7 +5,7 @@ import type { PartInstance } from "@sheetwright/core/workshop/cutSheets";
 import { formatPartTitle } from "@sheetwright/core/workshop/describeStep";
 import type { ReactElement, ReactNode } from "react";
 import { ListRow } from "@/components/ListRow";
-import { PartGlyph } from "@/features/editor/components/parts/PartGlyph";
+import { PartGlyph } from "@/components/PartGlyph";
 
 interface InstanceRowProps {
   instance: PartInstance;

@@ -3,7 +3,7 @@ import type { RemnantValues } from "@sheetwright/core/records/remnant";
 import { getPartTint } from "@sheetwright/core/theme/palette";
 import type { ReactElement } from "react";
 import Svg, { Rect } from "react-native-svg";
-import { GrainArrow } from "@/features/editor/components/GrainArrow";
+import { GrainArrow } from "@/components/GrainArrow";
 import { useThemeColors } from "@/lib/theme";
 
 const WIDTH = 78;

@@ -2,7 +2,7 @@ import { getCenter } from "@sheetwright/core/diagram/rectangles";
 import { getPartTint } from "@sheetwright/core/theme/palette";
 import { Fragment, type ReactElement } from "react";
 import Svg, { Path, Rect } from "react-native-svg";
-import { GrainArrow } from "@/features/editor/components/GrainArrow";
+import { GrainArrow } from "@/components/GrainArrow";
 import { useThemeColors } from "@/lib/theme";
 
 const PIECES = [

@@ -10,8 +10,8 @@ import type { ReactElement } from "react";
 import { FlatList, View } from "react-native";
 import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
+import { PartGlyph } from "@/components/PartGlyph";
 import { Text } from "@/components/Text";
-import { PartGlyph } from "@/features/editor/components/parts/PartGlyph";
 
 function PartCountRow({
   part,

@@ -32,8 +32,8 @@ import { BottomSheet } from "@/components/BottomSheet";
 import { Button } from "@/components/Button";
 import { ListSection } from "@/components/ListSection";
 import { Metric } from "@/components/Metric";
+import { PartGlyph } from "@/components/PartGlyph";
 import { Text } from "@/components/Text";
-import { PartGlyph } from "@/features/editor/components/parts/PartGlyph";
 import { LayoutOffcuts } from "@/features/remnants/components/LayoutOffcuts";
 
 interface DetailsProps {

@@ -19,10 +19,10 @@ import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
+import { GrainArrow } from "@/components/GrainArrow";
 import { Touchable } from "@/components/Touchable";
 import { playHaptic } from "@/lib/haptics";
 import { useThemeColors } from "@/lib/theme";
-import { GrainArrow } from "../GrainArrow";
 
 const WIDTH = 176;
 const HEIGHT = 92;

@@ -5,6 +5,8 @@ import type { Part } from "@sheetwright/core/records/part";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import type { ReactElement } from "react";
 import { KeypadSheet } from "@/components/KeypadSheet";
+import { RecordActions } from "@/components/RecordActions";
+import { closeAfterWrite } from "@/lib/closeAfterWrite";
 import { useRecordStore } from "@/records/recordStoreContext";
 import {
   deletePart,
@@ -12,7 +14,6 @@ import {
   updatePart,
 } from "../../actions/partActions";
 import { usePartForm } from "../../hooks/usePartForm";
-import { RecordActions } from "../RecordActions";
 import { PartFields } from "./PartFields";
 
 interface EditPartFormProps {
@@ -33,13 +34,9 @@ export function EditPartForm({
     defaultValues: getPartFormValues(part, project.unit),
     initialSize: part,
     onSubmit: (draft) =>
-      closeAfterWrite(updatePart(store, project.id, part, draft)),
+      closeAfterWrite(updatePart(store, project.id, part, draft), onClose),
   });
   const { form, keypad } = partForm;
-
-  async function closeAfterWrite(write: Promise<boolean>): Promise<void> {
-    if (await write) onClose();
-  }
 
   return (
     <KeypadSheet
@@ -59,9 +56,12 @@ export function EditPartForm({
         onDuplicate={form.handleSubmit((draft) =>
           closeAfterWrite(
             duplicatePart(store, project.id, { ...part, ...draft }),
+            onClose,
           ),
         )}
-        onDelete={() => closeAfterWrite(deletePart(store, project.id, part))}
+        onDelete={() =>
+          closeAfterWrite(deletePart(store, project.id, part), onClose)
+        }
       />
     </KeypadSheet>
   );

@@ -14,6 +14,7 @@ import { clsx } from "clsx";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { PartGlyph } from "@/components/PartGlyph";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { usePartHover } from "@/features/diagram/hooks/usePartHover";
@@ -21,7 +22,6 @@ import { SelectionMark } from "@/features/groups/components/selection/SelectionM
 import { ProBadge } from "@/features/plans/components/ProBadge";
 import { usePaneDimensions } from "@/lib/paneDimensions";
 import { useThemeColors } from "@/lib/theme";
-import { PartGlyph } from "./PartGlyph";
 import { PartSizeText } from "./PartSizeText";
 
 /** The width that a row needs, at the default text size, apart from the characters of its size. */

@@ -1,8 +1,8 @@
 import { getPartTint } from "@sheetwright/core/theme/palette";
 import type { ReactElement } from "react";
 import Svg, { Path, Rect } from "react-native-svg";
+import { GrainArrow } from "@/components/GrainArrow";
 import { useThemeColors } from "@/lib/theme";
-import { GrainArrow } from "../GrainArrow";
 
 /** Three parts and the outline of one more. */
 export function PartsIllustration(): ReactElement {

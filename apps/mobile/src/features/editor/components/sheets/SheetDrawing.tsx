@@ -8,8 +8,8 @@ import { getPartTint } from "@sheetwright/core/theme/palette";
 import type { Rectangle } from "@sheetwright/solver/model/layout";
 import type { ReactElement } from "react";
 import Svg, { Path, Rect } from "react-native-svg";
+import { GrainArrow } from "@/components/GrainArrow";
 import { useThemeColors } from "@/lib/theme";
-import { GrainArrow } from "../GrainArrow";
 
 const WIDTH = 96;
 const HEIGHT = 50;

@@ -8,8 +8,9 @@ import { useController } from "react-hook-form";
 import { Button } from "@/components/Button";
 import { DimensionFieldRow } from "@/components/DimensionFieldRow";
 import { KeypadSheet } from "@/components/KeypadSheet";
+import { RecordActions } from "@/components/RecordActions";
+import { closeAfterWrite } from "@/lib/closeAfterWrite";
 import { useSheetForm } from "../../hooks/useSheetForm";
-import { RecordActions } from "../RecordActions";
 import { MaterialGrainRow } from "./MaterialGrainRow";
 import { SheetOptions } from "./SheetOptions";
 
@@ -50,15 +51,11 @@ export function StockSheetForm({
     draft,
     unit,
     hasQty: subject === "sheet",
-    onSubmit: (values) => closeAfterWrite(onSave(values)),
+    onSubmit: (values) => closeAfterWrite(onSave(values), onClose),
   });
   const { form, keypad, hasEdgeTrims } = controller;
   const material = useController({ control: form.control, name: "material" });
   const grain = useController({ control: form.control, name: "grain" });
-
-  async function closeAfterWrite(write: Promise<boolean>): Promise<void> {
-    if (await write) onClose();
-  }
 
   return (
     <KeypadSheet
@@ -102,9 +99,9 @@ export function StockSheetForm({
       {recordActions && (
         <RecordActions
           onDuplicate={form.handleSubmit((values) =>
-            closeAfterWrite(recordActions.onDuplicate(values)),
+            closeAfterWrite(recordActions.onDuplicate(values), onClose),
           )}
-          onDelete={() => closeAfterWrite(recordActions.onDelete())}
+          onDelete={() => closeAfterWrite(recordActions.onDelete(), onClose)}
         >
           {recordActions.onSaveToLibrary && (
             <Button

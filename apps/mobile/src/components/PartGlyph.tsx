@@ -14,7 +14,7 @@ import { getPartTint } from "@sheetwright/core/theme/palette";
 import type { ReactElement } from "react";
 import Svg, { Path } from "react-native-svg";
 import { useThemeColors } from "@/lib/theme";
-import { GrainArrow } from "../GrainArrow";
+import { GrainArrow } from "./GrainArrow";
 
 const WIDTH = 44;
 const HEIGHT = 32;

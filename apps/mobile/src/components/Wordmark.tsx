@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Logo } from "@/components/Logo";
-import { Text } from "@/components/Text";
+import { Logo } from "./Logo";
+import { Text } from "./Text";
 
 export function Wordmark({ logoSize }: { logoSize: number }): ReactElement {
   return (

@@ -2,7 +2,7 @@ import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import { Button } from "@/components/Button";
+import { Button } from "./Button";
 
 interface RecordActionsProps {
   onDuplicate: () => void;
