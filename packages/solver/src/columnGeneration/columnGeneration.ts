@@ -59,6 +59,13 @@ export class ColumnGeneration {
 
   /** Never ends. */
   *runDives(): Steps {
+    const sheetTypes = this.context.problem.stockTypes.filter(
+      ({ isRemnant }) => !isRemnant,
+    );
+    const partialDiveCount =
+      sheetTypes.length > 1
+        ? CONFIG.mixedStockDiveCount
+        : CONFIG.partialDiveCount;
     for (
       let effort = 1;
       ;
@@ -73,7 +80,7 @@ export class ColumnGeneration {
       const costEstimate = master.estimateCost();
       this.warmStart = getWarmStart(master);
       yield* this.roundSolution(plan, master, effort);
-      for (let count = 0; count < CONFIG.partialDiveCount; count++)
+      for (let count = 0; count < partialDiveCount; count++)
         yield* this.replaceWorstSheets(costEstimate, effort);
       this.costEstimates.push(costEstimate);
     }

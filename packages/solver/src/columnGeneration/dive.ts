@@ -15,11 +15,9 @@ const CONFIG = SEARCH_CONFIG.dive;
 
 /** Prefers packings of large parts, because small parts combine more easily on the last sheets. */
 function getFixingPriority({ level, packing }: PatternColumn): number {
-  const coarseness = sumBy(
-    packing.listParts(),
-    ({ area }) => (area / packing.stockType.area) ** 2,
-  );
-  return level * coarseness ** CONFIG.largePartBias;
+  const weightedMeanArea =
+    sumBy(packing.listParts(), ({ area }) => area ** 2) / packing.partArea;
+  return level * weightedMeanArea ** CONFIG.largePartBias;
 }
 
 /** Adds the integer part of every level to `plan`, then single sheets until `minSheetCount` are added. */

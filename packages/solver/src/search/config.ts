@@ -107,6 +107,8 @@ export const SEARCH_CONFIG = {
     repairSheetCount: 16,
     /** Dives that replace only the worst sheets of the incumbent, per full dive. */
     partialDiveCount: 3,
+    /** Replaces it when there are several sheet sizes, since each dive tries another mix. */
+    mixedStockDiveCount: 9,
     /** They are skipped for a mix that costs this many sheets less than the relaxation. */
     estimateTolerance: 0.02,
     partialRoundCount: 12,
