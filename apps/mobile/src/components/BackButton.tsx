@@ -1,7 +1,8 @@
-import { type Href, router } from "expo-router";
+import type { Href } from "expo-router";
 import { CaretLeftIcon } from "phosphor-react-native/src/icons/CaretLeft";
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import type { ReactElement } from "react";
+import { navigateBack } from "@/lib/navigateBack";
 import { IconButton } from "./IconButton";
 
 const VARIANTS = {
@@ -22,16 +23,11 @@ export function BackButton({
   fallbackHref = "/",
   onPress,
 }: BackButtonProps): ReactElement {
-  function navigateBack(): void {
-    if (router.canGoBack()) router.back();
-    else router.replace(fallbackHref);
-  }
-
   return (
     <IconButton
       {...VARIANTS[variant]}
       weight="bold"
-      onPress={onPress ?? navigateBack}
+      onPress={onPress ?? (() => navigateBack(fallbackHref))}
     />
   );
 }

@@ -20,6 +20,7 @@ import { SegmentedControl } from "@/components/SegmentedControl";
 import { SelectRow } from "@/components/SelectRow";
 import type { SelectOption } from "@/components/types";
 import { useUsableRemnants } from "@/features/remnants/hooks/useUsableRemnants";
+import { closeAfterWrite } from "@/lib/closeAfterWrite";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { removeGrainSet, saveGrainSet } from "../actions/grainSetActions";
@@ -60,17 +61,17 @@ export function GrainSetForm({
   const error = findDraftError(draft, inputs, remnants);
   const copyOptions = listCopyOptions(draft.parts);
 
-  async function closeAfterWrite(write: () => Promise<void>): Promise<void> {
-    if (await runUserAction(write)) onClose();
-  }
-
   return (
     <FormSheet
       title={draft.id ? "Edit set" : "Match grain"}
       hasUnsavedChanges={draft !== openedDraft}
       isSubmitDisabled={error !== null}
       onSubmit={() =>
-        set && closeAfterWrite(() => saveGrainSet(store, project.id, set))
+        set &&
+        closeAfterWrite(
+          runUserAction(() => saveGrainSet(store, project.id, set)),
+          onClose,
+        )
       }
       onClose={onClose}
     >
@@ -98,8 +99,11 @@ export function GrainSetForm({
           icon={LinkBreakIcon}
           variant="destructiveText"
           onPress={() =>
-            closeAfterWrite(() =>
-              removeGrainSet(store, project.id, draft.parts),
+            closeAfterWrite(
+              runUserAction(() =>
+                removeGrainSet(store, project.id, draft.parts),
+              ),
+              onClose,
             )
           }
         />
