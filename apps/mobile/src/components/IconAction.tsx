@@ -5,7 +5,7 @@ import { Touchable } from "@/components/Touchable";
 import type { IconComponent, LabeledAction } from "@/components/types";
 import { useThemeColors } from "@/lib/theme";
 
-const MAX_TEXT_SCALE = 1.3;
+const MAX_FONT_SCALE = 1.3;
 
 interface IconActionProps extends LabeledAction {
   icon: IconComponent;
@@ -36,7 +36,7 @@ export function IconAction({
       <Text
         variant="micro"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         className={isDimmed ? "text-gray-7" : "text-gray-11"}
       >
         {label}

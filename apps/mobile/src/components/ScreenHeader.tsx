@@ -9,7 +9,7 @@ import { Text } from "./Text";
 const FADE_HEIGHT = 22;
 /** The part of the fade that lies inside the header. The rest covers the content's top padding. */
 export const HEADER_FADE_INSET = 10;
-const MAX_TEXT_SCALE = 1.4;
+const MAX_FONT_SCALE = 1.4;
 
 const styles = StyleSheet.create({
   fade: {
@@ -82,7 +82,7 @@ export function ScreenHeader({
               role="heading"
               variant="headline"
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               className="text-center"
             >
               {title}
@@ -92,7 +92,7 @@ export function ScreenHeader({
             <Text
               variant="caption"
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
               className="text-gray-10 text-center"
             >
               {subtitle}

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from "react";
 import { Text } from "@/components/Text";
-import { MAX_TEXT_SCALE } from "../hooks/useTableLayout";
+import { MAX_FONT_SCALE } from "../hooks/useTableLayout";
 
 /** One line that shrinks to the width of its cell. */
 export function CellText(props: ComponentProps<typeof Text>): ReactElement {
@@ -8,7 +8,7 @@ export function CellText(props: ComponentProps<typeof Text>): ReactElement {
     <Text
       numberOfLines={1}
       adjustsFontSizeToFit
-      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
     />
   );

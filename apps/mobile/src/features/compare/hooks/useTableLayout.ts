@@ -3,7 +3,7 @@ import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 /** Rows have fixed heights, so that the labels stay level with the columns that scroll beside them. */
-export const MAX_TEXT_SCALE = 1.5;
+export const MAX_FONT_SCALE = 1.5;
 
 const MAX_CONTENT_WIDTH = 640;
 /** The screen's gutters, the card's borders and its right padding. */
@@ -36,7 +36,7 @@ export function useTableLayout(
 ): TableLayout {
   const { width, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const textScale = Math.min(Math.max(fontScale, 1), MAX_TEXT_SCALE);
+  const textScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   const labelWidth = LABEL_WIDTH * textScale;
   const listWidth =
     Math.min(width - insets.left - insets.right, MAX_CONTENT_WIDTH) -

@@ -14,7 +14,7 @@ import { Touchable } from "@/components/Touchable";
 import { playHaptic } from "@/lib/haptics";
 import { useHighlightStore } from "../highlightStore";
 
-const MAX_TEXT_SCALE = 1.3;
+const MAX_FONT_SCALE = 1.3;
 
 const styles = StyleSheet.create({ content: { paddingHorizontal: 13 } });
 
@@ -61,7 +61,7 @@ function SheetTab({
           variant="caption"
           weight="semibold"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           className={nameClassName}
         >
           {name}
@@ -69,7 +69,7 @@ function SheetTab({
         <Text
           variant="micro"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           className={isSelected ? "text-gray-5" : "text-gray-10"}
         >
           {layout.isReplaced ? "Replaced" : sheetYield}

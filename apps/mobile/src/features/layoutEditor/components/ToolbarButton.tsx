@@ -4,7 +4,7 @@ import { Touchable } from "@/components/Touchable";
 import type { IconComponent, LabeledAction } from "@/components/types";
 import { useThemeColors } from "@/lib/theme";
 
-const MAX_TEXT_SCALE = 1.25;
+const MAX_FONT_SCALE = 1.25;
 
 interface ToolbarButtonProps extends LabeledAction {
   icon: IconComponent;
@@ -37,7 +37,7 @@ export function ToolbarButton({
         variant="micro"
         weight="medium"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={{ color }}
       >
         {label}

@@ -13,7 +13,7 @@ import { Touchable } from "@/components/Touchable";
 import { playHaptic } from "@/lib/haptics";
 import type { Workshop } from "../hooks/useWorkshop";
 
-const MAX_TEXT_SCALE = 1.3;
+const MAX_FONT_SCALE = 1.3;
 
 const styles = StyleSheet.create({ content: { paddingHorizontal: 12 } });
 
@@ -54,14 +54,14 @@ function CutSheetTab({
         <Text
           variant="label"
           weight="semibold"
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           className={clsx(isSelected && "text-gray-1")}
         >
           {name}
         </Text>
         <Text
           variant="caption"
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           className={isSelected ? "text-gray-5" : "text-gray-10"}
         >
           {progress}

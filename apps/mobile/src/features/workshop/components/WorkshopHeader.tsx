@@ -19,7 +19,7 @@ import { CutListSheet } from "./CutListSheet";
 import { HeaderButton } from "./HeaderButton";
 import type { WorkshopProps } from "./types";
 
-const MAX_TEXT_SCALE = 1.2;
+const MAX_FONT_SCALE = 1.2;
 
 export function WorkshopHeader({
   workshop,
@@ -49,7 +49,7 @@ export function WorkshopHeader({
             variant="title"
             numberOfLines={1}
             adjustsFontSizeToFit
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             className="shrink"
           >
             {describeSheetPosition(run, sheet)}
@@ -58,7 +58,7 @@ export function WorkshopHeader({
         </View>
         <Text
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           variant={size === "small" ? "footnote" : "body"}
           ellipsizeMode="middle"
           className="text-gray-11"
