@@ -13,7 +13,7 @@ import { ApiError } from "../../http/apiError";
 import { users } from "../accounts/tables";
 import { generateToken, hashToken } from "../auth/tokens";
 import { consumeRateLimit } from "../rateLimits/service";
-import { requireAdmin } from "../workspaces/access";
+import { lockWorkspace, requireAdmin } from "../workspaces/access";
 import { listMembers } from "../workspaces/members";
 import { workspaces } from "../workspaces/tables";
 import { buildInvitationEmail } from "./invitationEmail";
@@ -73,7 +73,8 @@ export async function inviteMember(
 ): Promise<Invitation> {
   const { database, getCurrentTime } = dependencies;
   const { workspaceId, email, role } = request;
-  await requireAdmin(database, { workspaceId, userId: inviterId });
+  const inviter = { workspaceId, userId: inviterId };
+  await requireAdmin(database, inviter);
   const members = await listMembers(database, workspaceId);
   if (members.some((member) => member.email === email)) {
     throw new ApiError("already_member", `${email} is already a member.`, {
@@ -97,15 +98,20 @@ export async function inviteMember(
     sentAt,
     expiresAt: addDays(sentAt, INVITATION_LIFETIME_DAYS),
   };
-  const [invitation] = await database
-    .insert(invitations)
-    .values({ workspaceId, email, ...values })
-    .onConflictDoUpdate({
-      target: [invitations.workspaceId, invitations.email],
-      set: values,
-    })
-    .returning();
-  return serializeInvitation(invitation);
+  return database.transaction(async (transaction) => {
+    await lockWorkspace(transaction, workspaceId);
+    // The inviter can lose the role while the e-mail is sent.
+    await requireAdmin(transaction, inviter);
+    const [invitation] = await transaction
+      .insert(invitations)
+      .values({ workspaceId, email, ...values })
+      .onConflictDoUpdate({
+        target: [invitations.workspaceId, invitations.email],
+        set: values,
+      })
+      .returning();
+    return serializeInvitation(invitation);
+  });
 }
 
 async function getInvitationAsAdmin(

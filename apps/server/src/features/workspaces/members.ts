@@ -81,6 +81,21 @@ async function replaceOwnWorkspace(
     await createOwnWorkspace(transaction, { id: userId, displayName }, now);
 }
 
+/** A removed or demoted admin could otherwise regain the role through an invitation sent to a second address. */
+async function cancelSentInvitations(
+  transaction: Transaction,
+  { workspaceId, userId }: MemberKey,
+): Promise<void> {
+  await transaction
+    .delete(invitations)
+    .where(
+      and(
+        eq(invitations.workspaceId, workspaceId),
+        eq(invitations.invitedBy, userId),
+      ),
+    );
+}
+
 export function changeMemberRole(
   database: Database,
   actorId: string,
@@ -99,6 +114,7 @@ export function changeMemberRole(
       .set({ role })
       .where(matchMember(target));
     await requireRemainingAdmin(transaction, workspaceId);
+    if (role !== "admin") await cancelSentInvitations(transaction, target);
   });
 }
 
@@ -117,15 +133,7 @@ export function removeMember(
 
     await transaction.delete(memberships).where(matchMember(target));
     await requireRemainingAdmin(transaction, workspaceId);
-    // A removed admin could otherwise return through an invitation sent to a second address.
-    await transaction
-      .delete(invitations)
-      .where(
-        and(
-          eq(invitations.workspaceId, workspaceId),
-          eq(invitations.invitedBy, userId),
-        ),
-      );
+    await cancelSentInvitations(transaction, target);
     await replaceOwnWorkspace(
       transaction,
       workspaceId,

@@ -1,5 +1,5 @@
 import { createProjectInputs } from "@sheetwright/core/test/factories";
-import { describe, expect, it } from "vitest";
+import { describe, expect, it, vi } from "vitest";
 import { createEmail, createProjectOperations } from "../../test/factories";
 import { setUpTestServer } from "../../test/testServer";
 
@@ -101,6 +101,28 @@ describe("a team", () => {
     });
 
     expect(response).toMatchObject({ status: 403, errorCode: "not_member" });
+  });
+
+  it("cancels the invitations of a demoted admin", async () => {
+    const { admin, member } = await createTeam("admin");
+    await server.invite(member, "admin");
+
+    await admin.patch(getMemberPath(member), { role: "member" });
+
+    expect((await admin.getTeam()).invitations).toEqual([]);
+  });
+
+  it("stores no invitation from an admin who is removed while its e-mail is sent", async () => {
+    const { admin, member } = await createTeam("admin");
+    vi.spyOn(server.dependencies.mailer, "sendMail").mockImplementationOnce(
+      async () => {
+        await admin.delete(getMemberPath(member));
+      },
+    );
+
+    await server.invite(member, "admin");
+
+    expect((await admin.getTeam()).invitations).toEqual([]);
   });
 
   it("cancels the invitations of a removed admin", async () => {
