@@ -1,6 +1,6 @@
 import {
   type ProjectInputs,
-  sortRecords,
+  sortLiveRecords,
 } from "@sheetwright/core/projects/projectInputs";
 import {
   BANDS,
@@ -28,8 +28,8 @@ export function useProjectDetails(
   projectId: string,
 ): StorageQuery<ProjectDetails | null> {
   const projects = useRecords(PROJECTS);
-  const sheets = useRecords(getSheetCollection(projectId));
-  const parts = useRecords(getPartCollection(projectId));
+  const sheets = useAllRecords(getSheetCollection(projectId));
+  const parts = useAllRecords(getPartCollection(projectId));
   const runs = useRecords(getRunCollection(projectId));
   const bands = useAllRecords(BANDS);
   const project =
@@ -42,8 +42,8 @@ export function useProjectDetails(
 
     const inputs = {
       project,
-      sheets: sortRecords(sheets.data),
-      parts: sortRecords(parts.data),
+      sheets: sortLiveRecords(sheets.data),
+      parts: sortLiveRecords(parts.data),
       bands: bands.data,
     };
     return {

@@ -6,13 +6,17 @@ import {
 } from "@sheetwright/solver/model/job";
 import {
   createMaterialMatcher,
+  findMaterialKeys,
   getMaterialKey,
 } from "@sheetwright/solver/model/materialKey";
 import { listStock, type Stock } from "@sheetwright/solver/model/stock";
+import { weakMapMemoize } from "reselect";
 import { createSizeResolver } from "../bands/partSizes";
 import { indexMaterials, pickMaterial } from "../editor/projectMaterials";
 import type { ProjectInputs } from "../projects/projectInputs";
+import type { Band } from "../records/band";
 import { type Part, RECTANGLE_SHAPE_ID } from "../records/part";
+import type { StockSheet } from "../records/stockSheet";
 import { validateShape } from "../shapes/validateShape";
 import type { LengthUnit } from "../units/lengthUnit";
 import { countMissingSheets } from "./countMissingSheets";
@@ -74,6 +78,18 @@ export interface ProjectCheck {
   blocker: CalculationBlocker | null;
 }
 
+/** What can be determined about a part without the other parts. */
+interface PartCheck {
+  part: Part;
+  cutPart: Part;
+  materialKey: string;
+  stockList: Stock[];
+  problem: PartProblem | null;
+}
+
+/** A constant, because `listUsableStock` is memoized by identity. */
+const NO_REMNANTS: JobRemnant[] = [];
+
 function findMaterialProblem(matchCount: number): MaterialProblem | null {
   if (matchCount === 1) return null;
   return { kind: matchCount === 0 ? "unmatchedMaterial" : "ambiguousMaterial" };
@@ -85,6 +101,49 @@ function findShapeProblem(part: Part, unit: LengthUnit): ShapeProblem | null {
   return issue && { kind: "invalidShape", message: issue.message };
 }
 
+/** Unchanged records keep their identity, so an edit of parts checks only the edited ones. */
+const getPartChecker = weakMapMemoize(
+  (
+    sheets: StockSheet[],
+    bands: readonly Band[],
+    usableStock: Stock[],
+    unit: LengthUnit,
+  ) => {
+    const matchMaterial = createMaterialMatcher(sheets);
+    const resolveSizes = createSizeResolver({ sheets, bands });
+    const stockByKey = groupBy(usableStock, (stock) => stock.materialKey);
+
+    return weakMapMemoize((part: Part): PartCheck => {
+      const materialKeys = matchMaterial(part);
+      const materialKey =
+        materialKeys.length === 1 ? materialKeys[0] : getMaterialKey(part);
+      const stockList = stockByKey.get(materialKey) ?? [];
+      const sizes = resolveSizes(part);
+      const cutPart = { ...part, ...sizes.cutSize };
+      const problem =
+        findSizeProblem(part, sizes, bands) ??
+        findBreakOffProblem(cutPart, stockList, unit) ??
+        findFitProblem(cutPart, stockList) ??
+        findShapeProblem(part, unit);
+      return { part, cutPart, materialKey, stockList, problem };
+    });
+  },
+);
+
+const listUsableStock = weakMapMemoize(
+  (
+    sheets: StockSheet[],
+    remnants: JobRemnant[],
+    useRemnants: boolean,
+    unit: LengthUnit,
+  ): Stock[] =>
+    listStock({
+      sheets: sheets.filter((sheet) => findTrimError(sheet, unit) === null),
+      remnants,
+      useRemnants,
+    }),
+);
+
 function checkMaterialGroups(
   inputs: ProjectInputs,
   usableStock: Stock[],
@@ -92,36 +151,24 @@ function checkMaterialGroups(
   const { project, sheets, parts, bands } = inputs;
   const setProblems = findSetProblems(inputs, usableStock);
   const materials = indexMaterials(sheets);
-  const matchMaterial = createMaterialMatcher(sheets);
-  const resolveSizes = createSizeResolver({ sheets, bands });
-  const partsByKey = groupBy(parts, (part) => {
-    const materialKeys = matchMaterial(part);
-    return materialKeys.length === 1 ? materialKeys[0] : getMaterialKey(part);
-  });
+  const checkPart = getPartChecker(sheets, bands, usableStock, project.unit);
+  const checksByKey = groupBy(
+    parts.map((part) => checkPart(part)),
+    (check) => check.materialKey,
+  );
 
-  return [...partsByKey].map(([materialKey, groupParts]) => {
-    const stockList = usableStock.filter(
-      (stock) => stock.materialKey === materialKey,
-    );
-    const sizedParts = groupParts.map((part) => {
-      const sizes = resolveSizes(part);
-      return { part, sizes, cutPart: { ...part, ...sizes.cutSize } };
-    });
+  return [...checksByKey].map(([materialKey, checks]) => {
+    const groupParts = checks.map((check) => check.part);
     // A project without sheets has that one problem, not one for each part.
     const materialProblem =
       sheets.length === 0
         ? null
-        : findMaterialProblem(matchMaterial(groupParts[0]).length);
+        : findMaterialProblem(findMaterialKeys(groupParts[0], sheets).length);
     const partProblems = new Map<string, PartProblem>();
-    for (const { part, sizes, cutPart } of sizedParts) {
-      const problem =
-        materialProblem ??
-        findSizeProblem(part, sizes, bands) ??
-        findBreakOffProblem(cutPart, stockList, project.unit) ??
-        findFitProblem(cutPart, stockList) ??
-        findShapeProblem(part, project.unit) ??
-        setProblems.get(part.id);
-      if (problem) partProblems.set(part.id, problem);
+    for (const check of checks) {
+      const { id } = check.part;
+      const problem = materialProblem ?? check.problem ?? setProblems.get(id);
+      if (problem) partProblems.set(id, problem);
     }
     return {
       materialKey,
@@ -131,8 +178,8 @@ function checkMaterialGroups(
       materialProblem,
       partProblems,
       missingSheetCount: countMissingSheets(
-        sizedParts.map(({ cutPart }) => cutPart),
-        stockList,
+        checks.map((check) => check.cutPart),
+        checks[0].stockList,
       ),
     };
   });
@@ -168,17 +215,16 @@ function findPartBlocker(
 /** Finds everything that blocks a calculation or deserves a warning before it. */
 export function checkProject(
   inputs: ProjectInputs,
-  remnants: JobRemnant[] = [],
+  remnants: JobRemnant[] = NO_REMNANTS,
 ): ProjectCheck {
   const { project, sheets } = inputs;
-  const usableSheets = sheets.filter(
-    (sheet) => findTrimError(sheet, project.unit) === null,
-  );
-  const usableStock = listStock({
-    sheets: usableSheets,
+  const usableStock = listUsableStock(
+    sheets,
     remnants,
-    useRemnants: project.useRemnants,
-  });
+    project.useRemnants,
+    project.unit,
+  );
+  const usableSheets = usableStock.filter((stock) => stock.remnantId === null);
   const groups = checkMaterialGroups(inputs, usableStock);
   const instanceCount = sumBy(groups, (group) => group.instanceCount);
   return {

@@ -4,9 +4,8 @@ import {
   getSheetCollection,
 } from "../records/collections";
 import type { Project } from "../records/project";
-import { isLiveRecord } from "../records/recordMetadata";
 import type { RecordStore } from "../records/recordStore";
-import { type ProjectInputs, sortRecords } from "./projectInputs";
+import { type ProjectInputs, sortLiveRecords } from "./projectInputs";
 
 export async function loadProjectInputs(
   store: RecordStore,
@@ -16,8 +15,8 @@ export async function loadProjectInputs(
   const parts = await store.loadRecords(getPartCollection(project.id));
   return {
     project,
-    sheets: sortRecords(sheets.filter(isLiveRecord)),
-    parts: sortRecords(parts.filter(isLiveRecord)),
+    sheets: sortLiveRecords(sheets),
+    parts: sortLiveRecords(parts),
     bands: await store.loadRecords(BANDS),
   };
 }

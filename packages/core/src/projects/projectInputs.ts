@@ -1,6 +1,8 @@
+import { weakMapMemoize } from "reselect";
 import type { Band } from "../records/band";
 import type { Part, PartValues } from "../records/part";
 import type { Project, ProjectValues } from "../records/project";
+import { isLiveRecord } from "../records/recordMetadata";
 import type { StockSheet, StockSheetValues } from "../records/stockSheet";
 
 /** A project with its live sheets and parts, each in list order. */
@@ -24,14 +26,18 @@ interface SortableRecord {
   sortIndex: number;
 }
 
-/** Two devices can assign the same `sortIndex`; the ID then gives both the same order. */
-export function sortRecords<T extends SortableRecord>(
-  records: readonly T[],
-): T[] {
-  return [...records].sort(
-    (a, b) => a.sortIndex - b.sortIndex || (a.id < b.id ? -1 : 1),
-  );
-}
+/**
+ * Returns the live `records` in list order; the same array for the same `records`.
+ * Two devices can assign the same `sortIndex`; the ID then gives both the same order.
+ */
+export const sortLiveRecords = weakMapMemoize(
+  <T extends SortableRecord & { deletedAt: string | null }>(
+    records: readonly T[],
+  ): T[] =>
+    records
+      .filter(isLiveRecord)
+      .sort((a, b) => a.sortIndex - b.sortIndex || (a.id < b.id ? -1 : 1)),
+);
 
 export function getNextSortIndex(records: readonly SortableRecord[]): number {
   return records.reduce(

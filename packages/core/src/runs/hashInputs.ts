@@ -1,5 +1,6 @@
 import hashText from "@emotion/hash";
 import { EDGES } from "@sheetwright/solver/model/job";
+import { weakMapMemoize } from "reselect";
 import { createBandLookup } from "../bands/usedBands";
 import type { ProjectInputValues } from "../projects/projectInputs";
 import type { PartValues } from "../records/part";
@@ -96,12 +97,28 @@ export function serializeInputs({
   ]);
 }
 
-/** Returns the hash of `serializeInputs`. */
+/** Unchanged records keep their identity, so an edit hashes only the edited parts. */
+const getPartHasher = weakMapMemoize((bands: RunInputs["bands"]) => {
+  const getBand = createBandLookup(bands);
+  return weakMapMemoize((part: PartInputs): string =>
+    hashText(JSON.stringify(listPartInputs(part, getBand))),
+  );
+});
+
+const hashParts = weakMapMemoize(
+  (parts: PartInputs[], bands: RunInputs["bands"]): string => {
+    const hashPart = getPartHasher(bands);
+    return hashText(parts.map((part) => hashPart(part)).join());
+  },
+);
+
+/** Returns a hash of the values that `serializeInputs` covers. */
 export function hashInputs({
   project,
   sheets,
   parts,
   bands,
 }: ProjectInputValues & Pick<RunInputs, "bands">): string {
-  return hashText(serializeInputs({ ...project, sheets, parts, bands }));
+  const otherInputs = serializeInputs({ ...project, sheets, parts: [], bands });
+  return hashText(otherInputs + hashParts(parts, bands));
 }

@@ -6,6 +6,7 @@ import {
   listStock,
   type Stock,
 } from "@sheetwright/solver/model/stock";
+import { weakMapMemoize } from "reselect";
 import type { Recut, SnapshotPart } from "../records/runContent";
 
 export interface PlacedPart<Part = SnapshotPart> {
@@ -52,31 +53,35 @@ export interface PlannedJob<Part = JobPart> {
   recut?: Recut;
 }
 
-export function resolveLayouts<Part extends JobPart>({
-  snapshot,
-  layouts,
-  recut,
-}: PlannedJob<Part>): ResolvedLayout<Part>[] {
-  const stockList = listStock(snapshot);
-  const getPart = createPartLookup(snapshot);
-  const isJobOffcut = recut?.offcut?.wasKept === false;
-  let sheetCount = 0;
+export const resolveLayouts = weakMapMemoize(
+  <Part extends JobPart>({
+    snapshot,
+    layouts,
+    recut,
+  }: PlannedJob<Part>): ResolvedLayout<Part>[] => {
+    const stockList = listStock(snapshot);
+    const getPart = createPartLookup(snapshot);
+    const isJobOffcut = recut?.offcut?.wasKept === false;
+    let sheetCount = 0;
 
-  return layouts.map((layout, layoutIndex) => {
-    const stock = findStock(stockList, layout);
-    if (!stock) {
-      throw new RangeError(`layouts[${layoutIndex}] references unknown stock`);
-    }
-    const placedParts = layout.placements.map((placement) => {
-      const part = getPart(placement.partId);
-      const bounds = getPlacementRectangle(placement, part);
-      return { part, rotated: placement.rotated, bounds };
+    return layouts.map((layout, layoutIndex) => {
+      const stock = findStock(stockList, layout);
+      if (!stock) {
+        throw new RangeError(
+          `layouts[${layoutIndex}] references unknown stock`,
+        );
+      }
+      const placedParts = layout.placements.map((placement) => {
+        const part = getPart(placement.partId);
+        const bounds = getPlacementRectangle(placement, part);
+        return { part, rotated: placement.rotated, bounds };
+      });
+      const firstSheetIndex = sheetCount;
+      sheetCount += layout.count;
+      return { ...layout, stock, placedParts, firstSheetIndex, isJobOffcut };
     });
-    const firstSheetIndex = sheetCount;
-    sheetCount += layout.count;
-    return { ...layout, stock, placedParts, firstSheetIndex, isJobOffcut };
-  });
-}
+  },
+);
 
 /** Returns the index of the layout of the physical sheet `sheetIndex`, or -1 when the run has fewer sheets. */
 export function findLayoutIndex(

@@ -1,5 +1,6 @@
 import { sumBy } from "@sheetwright/solver/collections";
 import { getReusableArea } from "@sheetwright/solver/cutPlan/reusableOffcuts";
+import { weakMapMemoize } from "reselect";
 import type { RunContent } from "../records/runContent";
 import { type ResolvedLayout, resolveLayouts } from "./resolveLayouts";
 import { computeRunCosts, type RunCosts } from "./runCosts";
@@ -61,30 +62,35 @@ export function computeSheetFigures(layout: ResolvedLayout): SheetFigures {
 }
 
 /** The one calculation behind every total on screen, on paper and in a run's summary. */
-export function computeRunFigures(content: RunContent): RunFigures {
-  const sheets = resolveLayouts(content).map((layout) => ({
-    ...computeSheetFigures(layout),
-    count: layout.count,
-  }));
-  const costs = computeRunCosts(content);
+export const computeRunFigures = weakMapMemoize(
+  (content: RunContent): RunFigures => {
+    const sheets = resolveLayouts(content).map((layout) => ({
+      ...computeSheetFigures(layout),
+      count: layout.count,
+    }));
+    const costs = computeRunCosts(content);
 
-  function sumFigure(name: keyof SheetFigures): number {
-    return sumBy(sheets, (sheet) => sheet.count * sheet[name]);
-  }
+    function sumFigure(name: keyof SheetFigures): number {
+      return sumBy(sheets, (sheet) => sheet.count * sheet[name]);
+    }
 
-  return {
-    ...computeAreaFigures(sumFigure("partAreaMm2"), sumFigure("sheetAreaMm2")),
-    ...costs,
-    partCount: sumFigure("partCount"),
-    cutCount: sumFigure("cutCount"),
-    cutLengthMm: sumFigure("cutLengthMm"),
-    reusableOffcutCount: sumFigure("reusableOffcutCount"),
-    largestOffcutAreaMm2: Math.max(
-      0,
-      ...sheets.map((sheet) => sheet.largestOffcutAreaMm2),
-    ),
-    sheetsUsed: sumBy(sheets, ({ count }) => count),
-    unplacedCount: sumBy(content.unplacedParts, ({ qty }) => qty),
-    bandLengthMm: sumBy(costs.bandLines, (line) => line.netLengthMm),
-  };
-}
+    return {
+      ...computeAreaFigures(
+        sumFigure("partAreaMm2"),
+        sumFigure("sheetAreaMm2"),
+      ),
+      ...costs,
+      partCount: sumFigure("partCount"),
+      cutCount: sumFigure("cutCount"),
+      cutLengthMm: sumFigure("cutLengthMm"),
+      reusableOffcutCount: sumFigure("reusableOffcutCount"),
+      largestOffcutAreaMm2: Math.max(
+        0,
+        ...sheets.map((sheet) => sheet.largestOffcutAreaMm2),
+      ),
+      sheetsUsed: sumBy(sheets, ({ count }) => count),
+      unplacedCount: sumBy(content.unplacedParts, ({ qty }) => qty),
+      bandLengthMm: sumBy(costs.bandLines, (line) => line.netLengthMm),
+    };
+  },
+);

@@ -1,4 +1,5 @@
 import type { CutType } from "@sheetwright/solver/model/job";
+import { weakMapMemoize } from "reselect";
 import { createSetLabeler } from "../grainSets/placedSets";
 import type { Continuation, RunContent } from "../records/runContent";
 import {
@@ -54,48 +55,50 @@ export function buildCutSteps(
 }
 
 /** Returns the physical sheets of a run in cut order, so that `sheetIndex` is the array index. */
-export function buildCutSheets(content: RunContent): CutSheet[] {
-  const { recut } = content;
-  const instanceCounts = new Map<string, number>();
-  const labelSets = createSetLabeler();
+export const buildCutSheets = weakMapMemoize(
+  (content: RunContent): CutSheet[] => {
+    const { recut } = content;
+    const instanceCounts = new Map<string, number>();
+    const labelSets = createSetLabeler();
 
-  function listInstances(
-    layout: ResolvedLayout,
-    steps: CutStep[],
-    sheetIndex: number,
-  ): PartInstance[] {
-    const setLabels = labelSets(layout);
-    return steps.flatMap(({ placementIndices }, stepIndex) =>
-      placementIndices.map((placementIndex) => {
-        const placedPart = layout.placedParts[placementIndex];
-        const instance = instanceCounts.get(placedPart.part.id) ?? 0;
-        instanceCounts.set(placedPart.part.id, instance + 1);
-        return {
-          ...placedPart,
-          instance,
-          sheetIndex,
-          placementIndex,
-          stepIndex,
-          setLabel: setLabels.get(placementIndex),
-          // A replacement is numbered like the spoiled instance.
-          ...(recut && {
-            instance: recut.instance,
-            part: { ...placedPart.part, qty: recut.qty },
-          }),
-        };
-      }),
-    );
-  }
+    function listInstances(
+      layout: ResolvedLayout,
+      steps: CutStep[],
+      sheetIndex: number,
+    ): PartInstance[] {
+      const setLabels = labelSets(layout);
+      return steps.flatMap(({ placementIndices }, stepIndex) =>
+        placementIndices.map((placementIndex) => {
+          const placedPart = layout.placedParts[placementIndex];
+          const instance = instanceCounts.get(placedPart.part.id) ?? 0;
+          instanceCounts.set(placedPart.part.id, instance + 1);
+          return {
+            ...placedPart,
+            instance,
+            sheetIndex,
+            placementIndex,
+            stepIndex,
+            setLabel: setLabels.get(placementIndex),
+            // A replacement is numbered like the spoiled instance.
+            ...(recut && {
+              instance: recut.instance,
+              part: { ...placedPart.part, qty: recut.qty },
+            }),
+          };
+        }),
+      );
+    }
 
-  return resolveLayouts(content).flatMap((layout) => {
-    const steps = buildCutSteps(layout, content.snapshot.cutType);
-    return Array.from({ length: layout.count }, (_, copyIndex) => {
-      const sheetIndex = layout.firstSheetIndex + copyIndex;
-      const instances = listInstances(layout, steps, sheetIndex);
-      return { sheetIndex, layout, steps, instances };
+    return resolveLayouts(content).flatMap((layout) => {
+      const steps = buildCutSteps(layout, content.snapshot.cutType);
+      return Array.from({ length: layout.count }, (_, copyIndex) => {
+        const sheetIndex = layout.firstSheetIndex + copyIndex;
+        const instances = listInstances(layout, steps, sheetIndex);
+        return { sheetIndex, layout, steps, instances };
+      });
     });
-  });
-}
+  },
+);
 
 /** Empties the sheets that `continuation` has replaced. They keep their indices, which marks and labels name. */
 export function applyContinuation(
