@@ -1,5 +1,6 @@
 import { sortDescending } from "@sheetwright/solver/collections";
 import type { CuttingJob } from "@sheetwright/solver/model/job";
+import type { Pattern } from "@sheetwright/solver/model/layout";
 import type { PlacementViolation } from "@sheetwright/solver/validation/layoutViolation";
 import { validateLayout } from "@sheetwright/solver/validation/validateLayout";
 import { convertSheetToPattern, type DraftSheet } from "./draftSheet";
@@ -13,6 +14,15 @@ export interface LayoutProblem {
   otherGroups: PlacementGroup[];
 }
 
+/** Validating a sheet needs its own parts and the complete sets, and its time grows with the rest. */
+function omitUnrelatedParts(job: CuttingJob, pattern: Pattern): CuttingJob {
+  const partIds = new Set(pattern.placements.map(({ partId }) => partId));
+  const parts = job.parts.filter(
+    (part) => partIds.has(part.id) || part.grainSet,
+  );
+  return { ...job, parts };
+}
+
 /** Returns the problems of one sheet, those of the latest edit first. Edits preserve the counts of parts and stock. */
 export function findProblems(
   job: CuttingJob,
@@ -23,8 +33,9 @@ export function findProblems(
   const groupsByPlacementIndex = sheet.groups.flatMap((group) =>
     group.placedParts.map(() => group),
   );
-  const violations = validateLayout(job, {
-    patterns: [convertSheetToPattern(sheet)],
+  const pattern = convertSheetToPattern(sheet);
+  const violations = validateLayout(omitUnrelatedParts(job, pattern), {
+    patterns: [pattern],
     unplacedParts: [],
   }).filter((violation) => "placementIndexes" in violation);
 

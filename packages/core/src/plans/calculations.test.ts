@@ -23,7 +23,7 @@ const USED_TRIAL = { kind: "trial", remainingCount: 0 };
 
 const checkOnFree = (inputs, quota) =>
   checkCalculation(
-    { ...inputs, inputsHash: hashInputs(inputs) },
+    { ...inputs, inputsHash: hashInputs({ bands: [], ...inputs }) },
     "free",
     quota,
   );
