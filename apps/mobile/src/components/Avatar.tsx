@@ -1,4 +1,5 @@
 import { getPartTint } from "@sheetwright/core/theme/palette";
+import { sumBy } from "@sheetwright/solver/collections";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useThemeColors } from "@/lib/theme";
@@ -22,7 +23,7 @@ function getInitials(name: string): string {
 }
 
 function hashName(name: string): number {
-  return [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return sumBy([...name], (character) => character.charCodeAt(0));
 }
 
 /** The initials of `name` on a tint that is the same on every device. */

@@ -13,6 +13,7 @@ import { listStock, type Stock } from "@sheetwright/solver/model/stock";
 import { weakMapMemoize } from "reselect";
 import { createSizeResolver } from "../bands/partSizes";
 import { indexMaterials, pickMaterial } from "../editor/projectMaterials";
+import { countInstances } from "../projects/countInstances";
 import type { ProjectInputs } from "../projects/projectInputs";
 import type { Band } from "../records/band";
 import { type Part, RECTANGLE_SHAPE_ID } from "../records/part";
@@ -174,7 +175,7 @@ function checkMaterialGroups(
       materialKey,
       material: materials.get(materialKey) ?? pickMaterial(groupParts[0]),
       parts: groupParts,
-      instanceCount: sumBy(groupParts, (part) => part.qty),
+      instanceCount: countInstances(groupParts),
       materialProblem,
       partProblems,
       missingSheetCount: countMissingSheets(

@@ -1,6 +1,7 @@
 import { sumBy } from "@sheetwright/solver/collections";
 import type { JobPart } from "@sheetwright/solver/model/job";
 import type { Stock } from "@sheetwright/solver/model/stock";
+import { getAreaMm2 } from "../units/panelArea";
 
 /** Absorbs the rounding error of summed areas, so that an exact fit is no shortage. */
 const AREA_TOLERANCE_MM2 = 1;
@@ -15,10 +16,7 @@ export function countMissingSheets(
   stockList: readonly Stock[],
 ): number {
   const sheets = stockList.filter((stock) => stock.remnantId === null);
-  const partAreaMm2 = sumBy(
-    parts,
-    (part) => part.lengthMm * part.widthMm * part.qty,
-  );
+  const partAreaMm2 = sumBy(parts, (part) => getAreaMm2(part) * part.qty);
   const stockAreaMm2 = sumBy(
     stockList,
     (stock) => getUsableAreaMm2(stock) * (stock.qty ?? Infinity),

@@ -1,4 +1,4 @@
-import { sumBy } from "@sheetwright/solver/collections";
+import { countInstances } from "../projects/countInstances";
 import { RECTANGLE_SHAPE_ID } from "../records/part";
 import { getShapeName } from "../shapes/catalog";
 import { getBandedEdges } from "../shapes/edgeLengths";
@@ -36,8 +36,5 @@ export function describePart(part: PartDraft, unit: LengthUnit): string {
 
 /** Returns the sum of the quantities: `9 parts`. */
 export function formatInstanceCount(parts: readonly { qty: number }[]): string {
-  return formatCount(
-    sumBy(parts, (part) => part.qty),
-    "part",
-  );
+  return formatCount(countInstances(parts), "part");
 }

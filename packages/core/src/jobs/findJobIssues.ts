@@ -6,6 +6,7 @@ import {
   listStock,
 } from "@sheetwright/solver/model/stock";
 import { hasValidSizes } from "../bands/partSizes";
+import { countInstances } from "../projects/countInstances";
 import type { RunSnapshot } from "../records/runContent";
 import { getShape } from "../shapes/catalog";
 import { validateShape } from "../shapes/validateShape";
@@ -30,7 +31,7 @@ function* checkUniqueIds(job: JobDocument): Generator<JobIssue> {
 }
 
 function* checkInstanceCount({ parts }: JobDocument): Generator<JobIssue> {
-  const instanceCount = parts.reduce((sum, part) => sum + part.qty, 0);
+  const instanceCount = countInstances(parts);
   if (instanceCount > MAX_INSTANCE_COUNT) {
     yield {
       path: ["parts"],

@@ -3,6 +3,7 @@ import { join } from "node:path";
 import { sumBy } from "@sheetwright/solver/collections";
 import { findStock, listStock } from "@sheetwright/solver/model/stock";
 import { describe, expect, it } from "vitest";
+import { countInstances } from "../projects/countInstances";
 import { jobSchema } from "./jobSchema";
 import { runJob } from "./runJob";
 
@@ -10,7 +11,7 @@ const FIXTURE_DIRECTORY = join(import.meta.dirname, "fixtures");
 
 function summarizeResult(job, { layouts, unplacedParts }) {
   return {
-    unplacedCount: sumBy(unplacedParts, ({ qty }) => qty),
+    unplacedCount: countInstances(unplacedParts),
     sheetCount: layouts.length,
     cutCount: sumBy(layouts, ({ cuts }) => cuts.length),
     totalCost: sumBy(

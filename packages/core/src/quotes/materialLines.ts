@@ -11,6 +11,7 @@ import { formatSize } from "../units/formatLength";
 import { formatMaterial } from "../units/formatMaterial";
 import { formatCount } from "../units/formatQuantities";
 import { convertToMinorUnits, roundHalfUp } from "../units/money";
+import { getAreaMm2 } from "../units/panelArea";
 import { roundQuantity } from "./quantities";
 import type { QuoteSource } from "./quoteSource";
 
@@ -87,9 +88,7 @@ function buildCharge(
     materialBasis === "area" ? "partAreaMm2" : "sheetAreaMm2",
   );
   const isByArea = materialBasis === "area" || stock.remnantId !== null;
-  const sheetsPerUnit = isByArea
-    ? unitAreaMm2 / (sheet.lengthMm * sheet.widthMm)
-    : 1;
+  const sheetsPerUnit = isByArea ? unitAreaMm2 / getAreaMm2(sheet) : 1;
   return {
     sheetsPerUnit,
     line: {

@@ -1,4 +1,4 @@
-import { sumBy } from "@sheetwright/solver/collections";
+import { countInstances } from "../projects/countInstances";
 import type { ProjectInputs } from "../projects/projectInputs";
 import { buildDeleteChange, buildUpdateChange } from "../records/changes";
 import { getRunProgressCollection, REMNANTS } from "../records/collections";
@@ -122,7 +122,7 @@ export function planRemainder(
       .filter((remnant) => canUseRemnant(remnant, run.projectId)),
     keptSheets,
     keptInstanceCount: matchedInstances.length,
-    missingInstanceCount: sumBy(missingParts, ({ qty }) => qty),
+    missingInstanceCount: countInstances(missingParts),
     unmatchedInstances,
     continuation: {
       keptSheetIndices,

@@ -1,8 +1,8 @@
-import type { JobSheet } from "@sheetwright/solver/model/job";
 import type { Remnant } from "../records/remnant";
 import { listSheetOffcuts, type SheetOffcut } from "../remnants/keptOffcuts";
 import { canUseRemnant } from "../remnants/remnantStatus";
 import { pickJobRemnant } from "../runs/buildSnapshot";
+import { getAreaMm2 } from "../units/panelArea";
 import { getDoneFlags, indexDoneCuts } from "../workshop/cutProgress";
 import type { CutSheet } from "../workshop/cutSheets";
 import type { RunGroup, StoredRun } from "./loadRunGroup";
@@ -33,13 +33,6 @@ interface SheetSource extends SizedStock {
 
 /** A piece from which a replacement could be cut. */
 export type RecutSource = OffcutSource | RemnantSource | SheetSource;
-
-function getAreaMm2({
-  lengthMm,
-  widthMm,
-}: Pick<JobSheet, "lengthMm" | "widthMm">): number {
-  return lengthMm * widthMm;
-}
 
 /** No step of a nested sheet names an offcut, so there it comes free with the last one. */
 function findFreeingStepIndex(

@@ -6,15 +6,12 @@ import {
 import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
 import type { Remnant } from "../records/remnant";
 import { compareNames } from "../text/compareNames";
+import { getAreaMm2 } from "../units/panelArea";
 
 export interface RemnantGroup {
   materialKey: string;
   /** Largest first. Never empty. */
   remnants: Remnant[];
-}
-
-function getAreaMm2({ lengthMm, widthMm }: Remnant): number {
-  return lengthMm * widthMm;
 }
 
 export function sumAreasMm2(remnants: readonly Remnant[]): number {

@@ -1,6 +1,7 @@
 import { sumBy } from "@sheetwright/solver/collections";
 import { getReusableArea } from "@sheetwright/solver/cutPlan/reusableOffcuts";
 import { weakMapMemoize } from "reselect";
+import { countInstances } from "../projects/countInstances";
 import type { RunContent } from "../records/runContent";
 import { type ResolvedLayout, resolveLayouts } from "./resolveLayouts";
 import { computeRunCosts, type RunCosts } from "./runCosts";
@@ -89,7 +90,7 @@ export const computeRunFigures = weakMapMemoize(
         ...sheets.map((sheet) => sheet.largestOffcutAreaMm2),
       ),
       sheetsUsed: sumBy(sheets, ({ count }) => count),
-      unplacedCount: sumBy(content.unplacedParts, ({ qty }) => qty),
+      unplacedCount: countInstances(content.unplacedParts),
       bandLengthMm: sumBy(costs.bandLines, (line) => line.netLengthMm),
     };
   },

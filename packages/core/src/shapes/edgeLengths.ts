@@ -1,3 +1,4 @@
+import { sumBy } from "@sheetwright/solver/collections";
 import { EDGES, type Edge } from "@sheetwright/solver/model/job";
 import { type BandEdges, RECTANGLE_SHAPE_ID } from "../records/part";
 import { buildOutline } from "./buildOutline";
@@ -58,5 +59,5 @@ export function getBandLengthMm(
   if (bandedEdges.length === 0) return 0;
 
   const lengthsMm = getEdgeLengthsMm(part);
-  return bandedEdges.reduce((sumMm, edge) => sumMm + lengthsMm[edge], 0);
+  return sumBy(bandedEdges, (edge) => lengthsMm[edge]);
 }

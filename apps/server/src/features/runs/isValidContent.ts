@@ -1,5 +1,6 @@
 import type { RunContent } from "@sheetwright/core/records/runContent";
 import { buildJob } from "@sheetwright/core/runs/buildJob";
+import { sumBy } from "@sheetwright/solver/collections";
 import { MAX_INSTANCE_COUNT } from "@sheetwright/solver/model/job";
 import { validateLayout } from "@sheetwright/solver/validation/validateLayout";
 
@@ -9,9 +10,9 @@ export function isValidContent({
   layouts,
   unplacedParts,
 }: RunContent): boolean {
-  const instanceCount = layouts.reduce(
-    (total, { placements, count }) => total + placements.length * count,
-    0,
+  const instanceCount = sumBy(
+    layouts,
+    ({ placements, count }) => placements.length * count,
   );
   if (instanceCount > MAX_INSTANCE_COUNT) return false;
 

@@ -1,4 +1,3 @@
-import { sumBy } from "@sheetwright/solver/collections";
 import type { Rectangle } from "@sheetwright/solver/model/layout";
 import { buildCutOutline } from "../../bands/cutOutline";
 import type { Primitive } from "../../diagram/primitives";
@@ -12,6 +11,7 @@ import {
   TEXT_STYLES,
   type TextStyle,
 } from "../../documents/text";
+import { countInstances } from "../../projects/countInstances";
 import { getPartCodeIndex } from "../../projects/partCode";
 import type { SnapshotPart } from "../../records/runContent";
 import { placeOutline } from "../../shapes/placeOutline";
@@ -118,7 +118,7 @@ export function buildPartBlocks({ parts, unit }: CustomerQuote): Block[] {
       };
     },
   );
-  const partCount = sumBy(parts, ({ qty }) => qty);
+  const partCount = countInstances(parts);
   return [
     buildTitleBlock(
       `What you get: ${formatCount(partCount, "part")}, cut to size`,

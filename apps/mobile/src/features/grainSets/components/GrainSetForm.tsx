@@ -5,10 +5,10 @@ import {
   findDraftError,
   listCopyCounts,
 } from "@sheetwright/core/grainSets/setDraft";
+import { countInstances } from "@sheetwright/core/projects/countInstances";
 import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
 import type { Part } from "@sheetwright/core/records/part";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
-import { sumBy } from "@sheetwright/solver/collections";
 import { SET_DIRECTIONS } from "@sheetwright/solver/model/job";
 import { LinkBreakIcon } from "phosphor-react-native/src/icons/LinkBreak";
 import { type ReactElement, useState } from "react";
@@ -40,7 +40,7 @@ interface GrainSetFormProps {
 }
 
 function listCopyOptions(parts: readonly Part[]): SelectOption<number>[] {
-  const instanceCount = sumBy(parts, ({ qty }) => qty);
+  const instanceCount = countInstances(parts);
   return listCopyCounts(parts).map((value) => ({
     value,
     label: `${formatCount(value, "set")} of ${instanceCount / value}`,

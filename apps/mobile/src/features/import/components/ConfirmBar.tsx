@@ -1,6 +1,6 @@
+import { countInstances } from "@sheetwright/core/projects/countInstances";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
-import { sumBy } from "@sheetwright/solver/collections";
 import type { ReactElement } from "react";
 import { BottomActionBar } from "@/components/BottomActionBar";
 import { Button } from "@/components/Button";
@@ -34,10 +34,7 @@ export function ConfirmBar({
   );
   const { plan, rows, notices } = draft;
   const skippedCount = rows.length - plan.parts.length;
-  const partCountText = formatCount(
-    sumBy(plan.parts, (part) => part.qty),
-    "part",
-  );
+  const partCountText = formatCount(countInstances(plan.parts), "part");
 
   function confirmImport(store: RecordStore): Promise<void> {
     return submitChanges(() =>

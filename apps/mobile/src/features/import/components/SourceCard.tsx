@@ -4,6 +4,7 @@ import {
 } from "@sheetwright/core/import/importSettings";
 import { isUnmatchedBand } from "@sheetwright/core/import/matchBands";
 import type { MaterialMatch } from "@sheetwright/core/import/matchMaterials";
+import { countInstances } from "@sheetwright/core/projects/countInstances";
 import type { Part } from "@sheetwright/core/records/part";
 import { formatMaterial } from "@sheetwright/core/units/formatMaterial";
 import {
@@ -11,7 +12,6 @@ import {
   formatInteger,
 } from "@sheetwright/core/units/formatQuantities";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
-import { sumBy } from "@sheetwright/solver/collections";
 import { ClipboardTextIcon } from "phosphor-react-native/src/icons/ClipboardText";
 import { FileCsvIcon } from "phosphor-react-native/src/icons/FileCsv";
 import { FileXlsIcon } from "phosphor-react-native/src/icons/FileXls";
@@ -92,7 +92,7 @@ export function SourceCard({
   const materialsText = describeMaterials(plan.materials, sheetUnit);
   const unmatchedBandCount = plan.bands.filter(isUnmatchedBand).length;
   const replaceLabel = `Replace the ${formatCount(
-    sumBy(existingParts, (part) => part.qty),
+    countInstances(existingParts),
     "part",
   )} in this project`;
 

@@ -1,8 +1,8 @@
+import { countInstances } from "@sheetwright/core/projects/countInstances";
 import type { Project } from "@sheetwright/core/records/project";
 import { formatYield } from "@sheetwright/core/runs/formatFigures";
 import { formatDay } from "@sheetwright/core/text/formatDate";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
-import { sumBy } from "@sheetwright/solver/collections";
 import { clsx } from "clsx";
 import { useNavigation } from "expo-router";
 import { DotsThreeIcon } from "phosphor-react-native/src/icons/DotsThree";
@@ -39,7 +39,7 @@ function describeProject(
   if (latestRun) {
     return `${formatDay(latestRun.createdAt, now)} · ${formatCount(latestRun.sheetsUsed, "sheet")}`;
   }
-  const instanceCount = sumBy(parts, (part) => part.qty);
+  const instanceCount = countInstances(parts);
   const partSummary =
     instanceCount === 0 ? "No parts yet" : formatCount(instanceCount, "part");
   return `${formatDay(project.updatedAt, now)} · ${partSummary}`;

@@ -1,10 +1,10 @@
+import { countInstances } from "@sheetwright/core/projects/countInstances";
 import type { RunContent } from "@sheetwright/core/records/runContent";
 import { buildShortageJob } from "@sheetwright/core/runs/buildShortageJob";
 import {
   listSheetLines,
   type SheetLine,
 } from "@sheetwright/core/runs/runCosts";
-import { sumBy } from "@sheetwright/solver/collections";
 import { useQuery } from "@tanstack/react-query";
 import { useDependencies } from "@/dependencies";
 
@@ -35,7 +35,7 @@ export function useMissingSheets(
       );
       return {
         sheetLines: listSheetLines(content.snapshot, patterns),
-        oversizeCount: sumBy(unplacedParts, ({ qty }) => qty),
+        oversizeCount: countInstances(unplacedParts),
       };
     },
     enabled: content.unplacedParts.length > 0,

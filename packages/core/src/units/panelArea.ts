@@ -1,0 +1,6 @@
+export function getAreaMm2(panel: {
+  lengthMm: number;
+  widthMm: number;
+}): number {
+  return panel.lengthMm * panel.widthMm;
+}
