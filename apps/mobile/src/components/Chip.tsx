@@ -1,4 +1,3 @@
-import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { playHaptic } from "@/lib/haptics";
@@ -8,7 +7,7 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import type { LabeledAction } from "./types";
 
-interface ChipProps extends LabeledAction {
+interface ChipProps extends Omit<LabeledAction, "disabled"> {
   selected?: boolean;
 }
 
@@ -16,7 +15,6 @@ export function Chip({
   label,
   icon: Icon,
   selected = false,
-  disabled,
   onPress,
 }: ChipProps): ReactElement {
   const colors = useThemeColors();
@@ -30,12 +28,8 @@ export function Chip({
   return (
     <Touchable
       aria-selected={selected}
-      disabled={disabled}
       onPress={handlePress}
-      className={clsx(
-        "web:-outline-offset-2 -my-1 min-h-11 max-w-full min-w-11 flex-row items-center justify-center gap-1.5 rounded-full px-[13px] py-2",
-        disabled && "opacity-50",
-      )}
+      className="web:-outline-offset-2 -my-1 min-h-11 max-w-full min-w-11 flex-row items-center justify-center gap-1.5 rounded-full px-[13px] py-2"
     >
       <CompactPill
         className={

@@ -17,14 +17,12 @@ interface SwitchProps {
   label: string;
   value: boolean;
   onValueChange: (value: boolean) => void;
-  disabled?: boolean;
 }
 
 export function Switch({
   label,
   value,
   onValueChange,
-  disabled,
 }: SwitchProps): ReactElement {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [
@@ -46,12 +44,8 @@ export function Switch({
       role="switch"
       aria-label={label}
       aria-checked={value}
-      disabled={disabled}
       onPress={toggleValue}
-      className={clsx(
-        "-my-2 w-[46px] rounded-full py-2",
-        disabled && "opacity-40",
-      )}
+      className="-my-2 w-[46px] rounded-full py-2"
     >
       <View
         className={clsx(
