@@ -1,7 +1,7 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { BottomSheet } from "./BottomSheet";
 import { Button } from "./Button";
-import { DiscardChangesDialog } from "./DiscardChangesDialog";
+import { useCloseGuard } from "./useCloseGuard";
 
 interface FormSheetProps {
   title: string;
@@ -25,16 +25,17 @@ export function FormSheet({
   onClose,
   children,
 }: FormSheetProps): ReactElement {
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { requestClose, discardDialog } = useCloseGuard(
+    hasUnsavedChanges,
+    onClose,
+  );
 
   return (
     <>
       <BottomSheet
         visible
         title={title}
-        onClose={
-          hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose
-        }
+        onClose={requestClose}
         action={{ label: "Cancel", onPress: onClose }}
         footer={
           <Button
@@ -47,11 +48,7 @@ export function FormSheet({
       >
         {children}
       </BottomSheet>
-      <DiscardChangesDialog
-        visible={isConfirmingDiscard}
-        onClose={() => setIsConfirmingDiscard(false)}
-        onDiscard={onClose}
-      />
+      {discardDialog}
     </>
   );
 }

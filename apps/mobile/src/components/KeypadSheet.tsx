@@ -1,9 +1,9 @@
 import { clsx } from "clsx";
-import { type ReactElement, type ReactNode, useState } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { ScrollView, useWindowDimensions } from "react-native";
 import { BottomSheet } from "./BottomSheet";
 import { DimensionKeypad, type DimensionKeypadProps } from "./DimensionKeypad";
-import { DiscardChangesDialog } from "./DiscardChangesDialog";
+import { useCloseGuard } from "./useCloseGuard";
 
 /** In a lower window, such as a phone in landscape, the keypad is beside the fields. */
 const STACKED_MIN_HEIGHT = 500;
@@ -29,12 +29,12 @@ export function KeypadSheet({
   children,
   ...keypadProps
 }: KeypadSheetProps): ReactElement {
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { requestClose, discardDialog } = useCloseGuard(
+    hasUnsavedChanges,
+    onClose,
+  );
   const { width, height } = useWindowDimensions();
   const isSideBySide = height < STACKED_MIN_HEIGHT && width > height;
-  const requestClose = hasUnsavedChanges
-    ? (): void => setIsConfirmingDiscard(true)
-    : onClose;
 
   return (
     <>
@@ -72,11 +72,7 @@ export function KeypadSheet({
           />
         )}
       </BottomSheet>
-      <DiscardChangesDialog
-        visible={isConfirmingDiscard}
-        onClose={() => setIsConfirmingDiscard(false)}
-        onDiscard={onClose}
-      />
+      {discardDialog}
     </>
   );
 }

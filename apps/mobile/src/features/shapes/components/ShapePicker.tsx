@@ -2,11 +2,11 @@ import { RECTANGLE_SHAPE_ID } from "@sheetwright/core/records/part";
 import type { PartGeometry } from "@sheetwright/core/shapes/shape";
 import type { DraftGeometry } from "@sheetwright/core/shapes/shapeForm";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useWindowDimensions } from "react-native";
-import { DiscardChangesDialog } from "@/components/DiscardChangesDialog";
 import { FullScreenPanel } from "@/components/overlay/FullScreenPanel";
 import { Overlay } from "@/components/overlay/Overlay";
+import { useCloseGuard } from "@/components/useCloseGuard";
 import { useRequireFeature } from "@/features/plans/hooks/useFeature";
 import { useWindowSizeClass } from "@/lib/useWindowSizeClass";
 import { useShapeForm } from "../hooks/useShapeForm";
@@ -33,7 +33,10 @@ export function ShapePicker({
 }: ShapePickerProps): ReactElement {
   const requireFeature = useRequireFeature();
   const form = useShapeForm(value, unit, submitGeometry);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { requestClose, discardDialog } = useCloseGuard(
+    form.hasTypedText,
+    onClose,
+  );
   const { width, height } = useWindowDimensions();
   const isStacked = useWindowSizeClass() === "compact" && height > width;
   const Layout = isStacked ? StackedPickerLayout : SplitPickerLayout;
@@ -45,11 +48,6 @@ export function ShapePicker({
     else requireFeature("shapes", () => onSelect(geometry));
   }
 
-  function requestClose(): void {
-    if (form.hasTypedText) setIsConfirmingDiscard(true);
-    else onClose();
-  }
-
   return (
     <>
       <Overlay onClose={form.isKeypadVisible ? form.hideKeypad : requestClose}>
@@ -57,11 +55,7 @@ export function ShapePicker({
           <Layout form={form} partName={partName} onClose={requestClose} />
         </FullScreenPanel>
       </Overlay>
-      <DiscardChangesDialog
-        visible={isConfirmingDiscard}
-        onClose={() => setIsConfirmingDiscard(false)}
-        onDiscard={onClose}
-      />
+      {discardDialog}
     </>
   );
 }

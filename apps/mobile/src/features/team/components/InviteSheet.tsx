@@ -4,15 +4,20 @@ import {
   inviteRequestSchema,
 } from "@sheetwright/core/api/teams";
 import { inviteMember } from "@sheetwright/core/client/teamRequests";
-import { type ReactElement, useState } from "react";
-import { FormProvider, useController, useForm } from "react-hook-form";
+import type { ReactElement } from "react";
+import {
+  FormProvider,
+  useController,
+  useForm,
+  useWatch,
+} from "react-hook-form";
 import { BottomSheet } from "@/components/BottomSheet";
 import { Button } from "@/components/Button";
-import { DiscardChangesDialog } from "@/components/DiscardChangesDialog";
 import { EmailField } from "@/components/EmailField";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
 import { showToast } from "@/components/showToast";
+import { useCloseGuard } from "@/components/useCloseGuard";
 import { useTeamMutation } from "@/features/team/hooks/useTeam";
 import { ROLE_OPTIONS } from "@/features/team/roles";
 import { describeError } from "@/lib/describeError";
@@ -27,7 +32,6 @@ export function InviteSheet({
   onClose,
 }: InviteSheetProps): ReactElement {
   const invite = useTeamMutation(inviteMember);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const form = useForm({
     resolver: zodResolver(inviteRequestSchema),
     defaultValues: { workspaceId, email: "", role: "member" as const },
@@ -36,6 +40,8 @@ export function InviteSheet({
     control: form.control,
     name: "role",
   });
+  const email = useWatch({ control: form.control, name: "email" });
+  const { requestClose, discardDialog } = useCloseGuard(email !== "", onClose);
 
   const submitForm = form.handleSubmit(async (request) => {
     try {
@@ -46,11 +52,6 @@ export function InviteSheet({
       form.setError("email", { message: describeError(error) });
     }
   });
-
-  function requestClose(): void {
-    if (form.getValues("email") === "") onClose();
-    else setIsConfirmingDiscard(true);
-  }
 
   return (
     <FormProvider {...form}>
@@ -83,11 +84,7 @@ export function InviteSheet({
           ))}
         </ListSection>
       </BottomSheet>
-      <DiscardChangesDialog
-        visible={isConfirmingDiscard}
-        onClose={() => setIsConfirmingDiscard(false)}
-        onDiscard={onClose}
-      />
+      {discardDialog}
     </FormProvider>
   );
 }
