@@ -12,7 +12,7 @@ export const STOP_TIMEOUT_MS = MAX_TIME_LIMIT_MS + 5_000;
 
 /** The shortest interval that pg-boss allows. */
 const POLLING_INTERVAL_SECONDS = 0.5;
-/** Maintenance queues the expired jobs of a dead worker again. */
+/** Maintenance requeues the expired jobs of a crashed worker. */
 const MAINTENANCE_INTERVAL_SECONDS = 5;
 const DELIVERY_CONCURRENCY = 8;
 

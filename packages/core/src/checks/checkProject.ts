@@ -75,7 +75,7 @@ export interface CalculationBlocker {
 export interface ProjectCheck {
   groups: MaterialGroup[];
   instanceCount: number;
-  /** The first thing to fix; null when the project can be calculated. */
+  /** The first problem to fix; null when the project can be calculated. */
   blocker: CalculationBlocker | null;
 }
 

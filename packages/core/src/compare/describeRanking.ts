@@ -16,7 +16,7 @@ const COST_MISMATCH_TEXTS: Record<CostMismatch, string> = {
 };
 
 /** Returns the sentence, with a leading space, that qualifies the ranking; empty when there is none. */
-function describeCaveat({ runs, costMismatch }: Ranking): string {
+function describeRankingWarning({ runs, costMismatch }: Ranking): string {
   if (costMismatch && runs.some((run) => run.totalCost !== null))
     return ` ${COST_MISMATCH_TEXTS[costMismatch]}, so the runs are ranked by waste.`;
   const hasSameInputs = runs.every(
@@ -60,7 +60,7 @@ function describeTie(ranking: Ranking): RankingDescription {
   return {
     tone: "success",
     title: `${subject} tie for best`,
-    message: `They have the same ${primaryMetric.label.toLowerCase()} and cut length.${describeCaveat(ranking)}`,
+    message: `They have the same ${primaryMetric.label.toLowerCase()} and cut length.${describeRankingWarning(ranking)}`,
   };
 }
 
@@ -89,6 +89,6 @@ export function describeRanking(
   return {
     tone: "success",
     title: `Run ${bestRuns[0].number} is the best of these`,
-    message: describeSaving(ranking, metrics) + describeCaveat(ranking),
+    message: describeSaving(ranking, metrics) + describeRankingWarning(ranking),
   };
 }

@@ -39,7 +39,7 @@ export function describeProblem(
   unit: LengthUnit,
 ): Description {
   const name = formatGroupName(problem.group);
-  const overhangAdvice = `Move it ${formatLength(getOverhang(problem.group.bounds, stock.usableBounds), unit)} in to save.`;
+  const overhangHint = `Move it ${formatLength(getOverhang(problem.group.bounds, stock.usableBounds), unit)} in to save.`;
 
   switch (problem.kind) {
     case "overlap":
@@ -53,9 +53,9 @@ export function describeProblem(
         message: `Leave ${formatLength(stock.kerfMm, unit)} for the blade.`,
       };
     case "trim":
-      return { title: `${name} is in the edge trim`, message: overhangAdvice };
+      return { title: `${name} is in the edge trim`, message: overhangHint };
     case "outOfBounds":
-      return { title: `${name} is off the sheet`, message: overhangAdvice };
+      return { title: `${name} is off the sheet`, message: overhangHint };
     case "notGuillotine":
       return {
         title: "These parts can't be cut edge to edge",

@@ -48,7 +48,7 @@ describe("planTransfer", () => {
     ["uses free space", 1000, true, { x: 1014, w: 600 }],
     ["rotates a part that fits no other way", 2000, true, { x: 2014, w: 400 }],
     ["uses the first corner of a full sheet", 2400, false, { x: 10, w: 600 }],
-  ])("%s", (_, occupiedLengthMm, hasRoom, bounds) => {
+  ])("%s", (_, occupiedLengthMm, hasFreePosition, bounds) => {
     const [sheet] = createDraft({
       parts: [{ ...SHELF, lengthMm: occupiedLengthMm, widthMm: 1200 }],
     }).sheets;
@@ -59,6 +59,6 @@ describe("planTransfer", () => {
         { sheet, sheetIndex: 1, isNew: false },
         { cutType: "guillotine", firstCut: "any" },
       ),
-    ).toMatchObject({ hasRoom, group: { bounds } });
+    ).toMatchObject({ hasFreePosition, group: { bounds } });
   });
 });

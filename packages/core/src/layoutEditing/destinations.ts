@@ -77,7 +77,7 @@ export function planTransfer(
   group: PlacementGroup,
   { sheet, sheetIndex }: Destination,
   settings: SawSettings,
-): TransferTarget & { hasRoom: boolean } {
+): TransferTarget & { hasFreePosition: boolean } {
   const { stock } = sheet;
   const orientations = listOrientations(group, stock);
   for (const orientation of orientations) {
@@ -87,8 +87,8 @@ export function planTransfer(
         sheetIndex,
         stock,
         group: moveGroup(orientation, position),
-        hasRoom: true,
+        hasFreePosition: true,
       };
   }
-  return { sheetIndex, stock, group: orientations[0], hasRoom: false };
+  return { sheetIndex, stock, group: orientations[0], hasFreePosition: false };
 }

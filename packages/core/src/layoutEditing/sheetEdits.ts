@@ -9,7 +9,7 @@ import { moveInside } from "../diagram/rectangles";
 import type { Point } from "../shapes/outline";
 import { addGroup, type DraftSheet, removeGroups } from "./draftSheet";
 import { moveGroup, type PlacementGroup } from "./placementGroup";
-import { getSize } from "./snapping";
+import { getSizeOnAxis } from "./snapping";
 
 /** Identical sheets share their group objects, so a group alone does not identify a sheet. */
 export interface GroupLocation {
@@ -72,7 +72,9 @@ function getSwappedPosition(
   return {
     ...other,
     [stripAxis]:
-      other[stripAxis] + getSize(other, stripAxis) - getSize(own, stripAxis),
+      other[stripAxis] +
+      getSizeOnAxis(other, stripAxis) -
+      getSizeOnAxis(own, stripAxis),
   };
 }
 

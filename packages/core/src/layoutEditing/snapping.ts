@@ -18,7 +18,7 @@ export interface SnapResult {
   snappedAxisCount: number;
 }
 
-export function getSize({ w, h }: Rectangle, axis: Axis): number {
+export function getSizeOnAxis({ w, h }: Rectangle, axis: Axis): number {
   "worklet";
   return axis === "x" ? w : h;
 }
@@ -30,12 +30,12 @@ function listStops(
   { stock, obstacles }: Surroundings,
 ): number[] {
   "worklet";
-  const size = getSize(bounds, axis);
+  const size = getSizeOnAxis(bounds, axis);
   const minStop = stock.usableBounds[axis];
-  const maxStop = minStop + getSize(stock.usableBounds, axis) - size;
+  const maxStop = minStop + getSizeOnAxis(stock.usableBounds, axis) - size;
   const obstacleStops = obstacles.flatMap((obstacle) => {
     const start = obstacle[axis];
-    const end = start + getSize(obstacle, axis);
+    const end = start + getSizeOnAxis(obstacle, axis);
     return [start - stock.kerfMm - size, end + stock.kerfMm, start, end - size];
   });
   return Array.from(new Set([minStop, maxStop].concat(obstacleStops))).filter(

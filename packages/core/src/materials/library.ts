@@ -49,10 +49,10 @@ export function getAreaPrice(
 /** Sorts by name, then thickness, then length. */
 export function sortMaterials(materials: readonly Material[]): Material[] {
   return [...materials].sort(
-    (a, b) =>
-      compareNames(a.material, b.material) ||
-      (a.thicknessMm ?? 0) - (b.thicknessMm ?? 0) ||
-      a.lengthMm - b.lengthMm,
+    (first, second) =>
+      compareNames(first.material, second.material) ||
+      (first.thicknessMm ?? 0) - (second.thicknessMm ?? 0) ||
+      first.lengthMm - second.lengthMm,
   );
 }
 

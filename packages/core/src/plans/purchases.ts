@@ -52,9 +52,11 @@ export function findActivePurchase(
     );
   });
   activePurchases.sort(
-    (a, b) =>
-      comparePlans(PRODUCT_PLANS[a.productId], PRODUCT_PLANS[b.productId]) ||
-      Date.parse(a.expiresAt) - Date.parse(b.expiresAt),
+    (first, second) =>
+      comparePlans(
+        PRODUCT_PLANS[first.productId],
+        PRODUCT_PLANS[second.productId],
+      ) || Date.parse(first.expiresAt) - Date.parse(second.expiresAt),
   );
   return activePurchases.at(-1) ?? null;
 }

@@ -25,5 +25,8 @@ export function listRestorableProjects(
         ? [{ project, deletedAt, remainingDayCount }]
         : [];
     })
-    .sort((a, b) => Date.parse(b.deletedAt) - Date.parse(a.deletedAt));
+    .sort(
+      (first, second) =>
+        Date.parse(second.deletedAt) - Date.parse(first.deletedAt),
+    );
 }

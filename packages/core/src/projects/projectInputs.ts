@@ -36,7 +36,10 @@ export const sortLiveRecords = weakMapMemoize(
   ): T[] =>
     records
       .filter(isLiveRecord)
-      .sort((a, b) => a.sortIndex - b.sortIndex || (a.id < b.id ? -1 : 1)),
+      .sort(
+        (first, second) =>
+          first.sortIndex - second.sortIndex || (first.id < second.id ? -1 : 1),
+      ),
 );
 
 export function getNextSortIndex(records: readonly SortableRecord[]): number {

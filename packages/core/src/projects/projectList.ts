@@ -15,10 +15,10 @@ function sortProjects(
   projects: readonly Project[],
   sortKey: ProjectSortKey,
 ): Project[] {
-  return [...projects].sort((a, b) =>
+  return [...projects].sort((first, second) =>
     sortKey === "name"
-      ? compareNames(a.name, b.name)
-      : Date.parse(b[sortKey]) - Date.parse(a[sortKey]),
+      ? compareNames(first.name, second.name)
+      : Date.parse(second[sortKey]) - Date.parse(first[sortKey]),
   );
 }
 

@@ -37,7 +37,7 @@ export function getTaxName({ taxName }: Pick<QuoteContent, "taxName">): string {
 }
 
 /** A free line is printed, as for a customer's own material, unless it is the default labour line. */
-function isPrinted({ kind, qty, amountMinor }: PricedLine): boolean {
+function isLinePrinted({ kind, qty, amountMinor }: PricedLine): boolean {
   return kind === "labour" ? amountMinor > 0 : qty > 0;
 }
 
@@ -68,7 +68,7 @@ export function buildCustomerQuote(
     validityDayCount: quote.validityDayCount,
     notes: quote.notes,
     currency: quote.currency,
-    lines: lines.filter(isPrinted).map(buildCustomerLine),
+    lines: lines.filter(isLinePrinted).map(buildCustomerLine),
     subtotalMinor,
     tax:
       quote.taxPct === null

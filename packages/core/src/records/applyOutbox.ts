@@ -47,11 +47,11 @@ export function applyOutbox(
   entries: readonly OutboxEntry[],
   userId: string | null,
 ): readonly EntityRecord[] {
-  const isRelevant = (operation: SyncOperation): boolean =>
+  const affectsCollection = (operation: SyncOperation): boolean =>
     isInCollection(operation, collection) ||
     (collection.entityType === "project" && operation.parentId !== null);
   const relevantEntries = entries.filter((entry) =>
-    entry.operations.some(isRelevant),
+    entry.operations.some(affectsCollection),
   );
   if (relevantEntries.length === 0) return records;
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { createRunDriver, createShelfInputs } from "../test/recutFactories";
-import { describeLeftoverUse } from "./describeRecut";
+import { describeOffcutUse } from "./describeRecut";
 
 /** The sheet's offcut has room for two recuts. */
 async function createRecut() {
@@ -10,11 +10,11 @@ async function createRecut() {
   return { driver, recut: await driver.saveRecut() };
 }
 
-describe("describeLeftoverUse", () => {
+describe("describeOffcutUse", () => {
   it("is null while the leftover is free", async () => {
     const { recut } = await createRecut();
 
-    expect(describeLeftoverUse(await recut.loadRun())).toBeNull();
+    expect(describeOffcutUse(await recut.loadRun())).toBeNull();
   });
 
   it("warns when a later recut uses the leftover", async () => {
@@ -22,8 +22,6 @@ describe("describeLeftoverUse", () => {
 
     await driver.saveRecut();
 
-    expect(describeLeftoverUse(await recut.loadRun())).toMatch(
-      /^Another recut/,
-    );
+    expect(describeOffcutUse(await recut.loadRun())).toMatch(/^Another recut/);
   });
 });

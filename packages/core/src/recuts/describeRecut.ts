@@ -70,8 +70,8 @@ export function describeRemnantStock(
     : `Remnant ${getShortCode(remnantId)}`;
 }
 
-/** Returns the warning for cancelling the recut `run`; null unless another run is planned on its leftover. */
-export function describeLeftoverUse(run: CuttingRun): string | null {
+/** Returns the warning for cancelling the recut `run`; null unless another run is planned on one of its offcuts. */
+export function describeOffcutUse(run: CuttingRun): string | null {
   return run.recut && listSheetOffcuts(run, 0).some(({ isUsed }) => isUsed)
     ? "Another recut or run is planned on this recut’s leftover. Cancel that one too, or cut its piece to size first."
     : null;

@@ -46,7 +46,7 @@ const TITLE_FORMATTERS: Record<EntityType, TitleFormatter> = {
     `${formatCount(recordCount, "cut")} ${action === "deleted" ? "undone" : "marked"}`,
 };
 
-function getAction({
+function getChangeAction({
   previousValues,
   changedValues,
 }: SyncOperation): ChangeAction {
@@ -71,7 +71,7 @@ export function listPendingChanges(
   for (const { operations, createdAt } of entries) {
     for (const operation of operations) {
       const { entityType, entityId, parentId, changedValues } = operation;
-      const action = getAction(operation);
+      const action = getChangeAction(operation);
       // The app creates the settings with the first project; the user did not.
       if (action === "added" && entityType === "workspaceSettings") continue;
       if (action === "changed" && addedIds.has(entityId)) continue;

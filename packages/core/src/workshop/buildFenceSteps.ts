@@ -55,14 +55,14 @@ function isDividedBy(
 
 function createHalf({ parts, offcuts }: Piece, box: Box, axis: Axis): Piece {
   const { start, end } = box[axis];
-  function isInside(region: Region): boolean {
+  function containsRegion(region: Region): boolean {
     const center = (region.box[axis].start + region.box[axis].end) / 2;
     return start < center && center < end;
   }
   return {
     box,
-    parts: parts.filter(isInside),
-    offcuts: offcuts.filter(isInside),
+    parts: parts.filter(containsRegion),
+    offcuts: offcuts.filter(containsRegion),
   };
 }
 

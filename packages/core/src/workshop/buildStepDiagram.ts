@@ -33,8 +33,8 @@ const PIECE_STROKE_WIDTH = 2.5;
 const DIMMING_OPACITY = 0.6;
 const CUT_STROKE_WIDTH = 0.9;
 const DASH_LENGTH = 3.5;
-const MAX_TICK_SIZE = 20;
-const MIN_TICK_SIZE = 6;
+const MAX_CHECK_MARK_SIZE = 20;
+const MIN_CHECK_MARK_SIZE = 6;
 
 interface StepDiagramOptions {
   sheet: CutSheet;
@@ -58,9 +58,9 @@ function drawCodes(scene: Scene, unit: LengthUnit, fill: string): Primitive[] {
   }));
 }
 
-function formatTick(box: Rectangle): string {
-  const size = Math.min(MAX_TICK_SIZE, getShortSide(box) / 2);
-  if (size < MIN_TICK_SIZE) return "";
+function formatCheckMark(box: Rectangle): string {
+  const size = Math.min(MAX_CHECK_MARK_SIZE, getShortSide(box) / 2);
+  if (size < MIN_CHECK_MARK_SIZE) return "";
   const { x, y } = getCenter(box);
   const corner = { x: x - size / 6, y: y + size / 3 };
   return (
@@ -72,7 +72,7 @@ function formatTick(box: Rectangle): string {
 function drawFinishedParts(scene: Scene): PathPrimitive[] {
   const { gray } = scene.palette;
   const data = scene.partGroups
-    .flatMap(({ boxes }) => boxes.map(formatTick))
+    .flatMap(({ boxes }) => boxes.map(formatCheckMark))
     .join("");
   return [
     ...drawTintedParts(scene, { fill: gray[3], stroke: gray[8] }),
@@ -133,7 +133,7 @@ export function buildStepDiagram(
   const { piece, fence } = step;
   const { freedPart } = getDiagramColors(palette);
 
-  function getRole(
+  function getInstanceState(
     instance: PartInstance,
   ): "freed" | "finished" | "current" | "waiting" {
     if (instance.stepIndex === stepIndex) return "freed";
@@ -146,7 +146,7 @@ export function buildStepDiagram(
     "current",
     "waiting",
   ].map((role) =>
-    sheet.instances.filter((instance) => getRole(instance) === role),
+    sheet.instances.filter((instance) => getInstanceState(instance) === role),
   );
   const fencePart = freed.find(
     ({ bounds }) => fence && overlapsRectangle(bounds, fence.bounds),
@@ -154,7 +154,7 @@ export function buildStepDiagram(
   const distance = fence
     ? drawFenceDistance(view, fence, unit, fencePart?.part.code)
     : [];
-  const unlabelledFreed = freed.filter(
+  const unlabeledFreedInstances = freed.filter(
     (instance) => instance !== fencePart || distance.length === 0,
   );
 
@@ -169,7 +169,7 @@ export function buildStepDiagram(
     ...drawCodes(createPartScene(view, waiting), unit, palette.gray[10]),
     ...drawCodes(createPartScene(view, current), unit, palette.partText),
     ...drawCodes(
-      createPartScene(view, unlabelledFreed),
+      createPartScene(view, unlabeledFreedInstances),
       unit,
       freedPart.stroke,
     ),

@@ -6,7 +6,7 @@ import type { ImportDraft } from "./hooks/useImportDraft";
 const SAMPLE_CELL_COUNT = 3;
 const MAX_TEXT_LENGTH = 40;
 
-function truncateText(text: string): string {
+function truncateCellText(text: string): string {
   return text.length > MAX_TEXT_LENGTH
     ? `${text.slice(0, MAX_TEXT_LENGTH)}…`
     : text;
@@ -16,14 +16,16 @@ export function formatColumnName({
   headingText,
   index,
 }: ColumnProfile): string {
-  return headingText ? `“${truncateText(headingText)}”` : `Column ${index + 1}`;
+  return headingText
+    ? `“${truncateCellText(headingText)}”`
+    : `Column ${index + 1}`;
 }
 
 export function formatColumnSample({ cells }: ColumnProfile): string {
   return (
     cells
       .slice(0, SAMPLE_CELL_COUNT)
-      .map((cell) => truncateText(formatCell(cell)))
+      .map((cell) => truncateCellText(formatCell(cell)))
       .join(" · ") || "Empty"
   );
 }

@@ -8,7 +8,7 @@ import { apiJobs } from "./tables";
 
 type JobOutcome = ({ status: "completed" } & SolvedJob) | { status: "failed" };
 
-/** The queue can hand out a job again after it has finished or its row has been deleted. */
+/** The queue can redeliver a job after it has finished or its row has been deleted. */
 function matchUnfinishedJob(jobId: string): SQL | undefined {
   return and(eq(apiJobs.id, jobId), isNull(apiJobs.finishedAt));
 }

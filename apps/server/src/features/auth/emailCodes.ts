@@ -43,7 +43,7 @@ export async function sendEmailCode(
   await mailer.sendMail(buildCodeEmail(email, code));
 }
 
-/** Uses up the code of `email`, or throws. It takes no transaction: a failed attempt must stay counted. */
+/** Consumes the code of `email`, or throws. It takes no transaction: a failed attempt must stay counted. */
 export async function consumeEmailCode(
   { config, database, getCurrentTime }: ServerDependencies,
   email: string,

@@ -44,7 +44,9 @@ export function profileColumns(
 /** Returns the lower median, or 0 without values. */
 export function getMedian(values: readonly number[]): number {
   return (
-    [...values].sort((a, b) => a - b)[Math.floor((values.length - 1) / 2)] ?? 0
+    [...values].sort((first, second) => first - second)[
+      Math.floor((values.length - 1) / 2)
+    ] ?? 0
   );
 }
 

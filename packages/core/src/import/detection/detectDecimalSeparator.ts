@@ -42,10 +42,10 @@ export function detectDecimalSeparator(
   if (separators.size !== 1) return null;
 
   const [separator] = separators;
-  const hasTinySide =
+  const hasImplausibleSide =
     sideUnit === "mm" &&
     [...lengths, ...widths].some(
       (text) => isAmbiguousNumber(text) && text[1] === separator,
     );
-  return hasTinySide ? null : separator;
+  return hasImplausibleSide ? null : separator;
 }

@@ -97,7 +97,7 @@ export function matchColumns(columns: ColumnProfile[]): ColumnMapping {
   const otherColumns = columns.filter(
     ({ index }) => !Object.values(sizeColumns).includes(index),
   );
-  const findIndex = (topic: HeadingTopic): number | undefined =>
+  const findColumnIndex = (topic: HeadingTopic): number | undefined =>
     listColumns(columns, topic).at(0)?.index;
 
   return {
@@ -112,10 +112,10 @@ export function matchColumns(columns: ColumnProfile[]): ColumnMapping {
       ({ heading }) => !heading.unit,
     )?.index,
     unit: listColumns(columns, "unit", "number").find(isUnitColumn)?.index,
-    grain: findIndex("grain"),
-    rotation: findIndex("rotation"),
-    group: findIndex("group"),
-    shape: findIndex("shape"),
-    enabled: findIndex("enabled"),
+    grain: findColumnIndex("grain"),
+    rotation: findColumnIndex("rotation"),
+    group: findColumnIndex("group"),
+    shape: findColumnIndex("shape"),
+    enabled: findColumnIndex("enabled"),
   };
 }

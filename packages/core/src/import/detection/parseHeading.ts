@@ -82,7 +82,7 @@ function matchPhrase(
   return undefined;
 }
 
-function chooseTopic(
+function selectTopic(
   topics: HeadingTopic[],
   isExact: boolean,
 ): HeadingTopic | undefined {
@@ -112,7 +112,7 @@ export function parseHeading(text: string): Heading {
     );
   return {
     // A word outranks an initial: "Material B" is not a width.
-    topic: chooseTopic(
+    topic: selectTopic(
       spelledTopics.length > 0 ? spelledTopics : topics,
       isExact,
     ),

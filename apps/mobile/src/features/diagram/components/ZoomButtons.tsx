@@ -11,7 +11,7 @@ const ZOOM_STEP = 2;
 
 /** For a mouse, so the buttons are smaller than a touch target. */
 export function ZoomButtons({
-  controls: { limits, settledZoom, animateZoom },
+  controls: { limits, committedZoom, animateZoom },
 }: {
   controls: ZoomControls;
 }): ReactElement {
@@ -20,7 +20,7 @@ export function ZoomButtons({
       x: limits.viewport.width / 2,
       y: limits.viewport.height / 2,
     };
-    animateZoom(scaleZoom(settledZoom, factor, center, limits));
+    animateZoom(scaleZoom(committedZoom, factor, center, limits));
   }
 
   return (
@@ -34,7 +34,7 @@ export function ZoomButtons({
         weight="bold"
         label="Zoom in"
         className="h-8 w-8"
-        disabled={settledZoom.scale === MAX_ZOOM_SCALE}
+        disabled={committedZoom.scale === MAX_ZOOM_SCALE}
         onPress={() => multiplyScale(ZOOM_STEP)}
       />
       <IconButton
@@ -43,7 +43,7 @@ export function ZoomButtons({
         weight="bold"
         label="Zoom out"
         className="h-8 w-8"
-        disabled={settledZoom.scale === 1}
+        disabled={committedZoom.scale === 1}
         onPress={() => multiplyScale(1 / ZOOM_STEP)}
       />
     </View>

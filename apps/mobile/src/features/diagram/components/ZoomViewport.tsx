@@ -56,13 +56,13 @@ export function ZoomViewport({
   children,
   ...accessibilityProps
 }: ZoomViewportProps): ReactElement {
-  const { limits, liveZoom, settledZoom, animateZoom } = controls;
+  const { limits, liveZoom, committedZoom, animateZoom } = controls;
   const viewRef = useWheelZoom(controls);
   const liveStyle = useAnimatedStyle(() => {
     const { scale, x, y } = liveZoom.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
-  const isZoomed = settledZoom.scale > 1;
+  const isZoomed = committedZoom.scale > 1;
 
   return (
     <View ref={viewRef}>
@@ -80,9 +80,9 @@ export function ZoomViewport({
             {isZoomed && (
               <View
                 className="bg-background"
-                style={[styles.layer, getInverseStyle(settledZoom)]}
+                style={[styles.layer, getInverseStyle(committedZoom)]}
               >
-                {renderDrawing(settledZoom, "detailed")}
+                {renderDrawing(committedZoom, "detailed")}
               </View>
             )}
           </Animated.View>

@@ -13,7 +13,7 @@ const DEBOUNCE_MS = 100;
 export function useWheelZoom({
   limits,
   liveZoom,
-  settleZoom,
+  commitZoom,
 }: ZoomControls): RefObject<View | null> {
   const viewRef = useRef<View>(null);
   const timerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -23,7 +23,7 @@ export function useWheelZoom({
       scaleZoom(liveZoom.get(), 2 ** (-deltaY / DOUBLING_DELTA), point, limits),
     );
     clearTimeout(timerRef.current);
-    timerRef.current = setTimeout(settleZoom, DEBOUNCE_MS);
+    timerRef.current = setTimeout(commitZoom, DEBOUNCE_MS);
   });
 
   return viewRef;

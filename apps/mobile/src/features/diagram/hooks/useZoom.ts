@@ -36,11 +36,11 @@ export interface ZoomControls {
   /** Follows the fingers on the UI thread. */
   liveZoom: SharedValue<Zoom>;
   /** The zoom at the end of the last gesture. */
-  settledZoom: Zoom;
+  committedZoom: Zoom;
   pinch: PinchGesture;
   pan: PanGesture;
   panZoom: (delta: Point) => void;
-  settleZoom: () => void;
+  commitZoom: () => void;
   animateZoom: (zoom: Zoom) => void;
 }
 
@@ -49,7 +49,7 @@ export function useZoom(
   { width, height }: Size,
 ): ZoomControls {
   const liveZoom = useSharedValue(FIT_ZOOM);
-  const [settledZoom, setSettledZoom] = useState(FIT_ZOOM);
+  const [committedZoom, setCommittedZoom] = useState(FIT_ZOOM);
   const viewport = { x: 0, y: 0, w: width, h: height };
   const limits = {
     viewport: { width, height },
@@ -61,15 +61,15 @@ export function useZoom(
     liveZoom.set(translateZoom(liveZoom.get(), delta, limits));
   }
 
-  function settleZoom(): void {
+  function commitZoom(): void {
     "worklet";
-    scheduleOnRN(setSettledZoom, liveZoom.get());
+    scheduleOnRN(setCommittedZoom, liveZoom.get());
   }
 
   function animateZoom(zoom: Zoom): void {
     "worklet";
     liveZoom.set(withTiming({ ...zoom }, ZOOM_TIMING));
-    scheduleOnRN(setSettledZoom, zoom);
+    scheduleOnRN(setCommittedZoom, zoom);
   }
 
   const pinch = Gesture.Pinch()
@@ -85,7 +85,7 @@ export function useZoom(
         ),
       );
     })
-    .onEnd(settleZoom);
+    .onEnd(commitZoom);
 
   const pan = Gesture.Pan()
     .withTestId("diagram-pan")
@@ -94,17 +94,17 @@ export function useZoom(
       "worklet";
       panZoom({ x: changeX, y: changeY });
     })
-    .onEnd(settleZoom);
+    .onEnd(commitZoom);
 
   return {
     limits,
     fitTransform: fitDiagram(sheetBounds, viewport, true),
     liveZoom,
-    settledZoom,
+    committedZoom,
     pinch,
     pan,
     panZoom,
-    settleZoom,
+    commitZoom,
     animateZoom,
   };
 }

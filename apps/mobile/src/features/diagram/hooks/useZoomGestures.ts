@@ -11,7 +11,7 @@ const TAP_MAX_DISTANCE = 16;
 
 /** Pinch and pan; a double tap zooms in, or back out to fit. `onTap` receives a point in the viewport. */
 export function useZoomGestures(
-  { limits, liveZoom, settledZoom, pinch, pan, animateZoom }: ZoomControls,
+  { limits, liveZoom, committedZoom, pinch, pan, animateZoom }: ZoomControls,
   onTap: (point: Point, zoom: Zoom) => void,
 ): ComposedGesture {
   const doubleTap = Gesture.Tap()
@@ -36,7 +36,7 @@ export function useZoomGestures(
     });
 
   // Until the sheet is magnified, one finger is left to the system's back gesture.
-  const minPanPointerCount = settledZoom.scale > 1 ? 1 : 2;
+  const minPanPointerCount = committedZoom.scale > 1 ? 1 : 2;
   return Gesture.Race(
     Gesture.Simultaneous(pinch, pan.minPointers(minPanPointerCount)),
     Gesture.Exclusive(doubleTap, tap),

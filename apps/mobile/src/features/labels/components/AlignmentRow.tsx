@@ -52,7 +52,7 @@ function OffsetRow({
   const valueMm = offsetMm[key];
   const direction = directions.find(({ sign }) => sign === Math.sign(valueMm));
 
-  function movePrint(sign: number): void {
+  function adjustOffset(sign: number): void {
     playHaptic("selection");
     setOffsetMm({ ...offsetMm, [key]: valueMm + sign * STEP_MM });
   }
@@ -69,7 +69,7 @@ function OffsetRow({
           icon={icon}
           label={`Move ${name}`}
           disabled={sign * valueMm >= MAX_LABEL_OFFSET_MM}
-          onPress={() => movePrint(sign)}
+          onPress={() => adjustOffset(sign)}
           className="bg-gray-4"
         />
       ))}

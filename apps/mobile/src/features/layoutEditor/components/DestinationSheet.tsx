@@ -45,7 +45,7 @@ function DestinationRow({
       title={destination.isNew ? "New sheet" : formatSheetName(layout)}
       subtitle={formatSize(w, h, unit)}
       trailing={
-        target.hasRoom ? (
+        target.hasFreePosition ? (
           <Badge tone="success" icon={CheckIcon} label="Fits" />
         ) : (
           <Badge label="No room" />

@@ -102,7 +102,7 @@ export function EditorDiagram({
       {feedback.drag && (
         <DraggedGroup
           group={feedback.drag.origin}
-          sheetView={getView(controls.settledZoom)}
+          sheetView={getView(controls.committedZoom)}
           unit={unit}
           liveFrame={drag.liveFrame}
         />

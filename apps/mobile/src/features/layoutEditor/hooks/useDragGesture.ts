@@ -33,7 +33,7 @@ interface DragGesture {
  */
 export function useDragGesture(
   { sheet: { stock, groups }, unit, dispatch }: LayoutEditor,
-  { fitTransform, liveZoom, panZoom, settleZoom }: ZoomControls,
+  { fitTransform, liveZoom, panZoom, commitZoom }: ZoomControls,
   isSnapEnabled: boolean,
 ): DragGesture {
   const groupBounds = useMemo(
@@ -122,7 +122,7 @@ export function useDragGesture(
           "drop",
           isCompleted ? frame.bounds : drag.startBounds,
         );
-      else settleZoom();
+      else commitZoom();
     });
 
   return { gesture, liveFrame };

@@ -16,9 +16,9 @@ import type { LayoutEditor } from "./useLayoutEditor";
 /** A tap rotates a group, completes a swap or accepts the free position. A long press selects a group to swap. */
 export function usePressGestures(
   { sheet: { groups }, mode, feedback, dispatch }: LayoutEditor,
-  { fitTransform, settledZoom }: ZoomControls,
+  { fitTransform, committedZoom }: ZoomControls,
 ): { tap: TapGesture; longPress: LongPressGesture } {
-  const transform = applyZoom(fitTransform, settledZoom);
+  const transform = applyZoom(fitTransform, committedZoom);
 
   function findGroup(point: Point): PlacementGroup | null {
     const index = findTargetIndex(

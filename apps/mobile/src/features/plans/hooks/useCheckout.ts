@@ -53,7 +53,7 @@ export function useCheckout(onActivate: () => void): Checkout {
     void queryClient.invalidateQueries({ queryKey: [ENTITLEMENT_SYNC_KEY] });
   }
 
-  function announcePlan(activeSuffix: string, inactiveMessage: string): void {
+  function showPlanToast(activeSuffix: string, inactiveMessage: string): void {
     const status = getPlanStatus(
       sessionStore.getAccount()?.entitlement ?? null,
       new Date(),
@@ -76,12 +76,12 @@ export function useCheckout(onActivate: () => void): Checkout {
         if (status === "cancelled")
           showToast("Purchase cancelled. You haven’t been charged.");
         else if (status === "verified")
-          announcePlan("is active", "That purchase has already ended.");
+          showPlanToast("is active", "That purchase has already ended.");
       }),
     startRestore: () =>
       sendRequest("restore", async (queue) => {
         await restorePurchases(billing, queue);
-        announcePlan("restored", "There’s no active purchase to restore.");
+        showPlanToast("restored", "There’s no active purchase to restore.");
       }),
     dismissPendingPayment: () =>
       runUserAction(async () => {

@@ -1,4 +1,4 @@
-import { describeLeftoverUse } from "@sheetwright/core/recuts/describeRecut";
+import { describeOffcutUse } from "@sheetwright/core/recuts/describeRecut";
 import {
   listRunRemnants,
   type RemnantProblem,
@@ -45,7 +45,7 @@ function ProblemBanner({
       tone="warning"
       title={`This remnant ${predicates[problem]}`}
       message={
-        describeLeftoverUse(run) ??
+        describeOffcutUse(run) ??
         `Sheet ${sheetIndex + 1} · ${getShortCode(remnant.id)}`
       }
       action={

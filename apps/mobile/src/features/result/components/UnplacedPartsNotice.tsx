@@ -15,14 +15,14 @@ export function UnplacedPartsNotice({
 }): ReactElement {
   const { project, content, figures, missingSheets } = result;
   const [isListOpen, setIsListOpen] = useState(false);
-  const remedy = describeMissingSheets(missingSheets);
+  const missingSheetsText = describeMissingSheets(missingSheets);
 
   return (
     <>
       <Banner
         tone="error"
         title={`${formatCount(figures.unplacedCount, "part")} not placed`}
-        message={remedy}
+        message={missingSheetsText}
         action={{ label: "Show", onPress: () => setIsListOpen(true) }}
         className="py-2"
       />
@@ -34,7 +34,7 @@ export function UnplacedPartsNotice({
           scrollable={false}
         >
           <Text variant="footnote" className="text-gray-11 pb-1">
-            {`${remedy} Then update the stock under Sheets and calculate again.`}
+            {`${missingSheetsText} Then update the stock under Sheets and calculate again.`}
           </Text>
           <PartCountList
             partCounts={countUnplacedParts(content)}

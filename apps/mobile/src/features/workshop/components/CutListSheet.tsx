@@ -1,4 +1,4 @@
-import { describeLeftoverUse } from "@sheetwright/core/recuts/describeRecut";
+import { describeOffcutUse } from "@sheetwright/core/recuts/describeRecut";
 import { buildCancelChanges } from "@sheetwright/core/workshop/workshopChanges";
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
@@ -109,7 +109,7 @@ export function CutListSheet({
         visible={isConfirmingCancel}
         onClose={() => setIsConfirmingCancel(false)}
         {...cancelText}
-        message={describeLeftoverUse(run) ?? cancelText.message}
+        message={describeOffcutUse(run) ?? cancelText.message}
         cancelLabel="Keep cutting"
         destructive
         onConfirm={cancelRun}

@@ -127,7 +127,7 @@ export function useWorkshopActions(workshop: Workshop): WorkshopActions {
   }
 
   const action = getPrimaryAction();
-  function pressOnce(): void {
+  function handleThrottledPress(): void {
     if (performance.now() - lastPressTimeRef.current < MIN_PRESS_INTERVAL_MS)
       return;
     lastPressTimeRef.current = performance.now();
@@ -139,7 +139,7 @@ export function useWorkshopActions(workshop: Workshop): WorkshopActions {
       ? { sheetIndex, stepIndex }
       : lastOwnStep;
   return {
-    primaryAction: { ...action, onPress: pressOnce },
+    primaryAction: { ...action, onPress: handleThrottledPress },
     undoCut: undoAddress && (() => unmarkStep(undoAddress)),
   };
 }
