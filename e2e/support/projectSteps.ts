@@ -1,7 +1,6 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 import { tapButton } from "./editorSteps";
-
-const CALCULATION_TIMEOUT_MS = 30_000;
+import { CALCULATION_TIMEOUT_MS } from "./resultSteps";
 
 /** Opens the app on a new device and leaves Welcome without an account. */
 export async function startAsGuest(page: Page): Promise<void> {

@@ -6,7 +6,7 @@ import {
 } from "@sheetwright/core/runs/resolveLayouts";
 import { tapButton } from "./editorSteps";
 
-const CALCULATION_TIMEOUT_MS = 30_000;
+export const CALCULATION_TIMEOUT_MS = 30_000;
 
 export function getDiagram(page: Page): Locator {
   return page.getByRole("img", { name: /^Cutting layout/ });

@@ -7,6 +7,7 @@ import {
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
 import { renderComponent } from "@/test/renderComponent";
+import { advanceTime } from "@/test/screenSteps";
 import { setWindowSize } from "@/test/setWindowSize";
 import { ActionSheet } from "./ActionSheet";
 import { BottomSheet } from "./BottomSheet";
@@ -86,10 +87,6 @@ function FormSheet() {
       </BottomSheet>
     </FormProvider>
   );
-}
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 async function dragPanel(edge, event) {

@@ -4,14 +4,8 @@ import {
   type PartEntry,
   type SheetEntry,
 } from "@sheetwright/core/test/editorEntries";
-import {
-  screen,
-  type userEvent,
-  waitFor,
-  within,
-} from "@testing-library/react-native";
-
-type User = ReturnType<typeof userEvent.setup>;
+import { screen, waitFor, within } from "@testing-library/react-native";
+import type { User } from "./screenSteps";
 
 export async function pressButton(user: User, name: string | RegExp) {
   await user.press(await screen.findByRole("button", { name }));

@@ -20,6 +20,7 @@ import { type AppDependencies, DependenciesContext } from "@/dependencies";
 import { createTestExporter } from "./createTestExporter";
 import { createTestSolverHost } from "./createTestSolverHost";
 import { resetOverlays } from "./resetOverlays";
+import { advanceTime } from "./screenSteps";
 
 export const ROUTES_DIRECTORY = path.join(__dirname, "../app");
 const SERVER_URL = "https://sheetwright.example";
@@ -77,7 +78,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
       </DependenciesContext>
     ),
   });
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime(0);
 
   return {
     storage,

@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { fitDiagram } from "../diagram/buildDiagram";
 import { createDraft, movePart } from "../test/draftFactories";
+import { listTexts } from "../test/exportFactories";
 import { LIGHT_PALETTE } from "../theme/palette";
 import { convertSheetToLayout } from "./draftSheet";
 import { drawEditorMarks, type EditorMarks } from "./drawEditorMarks";
@@ -33,15 +34,9 @@ function drawCollision(overrides: Partial<EditorMarks> = {}) {
   );
 }
 
-function listTexts(overrides?: Partial<EditorMarks>) {
-  return drawCollision(overrides).flatMap((primitive) =>
-    primitive.kind === "text" ? primitive.text : [],
-  );
-}
-
 describe("drawEditorMarks", () => {
   it("labels the free position and the colliding part", () => {
-    expect(listTexts()).toEqual(["Fits", "here", "B", "!"]);
+    expect(listTexts(drawCollision())).toEqual(["Fits", "here", "B", "!"]);
   });
 
   it("outlines the other part without a fill", () => {
@@ -61,9 +56,8 @@ describe("drawEditorMarks", () => {
   it("omits the dragged part", () => {
     const drag = { origin: DOOR_GROUP, preview: DOOR_GROUP };
 
-    expect(listTexts({ drag, detachedGroups: [DOOR_GROUP] })).toEqual([
-      "Fits",
-      "here",
-    ]);
+    expect(
+      listTexts(drawCollision({ drag, detachedGroups: [DOOR_GROUP] })),
+    ).toEqual(["Fits", "here"]);
   });
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { PROJECT_DEFAULTS } from "../projects/projectDefaults";
 import type { ProjectInputs } from "../projects/projectInputs";
 import type { Band } from "../records/band";
 import { NO_BAND_EDGES, type Part, RECTANGLE_SHAPE_ID } from "../records/part";
@@ -25,14 +26,7 @@ export function createProject(overrides: Partial<Project> = {}): Project {
     ...createMetadata(),
     name: "Kitchen",
     unit: "mm",
-    cutType: "guillotine",
-    firstCut: "any",
-    useRemnants: true,
-    bandPricePerM: null,
-    labourRate: null,
-    labourBasis: "hour",
-    marginPct: 0,
-    isSample: false,
+    ...PROJECT_DEFAULTS,
     ...overrides,
   };
 }

@@ -10,16 +10,13 @@ import { focusManager } from "@tanstack/react-query";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
+import { selectOption } from "@/test/screenSteps";
 
 function renderAccount() {
   return renderApp({ initialUrl: "/account", account: createAccount() });
 }
 
 const findWelcome = () => screen.findByRole("button", { name: /Try once/ });
-
-async function selectOption(user, name) {
-  await user.press(await screen.findByRole("radio", { name }));
-}
 
 async function selectEuro(user) {
   await pressButton(user, /Currency/);

@@ -13,6 +13,7 @@ import { tokenStore } from "@/platform/tokenStore";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
+import { advanceTime, findHeading } from "@/test/screenSteps";
 
 jest.mock("expo-secure-store");
 jest.mock("expo-web-browser");
@@ -35,8 +36,6 @@ const GOOGLE = {
 function renderSignedOut(options = {}) {
   return renderApp({ storage: createMemoryKeyValueStore(), ...options });
 }
-
-const findHeading = (name) => screen.findByRole("heading", { name });
 
 async function enterCode(text = "482715") {
   fireEvent.changeText(await screen.findByLabelText("Code"), text);
@@ -161,7 +160,7 @@ describe("e-mail sign-in", () => {
   it("sends a new code after 30 s", async () => {
     const { user, server } = await renderSignedOut({ initialUrl: CODE_URL });
     await screen.findByText("Send a new code in 0:30");
-    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    await advanceTime(30_000);
 
     await pressButton(user, "Send a new code");
 

@@ -20,6 +20,7 @@ import { createProjectStorage } from "@/test/createProjectStorage";
 import { addPart, addSheet, pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { layOutSheetView, waitForResult } from "@/test/resultSteps";
+import { advanceTime, selectOption } from "@/test/screenSteps";
 import { createProgressTracker } from "./actions/createProgressTracker";
 import { useProgressVisibility } from "./hooks/useProgressVisibility";
 
@@ -49,7 +50,7 @@ describe("the main flow", () => {
     await pressButton(user, /Try once/);
     await pressButton(user, "New project");
     await pressButton(user, "Create project");
-    await user.press(await screen.findByRole("radio", { name: "mm" }));
+    await selectOption(user, "mm");
     await addSheet(user, { length: "2440", width: "1220" });
     await addPart(user, { length: "600", width: "400", qty: "4" });
 
@@ -160,7 +161,7 @@ describe("Calculating", () => {
     const storedValues = new Map(storage.values);
 
     await pressButton(user, "Close");
-    await act(() => jest.advanceTimersByTimeAsync(2000));
+    await advanceTime(2000);
 
     expect(storage.values).toEqual(storedValues);
   });

@@ -10,6 +10,7 @@ import {
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { createStoredRun } from "@/test/resultSteps";
+import { selectOption } from "@/test/screenSteps";
 
 const deviceExporter = setUpDeviceExporter();
 
@@ -65,7 +66,7 @@ describe("the cutting report", () => {
       dependencies: { exporter: deviceExporter },
     });
     await pressButton(app.user, /^Paper/);
-    await app.user.press(await screen.findByRole("radio", { name: /^A4/ }));
+    await selectOption(app.user, /^A4/);
     const { user } = await app.restartApp(initialUrl);
 
     await pressButton(user, "Export");

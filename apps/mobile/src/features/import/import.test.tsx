@@ -10,6 +10,7 @@ import { getStringAsync } from "expo-clipboard";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import { pressButton, pressKeys, selectTab } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
+import { selectOption } from "@/test/screenSteps";
 
 jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));
 
@@ -67,10 +68,6 @@ async function renderPreview(content?: string | Buffer) {
 async function confirmImport(user) {
   await pressButton(user, /^(Add|Replace with) \d+ parts?$/);
   await screen.findByText(/^Imported/);
-}
-
-async function selectOption(user, name: RegExp) {
-  await user.press(await screen.findByRole("radio", { name }));
 }
 
 describe("preview", () => {

@@ -16,6 +16,7 @@ import { createTestExporter } from "@/test/createTestExporter";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { createStoredRun } from "@/test/resultSteps";
+import { selectOption } from "@/test/screenSteps";
 
 jest.mock("expo-camera", () => ({
   CameraView: "CameraView",
@@ -44,9 +45,9 @@ async function printLabels({ user, exporter }) {
   return exporter.printDocument.mock.lastCall[0].pages.map(listTexts);
 }
 
-async function selectOption(user, rowName, optionName) {
+async function selectRowOption(user, rowName, optionName) {
   await pressButton(user, rowName);
-  await user.press(await screen.findByRole("radio", { name: optionName }));
+  await selectOption(user, optionName);
 }
 
 function scanCode(data) {
@@ -69,7 +70,7 @@ describe("Part labels", () => {
   it("starts at the selected label of a used page", async () => {
     const app = await renderRun();
 
-    await selectOption(app.user, /^Start at/, "Label 30");
+    await selectRowOption(app.user, /^Start at/, "Label 30");
 
     expect(await printLabels(app)).toHaveLength(2);
   });
@@ -88,7 +89,7 @@ describe("Part labels", () => {
 
   it("remembers the stock and its offset", async () => {
     const { user, restartApp, getPathname } = await renderRun();
-    await selectOption(user, /^Label type/, /^Dymo 99012/);
+    await selectRowOption(user, /^Label type/, /^Dymo 99012/);
     await pressButton(user, /^Alignment/);
     await pressButton(user, "Move right");
 
@@ -103,7 +104,7 @@ describe("Part labels", () => {
       content: createStripContent({ sheetCount: 421 }),
     });
 
-    await selectOption(app.user, /^Batch/, "841–842 of 842");
+    await selectRowOption(app.user, /^Batch/, "841–842 of 842");
 
     expect(await printLabels(app)).toEqual([
       expect.arrayContaining(["Sheet 421 · 841 of 842"]),

@@ -11,11 +11,8 @@ import { screen } from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
 import { pressButton, selectTab } from "@/test/editorSteps";
 import { waitForResult } from "@/test/resultSteps";
-import {
-  advanceSeconds,
-  createExpiringAccount,
-  renderWithPlan,
-} from "./test/renderWithPlan";
+import { advanceTime } from "@/test/screenSteps";
+import { createExpiringAccount, renderWithPlan } from "./test/renderWithPlan";
 
 const BUY_BUTTON = /^Get Pro for/;
 const QUOTA_REASON = "You’ve used this month’s 3 free calculations.";
@@ -66,7 +63,7 @@ describe("without quota", () => {
     });
 
     await screen.findByText(QUOTA_REASON);
-    await advanceSeconds(3);
+    await advanceTime(3000);
 
     expect(getPathname()).toBe(calculatingUrl);
   });
@@ -84,7 +81,7 @@ it("counts an offline calculation once, before and after its upload", async () =
   });
   server.account = { ...server.account, entitlement };
   await setOnline(true);
-  await advanceSeconds(5);
+  await advanceTime(5000);
 
   expect(server.listRequests("POST /runs")).toHaveLength(1);
   expect(screen.getByText("2 of 3 left this month")).toBeOnTheScreen();
@@ -119,7 +116,7 @@ it("delays a calculation above fair use by 30 seconds", async () => {
   const { getPathname } = await renderProject(calculatingUrl, { account });
   await screen.findByText("Starting in 30 s");
 
-  await advanceSeconds(30);
+  await advanceTime(30_000);
 
   await waitForResult();
   expect(getPathname()).toContain("/runs/");

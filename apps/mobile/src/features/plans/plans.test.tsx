@@ -15,11 +15,8 @@ import { addSeconds } from "date-fns/addSeconds";
 import { logger } from "@/lib/logger";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
-import {
-  advanceSeconds,
-  createExpiringAccount,
-  renderWithPlan,
-} from "./test/renderWithPlan";
+import { advanceTime } from "@/test/screenSteps";
+import { createExpiringAccount, renderWithPlan } from "./test/renderWithPlan";
 
 const YEARLY_BUTTON = "Get Pro for £90.00 a year";
 
@@ -164,10 +161,10 @@ describe("a purchase", () => {
     const { user, server } = await openPlans();
     server.setError(VERIFY_ROUTE, "internal");
     await pressButton(user, YEARLY_BUTTON);
-    await advanceSeconds(5);
+    await advanceTime(5000);
 
     acceptReceipts(server);
-    await advanceSeconds(10);
+    await advanceTime(10_000);
 
     expect(await screen.findByText("Your current plan")).toBeOnTheScreen();
   });
@@ -196,10 +193,10 @@ describe("an expiry", () => {
       addSeconds(new Date(), 20),
     );
     await renderWithPlan("/account", { account, isOnline: false });
-    await advanceSeconds(18);
+    await advanceTime(18_000);
     expect(screen.getByText("7-day pass · 1 day left")).toBeOnTheScreen();
 
-    await advanceSeconds(2);
+    await advanceTime(2000);
 
     expect(screen.getByText(/Your 7-day pass ended on/)).toBeOnTheScreen();
   });
@@ -226,7 +223,7 @@ describe("an expiry", () => {
       isOnline: false,
     });
     jest.setSystemTime(addDays(correctTime, 8));
-    await advanceSeconds(60);
+    await advanceTime(60_000);
     await screen.findByText("Free plan");
 
     jest.setSystemTime(correctTime);
@@ -246,7 +243,7 @@ describe("an expiry", () => {
     await screen.findByText("Pro weekly");
     receipts.push("pro_weekly");
 
-    await advanceSeconds(5);
+    await advanceTime(5000);
 
     expect(await screen.findByText(/^Paid until/)).toBeOnTheScreen();
     expect(server.listRequests(VERIFY_ROUTE)).not.toEqual([]);

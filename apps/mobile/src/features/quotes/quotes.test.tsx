@@ -16,6 +16,7 @@ import {
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { createStoredRun } from "@/test/resultSteps";
+import { selectOption } from "@/test/screenSteps";
 
 const exporter = setUpDeviceExporter();
 
@@ -153,9 +154,7 @@ describe("keeping a quote", () => {
 
       await pressButton(user, "Quote options");
       await pressButton(user, /^Saved quotes/);
-      await user.press(
-        await screen.findByRole("radio", { name: new RegExp(`^${customer}`) }),
-      );
+      await selectOption(user, new RegExp(`^${customer}`));
 
       expect(await screen.findByDisplayValue(customer)).toBeOnTheScreen();
     },

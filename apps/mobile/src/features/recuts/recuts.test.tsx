@@ -5,11 +5,12 @@ import {
   createShelfRun,
   RunDriver,
 } from "@sheetwright/core/test/recutFactories";
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import { layOutStepDiagram, pinchTopEdge } from "@/test/diagramSteps";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
+import { advanceTime } from "@/test/screenSteps";
 
 /** Stores a run of three sheets with one part each, of which the first is cut. `partChanges` apply after the run. */
 async function createStartedRun(partChanges = {}) {
@@ -51,7 +52,7 @@ async function startRecut(user) {
 async function finishRecut(user) {
   await screen.findByText("Recut of A");
   await pressButton(user, "Cut");
-  await act(() => jest.advanceTimersByTimeAsync(400));
+  await advanceTime(400);
   await pressButton(user, "Back to job");
 }
 

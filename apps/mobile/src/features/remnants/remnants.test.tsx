@@ -22,6 +22,7 @@ import {
 } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { renderResult, waitForResult } from "@/test/resultSteps";
+import { selectOption } from "@/test/screenSteps";
 
 const LIBRARY_URL = "/remnants?unit=mm";
 const inputs = createProjectInputs();
@@ -36,10 +37,6 @@ async function renderWithRemnants(
     remnants.map((remnant) => buildCreateChange(REMNANTS, remnant.id, remnant)),
   );
   return renderApp({ storage, initialUrl });
-}
-
-async function selectOption(user, name) {
-  await user.press(await screen.findByRole("radio", { name }));
 }
 
 describe("the remnant library", () => {

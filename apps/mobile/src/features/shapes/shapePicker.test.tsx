@@ -7,7 +7,7 @@ import {
   createProjectInputs,
 } from "@sheetwright/core/test/factories";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
-import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { fireEvent, screen, within } from "@testing-library/react-native";
 import { Text as SvgText } from "react-native-svg";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import {
@@ -18,6 +18,7 @@ import {
   waitUntilFormCloses,
 } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
+import { advanceTime } from "@/test/screenSteps";
 import { setWindowSize } from "@/test/setWindowSize";
 
 type User = Parameters<typeof pressButton>[0];
@@ -100,7 +101,7 @@ describe("the shape picker", () => {
     const { user } = await openPicker({ part: cornerShelf });
 
     await enterNumber(user, "Leg A", "900");
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await advanceTime(1000);
 
     expect(
       screen.getByText(/^Leg A must be less than 860 mm/),

@@ -22,6 +22,7 @@ import { act, screen } from "@testing-library/react-native";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
+import { advanceTime } from "@/test/screenSteps";
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -146,7 +147,7 @@ describe("a run", () => {
     await screen.findByText("This layout is not on this device");
 
     server.setHandler("GET /runs/:runId/content", () => ({ body: content }));
-    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    await advanceTime(30_000);
 
     expect(
       await screen.findByRole("button", { name: "Workshop" }),

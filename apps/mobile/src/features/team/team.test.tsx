@@ -7,6 +7,7 @@ import { FakeServer } from "@sheetwright/core/test/fakeServer";
 import { screen } from "@testing-library/react-native";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
+import { selectOption } from "@/test/screenSteps";
 
 const TEAM_ROUTE = "GET /workspaces/:workspaceId/team";
 const PAST_TIME = "2020-01-01T00:00:00.000Z";
@@ -122,7 +123,7 @@ describe("an admin", () => {
     server.setHandler(`PATCH ${JONAS_PATH}`);
     await pressButton(user, /Role of Jonas/);
 
-    await user.press(await screen.findByRole("radio", { name: /Admin/ }));
+    await selectOption(user, /Admin/);
 
     expect(server.listRequests(`PATCH ${JONAS_PATH}`)).toMatchObject([
       { body: { role: "admin" } },
@@ -189,7 +190,7 @@ describe("a member", () => {
     await pressButton(user, "Open menu");
     await pressButton(user, /Oakline Joinery/);
 
-    await user.press(await screen.findByRole("radio", { name: /Garage/ }));
+    await selectOption(user, /Garage/);
 
     await screen.findByRole("heading", { name: "Projects" });
     await pressButton(user, "Open menu");

@@ -26,6 +26,7 @@ import { layOutStepDiagram } from "@/test/diagramSteps";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { createStoredRun } from "@/test/resultSteps";
+import { advanceTime, findHeading } from "@/test/screenSteps";
 import { setWindowSize } from "@/test/setWindowSize";
 
 jest.mock("expo-haptics", () => ({
@@ -50,19 +51,11 @@ beforeEach(() => {
   jest.clearAllMocks();
 });
 
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
-
 async function markCuts(user, cutCount) {
   for (let index = 0; index < cutCount; index++) {
     await pressButton(user, "Cut");
     await advanceTime(400);
   }
-}
-
-function findHeading(name) {
-  return screen.findByRole("heading", { name });
 }
 
 /** Opens a guest's run with two sheets of seven cuts, of which the first `doneCutCount` are marked. */

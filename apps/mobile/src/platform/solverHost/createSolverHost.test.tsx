@@ -7,6 +7,7 @@ import { validateLayout } from "@sheetwright/solver/validation/validateLayout";
 import { act, render, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import { WebView } from "react-native-webview";
+import { advanceTime } from "@/test/screenSteps";
 import { createSolverHost } from "./createSolverHost";
 import { startLocalSearch } from "./startLocalSearch";
 
@@ -71,10 +72,6 @@ async function startJobInWebView(job) {
   const host = renderHost();
   await sendResponse({ type: "ready" });
   return { ...host, ...host.startJob(job) };
-}
-
-async function advanceTime(durationMs) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 async function setAppState(state) {

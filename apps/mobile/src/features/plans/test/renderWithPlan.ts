@@ -10,7 +10,6 @@ import {
   createBilling,
 } from "@sheetwright/core/test/billingFactories";
 import { FakeServer } from "@sheetwright/core/test/fakeServer";
-import { act } from "@testing-library/react-native";
 import { subDays } from "date-fns/subDays";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import { renderApp } from "@/test/renderApp";
@@ -65,8 +64,4 @@ export async function renderWithPlan(
     storage: await createProjectStorage(projects, runs),
     dependencies: { billing: createBilling(billing) },
   });
-}
-
-export function advanceSeconds(seconds: number) {
-  return act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 }
