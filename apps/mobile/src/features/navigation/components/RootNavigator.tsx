@@ -23,7 +23,10 @@ export function RootNavigator(): ReactElement | null {
       hidesOverlays={isSigningIn}
     >
       <PageTitle />
-      <Stack screenOptions={{ ...STACK_OPTIONS, animation: "fade" }} />
+      <Stack screenOptions={{ ...STACK_OPTIONS, animation: "fade" }}>
+        {/* The first screen is the one that opens after a render error. */}
+        <Stack.Screen name="(workspace)" />
+      </Stack>
       <solverHost.Runtime />
     </AppProviders>
   );
