@@ -1,4 +1,5 @@
 import { clsx } from "clsx";
+import { clamp } from "es-toolkit/math";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { FieldFrame } from "./FieldFrame";
@@ -29,7 +30,7 @@ function getFontSize(text: string, inputWidth: number): number {
   const fittingSize = Math.floor(
     inputWidth / (text.length * CHARACTER_WIDTH_EM),
   );
-  return Math.max(MIN_FONT_SIZE, Math.min(MAX_FONT_SIZE, fittingSize));
+  return clamp(fittingSize, MIN_FONT_SIZE, MAX_FONT_SIZE);
 }
 
 /** A number field that takes the DimensionKeypad, a hardware keyboard and paste, but opens no system keyboard. */

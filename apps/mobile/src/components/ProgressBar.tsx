@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit/math";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
@@ -15,7 +16,7 @@ export function ProgressBar({
   progress,
   className,
 }: ProgressBarProps): ReactElement {
-  const progressPct = Math.min(Math.max(progress, 0), 1) * 100;
+  const progressPct = clamp(progress, 0, 1) * 100;
 
   return (
     <View

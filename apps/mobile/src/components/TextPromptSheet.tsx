@@ -2,9 +2,7 @@ import { type ReactElement, useState } from "react";
 import type { ZodType } from "zod";
 import { describeError } from "@/lib/describeError";
 import { logger } from "@/lib/logger";
-import { BottomSheet } from "./BottomSheet";
-import { Button } from "./Button";
-import { DiscardChangesDialog } from "./DiscardChangesDialog";
+import { FormSheet } from "./FormSheet";
 import { TextField, type TextFieldProps } from "./TextField";
 
 interface TextPromptProps<Value>
@@ -42,7 +40,7 @@ function TextPrompt<Value>({
   onClose,
   title,
   initialValue = "",
-  submitLabel = "Save",
+  submitLabel,
   schema,
   onSubmit,
   ...fieldProps
@@ -50,7 +48,6 @@ function TextPrompt<Value>({
   const [text, setText] = useState(initialValue);
   const [errorMessage, setErrorMessage] = useState<string>();
   const [isSubmitting, setIsSubmitting] = useState(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   function changeText(nextText: string): void {
     setText(nextText);
@@ -76,43 +73,26 @@ function TextPrompt<Value>({
     }
   }
 
-  function requestClose(): void {
-    if (text === initialValue) onClose();
-    else setIsConfirmingDiscard(true);
-  }
-
   return (
-    <>
-      <BottomSheet
-        visible
-        onClose={requestClose}
-        title={title}
-        action={{ label: "Cancel", onPress: onClose }}
-        footer={
-          <Button
-            label={submitLabel}
-            loading={isSubmitting}
-            onPress={submitText}
-          />
-        }
-      >
-        <TextField
-          autoFocus
-          selectTextOnFocus
-          enterKeyHint="done"
-          submitBehavior="submit"
-          value={text}
-          error={errorMessage}
-          onChangeText={changeText}
-          onSubmitEditing={submitText}
-          {...fieldProps}
-        />
-      </BottomSheet>
-      <DiscardChangesDialog
-        visible={isConfirmingDiscard}
-        onClose={() => setIsConfirmingDiscard(false)}
-        onDiscard={onClose}
+    <FormSheet
+      title={title}
+      hasUnsavedChanges={text !== initialValue}
+      submitLabel={submitLabel}
+      isSubmitting={isSubmitting}
+      onSubmit={submitText}
+      onClose={onClose}
+    >
+      <TextField
+        autoFocus
+        selectTextOnFocus
+        enterKeyHint="done"
+        submitBehavior="submit"
+        value={text}
+        error={errorMessage}
+        onChangeText={changeText}
+        onSubmitEditing={submitText}
+        {...fieldProps}
       />
-    </>
+    </FormSheet>
   );
 }

@@ -1,4 +1,5 @@
 import type { Edge } from "@sheetwright/solver/model/job";
+import { uniq } from "es-toolkit/array";
 import type { ProjectInputs } from "../projects/projectInputs";
 import type { Band } from "../records/band";
 import { type BandEdges, PROJECT_BAND_ID } from "../records/part";
@@ -9,9 +10,9 @@ import { mapEdges } from "./mapEdges";
 /* `edgesByPart` holds the `bandEdges` of each part that is being edited. */
 
 export function listBandIds(edgesByPart: readonly BandEdges[]): string[] {
-  return [
-    ...new Set(edgesByPart.flatMap((edges) => Object.values(edges))),
-  ].filter((bandId) => bandId !== null);
+  return uniq(edgesByPart.flatMap((edges) => Object.values(edges))).filter(
+    (bandId) => bandId !== null,
+  );
 }
 
 /** Puts `bandId` on every banded edge or, when no part has one, on every edge. */

@@ -6,6 +6,7 @@ import {
   countSetPositions,
   indexGrainSets,
 } from "@sheetwright/solver/model/grainSet";
+import { uniq } from "es-toolkit/array";
 import type { SnapshotPart } from "../records/runContent";
 import type { ResolvedLayout } from "../runs/resolveLayouts";
 import { formatSetName, formatSetPosition } from "./describeSet";
@@ -13,7 +14,7 @@ import { formatSetName, formatSetPosition } from "./describeSet";
 type SheetParts = Pick<ResolvedLayout, "stock" | "placedParts">;
 
 export function listDistinctParts({ placedParts }: SheetParts): SnapshotPart[] {
-  return [...new Set(placedParts.map(({ part }) => part))];
+  return uniq(placedParts.map(({ part }) => part));
 }
 
 /** Returns the copies of grain-matched sets on a sheet. Their indexes refer to `placedParts`. */

@@ -1,11 +1,12 @@
-import { sumBy } from "@sheetwright/solver/collections";
 import {
   type GrainSet,
   indexGrainSets,
 } from "@sheetwright/solver/model/grainSet";
 import type { JobRemnant, SetDirection } from "@sheetwright/solver/model/job";
 import { listStock } from "@sheetwright/solver/model/stock";
+import { uniq } from "es-toolkit/array";
 import { findSetProblem } from "../checks/findSetProblems";
+import { countInstances } from "../projects/countInstances";
 import type { ProjectInputs } from "../projects/projectInputs";
 import { buildUpdateChange } from "../records/changes";
 import { getPartCollection } from "../records/collections";
@@ -26,7 +27,7 @@ export interface SetDraft {
 
 /** Returns the numbers of equal sets that the quantities of `parts` divide into, in ascending order. */
 export function listCopyCounts(parts: readonly Part[]): number[] {
-  const instanceCount = sumBy(parts, ({ qty }) => qty);
+  const instanceCount = countInstances(parts);
   const copyCounts: number[] = [];
   for (let setSize = MAX_SET_SIZE; setSize >= 2; setSize--) {
     const copyCount = instanceCount / setSize;
@@ -58,7 +59,7 @@ export function createSetDraft(
     selectedParts.map(({ id }) => setsByPartId.get(id)),
   );
   const [set] = selectedSets.size === 1 ? selectedSets : [];
-  const parts = set ? [...new Set(set.members)] : selectedParts;
+  const parts = set ? uniq(set.members) : selectedParts;
   const copyCounts = listCopyCounts(parts);
   return {
     id: set?.id ?? null,
@@ -99,7 +100,7 @@ export function findDraftError(
 ): string | null {
   const set = convertDraftToSet(draft);
   if (!set) {
-    return sumBy(draft.parts, ({ qty }) => qty) < 2
+    return countInstances(draft.parts) < 2
       ? "A set needs at least two parts. Select another one."
       : `These quantities don’t divide into equal sets of up to ${MAX_SET_SIZE} parts.`;
   }
@@ -117,7 +118,7 @@ export function buildSaveSetChanges(
   { id, direction, members }: GrainSet<Part>,
 ): RecordChange[] {
   const definition = { id, direction, partIds: members.map((part) => part.id) };
-  return [...new Set(members)].map((part) =>
+  return uniq(members).map((part) =>
     buildUpdateChange(getPartCollection(projectId), part, {
       grainLocked: true,
       grainSet: createMembership(definition, part.id),

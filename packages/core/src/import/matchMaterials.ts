@@ -1,12 +1,14 @@
-import { groupBy, sumBy } from "@sheetwright/solver/collections";
+import { groupBy } from "@sheetwright/solver/collections";
 import type { MaterialSpec } from "@sheetwright/solver/model/job";
 import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
+import { uniq } from "es-toolkit/array";
 import {
   indexMaterials,
   pickMaterial,
   resolveMaterial,
 } from "../editor/projectMaterials";
 import type { SheetDraft } from "../editor/sheetForm";
+import { countInstances } from "../projects/countInstances";
 import type { ImportedPart } from "./importedParts";
 import { splitWords } from "./vocabulary/phrases";
 
@@ -30,7 +32,7 @@ function getSpellingKey({ material, thicknessMm }: MaterialSpec): string {
   const words = splitWords(`${material} ${thicknessMm ?? ""}`).filter(
     (word) => word !== "mm",
   );
-  return [...new Set(words)].sort().join(" ");
+  return uniq(words).sort().join(" ");
 }
 
 /** Returns the one material of `sheets` that `source` means. Differing thicknesses never match. */
@@ -99,7 +101,7 @@ export function matchMaterials(
       return {
         materialKey,
         source,
-        instanceCount: sumBy(materialParts, (part) => part.qty),
+        instanceCount: countInstances(materialParts),
         hasGrainLock: materialParts.some((part) => part.grainLocked),
         target: suggestTarget(source, projectSheets, librarySheets),
       };

@@ -11,7 +11,10 @@ import {
 } from "@sheetwright/solver/geometry/sheetGeometry";
 import type { SawSettings } from "@sheetwright/solver/model/job";
 import { validateGeometry } from "@sheetwright/solver/validation/validateGeometry";
+import { uniq } from "es-toolkit/array";
+import { clamp } from "es-toolkit/math";
 import type { Point } from "../shapes/outline";
+import { getDistance } from "../shapes/outline";
 import { type DraftSheet, listPlacedParts } from "./draftSheet";
 import { moveGroup, type PlacementGroup } from "./placementGroup";
 
@@ -23,8 +26,8 @@ function listStarts(freeInterval: Interval, interval: Interval): number[] {
   const minStart = freeInterval.start;
   const maxStart = freeInterval.end - getLength(interval);
   if (maxStart < minStart) return [];
-  const nearestStart = Math.min(Math.max(interval.start, minStart), maxStart);
-  return [...new Set([nearestStart, minStart, maxStart])].map(convertUnitsToMm);
+  const nearestStart = clamp(interval.start, minStart, maxStart);
+  return uniq([nearestStart, minStart, maxStart]).map(convertUnitsToMm);
 }
 
 function listPositions(freeBox: Box, groupBox: Box): Point[] {
@@ -72,12 +75,11 @@ export function findFreePosition(
   group: PlacementGroup,
   settings: SawSettings,
 ): Point | null {
-  function getDistance({ x, y }: Point): number {
-    return Math.hypot(x - group.bounds.x, y - group.bounds.y);
-  }
-
   const candidates = listFreePositions(sheet, group)
-    .sort((first, second) => getDistance(first) - getDistance(second))
+    .sort(
+      (first, second) =>
+        getDistance(group.bounds, first) - getDistance(group.bounds, second),
+    )
     .slice(0, MAX_CANDIDATE_COUNT);
   return (
     candidates.find((position) =>

@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit/array";
 import { z } from "zod";
 import { entitlementResponseSchema } from "../api/plans";
 import { type ApiError, hasErrorCode } from "../client/apiError";
@@ -155,7 +156,7 @@ export class ReceiptQueue {
         await documents.removeDocument(this.key);
       else
         await documents.writeDocument(this.key, {
-          receipts: [...new Set(receipts)],
+          receipts: uniq(receipts),
           openPayment,
         });
     });

@@ -1,4 +1,5 @@
 import { dequal } from "dequal";
+import { pick } from "es-toolkit/object";
 import {
   type Collection,
   ENTITIES,
@@ -26,24 +27,12 @@ export function getFieldGroup(fieldName: string): string[] {
   );
 }
 
-/** Skips a name that `values` lacks: a band has a `thicknessMm` without the coupled `material`. */
-export function pickFields(
-  values: FieldValues,
-  fieldNames: string[],
-): FieldValues {
-  return Object.fromEntries(
-    fieldNames
-      .filter((fieldName) => fieldName in values)
-      .map((fieldName) => [fieldName, values[fieldName]]),
-  );
-}
-
 /** Drops everything that is not a value of `entityType`, such as a record's metadata. */
 function pickEntityValues(
   entityType: EntityType,
   values: FieldValues,
 ): FieldValues {
-  return pickFields(values, Object.keys(ENTITIES[entityType].schema.shape));
+  return pick(values, Object.keys(ENTITIES[entityType].schema.shape));
 }
 
 /** `values` may be an existing record, which makes the new record its copy. */
@@ -80,8 +69,8 @@ export function buildUpdateChange<T extends EntityType>(
   return {
     ...collection,
     entityId: record.id,
-    previousValues: pickFields(oldValues, fieldNames),
-    changedValues: pickFields(newValues, fieldNames),
+    previousValues: pick(oldValues, fieldNames),
+    changedValues: pick(newValues, fieldNames),
   };
 }
 

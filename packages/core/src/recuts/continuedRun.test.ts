@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit/array";
 import { strFromU8, unzipSync } from "fflate";
 import Papa from "papaparse";
 import { describe, expect, it } from "vitest";
@@ -74,8 +75,6 @@ describe("a run of four identical sheets whose middle two were replaced", () => 
       skipEmptyLines: true,
     });
 
-    expect([...new Set(data.map((row) => row[heading]))]).toEqual(
-      expectedValues,
-    );
+    expect(uniq(data.map((row) => row[heading]))).toEqual(expectedValues);
   });
 });

@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit/math";
 import {
   getDistance,
   getSegmentPoint,
@@ -34,10 +35,10 @@ function getCrossProduct(first: Point, second: Point): number {
   return first.x * second.y - first.y * second.x;
 }
 
-function limitStep(segment: Segment, step: number): number {
+function clampStep(segment: Segment, step: number): number {
   if (segment.kind === "line") return step;
   const maxStep = MAX_STEP_ANGLE / Math.abs(segment.sweepAngle);
-  return Math.max(-maxStep, Math.min(maxStep, step));
+  return clamp(step, -maxStep, maxStep);
 }
 
 /**
@@ -68,11 +69,11 @@ export function findIntersection(
       x: secondPoint.x - firstPoint.x,
       y: secondPoint.y - firstPoint.y,
     };
-    firstFraction += limitStep(
+    firstFraction += clampStep(
       first,
       getCrossProduct(gap, secondTangent) / determinant,
     );
-    secondFraction += limitStep(
+    secondFraction += clampStep(
       second,
       getCrossProduct(gap, firstTangent) / determinant,
     );

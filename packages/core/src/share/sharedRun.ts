@@ -1,3 +1,4 @@
+import { pick } from "es-toolkit/object";
 import type { RunContent, RunSnapshot } from "../records/runContent";
 import type { ContinuedRun } from "../recuts/continuedRun";
 import type { LengthUnit } from "../units/lengthUnit";
@@ -51,16 +52,6 @@ export interface SharedRun extends ContinuedRun {
   content: RunContent;
 }
 
-function pickAllowed<T, Key extends keyof T>(
-  values: T,
-  keys: readonly Key[],
-): Pick<T, Key> {
-  return Object.fromEntries(keys.map((key) => [key, values[key]])) as Pick<
-    T,
-    Key
-  >;
-}
-
 function buildSharedSnapshot(snapshot: RunSnapshot): RunSnapshot {
   return {
     cutType: snapshot.cutType,
@@ -69,16 +60,14 @@ function buildSharedSnapshot(snapshot: RunSnapshot): RunSnapshot {
     currency: NO_CURRENCY,
     bandPricePerM: null,
     sheets: snapshot.sheets.map((sheet) => ({
-      ...pickAllowed(sheet, SHEET_FIELDS),
+      ...pick(sheet, SHEET_FIELDS),
       qty: null,
       pricePerSheet: null,
     })),
-    remnants: snapshot.remnants.map((remnant) =>
-      pickAllowed(remnant, REMNANT_FIELDS),
-    ),
-    parts: snapshot.parts.map((part) => pickAllowed(part, PART_FIELDS)),
+    remnants: snapshot.remnants.map((remnant) => pick(remnant, REMNANT_FIELDS)),
+    parts: snapshot.parts.map((part) => pick(part, PART_FIELDS)),
     bands: snapshot.bands.map((band) => ({
-      ...pickAllowed(band, BAND_FIELDS),
+      ...pick(band, BAND_FIELDS),
       pricePerM: null,
     })),
   };

@@ -1,5 +1,6 @@
+import { pick } from "es-toolkit/object";
 import { describe, expect, it } from "vitest";
-import { getFieldGroup, pickFields } from "../records/changes";
+import { getFieldGroup } from "../records/changes";
 import { ENTITIES } from "../records/entities";
 import { createProjectInputs } from "../test/factories";
 import { createConflict } from "../test/syncFactories";
@@ -56,10 +57,8 @@ describe("describeFieldGroup", () => {
         ENTITIES[entityType].schema.shape,
       ).filter(
         (fieldName) =>
-          describeFieldGroup(
-            pickFields(record, getFieldGroup(fieldName)),
-            FORMAT,
-          ).label === "Setting",
+          describeFieldGroup(pick(record, getFieldGroup(fieldName)), FORMAT)
+            .label === "Setting",
       );
       expect(unlabeledFields).toEqual(expectedFields);
     },

@@ -1,13 +1,10 @@
 import { dequal } from "dequal";
-import {
-  buildDeleteChange,
-  buildUpdateChange,
-  pickFields,
-} from "../records/changes";
+import { pick } from "es-toolkit/object";
+import { buildDeleteChange, buildUpdateChange } from "../records/changes";
 import { SYNC_CONFLICTS } from "../records/collections";
 import type { Collection, EntityRecord } from "../records/entities";
 import { getParentType } from "../records/hierarchy";
-import type { RecordChange } from "../records/operation";
+import type { FieldValues, RecordChange } from "../records/operation";
 import type { SyncConflict } from "../records/syncConflict";
 import { formatMaterial } from "../units/formatMaterial";
 import { describeFieldGroup, type ValueFormat } from "./conflictFields";
@@ -44,7 +41,7 @@ export function describeConflict(
   record: EntityRecord,
   format: ValueFormat,
 ): ConflictDescription {
-  const currentValues = pickFields(
+  const currentValues = pick<FieldValues, string>(
     { ...record },
     Object.keys(conflict.keptValues),
   );

@@ -1,4 +1,5 @@
 import { dequal } from "dequal";
+import { uniq } from "es-toolkit/array";
 import type { FeedPage } from "../api/sync";
 import type { EntityType } from "../records/entities";
 import { isLiveRecord } from "../records/recordMetadata";
@@ -28,7 +29,7 @@ async function listMissingRunIds(
   runIds: string[],
 ): Promise<string[]> {
   const storedIds = new Set(await storage.listStoredRunIds());
-  return [...new Set(runIds)].filter((id) => !storedIds.has(id));
+  return uniq(runIds).filter((id) => !storedIds.has(id));
 }
 
 /** Screens name the authors of marks and remnants. Returns whether `page` has one outside `knownUserIds`. */

@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit/array";
 import { buildCreateChange } from "../records/changes";
 import { BANDS, MATERIALS, REMNANTS } from "../records/collections";
 import type { Collection } from "../records/entities";
@@ -45,7 +46,7 @@ async function loadChangedProjects(
     )
     .map((operation) => findProjectId(store.state.getState(), operation));
   const localCopies = await Promise.all(
-    [...new Set(projectIds)].map((projectId) =>
+    uniq(projectIds).map((projectId) =>
       loadLocalCopy(store, projectId).catch(ignoreCorruption),
     ),
   );

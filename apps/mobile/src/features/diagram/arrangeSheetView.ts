@@ -1,5 +1,6 @@
 import { measureDiagram } from "@sheetwright/core/diagram/buildDiagram";
 import type { Rectangle } from "@sheetwright/solver/model/layout";
+import { clamp } from "es-toolkit/math";
 import type { Size } from "./zoom";
 
 const FIGURE_COLUMN_WIDTH = 106;
@@ -32,7 +33,7 @@ export function arrangeSheetView(
   { width, height }: Size,
   fontScale: number,
 ): SheetViewArrangement {
-  const textScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const textScale = clamp(fontScale, 1, MAX_FONT_SCALE);
   const columnCount = width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
   const besideFrame = getFrame(
     width - columnCount * FIGURE_COLUMN_WIDTH * textScale,

@@ -1,6 +1,7 @@
-import { getFieldGroup, pickFields } from "@sheetwright/core/records/changes";
+import { getFieldGroup } from "@sheetwright/core/records/changes";
 import type { SyncOperation } from "@sheetwright/core/records/operation";
 import { and, eq, inArray, isNull } from "drizzle-orm";
+import { pick } from "es-toolkit/object";
 import type { Transaction } from "../../database/database";
 import { cutMarks } from "../cutMarks/tables";
 import type { WorkingSet } from "../sync/workingSet";
@@ -76,6 +77,6 @@ export function omitLostClaim(
   );
   return {
     ...operation,
-    changedValues: pickFields(changedValues, otherFieldNames),
+    changedValues: pick(changedValues, otherFieldNames),
   };
 }

@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from "node:util";
-import { getFieldGroup, pickFields } from "@sheetwright/core/records/changes";
+import { getFieldGroup } from "@sheetwright/core/records/changes";
 import type { EntityType } from "@sheetwright/core/records/entities";
 import type { FieldValues } from "@sheetwright/core/records/operation";
 import type { SyncConflict } from "@sheetwright/core/records/syncConflict";
+import { pick } from "es-toolkit/object";
 import { getFieldAuthor, isDeleted, type StoredRecord } from "./storedRecord";
 
 export interface Conflict
@@ -62,9 +63,9 @@ function detectFieldConflicts({
         kind: "field",
         entityType: after.entityType,
         entityId: after.id,
-        keptValues: pickFields(after.values, group),
+        keptValues: pick(after.values, group),
         keptBy: userId,
-        replacedValues: pickFields(before.values, group),
+        replacedValues: pick(before.values, group),
         replacedBy: getFieldAuthor(before, unseenField),
       },
     ];

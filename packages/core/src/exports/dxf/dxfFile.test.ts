@@ -1,4 +1,5 @@
 import DxfParser from "dxf-parser";
+import { uniq } from "es-toolkit/array";
 import { strFromU8, unzipSync } from "fflate";
 import { describe, expect, it } from "vitest";
 import { buildRunContent } from "../../runs/buildRunContent";
@@ -172,7 +173,7 @@ describe("buildDxfFile", () => {
       ({ layer }) => layer,
     );
 
-    expect([...new Set(layerNames)]).toEqual([
+    expect(uniq(layerNames)).toEqual([
       "SHEET",
       "PARTS",
       "LABELS",

@@ -1,4 +1,5 @@
 import { sortDescending } from "@sheetwright/solver/collections";
+import { uniq } from "es-toolkit/array";
 import { HEADER_SEARCH_ROW_COUNT } from "../limits";
 import { isNumericCell } from "../rows/parseNumberCell";
 import type { HeadingTopic } from "../vocabulary/headingWords";
@@ -28,11 +29,9 @@ function isDataRow({ cells }: WorksheetRow): boolean {
 /** Returns the distinct topics that the cells of `row` name. */
 function listTopics(row: WorksheetRow): HeadingTopic[] {
   if (isDataRow(row)) return [];
-  return [
-    ...new Set(
-      row.cells.flatMap((cell) => parseHeading(formatCell(cell)).topic ?? []),
-    ),
-  ];
+  return uniq(
+    row.cells.flatMap((cell) => parseHeading(formatCell(cell)).topic ?? []),
+  );
 }
 
 function countSizeTopics(topics: HeadingTopic[]): number {

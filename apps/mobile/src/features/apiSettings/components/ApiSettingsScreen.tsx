@@ -10,7 +10,7 @@ import { ScreenHeader } from "@/components/ScreenHeader";
 import { useDependencies } from "@/dependencies";
 import { ApiSettingsContent } from "@/features/apiSettings/components/ApiSettingsContent";
 import { LockedState } from "@/features/apiSettings/components/LockedState";
-import { useCurrentWorkspace } from "@/features/team/hooks/useCurrentWorkspace";
+import { useCurrentWorkspace } from "@/features/auth/hooks/useCurrentWorkspace";
 import { runUserAction } from "@/lib/runUserAction";
 
 export function ApiSettingsScreen(): ReactElement {

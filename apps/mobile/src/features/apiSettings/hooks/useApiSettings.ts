@@ -4,10 +4,9 @@ import { fetchApiSettings } from "@sheetwright/core/client/apiSettingsRequests";
 import {
   type UseMutationResult,
   type UseQueryResult,
-  useMutation,
   useQuery,
-  useQueryClient,
 } from "@tanstack/react-query";
+import { useApiMutation } from "@/features/auth/hooks/useApiMutation";
 import { useAccount } from "@/features/auth/hooks/useSession";
 import { useApiClient } from "@/features/auth/sessionStoreContext";
 
@@ -24,15 +23,8 @@ export function useApiSettings(
   });
 }
 
-/** Sends a request that changes keys or webhooks, and stays pending until they have reloaded. */
 export function useApiSettingsMutation<Result, Variables = void>(
   sendRequest: (apiClient: ApiClient, variables: Variables) => Promise<Result>,
 ): UseMutationResult<Result, Error, Variables> {
-  const apiClient = useApiClient();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (variables: Variables) => sendRequest(apiClient, variables),
-    onSuccess: () =>
-      queryClient.invalidateQueries({ queryKey: [API_SETTINGS_QUERY_KEY] }),
-  });
+  return useApiMutation(API_SETTINGS_QUERY_KEY, sendRequest);
 }

@@ -9,6 +9,7 @@ import type { BandEdges } from "@sheetwright/core/records/part";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { Edge } from "@sheetwright/solver/model/job";
 import { EDGES } from "@sheetwright/solver/model/job";
+import { uniq } from "es-toolkit/array";
 import type { ReactElement } from "react";
 import { useState } from "react";
 import { ListRow } from "@/components/ListRow";
@@ -50,7 +51,7 @@ export function EdgeBandList({
   function listTargetBandIds(target: Target): (string | null)[] {
     return target === "all"
       ? listBandIds(edgesByPart)
-      : [...new Set(edgesByPart.map((edges) => edges[target]))];
+      : uniq(edgesByPart.map((edges) => edges[target]));
   }
 
   function getSharedBandId(target: Target): string | null | undefined {

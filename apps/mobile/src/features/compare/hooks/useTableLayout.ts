@@ -1,4 +1,5 @@
 import { estimateTextWidth } from "@sheetwright/core/diagram/estimateTextWidth";
+import { clamp } from "es-toolkit/math";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -36,7 +37,7 @@ export function useTableLayout(
 ): TableLayout {
   const { width, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const textScale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const textScale = clamp(fontScale, 1, MAX_FONT_SCALE);
   const labelWidth = LABEL_WIDTH * textScale;
   const listWidth =
     Math.min(width - insets.left - insets.right, MAX_CONTENT_WIDTH) -

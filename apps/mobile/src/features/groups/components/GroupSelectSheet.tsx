@@ -1,6 +1,7 @@
 import { listGroupNames } from "@sheetwright/core/groups/partGroups";
 import { nameSchema } from "@sheetwright/core/records/fields";
 import type { Part } from "@sheetwright/core/records/part";
+import { uniq } from "es-toolkit/array";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import type { ReactElement } from "react";
 import { useState } from "react";
@@ -24,7 +25,7 @@ export function GroupSelectSheet({
   onChange,
   onClose,
 }: GroupSelectSheetProps): ReactElement {
-  const groupNames = [...new Set(["", ...listGroupNames(parts), value ?? ""])];
+  const groupNames = uniq(["", ...listGroupNames(parts), value ?? ""]);
   const [isNaming, setIsNaming] = useState(groupNames.length === 1);
 
   if (isNaming) {

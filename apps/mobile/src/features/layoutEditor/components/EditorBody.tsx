@@ -1,3 +1,4 @@
+import { clamp } from "es-toolkit/math";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -30,7 +31,7 @@ export function EditorBody({
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, 12);
   const noticeHeight =
     (NOTICE_HEIGHT + (width < THREE_LINE_MIN_WIDTH ? LINE_HEIGHT : 0)) *
-    Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+    clamp(fontScale, 1, MAX_FONT_SCALE);
 
   return (
     <View

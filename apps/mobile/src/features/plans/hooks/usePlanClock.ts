@@ -2,6 +2,7 @@ import {
   type Entitlement,
   getNextExpiryTimeMs,
 } from "@sheetwright/core/plans/entitlement";
+import { clamp } from "es-toolkit/math";
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 
@@ -18,7 +19,7 @@ export function usePlanClock(entitlement: Entitlement | null): Date {
       getNextExpiryTimeMs(entitlement, deviceTime) - Date.now();
     const timer = setTimeout(
       updateTime,
-      Math.min(Math.max(expiryDelayMs, 0), MAX_UPDATE_DELAY_MS),
+      clamp(expiryDelayMs, 0, MAX_UPDATE_DELAY_MS),
     );
     const subscription = AppState.addEventListener("change", updateTime);
     return () => {

@@ -1,8 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { formatNumberText } from "@sheetwright/core/editor/fieldText";
 import { businessFormSchema } from "@sheetwright/core/quotes/quoteForms";
-import { pickFields } from "@sheetwright/core/records/changes";
 import type { BusinessSettings } from "@sheetwright/core/records/workspaceSettings";
+import { pickBy } from "es-toolkit/object";
 import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
@@ -11,7 +11,7 @@ import { FormTextField } from "@/components/FormTextField";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import { updateWorkspaceSettings } from "@/features/account/actions/workspaceSettings";
-import { useCurrentWorkspace } from "@/features/team/hooks/useCurrentWorkspace";
+import { useCurrentWorkspace } from "@/features/auth/hooks/useCurrentWorkspace";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { useBusinessSettings } from "@/records/useBusinessSettings";
@@ -35,7 +35,10 @@ function BusinessDetailsForm({
   const { isDirty, dirtyFields } = formState;
 
   async function saveSettings(values: BusinessSettings): Promise<void> {
-    const editedValues = pickFields(values, Object.keys(dirtyFields));
+    const editedValues = pickBy(
+      values,
+      (_, fieldName) => fieldName in dirtyFields,
+    );
     if (
       !(await runUserAction(() => updateWorkspaceSettings(store, editedValues)))
     )

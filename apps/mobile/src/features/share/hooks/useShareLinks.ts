@@ -7,10 +7,9 @@ import {
 import {
   type UseMutationResult,
   type UseQueryResult,
-  useMutation,
   useQuery,
-  useQueryClient,
 } from "@tanstack/react-query";
+import { useApiMutation } from "@/features/auth/hooks/useApiMutation";
 import { useApiClient } from "@/features/auth/sessionStoreContext";
 import { useSyncEngine } from "@/records/useSyncEngine";
 
@@ -28,25 +27,12 @@ export function useShareLinks(
   });
 }
 
-/** Stays pending until the links have reloaded. */
-function useLinkMutation<Variables>(
-  mutationFn: (variables: Variables) => Promise<unknown>,
-): LinkMutation<Variables> {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess: () =>
-      queryClient.invalidateQueries({ queryKey: [SHARE_LINKS_QUERY_KEY] }),
-  });
-}
-
 export function useCreateLink(
   workspaceId: string,
   runId: string,
 ): LinkMutation<void> {
-  const apiClient = useApiClient();
   const syncEngine = useSyncEngine();
-  return useLinkMutation(async () => {
+  return useApiMutation(SHARE_LINKS_QUERY_KEY, async (apiClient) => {
     // The server renders the page, so it needs the run first.
     await syncEngine?.syncNow();
     await createShareLink(apiClient, { workspaceId, runId });
@@ -54,6 +40,7 @@ export function useCreateLink(
 }
 
 export function useRevokeLink(): LinkMutation<ShareLink> {
-  const apiClient = useApiClient();
-  return useLinkMutation(({ id }) => revokeShareLink(apiClient, id));
+  return useApiMutation(SHARE_LINKS_QUERY_KEY, (apiClient, { id }: ShareLink) =>
+    revokeShareLink(apiClient, id),
+  );
 }

@@ -7,12 +7,12 @@ import { FloatingActionButton } from "@/components/FloatingActionButton";
 import { OfflineBanner } from "@/components/OfflineBanner";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
+import { useCurrentWorkspace } from "@/features/auth/hooks/useCurrentWorkspace";
 import { useOpenSignIn } from "@/features/auth/hooks/useOpenSignIn";
 import { DrawerButton } from "@/features/navigation/components/DrawerButton";
 import { InviteSheet } from "@/features/team/components/InviteSheet";
 import { TeamSections } from "@/features/team/components/TeamSections";
 import { WorkspaceHeader } from "@/features/team/components/WorkspaceHeader";
-import { useCurrentWorkspace } from "@/features/team/hooks/useCurrentWorkspace";
 import { useIsOnline } from "@/lib/useIsOnline";
 
 export function TeamScreen(): ReactElement {

@@ -6,10 +6,10 @@ import { Avatar } from "@/components/Avatar";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
+import { useCurrentWorkspace } from "@/features/auth/hooks/useCurrentWorkspace";
 import { useOpenSignIn } from "@/features/auth/hooks/useOpenSignIn";
 import { useSessionStore } from "@/features/auth/sessionStoreContext";
 import { WorkspaceSheet } from "@/features/team/components/WorkspaceSheet";
-import { useCurrentWorkspace } from "@/features/team/hooks/useCurrentWorkspace";
 import { runUserAction } from "@/lib/runUserAction";
 import { useThemeColors } from "@/lib/theme";
 

@@ -4,8 +4,8 @@ import { Avatar } from "@/components/Avatar";
 import { BottomSheet } from "@/components/BottomSheet";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
+import { useCurrentWorkspace } from "@/features/auth/hooks/useCurrentWorkspace";
 import { useAccount } from "@/features/auth/hooks/useSession";
-import { useCurrentWorkspace } from "@/features/team/hooks/useCurrentWorkspace";
 import { ROLE_LABELS } from "@/features/team/roles";
 
 interface WorkspaceSheetProps {

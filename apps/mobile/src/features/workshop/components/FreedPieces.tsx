@@ -5,6 +5,7 @@ import {
   describeFreedPieces,
   listFreedReusableOffcuts,
 } from "@sheetwright/core/workshop/describeStep";
+import { uniq } from "es-toolkit/array";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/Text";
@@ -55,9 +56,7 @@ export function FreedPieces({
 
   const [firstInstance, ...otherInstances] = instances;
   const { part, isOutdated } = firstInstance;
-  const otherCodes = [
-    ...new Set(otherInstances.map((other) => other.part.code)),
-  ];
+  const otherCodes = uniq(otherInstances.map((other) => other.part.code));
   return (
     <StepFact
       label={LABEL}

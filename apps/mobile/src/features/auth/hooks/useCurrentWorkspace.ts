@@ -1,5 +1,5 @@
 import type { WorkspaceSummary } from "@sheetwright/core/api/account";
-import { useSession } from "@/features/auth/hooks/useSession";
+import { useSession } from "./useSession";
 
 /** Returns undefined unless a user is signed in. */
 export function useCurrentWorkspace(): WorkspaceSummary | undefined {
