@@ -10,7 +10,7 @@ import {
   createLabelFormat,
   createNamedSource,
   createPartialSource,
-  HOSTILE_NAMES,
+  NAMES_TO_ESCAPE,
 } from "../test/exportFactories";
 import { createPart, createProject, createSheet } from "../test/factories";
 import { createRunContent } from "../test/runFactories";
@@ -76,7 +76,7 @@ describe.each(Object.entries({ ...DOCUMENT_RENDERERS, ...FILE_RENDERERS }))(
 describe.each(Object.entries(DOCUMENT_RENDERERS))(
   "the HTML of the %s",
   (_, renderExport) => {
-    it.each(HOSTILE_NAMES)("shows the name %j as text", (name) => {
+    it.each(NAMES_TO_ESCAPE)("shows the name %j as text", (name) => {
       const markup = renderExport(createNamedSource(name));
 
       expect(markup).toContain(`>${html`${name.replace("\n", " ")}`}</text>`);

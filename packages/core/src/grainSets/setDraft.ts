@@ -42,9 +42,9 @@ export function listCopyCounts(parts: readonly Part[]): number[] {
 
 /** Parts that share only their length, such as fronts with horizontal grain, lie side by side. */
 function suggestDirection(parts: readonly Part[]): SetDirection {
-  const isShared = (side: "lengthMm" | "widthMm"): boolean =>
+  const hasEqualSide = (side: "lengthMm" | "widthMm"): boolean =>
     parts.every((part) => part[side] === parts[0][side]);
-  return isShared("lengthMm") && !isShared("widthMm")
+  return hasEqualSide("lengthMm") && !hasEqualSide("widthMm")
     ? "sideBySide"
     : "endToEnd";
 }

@@ -20,10 +20,10 @@ export async function purchaseProduct(
   if (result.status !== "purchased") return result.status;
 
   await queue.addUnverifiedPayment(result.receipt);
-  const refusals = await queue.verifyReceipts().catch(() => null);
-  if (!refusals) return "unverified";
+  const rejections = await queue.verifyReceipts().catch(() => null);
+  if (!rejections) return "unverified";
 
-  const refusal = refusals.get(result.receipt);
+  const refusal = rejections.get(result.receipt);
   if (refusal) throw refusal;
   return "verified";
 }
@@ -35,10 +35,10 @@ export async function restorePurchases(
 ): Promise<void> {
   const { receipts } = await billing.restore();
   await queue.addReceipts(receipts);
-  const refusals = await queue.verifyReceipts();
+  const rejections = await queue.verifyReceipts();
   const isEveryReceiptRefused =
-    receipts.length > 0 && receipts.every((receipt) => refusals.has(receipt));
-  if (isEveryReceiptRefused) throw refusals.get(receipts[0]);
+    receipts.length > 0 && receipts.every((receipt) => rejections.has(receipt));
+  if (isEveryReceiptRefused) throw rejections.get(receipts[0]);
 }
 
 /** Sends the queued receipts and the store's current ones, which records renewals, refunds and late payments. */

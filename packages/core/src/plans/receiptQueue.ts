@@ -70,11 +70,11 @@ export class ReceiptQueue {
   }
 
   /**
-   * Sends each receipt, caches the resulting entitlement and resolves to the server's refusals by
+   * Sends each receipt, caches the resulting entitlement and resolves to the server's rejections by
    * receipt. It rejects when a receipt got no final answer; that one stays in the queue.
    */
   async verifyReceipts(): Promise<Map<string, ApiError>> {
-    const refusals = new Map<string, ApiError>();
+    const rejections = new Map<string, ApiError>();
     const transientErrors: unknown[] = [];
     for (const receipt of (await this.readContents()).receipts) {
       try {
@@ -84,7 +84,7 @@ export class ReceiptQueue {
           transientErrors.push(error);
           continue;
         }
-        refusals.set(receipt, error);
+        rejections.set(receipt, error);
       }
       await this.closePayment(
         (payment) =>
@@ -100,7 +100,7 @@ export class ReceiptQueue {
         this.getPaidUntilMs(payment.productId) > payment.paidUntilMs,
     );
     if (transientErrors.length > 0) throw transientErrors[0];
-    return refusals;
+    return rejections;
   }
 
   private async verifyReceipt(receipt: string): Promise<void> {

@@ -11,7 +11,7 @@ import { createPart, createProjectInputs, createSheet } from "./factories";
 import { createRunContent } from "./runFactories";
 import { createStripContent } from "./workshopFactories";
 
-export const HOSTILE_NAMES = [
+export const NAMES_TO_ESCAPE = [
   "<script>",
   "=1+1",
   `"Tom's" & co`,

@@ -33,13 +33,16 @@ export function arrangeSheetView(
   { width, height }: Size,
   fontScale: number,
 ): SheetViewArrangement {
-  const textScale = clamp(fontScale, 1, MAX_FONT_SCALE);
+  const clampedFontScale = clamp(fontScale, 1, MAX_FONT_SCALE);
   const columnCount = width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
   const besideFrame = getFrame(
-    width - columnCount * FIGURE_COLUMN_WIDTH * textScale,
+    width - columnCount * FIGURE_COLUMN_WIDTH * clampedFontScale,
     height,
   );
-  const belowFrame = getFrame(width, height - FIGURES_BELOW_HEIGHT * textScale);
+  const belowFrame = getFrame(
+    width,
+    height - FIGURES_BELOW_HEIGHT * clampedFontScale,
+  );
   const beside = measureDiagram(sheetBounds, besideFrame);
   const below = measureDiagram(sheetBounds, belowFrame);
 
@@ -53,7 +56,9 @@ export function arrangeSheetView(
   // The legend ends level with the sheet unless the figures need more height.
   const rowHeight = Math.min(
     besideFrame.h,
-    Math.ceil(Math.max(beside.height, FIGURES_BESIDE_MIN_HEIGHT * textScale)),
+    Math.ceil(
+      Math.max(beside.height, FIGURES_BESIDE_MIN_HEIGHT * clampedFontScale),
+    ),
   );
   return {
     figurePosition: "beside",

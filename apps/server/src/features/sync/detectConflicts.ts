@@ -47,17 +47,17 @@ function detectFieldConflicts({
   previousValues,
   userId,
 }: AppliedPatch): Conflict[] {
-  const unseenFields = listDifferingFields(before, previousValues);
+  const concurrentFields = listDifferingFields(before, previousValues);
   const replacedGroups = new Map(
     listDifferingFields(before, after.values)
       .map(getFieldGroup)
       .map((group) => [group.join(), group]),
   );
   return [...replacedGroups.values()].flatMap((group): Conflict[] => {
-    const unseenField = group.find((fieldName) =>
-      unseenFields.includes(fieldName),
+    const concurrentField = group.find((fieldName) =>
+      concurrentFields.includes(fieldName),
     );
-    if (!unseenField) return [];
+    if (!concurrentField) return [];
     return [
       {
         kind: "field",
@@ -66,7 +66,7 @@ function detectFieldConflicts({
         keptValues: pick(after.values, group),
         keptBy: userId,
         replacedValues: pick(before.values, group),
-        replacedBy: getFieldAuthor(before, unseenField),
+        replacedBy: getFieldAuthor(before, concurrentField),
       },
     ];
   });
@@ -101,12 +101,12 @@ function detectDeletionConflicts({
     return isEdit ? [buildDeletionConflict(after, userId)] : [];
   }
 
-  const [unseenField] = listDifferingFields(before, previousValues).filter(
+  const [concurrentField] = listDifferingFields(before, previousValues).filter(
     // A field that nobody edited can still differ: the server renumbers runs.
     (fieldName) => fieldName in before.fieldAuthors,
   );
-  return unseenField
-    ? [buildDeletionConflict(after, getFieldAuthor(before, unseenField))]
+  return concurrentField
+    ? [buildDeletionConflict(after, getFieldAuthor(before, concurrentField))]
     : [];
 }
 

@@ -9,7 +9,7 @@ import { createBandedInputs } from "../../test/bandFactories";
 import {
   createExportSource,
   createNamedSource,
-  HOSTILE_NAMES,
+  NAMES_TO_ESCAPE,
 } from "../../test/exportFactories";
 import { createPart, createSheet } from "../../test/factories";
 import { createRunContent } from "../../test/runFactories";
@@ -102,7 +102,7 @@ describe("the part list", () => {
     },
   );
 
-  it.each(HOSTILE_NAMES)("keeps the name %j in one cell", (name) => {
+  it.each(NAMES_TO_ESCAPE)("keeps the name %j in one cell", (name) => {
     expect(readRows(createNamedSource(name), "parts")).toMatchObject([
       { Name: expect.stringContaining(name) },
     ]);

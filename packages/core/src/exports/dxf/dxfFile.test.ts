@@ -14,7 +14,7 @@ import {
   createExportSource,
   createGridContent,
   createNamedSource,
-  HOSTILE_NAMES,
+  NAMES_TO_ESCAPE,
 } from "../../test/exportFactories";
 import { createPart, createProjectInputs } from "../../test/factories";
 import { buildDxfFile } from "./dxfFile";
@@ -192,7 +192,7 @@ describe("buildDxfFile", () => {
     expect(watermark.startPoint.y).toBeGreaterThan(SHEET_WIDTH_MM);
   });
 
-  it.each(HOSTILE_NAMES)("keeps the name %j as text", (name) => {
+  it.each(NAMES_TO_ESCAPE)("keeps the name %j as text", (name) => {
     expect(listEntities(createNamedSource(name), "LABELS")).toMatchObject([
       { text: `A ${name.replace("\n", " ")}` },
     ]);

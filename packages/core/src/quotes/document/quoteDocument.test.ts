@@ -2,7 +2,7 @@ import { sumBy } from "@sheetwright/solver/collections";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { renderDocumentHtml } from "../../documents/printDocument";
-import { HOSTILE_NAMES, listTexts } from "../../test/exportFactories";
+import { listTexts, NAMES_TO_ESCAPE } from "../../test/exportFactories";
 import {
   createQuoteContent,
   createQuoteLine,
@@ -133,7 +133,7 @@ describe("the quote PDF", () => {
     expect(visibleLabels).toHaveLength(100);
   });
 
-  it.each(HOSTILE_NAMES)("prints %j without adding an element", (name) => {
+  it.each(NAMES_TO_ESCAPE)("prints %j without adding an element", (name) => {
     const document = buildDocument(
       {
         customer: name,

@@ -37,8 +37,8 @@ export function useTableLayout(
 ): TableLayout {
   const { width, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
-  const textScale = clamp(fontScale, 1, MAX_FONT_SCALE);
-  const labelWidth = LABEL_WIDTH * textScale;
+  const clampedFontScale = clamp(fontScale, 1, MAX_FONT_SCALE);
+  const labelWidth = LABEL_WIDTH * clampedFontScale;
   const listWidth =
     Math.min(width - insets.left - insets.right, MAX_CONTENT_WIDTH) -
     HORIZONTAL_INSET -
@@ -46,7 +46,8 @@ export function useTableLayout(
   const valueWidths = values.map(
     (value) => estimateTextWidth(value, VALUE_FONT_SIZE) + VALUE_PADDING,
   );
-  const minColumnWidth = Math.max(MIN_COLUMN_WIDTH, ...valueWidths) * textScale;
+  const minColumnWidth =
+    Math.max(MIN_COLUMN_WIDTH, ...valueWidths) * clampedFontScale;
   const visibleColumnCount = Math.max(
     1,
     Math.min(runCount, Math.floor(listWidth / minColumnWidth)),
@@ -60,9 +61,9 @@ export function useTableLayout(
       (listWidth - peekWidth) / visibleColumnCount,
     ),
     visibleColumnCount,
-    headingHeight: HEADING_HEIGHT * textScale,
+    headingHeight: HEADING_HEIGHT * clampedFontScale,
     layoutHeight: LAYOUT_HEIGHT,
-    figureHeight: FIGURE_HEIGHT * textScale,
-    statusHeight: STATUS_HEIGHT * textScale,
+    figureHeight: FIGURE_HEIGHT * clampedFontScale,
+    statusHeight: STATUS_HEIGHT * clampedFontScale,
   };
 }
