@@ -25,8 +25,8 @@ import { useThemeColors } from "@/lib/theme";
 import { PartSizeText } from "./PartSizeText";
 
 /** The width that a row needs, at the default text size, apart from the characters of its size. */
-const ROW_BASE_WIDTH = 300;
-const SIZE_CHARACTER_WIDTH = 6;
+const ROW_BASE_WIDTH = 288;
+const SIZE_CHARACTER_WIDTH = 8;
 
 interface PartRowProps {
   part: Part;
@@ -107,7 +107,7 @@ export function PartRow({
       <PartGlyph part={part} hasProblem={problem !== undefined} />
       <View className="flex-1">
         <View className="flex-row gap-1.5">
-          <Text weight="bold" className="min-w-3.5">
+          <Text weight="bold" className="min-w-3.5 shrink-0">
             {part.code}
           </Text>
           <Text
