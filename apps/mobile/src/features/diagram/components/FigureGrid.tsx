@@ -32,7 +32,10 @@ export function FigureGrid({
             : value)}
           size={isBeside && index === 0 ? "large" : "regular"}
           className={clsx(
-            isBeside && (index === 0 ? "w-full" : "max-w-full min-w-20"),
+            isBeside && [
+              index === 0 ? "w-full" : "max-w-full",
+              typeof value === "number" ? "min-w-10" : "min-w-20",
+            ],
           )}
         />
       ))}

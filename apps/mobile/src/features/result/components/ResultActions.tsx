@@ -15,8 +15,12 @@ import {
   getWorkshopRoute,
 } from "@/features/projects/projectRoutes";
 import { QuoteAction } from "@/features/quotes/components/QuoteAction";
+import { usePaneDimensions } from "@/lib/paneDimensions";
 import { useWindowLayout } from "@/lib/windowLayout";
 import type { RunResult } from "../runResult";
+
+/** In a narrower window, Workshop shares the row only without its icon. */
+const WORKSHOP_ICON_MIN_WIDTH = 390;
 
 interface ResultActionsProps {
   result: RunResult;
@@ -31,13 +35,14 @@ export function ResultActions({
 }: ResultActionsProps): ReactElement {
   const { project, run } = result;
   const { isLarge, hasFigureColumn } = useWindowLayout();
+  const { width } = usePaneDimensions();
   const isWholeProject = !isPartialRun(run);
 
   return (
     <View
       className={clsx(
         "border-gray-4 flex-row flex-wrap items-center justify-between gap-y-1 border-t pt-3",
-        isLarge && !hasFigureColumn ? "gap-x-2.5" : "gap-x-0.5",
+        isLarge && !hasFigureColumn && "gap-x-2.5",
       )}
     >
       {isWholeProject && (
@@ -58,15 +63,17 @@ export function ResultActions({
       <ExportAction result={result} section="files" />
       <ExportAction result={result} section="link" />
       {isWholeProject && (
-        <IconAction
-          label="Compare"
-          icon={ColumnsIcon}
-          onPress={() => router.navigate(getCompareRoute(project.id, run.id))}
-        />
+        <View className="mr-2">
+          <IconAction
+            label="Compare"
+            icon={ColumnsIcon}
+            onPress={() => router.navigate(getCompareRoute(project.id, run.id))}
+          />
+        </View>
       )}
       <Button
         label="Workshop"
-        icon={PlayIcon}
+        icon={width >= WORKSHOP_ICON_MIN_WIDTH ? PlayIcon : undefined}
         iconWeight="fill"
         disabled={run.sheetsUsed === 0}
         onPress={() => router.navigate(getWorkshopRoute(project.id, run.id))}

@@ -71,17 +71,19 @@ function RunTotals({ result }: { result: RunResult }): ReactElement {
         {...getAreaMeasure(figures.wasteAreaMm2, project.unit)}
         {...metricProps}
       />
-      <PurchaseTotal
-        result={result}
-        label={
-          figures.bandLines.length > 1
-            ? formatCount(figures.bandLines.length, "band")
-            : "Band"
-        }
-        {...getBandLengthMeasure(figures.bandLengthMm)}
-        actionLabel="Length of each band"
-        {...metricProps}
-      />
+      {figures.bandLengthMm > 0 && (
+        <PurchaseTotal
+          result={result}
+          label={
+            figures.bandLines.length > 1
+              ? formatCount(figures.bandLines.length, "band")
+              : "Band"
+          }
+          {...getBandLengthMeasure(figures.bandLengthMm)}
+          actionLabel="Length of each band"
+          {...metricProps}
+        />
+      )}
       <Metric
         {...getCostTotal(figures, content.snapshot.currency)}
         {...metricProps}

@@ -35,7 +35,9 @@ function StockHeading({
   remnantLocation,
 }: SheetFiguresProps): ReactElement {
   return (
-    <View className={isBeside ? "gap-1.5" : "flex-1 flex-row gap-2"}>
+    <View
+      className={isBeside ? "gap-1.5" : "min-w-[45%] flex-1 flex-row gap-2"}
+    >
       <View accessible className="shrink">
         <Text
           variant="footnote"
@@ -44,14 +46,11 @@ function StockHeading({
         >
           {formatMaterialName(layout.stock)}
         </Text>
-        <Text variant="caption" className="text-gray-10">
-          {describeThicknessAndKerf(layout.stock, unit)}
+        <Text variant="caption" numberOfLines={3} className="text-gray-10">
+          {[describeThicknessAndKerf(layout.stock, unit), remnantLocation]
+            .filter(Boolean)
+            .join(isBeside ? "\n" : " · ")}
         </Text>
-        {remnantLocation ? (
-          <Text variant="caption" numberOfLines={1} className="text-gray-10">
-            {remnantLocation}
-          </Text>
-        ) : null}
       </View>
       {layout.isReplaced && <Badge tone="warning" label="Don’t cut" />}
       {layout.remnantId !== null && !layout.isJobOffcut && (
@@ -97,7 +96,11 @@ export function SheetFigures(props: SheetFiguresProps): ReactElement {
   return (
     <>
       <View className="gap-3">
-        <View className={isBeside ? "flex-col" : "flex-row items-center gap-3"}>
+        <View
+          className={
+            isBeside ? "flex-col" : "flex-row flex-wrap items-center gap-3"
+          }
+        >
           <StockHeading {...props} />
           {!isBeside && buttons}
         </View>
