@@ -84,6 +84,7 @@ export function StepDetails(props: StepProps): ReactElement {
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="always"
+        className="border-gray-4 mb-1.5 border-b"
         contentContainerClassName="flex-row gap-3 px-1 pb-2"
       >
         <View className="flex-1 gap-1">
@@ -91,7 +92,7 @@ export function StepDetails(props: StepProps): ReactElement {
           {pieceFact}
           <NextStepFact {...props} />
         </View>
-        <View className="flex-1">
+        <View className="flex-1 gap-2">
           <FreedPieces {...props} />
           {recutButton}
         </View>
@@ -99,7 +100,13 @@ export function StepDetails(props: StepProps): ReactElement {
     );
   }
   return (
-    <View className={isLandscape ? "-mt-3 flex-1 pl-1" : "w-[37.5%]"}>
+    <View
+      className={
+        isLandscape
+          ? "border-gray-4 -mt-3 mb-3 flex-1 border-b pl-1"
+          : "w-[37.5%]"
+      }
+    >
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="always"

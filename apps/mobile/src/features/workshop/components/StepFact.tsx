@@ -1,3 +1,4 @@
+import { estimateTextWidth } from "@sheetwright/core/diagram/estimateTextWidth";
 import { formatLengthValue } from "@sheetwright/core/units/formatLength";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { ReactElement, ReactNode } from "react";
@@ -10,6 +11,14 @@ const VALUE_STYLES = {
   regular: { fontSize: 21, lineHeight: 27 },
   large: { fontSize: 32, lineHeight: 40 },
 };
+
+/** A longer value beside `leading` takes the next smaller style. */
+const MAX_FULL_SIZE_LENGTH = 7;
+const SMALLER_SIZES = {
+  small: "small",
+  regular: "small",
+  large: "regular",
+} as const;
 
 /** Formats a size that wraps only at the ×, never inside a fraction. */
 export function formatFactSize(
@@ -41,6 +50,18 @@ export function StepFact({
   const variant = (
     { small: "footnote", regular: "body", large: "title" } as const
   )[size];
+  const valueStyle =
+    VALUE_STYLES[
+      leading && value.length > MAX_FULL_SIZE_LENGTH
+        ? SMALLER_SIZES[size]
+        : size
+    ];
+  // The value moves below `leading` only when a word would break beside it.
+  const longestWordWidth = Math.max(
+    ...value
+      .split(" ")
+      .map((word) => estimateTextWidth(word, valueStyle.fontSize)),
+  );
 
   return (
     <View accessible className="shrink">
@@ -52,8 +73,8 @@ export function StepFact({
         <Text
           variant="title"
           numberOfLines={2}
-          className="shrink"
-          style={VALUE_STYLES[size]}
+          className="shrink grow"
+          style={[valueStyle, { flexBasis: longestWordWidth }]}
         >
           {value}
         </Text>
