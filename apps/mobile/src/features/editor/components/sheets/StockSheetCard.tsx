@@ -11,6 +11,7 @@ import {
   formatMoney,
 } from "@sheetwright/core/units/formatQuantities";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { chunk } from "es-toolkit/array";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -18,12 +19,15 @@ import { Card } from "@/components/Card";
 import { Metric } from "@/components/Metric";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { usePaneDimensions } from "@/lib/paneDimensions";
 import { useThemeColors } from "@/lib/theme";
 import { useCurrency } from "@/records/useCurrency";
 import { GRAIN_TEXTS } from "./grainOptions";
 import { SheetDrawing } from "./SheetDrawing";
 
-const FIRST_CELL_CLASS = "w-1/3 min-w-[108px] py-2 pr-1 pl-4";
+/** In a narrower window, at the default text size, the metrics take two columns. */
+const THREE_COLUMN_MIN_WIDTH = 340;
+const FIRST_CELL_CLASS = "flex-1 py-2 pr-1 pl-4";
 const CELL_CLASS = "border-gray-4 flex-1 border-l py-2 pr-1 pl-3";
 
 interface StockSheetCardProps {
@@ -89,13 +93,13 @@ export function StockSheetCard({
 }: StockSheetCardProps): ReactElement {
   const { gray } = useThemeColors();
   const currency = useCurrency();
-  const metricRows = [
+  const { width, fontScale } = usePaneDimensions();
+  const columnCount = width / fontScale < THREE_COLUMN_MIN_WIDTH ? 2 : 3;
+  const metricRows = chunk(
     [
       { label: "Thickness", ...getLengthMetric(sheet.thicknessMm, unit) },
       { label: "Blade kerf", ...getLengthMetric(sheet.kerfMm, unit) },
       { label: "Edge trim", ...getTrimMetric(sheet, unit) },
-    ],
-    [
       { label: "Grain", value: GRAIN_TEXTS[sheet.grain].label },
       subject === "sheet"
         ? getQtyMetric(sheet)
@@ -105,7 +109,8 @@ export function StockSheetCard({
         value: formatPrice(sheet.pricePerSheet, currency),
       },
     ],
-  ];
+    columnCount,
+  );
 
   return (
     <Touchable
