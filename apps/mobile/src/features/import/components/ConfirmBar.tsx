@@ -34,7 +34,10 @@ export function ConfirmBar({
   );
   const { plan, rows, notices } = draft;
   const skippedCount = rows.length - plan.parts.length;
-  const partCountText = formatCount(countInstances(plan.parts), "part");
+  const partCountText =
+    plan.parts.length === 0
+      ? "parts"
+      : formatCount(countInstances(plan.parts), "part");
 
   function confirmImport(store: RecordStore): Promise<void> {
     return submitChanges(() =>

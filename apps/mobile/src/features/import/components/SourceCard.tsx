@@ -56,7 +56,9 @@ function describeFormat({ workbook, settings }: ImportDraft): string {
       ?.label,
     SEPARATOR_OPTIONS.find(({ value }) => value === settings.decimalSeparator)
       ?.label,
-    ENCODING_OPTIONS.find(({ value }) => value === encoding)?.label ?? encoding,
+    encoding !== "utf-8" &&
+      (ENCODING_OPTIONS.find(({ value }) => value === encoding)?.label ??
+        encoding),
   ]
     .filter(Boolean)
     .join(" · ");
@@ -117,7 +119,11 @@ export function SourceCard({
         />
       </View>
       <View className="flex-row items-center justify-end gap-3 px-4 py-2">
-        {plan.materials.length > 0 && (
+        {plan.materials.length === 0 ? (
+          <Text variant="footnote" className="text-gray-11 flex-1">
+            Units in this list
+          </Text>
+        ) : (
           <SelectButton
             text={materialsText}
             label={`Materials, ${materialsText}`}
