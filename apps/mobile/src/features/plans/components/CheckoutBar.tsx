@@ -90,7 +90,11 @@ export function CheckoutBar(props: CheckoutBarProps): ReactElement {
   return (
     <BottomActionBar>
       <View
-        className={isWide ? "flex-row-reverse items-center gap-4" : "gap-2"}
+        className={
+          isWide
+            ? "flex-row-reverse items-center gap-4"
+            : clsx("gap-2", openPaymentStatus && "flex-col-reverse")
+        }
       >
         <View className={clsx(isWide && "flex-1")}>
           <CheckoutButton {...props} />
