@@ -97,7 +97,11 @@ export function OffcutList({
         <KeepOffcutsButton
           run={run}
           offcuts={unkeptOffcuts}
-          label={`Keep all ${unkeptOffcuts.length}`}
+          label={
+            unkeptOffcuts.length === 2
+              ? "Keep both"
+              : `Keep all ${unkeptOffcuts.length}`
+          }
           variant="secondary"
           className="min-h-14"
         />
