@@ -14,7 +14,7 @@ const MIN_COLUMN_WIDTH = 86;
 const VALUE_FONT_SIZE = 15;
 const VALUE_PADDING = 8;
 /** The part of a further column that shows, as the cue to scroll. */
-const PEEK_WIDTH = 18;
+const PEEK_WIDTH = 48;
 const HEADING_HEIGHT = 54;
 const LAYOUT_HEIGHT = 164;
 const FIGURE_HEIGHT = 52;
