@@ -49,8 +49,8 @@ export function useDrawerEntries(): DrawerEntry[] {
       icon: StackIcon,
       count: materialCount,
     },
-    { path: "/team", label: "Team", icon: UsersIcon },
     { path: SCAN_ROUTE, label: "Scan label", icon: ScanIcon },
+    { path: "/team", label: "Team", icon: UsersIcon },
     {
       path: "/deleted",
       label: "Recently deleted",
