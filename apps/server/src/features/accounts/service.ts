@@ -4,6 +4,7 @@ import type {
 } from "@sheetwright/core/api/account";
 import { MAX_NAME_LENGTH } from "@sheetwright/core/records/fields";
 import { eq } from "drizzle-orm";
+import { upperFirst } from "es-toolkit/string";
 import type { Executor, Transaction } from "../../database/database";
 import type { ServerDependencies } from "../../dependencies";
 import { getEntitlement } from "../plans/entitlements";
@@ -21,7 +22,7 @@ export interface ResolvedUser {
 }
 
 function getDefaultDisplayName(email: string): string {
-  return email.split("@")[0].slice(0, MAX_NAME_LENGTH);
+  return upperFirst(email.split("@")[0]).slice(0, MAX_NAME_LENGTH);
 }
 
 /** A new account gets the values of `profile` and a workspace. An existing one is left unchanged. */

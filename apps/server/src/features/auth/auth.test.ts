@@ -23,7 +23,7 @@ describe("e-mail codes", () => {
     expect(body).toMatchObject({
       isNewAccount: true,
       account: {
-        user: { displayName: "maya", defaultUnit: "in" },
+        user: { displayName: "Maya", defaultUnit: "in" },
         workspaces: [
           { id: body.account.ownWorkspaceId, role: "admin", memberCount: 1 },
         ],

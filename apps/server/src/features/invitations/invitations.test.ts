@@ -28,8 +28,8 @@ describe("an invitation", () => {
       .post("/invites/preview", { token });
 
     expect(body).toEqual({
-      workspaceName: "maya's workshop",
-      inviterName: "maya",
+      workspaceName: "Maya’s workshop",
+      inviterName: "Maya",
       email,
       role: "member",
     });

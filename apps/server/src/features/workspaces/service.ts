@@ -8,7 +8,7 @@ import { type MemberKey, requireAdmin } from "./access";
 import { memberships, workspaces } from "./tables";
 
 function getDefaultWorkspaceName(displayName: string): string {
-  return nameSchema.catch("My workshop").parse(`${displayName}'s workshop`);
+  return nameSchema.catch("My workshop").parse(`${displayName}’s workshop`);
 }
 
 export async function createOwnWorkspace(
