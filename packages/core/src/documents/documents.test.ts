@@ -94,10 +94,15 @@ describe("formatFileName", () => {
     expect(formatFileName(title, "pdf")).toBe(expectedName);
   });
 
-  it("shortens a long title to 255 bytes and keeps its end", () => {
+  it("shortens a long title to 255 bytes", () => {
     const name = formatFileName(`${"🚪".repeat(120)} sheet 12 mm`, "dxf");
 
     expect(Buffer.byteLength(name)).toBeLessThanOrEqual(255);
+  });
+
+  it("keeps the end of a long title", () => {
+    const name = formatFileName(`${"🚪".repeat(120)} sheet 12 mm`, "dxf");
+
     expect(name).toMatch(/ sheet 12 mm\.dxf$/);
   });
 });

@@ -31,12 +31,19 @@ const OVERLAPPING_POSITION = { x: 300, y: 100 };
 beforeEach(() => jest.mocked(notificationAsync).mockClear());
 
 describe("dragging", () => {
-  it("names a collision and disables Save", async () => {
+  it("names a collision", async () => {
     await renderLayoutEditor();
 
     await dragPart(DOOR, OVERLAPPING_POSITION);
 
     expect(screen.getByRole("alert")).toHaveTextContent(/^Door overlaps Shelf/);
+  });
+
+  it("disables Save during a collision", async () => {
+    await renderLayoutEditor();
+
+    await dragPart(DOOR, OVERLAPPING_POSITION);
+
     expect(getSaveButton()).toBeDisabled();
   });
 

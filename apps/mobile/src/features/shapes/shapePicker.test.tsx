@@ -97,7 +97,7 @@ describe("the shape picker", () => {
     expect(screen.getByLabelText("Apex A")).toHaveDisplayValue("450");
   });
 
-  it("keeps the last valid outline and explains an impossible size", async () => {
+  it("explains an impossible size", async () => {
     const { user } = await openPicker({ part: cornerShelf });
 
     await enterNumber(user, "Leg A", "900");
@@ -106,6 +106,14 @@ describe("the shape picker", () => {
     expect(
       screen.getByText(/^Leg A must be less than 860 mm/),
     ).toBeOnTheScreen();
+  });
+
+  it("keeps the last valid outline for an impossible size", async () => {
+    const { user } = await openPicker({ part: cornerShelf });
+
+    await enterNumber(user, "Leg A", "900");
+    await advanceTime(1000);
+
     expect(getPreviewLabels()).toContain("A 90");
   });
 

@@ -27,7 +27,18 @@ describe("with a policy that allows loopback", () => {
   }
 
   describe("an event", () => {
-    it("is signed and leads to the job's result", async () => {
+    it("is signed", async () => {
+      const { submitJob, receiver, verifyRequest } = await createSubscriber();
+      await submitJob();
+
+      await startTestWorker(server);
+      const [request] = await receiver.waitForRequests(1);
+
+      const { type } = verifyRequest(request);
+      expect(type).toBe("job.completed");
+    });
+
+    it("names the job whose result is ready", async () => {
       const { api, submitJob, receiver, verifyRequest } =
         await createSubscriber();
       await submitJob();
@@ -35,9 +46,8 @@ describe("with a policy that allows loopback", () => {
       await startTestWorker(server);
       const [request] = await receiver.waitForRequests(1);
 
-      const { type, data } = verifyRequest(request);
+      const { data } = verifyRequest(request);
       const { body: result } = await api.get(`/v1/jobs/${data.id}/result`);
-      expect(type).toBe("job.completed");
       expect(result.layouts[0].placements).toHaveLength(2);
     });
 
