@@ -132,6 +132,9 @@ export const DARK_PALETTE: Palette = {
   ],
 };
 
+/** The entry of `partTints` that drawings of wood use. */
+export const WOOD_TINT_INDEX = 1;
+
 /** Returns the tint for the zero-based `tintIndex`. Tints repeat after the last one. */
 export function getPartTint(palette: Palette, tintIndex: number): PartTint {
   return palette.partTints[tintIndex % palette.partTints.length];

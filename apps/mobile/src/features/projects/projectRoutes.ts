@@ -29,3 +29,20 @@ export function getLayoutEditorRoute(
 export function getCompareRoute(projectId: string, runId: string): Href {
   return `/projects/${projectId}/runs/${runId}/compare`;
 }
+
+/** Starts a project from a part list. */
+export const NEW_PROJECT_IMPORT_ROUTE: Href = "/import";
+
+export function getImportRoute(projectId: string): Href {
+  return `/projects/${projectId}/import`;
+}
+
+/** Without `quoteId`, the screen opens the run's latest quote, or a new one. */
+export function getQuoteRoute(
+  projectId: string,
+  runId: string,
+  quoteId?: string,
+): Href {
+  const query = quoteId === undefined ? "" : `?quoteId=${quoteId}`;
+  return `/projects/${projectId}/runs/${runId}/quote${query}`;
+}

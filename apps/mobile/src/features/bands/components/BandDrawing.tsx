@@ -1,11 +1,10 @@
-import { getPartTint } from "@sheetwright/core/theme/palette";
+import { getPartTint, WOOD_TINT_INDEX } from "@sheetwright/core/theme/palette";
 import type { ReactElement } from "react";
 import Svg, { Circle, Path } from "react-native-svg";
 import { useThemeColors } from "@/lib/theme";
 
 const WIDTH = 52;
 const HEIGHT = 36;
-const WOOD_TINT_INDEX = 1;
 const WINDING_RADII = [8.5, 11.5];
 const MIN_TAIL_WIDTH = 1;
 const MAX_TAIL_WIDTH = 4;

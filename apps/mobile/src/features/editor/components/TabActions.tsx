@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
-import { getImportRoute } from "@/features/import/importRoutes";
+import { getImportRoute } from "@/features/projects/projectRoutes";
 import { usePaneDimensions } from "@/lib/paneDimensions";
 import type { EditorForm } from "../editorForm";
 

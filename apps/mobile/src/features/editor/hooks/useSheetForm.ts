@@ -11,6 +11,7 @@ import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { Edge } from "@sheetwright/solver/model/job";
 import { useState } from "react";
 import { type UseFormReturn, useController, useForm } from "react-hook-form";
+import { createPanelFields } from "@/components/createPanelFields";
 import {
   type KeypadController,
   type KeypadField,
@@ -63,13 +64,7 @@ export function useSheetForm({
   const keypad = useDimensionKeypad(
     form,
     {
-      lengthMm: { label: "Length", format: unit },
-      widthMm: { label: "Width", format: unit },
-      thicknessMm: {
-        label: "Thickness",
-        format: unit,
-        placeholder: "Optional",
-      },
+      ...createPanelFields(unit),
       kerfMm: createOptionalLength("Blade kerf"),
       trimMm: createOptionalLength("Edge trim", !hasEdgeTrims),
       "edgeTrimsMm.top": createOptionalLength("Trim top", hasEdgeTrims),

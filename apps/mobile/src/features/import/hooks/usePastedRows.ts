@@ -4,9 +4,9 @@ import {
 } from "@sheetwright/core/import/pastedRows";
 import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
+import { getImportRoute } from "@/features/projects/projectRoutes";
 import { logger } from "@/lib/logger";
 import { getPastedText } from "@/platform/pastedText";
-import { getImportRoute } from "../importRoutes";
 import { pastedRowsStore } from "../pastedRowsStore";
 
 /**

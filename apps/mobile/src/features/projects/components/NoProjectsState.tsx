@@ -4,11 +4,11 @@ import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
-import { NEW_PROJECT_IMPORT_ROUTE } from "@/features/import/importRoutes";
 import { openSampleProject } from "@/features/projects/actions/openProject";
 import { FirstProjectIllustration } from "@/features/projects/components/FirstProjectIllustration";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
+import { NEW_PROJECT_IMPORT_ROUTE } from "../projectRoutes";
 
 export function NoProjectsState({
   onNewProject,

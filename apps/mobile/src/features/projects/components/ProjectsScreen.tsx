@@ -9,7 +9,6 @@ import { ErrorState } from "@/components/ErrorState";
 import { FloatingActionButton } from "@/components/FloatingActionButton";
 import { Screen } from "@/components/Screen";
 import { SkeletonRows } from "@/components/SkeletonRows";
-import { NEW_PROJECT_IMPORT_ROUTE } from "@/features/import/importRoutes";
 import { useRequireProjectCapacity } from "@/features/plans/hooks/useRequireProjectCapacity";
 import { NewProjectPrompt } from "@/features/projects/components/NewProjectPrompt";
 import { NoProjectsState } from "@/features/projects/components/NoProjectsState";
@@ -25,6 +24,7 @@ import { FirstDownloadState } from "@/features/sync/components/FirstDownloadStat
 import { useIsDownloadIncomplete } from "@/features/sync/hooks/useIsDownloadIncomplete";
 import { describeError } from "@/lib/describeError";
 import { useRecords } from "@/records/useRecords";
+import { NEW_PROJECT_IMPORT_ROUTE } from "../projectRoutes";
 
 export function ProjectsScreen(): ReactElement {
   const { data: projects, error, retry } = useRecords(PROJECTS);

@@ -9,9 +9,9 @@ import type { ReactElement } from "react";
 import { BottomSheet } from "@/components/BottomSheet";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
+import { getQuoteRoute } from "@/features/projects/projectRoutes";
 import { useRecords } from "@/records/useRecords";
 import type { QuoteEditor } from "../hooks/useQuoteEditor";
-import { getQuoteRoute } from "../quoteRoutes";
 
 /** Lists the quotes of all of the project's runs. */
 export function SavedQuotesSheet({

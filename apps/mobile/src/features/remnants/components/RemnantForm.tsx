@@ -17,6 +17,7 @@ import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { type ReactElement, useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { View } from "react-native";
+import { createPanelFields } from "@/components/createPanelFields";
 import { DimensionFieldRow } from "@/components/DimensionFieldRow";
 import { KeypadSheet } from "@/components/KeypadSheet";
 import { RecordActions } from "@/components/RecordActions";
@@ -62,13 +63,7 @@ export function RemnantForm({
   const keypad = useDimensionKeypad(
     form,
     {
-      lengthMm: { label: "Length", format: unit },
-      widthMm: { label: "Width", format: unit },
-      thicknessMm: {
-        label: "Thickness",
-        format: unit,
-        placeholder: "Optional",
-      },
+      ...createPanelFields(unit),
     },
     (draft) =>
       remnant

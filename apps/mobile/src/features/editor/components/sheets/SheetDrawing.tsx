@@ -4,7 +4,7 @@ import {
   insetRectangle,
 } from "@sheetwright/core/diagram/rectangles";
 import type { MaterialValues } from "@sheetwright/core/records/material";
-import { getPartTint } from "@sheetwright/core/theme/palette";
+import { getPartTint, WOOD_TINT_INDEX } from "@sheetwright/core/theme/palette";
 import type { Rectangle } from "@sheetwright/solver/model/layout";
 import type { ReactElement } from "react";
 import Svg, { Path, Rect } from "react-native-svg";
@@ -16,7 +16,6 @@ const HEIGHT = 50;
 const FRAME = { x: 0.5, y: 0.5, w: WIDTH - 1, h: HEIGHT - 1 };
 const MIN_SIDE = 20;
 const TRIM_WIDTH = 3;
-const WOOD_TINT_INDEX = 1;
 /** Each grain line's position and amplitude, as fractions of the size across the grain. */
 const GRAIN_LINES = [
   [0.14, 0.07],
