@@ -78,6 +78,8 @@ describe("a team", () => {
       role: "member",
       memberCount: 2,
       adminCount: 1,
+      ownProjectCount: 0,
+      revision: 0,
     });
   });
 
