@@ -9,7 +9,6 @@ import {
   getCrossDimension,
   HORIZONTAL,
   NO_NODE,
-  VERTICAL,
 } from "./cutTree";
 import { listChildren } from "./treeTraversal";
 
@@ -53,23 +52,25 @@ function findSizeViolation({
   const { root } = tree;
   const { sheetSize, minPieceSize } = constraints;
   if (minPieceSize === 0) return undefined;
-  const leavesThinStrip = (node: number, dimension: Dimension): boolean =>
-    isThinStrip(
-      sheetSize[dimension] - tree.getSize(node, dimension),
-      minPieceSize,
+  const maxSize = [stockType.width, stockType.height];
+  const hasInvalidSize = (node: number, dimension: Dimension): boolean => {
+    const size = tree.getSize(node, dimension);
+    return (
+      size > maxSize[dimension] ||
+      isThinStrip(sheetSize[dimension] - size, minPieceSize)
     );
+  };
   const rootDimension = tree.getDimension(root);
-  if (
-    tree.getSize(root, HORIZONTAL) > stockType.width ||
-    tree.getSize(root, VERTICAL) > stockType.height ||
-    leavesThinStrip(root, rootDimension)
-  )
-    return findShortestChild(tree, root);
-
+  const stripDimension = getCrossDimension(rootDimension);
   const strip = listChildren(tree, root).find((child) =>
-    leavesThinStrip(child, getCrossDimension(rootDimension)),
+    hasInvalidSize(child, stripDimension),
   );
-  return strip === undefined ? undefined : findShortestChild(tree, strip);
+  if (strip !== undefined) return findShortestChild(tree, strip);
+
+  const isRootInvalid =
+    hasInvalidSize(root, rootDimension) ||
+    tree.getSize(root, stripDimension) > maxSize[stripDimension];
+  return isRootInvalid ? findShortestChild(tree, root) : undefined;
 }
 
 /**

@@ -1,0 +1,183 @@
+import { isThinStrip } from "../geometry/breakOff";
+import { type CutTree, type Dimension, HORIZONTAL } from "../packing/cutTree";
+import { isAllowedFootprint } from "../problem/allowedFootprints";
+import {
+  type Footprint,
+  getFootprints,
+  isUsableSize,
+  type StockType,
+} from "../problem/problem";
+import { SEARCH_CONFIG } from "../search/config";
+import type { Knapsack } from "./knapsack";
+
+const CONFIG = SEARCH_CONFIG.stripGeneration;
+
+/** Copies of one footprint, side by side across a strip. */
+interface Stack {
+  footprint: Footprint;
+  copyCount: number;
+}
+
+export interface Strip {
+  dimension: Dimension;
+  breadth: number;
+  stacks: Stack[];
+  /** Value per area. */
+  density: number;
+}
+
+export interface Generation {
+  knapsack: Knapsack;
+  stockType: StockType;
+  tree: CutTree;
+  /** 0 without a break-off width. */
+  minPieceSize: number;
+  /** False when strips hold only stacks, which then need no fourth stage and no break-off margin. */
+  fillsGaps: boolean;
+  /** The directions in which strips may run. */
+  dimensions: readonly Dimension[];
+  maxSampleCount: number;
+}
+
+function getLength(footprint: Footprint, dimension: Dimension): number {
+  return dimension === HORIZONTAL ? footprint.width : footprint.height;
+}
+
+export function getBreadth(footprint: Footprint, dimension: Dimension): number {
+  return dimension === HORIZONTAL ? footprint.height : footprint.width;
+}
+
+function listCandidates(
+  { knapsack, stockType, minPieceSize }: Generation,
+  width: number,
+  height: number,
+): Footprint[] {
+  const candidates: Footprint[] = [];
+  const shortSide = Math.min(width, height);
+  for (const partType of knapsack.partTypes) {
+    if (
+      partType.shortSide > shortSide ||
+      knapsack.availableCounts[partType.index] === 0
+    )
+      continue;
+    for (const footprint of getFootprints(stockType, partType)) {
+      if (
+        footprint.width <= width &&
+        footprint.height <= height &&
+        !isThinStrip(width - footprint.width, minPieceSize) &&
+        !isThinStrip(height - footprint.height, minPieceSize) &&
+        isAllowedFootprint(stockType, footprint)
+      )
+        candidates.push(footprint);
+    }
+    if (candidates.length >= CONFIG.maxCandidateCount) break;
+  }
+  return candidates;
+}
+
+/** Returns the stack with the highest value per length that fits `length` × `breadth`. */
+function findBestStack(
+  { knapsack, minPieceSize }: Generation,
+  candidates: Footprint[],
+  dimension: Dimension,
+  length: number,
+  breadth: number,
+): Stack | null {
+  const { values, availableCounts } = knapsack;
+  let bestStack: Stack | null = null;
+  let bestValuePerLength = -1;
+  for (const footprint of candidates) {
+    const partLength = getLength(footprint, dimension);
+    const partBreadth = getBreadth(footprint, dimension);
+    if (
+      partLength > length ||
+      partBreadth > breadth ||
+      isThinStrip(length - partLength, minPieceSize)
+    )
+      continue;
+    const { index } = footprint.partType;
+    let copyCount = Math.min(
+      availableCounts[index],
+      Math.floor(breadth / partBreadth),
+    );
+    if (isThinStrip(breadth - copyCount * partBreadth, minPieceSize))
+      copyCount--;
+    const value = copyCount * values[index];
+    if (copyCount > 0 && value > bestValuePerLength * partLength) {
+      bestValuePerLength = value / partLength;
+      bestStack = { footprint, copyCount };
+    }
+  }
+  return bestStack;
+}
+
+/** Fills a strip greedily behind a random leading part, which sets its breadth. */
+function sampleStrip(
+  generation: Generation,
+  candidates: Footprint[],
+  dimension: Dimension,
+  length: number,
+): Strip {
+  const { knapsack } = generation;
+  const { availableCounts } = knapsack;
+  const leader =
+    candidates[
+      Math.floor(
+        knapsack.random.sampleFloat() ** CONFIG.leaderBias * candidates.length,
+      )
+    ];
+  const breadth = getBreadth(leader, dimension);
+  const stacks: Stack[] = [];
+  let freeLength = length;
+  let value = 0;
+  let stack: Stack | null = { footprint: leader, copyCount: 1 };
+  while (stack) {
+    const { index } = stack.footprint.partType;
+    const stackLength = getLength(stack.footprint, dimension);
+    stacks.push(stack);
+    availableCounts[index] -= stack.copyCount;
+    value += stack.copyCount * knapsack.values[index];
+    freeLength -= stackLength;
+    const isStillBest =
+      stacks.length > 1 &&
+      stackLength <= freeLength &&
+      stack.copyCount <= availableCounts[index];
+    if (!isStillBest)
+      stack = findBestStack(
+        generation,
+        candidates,
+        dimension,
+        freeLength,
+        breadth,
+      );
+  }
+  for (const { footprint, copyCount } of stacks)
+    availableCounts[footprint.partType.index] += copyCount;
+  return { dimension, breadth, stacks, density: value / (length * breadth) };
+}
+
+export function findDensestStrip(
+  generation: Generation,
+  width: number,
+  height: number,
+): Strip | null {
+  const { knapsack, stockType, dimensions } = generation;
+  if (!isUsableSize(stockType, width, height)) return null;
+  const candidates = listCandidates(generation, width, height);
+  const sampleCount = Math.min(
+    generation.maxSampleCount,
+    candidates.length * dimensions.length,
+  );
+  let bestStrip: Strip | null = null;
+  for (let sampleIndex = 0; sampleIndex < sampleCount; sampleIndex++) {
+    const dimension = knapsack.random.sampleItem(dimensions);
+    const strip = sampleStrip(
+      generation,
+      candidates,
+      dimension,
+      dimension === HORIZONTAL ? width : height,
+    );
+    if (!bestStrip || strip.density > bestStrip.density) bestStrip = strip;
+  }
+  return bestStrip;
+}
