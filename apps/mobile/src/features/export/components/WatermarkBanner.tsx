@@ -8,7 +8,7 @@ export function WatermarkBanner(): ReactElement {
   return (
     <Banner
       title="Free adds a watermark"
-      message="Pro exports are clean."
+      message="Pro removes it."
       action={{
         label: "See plans",
         onPress: () => requireFeature("cleanExports"),

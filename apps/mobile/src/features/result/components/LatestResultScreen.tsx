@@ -26,7 +26,7 @@ export function LatestResultScreen({
       <EmptyState
         illustration={<LayoutPlaceholder />}
         title="Your layout appears here"
-        message="Add sheets and parts, then calculate the layout with the least waste."
+        message="Calculate fits your parts on your sheets with the least waste."
       />
     </Screen>
   );
