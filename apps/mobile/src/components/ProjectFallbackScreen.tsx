@@ -22,7 +22,7 @@ export function ProjectFallbackScreen({
       <ScreenHeader left={<BackButton />} />
       {data === undefined && error && (
         <ErrorState
-          title="Couldn't open this project"
+          title="Couldn’t open this project"
           message={describeError(error)}
           onRetry={retry}
         />

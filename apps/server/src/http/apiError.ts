@@ -2,7 +2,7 @@ import type { ErrorCode, ErrorDetails } from "@sheetwright/core/api/errors";
 import { z } from "zod";
 
 export const INVALID_REQUEST_MESSAGE =
-  "The server couldn't read this. Update the app and try again.";
+  "The server couldn’t read this. Update the app and try again.";
 
 // Replaces Zod's technical default messages. A message that a schema declares takes precedence.
 z.config({ customError: () => INVALID_REQUEST_MESSAGE });

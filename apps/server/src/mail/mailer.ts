@@ -30,7 +30,7 @@ export function createSmtpMailer(config: ServerConfig): Mailer {
       } catch (cause) {
         throw new ApiError(
           "mail_unavailable",
-          "We couldn't send the e-mail. Check the address and try again.",
+          "We couldn’t send the e-mail. Check the address and try again.",
           { cause },
         );
       }

@@ -20,5 +20,5 @@ export function findTrimError(
     return "The trims of two opposite edges use up the whole sheet.";
 
   const limitMm = Math.min(sheet.lengthMm, sheet.widthMm) / 2;
-  return `Edge trim must be less than ${formatLength(limitMm, unit)}, half of the sheet's shorter side.`;
+  return `Edge trim must be less than ${formatLength(limitMm, unit)}, half of the sheet’s shorter side.`;
 }

@@ -51,7 +51,7 @@ describe("createSheetFormSchema", () => {
     [{ kerfMm: "20.1" }, "Blade kerf must be between 0 and 20 mm."],
     [
       { trimMm: "610" },
-      "Edge trim must be less than 610 mm, half of the sheet's shorter side.",
+      "Edge trim must be less than 610 mm, half of the sheet’s shorter side.",
     ],
     [{ trimMm: "-1" }, "Enter a size such as 600 or 596.5."],
     [{ qty: "0" }, "Quantity must be between 1 and 9,999."],

@@ -98,7 +98,7 @@ const partSchema = panelSchema.extend({
     .describe("True when the size already accounts for bands and allowance."),
   grainLocked: partFields.grainLocked
     .default(false)
-    .describe("The part's length must follow the sheet's grain."),
+    .describe("The part's length must follow the sheet’s grain."),
   rotationAllowed: partFields.rotationAllowed.default(true),
   shapeId: partFields.shapeId
     .default(RECTANGLE_SHAPE_ID)

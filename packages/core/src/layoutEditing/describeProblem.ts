@@ -58,7 +58,7 @@ export function describeProblem(
       return { title: `${name} is off the sheet`, message: overhangHint };
     case "notGuillotine":
       return {
-        title: "These parts can't be cut edge to edge",
+        title: "These parts can’t be cut edge to edge",
         message: "Line them up to save.",
       };
     case "stageLimit":
@@ -94,7 +94,7 @@ export function describeProblem(
     case "material":
     case "unknownPart":
       return {
-        title: `${name} doesn't belong on this sheet`,
+        title: `${name} doesn’t belong on this sheet`,
         message: "Undo to put it back.",
       };
   }
@@ -107,9 +107,9 @@ export function describeBlockedRotation(
   const isGrainLocked =
     stock.hasGrain && group.placedParts.some(({ part }) => part.grainLocked);
   return {
-    title: `${formatGroupName(group)} can't be turned`,
+    title: `${formatGroupName(group)} can’t be turned`,
     message: isGrainLocked
-      ? "Its grain must follow the sheet's grain."
+      ? "Its grain must follow the sheet’s grain."
       : "Rotation is off for this part.",
   };
 }

@@ -71,7 +71,7 @@ describe("rotating", () => {
   });
 
   it.each([
-    [{ grainLocked: true }, "Its grain must follow the sheet's grain."],
+    [{ grainLocked: true }, "Its grain must follow the sheet’s grain."],
     [{ rotationAllowed: false }, "Rotation is off for this part."],
   ])("is blocked by %o", (options, expectedMessage) => {
     const { sheets } = createDraft({

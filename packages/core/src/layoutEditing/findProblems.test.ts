@@ -65,7 +65,7 @@ describe("the problems of a move", () => {
   );
 
   it.each([
-    ["guillotine", [{ title: "These parts can't be cut edge to edge" }]],
+    ["guillotine", [{ title: "These parts can’t be cut edge to edge" }]],
     ["nested", []],
   ] as const)(
     "checks interlocked parts for %s cutting",

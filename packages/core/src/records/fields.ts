@@ -116,7 +116,7 @@ export const {
 export const trimMmSchema = createRangeSchema(
   0,
   MAX_LENGTH_MM / 2,
-  "Edge trim must be 0 or more, and less than half of the sheet's shorter side.",
+  "Edge trim must be 0 or more, and less than half of the sheet’s shorter side.",
 );
 export const qtySchema = createRangeSchema(
   1,

@@ -171,7 +171,7 @@ describe("Calculating", () => {
     const { user, search, searches, storage } = await renderCalculating();
     storage.remainingWriteCount = 0;
     await search.finish("optimal");
-    await screen.findByText("Couldn't save this layout");
+    await screen.findByText("Couldn’t save this layout");
 
     storage.remainingWriteCount = Number.POSITIVE_INFINITY;
     await pressButton(user, "Try again");
@@ -187,7 +187,7 @@ describe("Calculating", () => {
     await search.finish("optimal", { patterns: [] });
 
     expect(
-      await screen.findByText("Couldn't calculate a layout"),
+      await screen.findByText("Couldn’t calculate a layout"),
     ).toBeOnTheScreen();
   });
 

@@ -151,7 +151,7 @@ it("offers a retry when the project cannot be read", async () => {
     initialUrl: `/projects/${inputs.project.id}`,
     storage,
   });
-  await screen.findByText("Couldn't open this project");
+  await screen.findByText("Couldn’t open this project");
 
   storage.getItem = getItem;
   await pressButton(user, "Try again");

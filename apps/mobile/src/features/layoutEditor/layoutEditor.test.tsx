@@ -119,7 +119,7 @@ describe("pressing", () => {
 
     await pressPart("tap", SHELF);
 
-    expect(screen.getByText("Shelf can't be turned")).toBeOnTheScreen();
+    expect(screen.getByText("Shelf can’t be turned")).toBeOnTheScreen();
   });
 
   it("swaps two long-pressed parts", async () => {

@@ -275,6 +275,6 @@ describe("a run that cannot be shown", () => {
 
     await renderApp(options);
 
-    expect(await screen.findByText("Couldn't open this run")).toBeOnTheScreen();
+    expect(await screen.findByText("Couldn’t open this run")).toBeOnTheScreen();
   });
 });

@@ -102,13 +102,13 @@ describe("a share link", () => {
 
   it("shows why the server refused it", async () => {
     const { user, server } = await openShareSheet();
-    server.setError("POST /share", "not_found", "This run hasn't synced yet.");
+    server.setError("POST /share", "not_found", "This run hasn’t synced yet.");
     await screen.findByText("No link yet");
 
     await pressButton(user, "Create link");
 
     expect(
-      await screen.findByText("This run hasn't synced yet."),
+      await screen.findByText("This run hasn’t synced yet."),
     ).toBeOnTheScreen();
   });
 

@@ -12,7 +12,7 @@ export function buildCodeEmail(to: string, code: string): MailMessage {
       action: { code },
       note: `It works once and expires in ${EMAIL_CODE_LIFETIME_MINUTES} minutes.`,
       footer:
-        "If you didn't ask for a code, ignore this e-mail. Nobody can sign in without it.",
+        "If you didn’t ask for a code, ignore this e-mail. Nobody can sign in without it.",
     }),
   };
 }

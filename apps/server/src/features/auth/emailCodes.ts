@@ -82,7 +82,7 @@ export async function consumeEmailCode(
   if (rowCount === 0) {
     throw new ApiError(
       "invalid_code",
-      "That code isn't right. Check the latest e-mail and try again.",
+      "That code isn’t right. Check the latest e-mail and try again.",
       options,
     );
   }

@@ -107,7 +107,7 @@ export async function verifyPurchase(
   if (!payment) {
     throw new ApiError(
       "invalid_receipt",
-      "The store didn't confirm this purchase, so your plan hasn't changed.",
+      "The store didn’t confirm this purchase, so your plan hasn’t changed.",
     );
   }
 

@@ -25,7 +25,7 @@ export function buildInvitationEmail(
       action: { label: "Open the invitation", url },
       note: `The link works once and expires in ${INVITATION_LIFETIME_DAYS} days.`,
       footer:
-        "Sheetwright plans how to cut sheet material with the least waste. If you weren't expecting this invitation, ignore this e-mail.",
+        "Sheetwright plans how to cut sheet material with the least waste. If you weren’t expecting this invitation, ignore this e-mail.",
     }),
   };
 }

@@ -25,7 +25,7 @@ type IdTokenClaims = z.infer<typeof claimsSchema>;
 function createIdTokenError(): ApiError {
   return new ApiError(
     "invalid_id_token",
-    "We couldn't confirm that sign-in. Try again, or use your e-mail address.",
+    "We couldn’t confirm that sign-in. Try again, or use your e-mail address.",
   );
 }
 

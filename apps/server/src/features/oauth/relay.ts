@@ -49,7 +49,7 @@ export function buildRelayUrl(
   if (!listReturnUrls(config).includes(returnUrl)) {
     throw new ApiError(
       "invalid_request",
-      "This sign-in didn't start in Sheetwright. Open the app and try again.",
+      "This sign-in didn’t start in Sheetwright. Open the app and try again.",
       { field: "state" },
     );
   }

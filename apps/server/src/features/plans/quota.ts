@@ -53,7 +53,7 @@ async function requireFairUseWait(
   if (retryAfterSeconds > 0) {
     throw new ApiError(
       "fair_use",
-      `You've run ${FAIR_USE_DAILY_LIMIT} calculations today, so each further one waits ${FAIR_USE_WAIT_SECONDS} seconds.`,
+      `You’ve run ${FAIR_USE_DAILY_LIMIT} calculations today, so each further one waits ${FAIR_USE_WAIT_SECONDS} seconds.`,
       { retryAfterSeconds },
     );
   }
@@ -78,7 +78,7 @@ export async function requireQuota(
   if (status === "quotaExceeded") {
     throw new ApiError(
       "quota_exceeded",
-      `You've used this month's ${FREE_MONTHLY_CALCULATION_LIMIT} free calculations. Pro has no monthly limit.`,
+      `You’ve used this month’s ${FREE_MONTHLY_CALCULATION_LIMIT} free calculations. Pro has no monthly limit.`,
     );
   }
 }

@@ -36,7 +36,7 @@ export async function consumeTrial(
   if (trialCount === 0) {
     throw new ApiError(
       "trial_used",
-      "You've used your free try. Sign in to keep calculating.",
+      "You’ve used your free try. Sign in to keep calculating.",
     );
   }
 

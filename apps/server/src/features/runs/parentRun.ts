@@ -20,7 +20,7 @@ export interface ParentRun {
 
 const MISSING_PARENT_RUN: ErrorDetails = {
   code: "not_found",
-  message: "The run that this layout is based on isn't in this project.",
+  message: "The run that this layout is based on isn’t in this project.",
   field: "parentRunId",
 };
 

@@ -27,7 +27,7 @@ import { runContents, runs } from "./tables";
 const INVALID_LAYOUT: ErrorDetails = {
   code: "invalid_layout",
   message:
-    "This layout doesn't match its parts and sheets. Calculate it again.",
+    "This layout doesn’t match its parts and sheets. Calculate it again.",
   field: "content",
 };
 

@@ -66,7 +66,7 @@ export async function createShareLink(
   if (!run)
     throw new ApiError(
       "not_found",
-      "This run hasn't synced yet, or its project was deleted.",
+      "This run hasn’t synced yet, or its project was deleted.",
     );
 
   await database
@@ -94,7 +94,7 @@ export async function listShareLinks(
     and(eq(projects.workspaceId, workspaceId), eq(projects.id, projectId)),
   );
   if (projectCount === 0)
-    throw new ApiError("not_found", "This project isn't in this workspace.");
+    throw new ApiError("not_found", "This project isn’t in this workspace.");
 
   return selectLinks(
     dependencies,

@@ -31,7 +31,7 @@ interface Change {
 function createNotFoundError(field: keyof SyncOperation): ApiError {
   return new ApiError(
     "not_found",
-    "This change belongs to something that isn't in this workspace.",
+    "This change belongs to something that isn’t in this workspace.",
     { field },
   );
 }
@@ -71,7 +71,7 @@ function validateReferences(
   if (listBandKeys(operation).some((key) => !workingSet.getRecord(key))) {
     throw new ApiError(
       "not_found",
-      "This part uses an edge band that isn't in this workspace.",
+      "This part uses an edge band that isn’t in this workspace.",
       { field: "bandEdges" },
     );
   }

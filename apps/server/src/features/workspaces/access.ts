@@ -32,7 +32,7 @@ export async function requireMember(
   if (!membership) {
     throw new ApiError(
       "not_member",
-      "You're no longer a member of this workspace.",
+      "You’re no longer a member of this workspace.",
     );
   }
   return membership.role;

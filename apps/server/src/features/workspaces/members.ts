@@ -61,7 +61,7 @@ async function requireRemainingAdmin(
   if (adminCount === 0) {
     throw new ApiError(
       "last_admin",
-      "You're the last admin. Make someone else an admin first.",
+      "You’re the last admin. Make someone else an admin first.",
     );
   }
 }

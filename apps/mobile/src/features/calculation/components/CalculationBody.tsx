@@ -43,7 +43,7 @@ export function CalculationBody({
   if (status.phase === "searchFailed") {
     return (
       <ErrorState
-        title="Couldn't calculate a layout"
+        title="Couldn’t calculate a layout"
         message="Something went wrong during the search. Your sheets and parts are unchanged."
         onRetry={calculation.retry}
       />

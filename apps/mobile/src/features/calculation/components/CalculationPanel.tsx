@@ -90,7 +90,7 @@ export function CalculationPanel({
   return (
     <Banner
       tone="error"
-      title="Couldn't save this layout"
+      title="Couldn’t save this layout"
       message={describeError(status.error)}
     />
   );

@@ -39,7 +39,7 @@ export function SawingOptionsSheet({
     <ActionSheet
       visible
       onClose={onClose}
-      title="This layout can't be sawn"
+      title="This layout can’t be sawn"
       actions={[
         ...listMoveActions(editor),
         {

@@ -103,7 +103,7 @@ export function RecutSheet({
       {error && (
         <Banner
           tone="error"
-          title="Couldn't look for room"
+          title="Couldn’t look for room"
           message={describeError(error)}
           action={{ label: "Try again", onPress: retry }}
         />

@@ -88,7 +88,7 @@ export function LayoutOffcuts({
       )}
       {!isActiveSheet(run.sheets[sheetIndex]) && (
         <Banner
-          title="This sheet won't be cut"
+          title="This sheet won’t be cut"
           message="A later run has planned its parts again."
         />
       )}

@@ -110,7 +110,7 @@ export function ResultBody({ details, run }: ResultBodyProps): ReactElement {
   if (error) {
     return (
       <ErrorState
-        title="Couldn't open this run"
+        title="Couldn’t open this run"
         message={describeError(error)}
         onRetry={retry}
       />

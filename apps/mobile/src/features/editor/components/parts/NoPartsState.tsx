@@ -18,7 +18,7 @@ export function NoPartsState({
     <EmptyState
       illustration={<PartsIllustration />}
       title="List your parts"
-      message="Enter each part's length, width and quantity. A name is optional."
+      message="Enter each part’s length, width and quantity. A name is optional."
     >
       <Button label="Add your first part" icon={PlusIcon} onPress={onAddPart} />
       <Button
