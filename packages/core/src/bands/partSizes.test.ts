@@ -5,12 +5,12 @@ import { hashInputs } from "../runs/hashInputs";
 import { resolveLayouts } from "../runs/resolveLayouts";
 import { SHAPES } from "../shapes/catalog";
 import { createBandedInputs } from "../test/bandFactories";
-import { createBand, createSheet } from "../test/factories";
+import { createBand, createPart, createSheet } from "../test/factories";
 import { createRunContent } from "../test/runFactories";
 import { buildCutOutline } from "./cutOutline";
 import { getCutSize } from "./cutSize";
 import { mapEdges } from "./mapEdges";
-import { createAllowanceLookup, createSizeResolver } from "./partSizes";
+import { createSizeResolver } from "./partSizes";
 
 function resolveSizes(spec) {
   const inputs = createBandedInputs(spec);
@@ -63,17 +63,23 @@ describe("createSizeResolver", () => {
   });
 });
 
-describe("createAllowanceLookup", () => {
-  it("takes the largest allowance among the sheets of the part's material", () => {
+describe("the allowance", () => {
+  it("is the largest among the sheets of the part's material", () => {
     const sheets = [
       createSheet({ allowanceMm: 2 }),
       createSheet({ allowanceMm: 1 }),
       createSheet({ material: "Glass", allowanceMm: 5 }),
     ];
 
-    expect(
-      createAllowanceLookup(sheets)({ material: "Birch", thicknessMm: null }),
-    ).toBe(2);
+    const part = createPart({
+      material: "Birch",
+      thicknessMm: null,
+      lengthMm: 600,
+    });
+
+    const { cutSize } = createSizeResolver({ sheets, bands: [] })(part);
+
+    expect(cutSize.lengthMm).toBe(604);
   });
 });
 

@@ -33,7 +33,7 @@ export interface PartSizes {
 export type SizeResolver = (part: SizedPart) => PartSizes;
 
 /** A material's allowance is the largest among its sheets. A part that matches no single material has none. */
-export function createAllowanceLookup(
+function createAllowanceLookup(
   sheets: readonly AllowanceSheet[],
 ): (part: MaterialSpec) => number {
   const matchMaterial = createMaterialMatcher(sheets);

@@ -1,33 +1,24 @@
-import { buildCreateChange } from "@sheetwright/core/records/changes";
 import {
   getCutMarkCollection,
   getRunProgressCollection,
 } from "@sheetwright/core/records/collections";
-import { saveRun } from "@sheetwright/core/runs/saveRun";
 import { DocumentStore } from "@sheetwright/core/storage/documentStore";
-import {
-  createMetadata,
-  createProject,
-  createProjectInputs,
-  openRecordStore,
-} from "@sheetwright/core/test/factories";
-import { createUnsavedRun } from "@sheetwright/core/test/runFactories";
-import { createSyncedDevice } from "@sheetwright/core/test/syncFactories";
-import {
-  createCutMarks,
-  createCuttingRun,
-  createStripContent,
-} from "@sheetwright/core/test/workshopFactories";
-import { buildStartChanges } from "@sheetwright/core/workshop/workshopChanges";
+import { createMetadata } from "@sheetwright/core/test/factories";
+import { createCutMarks } from "@sheetwright/core/test/workshopFactories";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { impactAsync, notificationAsync } from "expo-haptics";
 import { deviceStorage } from "@/platform/deviceStorage";
 import { layOutStepDiagram } from "@/test/diagramSteps";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
-import { createStoredRun } from "@/test/resultSteps";
 import { advanceTime, findHeading } from "@/test/screenSteps";
 import { setWindowSize } from "@/test/setWindowSize";
+import {
+  createServerRun,
+  markCuts,
+  openWorkshopFromProjects,
+  renderWorkshop,
+} from "./test/workshopSteps";
 
 jest.mock("expo-haptics", () => ({
   ...jest.requireActual("expo-haptics"),
@@ -50,61 +41,6 @@ beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
 });
-
-async function markCuts(user, cutCount) {
-  for (let index = 0; index < cutCount; index++) {
-    await pressButton(user, "Cut");
-    await advanceTime(400);
-  }
-}
-
-/** Opens a guest's run with two sheets of seven cuts, of which the first `doneCutCount` are marked. */
-async function renderWorkshop({
-  doneCutCount = 0,
-  unit = "mm",
-  initialUrl,
-  ...spec
-} = {}) {
-  const content = createStripContent({ sheetCount: 2, ...spec });
-  const {
-    storage,
-    run,
-    initialUrl: resultUrl,
-  } = await createStoredRun({ project: createProject({ unit }) }, { content });
-  if (doneCutCount > 0) {
-    const store = await openRecordStore(storage);
-    await store.commitChanges([
-      ...buildStartChanges(
-        createCuttingRun({ content, projectId: run.projectId, runId: run.id }),
-      ),
-      ...createCutMarks(doneCutCount).map((mark) =>
-        buildCreateChange(getCutMarkCollection(run.id), mark.id, mark),
-      ),
-    ]);
-  }
-  return renderApp({
-    storage,
-    initialUrl: initialUrl ?? `${resultUrl}/workshop`,
-  });
-}
-
-/** Returns a stand-in server that holds a run with seven cuts. */
-async function createServerRun() {
-  const inputs = createProjectInputs();
-  const { engine, store, server, workspace } = await createSyncedDevice(inputs);
-  const run = createUnsavedRun(inputs, { content: createStripContent() });
-  await saveRun(store, run);
-  await engine.syncNow();
-  engine.stopSyncing();
-  return { server, account: server.account, workspace, run };
-}
-
-async function openWorkshopFromProjects(user) {
-  await screen.findByText(/^(Draft|In workshop|Waiting to sync)$/);
-  await user.press(screen.getByText("Kitchen"));
-  await pressButton(user, "Workshop");
-  await screen.findByText("Set fence to");
-}
 
 describe("a step", () => {
   it.each([
