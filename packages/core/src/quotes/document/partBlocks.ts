@@ -72,7 +72,9 @@ function drawPart(
   return [
     drawGlyph(part, box),
     drawFittedText(
-      part.name || `Part ${part.code}`,
+      [part.groupName, part.name || `Part ${part.code}`]
+        .filter(Boolean)
+        .join(" · "),
       { x: x + NAME_OFFSET, y },
       TEXT_STYLES.body,
       nameWidth,
