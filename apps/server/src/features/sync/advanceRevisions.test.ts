@@ -14,7 +14,7 @@ describe("advanceRevisions", () => {
       storage.writeFeedState({ ...feed, cursor: 5_000 }),
     );
 
-    await advanceRevisions(server.database, new Date());
+    await advanceRevisions(server.dependencies.database, new Date());
     const { project } = await user.pushProject();
     await syncChanges();
 
