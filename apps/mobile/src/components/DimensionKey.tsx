@@ -1,6 +1,7 @@
 import { DARK_PALETTE } from "@sheetwright/core/theme/palette";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { twMerge } from "tailwind-merge";
+import useLatestCallback from "use-latest-callback";
 import { SHADOWS } from "@/lib/designTokens";
 import { playHaptic } from "@/lib/haptics";
 import { useThemeColors } from "@/lib/theme";
@@ -28,7 +29,7 @@ interface DimensionKeyProps extends LabeledAction {
   caption?: string;
 }
 
-export function DimensionKey({
+const KeyButton = memo(function KeyButton({
   label,
   caption = label,
   icon: Icon,
@@ -84,4 +85,13 @@ export function DimensionKey({
       ) : null}
     </Touchable>
   );
+});
+
+/** The form renders on every key press. With a stable `onPress`, an unchanged key does not. */
+export function DimensionKey({
+  onPress,
+  ...props
+}: DimensionKeyProps): ReactElement {
+  const handlePress = useLatestCallback(onPress);
+  return <KeyButton {...props} onPress={handlePress} />;
 }

@@ -8,6 +8,7 @@ import { STACK_OPTIONS } from "@/features/navigation/stackOptions";
 import { SECTION_ROUTE_NAMES } from "@/features/navigation/workspacePanes";
 import { RemovedWorkspaceDialog } from "@/features/sync/components/RemovedWorkspaceDialog";
 import { useWindowLayout } from "@/lib/windowLayout";
+import { ScreenActivity } from "@/platform/ScreenActivity";
 import { RecordStoreContext } from "@/records/recordStoreContext";
 import { SessionRecordsContext } from "@/records/useSyncEngine";
 
@@ -29,6 +30,9 @@ export default function WorkspaceLayout(): ReactElement | null {
           ...STACK_OPTIONS,
           animation: isLarge ? "fade" : "default",
         }}
+        screenLayout={({ children }) => (
+          <ScreenActivity>{children}</ScreenActivity>
+        )}
         layout={({ state, children }) => (
           <WorkspaceFrame route={state.routes[state.index]}>
             {children}

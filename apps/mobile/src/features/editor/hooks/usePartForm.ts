@@ -9,7 +9,7 @@ import {
 import type { PartGeometry, PartSize } from "@sheetwright/core/shapes/shape";
 import type { DraftGeometry } from "@sheetwright/core/shapes/shapeForm";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { type UseFormReturn, useForm } from "react-hook-form";
 import {
   type KeypadController,
@@ -40,10 +40,11 @@ export function usePartForm({
   onSubmit,
 }: PartFormOptions): PartForm {
   const [exactSize, setExactSize] = useState(initialSize);
-  const form = useForm({
-    defaultValues,
-    resolver: zodResolver(createPartFormSchema(unit, exactSize)),
-  });
+  const resolver = useMemo(
+    () => zodResolver(createPartFormSchema(unit, exactSize)),
+    [unit, exactSize],
+  );
+  const form = useForm({ defaultValues, resolver });
   const keypad = useDimensionKeypad(
     form,
     {

@@ -1,6 +1,7 @@
 import type { Part } from "@sheetwright/core/records/part";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useMemo, useState } from "react";
+import useLatestCallback from "use-latest-callback";
 import { playHaptic } from "@/lib/haptics";
 import { subscribeToDismissRequests } from "@/platform/dismissRequests";
 
@@ -11,7 +12,7 @@ export interface PartSelection {
   parts: Part[];
   hasParts: (parts: readonly Part[]) => boolean;
   addParts: (parts: readonly Part[]) => void;
-  /** Deselects `parts` when all of them are selected, and selects them otherwise. */
+  /** Deselects `parts` when all of them are selected, and selects them otherwise. Its identity is stable. */
   toggleParts: (parts: readonly Part[]) => void;
   endSelection: () => void;
 }
@@ -51,12 +52,16 @@ export function usePartSelection(projectParts: readonly Part[]): PartSelection {
     setSelectedIds(nextIds);
   }
 
+  const toggleParts = useLatestCallback((parts: readonly Part[]): void =>
+    setPartsSelected(parts, !hasParts(parts)),
+  );
+
   return {
     isActive,
     parts: selectedParts,
     hasParts,
     addParts: (parts) => setPartsSelected(parts, true),
-    toggleParts: (parts) => setPartsSelected(parts, !hasParts(parts)),
+    toggleParts,
     endSelection: () => setSelectedIds(null),
   };
 }

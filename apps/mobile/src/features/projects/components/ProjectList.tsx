@@ -10,7 +10,6 @@ import { View } from "react-native";
 import { FLOATING_ACTION_CLEARANCE } from "@/components/FloatingActionButton";
 import { GroupHeader } from "@/components/GroupHeader";
 import { Text } from "@/components/Text";
-import { useStickyHeaders } from "@/components/useStickyHeaders";
 import { ProjectMenu } from "@/features/projects/components/ProjectMenu";
 import { ProjectRow } from "@/features/projects/components/ProjectRow";
 import { useProjectGrid } from "@/features/projects/hooks/useProjectGrid";
@@ -73,8 +72,6 @@ export function ProjectList({
     };
   }, [projects, sortKey, now]);
 
-  const stickyHeaderProps = useStickyHeaders(headerIndices);
-
   function openMenu(projectId: string): void {
     setMenuProjectId(projectId);
     setIsMenuOpen(true);
@@ -98,7 +95,7 @@ export function ProjectList({
         overrideItemLayout={(layout, item) => {
           layout.span = isGroup(item) ? columnCount : 1;
         }}
-        {...(!hasCards && stickyHeaderProps)}
+        stickyHeaderIndices={hasCards ? undefined : headerIndices}
         // A duplicated or restored project is inserted at the top, where it must be visible.
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"

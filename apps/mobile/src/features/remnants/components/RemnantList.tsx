@@ -15,7 +15,6 @@ import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import { type ReactElement, useMemo } from "react";
 import { FLOATING_ACTION_CLEARANCE } from "@/components/FloatingActionButton";
 import { GroupHeader } from "@/components/GroupHeader";
-import { useStickyHeaders } from "@/components/useStickyHeaders";
 import { getDrawingScale } from "./RemnantDrawing";
 import { RemnantRow } from "./RemnantRow";
 
@@ -49,8 +48,6 @@ export function RemnantList({
     };
   }, [remnants]);
 
-  const stickyHeaderProps = useStickyHeaders(headerIndices);
-
   return (
     <FlashList
       data={items}
@@ -76,7 +73,7 @@ export function RemnantList({
         isGroup(item) ? item.materialKey : item.remnant.id
       }
       getItemType={(item) => (isGroup(item) ? "group" : "remnant")}
-      {...stickyHeaderProps}
+      stickyHeaderIndices={headerIndices}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,7 @@
-import type { PartSizes } from "@sheetwright/core/bands/partSizes";
-import { isSameSize } from "@sheetwright/core/bands/partSizes";
+import {
+  isSameSize,
+  type SizeResolver,
+} from "@sheetwright/core/bands/partSizes";
 import type { PartProblem } from "@sheetwright/core/checks/checkProject";
 import { describeFitProblem } from "@sheetwright/core/checks/describeFitProblem";
 import {
@@ -9,10 +11,10 @@ import {
 import { findTrimFix } from "@sheetwright/core/checks/findTrimFix";
 import { findSheetOfMaterial } from "@sheetwright/core/editor/projectMaterials";
 import type { Part } from "@sheetwright/core/records/part";
-import type { Project } from "@sheetwright/core/records/project";
 import type { StockSheet } from "@sheetwright/core/records/stockSheet";
 import { formatSize } from "@sheetwright/core/units/formatLength";
-import type { ReactElement } from "react";
+import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/Text";
 import type { LabeledAction } from "@/components/types";
@@ -34,31 +36,35 @@ const ROTATION_FIX_LABELS = {
 };
 
 interface PartListRowProps<Problem> {
-  project: Project;
+  projectId: string;
+  unit: LengthUnit;
   sheets: StockSheet[];
   part: Part;
-  sizes: PartSizes;
+  resolveSizes: SizeResolver;
   context: string;
   problem: Problem;
-  selection: PartSelection;
+  /** Undefined unless parts are being selected. */
+  isSelected: boolean | undefined;
+  onToggleParts: PartSelection["toggleParts"];
   onOpenForm: (form: EditorForm) => void;
 }
 
 function FitProblemDetails({
-  project,
+  projectId,
+  unit,
   sheets,
   part,
-  sizes,
+  resolveSizes,
   problem,
   onOpenForm,
 }: PartListRowProps<FitProblem>): ReactElement {
   const store = useRecordStore();
-  const { excess, reason } = describeFitProblem(problem, project.unit);
+  const { excess, reason } = describeFitProblem(problem, unit);
   const { stock, rotationBlocker } = problem;
-  const { cutSize } = sizes;
+  const { cutSize } = resolveSizes(part);
   const subject = isSameSize(cutSize, part)
     ? "It"
-    : `Cut at ${formatSize(cutSize.lengthMm, cutSize.widthMm, project.unit)}, it`;
+    : `Cut at ${formatSize(cutSize.lengthMm, cutSize.widthMm, unit)}, it`;
   const initialValues = {
     ...findSheetOfMaterial(sheets, stock.materialKey),
     qty: null,
@@ -92,7 +98,7 @@ function FitProblemDetails({
     fixes.unshift({
       label: ROTATION_FIX_LABELS[rotationBlocker],
       onPress: () =>
-        updatePart(store, project.id, part, ROTATION_FIXES[rotationBlocker]),
+        updatePart(store, projectId, part, ROTATION_FIXES[rotationBlocker]),
     });
   }
 
@@ -105,14 +111,15 @@ function FitProblemDetails({
 }
 
 /** A part in the list, with its swipe actions and the fixes for its problem. */
-export function PartListRow(
+export const PartListRow = memo(function PartListRow(
   props: PartListRowProps<PartProblem | undefined>,
 ): ReactElement {
-  const { project, part, sizes, context, problem, selection, onOpenForm } =
+  const { projectId, unit, part, context, problem, isSelected, onOpenForm } =
     props;
   const store = useRecordStore();
   const editPart = (): void => onOpenForm({ type: "editPart", part });
-  const togglePart = (): void => selection.toggleParts([part]);
+  const togglePart = (): void => props.onToggleParts([part]);
+  const isSelecting = isSelected !== undefined;
   const fixes: LabeledAction[] = [{ label: "Edit part", onPress: editPart }];
   if (problem?.kind === "setDoesNotFit" || problem?.kind === "invalidSet") {
     fixes.unshift({
@@ -125,20 +132,18 @@ export function PartListRow(
     <View className="border-gray-4 border-b">
       <SwipeableRow
         recordId={part.id}
-        enabled={!selection.isActive}
-        onDuplicate={() => duplicatePart(store, project.id, part)}
-        onDelete={() => deletePart(store, project.id, part)}
+        enabled={!isSelecting}
+        onDuplicate={() => duplicatePart(store, projectId, part)}
+        onDelete={() => deletePart(store, projectId, part)}
       >
         <PartRow
           part={part}
-          unit={project.unit}
+          unit={unit}
           problem={problem}
-          sizes={sizes}
+          sizes={props.resolveSizes(part)}
           context={context}
-          isSelected={
-            selection.isActive ? selection.hasParts([part]) : undefined
-          }
-          onPress={selection.isActive ? togglePart : editPart}
+          isSelected={isSelected}
+          onPress={isSelecting ? togglePart : editPart}
           onLongPress={togglePart}
         />
       </SwipeableRow>
@@ -150,4 +155,4 @@ export function PartListRow(
       )}
     </View>
   );
-}
+});

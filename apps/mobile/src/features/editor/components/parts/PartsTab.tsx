@@ -15,7 +15,6 @@ import { DresserIcon } from "phosphor-react-native/src/icons/Dresser";
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import { type ReactElement, type Ref, useMemo, useState } from "react";
 import { View } from "react-native";
-import { useStickyHeaders } from "@/components/useStickyHeaders";
 import { GrainSetBar } from "@/features/grainSets/components/GrainSetBar";
 import { GroupingBar } from "@/features/groups/components/GroupingBar";
 import { GroupMenu } from "@/features/groups/components/GroupMenu";
@@ -69,7 +68,6 @@ export function PartsTab({
       ),
     [items],
   );
-  const stickyHeaderProps = useStickyHeaders(headerIndices);
 
   /** Returns what the part's section header does not say: its material or its group. */
   function getContext(part: Part): string {
@@ -112,15 +110,19 @@ export function PartsTab({
       case "part":
         return (
           <PartListRow
-            project={project}
+            projectId={project.id}
+            unit={project.unit}
             sheets={sheets}
             part={item.part}
-            sizes={resolveSizes(item.part)}
+            resolveSizes={resolveSizes}
             context={[memberships.get(item.part.id), getContext(item.part)]
               .filter(Boolean)
               .join(" · ")}
             problem={item.problem}
-            selection={selection}
+            isSelected={
+              selection.isActive ? selection.hasParts([item.part]) : undefined
+            }
+            onToggleParts={selection.toggleParts}
             onOpenForm={onOpenForm}
           />
         );
@@ -159,7 +161,7 @@ export function PartsTab({
           renderItem={renderItem}
           keyExtractor={(item) => item.key}
           getItemType={(item) => item.type}
-          {...stickyHeaderProps}
+          stickyHeaderIndices={headerIndices}
           // A part that moves to the top with a problem must come into view, not hide above it.
           maintainVisibleContentPosition={{ disabled: true }}
         />
