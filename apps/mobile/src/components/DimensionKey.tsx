@@ -1,9 +1,9 @@
 import { DARK_PALETTE } from "@sheetwright/core/theme/palette";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { twMerge } from "tailwind-merge";
-import useLatestCallback from "use-latest-callback";
 import { SHADOWS } from "@/lib/designTokens";
 import { playHaptic } from "@/lib/haptics";
+import { memoWithHandler } from "@/lib/memoWithHandler";
 import { useThemeColors } from "@/lib/theme";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -29,69 +29,63 @@ interface DimensionKeyProps extends LabeledAction {
   caption?: string;
 }
 
-const KeyButton = memo(function KeyButton({
-  label,
-  caption = label,
-  icon: Icon,
-  variant,
-  disabled,
-  onPress,
-}: DimensionKeyProps): ReactElement {
-  const colors = useThemeColors();
-  const color = {
-    digit: colors.gray[12],
-    symbol: disabled ? colors.gray[7] : colors.gray[12],
-    selected: colors.accent[11],
-    next: colors.gray[1],
-    submit: colors.accentContrast,
-  }[variant];
+export const DimensionKey = memoWithHandler(
+  "onPress",
+  function DimensionKey({
+    label,
+    caption = label,
+    icon: Icon,
+    variant,
+    disabled,
+    onPress,
+  }: DimensionKeyProps): ReactElement {
+    const colors = useThemeColors();
+    const color = {
+      digit: colors.gray[12],
+      symbol: disabled ? colors.gray[7] : colors.gray[12],
+      selected: colors.accent[11],
+      next: colors.gray[1],
+      submit: colors.accentContrast,
+    }[variant];
 
-  function handlePress(): void {
-    playHaptic("selection");
-    onPress();
-  }
+    function handlePress(): void {
+      playHaptic("selection");
+      onPress();
+    }
 
-  return (
-    <Touchable
-      aria-label={label}
-      // A hardware keyboard types directly, so Tab stops only on the submit key.
-      tabIndex={variant === "submit" ? 0 : -1}
-      disabled={disabled}
-      hitSlop={3}
-      onPress={handlePress}
-      className={twMerge(
-        "flex-1 items-center justify-center gap-0.5 rounded-xl",
-        VARIANT_CLASSES[variant],
-        colors === DARK_PALETTE && DARK_VARIANT_CLASSES[variant],
-      )}
-      style={SHADOWS.raised}
-    >
-      {Icon && (
-        <Icon
-          size={22}
-          weight={variant === "submit" ? "bold" : "regular"}
-          color={color}
-        />
-      )}
-      {caption ? (
-        <Text
-          variant={variant === "digit" ? "title" : "body"}
-          weight={variant === "digit" ? "medium" : "semibold"}
-          maxFontSizeMultiplier={1.2}
-          style={{ color }}
-        >
-          {caption}
-        </Text>
-      ) : null}
-    </Touchable>
-  );
-});
-
-/** The form renders on every key press. With a stable `onPress`, an unchanged key does not. */
-export function DimensionKey({
-  onPress,
-  ...props
-}: DimensionKeyProps): ReactElement {
-  const handlePress = useLatestCallback(onPress);
-  return <KeyButton {...props} onPress={handlePress} />;
-}
+    return (
+      <Touchable
+        aria-label={label}
+        // A hardware keyboard types directly, so Tab stops only on the submit key.
+        tabIndex={variant === "submit" ? 0 : -1}
+        disabled={disabled}
+        hitSlop={3}
+        onPress={handlePress}
+        className={twMerge(
+          "flex-1 items-center justify-center gap-0.5 rounded-xl",
+          VARIANT_CLASSES[variant],
+          colors === DARK_PALETTE && DARK_VARIANT_CLASSES[variant],
+        )}
+        style={SHADOWS.raised}
+      >
+        {Icon && (
+          <Icon
+            size={22}
+            weight={variant === "submit" ? "bold" : "regular"}
+            color={color}
+          />
+        )}
+        {caption ? (
+          <Text
+            variant={variant === "digit" ? "title" : "body"}
+            weight={variant === "digit" ? "medium" : "semibold"}
+            maxFontSizeMultiplier={1.2}
+            style={{ color }}
+          >
+            {caption}
+          </Text>
+        ) : null}
+      </Touchable>
+    );
+  },
+);

@@ -76,7 +76,7 @@ interface DrawingProps {
 }
 
 /** Renders diagram primitives. It is decorative: its parent carries the accessible name. */
-export function Drawing({
+export const Drawing = memo(function Drawing({
   primitives,
   width,
   height,
@@ -96,4 +96,4 @@ export function Drawing({
       ))}
     </Svg>
   );
-}
+});

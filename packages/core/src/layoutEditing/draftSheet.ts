@@ -1,6 +1,7 @@
 import { groupBy, sumBy } from "@sheetwright/solver/collections";
 import type { Pattern } from "@sheetwright/solver/model/layout";
 import type { Stock } from "@sheetwright/solver/model/stock";
+import { weakMapMemoize } from "reselect";
 import type { RunContent } from "../records/runContent";
 import {
   type PlacedPart,
@@ -59,24 +60,23 @@ export function convertSheetToPattern(sheet: DraftSheet): Pattern {
 }
 
 /** Returns the input of a diagram. Cuts and offcuts are planned only on save. */
-export function convertSheetToLayout(
-  sheet: DraftSheet,
-  sheetIndex: number,
-): ResolvedLayout {
-  const { stock } = sheet;
-  const placedParts = listPlacedParts(sheet);
-  const partAreaMm2 = sumBy(placedParts, ({ bounds }) => bounds.w * bounds.h);
-  return {
-    ...convertSheetToPattern(sheet),
-    stock,
-    placedParts,
-    firstSheetIndex: sheetIndex,
-    yieldPct: (100 * partAreaMm2) / (stock.bounds.w * stock.bounds.h),
-    cuts: [],
-    offcuts: [],
-    cutLengthMm: 0,
-  };
-}
+export const convertSheetToLayout = weakMapMemoize(
+  (sheet: DraftSheet, sheetIndex: number): ResolvedLayout => {
+    const { stock } = sheet;
+    const placedParts = listPlacedParts(sheet);
+    const partAreaMm2 = sumBy(placedParts, ({ bounds }) => bounds.w * bounds.h);
+    return {
+      ...convertSheetToPattern(sheet),
+      stock,
+      placedParts,
+      firstSheetIndex: sheetIndex,
+      yieldPct: (100 * partAreaMm2) / (stock.bounds.w * stock.bounds.h),
+      cuts: [],
+      offcuts: [],
+      cutLengthMm: 0,
+    };
+  },
+);
 
 /** Equal for sheets with the same stock and the same placements in any order. */
 function getSheetKey(sheet: DraftSheet): string {

@@ -12,9 +12,12 @@ import { SheetThumbnail } from "@/components/LayoutThumbnail";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { playHaptic } from "@/lib/haptics";
+import { memoWithHandler } from "@/lib/memoWithHandler";
 import { useHighlightStore } from "../highlightStore";
 
 const MAX_FONT_SCALE = 1.3;
+/** About two tabs beyond the visible ones. */
+const DRAW_DISTANCE = 180;
 
 const styles = StyleSheet.create({ content: { paddingHorizontal: 13 } });
 
@@ -24,66 +27,71 @@ interface SheetTabProps {
   onPress: () => void;
 }
 
-function SheetTab({
-  layout,
-  isSelected,
-  onPress,
-}: SheetTabProps): ReactElement {
-  const name = formatSheetName(layout);
-  const sheetYield = formatYield(layout.yieldPct);
-  const hasHighlightedPart = useHighlightStore(({ partId }) =>
-    layout.placedParts.some(({ part }) => part.id === partId),
-  );
-  const nameClassName = isSelected ? "text-gray-1" : "text-gray-12";
+const SheetTab = memoWithHandler(
+  "onPress",
+  function SheetTab({
+    layout,
+    isSelected,
+    onPress,
+  }: SheetTabProps): ReactElement {
+    const name = formatSheetName(layout);
+    const sheetYield = formatYield(layout.yieldPct);
+    const hasHighlightedPart = useHighlightStore(({ partId }) =>
+      layout.placedParts.some(({ part }) => part.id === partId),
+    );
+    const nameClassName = isSelected ? "text-gray-1" : "text-gray-12";
 
-  return (
-    <Touchable
-      role="tab"
-      aria-selected={isSelected}
-      aria-label={
-        layout.isReplaced ? `${name}, replaced` : `${name}, ${sheetYield} yield`
-      }
-      onPress={onPress}
-      className={clsx(
-        "mx-[3px] h-11 min-w-[85px] flex-row items-center gap-1.5 rounded-xl border px-[7px]",
-        isSelected ? "border-gray-12 bg-gray-12" : "border-gray-5 bg-card",
-      )}
-    >
-      {hasHighlightedPart && (
-        <View
-          testID="highlighted-sheet"
-          className="border-accent-9 absolute -inset-px rounded-xl border-2"
-        />
-      )}
-      <SheetThumbnail layout={layout} width={17} height={31} />
-      <View>
-        <Text
-          variant="caption"
-          weight="semibold"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          className={nameClassName}
-        >
-          {name}
-        </Text>
-        <Text
-          variant="micro"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          className={isSelected ? "text-gray-5" : "text-gray-10"}
-        >
-          {layout.isReplaced ? "Replaced" : sheetYield}
-          {layout.count > 1 && !layout.isReplaced && (
-            <Text
-              weight="semibold"
-              className={nameClassName}
-            >{`  ×${formatInteger(layout.count)}`}</Text>
-          )}
-        </Text>
-      </View>
-    </Touchable>
-  );
-}
+    return (
+      <Touchable
+        role="tab"
+        aria-selected={isSelected}
+        aria-label={
+          layout.isReplaced
+            ? `${name}, replaced`
+            : `${name}, ${sheetYield} yield`
+        }
+        onPress={onPress}
+        className={clsx(
+          "mx-[3px] h-11 min-w-[85px] flex-row items-center gap-1.5 rounded-xl border px-[7px]",
+          isSelected ? "border-gray-12 bg-gray-12" : "border-gray-5 bg-card",
+        )}
+      >
+        {hasHighlightedPart && (
+          <View
+            testID="highlighted-sheet"
+            className="border-accent-9 absolute -inset-px rounded-xl border-2"
+          />
+        )}
+        <SheetThumbnail layout={layout} width={17} height={31} />
+        <View>
+          <Text
+            variant="caption"
+            weight="semibold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            className={nameClassName}
+          >
+            {name}
+          </Text>
+          <Text
+            variant="micro"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            className={isSelected ? "text-gray-5" : "text-gray-10"}
+          >
+            {layout.isReplaced ? "Replaced" : sheetYield}
+            {layout.count > 1 && !layout.isReplaced && (
+              <Text
+                weight="semibold"
+                className={nameClassName}
+              >{`  ×${formatInteger(layout.count)}`}</Text>
+            )}
+          </Text>
+        </View>
+      </Touchable>
+    );
+  },
+);
 
 interface SheetTabsProps {
   layouts: ResolvedLayout[];
@@ -120,6 +128,7 @@ export function SheetTabs({
         ref={listRef}
         horizontal
         data={layouts}
+        drawDistance={DRAW_DISTANCE}
         extraData={selectedIndex}
         onLoad={() => setIsLoaded(true)}
         showsHorizontalScrollIndicator={false}

@@ -10,7 +10,8 @@ export function DraftSheetTabs({
   editor: LayoutEditor;
 }): ReactElement | null {
   const layouts = useMemo(
-    () => draft.sheets.map(convertSheetToLayout),
+    () =>
+      draft.sheets.map((sheet, index) => convertSheetToLayout(sheet, index)),
     [draft.sheets],
   );
   if (layouts.length === 1) return null;

@@ -41,7 +41,7 @@ function LoadedResult({
   onRecalculate: () => void;
 }): ReactElement {
   const { project } = details;
-  const figures = useMemo(() => computeRunFigures(content), [content]);
+  const figures = computeRunFigures(content);
   const { continuation } = useContinuation(project.id, run.id);
   const layouts = useMemo(
     () => resolveContinuedLayouts({ content, continuation }),
@@ -53,16 +53,28 @@ function LoadedResult({
   const [sheetIndex, setSheetIndex] = useState(linkedInstance?.sheetIndex ?? 0);
   const layout = layouts.at(findLayoutIndex(layouts, sheetIndex));
   const isOutOfDate = isRunOutOfDate(run, details);
-  const result = {
-    project,
-    run,
-    content,
-    figures,
-    missingSheets,
-    cuttingRun,
-    isOutOfDate,
-    onRecalculate,
-  };
+  const result = useMemo(
+    () => ({
+      project,
+      run,
+      content,
+      figures,
+      missingSheets,
+      cuttingRun,
+      isOutOfDate,
+      onRecalculate,
+    }),
+    [
+      project,
+      run,
+      content,
+      figures,
+      missingSheets,
+      cuttingRun,
+      isOutOfDate,
+      onRecalculate,
+    ],
+  );
   const isProvenMinimal =
     run.isSheetCountMinimal && figures.unplacedCount === 0;
 

@@ -10,7 +10,7 @@ import {
   formatMoney,
 } from "@sheetwright/core/units/formatQuantities";
 import { clsx } from "clsx";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import { Metric } from "@/components/Metric";
 import { useHasSidePanel } from "@/features/diagram/hooks/useHasSidePanel";
@@ -93,7 +93,11 @@ function RunTotals({ result }: { result: RunResult }): ReactElement {
 }
 
 /** The totals and the notices of the whole job. */
-export function ResultSummary({ result }: { result: RunResult }): ReactElement {
+export const ResultSummary = memo(function ResultSummary({
+  result,
+}: {
+  result: RunResult;
+}): ReactElement {
   return (
     <View className="gap-2">
       <RunTotals result={result} />
@@ -105,4 +109,4 @@ export function ResultSummary({ result }: { result: RunResult }): ReactElement {
       <LinkedRunNotices result={result} />
     </View>
   );
-}
+});
