@@ -3,20 +3,11 @@ import { describe, expect, it } from "vitest";
 import { CUT_TYPES } from "../model/job";
 import { placedJobArbitrary } from "../test/arbitraries";
 import { FOUR_STAGES, PINWHEEL, THREE_STAGES } from "../test/arrangements";
-import {
-  createJob,
-  createPattern,
-  createPlacedJob,
-  createPlacement,
-} from "../test/factories";
+import { createJob, createPattern, createPlacement } from "../test/factories";
+import { planRectangles } from "../test/placedJobSteps";
 import { findMissingPieces } from "../test/replayCuts";
 import { validateLayout } from "../validation/validateLayout";
 import { buildCutPlan } from "./buildCutPlan";
-
-function planSheet(rectangles, overrides) {
-  const { job, patterns } = createPlacedJob(rectangles, overrides);
-  return buildCutPlan(job, patterns)[0];
-}
 
 function listCutLines({ cuts }) {
   return cuts.map(({ x1, y1, x2, y2 }) => [x1, y1, x2, y2]);
@@ -27,13 +18,15 @@ describe("buildCutPlan", () => {
     "needs no %s cut for a part that fills the sheet",
     (cutType) => {
       expect(
-        planSheet([[0, 0, 1000, 1000]], { cutType, kerfMm: 4 }).cuts,
+        planRectangles([[0, 0, 1000, 1000]], { cutType, kerfMm: 4 }).cuts,
       ).toEqual([]);
     },
   );
 
   it("computes the yield from the untrimmed sheet", () => {
-    expect(planSheet([[10, 10, 500, 500]], { trimMm: 10 }).yieldPct).toBe(25);
+    expect(planRectangles([[10, 10, 500, 500]], { trimMm: 10 }).yieldPct).toBe(
+      25,
+    );
   });
 
   it("frees every part of a valid manual layout at its exact size", () => {
@@ -57,7 +50,9 @@ describe("buildCutPlan", () => {
       0.5,
       1000,
     ]);
-    expect(planSheet(strips, { lengthMm: 10_000 }).cuts).toHaveLength(19_999);
+    expect(planRectangles(strips, { lengthMm: 10_000 }).cuts).toHaveLength(
+      19_999,
+    );
   });
 
   it.each([
@@ -72,7 +67,10 @@ describe("buildCutPlan", () => {
 
 describe("buildCutPlan with edge-to-edge cuts", () => {
   it("puts the blade inside the trim, each cut spanning the remaining piece", () => {
-    const layout = planSheet([[10, 10, 980, 980]], { kerfMm: 4, trimMm: 10 });
+    const layout = planRectangles([[10, 10, 980, 980]], {
+      kerfMm: 4,
+      trimMm: 10,
+    });
     expect(listCutLines(layout)).toEqual([
       [0, 8, 1000, 8],
       [0, 992, 1000, 992],
@@ -82,42 +80,42 @@ describe("buildCutPlan with edge-to-edge cuts", () => {
   });
 
   it("counts trim cuts in the cut length", () => {
-    expect(planSheet([[10, 10, 980, 980]], { trimMm: 10 }).cutLengthMm).toBe(
-      2 * 1000 + 2 * 980,
-    );
+    expect(
+      planRectangles([[10, 10, 980, 980]], { trimMm: 10 }).cutLengthMm,
+    ).toBe(2 * 1000 + 2 * 980);
   });
 
   it("trims only the edges that have a trim", () => {
     const edgeTrimsMm = { top: 0, bottom: 0, left: 20, right: 0 };
     expect(
-      listCutLines(planSheet([[20, 0, 980, 1000]], { edgeTrimsMm })),
+      listCutLines(planRectangles([[20, 0, 980, 1000]], { edgeTrimsMm })),
     ).toEqual([[20, 0, 20, 1000]]);
   });
 
   it("does not list a trimmed edge as an offcut", () => {
-    expect(planSheet([[200, 200, 600, 600]], { trimMm: 200 }).offcuts).toEqual(
-      [],
-    );
+    expect(
+      planRectangles([[200, 200, 600, 600]], { trimMm: 200 }).offcuts,
+    ).toEqual([]);
   });
 
   it("gives trim cuts stage 0 and adds a stage at each change of direction", () => {
-    const { cuts } = planSheet([[10, 10, 300, 200]], { trimMm: 10 });
+    const { cuts } = planRectangles([[10, 10, 300, 200]], { trimMm: 10 });
     expect(cuts.map(({ stage }) => stage)).toEqual([0, 0, 0, 0, 1, 2]);
   });
 
   it("cuts a remainder that is thinner than the kerf and leaves no offcut", () => {
-    expect(planSheet([[0, 0, 999, 1000]], { kerfMm: 4 })).toMatchObject({
+    expect(planRectangles([[0, 0, 999, 1000]], { kerfMm: 4 })).toMatchObject({
       cuts: [{ x1: 1001, x2: 1001 }],
       offcuts: [],
     });
   });
 
   it("ignores a remainder of 0.001 mm", () => {
-    expect(planSheet([[0, 0, 999.999, 1000]]).cuts).toEqual([]);
+    expect(planRectangles([[0, 0, 999.999, 1000]]).cuts).toEqual([]);
   });
 
   it("cuts twice where two parts are slightly more than one kerf apart", () => {
-    const { cuts } = planSheet(
+    const { cuts } = planRectangles(
       [
         [0, 0, 500, 1000],
         [505, 0, 495, 1000],
@@ -128,7 +126,7 @@ describe("buildCutPlan with edge-to-edge cuts", () => {
   });
 
   it("finishes one strip before it cuts the next", () => {
-    const layout = planSheet([
+    const layout = planRectangles([
       [0, 0, 400, 300],
       [400, 0, 600, 300],
       [0, 300, 700, 300],
@@ -148,14 +146,14 @@ describe("buildCutPlan with edge-to-edge cuts", () => {
   ])(
     "starts in the direction that leaves the largest offcut beside %j",
     (rectangle, expected) => {
-      expect(planSheet([rectangle], { kerfMm: 4 }).offcuts).toContainEqual(
+      expect(planRectangles([rectangle], { kerfMm: 4 }).offcuts).toContainEqual(
         expected,
       );
     },
   );
 
   it("keeps the free ends of several strips as one offcut", () => {
-    const { offcuts } = planSheet([
+    const { offcuts } = planRectangles([
       [0, 0, 1000, 400],
       [0, 400, 300, 300],
       [0, 700, 250, 300],
@@ -164,7 +162,7 @@ describe("buildCutPlan with edge-to-edge cuts", () => {
   });
 
   it("removes the margin that several strips share with one cut", () => {
-    const { cuts } = planSheet([
+    const { cuts } = planRectangles([
       [0, 0, 1000, 400],
       [0, 400, 950, 200],
       [0, 600, 950, 200],
@@ -179,7 +177,7 @@ describe("buildCutPlan with edge-to-edge cuts", () => {
   ])(
     "finds three stages when the first cut must divide %s",
     (_axis, rectangles) => {
-      const { cuts } = planSheet(rectangles, { cutType: "multistage" });
+      const { cuts } = planRectangles(rectangles, { cutType: "multistage" });
       expect(cuts.map(({ stage }) => stage)).toEqual([1, 2, 3]);
     },
   );
@@ -190,7 +188,7 @@ describe("buildCutPlan with edge-to-edge cuts", () => {
   ])(
     "adds stages for a larger offcut only as far as %s allows",
     (cutType, expectedMaxStage) => {
-      const { cuts } = planSheet(
+      const { cuts } = planRectangles(
         [
           [0, 0, 1000, 400],
           [0, 400, 300, 300],
@@ -208,7 +206,7 @@ describe("buildCutPlan with edge-to-edge cuts", () => {
     ["guillotine", PINWHEEL],
     ["multistage", FOUR_STAGES],
   ])("rejects a layout that has no %s plan", (cutType, rectangles) => {
-    expect(() => planSheet(rectangles, { cutType })).toThrow(
+    expect(() => planRectangles(rectangles, { cutType })).toThrow(
       `no cut plan for cutType ${cutType}`,
     );
   });
@@ -216,13 +214,13 @@ describe("buildCutPlan with edge-to-edge cuts", () => {
 
 describe("buildCutPlan with nested cuts", () => {
   it("cuts each shared edge once and no sheet edge", () => {
-    expect(planSheet(PINWHEEL, { cutType: "nested" }).cutLengthMm).toBe(
+    expect(planRectangles(PINWHEEL, { cutType: "nested" }).cutLengthMm).toBe(
       4 * 600,
     );
   });
 
   it("outlines a part half a kerf outside its edges", () => {
-    const layout = planSheet([[100, 100, 300, 200]], {
+    const layout = planRectangles([[100, 100, 300, 200]], {
       cutType: "nested",
       kerfMm: 4,
     });
@@ -235,14 +233,15 @@ describe("buildCutPlan with nested cuts", () => {
   });
 
   it("lists an offcut that parts enclose", () => {
-    expect(planSheet(PINWHEEL, { cutType: "nested" }).offcuts).toEqual([
+    expect(planRectangles(PINWHEEL, { cutType: "nested" }).offcuts).toEqual([
       { x: 400, y: 400, w: 200, h: 200 },
     ]);
   });
 
   it("takes the largest offcut first and keeps one kerf between offcuts", () => {
     expect(
-      planSheet([[0, 0, 600, 200]], { cutType: "nested", kerfMm: 4 }).offcuts,
+      planRectangles([[0, 0, 600, 200]], { cutType: "nested", kerfMm: 4 })
+        .offcuts,
     ).toEqual([
       { x: 0, y: 204, w: 1000, h: 796 },
       { x: 604, y: 0, w: 396, h: 200 },

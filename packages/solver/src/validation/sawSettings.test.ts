@@ -1,8 +1,6 @@
 import { describe, expect, it } from "vitest";
-import { buildCutPlan } from "../cutPlan/buildCutPlan";
 import { CUT_TYPES } from "../model/job";
-import { createPlacedJob } from "../test/factories";
-import { validateLayout } from "./validateLayout";
+import { planRectangles, validateRectangles } from "../test/placedJobSteps";
 
 /** Two full-height columns whose joints are at different heights. */
 const STAGGERED_COLUMNS = [
@@ -13,15 +11,7 @@ const STAGGERED_COLUMNS = [
 ];
 
 function listViolationKinds(rectangles, overrides) {
-  const { job, patterns } = createPlacedJob(rectangles, overrides);
-  return validateLayout(job, { patterns, unplacedParts: [] }).map(
-    ({ kind }) => kind,
-  );
-}
-
-function planLayout(rectangles, overrides) {
-  const { job, patterns } = createPlacedJob(rectangles, overrides);
-  return buildCutPlan(job, patterns)[0];
+  return validateRectangles(rectangles, overrides).map(({ kind }) => kind);
 }
 
 describe("firstCut", () => {
@@ -50,7 +40,7 @@ describe("firstCut", () => {
       { x1: 400, x2: 400 },
     ],
   ])("with %o starts with the cut %o", (overrides, expectedCut) => {
-    const { cuts } = planLayout([[0, 0, 400, 300]], {
+    const { cuts } = planRectangles([[0, 0, 400, 300]], {
       lengthMm: 2000,
       ...overrides,
     });
@@ -107,7 +97,7 @@ describe("two parts whose widths differ by less than the break-off width", () =>
   });
 
   it("are ripped as a wider strip, so that both can be trimmed", () => {
-    const { offcuts } = planLayout(parts, {
+    const { offcuts } = planRectangles(parts, {
       minBreakOffMm: 20,
       firstCut: "along",
     });

@@ -6,15 +6,10 @@ import {
   createJobRemnant,
   createJobSheet,
   createPattern,
-  createPlacedJob,
   createPlacement,
 } from "../test/factories";
+import { validateRectangles } from "../test/placedJobSteps";
 import { validateLayout } from "./validateLayout";
-
-function validateRectangles(rectangles, overrides) {
-  const { job, patterns } = createPlacedJob(rectangles, overrides);
-  return validateLayout(job, { patterns, unplacedParts: [] });
-}
 
 function validateOnePart({ part, sheet, pattern, unplacedParts = [] }) {
   const job = createJob({
