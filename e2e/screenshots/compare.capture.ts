@@ -4,17 +4,17 @@ import { test } from "../support/fixtures";
 import { captureMainScreen } from "./support/capture";
 import { getResultUrl, seedGuest } from "./support/seedSteps";
 
-for (const [stateName, sheetPrices] of [
-  ["one-run", [86]],
-  ["tie", [86, 86]],
-  ["five-runs", [92, 86, 79, 88, 95]],
+for (const [stateName, trimsMm] of [
+  ["one-run", [10]],
+  ["tie", [10, 10]],
+  ["five-runs", [120, 10, 60, 90, 30]],
 ] as const) {
   test(stateName, async ({ page }) => {
     const inputs = createKitchen();
-    const runs = sheetPrices.map((pricePerSheet) =>
+    const runs = trimsMm.map((trimMm) =>
       createUnsavedRun({
         ...inputs,
-        sheets: inputs.sheets.map((sheet) => ({ ...sheet, pricePerSheet })),
+        sheets: inputs.sheets.map((sheet) => ({ ...sheet, trimMm })),
       }),
     );
     await seedGuest(page, { projects: [inputs], runs });

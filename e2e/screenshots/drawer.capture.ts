@@ -4,7 +4,7 @@ import { tapButton } from "../support/editorSteps";
 import { test } from "../support/fixtures";
 import { startAsGuest } from "../support/projectSteps";
 import { captureMainScreen, captureState } from "./support/capture";
-import { suspendRequests } from "./support/networkSteps";
+import { rejectRequests, suspendRequests } from "./support/networkSteps";
 
 test("guest", async ({ page }) => {
   await startAsGuest(page);
@@ -20,13 +20,13 @@ test("Free, in each sync status", async ({ page, context }) => {
   await captureState(page, "drawer-offline", "Offline");
   await suspendRequests(page, /\/changes\?/);
   await context.setOffline(false);
+  await page.reload();
+  await tapButton(page, "Open menu");
   await captureState(page, "drawer-syncing", "Syncing");
-  await page.route(/\/changes\?/, (route) =>
-    route.fulfill({
-      status: 500,
-      json: { error: { code: "internal", message: "Something went wrong." } },
-    }),
-  );
+  await rejectRequests(page, /\/changes\?/, {
+    code: "rate_limited",
+    message: "Too many requests.",
+  });
   await page.reload();
   await tapButton(page, "Open menu");
   await captureState(page, "drawer-sync-failed", "Sync failed");

@@ -1,3 +1,5 @@
+import type { Page } from "@playwright/test";
+import type { Entitlement } from "@sheetwright/core/plans/entitlement";
 import { createUnsavedRun } from "@sheetwright/core/test/runFactories";
 import { createKitchen } from "../../dev/server/teamProjects";
 import { signIn } from "../support/accountSteps";
@@ -8,13 +10,20 @@ import {
   tapKeys,
 } from "../support/editorSteps";
 import { test } from "../support/fixtures";
+import { signInAsPro } from "../support/planSteps";
 import {
   createProject,
   getProjectRow,
+  navigateBack,
   startAsGuest,
 } from "../support/projectSteps";
-import { captureMainScreen, captureState } from "./support/capture";
-import { overrideEntitlement } from "./support/networkSteps";
+import { calculateLayout } from "../support/resultSteps";
+import {
+  captureMainScreen,
+  captureOnPhones,
+  captureState,
+} from "./support/capture";
+import { overrideEntitlement, suspendRequests } from "./support/networkSteps";
 import { createLargeProject } from "./support/projects";
 import { getEditorUrl, openEditor, seedGuest } from "./support/seedSteps";
 
@@ -25,11 +34,12 @@ test("the tabs and their forms", async ({ page }) => {
   await captureMainScreen(page, "editor-settings");
   await selectTab(page, "Sheets");
   await captureMainScreen(page, "editor-sheets");
+  await selectTab(page, "Sheets");
   await tapButton(page, /^Oak veneer ply/);
-  await captureMainScreen(page, "editor-sheet-form");
+  await captureState(page, "editor-sheet-form");
   await page.reload();
   await getPartRow(page, "C").tap();
-  await captureMainScreen(page, "editor-edit-part");
+  await captureState(page, "editor-edit-part");
   await page.reload();
   await tapButton(page, "Project options");
   await captureState(page, "editor-menu");
@@ -48,7 +58,7 @@ test("long names and inch fractions", async ({ page }) => {
   await selectTab(page, "Parts");
   await tapButton(page, "Add part");
   await tapKeys(page, ["3", "5", "1/4", "Next", "1", "2", "3/8"]);
-  await captureMainScreen(page, "editor-add-part");
+  await captureOnPhones(page, "editor-add-part");
 });
 
 test("an empty project", async ({ page }) => {
@@ -74,16 +84,40 @@ test("parts that cannot be cut", async ({ page }) => {
   await captureState(page, "editor-material-without-sheet");
 });
 
-for (const [stateName, entitlement, expectedText] of [
-  ["no-quota", { monthlyCalcCount: 3 }, "3 free calculations"],
-  ["fair-use", { dailyCalcCount: 500 }, "Starting in"],
-] as const) {
-  test(stateName, async ({ page }) => {
-    await seedGuest(page, { projects: [createKitchen()] });
-    await signIn(page);
+test.describe("the plan's limits", () => {
+  async function openKitchen(
+    page: Page,
+    entitlement: Partial<Entitlement>,
+  ): Promise<void> {
     await overrideEntitlement(page, entitlement);
     await page.reload();
     await getProjectRow(page, "Harlow kitchen").tap();
-    await captureState(page, `editor-${stateName}`, expectedText);
+  }
+
+  test.beforeEach(({ page }) =>
+    seedGuest(page, { projects: [createKitchen()] }),
+  );
+
+  test("no quota", async ({ page }) => {
+    await signIn(page);
+    await openKitchen(page, { monthlyCalcCount: 3 });
+    await captureState(page, "editor-no-quota", "0 of 3 left");
   });
-}
+
+  test("an unverified quota", async ({ page }) => {
+    await signIn(page);
+    await openKitchen(page, { calcMonth: "2020-01" });
+    await suspendRequests(page, "/runs");
+    await calculateLayout(page);
+    await navigateBack(page);
+    await tapButton(page, "Calculate");
+    await captureState(page, "editor-verify-plan", "Connect to verify");
+  });
+
+  test("fair use", async ({ page }) => {
+    await signInAsPro(page);
+    await openKitchen(page, { dailyCalcCount: 500 });
+    await tapButton(page, "Calculate");
+    await captureState(page, "editor-fair-use", "Starting in");
+  });
+});

@@ -54,3 +54,11 @@ test("files with a problem", async ({ page }) => {
     await page.reload();
   }
 });
+
+test("reading", async ({ page }) => {
+  await page.evaluate(
+    "Blob.prototype.arrayBuffer = () => new Promise(() => {}); null",
+  );
+  await chooseCsvFile(page, HEADER + PART_ROWS);
+  await captureState(page, "import-reading", "Reading");
+});

@@ -20,7 +20,7 @@ test("editing", async ({ page }) => {
     createProjectInputs({
       sheets: [createSheet({ grain: "length" })],
       parts: [
-        createPart({ grainLocked: true }),
+        createPart({ grainLocked: true, qty: 2 }),
         createPart({
           code: "B",
           name: "Door",
@@ -42,7 +42,7 @@ test("editing", async ({ page }) => {
   await dragPart(page, "B", shelfCenter);
   await captureState(page, "layout-editor-collision", "overlaps");
   await dragPart(page, "B", { x: 330, y: 580 });
-  await captureState(page, "layout-editor-out-of-bounds");
+  await captureState(page, "layout-editor-out-of-bounds", "Fix");
   const dropPart = await moveHeldPart(page, "B", { x: 230, y: 590 });
   await captureState(page, "layout-editor-dragging", "Moving Door");
   await dropPart();

@@ -1,9 +1,9 @@
-import { signIn } from "../support/accountSteps";
 import { tapButton } from "../support/editorSteps";
 import { test } from "../support/fixtures";
 import { navigateBack, openSampleKitchen } from "../support/projectSteps";
 import { markCut } from "../support/workshopSteps";
 import { captureState } from "./support/capture";
+import { seedGuest } from "./support/seedSteps";
 
 const OVERVIEW_PATH = "docs/images/overview.png";
 const DONE_CUT_COUNT = 8;
@@ -14,7 +14,8 @@ const OVERVIEW_STYLE = `
 test.use({ deviceScaleFactor: 2 });
 
 test("the README's overview", async ({ page, browser }) => {
-  await signIn(page);
+  await seedGuest(page, { projects: [] });
+  await page.reload();
   await openSampleKitchen(page);
   const result = await captureState(
     page,

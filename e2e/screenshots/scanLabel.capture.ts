@@ -10,11 +10,18 @@ function installBlankCamera(): void {
     document.createElement("canvas").captureStream();
 }
 
-test("the camera and unknown labels", async ({ page, context }) => {
+/** Runs in the page. */
+function denyCamera(): void {
+  navigator.mediaDevices.getUserMedia = () =>
+    Promise.reject(new DOMException("Permission denied", "NotAllowedError"));
+}
+
+test("the camera and unknown labels", async ({ page }) => {
   await signIn(page);
+  await page.evaluate(denyCamera);
   await openDrawerEntry(page, "Scan label");
   await captureState(page, "scan-permission-refused", /camera/i);
-  await context.grantPermissions(["camera"]);
+
   await page.addInitScript(installBlankCamera);
   await page.reload();
   await captureState(page, "scan-camera", "Point at a part’s label");

@@ -6,7 +6,7 @@ import {
   tapKeys,
 } from "../support/editorSteps";
 import { test } from "../support/fixtures";
-import { captureMainScreen, captureState } from "./support/capture";
+import { captureOnPhones, captureState } from "./support/capture";
 import { openEditor } from "./support/seedSteps";
 
 test("shapes", async ({ page }) => {
@@ -14,8 +14,12 @@ test("shapes", async ({ page }) => {
   await getPartRow(page, "A").tap();
   await tapButton(page, /^Shape,/);
   await page.getByRole("radio", { name: "L shape", exact: true }).tap();
-  await captureMainScreen(page, "shape-picker-locked");
+  await captureState(page, "shape-picker-locked");
   await getField(page, "Leg A").tap();
   await tapKeys(page, "900");
-  await captureState(page, "shape-picker-impossible-size", "must be less than");
+  await captureOnPhones(
+    page,
+    "shape-picker-impossible-size",
+    "must be less than",
+  );
 });

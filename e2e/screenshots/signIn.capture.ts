@@ -6,7 +6,7 @@ import { test } from "../support/fixtures";
 import { navigateBack } from "../support/projectSteps";
 import { calculateLayout } from "../support/resultSteps";
 import { captureMainScreen, captureState } from "./support/capture";
-import { suspendRequests } from "./support/networkSteps";
+import { rejectRequests, suspendRequests } from "./support/networkSteps";
 import { openEditor } from "./support/seedSteps";
 
 const MAX_CODE_ATTEMPT_COUNT = 5;
@@ -40,11 +40,17 @@ test("the code", async ({ page }) => {
     ]);
   await submitWrongCode();
   await captureState(page, "sign-in-wrong-code");
-  for (let attempt = 1; attempt < MAX_CODE_ATTEMPT_COUNT; attempt++) {
+  for (let attempt = 1; attempt <= MAX_CODE_ATTEMPT_COUNT; attempt++) {
     await expect(getField(page, "Code")).toBeEmpty();
     await submitWrongCode();
   }
-  await captureState(page, "sign-in-too-many-tries");
+  await captureState(page, "sign-in-too-many-tries", /too many/i);
+  await rejectRequests(page, "/auth/verify", {
+    code: "code_expired",
+    message: "That code has expired. Ask for a new one.",
+  });
+  await submitWrongCode();
+  await captureState(page, "sign-in-expired-code", "has expired");
 });
 
 test("trial used", async ({ page }) => {

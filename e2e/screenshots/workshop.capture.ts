@@ -29,7 +29,7 @@ test("the steps of a sheet", async ({ page }) => {
   await tapButton(page, "Recut");
   await captureState(page, "workshop-spoiled-part");
   await page
-    .getByRole("button", { name: /^Part / })
+    .getByRole("button", { name: /^A Base side/ })
     .first()
     .tap();
   await captureState(page, "workshop-recut", "New sheet");

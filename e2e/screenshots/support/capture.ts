@@ -5,7 +5,7 @@ const OUTPUT_DIRECTORY = "screenshots";
 const TRANSITION_DURATION_MS = 350;
 /** Approximates a phone's enlarged system text, which a browser does not report to the app. */
 const LARGE_TEXT_STYLE =
-  "html, body { text-size-adjust: 130% !important } svg { text-size-adjust: 100% }";
+  "html, body { text-size-adjust: 130% !important } svg, .text-readout { text-size-adjust: 100% }";
 
 const DEVICES = {
   phone: { width: 390, height: 844, insets: { top: 52, bottom: 34 } },
@@ -54,8 +54,8 @@ export async function captureState(
   return { light, dark };
 }
 
-/** Like `captureState`, and also with large text, on a small phone, in landscape and on a tablet. */
-export async function captureMainScreen(
+/** Like `captureState`, and also with large text, on a small phone and in landscape. */
+export async function captureOnPhones(
   page: Page,
   stateName: string,
   expectedText?: string | RegExp,
@@ -64,10 +64,21 @@ export async function captureMainScreen(
   const styleTag = await page.addStyleTag({ content: LARGE_TEXT_STYLE });
   await saveScreenshot(page, `large-text/${stateName}`);
   await styleTag.evaluate((element) => element.remove());
-  for (const deviceName of ["small", "landscape", "tablet"] as const) {
+  for (const deviceName of ["small", "landscape"] as const) {
     await emulateDevice(page, deviceName);
     await saveScreenshot(page, `${deviceName}/${stateName}`);
   }
+}
+
+/** Like `captureOnPhones`, and also on a tablet, which resets the editor's tab and form. Ends on the phone. */
+export async function captureMainScreen(
+  page: Page,
+  stateName: string,
+  expectedText?: string | RegExp,
+): Promise<void> {
+  await captureOnPhones(page, stateName, expectedText);
+  await emulateDevice(page, "tablet");
+  await saveScreenshot(page, `tablet/${stateName}`);
   await emulateDevice(page, "phone");
   await page.waitForTimeout(TRANSITION_DURATION_MS);
 }

@@ -1,7 +1,13 @@
 import type { Page } from "@playwright/test";
 import { buildProjectChanges } from "@sheetwright/core/projects/projectChanges";
 import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
+import { buildCreateChange } from "@sheetwright/core/records/changes";
+import { WORKSPACE_SETTINGS } from "@sheetwright/core/records/collections";
 import type { RecordChange } from "@sheetwright/core/records/operation";
+import {
+  EMPTY_BUSINESS_SETTINGS,
+  WORKSPACE_SETTINGS_ID,
+} from "@sheetwright/core/records/workspaceSettings";
 import { saveRun, type UnsavedRun } from "@sheetwright/core/runs/saveRun";
 import { openRecordStore } from "@sheetwright/core/test/factories";
 import { createMemoryKeyValueStore } from "@sheetwright/core/test/memoryKeyValueStore";
@@ -41,6 +47,12 @@ export async function seedGuest(
     ...projects.flatMap((inputs) =>
       buildProjectChanges(inputs.project.id, inputs, store.createId),
     ),
+    // A browser has no currency of its own.
+    buildCreateChange(WORKSPACE_SETTINGS, WORKSPACE_SETTINGS_ID, {
+      ...EMPTY_BUSINESS_SETTINGS,
+      currency: "GBP",
+      paperSize: "a4",
+    }),
     ...changes,
   ]);
   for (const run of runs) await saveRun(store, run);
