@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 import type { Entitlement } from "@sheetwright/core/plans/entitlement";
 import { createUnsavedRun } from "@sheetwright/core/test/runFactories";
 import { createKitchen } from "../../dev/server/teamProjects";
+import { TEST_LOGINS } from "../../dev/server/testLogins";
 import { signIn } from "../support/accountSteps";
 import {
   getPartRow,
@@ -10,7 +11,6 @@ import {
   tapKeys,
 } from "../support/editorSteps";
 import { test } from "../support/fixtures";
-import { signInAsPro } from "../support/planSteps";
 import {
   createProject,
   getProjectRow,
@@ -115,7 +115,7 @@ test.describe("the plan's limits", () => {
   });
 
   test("fair use", async ({ page }) => {
-    await signInAsPro(page);
+    await signIn(page, TEST_LOGINS.proApi.email);
     await openKitchen(page, { dailyCalcCount: 500 });
     await tapButton(page, "Calculate");
     await captureState(page, "editor-fair-use", "Starting in");

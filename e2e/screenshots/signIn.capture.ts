@@ -49,7 +49,7 @@ test("the code", async ({ page }) => {
     code: "code_expired",
     message: "That code has expired. Ask for a new one.",
   });
-  await submitWrongCode();
+  await getField(page, "Code").fill("111111");
   await captureState(page, "sign-in-expired-code", "has expired");
 });
 

@@ -14,6 +14,9 @@ import { createMemoryKeyValueStore } from "@sheetwright/core/test/memoryKeyValue
 import { createUnsavedRun } from "@sheetwright/core/test/runFactories";
 import { startAsGuest } from "../../support/projectSteps";
 
+/** A browser has no currency of its own. */
+const CURRENCY = "GBP";
+
 interface GuestRecords {
   projects: ProjectInputs[];
   runs?: UnsavedRun[];
@@ -47,15 +50,17 @@ export async function seedGuest(
     ...projects.flatMap((inputs) =>
       buildProjectChanges(inputs.project.id, inputs, store.createId),
     ),
-    // A browser has no currency of its own.
     buildCreateChange(WORKSPACE_SETTINGS, WORKSPACE_SETTINGS_ID, {
       ...EMPTY_BUSINESS_SETTINGS,
-      currency: "GBP",
+      currency: CURRENCY,
       paperSize: "a4",
     }),
     ...changes,
   ]);
-  for (const run of runs) await saveRun(store, run);
+  for (const run of runs) {
+    run.content.snapshot.currency = CURRENCY;
+    await saveRun(store, run);
+  }
   await startAsGuest(page);
   await page.evaluate(writeStoredValues, [...storage.values]);
 }
