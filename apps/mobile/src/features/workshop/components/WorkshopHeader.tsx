@@ -46,7 +46,7 @@ export function WorkshopHeader({
       >
         <View className="max-w-full flex-row items-center gap-1.5">
           <Text
-            variant="title"
+            variant={size === "small" ? "headline" : "title"}
             numberOfLines={1}
             adjustsFontSizeToFit
             maxFontSizeMultiplier={MAX_FONT_SCALE}
