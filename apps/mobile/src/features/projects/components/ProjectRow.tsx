@@ -17,6 +17,7 @@ import { ProjectThumbnail } from "@/features/projects/components/ProjectThumbnai
 import { useProjectGrid } from "@/features/projects/hooks/useProjectGrid";
 import { ProjectSyncBadge } from "@/features/sync/components/ProjectSyncBadge";
 import { playHaptic } from "@/lib/haptics";
+import { memoWithHandler } from "@/lib/memoWithHandler";
 import { useThemeColors } from "@/lib/theme";
 import {
   type ProjectDetails,
@@ -45,84 +46,87 @@ function describeProject(
   return `${formatDay(project.updatedAt, now)} · ${partSummary}`;
 }
 
-export function ProjectRow({
-  project,
-  now,
-  onOpenMenu,
-}: ProjectRowProps): ReactElement {
-  const { gray } = useThemeColors();
-  const { hasCards } = useProjectGrid();
-  const navigation = useNavigation();
-  const { data: details, error } = useProjectDetails(project.id);
-  const latestRun = details?.latestRun;
+export const ProjectRow = memoWithHandler(
+  "onOpenMenu",
+  function ProjectRow({
+    project,
+    now,
+    onOpenMenu,
+  }: ProjectRowProps): ReactElement {
+    const { gray } = useThemeColors();
+    const { hasCards } = useProjectGrid();
+    const navigation = useNavigation();
+    const { data: details, error } = useProjectDetails(project.id);
+    const latestRun = details?.latestRun;
 
-  function handlePress(): void {
-    // The second press of a double tap would push the project's screens again.
-    if (!navigation.isFocused()) return;
-    Keyboard.dismiss();
-    openProject(project.id, details);
-  }
+    function handlePress(): void {
+      // The second press of a double tap would push the project's screens again.
+      if (!navigation.isFocused()) return;
+      Keyboard.dismiss();
+      openProject(project.id, details);
+    }
 
-  function handleLongPress(): void {
-    playHaptic("lightImpact");
-    onOpenMenu(project.id);
-  }
+    function handleLongPress(): void {
+      playHaptic("lightImpact");
+      onOpenMenu(project.id);
+    }
 
-  return (
-    <View
-      className={hasCards ? "m-2 grow" : "border-gray-4 grow border-b"}
-      style={{ minHeight: PROJECT_ROW_HEIGHT }}
-    >
-      <Touchable
-        onPress={handlePress}
-        onLongPress={handleLongPress}
-        className={clsx(
-          "web:-outline-offset-2 active:bg-gray-3 grow items-center gap-3.5",
-          hasCards
-            ? "border-gray-5 bg-card web:hover:border-gray-8 rounded-2xl border p-4 pb-3"
-            : "flex-row px-4 py-2.5",
-        )}
+    return (
+      <View
+        className={hasCards ? "m-2 grow" : "border-gray-4 grow border-b"}
+        style={{ minHeight: PROJECT_ROW_HEIGHT }}
       >
-        <ProjectThumbnail projectId={project.id} />
-        <View className={hasCards ? "self-stretch" : "flex-1"}>
-          <View className="flex-row gap-2">
-            <Text weight="semibold" numberOfLines={2} className="flex-1">
-              {project.name}
-            </Text>
-            {latestRun && (
-              <Text weight="semibold" tabular>
-                {formatYield(latestRun.yieldPct)}
+        <Touchable
+          onPress={handlePress}
+          onLongPress={handleLongPress}
+          className={clsx(
+            "web:-outline-offset-2 active:bg-gray-3 grow items-center gap-3.5",
+            hasCards
+              ? "border-gray-5 bg-card web:hover:border-gray-8 rounded-2xl border p-4 pb-3"
+              : "flex-row px-4 py-2.5",
+          )}
+        >
+          <ProjectThumbnail projectId={project.id} />
+          <View className={hasCards ? "self-stretch" : "flex-1"}>
+            <View className="flex-row gap-2">
+              <Text weight="semibold" numberOfLines={2} className="flex-1">
+                {project.name}
               </Text>
-            )}
-          </View>
-          <View className="mb-1 flex-row gap-2">
-            <Text variant="caption" className="text-gray-10 flex-1">
-              {details
-                ? describeProject(details, now)
-                : formatDay(project.updatedAt, now)}
-            </Text>
-            {latestRun && (
-              <Text variant="caption" className="text-gray-10">
-                yield
+              {latestRun && (
+                <Text weight="semibold" tabular>
+                  {formatYield(latestRun.yieldPct)}
+                </Text>
+              )}
+            </View>
+            <View className="mb-1 flex-row gap-2">
+              <Text variant="caption" className="text-gray-10 flex-1">
+                {details
+                  ? describeProject(details, now)
+                  : formatDay(project.updatedAt, now)}
               </Text>
-            )}
+              {latestRun && (
+                <Text variant="caption" className="text-gray-10">
+                  yield
+                </Text>
+              )}
+            </View>
+            <View className="min-h-5 pr-8">
+              <ProjectSyncBadge projectId={project.id}>
+                <ProjectBadge details={details} isUnreadable={error !== null} />
+              </ProjectSyncBadge>
+            </View>
           </View>
-          <View className="min-h-5 pr-8">
-            <ProjectSyncBadge projectId={project.id}>
-              <ProjectBadge details={details} isUnreadable={error !== null} />
-            </ProjectSyncBadge>
-          </View>
-        </View>
-      </Touchable>
-      <IconButton
-        icon={DotsThreeIcon}
-        iconSize={20}
-        weight="bold"
-        color={gray[9]}
-        label={`Options for ${project.name}`}
-        onPress={() => onOpenMenu(project.id)}
-        className="absolute right-0.5 bottom-0"
-      />
-    </View>
-  );
-}
+        </Touchable>
+        <IconButton
+          icon={DotsThreeIcon}
+          iconSize={20}
+          weight="bold"
+          color={gray[9]}
+          label={`Options for ${project.name}`}
+          onPress={() => onOpenMenu(project.id)}
+          className="absolute right-0.5 bottom-0"
+        />
+      </View>
+    );
+  },
+);
