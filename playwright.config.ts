@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { defineConfig } from "@playwright/test";
 import { e2eSettings } from "./e2e/support/settings";
 
@@ -9,6 +10,7 @@ export default defineConfig({
   outputDir: `test-results/${webPort}`,
   forbidOnly: Boolean(process.env.CI),
   fullyParallel: true,
+  workers: Math.min(3, availableParallelism()),
   reporter: "list",
   // A calculation can take its full 20 s.
   timeout: 90_000,

@@ -68,7 +68,7 @@ test("the calculated sample reopens on its Result", async ({ page }) => {
   await navigateBack(page);
 
   await expect(getProjectRow(page, "Sample kitchen")).toContainText(
-    /Today · \d sheets/,
+    /Today · 4 sheets/,
   );
   await getProjectRow(page, "Sample kitchen").tap();
 

@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 /** Prefixes of the packages that are published as ES modules, JSX or TypeScript. */
 const TRANSFORMED_PACKAGES = [
   "@exodus/bytes",
@@ -40,4 +42,7 @@ module.exports = {
   projects: [createProject("ios"), createProject("android")],
   // With an empty cache, the first test of a file also transforms React Native and the routes.
   testTimeout: 180_000,
+  maxWorkers: Math.min(4, availableParallelism()),
+  // Each file leaves a copy of the app in its worker's heap.
+  workerIdleMemoryLimit: "2GB",
 };

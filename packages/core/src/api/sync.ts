@@ -9,7 +9,7 @@ import {
 import { errorDetailsSchema } from "./errors";
 import { workspaceScopeSchema } from "./fields";
 
-export const MAX_PUSH_OPERATION_COUNT = 5_000;
+const MAX_PUSH_OPERATION_COUNT = 5_000;
 export const MAX_FEED_PAGE_SIZE = 1_000;
 
 export const RUN_UPLOAD_PATH = "/runs";

@@ -17,7 +17,7 @@ const IDEMPOTENT_METHODS = ["get", "put"];
 /** The `responseSchema` of a route that answers 204. */
 export const noContentSchema = z.literal("").transform((): void => undefined);
 
-export interface ApiRequest<T> {
+interface ApiRequest<T> {
   method: "get" | "post" | "put" | "patch" | "delete";
   path: string;
   query?: Record<string, string | number>;

@@ -9,7 +9,7 @@ import { createJob, createJobPart, createJobSheet } from "./factories";
 type PartTuple = [lengthMm: number, widthMm: number, qty: number];
 
 /** The parts have the IDs p1, p2 and so on. */
-export function createParts(tuples: PartTuple[]): JobPart[] {
+function createParts(tuples: PartTuple[]): JobPart[] {
   return tuples.map(([lengthMm, widthMm, qty], index) =>
     createJobPart({ id: `p${index + 1}`, lengthMm, widthMm, qty }),
   );
