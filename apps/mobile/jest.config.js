@@ -4,9 +4,9 @@ const { availableParallelism } = require("node:os");
 const TRANSFORMED_PACKAGES = [
   "@exodus/bytes",
   "@expo",
-  "@noble/hashes",
   "@react-native",
   "@shopify/flash-list",
+  "country-to-currency",
   "expo",
   "nativewind",
   "phosphor-react-native",
