@@ -1,4 +1,3 @@
-import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { sumBy } from "./collections";
 import { buildCutPlan } from "./cutPlan/buildCutPlan";
@@ -8,6 +7,7 @@ import { findStock, listStock } from "./model/stock";
 import { canFitItem, listItems } from "./problem/buildPartTypes";
 import { solveJob } from "./solveJob";
 import { constrainedJobArbitrary } from "./test/arbitraries";
+import { createRandomJobAssertion } from "./test/createRandomJobAssertion";
 import {
   createJob,
   createJobPart,
@@ -18,6 +18,7 @@ import { findMissingPieces } from "./test/replayCuts";
 import { validateLayout } from "./validation/validateLayout";
 
 const SOLVER_OPTIONS = { seed: 1, timeLimitMs: 20_000, iterationLimit: 1_500 };
+const RANDOM_JOB_COUNT = 15;
 
 /** Three panes as high as the sheet, so that they can only lie across its 3210 mm. */
 function countGlassSheets(cutType, paneLengthMm, minBreakOffMm) {
@@ -80,17 +81,11 @@ describe.each(CUT_TYPES)("a %s job", (cutType) => {
 describe.each(CUT_TYPES)(
   "the solution of a random %s job with sets and saw settings",
   (cutType) => {
-    function assertForRandomJobs(assertSolution, seed) {
-      fc.assert(
-        fc.property(
-          constrainedJobArbitrary.map((job) => ({ ...job, cutType })),
-          (job) => {
-            assertSolution(job, solveJob(job, SOLVER_OPTIONS));
-          },
-        ),
-        { seed, numRuns: 15 },
-      );
-    }
+    const assertForRandomJobs = createRandomJobAssertion(
+      constrainedJobArbitrary.map((job) => ({ ...job, cutType })),
+      SOLVER_OPTIONS,
+      RANDOM_JOB_COUNT,
+    );
 
     it("is a valid layout", () => {
       assertForRandomJobs((job, solution) => {

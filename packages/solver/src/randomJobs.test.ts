@@ -1,16 +1,16 @@
-import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { sumBy } from "./collections";
 import { buildCutPlan } from "./cutPlan/buildCutPlan";
 import { CUT_TYPES } from "./model/job";
 import { getMaterialKey } from "./model/materialKey";
 import { canFitPart, findStock, listStock } from "./model/stock";
-import { solveJob } from "./solveJob";
 import { jobArbitrary } from "./test/arbitraries";
+import { createRandomJobAssertion } from "./test/createRandomJobAssertion";
 import { findMissingPieces } from "./test/replayCuts";
 import { validateLayout } from "./validation/validateLayout";
 
 const SOLVER_OPTIONS = { seed: 1, timeLimitMs: 20_000, iterationLimit: 5_000 };
+const RANDOM_JOB_COUNT = 60;
 
 function canHoldPart(stock, part) {
   return stock.materialKey === getMaterialKey(part) && canFitPart(part, stock);
@@ -27,17 +27,11 @@ function listAvailableStock(job, patterns) {
 }
 
 describe.each(CUT_TYPES)("the solution of a random %s job", (cutType) => {
-  function assertForRandomJobs(assertSolution) {
-    fc.assert(
-      fc.property(
-        jobArbitrary.map((job) => ({ ...job, cutType })),
-        (job) => {
-          assertSolution(job, solveJob(job, SOLVER_OPTIONS));
-        },
-      ),
-      { seed: 1, numRuns: 60 },
-    );
-  }
+  const assertForRandomJobs = createRandomJobAssertion(
+    jobArbitrary.map((job) => ({ ...job, cutType })),
+    SOLVER_OPTIONS,
+    RANDOM_JOB_COUNT,
+  );
 
   it("is a valid layout", () => {
     assertForRandomJobs((job, solution) => {

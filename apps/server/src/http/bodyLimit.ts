@@ -1,10 +1,10 @@
 import { PUSH_PATHS, RUN_UPLOAD_PATH } from "@sheetwright/core/api/sync";
+import { BYTES_PER_MB } from "@sheetwright/core/units/bytes";
 import type { MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
 import { routePath } from "hono/route";
 import { ApiError } from "./apiError";
 
-const BYTES_PER_MB = 1024 * 1024;
 export const MAX_JOB_BODY_MB = 4;
 
 /** In Hono's notation for path parameters. */

@@ -1,10 +1,6 @@
+import { BYTES_PER_MB } from "../units/bytes";
 import { formatInteger } from "../units/formatQuantities";
-import {
-  BYTES_PER_MB,
-  MAX_ARCHIVE_BYTES,
-  MAX_FILE_BYTES,
-  MAX_ROW_COUNT,
-} from "./limits";
+import { MAX_ARCHIVE_BYTES, MAX_FILE_BYTES, MAX_ROW_COUNT } from "./limits";
 
 /** What users see for each cause of a refusal. */
 export const IMPORT_FAILURES = {

@@ -1,4 +1,5 @@
-export const BYTES_PER_MB = 1024 * 1024;
+import { BYTES_PER_MB } from "../units/bytes";
+
 export const MAX_FILE_BYTES = 5 * BYTES_PER_MB;
 /** The total size of an XLSX archive's entries after decompression. */
 export const MAX_ARCHIVE_BYTES = 30 * BYTES_PER_MB;
