@@ -41,6 +41,18 @@ describe("buildDimensionedDrawing", () => {
     );
   });
 
+  it("gives a low viewport to the outline alone", () => {
+    const drawing = buildDimensionedDrawing(lShape, "mm", {
+      width: 286,
+      height: 48,
+    });
+
+    expect(drawing).toMatchObject({
+      dimensions: [],
+      outline: { bounds: { h: expect.closeTo(36) } },
+    });
+  });
+
   it("separates the labels of two short adjacent dimensions", () => {
     const geometry = createGeometry("Pipe slot", 2000, 600, {
       centerMm: 60,

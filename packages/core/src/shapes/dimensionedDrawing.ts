@@ -15,6 +15,8 @@ const LABEL_HEIGHT = 20;
 const LABEL_PADDING = 6;
 /** Between the outline and a label, and between a label and the viewport's edge. */
 const LABEL_MARGIN = 6;
+/** The dimension lines alone would fill a lower viewport. */
+const MIN_DIMENSIONED_HEIGHT = 76;
 const SPAN_TOLERANCE = 0.01;
 
 interface Measurement {
@@ -116,18 +118,22 @@ function separateLabels(left: Rectangle, right: Rectangle): void {
 /**
  * Fits the outline and one dimension per form field into `viewport`.
  * With a null `unit`, the dimensions show their names without values.
+ * A viewport lower than `MIN_DIMENSIONED_HEIGHT` gets only the outline.
  */
 export function buildDimensionedDrawing(
   geometry: PartGeometry,
   unit: LengthUnit | null,
   viewport: { width: number; height: number },
 ): DimensionedDrawing {
-  const measurements = getMeasurements(geometry, unit);
+  const hasDimensions = viewport.height >= MIN_DIMENSIONED_HEIGHT;
+  const measurements = hasDimensions ? getMeasurements(geometry, unit) : [];
   const sideLabelWidths = measurements
     .filter(({ side }) => side !== "bottom")
     .map(({ text }) => getLabelWidth(text));
   const marginX = Math.max(0, ...sideLabelWidths) + 2 * LABEL_MARGIN;
-  const marginY = LABEL_HEIGHT + 2 * LABEL_MARGIN;
+  const marginY = hasDimensions
+    ? LABEL_HEIGHT + 2 * LABEL_MARGIN
+    : LABEL_MARGIN;
   const outline = fitOutline(buildOutline(geometry), {
     x: marginX,
     y: marginY,

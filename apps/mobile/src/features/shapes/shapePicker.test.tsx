@@ -6,9 +6,10 @@ import {
   createProject,
   createProjectInputs,
 } from "@sheetwright/core/test/factories";
+import { getPartTint, LIGHT_PALETTE } from "@sheetwright/core/theme/palette";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { fireEvent, screen, within } from "@testing-library/react-native";
-import { Text as SvgText } from "react-native-svg";
+import { Path, Text as SvgText } from "react-native-svg";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import {
   enterNumber,
@@ -55,12 +56,16 @@ function selectShape(user: User, name: string) {
   return user.press(screen.getByLabelText(name));
 }
 
-function getPreviewLabels() {
+function layOutPreview(height: number) {
   const preview = screen.getByLabelText(/ outline$/);
   fireEvent(preview, "layout", {
-    nativeEvent: { layout: { width: 356, height: 212 } },
+    nativeEvent: { layout: { width: 356, height } },
   });
-  return within(preview)
+  return within(preview);
+}
+
+function getPreviewLabels() {
+  return layOutPreview(212)
     .UNSAFE_getAllByType(SvgText)
     .map((label) => label.props.children);
 }
@@ -115,6 +120,16 @@ describe("the shape picker", () => {
     await advanceTime(1000);
 
     expect(getPreviewLabels()).toContain("A 90");
+  });
+
+  it("draws the outline in a preview that is too low for dimensions", async () => {
+    await openPicker({ part: cornerShelf });
+
+    const paths = layOutPreview(48).UNSAFE_queryAllByType(Path);
+
+    expect(paths.map((path) => path.props.fill)).toContain(
+      getPartTint(LIGHT_PALETTE, 0).fill,
+    );
   });
 
   it("refuses an impossible size", async () => {

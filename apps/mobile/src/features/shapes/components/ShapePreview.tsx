@@ -12,8 +12,8 @@ import { useThemeColors } from "@/lib/theme";
 import type { ShapeForm } from "../hooks/useShapeForm";
 import { ShapeDrawing } from "./ShapeDrawing";
 
-/** The dimension lines alone fill a lower preview. */
-const MIN_DRAWING_HEIGHT = 76;
+/** The outline's margins alone fill a lower preview. */
+const MIN_DRAWING_HEIGHT = 16;
 const MIN_NAME_BOX = { w: 64, h: 20 };
 const TWO_LINE_NAME_HEIGHT = 40;
 
