@@ -1,13 +1,17 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { insetRectangle, overlapsRectangle } from "../diagram/rectangles";
+import { NO_BAND_EDGES } from "../records/part";
 import {
   createExportSource,
   createLabelFormat,
   listTexts,
 } from "../test/exportFactories";
+import { createPart } from "../test/factories";
+import { createRunContent } from "../test/runFactories";
 import { createStripContent } from "../test/workshopFactories";
 import { getShortCode } from "../text/shortCode";
+import { drawLabel } from "./drawLabel";
 import {
   buildLabelDocument,
   buildLabelTestPage,
@@ -63,6 +67,24 @@ describe("parseLabelUrl", () => {
     `${SERVER_URL}/label/${randomUUID()}/A/-1`,
   ])("rejects %#", (text) => {
     expect(parseLabelUrl(text)).toBeNull();
+  });
+});
+
+describe("drawLabel", () => {
+  function countLabelPaths(partOverrides) {
+    const content = createRunContent({ parts: [createPart(partOverrides)] });
+    const partSource = createExportSource({ content });
+    const [label] = listLabels(partSource, SERVER_URL, null);
+    return drawLabel(label, partSource, { x: 0, y: 0, w: 189, h: 72 }).filter(
+      ({ kind }) => kind === "path",
+    ).length;
+  }
+
+  it.each([
+    ["a locked grain", { grainLocked: true }],
+    ["a banded edge", { bandEdges: { ...NO_BAND_EDGES, top: "project" } }],
+  ])("adds a path for %s", (_description, partOverrides) => {
+    expect(countLabelPaths(partOverrides)).toBe(countLabelPaths({}) + 1);
   });
 });
 

@@ -134,6 +134,20 @@ describe("a webhook", () => {
     ]);
   });
 
+  it("is removed after a confirmation", async () => {
+    const deleteRoute = `DELETE /webhooks/${WEBHOOK.id}`;
+    const { user, server } = await renderSettings(
+      createServer({ webhooks: [WEBHOOK] }),
+    );
+    server.setHandler(deleteRoute);
+    await user.press(await screen.findByText("shop.oakline.example/runs"));
+
+    await pressButton(user, "Remove webhook");
+    await pressButton(user, "Remove");
+
+    expect(server.listRequests(deleteRoute)).toHaveLength(1);
+  });
+
   it("shows the status of a failed test", async () => {
     const webhooks = [WEBHOOK];
     const { user, server } = await renderSettings(createServer({ webhooks }));

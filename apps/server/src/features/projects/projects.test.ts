@@ -11,6 +11,8 @@ import {
 } from "@sheetwright/core/records/collections";
 import { createUnsavedRun } from "@sheetwright/core/test/runFactories";
 import { describe, expect, it } from "vitest";
+import { QUEUES } from "../../database/jobQueue";
+import { startTestWorker } from "../../test/integrator";
 import { setUpTestServer } from "../../test/testServer";
 import { purgeDeletedProjects } from "./purge";
 
@@ -50,6 +52,16 @@ describe("GET /projects", () => {
 });
 
 describe("the purge", () => {
+  it("is scheduled by the worker", async () => {
+    await startTestWorker(server);
+
+    const schedules = await server.dependencies.jobQueue.getSchedules();
+
+    expect(schedules.map(({ name }) => name)).toContain(
+      QUEUES.purgeDeletedProjects,
+    );
+  });
+
   it("keeps a project for 30 days", async () => {
     const { user } = await purgeAfter(30);
 

@@ -5,7 +5,7 @@ import {
   createGridContent,
   listTexts,
 } from "../../test/exportFactories";
-import { createPart } from "../../test/factories";
+import { createPart, createProject, createSheet } from "../../test/factories";
 import { createRunContent } from "../../test/runFactories";
 import { createStripContent } from "../../test/workshopFactories";
 import { getShortCode } from "../../text/shortCode";
@@ -52,6 +52,20 @@ describe("buildCuttingReport", () => {
       "5|Rip|400|Strip|6|Cross|600|A Shelf",
     );
   });
+
+  it.each(["first cut along", "break-off 20 mm"])(
+    "names the saw setting %j",
+    (expectedText) => {
+      const content = createRunContent({
+        project: createProject({ firstCut: "along" }),
+        sheets: [createSheet({ trimMm: 0, minBreakOffMm: 20 })],
+      });
+
+      expect(listPageTexts({ content }).flat().join("|")).toContain(
+        expectedText,
+      );
+    },
+  );
 
   it("shows inches as fractions", () => {
     const content = createRunContent({
