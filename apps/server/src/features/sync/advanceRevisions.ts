@@ -13,9 +13,7 @@ export async function advanceRevisions(
   database: Database,
   currentTime: Date,
 ): Promise<void> {
-  await database
-    .update(workspaces)
-    .set({
-      revision: sql`greatest(${workspaces.revision}, ${currentTime.getTime()})`,
-    });
+  await database.update(workspaces).set({
+    revision: sql`greatest(${workspaces.revision}, ${currentTime.getTime()})`,
+  });
 }
