@@ -17,6 +17,8 @@ import {
   NAMES_TO_ESCAPE,
 } from "../../test/exportFactories";
 import { createPart, createProjectInputs } from "../../test/factories";
+import { createFrontSet } from "../../test/grainSetFactories";
+import { createRunContent } from "../../test/runFactories";
 import { buildDxfFile } from "./dxfFile";
 
 const SHEET_WIDTH_MM = 1220;
@@ -167,6 +169,17 @@ describe("buildDxfFile", () => {
       expect(entities[0].vertices[1].x).toBeCloseTo(expectedLength, 5);
     },
   );
+
+  it.each([
+    ["group", [createPart({ groupName: "Island" })], "Island"],
+    ["position in its set", createFrontSet(), "2 of 3"],
+  ])("labels a part with its %s", (_description, parts, expected) => {
+    const source = createExportSource({ content: createRunContent({ parts }) });
+
+    expect(listEntities(source, "LABELS")).toContainEqual(
+      expect.objectContaining({ text: expect.stringContaining(expected) }),
+    );
+  });
 
   it("separates the sheet, parts, labels, cuts and notes", () => {
     const layerNames = parseDxf(createExportSource()).entities.map(

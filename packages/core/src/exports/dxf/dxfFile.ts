@@ -4,6 +4,7 @@ import { getCenter, getShortSide } from "../../diagram/rectangles";
 import { type ExportFile, formatFileName } from "../../documents/exportFile";
 import { TEXT_STYLES, truncateText } from "../../documents/text";
 import { WATERMARK_TEXT } from "../../documents/watermark";
+import { describeMemberships } from "../../grainSets/describeSet";
 import { RECTANGLE_SHAPE_ID } from "../../records/part";
 import { listKeptLayouts } from "../../recuts/continuedRun";
 import type { PlacedPart, ResolvedLayout } from "../../runs/resolveLayouts";
@@ -20,8 +21,12 @@ import { type DxfUnit, SheetDrawing } from "./sheetDrawing";
 
 const TEXT_HEIGHT_MM = 20;
 const NOTE_PITCH_MM = 40;
-/** Keeps a note of digits and letters within the 255 characters that a TEXT entity holds. */
-const MAX_NOTE_WIDTH = 900;
+/** Keeps a text of digits and letters within the 255 characters that a TEXT entity holds. */
+const MAX_TEXT_WIDTH = 900;
+
+function limitTextLength(text: string): string {
+  return truncateText(text, TEXT_STYLES.body, MAX_TEXT_WIDTH);
+}
 
 /** CAM programs expect millimetres or inches. */
 function getDxfUnit({ unit }: ExportSource): DxfUnit {
@@ -38,10 +43,15 @@ function formatSheetRange({ firstSheetIndex, count }: ResolvedLayout): string {
 function addPart(
   drawing: SheetDrawing,
   { part, bounds, rotated }: PlacedPart,
+  setLabel: string | undefined,
 ): void {
   const outline = placeOutline(buildCutOutline(part), bounds, Number(rotated));
   const box = findLabelBox(outline);
-  const text = `${part.code} ${part.name}`;
+  const text = limitTextLength(
+    [`${part.code} ${part.name}`, setLabel, part.groupName]
+      .filter(Boolean)
+      .join(" · "),
+  );
   drawing.addOutline("PARTS", outline);
   drawing.addText("LABELS", {
     text,
@@ -67,11 +77,7 @@ function addNotes(
     formatExportTitle(source, formatSheetRange(layout)),
     formatMaterial(layout.stock, source.unit) +
       (layout.stock.hasGrain ? " · grain along X" : ""),
-    truncateText(
-      describeUnplacedParts(source) ?? "",
-      TEXT_STYLES.body,
-      MAX_NOTE_WIDTH,
-    ),
+    limitTextLength(describeUnplacedParts(source) ?? ""),
   ].filter(Boolean);
   for (const [index, text] of notes.entries()) {
     const position = {
@@ -92,6 +98,7 @@ function addNotes(
 function buildLayoutFile(
   source: ExportSource,
   layout: ResolvedLayout,
+  setLabelsByPartId: Map<string, string>,
 ): ExportFile {
   const { w, h } = layout.stock.bounds;
   const unit = getDxfUnit(source);
@@ -105,7 +112,8 @@ function buildLayoutFile(
       widthMm: h,
     }),
   );
-  for (const placedPart of layout.placedParts) addPart(drawing, placedPart);
+  for (const placedPart of layout.placedParts)
+    addPart(drawing, placedPart, setLabelsByPartId.get(placedPart.part.id));
   for (const { x1, y1, x2, y2 } of layout.cuts)
     drawing.addLine("CUTS", { x: x1, y: y1 }, { x: x2, y: y2 });
   addNotes(drawing, source, layout);
@@ -123,8 +131,9 @@ function buildLayoutFile(
 
 /** Returns the DXF of a run's only layout, or a ZIP with one DXF for each distinct layout. */
 export function buildDxfFile(source: ExportSource): ExportFile {
+  const setLabelsByPartId = describeMemberships(source.content.snapshot.parts);
   const files = listKeptLayouts(source).map((layout) =>
-    buildLayoutFile(source, layout),
+    buildLayoutFile(source, layout, setLabelsByPartId),
   );
   if (files.length === 1) return files[0];
 
