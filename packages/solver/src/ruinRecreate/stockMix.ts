@@ -32,7 +32,7 @@ export class StockMixSelector {
     return mix;
   }
 
-  /** Returns a cheaper mix near that of `packings` with much spare area, or null when no sample has any. */
+  /** Returns a cheaper mix near that of `packings` with much spare area, or null when no sample has spare area. */
   selectCheaperMix(
     packings: readonly Packing[],
     minRelativeCost = 0,

@@ -11,6 +11,7 @@ import { buildJob } from "@sheetwright/core/runs/buildJob";
 import { buildRunContent } from "@sheetwright/core/runs/buildRunContent";
 import { buildSnapshot } from "@sheetwright/core/runs/buildSnapshot";
 import { getInitialPatterns } from "@sheetwright/core/runs/getInitialPatterns";
+import { isBaselineRun } from "@sheetwright/core/runs/isBaselineRun";
 import type { UnsavedRun } from "@sheetwright/core/runs/saveRun";
 import { DEFAULT_TIME_LIMIT_MS } from "@sheetwright/solver/model/solution";
 import { getDeviceCurrency } from "@/lib/deviceLocale";
@@ -30,12 +31,13 @@ export interface SolveRequest {
   onProgress: (progress: CalculationProgress) => void;
 }
 
-/** Returns the latest run's content if the inputs are unchanged. An unreadable run must not block a new one. */
-async function readUnchangedRun(
+/** Returns the latest run's content if it is a baseline. An unreadable run must not block a new one. */
+async function readBaselineRun(
   store: RecordStore,
-  { latestRun, inputsHash }: ProjectDetails,
+  details: ProjectDetails,
 ): Promise<RunContent | null> {
-  if (latestRun?.inputsHash !== inputsHash) return null;
+  const { latestRun } = details;
+  if (!latestRun || !isBaselineRun(latestRun, details)) return null;
   try {
     return await store.storage.readRunContent(latestRun.id);
   } catch (error) {
@@ -58,7 +60,7 @@ export async function solveProject(
       remnants.filter((remnant) => canUseRemnant(remnant, details.project.id)),
   );
   const job = buildJob(snapshot);
-  const previousContent = await readUnchangedRun(store, details);
+  const previousContent = await readBaselineRun(store, details);
   const trackProgress = createProgressTracker(snapshot);
 
   const result = await solverHost.solveJob(
