@@ -73,10 +73,16 @@ export async function createMissingDatabase(
     );
 }
 
+/** Avoids `with (force)`, which fails for an ordinary role while autovacuum works on the database. */
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  const name = escapeIdentifier(getDatabaseName(databaseUrl));
+  const name = getDatabaseName(databaseUrl);
   await runAdminStatement(
     databaseUrl,
-    `drop database if exists ${name} with (force)`,
+    "select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user",
+    [name],
+  );
+  await runAdminStatement(
+    databaseUrl,
+    `drop database if exists ${escapeIdentifier(name)}`,
   );
 }
