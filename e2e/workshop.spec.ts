@@ -24,7 +24,9 @@ test("sheet 1 is an available remnant of the same material and thickness", async
   await page.getByRole("textbox", { name: "Material" }).fill("Birch ply");
   await page.getByRole("textbox", { name: "Length" }).tap();
   await tapKeys(page, [..."700", "Next", ..."500", "Next", ..."18", "Add"]);
-  await expect(page.getByText("Available")).toBeVisible();
+  await expect(
+    page.getByRole("button", { name: "700 × 500 mm Available" }),
+  ).toBeVisible();
   await openDrawerEntry(page, "Projects");
 
   await calculateShelves(page);
