@@ -9,8 +9,6 @@ export default defineConfig({
   testDir: "e2e",
   outputDir: `test-results/${webPort}`,
   forbidOnly: Boolean(process.env.CI),
-  // A test that passes only on its retry is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   fullyParallel: true,
   workers: Math.min(3, availableParallelism()),
   reporter: "list",
