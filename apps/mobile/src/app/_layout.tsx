@@ -1,11 +1,11 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { type ReactElement, useState } from "react";
 import { SessionProvider } from "@/features/auth/components/SessionProvider";
+import { SessionRecordsProvider } from "@/features/auth/components/SessionRecordsProvider";
 import { RecoveryScreen } from "@/features/navigation/components/RecoveryScreen";
 import { RootNavigator } from "@/features/navigation/components/RootNavigator";
 import { PlansProvider } from "@/features/plans/components/PlansProvider";
 import { createQueryClient } from "@/lib/queryClient";
-import { SessionRecordsProvider } from "@/records/SessionRecordsProvider";
 
 export const ErrorBoundary = RecoveryScreen;
 

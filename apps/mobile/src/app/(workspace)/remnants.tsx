@@ -2,8 +2,8 @@ import { lengthUnitSchema } from "@sheetwright/core/records/fields";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { BackButton } from "@/components/BackButton";
-import { useDefaultUnit } from "@/features/account/hooks/useDefaultUnit";
-import { DrawerButton } from "@/features/navigation/components/DrawerButton";
+import { DrawerButton } from "@/components/DrawerButton";
+import { useDefaultUnit } from "@/features/auth/hooks/useDefaultUnit";
 import { RemnantsScreen } from "@/features/remnants/components/RemnantsScreen";
 
 /** A project opens the library with its own `unit`; the drawer opens it without one. */

@@ -1,6 +1,6 @@
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { router, useLocalSearchParams } from "expo-router";
-import { getWorkshopRoute } from "@/features/projects/projectRoutes";
+import { getWorkshopRoute } from "@/lib/projectRoutes";
 
 /** The screen from which a recut is opened. */
 export type RecutOrigin = "workshop" | "result";

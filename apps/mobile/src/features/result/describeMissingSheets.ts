@@ -1,6 +1,6 @@
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { sumBy } from "@sheetwright/solver/collections";
-import type { MissingSheets } from "./hooks/useMissingSheets";
+import type { MissingSheets } from "@/features/runs/hooks/useMissingSheets";
 
 /** Says how to place the unplaced parts. `missingSheets` is undefined until they are packed. */
 export function describeMissingSheets(

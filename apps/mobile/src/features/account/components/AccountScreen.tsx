@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { DrawerButton } from "@/components/DrawerButton";
 import { ListSection } from "@/components/ListSection";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
@@ -13,7 +14,6 @@ import { SignOutRow } from "@/features/account/components/SignOutRow";
 import { UserHeader } from "@/features/account/components/UserHeader";
 import { ApiSettingsRow } from "@/features/apiSettings/components/ApiSettingsRow";
 import { useAccount } from "@/features/auth/hooks/useSession";
-import { DrawerButton } from "@/features/navigation/components/DrawerButton";
 import { PlanSummary } from "@/features/plans/components/PlanSummary";
 import { BusinessDetailsRow } from "@/features/quotes/components/BusinessDetailsRow";
 import { useSyncEngine } from "@/records/useSyncEngine";

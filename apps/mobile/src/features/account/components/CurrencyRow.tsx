@@ -7,10 +7,10 @@ import { BottomSheet } from "@/components/BottomSheet";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
 import { SearchField } from "@/components/SearchField";
-import { updateWorkspaceSettings } from "@/features/account/actions/workspaceSettings";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { useCurrency } from "@/records/useCurrency";
+import { updateWorkspaceSettings } from "@/records/workspaceSettings";
 
 const MAX_ROW_COUNT = 20;
 

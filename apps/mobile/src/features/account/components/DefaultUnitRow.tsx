@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { ListRow } from "@/components/ListRow";
 import { UnitSwitch } from "@/components/UnitSwitch";
 import { updateDefaultUnit } from "@/features/account/actions/updateSettings";
-import { useDefaultUnit } from "@/features/account/hooks/useDefaultUnit";
+import { useDefaultUnit } from "@/features/auth/hooks/useDefaultUnit";
 import { useSessionStore } from "@/features/auth/sessionStoreContext";
 import { runUserAction } from "@/lib/runUserAction";
 

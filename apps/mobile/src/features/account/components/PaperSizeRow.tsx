@@ -5,10 +5,10 @@ import {
 import type { ReactElement } from "react";
 import { SelectRow } from "@/components/SelectRow";
 import type { SelectOption } from "@/components/types";
-import { updateWorkspaceSettings } from "@/features/account/actions/workspaceSettings";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { usePaperSize } from "@/records/usePaperSize";
+import { updateWorkspaceSettings } from "@/records/workspaceSettings";
 
 const PAPER_SIZE_OPTIONS: SelectOption<PaperSize>[] = [
   { value: "a4", label: PAPER_SIZE_NAMES.a4, description: "210 × 297 mm" },

@@ -9,13 +9,13 @@ import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { InlineError } from "@/components/InlineError";
 import { Text } from "@/components/Text";
-import { useDefaultUnit } from "@/features/account/hooks/useDefaultUnit";
 import { CodeField } from "@/features/auth/components/CodeField";
 import { ResendCodeButton } from "@/features/auth/components/ResendCodeButton";
 import { SignInStep } from "@/features/auth/components/SignInStep";
 import { useSignInParams } from "@/features/auth/hooks/useSignInParams";
 import { useSessionStore } from "@/features/auth/sessionStoreContext";
 import { describeError } from "@/lib/describeError";
+import { useDefaultUnit } from "../hooks/useDefaultUnit";
 
 interface CodeScreenProps {
   email: string;

@@ -2,10 +2,10 @@ import type { OAuthProvider } from "@sheetwright/core/api/oauth";
 import { exchangeIdToken } from "@sheetwright/core/client/authRequests";
 import { type UseMutationResult, useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
-import { useDefaultUnit } from "@/features/account/hooks/useDefaultUnit";
 import { requestIdToken } from "@/features/auth/actions/requestIdToken";
 import { useSignInParams } from "@/features/auth/hooks/useSignInParams";
 import { useSessionStore } from "@/features/auth/sessionStoreContext";
+import { useDefaultUnit } from "./useDefaultUnit";
 
 /** Signs in with a provider, or opens code entry when its address already has an account. */
 export function useProviderSignIn(): UseMutationResult<

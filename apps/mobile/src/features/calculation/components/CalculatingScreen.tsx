@@ -15,13 +15,13 @@ import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { CalculationGuard } from "@/features/plans/components/CalculationGuard";
-import { getEditorRoute } from "@/features/projects/projectRoutes";
 import {
   type CalculationScope,
   RemainderChoice,
 } from "@/features/recuts/components/RemainderChoice";
 import { useRemainder } from "@/features/recuts/hooks/useRemainder";
 import { useUsableRemnants } from "@/features/remnants/hooks/useUsableRemnants";
+import { getEditorRoute } from "@/lib/projectRoutes";
 import { useWindowLayout } from "@/lib/windowLayout";
 import {
   type ProjectDetails,

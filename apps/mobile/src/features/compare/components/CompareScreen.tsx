@@ -15,8 +15,8 @@ import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
-import { getResultRoute } from "@/features/projects/projectRoutes";
 import { playHaptic } from "@/lib/haptics";
+import { getResultRoute } from "@/lib/projectRoutes";
 import { useProjectDetails } from "@/records/useProjectDetails";
 import {
   type CompareOptions,

@@ -16,7 +16,7 @@ import { Touchable } from "@/components/Touchable";
 import { QuotaStatus } from "@/features/plans/components/QuotaStatus";
 import { useQuota } from "@/features/plans/hooks/useQuota";
 import { openFromEditor } from "@/features/projects/actions/openProject";
-import { getResultRoute } from "@/features/projects/projectRoutes";
+import { getResultRoute } from "@/lib/projectRoutes";
 import { useThemeColors } from "@/lib/theme";
 import type { ProjectDetails } from "@/records/useProjectDetails";
 

@@ -5,14 +5,14 @@ import { SelectSheet } from "@/components/SelectSheet";
 import { GrainSetForm } from "@/features/grainSets/components/GrainSetForm";
 import { saveSheetToLibrary } from "@/features/materials/actions/materialActions";
 import { MaterialPickerSheet } from "@/features/materials/components/MaterialPickerSheet";
+import { StockSheetForm } from "@/features/materials/components/StockSheetForm";
+import { getMaterialSelectProps } from "@/features/materials/materialSelectProps";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { setPartsMaterial } from "../actions/partActions";
 import { addSheet, deleteSheet, updateSheet } from "../actions/sheetActions";
 import type { EditorForm } from "../editorForm";
-import { getMaterialSelectProps } from "../materialSelectProps";
 import { AddPartForm } from "./parts/AddPartForm";
 import { EditPartForm } from "./parts/EditPartForm";
-import { StockSheetForm } from "./sheets/StockSheetForm";
 
 interface EditorFormSheetProps {
   form: EditorForm;

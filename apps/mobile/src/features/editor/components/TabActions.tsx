@@ -6,8 +6,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
-import { getImportRoute } from "@/features/projects/projectRoutes";
 import { usePaneDimensions } from "@/lib/paneDimensions";
+import { getImportRoute } from "@/lib/projectRoutes";
 import type { EditorForm } from "../editorForm";
 
 /** In a narrower window, at the default text size, each button shows only its icon or its label. */

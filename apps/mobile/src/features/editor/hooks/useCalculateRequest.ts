@@ -4,7 +4,7 @@ import type {
 } from "@sheetwright/core/checks/checkProject";
 import { useState } from "react";
 import { openFromEditor } from "@/features/projects/actions/openProject";
-import { getCalculatingRoute } from "@/features/projects/projectRoutes";
+import { getCalculatingRoute } from "@/lib/projectRoutes";
 
 interface CalculateRequest {
   /** The materials whose stock is certain to run out. */

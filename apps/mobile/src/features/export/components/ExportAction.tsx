@@ -2,7 +2,7 @@ import { DownloadSimpleIcon } from "phosphor-react-native/src/icons/DownloadSimp
 import { ShareNetworkIcon } from "phosphor-react-native/src/icons/ShareNetwork";
 import { type ReactElement, useState } from "react";
 import { IconAction } from "@/components/IconAction";
-import type { RunResult } from "@/features/result/runResult";
+import type { RunResult } from "@/features/runs/runResult";
 import { type ExportSection, ExportSheet } from "./ExportSheet";
 
 const BUTTONS = {

@@ -1,8 +1,8 @@
 import type { ExportSource } from "@sheetwright/core/exports/exportSource";
 import { useMemo } from "react";
 import { useCurrentWorkspace } from "@/features/auth/hooks/useCurrentWorkspace";
-import { useContinuation } from "@/features/recuts/hooks/useContinuation";
-import type { RunResult } from "@/features/result/runResult";
+import { useContinuation } from "@/features/runs/hooks/useContinuation";
+import type { RunResult } from "@/features/runs/runResult";
 import { useIsRunProvisional } from "@/features/sync/hooks/useIsRunProvisional";
 
 export function useExportSource(

@@ -20,8 +20,8 @@ import { router } from "expo-router";
 import { showUndoToast } from "@/components/showUndoToast";
 import { insertProject } from "@/features/projects/actions/createProject";
 import { deleteProject } from "@/features/projects/actions/updateProject";
-import { getEditorRoute } from "@/features/projects/projectRoutes";
 import { playHaptic } from "@/lib/haptics";
+import { getEditorRoute } from "@/lib/projectRoutes";
 
 function showImportToast(
   plan: ImportPlan,

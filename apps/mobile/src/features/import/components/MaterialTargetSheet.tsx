@@ -21,9 +21,9 @@ import { BottomSheet } from "@/components/BottomSheet";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
 import { Text } from "@/components/Text";
-import { StockSheetForm } from "@/features/editor/components/sheets/StockSheetForm";
 import { LibrarySection } from "@/features/materials/components/LibrarySection";
 import { PresetSection } from "@/features/materials/components/PresetSection";
+import { StockSheetForm } from "@/features/materials/components/StockSheetForm";
 
 interface MaterialTargetSheetProps {
   match: MaterialMatch;

@@ -4,8 +4,8 @@ import {
 } from "@sheetwright/core/import/pastedRows";
 import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
-import { getImportRoute } from "@/features/projects/projectRoutes";
 import { logger } from "@/lib/logger";
+import { getImportRoute } from "@/lib/projectRoutes";
 import { getPastedText } from "@/platform/pastedText";
 import { pastedRowsStore } from "../pastedRowsStore";
 

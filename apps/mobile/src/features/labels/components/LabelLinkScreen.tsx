@@ -15,8 +15,8 @@ import { SkeletonRows } from "@/components/SkeletonRows";
 import { SignInRedirect } from "@/features/auth/components/SignInRedirect";
 import { useSession } from "@/features/auth/hooks/useSession";
 import { describeError } from "@/lib/describeError";
+import { getInstanceRoute, SCAN_ROUTE } from "@/lib/labelRoutes";
 import { useLabelLocation } from "../hooks/useLabelLocation";
-import { getInstanceRoute, SCAN_ROUTE } from "../labelRoutes";
 
 function UnknownLabel(): ReactElement {
   return (

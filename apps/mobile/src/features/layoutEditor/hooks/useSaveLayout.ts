@@ -6,9 +6,9 @@ import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useDiscardGuard } from "@/components/useDiscardGuard";
 import { useRequireFeature } from "@/features/plans/hooks/useFeature";
-import { getResultRoute } from "@/features/projects/projectRoutes";
-import type { LoadedRun } from "@/features/result/components/RunLoader";
+import type { LoadedRun } from "@/features/runs/components/RunLoader";
 import { playHaptic } from "@/lib/haptics";
+import { getResultRoute } from "@/lib/projectRoutes";
 import { useRecordStore } from "@/records/recordStoreContext";
 
 interface LayoutSaving {

@@ -8,10 +8,10 @@ import { type ReactElement, useState } from "react";
 import { BottomSheet } from "@/components/BottomSheet";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
-import { StockSheetForm } from "@/features/editor/components/sheets/StockSheetForm";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { addMaterial } from "../actions/materialActions";
 import { PresetSection } from "./PresetSection";
+import { StockSheetForm } from "./StockSheetForm";
 
 interface AddMaterialSheetProps {
   unit: LengthUnit;

@@ -5,13 +5,13 @@ import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { ColumnScreen } from "@/components/ColumnScreen";
+import { DrawerButton } from "@/components/DrawerButton";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
 import { FloatingActionButton } from "@/components/FloatingActionButton";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { SearchField } from "@/components/SearchField";
 import { SkeletonRows } from "@/components/SkeletonRows";
-import { DrawerButton } from "@/features/navigation/components/DrawerButton";
 import { describeError } from "@/lib/describeError";
 import type { StorageQuery } from "@/records/useStorageQuery";
 

@@ -6,14 +6,14 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FLOATING_ACTION_CLEARANCE } from "@/components/FloatingActionButton";
-import { StockSheetCard } from "@/features/editor/components/sheets/StockSheetCard";
-import { StockSheetForm } from "@/features/editor/components/sheets/StockSheetForm";
 import { useRecordStore } from "@/records/recordStoreContext";
 import {
   addMaterial,
   deleteMaterial,
   updateMaterial,
 } from "../actions/materialActions";
+import { StockSheetCard } from "./StockSheetCard";
+import { StockSheetForm } from "./StockSheetForm";
 
 interface MaterialListProps {
   materials: Material[];

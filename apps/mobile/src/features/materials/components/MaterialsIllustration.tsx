@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { SheetDrawing } from "@/features/editor/components/sheets/SheetDrawing";
+import { SheetDrawing } from "./SheetDrawing";
 
 const SHEET = { lengthMm: 2440, widthMm: 1220, trimMm: 10 };
 const SCALE = 1.7;

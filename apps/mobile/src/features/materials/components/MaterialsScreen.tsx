@@ -4,7 +4,7 @@ import { matchesQuery } from "@sheetwright/core/text/matchesQuery";
 import type { ReactElement } from "react";
 import { useState } from "react";
 import { SegmentedControl } from "@/components/SegmentedControl";
-import { useDefaultUnit } from "@/features/account/hooks/useDefaultUnit";
+import { useDefaultUnit } from "@/features/auth/hooks/useDefaultUnit";
 import { addBand } from "@/features/bands/actions/bandActions";
 import { BandDrawing } from "@/features/bands/components/BandDrawing";
 import { BandForm } from "@/features/bands/components/BandForm";

@@ -8,9 +8,9 @@ import { PlusCircleIcon } from "phosphor-react-native/src/icons/PlusCircle";
 import type { ReactElement } from "react";
 import { Badge } from "@/components/Badge";
 import { ListRow } from "@/components/ListRow";
-import { SheetDrawing } from "@/features/editor/components/sheets/SheetDrawing";
 import { useThemeColors } from "@/lib/theme";
 import { useCurrency } from "@/records/useCurrency";
+import { SheetDrawing } from "./SheetDrawing";
 
 const DRAWING_SCALE = 0.58;
 

@@ -4,8 +4,8 @@ import { AppProviders } from "@/components/AppProviders";
 import { useDependencies } from "@/dependencies";
 import { useAppearance } from "@/features/account/hooks/useAppearance";
 import { useSessionRefresh } from "@/features/auth/hooks/useSessionRefresh";
+import { STACK_OPTIONS } from "@/lib/stackOptions";
 import { PageTitle } from "@/platform/PageTitle";
-import { STACK_OPTIONS } from "../stackOptions";
 
 export function RootNavigator(): ReactElement | null {
   const { solverHost } = useDependencies();

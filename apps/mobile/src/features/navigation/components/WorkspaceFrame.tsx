@@ -1,10 +1,10 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
+import { OpenDrawerContext } from "@/components/drawerContext";
 import { SideDrawer } from "@/components/SideDrawer";
 import { EditorPane } from "@/features/editor/components/EditorPane";
 import { PaneWidthContext } from "@/lib/paneDimensions";
 import { useWindowLayout } from "@/lib/windowLayout";
-import { OpenDrawerContext } from "../drawerContext";
 import {
   getEditorPaneProjectId,
   isFullWindowRoute,

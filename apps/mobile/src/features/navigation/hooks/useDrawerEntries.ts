@@ -10,8 +10,8 @@ import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { UsersIcon } from "phosphor-react-native/src/icons/Users";
 import type { IconComponent } from "@/components/types";
-import { SCAN_ROUTE } from "@/features/labels/labelRoutes";
 import { useRestorableProjects } from "@/features/projects/hooks/useRestorableProjects";
+import { SCAN_ROUTE } from "@/lib/labelRoutes";
 import { useRecords } from "@/records/useRecords";
 
 interface DrawerEntry {

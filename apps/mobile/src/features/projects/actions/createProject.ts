@@ -9,7 +9,7 @@ import type { Project } from "@sheetwright/core/records/project";
 import { isLiveRecord } from "@sheetwright/core/records/recordMetadata";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
-import { buildMissingSettingsChanges } from "@/features/account/actions/workspaceSettings";
+import { buildMissingSettingsChanges } from "@/records/workspaceSettings";
 
 /** Stores `inputs` as a new project and returns its ID. The first one fixes the workspace's currency. */
 export async function insertProject(

@@ -5,7 +5,7 @@ import {
   getCalculatingRoute,
   getEditorRoute,
   getResultRoute,
-} from "@/features/projects/projectRoutes";
+} from "@/lib/projectRoutes";
 import { getWindowLayout } from "@/lib/windowLayout";
 import type { ProjectDetails } from "@/records/useProjectDetails";
 

@@ -13,7 +13,7 @@ import { useRequireProjectCapacity } from "@/features/plans/hooks/useRequireProj
 import { restoreProject } from "@/features/projects/actions/updateProject";
 import { PROJECT_ROW_HEIGHT } from "@/features/projects/components/ProjectRow";
 import { ProjectThumbnail } from "@/features/projects/components/ProjectThumbnail";
-import { getEditorRoute } from "@/features/projects/projectRoutes";
+import { getEditorRoute } from "@/lib/projectRoutes";
 import { runUserAction } from "@/lib/runUserAction";
 
 const EXPIRY_WARNING_DAYS = 3;

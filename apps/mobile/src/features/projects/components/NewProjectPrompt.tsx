@@ -4,9 +4,9 @@ import { nameSchema } from "@sheetwright/core/records/fields";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { TextPromptSheet } from "@/components/TextPromptSheet";
-import { useDefaultUnit } from "@/features/account/hooks/useDefaultUnit";
+import { useDefaultUnit } from "@/features/auth/hooks/useDefaultUnit";
 import { createEmptyProject } from "@/features/projects/actions/createProject";
-import { getEditorRoute } from "@/features/projects/projectRoutes";
+import { getEditorRoute } from "@/lib/projectRoutes";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { useRecords } from "@/records/useRecords";
 

@@ -6,9 +6,9 @@ import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { openSampleProject } from "@/features/projects/actions/openProject";
 import { FirstProjectIllustration } from "@/features/projects/components/FirstProjectIllustration";
+import { NEW_PROJECT_IMPORT_ROUTE } from "@/lib/projectRoutes";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
-import { NEW_PROJECT_IMPORT_ROUTE } from "../projectRoutes";
 
 export function NoProjectsState({
   onNewProject,

@@ -5,7 +5,7 @@ import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
 import type { ReactElement } from "react";
 import { Badge } from "@/components/Badge";
-import { RunStatusBadge } from "@/features/workshop/components/RunStatusBadge";
+import { RunStatusBadge } from "@/features/runs/components/RunStatusBadge";
 import type { ProjectDetails } from "@/records/useProjectDetails";
 
 interface ProjectBadgeProps {

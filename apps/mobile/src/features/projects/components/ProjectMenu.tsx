@@ -21,7 +21,7 @@ import {
   renameProject,
   restoreProject,
 } from "@/features/projects/actions/updateProject";
-import { getEditorRoute } from "@/features/projects/projectRoutes";
+import { getEditorRoute } from "@/lib/projectRoutes";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
 

@@ -23,8 +23,8 @@ import { useProjectSort } from "@/features/projects/hooks/useProjectSort";
 import { FirstDownloadState } from "@/features/sync/components/FirstDownloadState";
 import { useIsDownloadIncomplete } from "@/features/sync/hooks/useIsDownloadIncomplete";
 import { describeError } from "@/lib/describeError";
+import { NEW_PROJECT_IMPORT_ROUTE } from "@/lib/projectRoutes";
 import { useRecords } from "@/records/useRecords";
-import { NEW_PROJECT_IMPORT_ROUTE } from "../projectRoutes";
 
 export function ProjectsScreen(): ReactElement {
   const { data: projects, error, retry } = useRecords(PROJECTS);

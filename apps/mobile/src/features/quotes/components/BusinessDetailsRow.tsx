@@ -10,11 +10,11 @@ import { FormSheet } from "@/components/FormSheet";
 import { FormTextField } from "@/components/FormTextField";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
-import { updateWorkspaceSettings } from "@/features/account/actions/workspaceSettings";
 import { useCurrentWorkspace } from "@/features/auth/hooks/useCurrentWorkspace";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { useBusinessSettings } from "@/records/useBusinessSettings";
+import { updateWorkspaceSettings } from "@/records/workspaceSettings";
 
 interface BusinessDetailsProps {
   /** Called after a change of the workspace's tax has been saved. */

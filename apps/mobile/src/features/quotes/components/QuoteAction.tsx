@@ -3,8 +3,8 @@ import { router } from "expo-router";
 import { ReceiptIcon } from "phosphor-react-native/src/icons/Receipt";
 import type { ReactElement } from "react";
 import { IconAction } from "@/components/IconAction";
-import { getQuoteRoute } from "@/features/projects/projectRoutes";
-import type { RunResult } from "@/features/result/runResult";
+import type { RunResult } from "@/features/runs/runResult";
+import { getQuoteRoute } from "@/lib/projectRoutes";
 
 export function QuoteAction({
   result: { project, run },

@@ -8,12 +8,12 @@ import { getQuoteDraftPrefix } from "@sheetwright/core/sync/namespaces";
 import { Redirect } from "expo-router";
 import { type ReactElement, useMemo } from "react";
 import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
-import { getResultRoute } from "@/features/projects/projectRoutes";
 import {
   type LoadedRun,
   RunLoader,
   type RunParams,
-} from "@/features/result/components/RunLoader";
+} from "@/features/runs/components/RunLoader";
+import { getResultRoute } from "@/lib/projectRoutes";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { useRecords } from "@/records/useRecords";
 import { useStoredDocument } from "@/records/useStoredDocument";

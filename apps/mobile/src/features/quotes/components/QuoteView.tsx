@@ -8,7 +8,7 @@ import { Button } from "@/components/Button";
 import { FullScreenDialog } from "@/components/FullScreenDialog";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
-import { getResultRoute } from "@/features/projects/projectRoutes";
+import { getResultRoute } from "@/lib/projectRoutes";
 import { useWindowSizeClass } from "@/lib/useWindowSizeClass";
 import { type QuoteEditorInput, useQuoteEditor } from "../hooks/useQuoteEditor";
 import { QuoteForm } from "./QuoteForm";

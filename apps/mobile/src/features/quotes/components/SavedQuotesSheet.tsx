@@ -9,7 +9,7 @@ import type { ReactElement } from "react";
 import { BottomSheet } from "@/components/BottomSheet";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
-import { getQuoteRoute } from "@/features/projects/projectRoutes";
+import { getQuoteRoute } from "@/lib/projectRoutes";
 import { useRecords } from "@/records/useRecords";
 import type { QuoteEditor } from "../hooks/useQuoteEditor";
 

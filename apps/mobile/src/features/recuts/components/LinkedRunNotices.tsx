@@ -8,10 +8,10 @@ import { ArrowsClockwiseIcon } from "phosphor-react-native/src/icons/ArrowsClock
 import { type ReactElement, useState } from "react";
 import { Banner } from "@/components/Banner";
 import { BottomSheet } from "@/components/BottomSheet";
-import { getResultRoute } from "@/features/projects/projectRoutes";
-import { useRunReference } from "@/features/remnants/hooks/useRunReference";
-import type { RunResult } from "@/features/result/runResult";
-import { useChildRuns } from "../hooks/useChildRuns";
+import { useChildRuns } from "@/features/runs/hooks/useChildRuns";
+import { useRunReference } from "@/features/runs/hooks/useRunReference";
+import type { RunResult } from "@/features/runs/runResult";
+import { getResultRoute } from "@/lib/projectRoutes";
 import { RecutList } from "./RecutList";
 
 function ParentNotice({

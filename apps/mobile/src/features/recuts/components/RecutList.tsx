@@ -4,7 +4,7 @@ import { buildCutSheets } from "@sheetwright/core/workshop/cutSheets";
 import type { ReactElement } from "react";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
-import { RunStatusBadge } from "@/features/workshop/components/RunStatusBadge";
+import { RunStatusBadge } from "@/features/runs/components/RunStatusBadge";
 import { useRunContent } from "@/records/useRunContent";
 import { InstanceRow } from "./InstanceRow";
 

@@ -1,8 +1,8 @@
 import type { Remnant } from "@sheetwright/core/records/remnant";
 import type { ReactNode } from "react";
 import { useAccount } from "@/features/auth/hooks/useSession";
+import { useRunReference } from "@/features/runs/hooks/useRunReference";
 import { useAuthorName } from "@/features/sync/hooks/useAuthorName";
-import { useRunReference } from "../hooks/useRunReference";
 
 function RunName({
   prefix,

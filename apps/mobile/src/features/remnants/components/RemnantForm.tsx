@@ -24,7 +24,7 @@ import { RecordActions } from "@/components/RecordActions";
 import { showToast } from "@/components/showToast";
 import { TextField } from "@/components/TextField";
 import { useDimensionKeypad } from "@/components/useDimensionKeypad";
-import { MaterialGrainRow } from "@/features/editor/components/sheets/MaterialGrainRow";
+import { MaterialGrainRow } from "@/features/materials/components/MaterialGrainRow";
 import { runUserAction } from "@/lib/runUserAction";
 import { deleteWithUndo } from "@/records/deleteWithUndo";
 import { useRecordStore } from "@/records/recordStoreContext";

@@ -9,9 +9,9 @@ import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
-import { getCalculatingRoute } from "@/features/projects/projectRoutes";
 import { useCancelRecut } from "@/features/recuts/hooks/useCancelRecut";
-import { useRunReference } from "../hooks/useRunReference";
+import { useRunReference } from "@/features/runs/hooks/useRunReference";
+import { getCalculatingRoute } from "@/lib/projectRoutes";
 
 interface ProblemBannerProps extends RunRemnant {
   run: CuttingRun;

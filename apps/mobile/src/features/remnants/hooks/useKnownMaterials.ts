@@ -7,8 +7,8 @@ import { isLiveRecord } from "@sheetwright/core/records/recordMetadata";
 import { groupBy } from "@sheetwright/solver/collections";
 import type { Grain, MaterialSpec } from "@sheetwright/solver/model/job";
 import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
-import { useRecentProjects } from "@/features/projects/hooks/useRecentProjects";
 import { useRecordStore } from "@/records/recordStoreContext";
+import { useRecentProjects } from "@/records/useRecentProjects";
 import { useRecords } from "@/records/useRecords";
 import { useStorageQuery } from "@/records/useStorageQuery";
 

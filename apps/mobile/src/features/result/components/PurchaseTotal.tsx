@@ -3,8 +3,8 @@ import { type ComponentProps, type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { Metric } from "@/components/Metric";
 import { Touchable } from "@/components/Touchable";
+import type { RunResult } from "@/features/runs/runResult";
 import { useThemeColors } from "@/lib/theme";
-import type { RunResult } from "../runResult";
 import { ShoppingListSheet } from "./ShoppingListSheet";
 
 interface PurchaseTotalProps

@@ -9,15 +9,15 @@ import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { IconAction } from "@/components/IconAction";
 import { ExportAction } from "@/features/export/components/ExportAction";
+import { QuoteAction } from "@/features/quotes/components/QuoteAction";
+import type { RunResult } from "@/features/runs/runResult";
+import { usePaneDimensions } from "@/lib/paneDimensions";
 import {
   getCompareRoute,
   getLayoutEditorRoute,
   getWorkshopRoute,
-} from "@/features/projects/projectRoutes";
-import { QuoteAction } from "@/features/quotes/components/QuoteAction";
-import { usePaneDimensions } from "@/lib/paneDimensions";
+} from "@/lib/projectRoutes";
 import { useWindowLayout } from "@/lib/windowLayout";
-import type { RunResult } from "../runResult";
 
 /** In a narrower window, Workshop shares the row only without its icon. */
 const WORKSHOP_ICON_MIN_WIDTH = 390;

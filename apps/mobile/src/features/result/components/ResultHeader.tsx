@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { BackButton } from "@/components/BackButton";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ProjectMenuButton } from "@/features/projects/components/ProjectMenuButton";
-import { getEditorRoute } from "@/features/projects/projectRoutes";
+import { getEditorRoute } from "@/lib/projectRoutes";
 import { useCurrentTime } from "@/lib/useCurrentTime";
 import { useWindowLayout } from "@/lib/windowLayout";
 

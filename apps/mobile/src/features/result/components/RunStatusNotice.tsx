@@ -4,7 +4,7 @@ import { StopCircleIcon } from "phosphor-react-native/src/icons/StopCircle";
 import { TimerIcon } from "phosphor-react-native/src/icons/Timer";
 import type { ComponentProps, ReactElement } from "react";
 import { Banner } from "@/components/Banner";
-import type { RunResult } from "../runResult";
+import type { RunResult } from "@/features/runs/runResult";
 
 /** How a search ended no longer matters once its run is out of date or edited. */
 function getNoticeProps({

@@ -17,7 +17,7 @@ import { BottomSheet } from "@/components/BottomSheet";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
 import { Text } from "@/components/Text";
-import type { RunResult } from "../runResult";
+import type { RunResult } from "@/features/runs/runResult";
 
 interface PurchaseRowProps {
   title: string;

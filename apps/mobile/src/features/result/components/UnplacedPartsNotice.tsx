@@ -4,8 +4,8 @@ import { type ReactElement, useState } from "react";
 import { Banner } from "@/components/Banner";
 import { BottomSheet } from "@/components/BottomSheet";
 import { Text } from "@/components/Text";
+import type { RunResult } from "@/features/runs/runResult";
 import { describeMissingSheets } from "../describeMissingSheets";
-import type { RunResult } from "../runResult";
 import { PartCountList } from "./PartCountList";
 
 export function UnplacedPartsNotice({

@@ -6,7 +6,7 @@ import { Button } from "@/components/Button";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
 import { useCurrentWorkspace } from "@/features/auth/hooks/useCurrentWorkspace";
-import type { RunResult } from "@/features/result/runResult";
+import type { RunResult } from "@/features/runs/runResult";
 import { useShareLinks } from "../hooks/useShareLinks";
 import { ActiveLinkCard } from "./ActiveLinkCard";
 import { CreateLinkCard } from "./CreateLinkCard";

@@ -10,11 +10,11 @@ import { useStore } from "zustand";
 import { SheetThumbnail } from "@/components/LayoutThumbnail";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
-import { useRecentProjects } from "@/features/projects/hooks/useRecentProjects";
-import { getWorkshopRoute } from "@/features/projects/projectRoutes";
+import { useCuttingRun } from "@/features/runs/hooks/useCuttingRun";
+import { getWorkshopRoute } from "@/lib/projectRoutes";
 import { useRecordStore } from "@/records/recordStoreContext";
+import { useRecentProjects } from "@/records/useRecentProjects";
 import { useStorageQuery } from "@/records/useStorageQuery";
-import { useCuttingRun } from "../hooks/useCuttingRun";
 import { useWorkshop } from "../hooks/useWorkshop";
 
 const MAX_RUN_COUNT = 3;

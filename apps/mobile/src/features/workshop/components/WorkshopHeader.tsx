@@ -10,7 +10,7 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
-import { getLabelsRoute } from "@/features/labels/labelRoutes";
+import { getLabelsRoute } from "@/lib/labelRoutes";
 import { useThemeColors } from "@/lib/theme";
 import { PageTitle } from "@/platform/PageTitle";
 import { closeWorkshop } from "../closeWorkshop";

@@ -6,7 +6,7 @@ import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import { RemnantProblemNotice } from "@/features/remnants/components/RemnantProblemNotice";
-import { useRecalculate } from "@/features/result/hooks/useRecalculate";
+import { useRecalculate } from "@/features/runs/hooks/useRecalculate";
 import type { ProjectDetails } from "@/records/useProjectDetails";
 
 interface WorkshopNoticesProps {

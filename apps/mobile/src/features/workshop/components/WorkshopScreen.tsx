@@ -2,9 +2,9 @@ import { isActiveSheet } from "@sheetwright/core/workshop/cutSheets";
 import { Redirect } from "expo-router";
 import type { ReactElement } from "react";
 import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
-import { getResultRoute } from "@/features/projects/projectRoutes";
+import { useCuttingRun } from "@/features/runs/hooks/useCuttingRun";
+import { getResultRoute } from "@/lib/projectRoutes";
 import { useProjectDetails } from "@/records/useProjectDetails";
-import { useCuttingRun } from "../hooks/useCuttingRun";
 import { WorkshopView } from "./WorkshopView";
 
 export function WorkshopScreen({

@@ -4,7 +4,7 @@ import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
-import { getImportRoute } from "@/features/projects/projectRoutes";
+import { getImportRoute } from "@/lib/projectRoutes";
 import { PartsIllustration } from "./PartsIllustration";
 
 export function NoPartsState({

@@ -15,8 +15,8 @@ import { TextField } from "@/components/TextField";
 import { BandChip } from "@/features/bands/components/BandChip";
 import { SizeSummary } from "@/features/bands/components/SizeSummary";
 import { GroupChip } from "@/features/groups/components/GroupChip";
+import { getMaterialSelectProps } from "@/features/materials/materialSelectProps";
 import type { PartForm } from "../../hooks/usePartForm";
-import { getMaterialSelectProps } from "../../materialSelectProps";
 import { PartOptionsCard } from "./PartOptionsCard";
 
 interface PartFieldsProps {

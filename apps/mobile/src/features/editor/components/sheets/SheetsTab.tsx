@@ -13,10 +13,10 @@ import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { InlineError } from "@/components/InlineError";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
+import { SheetDrawing } from "@/features/materials/components/SheetDrawing";
+import { StockSheetCard } from "@/features/materials/components/StockSheetCard";
 import { ProjectRemnantsSection } from "@/features/remnants/components/ProjectRemnantsSection";
 import type { EditorForm } from "../../editorForm";
-import { SheetDrawing } from "./SheetDrawing";
-import { StockSheetCard } from "./StockSheetCard";
 
 const ILLUSTRATED_SHEET = {
   lengthMm: 2440,

@@ -1,7 +1,7 @@
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import type { ReactElement } from "react";
 import { SelectSheet } from "@/components/SelectSheet";
-import { getMaterialSelectProps } from "@/features/editor/materialSelectProps";
+import { getMaterialSelectProps } from "@/features/materials/materialSelectProps";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { changeParts } from "../../actions/groupActions";

@@ -4,7 +4,6 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { BottomActionBar } from "@/components/BottomActionBar";
 import { IconAction } from "@/components/IconAction";
-import { MatchGrainAction } from "@/features/grainSets/components/MatchGrainAction";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { deleteParts } from "../../actions/groupActions";
@@ -13,6 +12,7 @@ import type { SelectionActionProps } from "../../types";
 import { BandingAction } from "./BandingAction";
 import { GrainAction } from "./GrainAction";
 import { GroupAction } from "./GroupAction";
+import { MatchGrainAction } from "./MatchGrainAction";
 import { MaterialAction } from "./MaterialAction";
 
 interface SelectionBarProps {

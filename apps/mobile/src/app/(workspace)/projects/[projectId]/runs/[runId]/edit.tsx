@@ -2,11 +2,11 @@ import { isPartialRun } from "@sheetwright/core/recuts/linkedRuns";
 import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { LayoutEditorScreen } from "@/features/layoutEditor/components/LayoutEditorScreen";
-import { getResultRoute } from "@/features/projects/projectRoutes";
 import {
   RunLoader,
   type RunParams,
-} from "@/features/result/components/RunLoader";
+} from "@/features/runs/components/RunLoader";
+import { getResultRoute } from "@/lib/projectRoutes";
 
 export default function LayoutEditorRoute(): ReactElement {
   const params = useLocalSearchParams<RunParams>();

@@ -4,7 +4,7 @@ import { LabelsScreen } from "@/features/labels/components/LabelsScreen";
 import {
   RunLoader,
   type RunParams,
-} from "@/features/result/components/RunLoader";
+} from "@/features/runs/components/RunLoader";
 
 export default function LabelsRoute(): ReactElement {
   return (

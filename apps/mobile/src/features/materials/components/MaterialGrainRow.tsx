@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { SelectField } from "@/components/SelectField";
 import { TextField, type TextFieldProps } from "@/components/TextField";
-import { GRAIN_OPTIONS } from "./grainOptions";
+import { GRAIN_OPTIONS } from "../grainOptions";
 
 /** The part of a `useController` result that a field needs. */
 interface FieldController<Value> {

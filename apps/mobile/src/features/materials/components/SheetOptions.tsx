@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Chip } from "@/components/Chip";
 import { DimensionFieldRow } from "@/components/DimensionFieldRow";
 import { Text } from "@/components/Text";
-import type { SheetFormController } from "../../hooks/useSheetForm";
+import type { SheetFormController } from "../hooks/useSheetForm";
 
 const OPTIONAL_FIELDS = [
   {

@@ -9,10 +9,10 @@ import {
 } from "@sheetwright/core/workshop/cutSheets";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { useMemo } from "react";
-import { useContinuation } from "@/features/recuts/hooks/useContinuation";
 import { useAllRecords, useRecords } from "@/records/useRecords";
 import { useRunContent } from "@/records/useRunContent";
 import type { StorageQuery } from "@/records/useStorageQuery";
+import { useContinuation } from "./useContinuation";
 
 /** Subscribes to a run's marks, progress and remnants. `data` is null while its layouts are not on this device. */
 export function useCuttingRun(

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useCalculationGate } from "@/features/plans/hooks/useCalculationGate";
-import { getCalculatingRoute } from "@/features/projects/projectRoutes";
+import { getCalculatingRoute } from "@/lib/projectRoutes";
 import type { ProjectDetails } from "@/records/useProjectDetails";
 
 /** Returns the function that replaces the screen with a new calculation, once the plan allows one. */

@@ -2,7 +2,7 @@ import { Redirect } from "expo-router";
 import { Fragment, type ReactElement, type ReactNode } from "react";
 import { z } from "zod";
 import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
-import { getResultRoute } from "@/features/projects/projectRoutes";
+import { getResultRoute } from "@/lib/projectRoutes";
 import { useProjectDetails } from "@/records/useProjectDetails";
 import { useRunContent } from "@/records/useRunContent";
 import type { RunResult } from "../runResult";

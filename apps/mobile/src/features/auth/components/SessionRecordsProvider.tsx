@@ -11,12 +11,12 @@ import {
 import { randomUUID } from "expo-crypto";
 import { type ReactElement, type ReactNode, useCallback, useMemo } from "react";
 import { useDependencies } from "@/dependencies";
-import { useSession } from "@/features/auth/hooks/useSession";
-import { useSessionStore } from "@/features/auth/sessionStoreContext";
 import { logger } from "@/lib/logger";
 import { useResource } from "@/records/useResource";
 import { SessionRecordsContext } from "@/records/useSyncEngine";
 import { useSyncTriggers } from "@/records/useSyncTriggers";
+import { useSession } from "../hooks/useSession";
+import { useSessionStore } from "../sessionStoreContext";
 
 function stopEngine(engine: SyncEngine): void {
   engine.stopSyncing();

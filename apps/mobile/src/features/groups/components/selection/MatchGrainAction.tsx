@@ -1,8 +1,8 @@
 import { LinkSimpleHorizontalIcon } from "phosphor-react-native/src/icons/LinkSimpleHorizontal";
 import type { ReactElement } from "react";
-import { SelectionAction } from "@/features/groups/components/selection/SelectionAction";
-import type { SelectionActionProps } from "@/features/groups/types";
-import { GrainSetForm } from "./GrainSetForm";
+import { GrainSetForm } from "@/features/grainSets/components/GrainSetForm";
+import type { SelectionActionProps } from "../../types";
+import { SelectionAction } from "./SelectionAction";
 
 export function MatchGrainAction(props: SelectionActionProps): ReactElement {
   return (

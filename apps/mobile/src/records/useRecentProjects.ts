@@ -1,7 +1,7 @@
 import { PROJECTS } from "@sheetwright/core/records/collections";
 import type { Project } from "@sheetwright/core/records/project";
 import { sortDescending } from "@sheetwright/solver/collections";
-import { useRecords } from "@/records/useRecords";
+import { useRecords } from "./useRecords";
 
 /** Bounds the storage reads of a lookup across projects. */
 const MAX_PROJECT_COUNT = 30;

@@ -1,8 +1,8 @@
 import { Stack } from "expo-router";
 import { ListIcon } from "phosphor-react-native/src/icons/List";
 import { type ReactElement, use } from "react";
-import { IconButton } from "@/components/IconButton";
-import { OpenDrawerContext } from "../drawerContext";
+import { OpenDrawerContext } from "./drawerContext";
+import { IconButton } from "./IconButton";
 
 /** The edge swipe opens the drawer, so iOS must not also read it as Back. */
 const SCREEN_OPTIONS = { gestureEnabled: false };

@@ -10,7 +10,7 @@ import { DimensionFieldRow } from "@/components/DimensionFieldRow";
 import { KeypadSheet } from "@/components/KeypadSheet";
 import { RecordActions } from "@/components/RecordActions";
 import { closeAfterWrite } from "@/lib/closeAfterWrite";
-import { useSheetForm } from "../../hooks/useSheetForm";
+import { useSheetForm } from "../hooks/useSheetForm";
 import { MaterialGrainRow } from "./MaterialGrainRow";
 import { SheetOptions } from "./SheetOptions";
 

@@ -1,6 +1,6 @@
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
-import { useSession } from "@/features/auth/hooks/useSession";
 import { getDeviceLengthUnit } from "@/lib/deviceLocale";
+import { useSession } from "./useSession";
 
 /** Returns the unit of new projects; the device's until one is chosen. */
 export function useDefaultUnit(): LengthUnit {

@@ -22,7 +22,7 @@ import { Touchable } from "@/components/Touchable";
 import { usePaneDimensions } from "@/lib/paneDimensions";
 import { useThemeColors } from "@/lib/theme";
 import { useCurrency } from "@/records/useCurrency";
-import { GRAIN_TEXTS } from "./grainOptions";
+import { GRAIN_TEXTS } from "../grainOptions";
 import { SheetDrawing } from "./SheetDrawing";
 
 /** In a narrower window, at the default text size, the metrics take two columns. */
