@@ -1,11 +1,47 @@
 import { hasErrorCode } from "@sheetwright/core/client/apiError";
+import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import type { RunContent } from "@sheetwright/core/records/runContent";
-import { skipToken } from "@tanstack/react-query";
-import { useEffect, useEffectEvent } from "react";
+import type { SyncEngine } from "@sheetwright/core/sync/syncEngine";
+import {
+  skipToken,
+  type UseQueryOptions,
+  useQuery,
+} from "@tanstack/react-query";
+import { useEffect } from "react";
 import { useStore } from "zustand";
 import { useRecordStore } from "@/records/recordStoreContext";
-import { type StorageQuery, useStorageQuery } from "@/records/useStorageQuery";
+import {
+  getStorageQueryOptions,
+  type StorageQuery,
+} from "@/records/useStorageQuery";
 import { useSyncEngine } from "@/records/useSyncEngine";
+
+function loadRunContent(
+  store: RecordStore,
+  engine: SyncEngine | null,
+  runId: string,
+): Promise<RunContent | null> {
+  if (!engine) return store.storage.readRunContent(runId);
+  return engine.loadRunContent(store, runId).catch((error) => {
+    if (hasErrorCode(error, "unreachable")) return null;
+    throw error;
+  });
+}
+
+function getRunContentOptions(
+  store: RecordStore,
+  engine: SyncEngine | null,
+  runId: string | undefined,
+): UseQueryOptions<RunContent | null> {
+  return {
+    ...getStorageQueryOptions(
+      [store.instanceId, "runContent", runId],
+      runId ? () => loadRunContent(store, engine, runId) : skipToken,
+    ),
+    initialData: () =>
+      runId ? store.storage.getWrittenRunContent(runId) : undefined,
+  };
+}
 
 /** Loads a run's snapshot and layouts. `data` is null while they are neither on this device nor downloadable. */
 export function useRunContent(
@@ -13,32 +49,21 @@ export function useRunContent(
 ): StorageQuery<RunContent | null> {
   const store = useRecordStore();
   const engine = useSyncEngine();
-
-  function loadContent(id: string): Promise<RunContent | null> {
-    if (!engine) return store.storage.readRunContent(id);
-    return engine.loadRunContent(store, id).catch((error) => {
-      if (hasErrorCode(error, "unreachable")) return null;
-      throw error;
-    });
-  }
-
-  const query = useStorageQuery(
-    [store.instanceId, "runContent", runId],
-    runId === undefined ? skipToken : () => loadContent(runId),
+  const { data, error, refetch } = useQuery(
+    getRunContentOptions(store, engine, runId),
   );
 
   // The background download removes the run from `missingRunIds` when its content has arrived.
   const hasArrived = useStore(
     store.state,
     ({ feed }) =>
-      query.data === null &&
+      data === null &&
       feed?.isComplete &&
       !feed.missingRunIds.some((id) => id === runId),
   );
-  const reloadContent = useEffectEvent(query.retry);
   useEffect(() => {
-    if (runId && hasArrived) reloadContent();
-  }, [runId, hasArrived]);
+    if (runId && hasArrived) void refetch();
+  }, [runId, hasArrived, refetch]);
 
-  return query;
+  return { data, error, retry: () => void refetch() };
 }

@@ -37,6 +37,7 @@ export class RecordStorage {
   private readonly cachedRecords = new Map<string, readonly RecordMetadata[]>();
   private readonly corruptCollections = new Map<string, Collection>();
   private feedState: FeedState | null = null;
+  private lastWrittenRun: { id: string; content: RunContent } | null = null;
 
   constructor(documents: DocumentStore, namespace: string) {
     this.documents = documents;
@@ -109,8 +110,16 @@ export class RecordStorage {
     return this.documents.readDocument(this.getKey(`runs/${runId}`));
   }
 
-  writeRunContent(runId: string, content: RunContent): Promise<void> {
-    return this.documents.writeDocument(this.getKey(`runs/${runId}`), content);
+  async writeRunContent(runId: string, content: RunContent): Promise<void> {
+    await this.documents.writeDocument(this.getKey(`runs/${runId}`), content);
+    this.lastWrittenRun = { id: runId, content };
+  }
+
+  /** Returns the content of `runId` without a read if it was the last one written. */
+  getWrittenRunContent(runId: string): RunContent | undefined {
+    return this.lastWrittenRun?.id === runId
+      ? this.lastWrittenRun.content
+      : undefined;
   }
 
   removeRunContent(runId: string): Promise<void> {

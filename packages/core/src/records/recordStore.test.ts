@@ -3,6 +3,7 @@ import { createPart, createProject, openRecordStore } from "../test/factories";
 import { createMemoryKeyValueStore } from "../test/memoryKeyValueStore";
 import { buildCreateChange, buildUpdateChange } from "./changes";
 import { getPartCollection, PROJECTS } from "./collections";
+import { selectReadError, selectRecords } from "./recordState";
 
 const project = createProject();
 const PARTS = getPartCollection(project.id);
@@ -125,5 +126,54 @@ describe("RecordStore", () => {
     await expect(store.loadRecords(PARTS)).rejects.toMatchObject({
       failure: "corrupt",
     });
+  });
+});
+
+describe("preloadCollections", () => {
+  it("batches the calls of one tick into one change of state", async () => {
+    const store = await openRecordStore();
+    const listener = vi.fn();
+    store.state.subscribe(listener);
+    await Promise.all([
+      store.preloadCollections([PROJECTS]),
+      store.preloadCollections([PARTS]),
+    ]);
+    expect(listener).toHaveBeenCalledOnce();
+  });
+
+  it("includes a commit that is queued behind the read", async () => {
+    const store = await openRecordStore();
+    await Promise.all([
+      store.preloadCollections([PROJECTS]),
+      store.commitChanges([projectCreation]),
+    ]);
+    expect(selectRecords(store.state.getState(), PROJECTS)).toHaveLength(1);
+  });
+
+  async function preloadWithCorruptParts() {
+    const storage = createMemoryKeyValueStore();
+    storage.values.set(`guest/records/part/${project.id}`, "corrupt");
+    const store = await openRecordStore(storage);
+    await store.preloadCollections([PARTS, PROJECTS]);
+    return { storage, store };
+  }
+
+  it("reports a failed read in the state", async () => {
+    const { store } = await preloadWithCorruptParts();
+    expect(selectReadError(store.state.getState(), [PARTS])).toMatchObject({
+      failure: "corrupt",
+    });
+  });
+
+  it("loads the rest of a batch in which one read fails", async () => {
+    const { store } = await preloadWithCorruptParts();
+    expect(selectRecords(store.state.getState(), PROJECTS)).toEqual([]);
+  });
+
+  it("reports no error once a later read succeeds", async () => {
+    const { storage, store } = await preloadWithCorruptParts();
+    storage.values.clear();
+    await store.preloadCollections([PARTS]);
+    expect(selectReadError(store.state.getState(), [PARTS])).toBeUndefined();
   });
 });

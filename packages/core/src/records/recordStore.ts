@@ -14,28 +14,15 @@ import {
   getCollectionKey,
 } from "./entities";
 import type { OutboxEntry, RecordChange } from "./operation";
-import type { OutboxContents } from "./outboxStorage";
-import type { RecordMetadata } from "./recordMetadata";
-import { type FeedState, RecordStorage } from "./recordStorage";
+import {
+  INITIAL_RECORD_STATE,
+  type LoadedCollection,
+  type RecordState,
+  selectReadError,
+  selectRecords,
+} from "./recordState";
+import { RecordStorage } from "./recordStorage";
 import { reuseArray, reuseRecords } from "./structuralSharing";
-
-interface LoadedCollection {
-  collection: Collection;
-  serverRecords: readonly EntityRecord[];
-  /** `serverRecords` with the outbox applied, deleted ones included. */
-  records: readonly EntityRecord[];
-}
-
-export interface RecordState extends OutboxContents {
-  /** By collection key. */
-  loadedCollections: Readonly<Record<string, LoadedCollection>>;
-  /** The next sync replaces these by pulling the feed from its start. */
-  corruptCollections: readonly Collection[];
-  /** Null until the first pull, and for a guest. */
-  feed: FeedState | null;
-  /** See `RecordStorage.readTrialRunId`. */
-  trialRunId: string | null;
-}
 
 export interface RecordStoreOptions {
   documents: DocumentStore;
@@ -47,16 +34,6 @@ export interface RecordStoreOptions {
   /** Required when another store can use `namespace` at the same time. */
   tabs?: TabCoordinator;
   getEntitlementIssuedAt?: () => string;
-}
-
-/** Returns the records of `collection`, deleted ones included; undefined until it is loaded. */
-export function selectRecords<T extends EntityType>(
-  state: RecordState,
-  collection: Collection<T>,
-): readonly EntityRecord<T>[] | undefined {
-  const records: readonly RecordMetadata[] | undefined =
-    state.loadedCollections[getCollectionKey(collection)]?.records;
-  return records as readonly EntityRecord<T>[] | undefined;
 }
 
 /**
@@ -71,17 +48,14 @@ export class RecordStore {
   readonly userId: string | null;
   readonly storage: RecordStorage;
   readonly createId: () => string;
-  readonly state: StoreApi<RecordState> = createStore<RecordState>(() => ({
-    outbox: [],
-    failures: [],
-    unreadableKeys: [],
-    loadedCollections: {},
-    corruptCollections: [],
-    feed: null,
-    trialRunId: null,
-  }));
+  readonly state: StoreApi<RecordState> = createStore(
+    () => INITIAL_RECORD_STATE,
+  );
   private readonly tabs: TabCoordinator;
   private readonly getEntitlementIssuedAt?: () => string;
+  /** The collections that `nextRead` will load, by collection key. */
+  private readonly requestedCollections = new Map<string, Collection>();
+  private nextRead: Promise<void> | null = null;
   private isDestroyed = false;
 
   private constructor(options: RecordStoreOptions) {
@@ -100,14 +74,25 @@ export class RecordStore {
     return store;
   }
 
+  /**
+   * Loads those of `collections` that `state` lacks; a failure goes to `state.readErrors`.
+   * Calls in the same tick are batched into one change of `state`.
+   */
+  async preloadCollections(collections: readonly Collection[]): Promise<void> {
+    if (!collections.every((collection) => this.isLoaded(collection)))
+      await this.requestRead(collections);
+  }
+
   /** Returns the current records of `collection`, deleted ones included, and keeps them in `state`. */
   loadRecords<T extends EntityType>(
     collection: Collection<T>,
   ): Promise<readonly EntityRecord<T>[]> {
     return this.tabs.runExclusive(this.namespace, async () => {
-      if (!selectRecords(this.state.getState(), collection))
-        await this.readCollection(collection);
-      return selectRecords(this.state.getState(), collection) ?? [];
+      await this.readCollections([collection]);
+      const state = this.state.getState();
+      const records = selectRecords(state, collection);
+      if (!records) throw selectReadError(state, [collection]);
+      return records;
     });
   }
 
@@ -182,23 +167,61 @@ export class RecordStore {
     return result;
   }
 
-  private async readCollection(collection: Collection): Promise<void> {
-    try {
-      const serverRecords = await this.storage.cacheServerRecords(collection);
-      const { outbox } = this.state.getState();
-      const records = applyOutbox(
-        collection,
-        serverRecords,
-        outbox,
-        this.userId,
-      );
-      this.publishState({}, [{ collection, serverRecords, records }]);
-    } catch (error) {
-      this.publishState({
-        corruptCollections: this.storage.listCorruptCollections(),
-      });
-      throw error;
+  private isLoaded(collection: Collection): boolean {
+    return selectRecords(this.state.getState(), collection) !== undefined;
+  }
+
+  private requestRead(collections: readonly Collection[]): Promise<void> {
+    for (const collection of collections)
+      this.requestedCollections.set(getCollectionKey(collection), collection);
+
+    this.nextRead ??= this.tabs.runExclusive(this.namespace, () => {
+      const batch = [...this.requestedCollections.values()];
+      this.requestedCollections.clear();
+      this.nextRead = null;
+      return this.readCollections(batch);
+    });
+    return this.nextRead;
+  }
+
+  private async readCollections(collections: Collection[]): Promise<void> {
+    const missingCollections = collections.filter(
+      (collection) => !this.isLoaded(collection),
+    );
+    if (missingCollections.length === 0) return;
+
+    const { outbox, readErrors, corruptCollections } = this.state.getState();
+    const outcomes = await Promise.allSettled(
+      missingCollections.map(async (collection) => {
+        const serverRecords = await this.storage.cacheServerRecords(collection);
+        const records = applyOutbox(
+          collection,
+          serverRecords,
+          outbox,
+          this.userId,
+        );
+        return { collection, serverRecords, records };
+      }),
+    );
+
+    const loadedCollections: LoadedCollection[] = [];
+    const newReadErrors = { ...readErrors };
+    for (const [index, outcome] of outcomes.entries()) {
+      if (outcome.status === "fulfilled") loadedCollections.push(outcome.value);
+      else
+        newReadErrors[getCollectionKey(missingCollections[index])] =
+          outcome.reason;
     }
+    this.publishState(
+      {
+        readErrors: newReadErrors,
+        corruptCollections: reuseArray(
+          corruptCollections,
+          this.storage.listCorruptCollections(),
+        ),
+      },
+      loadedCollections,
+    );
   }
 
   private async readState(): Promise<void> {

@@ -1,4 +1,4 @@
-import { Mutex } from "async-mutex";
+import { Semaphore } from "async-mutex";
 import type { z } from "zod";
 import type { KeyValueStore } from "./keyValueStore";
 import { ignoreCorruption, StorageError } from "./storageError";
@@ -8,6 +8,7 @@ export const STORAGE_FORMAT_VERSION = 1;
 /** At most 480 KB in UTF-8. Android writes a value over about 2 MB but cannot read it back. */
 const MAX_CHUNK_LENGTH = 160_000;
 const CHUNK_KEY_SEPARATOR = "#";
+const MAX_CONCURRENT_READ_COUNT = 64;
 
 /** The value under a document's own key: the document itself, or the address of its chunks. */
 interface DocumentHeader {
@@ -51,11 +52,11 @@ function listChunkKeys(
 /**
  * Stores versioned JSON documents of any size. A write is atomic: a large
  * document's chunks go to new keys, and one header write then switches to them.
- * Calls run one at a time, in order, and reject with a `StorageError`.
+ * Calls start in order and reject with a `StorageError`. Reads overlap each other, but never a write.
  */
 export class DocumentStore {
   private readonly storage: KeyValueStore;
-  private readonly mutex = new Mutex();
+  private readonly semaphore = new Semaphore(MAX_CONCURRENT_READ_COUNT);
 
   constructor(storage: KeyValueStore) {
     this.storage = storage;
@@ -63,7 +64,7 @@ export class DocumentStore {
 
   /** Resolves to null only when no document exists under `key`. */
   readDocument<T>(key: string): Promise<T | null> {
-    return this.runExclusive("read", key, async () => {
+    return this.runWithLock("read", key, async () => {
       const header = await this.readHeader(key);
       if (!header) return null;
       if (!header.chunks) return header.value as T;
@@ -91,7 +92,7 @@ export class DocumentStore {
   }
 
   writeDocument(key: string, value: unknown): Promise<void> {
-    return this.runExclusive("write", key, async () => {
+    return this.runWithLock("write", key, async () => {
       const oldChunks = await this.readChunkAddress(key);
       const json = JSON.stringify(value);
       if (json.length <= MAX_CHUNK_LENGTH) {
@@ -105,7 +106,7 @@ export class DocumentStore {
   }
 
   removeDocument(key: string): Promise<void> {
-    return this.runExclusive("write", key, async () => {
+    return this.runWithLock("write", key, async () => {
       const chunks = await this.readChunkAddress(key);
       await this.storage.removeItems([key]);
       if (chunks) await this.storage.removeItems(listChunkKeys(key, chunks));
@@ -114,7 +115,7 @@ export class DocumentStore {
 
   /** Removes every document whose key starts with `prefix`, readable or not. Not atomic. */
   removeDocuments(prefix: string): Promise<void> {
-    return this.runExclusive("write", prefix, async () => {
+    return this.runWithLock("write", prefix, async () => {
       const keys = await this.storage.listKeys();
       await this.storage.removeItems(
         keys.filter((key) => key.startsWith(prefix)),
@@ -127,7 +128,7 @@ export class DocumentStore {
    * after a failure, the same call completes the move.
    */
   moveDocuments(sourcePrefix: string, targetPrefix: string): Promise<void> {
-    return this.runExclusive("write", sourcePrefix, async () => {
+    return this.runWithLock("write", sourcePrefix, async () => {
       const keys = await this.storage.listKeys();
       for (const key of keys.filter((key) => key.startsWith(sourcePrefix))) {
         const value = await this.storage.getItem(key);
@@ -143,7 +144,7 @@ export class DocumentStore {
 
   /** Returns the document keys that start with `prefix`, sorted. */
   listDocumentKeys(prefix: string): Promise<string[]> {
-    return this.runExclusive("read", prefix, async () => {
+    return this.runWithLock("read", prefix, async () => {
       const keys = await this.storage.listKeys();
       return keys
         .filter(
@@ -203,17 +204,18 @@ export class DocumentStore {
     }
   }
 
-  private async runExclusive<T>(
-    failure: "read" | "write",
+  private async runWithLock<T>(
+    access: "read" | "write",
     key: string,
     task: () => Promise<T>,
   ): Promise<T> {
+    const weight = access === "write" ? MAX_CONCURRENT_READ_COUNT : 1;
     try {
-      return await this.mutex.runExclusive(task);
+      return await this.semaphore.runExclusive(task, weight);
     } catch (error) {
       throw error instanceof StorageError
         ? error
-        : new StorageError(failure, key, error);
+        : new StorageError(access, key, error);
     }
   }
 }

@@ -1,7 +1,8 @@
 import type { Collection, EntityType } from "../records/entities";
 import { getParentType } from "../records/hierarchy";
 import type { RecordChange } from "../records/operation";
-import type { RecordState, RecordStore } from "../records/recordStore";
+import type { RecordState } from "../records/recordState";
+import type { RecordStore } from "../records/recordStore";
 
 export type RecordAddress = Pick<
   RecordChange,

@@ -1,4 +1,5 @@
 import type { Plan } from "@sheetwright/core/plans/products";
+import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import {
   REMNANTS,
   WORKSPACE_SETTINGS,
@@ -17,7 +18,6 @@ import { DEFAULT_TIME_LIMIT_MS } from "@sheetwright/solver/model/solution";
 import { getDeviceCurrency } from "@/lib/deviceLocale";
 import { logger } from "@/lib/logger";
 import type { SolverHost } from "@/platform/solverHost/solverHost";
-import type { ProjectDetails } from "@/records/useProjectDetails";
 import type { CalculationProgress } from "../calculationState";
 import { createProgressTracker } from "./createProgressTracker";
 

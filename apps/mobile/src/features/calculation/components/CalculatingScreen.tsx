@@ -3,6 +3,7 @@ import {
   checkProject,
 } from "@sheetwright/core/checks/checkProject";
 import { describeBlocker } from "@sheetwright/core/checks/describeProblems";
+import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import type { Remnant } from "@sheetwright/core/records/remnant";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { router } from "expo-router";
@@ -23,10 +24,7 @@ import { useRemainder } from "@/features/recuts/hooks/useRemainder";
 import { useUsableRemnants } from "@/features/remnants/hooks/useUsableRemnants";
 import { getEditorRoute } from "@/lib/projectRoutes";
 import { useWindowLayout } from "@/lib/windowLayout";
-import {
-  type ProjectDetails,
-  useProjectDetails,
-} from "@/records/useProjectDetails";
+import { useProjectDetails } from "@/records/useProjectDetails";
 import { CalculationBody } from "./CalculationBody";
 
 function BlockedState({

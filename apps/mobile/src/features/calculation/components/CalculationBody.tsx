@@ -1,3 +1,4 @@
+import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import type { Remainder } from "@sheetwright/core/recuts/planRemainder";
 import { router, useIsFocused } from "expo-router";
 import { type ReactElement, useEffect } from "react";
@@ -5,7 +6,6 @@ import { ErrorState } from "@/components/ErrorState";
 import { DiagramScreenBody } from "@/features/diagram/components/DiagramScreenBody";
 import { playHaptic } from "@/lib/haptics";
 import { getResultRoute } from "@/lib/projectRoutes";
-import type { ProjectDetails } from "@/records/useProjectDetails";
 import { useRunContent } from "@/records/useRunContent";
 import { useCalculation } from "../hooks/useCalculation";
 import { useProgressVisibility } from "../hooks/useProgressVisibility";

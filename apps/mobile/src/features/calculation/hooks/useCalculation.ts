@@ -1,9 +1,9 @@
+import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import type { Remainder } from "@sheetwright/core/recuts/planRemainder";
 import { useEffect, useRef, useState } from "react";
 import { useDependencies } from "@/dependencies";
 import { usePlan } from "@/features/plans/plansContext";
 import { useRecordStore } from "@/records/recordStoreContext";
-import type { ProjectDetails } from "@/records/useProjectDetails";
 import {
   type CalculationControls,
   calculateRun,

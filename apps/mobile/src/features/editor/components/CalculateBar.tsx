@@ -1,5 +1,6 @@
 import type { ProjectCheck } from "@sheetwright/core/checks/checkProject";
 import { describeShortage } from "@sheetwright/core/checks/describeProblems";
+import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
 import { type ReactElement, useState } from "react";
 import { BottomActionBar } from "@/components/BottomActionBar";
@@ -9,7 +10,6 @@ import { useCalculationGate } from "@/features/plans/hooks/useCalculationGate";
 import { ConflictWarning } from "@/features/sync/components/ConflictWarning";
 import { useProjectConflicts } from "@/features/sync/hooks/useConflicts";
 import { useWindowLayout } from "@/lib/windowLayout";
-import type { ProjectDetails } from "@/records/useProjectDetails";
 import { useCalculateRequest } from "../hooks/useCalculateRequest";
 import { CalculateStatus } from "./CalculateStatus";
 

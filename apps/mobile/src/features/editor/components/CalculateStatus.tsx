@@ -4,6 +4,7 @@ import {
   type CalculationDecision,
   isChargedRun,
 } from "@sheetwright/core/plans/calculations";
+import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import { formatYield } from "@sheetwright/core/runs/formatFigures";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { clsx } from "clsx";
@@ -18,7 +19,6 @@ import { useQuota } from "@/features/plans/hooks/useQuota";
 import { openFromEditor } from "@/features/projects/actions/openProject";
 import { getResultRoute } from "@/lib/projectRoutes";
 import { useThemeColors } from "@/lib/theme";
-import type { ProjectDetails } from "@/records/useProjectDetails";
 
 interface StatusTextProps {
   title: string;

@@ -1,5 +1,6 @@
 import type { ProjectCheck } from "@sheetwright/core/checks/checkProject";
 import { formatInstanceCount } from "@sheetwright/core/editor/describePart";
+import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import {
   formatCount,
   formatInteger,
@@ -18,7 +19,6 @@ import { ProjectMenuButton } from "@/features/projects/components/ProjectMenuBut
 import { ProjectSyncNotice } from "@/features/sync/components/ProjectSyncNotice";
 import { useWindowLayout } from "@/lib/windowLayout";
 import { useRecordStore } from "@/records/recordStoreContext";
-import type { ProjectDetails } from "@/records/useProjectDetails";
 import { updateProjectSettings } from "../actions/updateProjectSettings";
 import type { EditorForm } from "../editorForm";
 import { TabActions } from "./TabActions";

@@ -1,5 +1,6 @@
 import { checkProject } from "@sheetwright/core/checks/checkProject";
 import type { PartListItem } from "@sheetwright/core/editor/buildPartList";
+import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import type { FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
@@ -8,7 +9,6 @@ import { SelectionBar } from "@/features/groups/components/selection/SelectionBa
 import { usePartSelection } from "@/features/groups/hooks/usePartSelection";
 import type { PartGrouping } from "@/features/groups/types";
 import { useUsableRemnants } from "@/features/remnants/hooks/useUsableRemnants";
-import type { ProjectDetails } from "@/records/useProjectDetails";
 import type { EditorForm } from "../editorForm";
 import { CalculateBar } from "./CalculateBar";
 import { EditorFormSheet } from "./EditorFormSheet";

@@ -1,10 +1,10 @@
 import { FREE_MONTHLY_CALCULATION_LIMIT } from "@sheetwright/core/plans/quota";
+import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
 import { UserCircleIcon } from "phosphor-react-native/src/icons/UserCircle";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
-import type { ProjectDetails } from "@/records/useProjectDetails";
 import { describeReason } from "../describeReason";
 import { useCalculationGate } from "../hooks/useCalculationGate";
 import { FairUseWait } from "./FairUseWait";

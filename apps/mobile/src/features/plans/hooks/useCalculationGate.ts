@@ -2,8 +2,8 @@ import {
   type CalculationDecision,
   checkCalculation,
 } from "@sheetwright/core/plans/calculations";
+import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import { useOpenSignIn } from "@/features/auth/hooks/useOpenSignIn";
-import type { ProjectDetails } from "@/records/useProjectDetails";
 import { usePlan } from "../plansContext";
 import { useQuota } from "./useQuota";
 

@@ -1,3 +1,4 @@
+import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import { type Href, router } from "expo-router";
 import { createSampleProject } from "@/features/projects/actions/createProject";
@@ -7,7 +8,6 @@ import {
   getResultRoute,
 } from "@/lib/projectRoutes";
 import { getWindowLayout } from "@/lib/windowLayout";
-import type { ProjectDetails } from "@/records/useProjectDetails";
 
 /** Pushes the project's editor and, on a phone, when its latest run is up to date, that run's Result above it. */
 export function openProject(

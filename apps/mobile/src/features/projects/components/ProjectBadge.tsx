@@ -1,3 +1,4 @@
+import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { LightningSlashIcon } from "phosphor-react-native/src/icons/LightningSlash";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
@@ -6,7 +7,6 @@ import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle
 import type { ReactElement } from "react";
 import { Badge } from "@/components/Badge";
 import { RunStatusBadge } from "@/features/runs/components/RunStatusBadge";
-import type { ProjectDetails } from "@/records/useProjectDetails";
 
 interface ProjectBadgeProps {
   details: ProjectDetails | null | undefined;

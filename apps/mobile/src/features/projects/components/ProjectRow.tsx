@@ -1,4 +1,5 @@
 import { countInstances } from "@sheetwright/core/projects/countInstances";
+import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import type { Project } from "@sheetwright/core/records/project";
 import { formatYield } from "@sheetwright/core/runs/formatFigures";
 import { formatDay } from "@sheetwright/core/text/formatDate";
@@ -19,10 +20,7 @@ import { ProjectSyncBadge } from "@/features/sync/components/ProjectSyncBadge";
 import { playHaptic } from "@/lib/haptics";
 import { memoWithHandler } from "@/lib/memoWithHandler";
 import { useThemeColors } from "@/lib/theme";
-import {
-  type ProjectDetails,
-  useProjectDetails,
-} from "@/records/useProjectDetails";
+import { useProjectDetails } from "@/records/useProjectDetails";
 
 export const PROJECT_ROW_HEIGHT = 84;
 

@@ -1,10 +1,10 @@
+import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import { findContinuation } from "@sheetwright/core/recuts/linkedRuns";
 import {
   planRemainder,
   type Remainder,
 } from "@sheetwright/core/recuts/planRemainder";
 import { useMemo } from "react";
-import type { ProjectDetails } from "@/records/useProjectDetails";
 import { useRunGroup } from "./useRunGroup";
 
 /**

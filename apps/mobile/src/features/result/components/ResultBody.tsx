@@ -1,3 +1,4 @@
+import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import type { Run } from "@sheetwright/core/records/run";
 import type { RunContent } from "@sheetwright/core/records/runContent";
 import { resolveContinuedLayouts } from "@sheetwright/core/recuts/continuedRun";
@@ -18,7 +19,6 @@ import { useCuttingRun } from "@/features/runs/hooks/useCuttingRun";
 import { useMissingSheets } from "@/features/runs/hooks/useMissingSheets";
 import { useRecalculate } from "@/features/runs/hooks/useRecalculate";
 import { describeError } from "@/lib/describeError";
-import type { ProjectDetails } from "@/records/useProjectDetails";
 import { useRunContent } from "@/records/useRunContent";
 import { FewestSheetsBadge } from "./FewestSheetsBadge";
 import { ResultActions } from "./ResultActions";

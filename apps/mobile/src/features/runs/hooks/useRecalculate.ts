@@ -1,7 +1,7 @@
+import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import { router } from "expo-router";
 import { useCalculationGate } from "@/features/plans/hooks/useCalculationGate";
 import { getCalculatingRoute } from "@/lib/projectRoutes";
-import type { ProjectDetails } from "@/records/useProjectDetails";
 
 /** Returns the function that replaces the screen with a new calculation, once the plan allows one. */
 export function useRecalculate(

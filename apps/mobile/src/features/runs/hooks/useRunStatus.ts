@@ -2,18 +2,16 @@ import {
   getCutMarkCollection,
   getRunProgressCollection,
 } from "@sheetwright/core/records/collections";
-import { selectRecords } from "@sheetwright/core/records/recordStore";
+import { selectRecords } from "@sheetwright/core/records/recordState";
 import {
   getRunStatus,
   hasUnsentMarks,
   type RunStatus,
 } from "@sheetwright/core/workshop/runStatus";
-import { skipToken } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
 import { useStore } from "zustand";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { useRecords } from "@/records/useRecords";
-import { useStorageQuery } from "@/records/useStorageQuery";
 
 /** Returns undefined while loading. It reads the run's marks only when some are unsent. */
 export function useRunStatus(
@@ -24,17 +22,16 @@ export function useRunStatus(
   const { data: progressRecords } = useRecords(
     getRunProgressCollection(projectId),
   );
-  const collection = getCutMarkCollection(runId);
   const needsMarks = useStore(store.state, ({ outbox }) =>
     hasUnsentMarks(outbox, runId),
   );
   const marks = useStore(store.state, (state) =>
-    needsMarks ? selectRecords(state, collection) : undefined,
+    needsMarks ? selectRecords(state, getCutMarkCollection(runId)) : undefined,
   );
-  useStorageQuery(
-    [store.instanceId, "unsentMarks", runId],
-    needsMarks ? () => store.loadRecords(collection) : skipToken,
-  );
+  useEffect(() => {
+    if (needsMarks)
+      void store.preloadCollections([getCutMarkCollection(runId)]);
+  }, [store, runId, needsMarks]);
 
   return useMemo(
     () =>

@@ -1,3 +1,4 @@
+import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import type { Run } from "@sheetwright/core/records/run";
 import { isRunOutOfDate } from "@sheetwright/core/recuts/linkedRuns";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
@@ -7,7 +8,6 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import { RemnantProblemNotice } from "@/features/remnants/components/RemnantProblemNotice";
 import { useRecalculate } from "@/features/runs/hooks/useRecalculate";
-import type { ProjectDetails } from "@/records/useProjectDetails";
 
 interface WorkshopNoticesProps {
   run: CuttingRun;

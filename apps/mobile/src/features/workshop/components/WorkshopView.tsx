@@ -1,3 +1,4 @@
+import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import type { Run } from "@sheetwright/core/records/run";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { clsx } from "clsx";
@@ -8,7 +9,6 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Screen } from "@/components/Screen";
 import { useFastSync } from "@/features/sync/hooks/useFastSync";
 import { SHADOWS } from "@/lib/designTokens";
-import type { ProjectDetails } from "@/records/useProjectDetails";
 import { useWorkshop } from "../hooks/useWorkshop";
 import { useWorkshopLayout } from "../hooks/useWorkshopLayout";
 import { ActivityPill } from "./ActivityPill";
