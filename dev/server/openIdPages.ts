@@ -1,7 +1,5 @@
+import { html, type Markup } from "@sheetwright/core/documents/markup";
 import { LIGHT_PALETTE } from "@sheetwright/core/theme/palette";
-import { html } from "hono/html";
-
-type Markup = ReturnType<typeof html>;
 
 const { gray, accent, accentContrast, background, card } = LIGHT_PALETTE;
 

@@ -16,17 +16,17 @@ const POLLING_INTERVAL_SECONDS = 0.5;
 const MAINTENANCE_INTERVAL_SECONDS = 5;
 const DELIVERY_CONCURRENCY = 8;
 
-/** Each `run` resolves to the number of rows that it deleted. */
+/** Each `deleteRows` resolves to the number of rows that it deleted. */
 const SCHEDULED_JOBS = [
   {
     name: QUEUES.purgeDeletedProjects,
     cron: "10 * * * *",
-    run: purgeDeletedProjects,
+    deleteRows: purgeDeletedProjects,
   },
   {
     name: QUEUES.deleteExpiredRows,
     cron: "40 * * * *",
-    run: deleteExpiredRows,
+    deleteRows: deleteExpiredRows,
   },
 ];
 
@@ -89,10 +89,10 @@ export async function startWorker(
     processDelivery,
     DELIVERY_CONCURRENCY,
   );
-  for (const { name, cron, run } of SCHEDULED_JOBS) {
+  for (const { name, cron, deleteRows } of SCHEDULED_JOBS) {
     await jobQueue.schedule(name, cron);
     await consumeQueue(dependencies, name, () =>
-      run(database, getCurrentTime()),
+      deleteRows(database, getCurrentTime()),
     );
   }
   return () => jobQueue.stop({ timeout: STOP_TIMEOUT_MS });

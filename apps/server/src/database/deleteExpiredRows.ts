@@ -1,3 +1,4 @@
+import { sumBy } from "@sheetwright/solver/collections";
 import { lt } from "drizzle-orm";
 import { apiJobs } from "../features/apiJobs/tables";
 import { emailCodes, sessions } from "../features/auth/tables";
@@ -24,5 +25,5 @@ export async function deleteExpiredRows(
     ),
     database.delete(rateLimits).where(lt(rateLimits.expire, now.getTime())),
   ]);
-  return results.reduce((total, { rowCount }) => total + (rowCount ?? 0), 0);
+  return sumBy(results, ({ rowCount }) => rowCount ?? 0);
 }

@@ -1,9 +1,7 @@
+import { html, type Markup } from "@sheetwright/core/documents/markup";
 import { LIGHT_PALETTE } from "@sheetwright/core/theme/palette";
-import { html } from "hono/html";
 
 /* Mail clients need tables and inline styles. `html` escapes every interpolated string. */
-
-type Markup = ReturnType<typeof html>;
 
 const { gray, accent, accentContrast, background, card } = LIGHT_PALETTE;
 const FONT_FAMILY = "Inter, -apple-system, Segoe UI, Roboto, Arial, sans-serif";

@@ -18,5 +18,5 @@ export const users = pgTable(
 );
 
 /** A user ID that becomes null when the account is deleted. */
-export const authorReference = () =>
+export const referenceAuthor = () =>
   uuid().references(() => users.id, { onDelete: "set null" });

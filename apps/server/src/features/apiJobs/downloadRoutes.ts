@@ -9,7 +9,7 @@ import { z } from "zod";
 import type { ServerDependencies } from "../../dependencies";
 import { ApiError } from "../../http/apiError";
 import { requireApiKey } from "../apiKeys/middleware";
-import type { MemberKey } from "../workspaces/access";
+import type { MemberKey } from "../workspaces/memberOwnership";
 import type { FileOptions } from "./buildJobFile";
 import { getCompletedJob } from "./queries";
 import { createRestRouter, ERROR_RESPONSE } from "./restRouter";

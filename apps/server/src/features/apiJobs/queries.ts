@@ -1,8 +1,7 @@
 import { and, desc, eq, lt, type SQL } from "drizzle-orm";
 import type { Database } from "../../database/database";
 import { ApiError } from "../../http/apiError";
-import type { MemberKey } from "../workspaces/access";
-import { matchOwner } from "../workspaces/memberOwnership";
+import { type MemberKey, matchOwner } from "../workspaces/memberOwnership";
 import type { ApiJob, JobPage, JobPageQuery } from "./schemas";
 import type { SolvedJob } from "./solveApiJob";
 import { apiJobs } from "./tables";

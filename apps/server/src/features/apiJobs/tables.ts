@@ -13,7 +13,7 @@ import {
 } from "drizzle-orm/pg-core";
 import { timestamptz } from "../../database/columns";
 import {
-  ownerColumns,
+  createOwnerColumns,
   referenceMembership,
 } from "../workspaces/memberOwnership";
 import { JOB_STATUSES, type JobRequest, type JobSummary } from "./schemas";
@@ -24,7 +24,7 @@ export const apiJobs = pgTable(
   "api_jobs",
   {
     id: uuid().primaryKey(),
-    ...ownerColumns(),
+    ...createOwnerColumns(),
     /** The order of submission, for paging. */
     sequenceNumber: bigint({ mode: "number" }).generatedAlwaysAsIdentity(),
     name: text().notNull(),

@@ -2,11 +2,8 @@ import { hasFeature } from "@sheetwright/core/plans/features";
 import type { Executor, Transaction } from "../../database/database";
 import { ApiError } from "../../http/apiError";
 import { getEntitlement } from "../plans/entitlements";
-import {
-  lockWorkspace,
-  type MemberKey,
-  requireMember,
-} from "../workspaces/access";
+import { lockWorkspace, requireMember } from "../workspaces/access";
+import type { MemberKey } from "../workspaces/memberOwnership";
 
 export async function requireApiPlan(
   executor: Executor,

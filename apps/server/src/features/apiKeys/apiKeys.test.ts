@@ -4,7 +4,7 @@ import { API_PLAN_DAY_COUNT, signInIntegrator } from "../../test/integrator";
 import { LOOPBACK_POLICY } from "../../test/loopbackPolicy";
 import { setUpTestServer } from "../../test/testServer";
 import { webhooks } from "../webhooks/tables";
-import { MAX_API_KEY_COUNT } from "./service";
+
 import { apiKeys } from "./tables";
 
 const REQUEST_LIMIT = 3;
@@ -53,8 +53,7 @@ describe("an API key", () => {
 
   it("cannot be created above the limit", async () => {
     const { user } = await signInIntegrator(server);
-    for (let count = 1; count < MAX_API_KEY_COUNT; count++)
-      await createKey(user);
+    for (let count = 1; count < 20; count++) await createKey(user);
 
     expect((await createKey(user)).errorCode).toBe("limit_reached");
   });

@@ -3,7 +3,7 @@ import { ApiError } from "../../http/apiError";
 import type { AppEnv } from "../../http/router";
 import { parseBearerToken } from "../auth/tokens";
 import { consumeRateLimit } from "../rateLimits/service";
-import type { MemberKey } from "../workspaces/access";
+import type { MemberKey } from "../workspaces/memberOwnership";
 import { requireApiPlan } from "./apiAccess";
 import { authenticateApiKey } from "./service";
 

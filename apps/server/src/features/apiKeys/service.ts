@@ -5,15 +5,14 @@ import type { Executor } from "../../database/database";
 import type { ServerDependencies } from "../../dependencies";
 import { ApiError } from "../../http/apiError";
 import { hashToken } from "../auth/tokens";
-import type { MemberKey } from "../workspaces/access";
-import { matchOwner } from "../workspaces/memberOwnership";
+import { type MemberKey, matchOwner } from "../workspaces/memberOwnership";
 import { lockApiAccess } from "./apiAccess";
 import { apiKeys } from "./tables";
 
 const KEY_PREFIX = "sw_";
 const KEY_BYTE_COUNT = 20;
 const SUFFIX_LENGTH = 4;
-export const MAX_API_KEY_COUNT = 20;
+const MAX_API_KEY_COUNT = 20;
 
 const isActive = isNull(apiKeys.revokedAt);
 

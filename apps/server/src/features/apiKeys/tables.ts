@@ -1,7 +1,7 @@
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { timestamptz } from "../../database/columns";
 import {
-  ownerColumns,
+  createOwnerColumns,
   referenceMembership,
 } from "../workspaces/memberOwnership";
 
@@ -9,7 +9,7 @@ export const apiKeys = pgTable(
   "api_keys",
   {
     id: uuid().primaryKey().defaultRandom(),
-    ...ownerColumns(),
+    ...createOwnerColumns(),
     hash: text().notNull().unique(),
     label: text().notNull(),
     suffix: text().notNull(),

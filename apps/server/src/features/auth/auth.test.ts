@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { createEmail } from "../../test/factories";
 import { setUpTestServer } from "../../test/testServer";
-import { SESSION_LIFETIME_DAYS } from "./sessions";
+
 import { sessions } from "./tables";
 
 const server = setUpTestServer();
@@ -122,16 +122,16 @@ describe("sessions", () => {
 
   it("ends an unused session", async () => {
     const user = await server.signIn();
-    server.advanceTime({ days: SESSION_LIFETIME_DAYS });
+    server.advanceTime({ days: 180 });
 
     expect((await user.get("/me")).status).toBe(401);
   });
 
   it("renews a session on use", async () => {
     const user = await server.signIn();
-    server.advanceTime({ days: SESSION_LIFETIME_DAYS - 1 });
+    server.advanceTime({ days: 179 });
     await user.get("/me");
-    server.advanceTime({ days: SESSION_LIFETIME_DAYS - 1 });
+    server.advanceTime({ days: 179 });
 
     expect((await user.get("/me")).status).toBe(200);
   });

@@ -6,7 +6,7 @@ import { sessions } from "./tables";
 import { generateToken, hashToken } from "./tokens";
 
 /** A session ends after this long without use. */
-export const SESSION_LIFETIME_DAYS = 180;
+const SESSION_LIFETIME_DAYS = 180;
 
 export interface Session {
   id: string;

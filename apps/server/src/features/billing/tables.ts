@@ -9,7 +9,7 @@ import {
   text,
 } from "drizzle-orm/pg-core";
 import { timestamptz } from "../../database/columns";
-import { authorReference } from "../accounts/tables";
+import { referenceAuthor } from "../accounts/tables";
 
 /** The `store` of a plan that an operator granted. */
 export const WEB_STORE = "web";
@@ -24,7 +24,7 @@ export const purchases = pgTable(
     /** Shared by all renewals of a subscription, which it binds to one account. */
     originalTransactionId: text().notNull(),
     /** The row outlives the account, so that its receipt cannot be used again. */
-    userId: authorReference(),
+    userId: referenceAuthor(),
     productId: productId().notNull(),
     startsAt: timestamptz().notNull(),
     expiresAt: timestamptz().notNull(),

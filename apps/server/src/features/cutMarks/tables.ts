@@ -4,13 +4,13 @@ import { runs } from "../runs/tables";
 import {
   buildParentKey,
   buildRecordConstraints,
-  recordColumns,
+  createRecordColumns,
 } from "../sync/recordTable";
 
 export const cutMarks = pgTable(
   "cut_marks",
   {
-    ...recordColumns(),
+    ...createRecordColumns(),
     parentId: uuid("run_id").notNull(),
     sheetIndex: integer().notNull(),
     cutOrder: integer().notNull(),
@@ -30,7 +30,7 @@ export const cutMarks = pgTable(
 export const runProgress = pgTable(
   "run_progress",
   {
-    ...recordColumns(),
+    ...createRecordColumns(),
     parentId: uuid("project_id").notNull(),
     cutCount: integer().notNull(),
     doneCutCount: integer().notNull(),

@@ -10,20 +10,23 @@ import {
   text,
 } from "drizzle-orm/pg-core";
 import { decimal, isBetween } from "../../database/columns";
-import { buildRecordConstraints, recordColumns } from "../sync/recordTable";
+import {
+  buildRecordConstraints,
+  createRecordColumns,
+} from "../sync/recordTable";
 
 export const grain = pgEnum("grain", GRAINS);
 
 /** The material and size that sheets and parts have in common. */
-export const panelColumns = () => ({
+export const createPanelColumns = () => ({
   material: text().notNull(),
   thicknessMm: decimal(),
   lengthMm: decimal().notNull(),
   widthMm: decimal().notNull(),
 });
 
-export const sheetColumns = () => ({
-  ...panelColumns(),
+export const createSheetColumns = () => ({
+  ...createPanelColumns(),
   kerfMm: decimal().notNull(),
   trimMm: decimal().notNull(),
   edgeTrimsMm: jsonb(),
@@ -41,7 +44,7 @@ export function hasValidSize(
 
 export const materials = pgTable(
   "materials",
-  { ...recordColumns(), ...sheetColumns() },
+  { ...createRecordColumns(), ...createSheetColumns() },
   (table) => [
     ...buildRecordConstraints(table),
     check("materials_size_check", hasValidSize(table)),
@@ -51,7 +54,7 @@ export const materials = pgTable(
 export const bands = pgTable(
   "bands",
   {
-    ...recordColumns(),
+    ...createRecordColumns(),
     name: text().notNull(),
     thicknessMm: decimal().notNull(),
     overhangMm: decimal().notNull(),

@@ -3,13 +3,14 @@ import { and, desc, eq, isNull, sql } from "drizzle-orm";
 import type { Database } from "../../database/database";
 import { runs } from "../runs/tables";
 import {
+  combineQueries,
   type JsonRecordRow,
   parseRecordRow,
   selectRecords,
-  unionAll,
 } from "../sync/recordQueries";
 import { buildFeedRecord } from "../sync/storedRecord";
-import { type MemberKey, requireMember } from "../workspaces/access";
+import { requireMember } from "../workspaces/access";
+import type { MemberKey } from "../workspaces/memberOwnership";
 
 /** Resolves to the workspace's projects and the latest run of each: all that the project list shows. */
 export async function listProjectRecords(
@@ -25,7 +26,7 @@ export async function listProjectRecords(
     .where(and(eq(runs.workspaceId, workspaceId), isNull(runs.deletedAt)))
     .orderBy(runs.parentId, desc(runs.number));
   const { rows } = await database.execute<JsonRecordRow>(
-    unionAll([
+    combineQueries([
       selectRecords("project", workspaceId, sql`true`),
       selectRecords("run", workspaceId, sql`id in ${latestRunIds}`),
     ]),

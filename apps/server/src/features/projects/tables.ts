@@ -20,13 +20,17 @@ import {
 } from "drizzle-orm/pg-core";
 import { decimal, isBetween } from "../../database/columns";
 import { lengthUnit } from "../accounts/tables";
-import { hasValidSize, panelColumns, sheetColumns } from "../materials/tables";
+import {
+  createPanelColumns,
+  createSheetColumns,
+  hasValidSize,
+} from "../materials/tables";
 import {
   buildParentKey,
   buildRecordConstraints,
-  recordColumns,
+  createRecordColumns,
 } from "../sync/recordTable";
-import { workspaceReference } from "../workspaces/tables";
+import { referenceWorkspace } from "../workspaces/tables";
 
 export const cutType = pgEnum("cut_type", CUT_TYPES);
 export const firstCut = pgEnum("first_cut", FIRST_CUTS);
@@ -35,7 +39,7 @@ export const labourBasis = pgEnum("labour_basis", LABOUR_BASES);
 export const projects = pgTable(
   "projects",
   {
-    ...recordColumns(),
+    ...createRecordColumns(),
     name: text().notNull(),
     unit: lengthUnit().notNull(),
     cutType: cutType().notNull(),
@@ -56,9 +60,9 @@ export const projects = pgTable(
 export const stockSheets = pgTable(
   "stock_sheets",
   {
-    ...recordColumns(),
+    ...createRecordColumns(),
     parentId: uuid("project_id").notNull(),
-    ...sheetColumns(),
+    ...createSheetColumns(),
     qty: integer(),
     sortIndex: doublePrecision().notNull(),
   },
@@ -74,12 +78,12 @@ export const stockSheets = pgTable(
 export const parts = pgTable(
   "parts",
   {
-    ...recordColumns(),
+    ...createRecordColumns(),
     parentId: uuid("project_id").notNull(),
     code: text().notNull(),
     name: text().notNull(),
     groupName: text().notNull(),
-    ...panelColumns(),
+    ...createPanelColumns(),
     isCutSize: boolean().notNull(),
     qty: integer().notNull(),
     shapeId: smallint().notNull(),
@@ -103,7 +107,7 @@ export const parts = pgTable(
 export const projectTombstones = pgTable(
   "project_tombstones",
   {
-    workspaceId: workspaceReference(),
+    workspaceId: referenceWorkspace(),
     id: uuid().notNull(),
     revision: bigint({ mode: "number" }).notNull(),
   },

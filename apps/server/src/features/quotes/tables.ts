@@ -14,7 +14,7 @@ import { projects } from "../projects/tables";
 import {
   buildParentKey,
   buildRecordConstraints,
-  recordColumns,
+  createRecordColumns,
 } from "../sync/recordTable";
 
 export const materialBasis = pgEnum(
@@ -25,7 +25,7 @@ export const materialBasis = pgEnum(
 export const quotes = pgTable(
   "quotes",
   {
-    ...recordColumns(),
+    ...createRecordColumns(),
     parentId: uuid("project_id").notNull(),
     runId: uuid().notNull(),
     number: text().notNull(),

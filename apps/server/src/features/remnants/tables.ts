@@ -1,13 +1,16 @@
 import { check, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { grain, hasValidSize, panelColumns } from "../materials/tables";
-import { buildRecordConstraints, recordColumns } from "../sync/recordTable";
+import { createPanelColumns, grain, hasValidSize } from "../materials/tables";
+import {
+  buildRecordConstraints,
+  createRecordColumns,
+} from "../sync/recordTable";
 
 /** The project and run IDs have no foreign keys, because a remnant outlives a purge. */
 export const remnants = pgTable(
   "remnants",
   {
-    ...recordColumns(),
-    ...panelColumns(),
+    ...createRecordColumns(),
+    ...createPanelColumns(),
     grain: grain().notNull(),
     location: text().notNull(),
     sourceProjectId: uuid(),

@@ -2,7 +2,8 @@ import type { RunContent } from "@sheetwright/core/records/runContent";
 import { and, eq } from "drizzle-orm";
 import type { Database } from "../../database/database";
 import { ApiError } from "../../http/apiError";
-import { type MemberKey, requireMember } from "../workspaces/access";
+import { requireMember } from "../workspaces/access";
+import type { MemberKey } from "../workspaces/memberOwnership";
 import { memberships } from "../workspaces/tables";
 import { runContents } from "./tables";
 

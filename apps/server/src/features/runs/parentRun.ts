@@ -10,6 +10,7 @@ import type {
 import { isRecutOf } from "@sheetwright/core/recuts/recutContent";
 import { and, eq } from "drizzle-orm";
 import type { Transaction } from "../../database/database";
+import { IS_RUN_CONTENT } from "./joinConditions";
 import { runContents, runs } from "./tables";
 
 export interface ParentRun {
@@ -50,13 +51,7 @@ export async function findParentRun(
   const [parent] = await transaction
     .select({ id: runs.id, plan: runs.plan, content: runContents.content })
     .from(runs)
-    .innerJoin(
-      runContents,
-      and(
-        eq(runContents.workspaceId, runs.workspaceId),
-        eq(runContents.runId, runs.id),
-      ),
-    )
+    .innerJoin(runContents, IS_RUN_CONTENT)
     .where(
       and(
         eq(runs.workspaceId, workspaceId),

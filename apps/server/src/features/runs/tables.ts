@@ -20,7 +20,7 @@ import { cutType, projects } from "../projects/tables";
 import {
   buildParentKey,
   buildRecordConstraints,
-  recordColumns,
+  createRecordColumns,
 } from "../sync/recordTable";
 
 export const runKind = pgEnum("run_kind", runValuesSchema.shape.kind.enum);
@@ -30,7 +30,7 @@ export const stopReason = pgEnum("stop_reason", STOP_REASONS);
 export const runs = pgTable(
   "runs",
   {
-    ...recordColumns(),
+    ...createRecordColumns(),
     parentId: uuid("project_id").notNull(),
     number: integer().notNull(),
     kind: runKind().notNull(),

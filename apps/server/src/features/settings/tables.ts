@@ -1,14 +1,17 @@
 import { PAPER_SIZES } from "@sheetwright/core/documents/paperSize";
 import { char, pgEnum, pgTable, text } from "drizzle-orm/pg-core";
 import { decimal } from "../../database/columns";
-import { buildRecordConstraints, recordColumns } from "../sync/recordTable";
+import {
+  buildRecordConstraints,
+  createRecordColumns,
+} from "../sync/recordTable";
 
 export const paperSize = pgEnum("paper_size", PAPER_SIZES);
 
 export const workspaceSettings = pgTable(
   "workspace_settings",
   {
-    ...recordColumns(),
+    ...createRecordColumns(),
     currency: char({ length: 3 }).notNull(),
     paperSize: paperSize().notNull(),
     businessName: text().notNull(),

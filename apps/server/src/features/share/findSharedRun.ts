@@ -6,14 +6,11 @@ import {
 import { and, desc, eq, isNull, sql } from "drizzle-orm";
 import type { Database } from "../../database/database";
 import { projects } from "../projects/tables";
+import { IS_LIVE_RUN_PROJECT, IS_RUN_CONTENT } from "../runs/joinConditions";
 import { runContents, runs } from "../runs/tables";
-import { IS_LINKED_RUN, IS_LIVE_RUN_PROJECT } from "./service";
+import { IS_LINKED_RUN } from "./service";
 import { shareLinks } from "./tables";
 
-const IS_RUN_CONTENT = and(
-  eq(runContents.workspaceId, runs.workspaceId),
-  eq(runContents.runId, runs.id),
-);
 const TOKEN_PATTERN = /^[\da-f]+$/;
 
 /** Reads it from the newest live run that continues `runId`. */

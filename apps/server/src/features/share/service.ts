@@ -8,6 +8,7 @@ import { and, desc, eq, isNull, type SQL } from "drizzle-orm";
 import type { ServerDependencies } from "../../dependencies";
 import { ApiError } from "../../http/apiError";
 import { projects } from "../projects/tables";
+import { IS_LIVE_RUN_PROJECT } from "../runs/joinConditions";
 import { runs } from "../runs/tables";
 import { requireMember } from "../workspaces/access";
 import { shareLinks } from "./tables";
@@ -18,14 +19,6 @@ const TOKEN_BYTE_COUNT = 16;
 export const IS_LINKED_RUN = and(
   eq(runs.workspaceId, shareLinks.workspaceId),
   eq(runs.id, shareLinks.runId),
-);
-
-/** Joins a run to its project, unless either is deleted. */
-export const IS_LIVE_RUN_PROJECT = and(
-  eq(projects.workspaceId, runs.workspaceId),
-  eq(projects.id, runs.parentId),
-  isNull(projects.deletedAt),
-  isNull(runs.deletedAt),
 );
 
 async function selectLinks(

@@ -6,7 +6,7 @@ import type { Database } from "../../database/database";
 import { projectTombstones } from "../projects/tables";
 import { requireMember } from "../workspaces/access";
 import { ENTITY_TYPES } from "./entityDefinitions";
-import { parseRecordRow, selectRecords, unionAll } from "./recordQueries";
+import { combineQueries, parseRecordRow, selectRecords } from "./recordQueries";
 import { buildFeedRecord } from "./storedRecord";
 
 /** One statement reads all tables in one snapshot, so a page never has a gap that a later commit fills. */
@@ -20,7 +20,7 @@ function selectChanges(): SQL {
     ),
     sql`select revision, null, to_json(${projectTombstones}) from ${projectTombstones} where workspace_id = ${workspaceId} and ${isChanged}`,
   ];
-  return sql`${unionAll(queries.map((query) => sql`${query} ${firstRows}`))} ${firstRows}`;
+  return sql`${combineQueries(queries.map((query) => sql`${query} ${firstRows}`))} ${firstRows}`;
 }
 
 const getChangesStatement = cacheStatement((database) =>

@@ -11,7 +11,7 @@ export type JsonRecordRow = {
   json: Record<string, unknown>;
 };
 
-/** Returns a query that has the same columns for every entity type, so that `unionAll` can combine them. */
+/** Returns a query that has the same columns for every entity type, so that `combineQueries` can combine them. */
 export function selectRecords(
   entityType: EntityType,
   workspaceId: string | Placeholder,
@@ -21,7 +21,7 @@ export function selectRecords(
   return sql`select revision, ${entityType}::text as "entityType", to_json(${table}) as json from ${table} where workspace_id = ${workspaceId} and ${condition}`;
 }
 
-export function unionAll(queries: SQL[]): SQL {
+export function combineQueries(queries: SQL[]): SQL {
   return sql.join(
     queries.map((query) => sql`(${query})`),
     sql` union all `,
@@ -73,7 +73,9 @@ export async function readRecords(
       sql`id = any(${sql.param([...ids])})`,
     );
   });
-  const { rows } = await transaction.execute<JsonRecordRow>(unionAll(queries));
+  const { rows } = await transaction.execute<JsonRecordRow>(
+    combineQueries(queries),
+  );
   return rows.map(parseRecordRow);
 }
 

@@ -12,24 +12,24 @@ import {
   uuid,
 } from "drizzle-orm/pg-core";
 import { isoTimestamp } from "../../database/columns";
-import { authorReference } from "../accounts/tables";
-import { workspaceReference } from "../workspaces/tables";
+import { referenceAuthor } from "../accounts/tables";
+import { referenceWorkspace } from "../workspaces/tables";
 
 /**
- * The table of a synced entity: `recordColumns`, a `parentId` if the entity has a
+ * The table of a synced entity: `createRecordColumns`, a `parentId` if the entity has a
  * parent, and one column for each field of its schema.
  */
 export type RecordTable = PgTable &
   Record<"workspaceId" | "id" | "revision", PgColumn>;
 
-export const recordColumns = () => ({
-  workspaceId: workspaceReference(),
+export const createRecordColumns = () => ({
+  workspaceId: referenceWorkspace(),
   id: uuid().notNull(),
   revision: bigint({ mode: "number" }).notNull(),
   createdAt: isoTimestamp().notNull(),
   updatedAt: isoTimestamp().notNull(),
   deletedAt: isoTimestamp(),
-  createdBy: authorReference(),
+  createdBy: referenceAuthor(),
   /** The user who last changed each field. Fields that are unchanged since creation are absent. */
   fieldAuthors: jsonb().notNull(),
 });

@@ -10,13 +10,13 @@ import {
   text,
   uuid,
 } from "drizzle-orm/pg-core";
-import { authorReference } from "../accounts/tables";
+import { referenceAuthor } from "../accounts/tables";
 import { projects } from "../projects/tables";
-import { workspaceReference } from "../workspaces/tables";
+import { referenceWorkspace } from "../workspaces/tables";
 import {
   buildParentKey,
   buildRecordConstraints,
-  recordColumns,
+  createRecordColumns,
 } from "./recordTable";
 
 export const conflictKind = pgEnum(
@@ -28,7 +28,7 @@ export const conflictKind = pgEnum(
 export const operationResults = pgTable(
   "operation_results",
   {
-    workspaceId: workspaceReference(),
+    workspaceId: referenceWorkspace(),
     operationId: uuid().notNull(),
     /** Null when the operation was applied. */
     error: json().$type<ErrorDetails>(),
@@ -39,15 +39,15 @@ export const operationResults = pgTable(
 export const syncConflicts = pgTable(
   "sync_conflicts",
   {
-    ...recordColumns(),
+    ...createRecordColumns(),
     kind: conflictKind().notNull(),
     projectId: uuid(),
     entityType: text().notNull(),
     entityId: uuid().notNull(),
     keptValues: jsonb().notNull(),
-    keptBy: authorReference(),
+    keptBy: referenceAuthor(),
     replacedValues: jsonb().notNull(),
-    replacedBy: authorReference(),
+    replacedBy: referenceAuthor(),
   },
   (table) => [
     ...buildRecordConstraints(table),

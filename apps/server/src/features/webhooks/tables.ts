@@ -9,7 +9,7 @@ import {
 } from "drizzle-orm/pg-core";
 import { timestamptz } from "../../database/columns";
 import {
-  ownerColumns,
+  createOwnerColumns,
   referenceMembership,
 } from "../workspaces/memberOwnership";
 
@@ -17,7 +17,7 @@ export const webhooks = pgTable(
   "webhooks",
   {
     id: uuid().primaryKey().defaultRandom(),
-    ...ownerColumns(),
+    ...createOwnerColumns(),
     url: text().notNull(),
     events: text({ enum: WEBHOOK_EVENTS }).array().notNull(),
     secretCiphertext: text().notNull(),

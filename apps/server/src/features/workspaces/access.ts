@@ -1,24 +1,9 @@
 import type { Role } from "@sheetwright/core/api/fields";
-import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
+import { eq, inArray, sql } from "drizzle-orm";
 import type { Executor, Transaction } from "../../database/database";
 import { ApiError } from "../../http/apiError";
+import { type MemberKey, matchOwner } from "./memberOwnership";
 import { memberships, workspaces } from "./tables";
-
-/** Identifies a membership. */
-export interface MemberKey {
-  workspaceId: string;
-  userId: string;
-}
-
-export function matchMember({
-  workspaceId,
-  userId,
-}: MemberKey): SQL | undefined {
-  return and(
-    eq(memberships.workspaceId, workspaceId),
-    eq(memberships.userId, userId),
-  );
-}
 
 /** Throws `not_member`, also for a workspace that does not exist. */
 export async function requireMember(
@@ -28,7 +13,7 @@ export async function requireMember(
   const [membership] = await executor
     .select({ role: memberships.role })
     .from(memberships)
-    .where(matchMember(member));
+    .where(matchOwner(memberships, member));
   if (!membership) {
     throw new ApiError(
       "not_member",

@@ -5,14 +5,20 @@ import {
   type PgColumn,
   uuid,
 } from "drizzle-orm/pg-core";
-import type { MemberKey } from "./access";
+
 import { memberships } from "./tables";
 
 /* For rows that belong to one member of one workspace. */
 
+/** Identifies a membership. */
+export interface MemberKey {
+  workspaceId: string;
+  userId: string;
+}
+
 type OwnerColumns = Record<keyof MemberKey, PgColumn>;
 
-export const ownerColumns = () => ({
+export const createOwnerColumns = () => ({
   workspaceId: uuid().notNull(),
   userId: uuid().notNull(),
 });

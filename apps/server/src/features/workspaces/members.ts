@@ -6,13 +6,8 @@ import type { ServerDependencies } from "../../dependencies";
 import { ApiError } from "../../http/apiError";
 import { users } from "../accounts/tables";
 import { invitations } from "../invitations/tables";
-import {
-  lockWorkspace,
-  type MemberKey,
-  matchMember,
-  requireAdmin,
-  requireMember,
-} from "./access";
+import { lockWorkspace, requireAdmin, requireMember } from "./access";
+import { type MemberKey, matchOwner } from "./memberOwnership";
 import { createOwnWorkspace } from "./service";
 import { memberships, workspaces } from "./tables";
 
@@ -112,7 +107,7 @@ export function changeMemberRole(
     await transaction
       .update(memberships)
       .set({ role })
-      .where(matchMember(target));
+      .where(matchOwner(memberships, target));
     await requireRemainingAdmin(transaction, workspaceId);
     if (role !== "admin") await cancelSentInvitations(transaction, target);
   });
@@ -131,7 +126,9 @@ export function removeMember(
     await requireRole(transaction, { workspaceId, userId: actorId });
     const member = await getMember(transaction, target);
 
-    await transaction.delete(memberships).where(matchMember(target));
+    await transaction
+      .delete(memberships)
+      .where(matchOwner(memberships, target));
     await requireRemainingAdmin(transaction, workspaceId);
     await cancelSentInvitations(transaction, target);
     await replaceOwnWorkspace(

@@ -4,7 +4,8 @@ import { and, count, eq, isNull, not, sql } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { Database, Executor, Transaction } from "../../database/database";
 import { projects } from "../projects/tables";
-import { type MemberKey, requireAdmin } from "./access";
+import { requireAdmin } from "./access";
+import type { MemberKey } from "./memberOwnership";
 import { memberships, workspaces } from "./tables";
 
 function getDefaultWorkspaceName(displayName: string): string {

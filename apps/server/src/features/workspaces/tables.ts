@@ -25,7 +25,7 @@ export const workspaces = pgTable("workspaces", {
   createdAt: timestamptz().notNull(),
 });
 
-export const workspaceReference = () =>
+export const referenceWorkspace = () =>
   uuid()
     .notNull()
     .references(() => workspaces.id, { onDelete: "cascade" });
@@ -33,7 +33,7 @@ export const workspaceReference = () =>
 export const memberships = pgTable(
   "memberships",
   {
-    workspaceId: workspaceReference(),
+    workspaceId: referenceWorkspace(),
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: "cascade" }),
