@@ -10,7 +10,6 @@ describe("describeStartError", () => {
     ["ENOENT", "linux", "sudo service postgresql start"],
     ["ECONNREFUSED", "darwin", "brew services start postgresql"],
     ["28000", "linux", "sudo -u postgres createuser --createdb maya"],
-    ["42710", "linux", "dropdb sheetwright_dev"],
   ])("answers %s on %s with `%s`", (code, platform, expectedCommand) => {
     expect(
       describeStartError(createError(code), DATABASE_URL, platform),

@@ -1,5 +1,3 @@
-import { getDatabaseName } from "@sheetwright/server/test/localDatabase";
-
 function getRootCause(error: Error): NodeJS.ErrnoException {
   const cause = error instanceof AggregateError ? error.errors[0] : error.cause;
   return cause instanceof Error ? getRootCause(cause) : error;
@@ -28,8 +26,7 @@ function findFixCommand(
       return `${adminPrefix}createuser --createdb ${username}`;
     case "42501": // insufficient_privilege
       return `${adminPrefix}psql postgres -c 'alter role "${username}" createdb'`;
-    case "42710": // duplicate_object: the database has an earlier version of the initial migration
-      return `dropdb ${getDatabaseName(databaseUrl)}`;
+
     case "EADDRINUSE":
       return "export PORT=<a free port>";
     default:
