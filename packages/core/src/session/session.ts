@@ -1,3 +1,4 @@
+import { sortDescending } from "@sheetwright/solver/collections";
 import { z } from "zod";
 import { type Account, accountSchema } from "../api/account";
 import type { Entitlement } from "../plans/entitlement";
@@ -33,6 +34,11 @@ export function isActiveSession(
   session: Session | null,
 ): session is StoredSession {
   return session !== null && session.kind !== "expired";
+}
+
+/** Returns the workspace with the most changes, which for a team member is not their own. */
+export function findMostUsedWorkspaceId({ workspaces }: Account): string {
+  return sortDescending(workspaces, ({ revision }) => revision)[0].id;
 }
 
 /** Opens the user's own workspace unless they are a member of `preferredWorkspaceId`. */

@@ -1,4 +1,6 @@
 import { describe, expect, it } from "vitest";
+import { buildCreateChange } from "../records/changes";
+import { PROJECTS } from "../records/collections";
 import { DocumentStore } from "../storage/documentStore";
 import { createSingleTabCoordinator } from "../storage/tabCoordinator";
 import {
@@ -6,17 +8,20 @@ import {
   createTokenStore,
   createWorkspace,
 } from "../test/accountFactories";
+import { createProject, openRecordStore } from "../test/factories";
 import { FakeServer } from "../test/fakeServer";
 import { createMemoryKeyValueStore } from "../test/memoryKeyValueStore";
 import { SessionStore } from "./sessionStore";
 
 const PAST_TIME = "2020-01-01T00:00:00.000Z";
 
-async function createSignedInDevice() {
+async function createSignedInDevice({
+  revisions = [0, 0],
+  storage = createMemoryKeyValueStore(),
+} = {}) {
   const account = createAccount({
-    workspaces: [createWorkspace(), createWorkspace()],
+    workspaces: revisions.map((revision) => createWorkspace({ revision })),
   });
-  const storage = createMemoryKeyValueStore();
   const server = new FakeServer(account);
   const openStore = () =>
     SessionStore.open({
@@ -53,6 +58,38 @@ describe("SessionStore", () => {
       account,
       workspaceId: teamId,
     });
+  });
+
+  it.each([
+    [[0, 0], 0],
+    [[3, 900], 1],
+    [[900, 3], 0],
+  ])(
+    "with workspaces at revisions %j, signs in to the one at index %i",
+    async (revisions, expectedIndex) => {
+      const { store, account } = await createSignedInDevice({ revisions });
+
+      expect(store.state.getState().session.workspaceId).toBe(
+        account.workspaces[expectedIndex].id,
+      );
+    },
+  );
+
+  it("signs in to the workspace that receives a guest's work", async () => {
+    const storage = createMemoryKeyValueStore();
+    const project = createProject();
+    await (await openRecordStore(storage)).commitChanges([
+      buildCreateChange(PROJECTS, project.id, project),
+    ]);
+
+    const { store, account } = await createSignedInDevice({
+      revisions: [0, 900],
+      storage,
+    });
+
+    expect(store.state.getState().session.workspaceId).toBe(
+      account.ownWorkspaceId,
+    );
   });
 
   it("keeps the token out of the session document", async () => {

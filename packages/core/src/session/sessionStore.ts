@@ -13,10 +13,12 @@ import type { Entitlement } from "../plans/entitlement";
 import type { DocumentStore } from "../storage/documentStore";
 import { isCorruptionError } from "../storage/storageError";
 import type { TabCoordinator } from "../storage/tabCoordinator";
+import { GUEST_NAMESPACE } from "../sync/namespaces";
 import type { LengthUnit } from "../units/lengthUnit";
 import { RevocationQueue } from "./revocationQueue";
 import {
   buildUserSession,
+  findMostUsedWorkspaceId,
   mergeAccount,
   mergeEntitlement,
   type Session,
@@ -135,18 +137,32 @@ export class SessionStore {
     );
   }
 
-  /** After an expired session, this reopens the workspace that was open. */
   startUserSession({
     account,
     token,
   }: Pick<SignInResponse, "account" | "token">): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      const { session } = this.state.getState();
-      const workspaceId =
-        session?.kind === "expired" ? session.workspaceId : undefined;
+      const workspaceId = await this.findInitialWorkspaceId(account);
       await this.options.tokenStore.writeToken(getTokenKey(account), token);
       await this.writeSession(buildUserSession(account, workspaceId), token);
     });
+  }
+
+  /** Returns the workspace that was open when the session expired, that receives a guest's work, or that is used most. */
+  private async findInitialWorkspaceId(account: Account): Promise<string> {
+    const { session } = this.state.getState();
+    if (
+      session?.kind === "expired" &&
+      session.account.user.id === account.user.id
+    )
+      return session.workspaceId;
+
+    const guestKeys = await this.options.documents.listDocumentKeys(
+      `${GUEST_NAMESPACE}/`,
+    );
+    return guestKeys.length > 0
+      ? account.ownWorkspaceId
+      : findMostUsedWorkspaceId(account);
   }
 
   /** Removes the session and its token from this device. */
