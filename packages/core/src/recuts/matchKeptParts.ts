@@ -10,6 +10,7 @@ import { dequal } from "dequal";
 import { createSizeResolver } from "../bands/partSizes";
 import type { ProjectInputs } from "../projects/projectInputs";
 import type { Part } from "../records/part";
+import type { SnapshotPart } from "../records/runContent";
 import type { CutSheet, PartInstance } from "../workshop/cutSheets";
 
 interface KeptInstance extends PartInstance {
@@ -41,32 +42,71 @@ function matchesPart(
   );
 }
 
-/** Assigns the instances on `keptSheets` to the project's current parts by their codes. */
+/** `part` must have its cut size. */
+function getLabelKey({
+  groupName,
+  name,
+  lengthMm,
+  widthMm,
+}: Part | SnapshotPart): string {
+  return JSON.stringify([groupName, name, lengthMm, widthMm]);
+}
+
+/**
+ * Returns up to `qty` usable instances for each part, by part ID. An import that replaces the part
+ * list changes IDs and codes, so the instances of a deleted part go to one with the same label.
+ */
+function assignInstances(
+  inputs: ProjectInputs,
+  instances: KeptInstance[],
+): Map<string, KeptInstance[]> {
+  const resolveSizes = createSizeResolver(inputs);
+  const matchMaterial = createMaterialMatcher(inputs.sheets);
+  const partIds = new Set(inputs.parts.map(({ id }) => id));
+  const instancesByKey = groupBy(instances, ({ part }) =>
+    partIds.has(part.id) ? part.id : getLabelKey(part),
+  );
+  // The operator may have discarded an instance that an earlier continuation declared outdated.
+  const unassignedInstances = new Set(
+    instances.filter(({ isOutdated }) => !isOutdated),
+  );
+
+  return new Map(
+    inputs.parts.map((part) => {
+      const cutPart = { ...part, ...resolveSizes(part).cutSize };
+      const partInstances = [part.id, getLabelKey(cutPart)]
+        .flatMap((key) => instancesByKey.get(key) ?? [])
+        .filter(
+          (instance) =>
+            unassignedInstances.has(instance) &&
+            matchesPart(instance, cutPart, matchMaterial(part)),
+        )
+        .slice(0, part.qty);
+      for (const instance of partInstances)
+        unassignedInstances.delete(instance);
+      return [part.id, partInstances];
+    }),
+  );
+}
+
+/** Matches the instances on `keptSheets` to the project's current parts. */
 export function matchKeptParts(
   inputs: ProjectInputs,
   keptSheets: readonly CutSheet[],
 ): PartMatch {
-  const resolveSizes = createSizeResolver(inputs);
-  const matchMaterial = createMaterialMatcher(inputs.sheets);
   const instances = keptSheets.flatMap((sheet) =>
     sheet.instances.map((instance) => ({
       ...instance,
       stock: sheet.layout.stock,
     })),
   );
-  const instancesByCode = groupBy(instances, ({ part }) => part.code);
+  const instancesByPartId = assignInstances(inputs, instances);
   const setsByPartId = indexGrainSets(inputs.parts);
   const matchedInstances = new Set<KeptInstance>();
   const missingParts: Part[] = [];
 
-  function listCandidates(part: Part): KeptInstance[] {
-    const cutPart = { ...part, ...resolveSizes(part).cutSize };
-    // The operator may have discarded an instance that an earlier continuation declared outdated.
-    return (instancesByCode.get(part.code) ?? []).filter(
-      (instance) =>
-        !instance.isOutdated &&
-        matchesPart(instance, cutPart, matchMaterial(part)),
-    );
+  function listCandidates({ id }: Part): KeptInstance[] {
+    return instancesByPartId.get(id) ?? [];
   }
 
   /** A grain-matched set that lacks one member is cut again as a whole. */
@@ -80,9 +120,7 @@ export function matchKeptParts(
   }
 
   for (const part of inputs.parts) {
-    const matches = listCandidates(part)
-      .filter((instance) => !matchedInstances.has(instance))
-      .slice(0, getMaxMatchCount(part));
+    const matches = listCandidates(part).slice(0, getMaxMatchCount(part));
     for (const instance of matches) matchedInstances.add(instance);
     if (matches.length < part.qty)
       missingParts.push({ ...part, qty: part.qty - matches.length });

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { listPendingCalculations } from "../plans/calculations";
 import { REMNANTS } from "../records/collections";
@@ -44,6 +45,36 @@ describe("planRemainder", () => {
       expect(remainder?.inputs.parts).toMatchObject([{ qty: expectedQty }]);
     },
   );
+
+  it.each([
+    ["another code", { code: "F" }, 2],
+    ["another name", { name: "Base" }, 3],
+    ["another group", { groupName: "Wall 2" }, 3],
+  ])(
+    "plans the missing instances after an import replaced the part by one with %s",
+    async (_, values, expectedQty) => {
+      const { driver, inputs } = await createStartedRun();
+
+      const remainder = await driver.planRemainder(
+        updatePart(inputs, { id: randomUUID(), ...values }),
+      );
+
+      expect(remainder?.inputs.parts).toMatchObject([{ qty: expectedQty }]);
+    },
+  );
+
+  it("counts a cut instance for only one of two identical imported parts", async () => {
+    const { driver, inputs } = await createStartedRun();
+    const parts = ["A", "B"].map((code) => ({
+      ...inputs.parts[0],
+      id: randomUUID(),
+      code,
+    }));
+
+    const remainder = await driver.planRemainder({ ...inputs, parts });
+
+    expect(remainder?.inputs.parts).toMatchObject([{ qty: 2 }, { qty: 3 }]);
+  });
 
   it("plans nothing when the started sheets hold every part", async () => {
     const { driver, inputs } = await createStartedRun();
