@@ -1,3 +1,4 @@
+import type { PriceField } from "@sheetwright/core/editor/pricesForm";
 import type { SheetDraft } from "@sheetwright/core/editor/sheetForm";
 import type { Part } from "@sheetwright/core/records/part";
 import type { StockSheet } from "@sheetwright/core/records/stockSheet";
@@ -14,4 +15,5 @@ export type EditorForm =
   | { type: "addPart" }
   | { type: "editPart"; part: Part }
   | { type: "editGrainSet"; parts: Part[] }
-  | { type: "chooseMaterial"; parts: Part[] };
+  | { type: "chooseMaterial"; parts: Part[] }
+  | { type: "editPrices"; initialField: PriceField };

@@ -15,6 +15,7 @@ import {
 import { setWindowSize } from "@/test/setWindowSize";
 
 const TABLET_PORTRAIT = { width: 834, height: 1194 };
+const SPLIT_VIEW = { width: 507, height: 834 };
 const TABLET_LANDSCAPE = { width: 1194, height: 834 };
 
 async function renderUncalculatedProject() {
@@ -75,12 +76,44 @@ describe("a tablet in portrait", () => {
     expect(screen.getByRole("tab", { name: "Sheets" })).toBeSelected();
   });
 
-  it("keeps an open form's text on rotation", async () => {
+  it("keeps the editor's tab in split view", async () => {
+    const { user } = await renderUncalculatedProject();
+    await selectTab(user, "Settings");
+
+    act(() => setWindowSize(SPLIT_VIEW));
+
+    expect(await screen.findByRole("tab", { name: "Settings" })).toBeSelected();
+  });
+
+  it("keeps the editor's tab after Workshop", async () => {
+    const { user } = await renderResult();
+    await selectTab(user, "Settings");
+
+    await pressButton(user, "Workshop");
+    await pressButton(user, "Close");
+
+    expect(await screen.findByRole("tab", { name: "Settings" })).toBeSelected();
+  });
+
+  it("reopens a closed project on its default tab", async () => {
+    const { user } = await renderUncalculatedProject();
+    await selectTab(user, "Settings");
+
+    await pressButton(user, "Back");
+    await pressButton(user, /^Kitchen/);
+
+    expect(await screen.findByRole("tab", { name: "Parts" })).toBeSelected();
+  });
+
+  it.each([
+    ["landscape", TABLET_LANDSCAPE],
+    ["split view", SPLIT_VIEW],
+  ])("keeps an open form's text in %s", async (_, windowSize) => {
     const { user } = await renderUncalculatedProject();
     await pressButton(user, "Add part");
     await user.paste(screen.getByLabelText("Name"), "Door");
 
-    act(() => setWindowSize(TABLET_LANDSCAPE));
+    act(() => setWindowSize(windowSize));
 
     expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Door");
   });

@@ -1,5 +1,4 @@
 import { createSheetDraft } from "@sheetwright/core/editor/sheetForm";
-import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
 import type { ReactElement } from "react";
 import { SelectSheet } from "@/components/SelectSheet";
 import { GrainSetForm } from "@/features/grainSets/components/GrainSetForm";
@@ -8,24 +7,28 @@ import { MaterialPickerSheet } from "@/features/materials/components/MaterialPic
 import { StockSheetForm } from "@/features/materials/components/StockSheetForm";
 import { getMaterialSelectProps } from "@/features/materials/materialSelectProps";
 import { useRecordStore } from "@/records/recordStoreContext";
+import { useProjectDetails } from "@/records/useProjectDetails";
 import { setPartsMaterial } from "../actions/partActions";
 import { addSheet, deleteSheet, updateSheet } from "../actions/sheetActions";
 import type { EditorForm } from "../editorForm";
 import { AddPartForm } from "./parts/AddPartForm";
 import { EditPartForm } from "./parts/EditPartForm";
+import { PricesForm } from "./settings/PricesForm";
 
 interface EditorFormSheetProps {
+  projectId: string;
   form: EditorForm;
-  inputs: ProjectInputs;
   onClose: () => void;
 }
 
 export function EditorFormSheet({
+  projectId,
   form,
-  inputs,
   onClose,
-}: EditorFormSheetProps): ReactElement {
+}: EditorFormSheetProps): ReactElement | null {
   const store = useRecordStore();
+  const { data: inputs } = useProjectDetails(projectId);
+  if (!inputs) return null;
   const { project, sheets } = inputs;
 
   switch (form.type) {
@@ -73,6 +76,14 @@ export function EditorFormSheet({
     case "editGrainSet":
       return (
         <GrainSetForm inputs={inputs} parts={form.parts} onClose={onClose} />
+      );
+    case "editPrices":
+      return (
+        <PricesForm
+          project={project}
+          initialField={form.initialField}
+          onClose={onClose}
+        />
       );
     case "chooseMaterial":
       return (

@@ -21,6 +21,7 @@ import { useWindowLayout } from "@/lib/windowLayout";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { updateProjectSettings } from "../actions/updateProjectSettings";
 import type { EditorForm } from "../editorForm";
+import type { EditorTab } from "../editorState";
 import { TabActions } from "./TabActions";
 
 const TABS = [
@@ -28,8 +29,6 @@ const TABS = [
   { value: "parts", label: "Parts" },
   { value: "settings", label: "Settings" },
 ] as const;
-
-export type EditorTab = (typeof TABS)[number]["value"];
 
 interface EditorHeaderProps {
   details: ProjectDetails;

@@ -2,17 +2,16 @@ import { checkProject } from "@sheetwright/core/checks/checkProject";
 import type { PartListItem } from "@sheetwright/core/editor/buildPartList";
 import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import type { FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useMemo, useRef, useState } from "react";
+import { type ReactElement, useMemo, useRef } from "react";
 import { View } from "react-native";
 import { Screen } from "@/components/Screen";
 import { SelectionBar } from "@/features/groups/components/selection/SelectionBar";
 import { usePartSelection } from "@/features/groups/hooks/usePartSelection";
-import type { PartGrouping } from "@/features/groups/types";
 import { useUsableRemnants } from "@/features/remnants/hooks/useUsableRemnants";
 import type { EditorForm } from "../editorForm";
+import { type EditorTab, useEditorState } from "../editorState";
 import { CalculateBar } from "./CalculateBar";
-import { EditorFormSheet } from "./EditorFormSheet";
-import { EditorHeader, type EditorTab } from "./EditorHeader";
+import { EditorHeader } from "./EditorHeader";
 import { PartsTab } from "./parts/PartsTab";
 import { SettingsTab } from "./settings/SettingsTab";
 import { SheetsTab } from "./sheets/SheetsTab";
@@ -22,13 +21,7 @@ export function ProjectEditor({
 }: {
   details: ProjectDetails;
 }): ReactElement {
-  const [tab, setTab] = useState<EditorTab>(
-    details.sheets.length === 0 && details.parts.length === 0
-      ? "sheets"
-      : "parts",
-  );
-  const [openForm, setOpenForm] = useState<EditorForm | null>(null);
-  const [grouping, setGrouping] = useState<PartGrouping>("material");
+  const [{ tab, grouping }, updateState] = useEditorState(details);
   const selection = usePartSelection(details.parts);
   const partListRef = useRef<FlashListRef<PartListItem>>(null);
   const { data: remnants } = useUsableRemnants(details.project.id);
@@ -39,19 +32,24 @@ export function ProjectEditor({
 
   function showBlocker(): void {
     const kind = check.blocker?.kind;
-    setTab(kind === "noSheets" || kind === "invalidTrim" ? "sheets" : "parts");
-    setGrouping("material");
+    updateState({
+      tab: kind === "noSheets" || kind === "invalidTrim" ? "sheets" : "parts",
+      grouping: "material",
+    });
     partListRef.current?.scrollToTop({ animated: true });
   }
 
   function changeTab(nextTab: EditorTab): void {
-    setTab(nextTab);
+    updateState({ tab: nextTab });
     selection.endSelection();
   }
 
+  function openForm(form: EditorForm): void {
+    updateState({ openForm: form });
+  }
+
   function startPartEntry(): void {
-    setTab("parts");
-    setOpenForm({ type: "addPart" });
+    updateState({ tab: "parts", openForm: { type: "addPart" } });
   }
 
   return (
@@ -62,14 +60,14 @@ export function ProjectEditor({
         tab={tab}
         selection={selection}
         onTabChange={changeTab}
-        onOpenForm={setOpenForm}
+        onOpenForm={openForm}
       />
       <View className="flex-1">
         {tab === "sheets" && (
           <SheetsTab
             inputs={details}
             groups={check.groups}
-            onOpenForm={setOpenForm}
+            onOpenForm={openForm}
             onContinue={startPartEntry}
           />
         )}
@@ -80,11 +78,20 @@ export function ProjectEditor({
             grouping={grouping}
             selection={selection}
             listRef={partListRef}
-            onGroupingChange={setGrouping}
-            onOpenForm={setOpenForm}
+            onGroupingChange={(nextGrouping) =>
+              updateState({ grouping: nextGrouping })
+            }
+            onOpenForm={openForm}
           />
         )}
-        {tab === "settings" && <SettingsTab project={details.project} />}
+        {tab === "settings" && (
+          <SettingsTab
+            project={details.project}
+            onEditPrices={(initialField) =>
+              openForm({ type: "editPrices", initialField })
+            }
+          />
+        )}
       </View>
       {selection.isActive ? (
         <SelectionBar inputs={details} selection={selection} />
@@ -93,13 +100,6 @@ export function ProjectEditor({
           details={details}
           check={check}
           onShowBlocker={showBlocker}
-        />
-      )}
-      {openForm && (
-        <EditorFormSheet
-          form={openForm}
-          inputs={details}
-          onClose={() => setOpenForm(null)}
         />
       )}
     </Screen>

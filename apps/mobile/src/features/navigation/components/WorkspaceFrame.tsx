@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from "react-native";
 import { OpenDrawerContext } from "@/components/drawerContext";
 import { SideDrawer } from "@/components/SideDrawer";
 import { EditorPane } from "@/features/editor/components/EditorPane";
+import { EditorStateProvider } from "@/features/editor/components/EditorStateProvider";
 import { PaneWidthContext } from "@/lib/paneDimensions";
 import { useWindowLayout } from "@/lib/windowLayout";
 import {
@@ -26,7 +27,7 @@ interface WorkspaceFrameProps {
 
 /**
  * Surrounds the stack with the drawer or the sidebar and, in a large window, the project's editor.
- * Outside the stack, the editor keeps its state while Calculating and Result replace each other.
+ * Outside the stack, the editor stays mounted while Calculating and Result replace each other.
  */
 export function WorkspaceFrame({
   route,
@@ -50,16 +51,25 @@ export function WorkspaceFrame({
   return (
     <View className="flex-1 flex-row">
       {isSidebarVisible && <Sidebar />}
-      {projectId ? (
-        <EditorPane key={projectId} projectId={projectId} width={editorWidth} />
-      ) : null}
-      <View className="flex-1 overflow-hidden">
-        <PaneWidthContext value={stackWidth}>
-          <OpenDrawerContext value={hasSidebar ? null : openDrawer}>
-            {children}
-          </OpenDrawerContext>
-        </PaneWidthContext>
-      </View>
+      <EditorStateProvider
+        isProjectOpen={!isTopLevelRoute(route)}
+        focusedProjectId={getEditorPaneProjectId(route)}
+      >
+        {projectId ? (
+          <EditorPane
+            key={projectId}
+            projectId={projectId}
+            width={editorWidth}
+          />
+        ) : null}
+        <View className="flex-1 overflow-hidden">
+          <PaneWidthContext value={stackWidth}>
+            <OpenDrawerContext value={hasSidebar ? null : openDrawer}>
+              {children}
+            </OpenDrawerContext>
+          </PaneWidthContext>
+        </View>
+      </EditorStateProvider>
       {hasDrawer && <EdgeSwipeArea onSwipe={openDrawer} />}
       <SideDrawer visible={isDrawerOpen && !hasSidebar} onClose={closeDrawer}>
         <DrawerContent onNavigate={closeDrawer} />

@@ -4,7 +4,7 @@ import { CUT_TYPE_NAMES } from "@sheetwright/core/runs/cutTypeNames";
 import { FIRST_CUT_NAMES } from "@sheetwright/core/runs/sawSettings";
 import { formatMoney } from "@sheetwright/core/units/formatQuantities";
 import { CUT_TYPES, FIRST_CUTS } from "@sheetwright/solver/model/job";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
@@ -17,7 +17,6 @@ import { useRecordStore } from "@/records/recordStoreContext";
 import { useCurrency } from "@/records/useCurrency";
 import { updateProjectSettings } from "../../actions/updateProjectSettings";
 import { CutTypeDrawing } from "./CutTypeDrawing";
-import { PricesForm } from "./PricesForm";
 
 const CUT_TYPE_DESCRIPTIONS = {
   guillotine: "Edge to edge, for saws and glass",
@@ -36,11 +35,18 @@ const FIRST_CUT_OPTIONS = FIRST_CUTS.map((value) => ({
 }));
 const RATE_SUFFIXES = { hour: "an hour", cut: "a cut", metre: "a metre" };
 
-export function SettingsTab({ project }: { project: Project }): ReactElement {
+interface SettingsTabProps {
+  project: Project;
+  onEditPrices: (initialField: PriceField) => void;
+}
+
+export function SettingsTab({
+  project,
+  onEditPrices,
+}: SettingsTabProps): ReactElement {
   const store = useRecordStore();
   const requireFeature = useRequireFeature();
   const currency = useCurrency();
-  const [editedField, setEditedField] = useState<PriceField | null>(null);
 
   function selectCutType(cutType: Project["cutType"]): void {
     const saveCutType: GatedAction = (currentStore) =>
@@ -96,19 +102,19 @@ export function SettingsTab({ project }: { project: Project }): ReactElement {
           title="Edge band"
           value={formatRate(project.bandPricePerM, "metre")}
           chevron
-          onPress={() => setEditedField("bandPricePerM")}
+          onPress={() => onEditPrices("bandPricePerM")}
         />
         <ListRow
           title="Labour"
           value={formatRate(project.labourRate, project.labourBasis)}
           chevron
-          onPress={() => setEditedField("labourRate")}
+          onPress={() => onEditPrices("labourRate")}
         />
         <ListRow
           title="Margin (added to cost)"
           value={`${project.marginPct}%`}
           chevron
-          onPress={() => setEditedField("marginPct")}
+          onPress={() => onEditPrices("marginPct")}
         />
       </ListSection>
       {project.cutType !== "nested" && (
@@ -125,13 +131,6 @@ export function SettingsTab({ project }: { project: Project }): ReactElement {
             }
           />
         </ListSection>
-      )}
-      {editedField && (
-        <PricesForm
-          project={project}
-          initialField={editedField}
-          onClose={() => setEditedField(null)}
-        />
       )}
     </ScreenScrollView>
   );
