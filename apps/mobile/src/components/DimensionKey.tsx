@@ -10,17 +10,16 @@ import { Touchable } from "./Touchable";
 import type { LabeledAction } from "./types";
 
 const VARIANT_CLASSES = {
-  digit: "bg-card active:bg-gray-5",
+  digit: "bg-raised active:bg-gray-5",
   symbol: "bg-gray-1 active:bg-gray-5",
   selected: "border-accent-9 bg-accent-2 border",
   next: "bg-gray-12",
   submit: "bg-accent-9",
 };
 
-/** In the dark theme `card` is darker than the keypad, so keys that stand out need other steps. */
+/** In the dark theme `gray-1` is darker than the keypad, so a symbol key needs another step. */
 const DARK_VARIANT_CLASSES: Partial<typeof VARIANT_CLASSES> = {
-  digit: "bg-gray-6 active:bg-gray-7",
-  symbol: "bg-gray-4 active:bg-gray-7",
+  symbol: "bg-gray-5 active:bg-gray-7",
 };
 
 interface DimensionKeyProps extends LabeledAction {

@@ -37,7 +37,7 @@ export function UnitSwitch({ value, onChange }: UnitSwitchProps): ReactElement {
           segmentCount={LENGTH_UNITS.length}
         >
           <View
-            className="border-gray-6 bg-card my-1.5 flex-1 rounded-full border"
+            className="border-gray-6 bg-raised my-1.5 flex-1 rounded-full border"
             style={SHADOWS.raised}
           />
         </SegmentThumb>

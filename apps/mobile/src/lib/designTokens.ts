@@ -34,6 +34,7 @@ export function getColorTokens(palette: Palette): Record<string, string> {
     "accent-contrast": palette.accentContrast,
     background: palette.background,
     card: palette.card,
+    raised: palette.raised,
     success: palette.success,
     "success-surface": palette.successSurface,
     error: palette.error,

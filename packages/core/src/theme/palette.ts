@@ -13,6 +13,8 @@ export interface Palette {
   accentContrast: string;
   background: string;
   card: string;
+  /** A key or a thumb on a `gray[3]` track. */
+  raised: string;
   success: string;
   successSurface: string;
   error: string;
@@ -58,6 +60,7 @@ export const LIGHT_PALETTE: Palette = {
   accentContrast: "#FFFFFF",
   background: "#F5F4EF",
   card: "#FFFFFF",
+  raised: "#FFFFFF",
   success: "#17703C",
   successSurface: "#DFF0E2",
   error: "#BE1234",
@@ -83,9 +86,9 @@ export const DARK_PALETTE: Palette = {
   gray: {
     1: "#121215",
     2: "#18181D",
-    3: "#202027",
-    4: "#292932",
-    5: "#32323D",
+    3: "#282831",
+    4: "#2E2E38",
+    5: "#34343F",
     6: "#3D3D4A",
     7: "#525263",
     8: "#72728A",
@@ -111,6 +114,7 @@ export const DARK_PALETTE: Palette = {
   accentContrast: "#1B1300",
   background: "#121215",
   card: "#1D1D24",
+  raised: "#484857",
   success: "#62D68F",
   successSurface: "#15301F",
   error: "#FF8793",

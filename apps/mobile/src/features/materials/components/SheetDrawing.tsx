@@ -80,7 +80,7 @@ export function SheetDrawing({
         width={face.w}
         height={face.h}
         rx={1.5}
-        fill={hasGrain ? woodTint.fill : colors.gray[1]}
+        fill={hasGrain ? woodTint.fill : colors.gray[3]}
       />
       {hasGrain && (
         <>

@@ -39,7 +39,7 @@ export function QuotaMeter({
           key={index}
           className={clsx(
             "h-1.5 flex-1 rounded-full",
-            index < quota.remainingCount ? "bg-accent-9" : "bg-gray-4",
+            index < quota.remainingCount ? "bg-accent-9" : "bg-gray-5",
           )}
         />
       ))}

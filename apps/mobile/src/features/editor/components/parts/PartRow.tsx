@@ -141,7 +141,7 @@ export function PartRow({
         <View
           className={clsx(
             "min-h-6 min-w-9 items-center justify-center rounded-md px-1",
-            problem ? "bg-card" : "bg-gray-2",
+            problem ? "bg-card" : "bg-gray-3",
           )}
         >
           <Text variant="footnote" weight="semibold" tabular>
