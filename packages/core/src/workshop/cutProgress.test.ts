@@ -8,8 +8,13 @@ import {
 } from "../test/workshopFactories";
 import { findLastOwnStep, findOpenStep, indexDoneCuts } from "./cutProgress";
 import { buildCutSheets } from "./cutSheets";
+import { findOwnOpenStep } from "./findOwnOpenStep";
 import { getRunStatus } from "./runStatus";
-import { buildMarkChanges, buildUnmarkChanges } from "./workshopChanges";
+import {
+  buildMarkChanges,
+  buildSheetMarkChanges,
+  buildUnmarkChanges,
+} from "./workshopChanges";
 
 const FIRST_STEP = { sheetIndex: 0, stepIndex: 0 };
 const sheets = buildCutSheets(createStripContent({ sheetCount: 2 }));
@@ -36,6 +41,41 @@ describe("findOpenStep", () => {
     expect(
       findOpenStep(sheets, doneCuts, { sheetIndex: 1, stepIndex: 6 }),
     ).toEqual(FIRST_STEP);
+  });
+});
+
+describe("findOwnOpenStep", () => {
+  it.each([
+    ["skips a teammate's sheet", "tom", 3, { sheetIndex: 2, stepIndex: 0 }],
+    [
+      "joins a teammate's last sheet",
+      "tom",
+      2,
+      { sheetIndex: 1, stepIndex: 2 },
+    ],
+    ["resumes the user's sheet", "maya", 3, { sheetIndex: 1, stepIndex: 2 }],
+  ])("%s after a finished one", (_, createdBy, sheetCount, expectedStep) => {
+    const run = createCuttingRun({
+      content: createStripContent({ sheetCount }),
+      marks: [
+        ...createCutMarks(7, { createdBy: "maya" }),
+        ...createCutMarks(2, { createdBy, sheetIndex: 1 }),
+      ],
+    });
+
+    expect(findOwnOpenStep(run, "maya", FIRST_STEP)).toEqual(expectedStep);
+  });
+});
+
+describe("buildSheetMarkChanges", () => {
+  it("marks only the open cuts", () => {
+    const run = createCuttingRun({ marks: createCutMarks(4) });
+
+    const changes = buildSheetMarkChanges(run, run.sheets[0], randomUUID);
+
+    expect(
+      changes.flatMap(({ changedValues }) => changedValues.cutOrder ?? []),
+    ).toEqual([5, 6, 7]);
   });
 });
 

@@ -12,7 +12,15 @@ import {
   buildClaimChanges,
   buildReleaseChanges,
 } from "../remnants/runRemnants";
-import { countCuts, listStepMarks, type StepAddress } from "./cutProgress";
+import {
+  countCuts,
+  getDoneFlags,
+  indexDoneCuts,
+  listStepMarks,
+  type StepAddress,
+} from "./cutProgress";
+import type { CutSheet } from "./cutSheets";
+import type { CutStep } from "./cutStep";
 import type { CuttingRun } from "./cuttingRun";
 
 export function buildProgressChanges({
@@ -41,19 +49,42 @@ export function buildStartChanges(run: CuttingRun): RecordChange[] {
   return [...buildProgressChanges(run), ...buildClaimChanges(run)];
 }
 
+function buildStepMarkChanges(
+  run: CuttingRun,
+  sheetIndex: number,
+  steps: CutStep[],
+  createId: () => string,
+): RecordChange[] {
+  const collection = getCutMarkCollection(run.runId);
+  return [
+    ...buildStartChanges(run),
+    ...steps
+      .flatMap(({ cutOrders }) => cutOrders)
+      .map((cutOrder) =>
+        buildCreateChange(collection, createId(), { sheetIndex, cutOrder }),
+      ),
+  ];
+}
+
 /** Marks the cuts of one step, and starts the run if it is a draft. */
 export function buildMarkChanges(
   run: CuttingRun,
   { sheetIndex, stepIndex }: StepAddress,
   createId: () => string,
 ): RecordChange[] {
-  const collection = getCutMarkCollection(run.runId);
-  return [
-    ...buildStartChanges(run),
-    ...run.sheets[sheetIndex].steps[stepIndex].cutOrders.map((cutOrder) =>
-      buildCreateChange(collection, createId(), { sheetIndex, cutOrder }),
-    ),
-  ];
+  const step = run.sheets[sheetIndex].steps[stepIndex];
+  return buildStepMarkChanges(run, sheetIndex, [step], createId);
+}
+
+/** Marks the open steps of `sheet`, and starts the run if it is a draft. */
+export function buildSheetMarkChanges(
+  run: CuttingRun,
+  sheet: CutSheet,
+  createId: () => string,
+): RecordChange[] {
+  const doneFlags = getDoneFlags(sheet, indexDoneCuts(run.marks));
+  const openSteps = sheet.steps.filter((_, index) => !doneFlags[index]);
+  return buildStepMarkChanges(run, sheet.sheetIndex, openSteps, createId);
 }
 
 /** Deletes the marks of one step that this device has. A mark that it has not seen survives. */

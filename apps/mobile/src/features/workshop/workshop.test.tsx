@@ -174,6 +174,30 @@ describe("the end of a sheet", () => {
   });
 });
 
+describe("Mark sheet as cut", () => {
+  async function markSheet() {
+    const { user } = await renderWorkshop({ doneCutCount: 2 });
+    await pressButton(user, /^Sheet 1 of 2/);
+    await pressButton(user, "Mark sheet as cut");
+    return user;
+  }
+
+  it("finishes the sheet", async () => {
+    await markSheet();
+
+    expect(await findHeading("Sheet 1 finished")).toBeOnTheScreen();
+  });
+
+  it("leaves the earlier marks when it is undone", async () => {
+    const user = await markSheet();
+
+    await screen.findByText("Sheet 1 marked as cut");
+    await user.press(screen.getAllByRole("button", { name: "Undo" }).at(-1));
+
+    expect(await findHeading("Cut 3")).toBeOnTheScreen();
+  });
+});
+
 describe("Workshop", () => {
   it("keeps the screen awake until it closes", async () => {
     const { user } = await renderWorkshop();

@@ -9,6 +9,7 @@ import { ConfirmDialog } from "@/components/ConfirmDialog";
 import { useCancelRecut } from "@/features/recuts/hooks/useCancelRecut";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
+import { markSheet } from "../actions/markSheet";
 import { closeWorkshop } from "../closeWorkshop";
 import { CutListRow } from "./CutListRow";
 import { CutSheetTabs } from "./CutSheetTabs";
@@ -50,6 +51,12 @@ export function CutListSheet({
     onClose();
   }
 
+  function finishSheet(): void {
+    moveCursor({ sheetIndex, stepIndex: 0 });
+    onClose();
+    void runUserAction(() => markSheet(store, run, sheet));
+  }
+
   function cancelRun(): void {
     onClose();
     if (cancelRecut) {
@@ -73,13 +80,22 @@ export function CutListSheet({
         contentClassName="gap-3 p-0 pt-1"
         footerClassName="border-gray-4 border-t py-1"
         footer={
-          run.progress && (
-            <Button
-              label={cancelText.confirmLabel}
-              variant="destructiveText"
-              onPress={() => setIsConfirmingCancel(true)}
-            />
-          )
+          <View className="flex-row flex-wrap justify-around">
+            {doneFlags.includes(false) && (
+              <Button
+                label="Mark sheet as cut"
+                variant="text"
+                onPress={finishSheet}
+              />
+            )}
+            {run.progress && (
+              <Button
+                label={cancelText.confirmLabel}
+                variant="destructiveText"
+                onPress={() => setIsConfirmingCancel(true)}
+              />
+            )}
+          </View>
         }
       >
         <CutSheetTabs workshop={workshop} />

@@ -1,5 +1,4 @@
 import { formatSize } from "@sheetwright/core/units/formatLength";
-import { findOpenStep } from "@sheetwright/core/workshop/cutProgress";
 import { describeSheetStock } from "@sheetwright/core/workshop/describeStep";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -9,16 +8,12 @@ import type { WorkshopProps } from "./types";
 
 /** The sheet to fetch after a finished one. */
 export function NextSheetPreview({
-  workshop: { run, sheet, doneCuts },
+  workshop: { run, nextSheetStep },
   unit,
 }: WorkshopProps): ReactElement | null {
-  const openStep = findOpenStep(run.sheets, doneCuts, {
-    sheetIndex: sheet.sheetIndex,
-    stepIndex: 0,
-  });
-  if (!openStep) return null;
+  if (!nextSheetStep) return null;
 
-  const nextSheet = run.sheets[openStep.sheetIndex];
+  const nextSheet = run.sheets[nextSheetStep.sheetIndex];
   const { w, h } = nextSheet.layout.stock.bounds;
   return (
     <View className="flex-row items-center justify-between gap-3 px-1 pb-3.5">

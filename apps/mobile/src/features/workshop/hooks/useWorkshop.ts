@@ -12,6 +12,7 @@ import {
   isActiveSheet,
 } from "@sheetwright/core/workshop/cutSheets";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
+import { findOwnOpenStep } from "@sheetwright/core/workshop/findOwnOpenStep";
 import { useMemo, useState } from "react";
 import { useAccount } from "@/features/auth/hooks/useSession";
 
@@ -30,6 +31,8 @@ export interface Workshop {
   doneFlags: boolean[];
   /** The step on screen; null when `sheet` is finished. */
   stepIndex: number | null;
+  /** Where the user continues after a finished `sheet`; null before that and at the end of the run. */
+  nextSheetStep: StepAddress | null;
   lastOwnStep: StepAddress | undefined;
   moveCursor: (cursor: Cursor) => void;
 }
@@ -45,7 +48,9 @@ export function useWorkshop(run: CuttingRun): Workshop {
   );
   const [cursor, moveCursor] = useState<Cursor>(
     () =>
-      findOpenStep(sheets, doneCuts, lastOwnStep) ?? {
+      (lastOwnStep
+        ? findOwnOpenStep(run, userId, lastOwnStep)
+        : findOpenStep(sheets, doneCuts)) ?? {
         sheetIndex: sheets.map(isActiveSheet).lastIndexOf(true),
         stepIndex: 0,
       },
@@ -66,6 +71,8 @@ export function useWorkshop(run: CuttingRun): Workshop {
     sheet,
     doneFlags,
     stepIndex,
+    nextSheetStep:
+      stepIndex === null ? findOwnOpenStep(run, userId, cursor) : null,
     lastOwnStep,
     moveCursor,
   };

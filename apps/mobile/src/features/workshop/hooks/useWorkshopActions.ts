@@ -1,8 +1,5 @@
 import type { RecordChange } from "@sheetwright/core/records/operation";
-import {
-  findOpenStep,
-  type StepAddress,
-} from "@sheetwright/core/workshop/cutProgress";
+import type { StepAddress } from "@sheetwright/core/workshop/cutProgress";
 import {
   buildMarkChanges,
   buildUnmarkChanges,
@@ -38,7 +35,7 @@ interface WorkshopActions {
 }
 
 export function useWorkshopActions(workshop: Workshop): WorkshopActions {
-  const { run, doneCuts, doneFlags, stepIndex, lastOwnStep, moveCursor } =
+  const { run, doneFlags, stepIndex, nextSheetStep, lastOwnStep, moveCursor } =
     workshop;
   const { sheetIndex } = workshop.sheet;
   const store = useRecordStore();
@@ -113,15 +110,11 @@ export function useWorkshopActions(workshop: Workshop): WorkshopActions {
           }
         : { label: "Cut", icon: CheckIcon, onPress: () => markStep(address) };
     }
-    const openStep = findOpenStep(run.sheets, doneCuts, {
-      sheetIndex,
-      stepIndex: 0,
-    });
-    return openStep
+    return nextSheetStep
       ? {
           label: "Next sheet",
           icon: ArrowRightIcon,
-          onPress: () => moveCursor(openStep),
+          onPress: () => moveCursor(nextSheetStep),
         }
       : getFinalAction();
   }
