@@ -132,6 +132,18 @@ describe("Recalculate the rest", () => {
     expect(screen.getByText("1 × A Shelf")).toBeOnTheScreen();
   });
 
+  it("is offered for an unchanged project, which may have lost a remnant", async () => {
+    const { storage, driver } = await createStartedRun();
+
+    await renderApp({
+      storage,
+      account: createAccount(),
+      initialUrl: `/projects/${driver.projectId}/calculating`,
+    });
+
+    expect(await screen.findByText("Plan 2 parts")).toBeOnTheScreen();
+  });
+
   it("asks a guest who has used the trial to sign in", async () => {
     const { user, getPathname } = await renderWorkshop({ qty: 4 });
 

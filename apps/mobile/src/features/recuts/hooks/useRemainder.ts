@@ -15,21 +15,16 @@ export function useRemainder(
   details: ProjectDetails,
   runId: string | undefined,
 ): Remainder | null | undefined {
-  const { project, runs, latestRun, inputsHash } = details;
+  const { project, runs, latestRun } = details;
   const run =
     runs.find(({ id }) => id === runId && !findContinuation(runs, id)) ??
     latestRun;
-  const canContinue =
-    run && (run.inputsHash !== inputsHash || run.kind === "continuation");
-  const { data: group, error } = useRunGroup(
-    project.id,
-    canContinue ? run.id : undefined,
-  );
+  const { data: group, error } = useRunGroup(project.id, run?.id);
   const remainder = useMemo(
     () => group && planRemainder(group, details, new Date()),
     [group, details],
   );
 
   // An unreadable run must not block a new one.
-  return canContinue && !error ? remainder : null;
+  return run && !error ? remainder : null;
 }
