@@ -1,8 +1,10 @@
+import { splitMixedNumber } from "@sheetwright/core/units/splitMixedNumber";
 import { clsx } from "clsx";
 import { clamp } from "es-toolkit/math";
 import { type ReactElement, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { FieldFrame } from "./FieldFrame";
+import { FRACTION_SCALE, MixedNumber } from "./MixedNumber";
 import { Text } from "./Text";
 import { TextInput } from "./TextInput";
 import type { KeypadController, KeypadField } from "./useDimensionKeypad";
@@ -12,6 +14,7 @@ const MIN_FONT_SIZE = 13;
 const PLACEHOLDER_FONT_SIZE = 15;
 /** The average advance of a character in Inter SemiBold, as a fraction of the font size. */
 const CHARACTER_WIDTH_EM = 0.64;
+const MAX_FONT_SCALE = 1.2;
 
 interface DimensionFieldProps<Name extends string> {
   keypad: KeypadController<Name>;
@@ -24,13 +27,50 @@ function getSuffix({ suffix, format }: KeypadField): string | undefined {
     : (suffix ?? format);
 }
 
-/** Returns the largest font size that shows all of `text` in `inputWidth`. */
-function getFontSize(text: string, inputWidth: number): number {
-  if (text === "") return PLACEHOLDER_FONT_SIZE;
+/** Returns the largest font size that shows `characterCount` characters in `inputWidth`. */
+function getFontSize(characterCount: number, inputWidth: number): number {
+  if (characterCount === 0) return PLACEHOLDER_FONT_SIZE;
   const fittingSize = Math.floor(
-    inputWidth / (text.length * CHARACTER_WIDTH_EM),
+    inputWidth / (characterCount * CHARACTER_WIDTH_EM),
   );
   return clamp(fittingSize, MIN_FONT_SIZE, MAX_FONT_SIZE);
+}
+
+interface MixedNumberOverlayProps {
+  text: string;
+  fontSize: number;
+  /** The keypad selects either all of `text` or its end. */
+  selection: KeypadController["selection"];
+}
+
+/** Covers the input, which has one font size, and redraws its selection or caret. */
+function MixedNumberOverlay({
+  text,
+  fontSize,
+  selection,
+}: MixedNumberOverlayProps): ReactElement {
+  return (
+    <View
+      aria-hidden
+      className="bg-card pointer-events-none absolute inset-0 flex-row items-center"
+    >
+      <Text
+        variant="title"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        className={clsx(
+          "shrink tracking-normal",
+          selection?.start === 0 ? "bg-accent-5" : "bg-card",
+        )}
+        style={{ fontSize }}
+      >
+        <MixedNumber text={text} fontSize={fontSize} />
+      </Text>
+      {selection?.start === text.length && (
+        <View className="bg-accent-9 h-6 w-0.5 rounded-full" />
+      )}
+    </View>
+  );
 }
 
 /** A number field that takes the DimensionKeypad, a hardware keyboard and paste, but opens no system keyboard. */
@@ -39,11 +79,21 @@ export function DimensionField<Name extends string>({
   name,
 }: DimensionFieldProps<Name>): ReactElement {
   const [inputWidth, setInputWidth] = useState(Infinity);
+  const { fontScale } = useWindowDimensions();
   const field = keypad.fields[name];
   const text = keypad.getText(name);
   const error = keypad.getError(name);
   const suffix = getSuffix(field);
   const isActive = keypad.activeName === name && !keypad.isTextFieldFocused;
+  const selection = isActive ? keypad.selection : undefined;
+  const { whole, fraction } = splitMixedNumber(text);
+  // A hardware keyboard can put the caret anywhere, which only the input itself shows.
+  const hasHardwareCaret = isActive && (keypad.areKeysHidden || !selection);
+  const hasOverlay = fraction !== "" && !hasHardwareCaret;
+  const fontSize = getFontSize(
+    whole.length + fraction.length * (hasOverlay ? FRACTION_SCALE : 1),
+    inputWidth / Math.min(fontScale, MAX_FONT_SCALE),
+  );
   const selectValue = (): void => keypad.focusField(name);
 
   function handleFocus(): void {
@@ -69,7 +119,7 @@ export function DimensionField<Name extends string>({
           accessibilityHint={error ?? suffix}
           value={text}
           placeholder={field.placeholder}
-          selection={isActive ? keypad.selection : undefined}
+          selection={selection}
           inputMode="none"
           autoFocus={isActive}
           autoComplete="off"
@@ -79,19 +129,26 @@ export function DimensionField<Name extends string>({
           submitBehavior="submit"
           // react-native-web does not read `submitBehavior`.
           blurOnSubmit={false}
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onFocus={handleFocus}
           onPress={selectValue}
           onChangeText={(nextText) => keypad.changeText(name, nextText)}
           onSubmitEditing={keypad.submitForm}
           className={clsx("grow", text !== "" && "font-semibold")}
-          style={{ fontSize: getFontSize(text, inputWidth) }}
+          style={{ fontSize }}
         />
+        {hasOverlay && (
+          <MixedNumberOverlay
+            text={text}
+            fontSize={fontSize}
+            selection={selection}
+          />
+        )}
       </View>
       {suffix && (text !== "" || !field.placeholder) ? (
         <Text
           variant="footnote"
-          maxFontSizeMultiplier={1.2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           className="text-gray-10"
         >
           {suffix}

@@ -1,7 +1,9 @@
 import { estimateTextWidth } from "@sheetwright/core/diagram/estimateTextWidth";
 import { formatLengthValue } from "@sheetwright/core/units/formatLength";
+import { splitMixedNumber } from "@sheetwright/core/units/splitMixedNumber";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
+import { FRACTION_SCALE, MixedNumber } from "@/components/MixedNumber";
 import { Text } from "@/components/Text";
 import { useLiveRegion } from "@/lib/useLiveRegion";
 import { useWorkshopLayout } from "../hooks/useWorkshopLayout";
@@ -31,8 +33,12 @@ export function FenceReadout(props: StepProps): ReactElement {
     ? formatLengthValue(fence.distanceMm, unit)
     : sheet.layout.placedParts[placementIndices[0]].part.code;
   const suffix = fence ? ` ${unit}` : "";
+  const { whole, fraction } = splitMixedNumber(
+    value.replace(/\d/g, WIDEST_DIGIT),
+  );
   const widthPerPoint =
-    estimateTextWidth(value.replace(/\d/g, WIDEST_DIGIT), 1) +
+    estimateTextWidth(whole, 1) +
+    estimateTextWidth(fraction, FRACTION_SCALE) +
     estimateTextWidth(suffix, SUFFIX_SCALE);
   const fontSize = Math.min(readoutFontSize, Math.floor(width / widthPerPoint));
   useLiveRegion(`${title} ${value}${suffix}`);
@@ -63,7 +69,7 @@ export function FenceReadout(props: StepProps): ReactElement {
           tabular
           style={{ fontSize, lineHeight: readoutFontSize + 4 }}
         >
-          {value}
+          <MixedNumber text={value} fontSize={fontSize} />
         </Text>
         <Text
           variant="display"
