@@ -1,3 +1,4 @@
+import { clsx } from "clsx";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -20,7 +21,7 @@ export function DiagramScreenBody({
   ...panelProps
 }: DiagramScreenBodyProps): ReactElement {
   const { panel, panelBadge, actions } = panelProps;
-  const { hasFigureColumn } = useWindowLayout();
+  const { hasFigureColumn, isShort } = useWindowLayout();
   const insets = useSafeAreaInsets();
   const hasSidePanel = useHasSidePanel();
   const bottomSpace = Math.max(insets.bottom, 12);
@@ -43,7 +44,12 @@ export function DiagramScreenBody({
               : [SHADOWS.sheet, { paddingBottom: bottomSpace }]
           }
         >
-          <View className="min-h-[138px] w-full max-w-[640px] shrink grow gap-3 self-center px-4 pt-4">
+          <View
+            className={clsx(
+              "w-full max-w-[640px] shrink grow self-center px-4",
+              isShort ? "min-h-[120px] gap-2 pt-3" : "min-h-[138px] gap-3 pt-4",
+            )}
+          >
             <ScrollView alwaysBounceVertical={false}>{panel}</ScrollView>
             {actions}
           </View>

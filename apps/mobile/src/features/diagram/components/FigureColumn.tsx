@@ -1,6 +1,8 @@
+import { clsx } from "clsx";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWindowLayout } from "@/lib/windowLayout";
 
 export interface FigureColumnProps {
   /** The content of the panel that describes the whole job. */
@@ -19,13 +21,17 @@ export function FigureColumn({
   figures,
   actions,
 }: FigureColumnProps): ReactElement {
+  const { isLarge } = useWindowLayout();
   const insets = useSafeAreaInsets();
 
   return (
     <View
       role="complementary"
       aria-label="Figures and actions"
-      className="border-gray-5 bg-card mt-2 mr-3 w-[280px] rounded-2xl border"
+      className={clsx(
+        "border-gray-5 bg-card mt-2 mr-3 rounded-2xl border",
+        isLarge ? "w-[280px]" : "w-[320px] max-w-[48%]",
+      )}
       style={{ marginBottom: Math.max(insets.bottom, 12) }}
     >
       <ScrollView
@@ -42,7 +48,7 @@ export function FigureColumn({
           </View>
         ) : null}
       </ScrollView>
-      <View className="px-4 pb-4">{actions}</View>
+      <View className="px-4 pb-3">{actions}</View>
     </View>
   );
 }

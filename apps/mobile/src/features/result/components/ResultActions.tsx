@@ -21,6 +21,8 @@ import { useWindowLayout } from "@/lib/windowLayout";
 
 /** In a narrower window, Workshop shares the row only without its icon. */
 const WORKSHOP_ICON_MIN_WIDTH = 390;
+/** In a narrower window, Share would push Workshop to a second row. */
+const SHARE_MIN_WIDTH = 360;
 
 interface ResultActionsProps {
   result: RunResult;
@@ -34,14 +36,17 @@ export function ResultActions({
   sheetIndex,
 }: ResultActionsProps): ReactElement {
   const { project, run } = result;
-  const { isLarge, hasFigureColumn } = useWindowLayout();
+  const { isLarge, isShort, hasFigureColumn } = useWindowLayout();
   const { width } = usePaneDimensions();
+  // Export opens the same sheet as Share.
+  const isCondensed = !isLarge && (hasFigureColumn || width < SHARE_MIN_WIDTH);
   const isWholeProject = !isPartialRun(run);
 
   return (
     <View
       className={clsx(
-        "border-gray-4 flex-row flex-wrap items-center justify-between gap-y-1 border-t pt-3",
+        "border-gray-4 flex-row flex-wrap items-center justify-between gap-y-1 border-t",
+        isShort ? "pt-2" : "pt-3",
         isLarge && !hasFigureColumn && "gap-x-2.5",
       )}
     >
@@ -61,7 +66,7 @@ export function ResultActions({
         </>
       )}
       <ExportAction result={result} section="files" />
-      <ExportAction result={result} section="link" />
+      {!isCondensed && <ExportAction result={result} section="link" />}
       {isWholeProject && (
         <View className="mr-2">
           <IconAction
@@ -73,7 +78,11 @@ export function ResultActions({
       )}
       <Button
         label="Workshop"
-        icon={width >= WORKSHOP_ICON_MIN_WIDTH ? PlayIcon : undefined}
+        icon={
+          !isCondensed && width >= WORKSHOP_ICON_MIN_WIDTH
+            ? PlayIcon
+            : undefined
+        }
         iconWeight="fill"
         disabled={run.sheetsUsed === 0}
         onPress={() => router.navigate(getWorkshopRoute(project.id, run.id))}

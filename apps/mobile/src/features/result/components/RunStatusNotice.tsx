@@ -5,6 +5,7 @@ import { TimerIcon } from "phosphor-react-native/src/icons/Timer";
 import type { ComponentProps, ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import type { RunResult } from "@/features/runs/runResult";
+import { useWindowLayout } from "@/lib/windowLayout";
 
 /** How a search ended no longer matters once its run is out of date or edited. */
 function getNoticeProps({
@@ -48,6 +49,15 @@ export function RunStatusNotice({
 }: {
   result: RunResult;
 }): ReactElement | null {
+  const { isShort } = useWindowLayout();
   const noticeProps = getNoticeProps(result);
-  return noticeProps && <Banner {...noticeProps} className="py-2" />;
+  return (
+    noticeProps && (
+      <Banner
+        {...noticeProps}
+        message={isShort ? undefined : noticeProps.message}
+        className="py-2"
+      />
+    )
+  );
 }
