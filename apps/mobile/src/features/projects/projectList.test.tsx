@@ -26,6 +26,22 @@ function findRow(name: string) {
   return screen.findByRole("button", { name });
 }
 
+describe("the end of the list", () => {
+  it("offers the sample kitchen", async () => {
+    await renderProjects([createProjectInputs()]);
+
+    expect(await screen.findByText("Open a sample kitchen")).toBeOnTheScreen();
+  });
+
+  it("offers no second sample", async () => {
+    const project = createProject({ isSample: true });
+    await renderProjects([createProjectInputs({ project })]);
+    await screen.findByText("Not calculated");
+
+    expect(screen.queryByText("Open a sample kitchen")).toBeNull();
+  });
+});
+
 describe("a project's row", () => {
   it("shows the part count before the first run", async () => {
     await renderProjects([createProjectInputs()]);
@@ -40,7 +56,7 @@ describe("a project's row", () => {
     await screen.findByText("Draft");
 
     expect(await findRow("Kitchen")).toHaveTextContent(
-      /32\.2%.*Today · 1 sheet/,
+      /Today · 1 sheet.*32\.2%/,
     );
   });
 

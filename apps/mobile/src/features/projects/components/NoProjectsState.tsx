@@ -1,29 +1,18 @@
 import { router } from "expo-router";
 import { FileArrowDownIcon } from "phosphor-react-native/src/icons/FileArrowDown";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
-import { openSampleProject } from "@/features/projects/actions/openProject";
 import { FirstProjectIllustration } from "@/features/projects/components/FirstProjectIllustration";
+import { OpenSampleButton } from "@/features/projects/components/OpenSampleButton";
 import { NEW_PROJECT_IMPORT_ROUTE } from "@/lib/projectRoutes";
-import { runUserAction } from "@/lib/runUserAction";
-import { useRecordStore } from "@/records/recordStoreContext";
 
 export function NoProjectsState({
   onNewProject,
 }: {
   onNewProject: () => void;
 }): ReactElement {
-  const store = useRecordStore();
-  const [isOpeningSample, setIsOpeningSample] = useState(false);
-
-  async function handleOpenSample(): Promise<void> {
-    setIsOpeningSample(true);
-    await runUserAction(() => openSampleProject(store));
-    setIsOpeningSample(false);
-  }
-
   return (
     <EmptyState
       illustration={<FirstProjectIllustration />}
@@ -37,12 +26,7 @@ export function NoProjectsState({
         variant="secondary"
         onPress={() => router.push(NEW_PROJECT_IMPORT_ROUTE)}
       />
-      <Button
-        label="Open a sample kitchen"
-        variant="text"
-        loading={isOpeningSample}
-        onPress={handleOpenSample}
-      />
+      <OpenSampleButton />
     </EmptyState>
   );
 }

@@ -10,6 +10,7 @@ import { View } from "react-native";
 import { FLOATING_ACTION_CLEARANCE } from "@/components/FloatingActionButton";
 import { GroupHeader } from "@/components/GroupHeader";
 import { Text } from "@/components/Text";
+import { OpenSampleButton } from "@/features/projects/components/OpenSampleButton";
 import { ProjectMenu } from "@/features/projects/components/ProjectMenu";
 import { ProjectRow } from "@/features/projects/components/ProjectRow";
 import { useProjectGrid } from "@/features/projects/hooks/useProjectGrid";
@@ -91,6 +92,7 @@ export function ProjectList({
         }
         keyExtractor={(item) => (isGroup(item) ? item.title : item.id)}
         getItemType={(item) => (isGroup(item) ? "group" : "project")}
+        ListFooterComponent={<OpenSampleButton className="mt-2 self-center" />}
         numColumns={columnCount}
         overrideItemLayout={(layout, item) => {
           layout.span = isGroup(item) ? columnCount : 1;

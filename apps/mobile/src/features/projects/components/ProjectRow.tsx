@@ -86,26 +86,26 @@ export const ProjectRow = memoWithHandler(
         >
           <ProjectThumbnail projectId={project.id} />
           <View className={hasCards ? "self-stretch" : "flex-1"}>
-            <View className="flex-row gap-2">
-              <Text weight="semibold" numberOfLines={2} className="flex-1">
-                {project.name}
-              </Text>
-              {latestRun && (
-                <Text weight="semibold" tabular>
-                  {formatYield(latestRun.yieldPct)}
-                </Text>
-              )}
-            </View>
             <View className="mb-1 flex-row gap-2">
-              <Text variant="caption" className="text-gray-10 flex-1">
-                {details
-                  ? describeProject(details, now)
-                  : formatDay(project.updatedAt, now)}
-              </Text>
-              {latestRun && (
-                <Text variant="caption" className="text-gray-10">
-                  yield
+              <View className="flex-1">
+                <Text weight="semibold" numberOfLines={2}>
+                  {project.name}
                 </Text>
+                <Text variant="caption" className="text-gray-10">
+                  {details
+                    ? describeProject(details, now)
+                    : formatDay(project.updatedAt, now)}
+                </Text>
+              </View>
+              {latestRun && (
+                <View className="items-end">
+                  <Text weight="semibold" tabular>
+                    {formatYield(latestRun.yieldPct)}
+                  </Text>
+                  <Text variant="caption" className="text-gray-10">
+                    yield
+                  </Text>
+                </View>
               )}
             </View>
             <View className="min-h-5 pr-8">
