@@ -3,6 +3,7 @@ import { FAIR_USE_DAILY_LIMIT } from "@sheetwright/core/plans/quota";
 import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { Banner } from "@/components/Banner";
 import { BottomActionBar } from "@/components/BottomActionBar";
 import { Button } from "@/components/Button";
 import { ExternalLink } from "@/components/ExternalLink";
@@ -84,11 +85,12 @@ function CheckoutButton({
 }
 
 export function CheckoutBar(props: CheckoutBarProps): ReactElement {
-  const { openPaymentStatus, dismissPendingPayment } = props.checkout;
+  const { notice, openPaymentStatus, dismissPendingPayment } = props.checkout;
   const isWide = useWindowSizeClass() !== "compact";
 
   return (
     <BottomActionBar>
+      {notice && <Banner {...notice} className="py-2" />}
       <View
         className={
           isWide

@@ -13,7 +13,9 @@ import { showToast } from "@/components/showToast";
 import { useDependencies } from "@/dependencies";
 import { useOpenSignIn } from "@/features/auth/hooks/useOpenSignIn";
 import { useSessionStore } from "@/features/auth/sessionStoreContext";
+import { describeError } from "@/lib/describeError";
 import { playHaptic } from "@/lib/haptics";
+import { logger } from "@/lib/logger";
 import { runUserAction } from "@/lib/runUserAction";
 import { ENTITLEMENT_SYNC_KEY } from "./useEntitlementSync";
 import { reloadOpenPayment, useOpenPayment } from "./useOpenPayment";
@@ -21,7 +23,14 @@ import { useReceiptQueue } from "./useReceiptQueue";
 
 type StoreRequest = "purchase" | "restore";
 
+interface CheckoutNotice {
+  tone: "neutral" | "error";
+  title: string;
+}
+
 export interface Checkout {
+  /** Why the last request gave no plan. */
+  notice: CheckoutNotice | null;
   activeRequest: StoreRequest | null;
   openPaymentStatus: OpenPaymentStatus | null;
   startPurchase: (productId: ProductId) => void;
@@ -37,6 +46,7 @@ export function useCheckout(onActivate: () => void): Checkout {
   const receiptQueue = useReceiptQueue();
   const openSignIn = useOpenSignIn();
   const [activeRequest, setActiveRequest] = useState<StoreRequest | null>(null);
+  const [notice, setNotice] = useState<CheckoutNotice | null>(null);
   const openPaymentStatus = useOpenPayment();
 
   async function sendRequest(
@@ -46,20 +56,27 @@ export function useCheckout(onActivate: () => void): Checkout {
     if (!receiptQueue) return openSignIn({ reason: "purchase" });
 
     setActiveRequest(request);
-    await runUserAction(() => send(receiptQueue));
+    setNotice(null);
+    await send(receiptQueue).catch((error: unknown) => {
+      logger.warn(`Store request "${request}" failed`, error);
+      setNotice({ tone: "error", title: describeError(error) });
+    });
     setActiveRequest(null);
     reloadOpenPayment(queryClient);
     // Starts the retries of any receipt that is still queued.
     void queryClient.invalidateQueries({ queryKey: [ENTITLEMENT_SYNC_KEY] });
   }
 
-  function showPlanToast(activeSuffix: string, inactiveMessage: string): void {
+  function reportPlanStatus(
+    activeSuffix: string,
+    inactiveMessage: string,
+  ): void {
     const status = getPlanStatus(
       sessionStore.getAccount()?.entitlement ?? null,
       new Date(),
     );
     if (status.plan === "free") {
-      showToast(inactiveMessage);
+      setNotice({ tone: "neutral", title: inactiveMessage });
       return;
     }
     playHaptic("success");
@@ -68,20 +85,24 @@ export function useCheckout(onActivate: () => void): Checkout {
   }
 
   return {
+    notice,
     activeRequest,
     openPaymentStatus,
     startPurchase: (productId) =>
       sendRequest("purchase", async (queue) => {
         const status = await purchaseProduct(billing, queue, productId);
         if (status === "cancelled")
-          showToast("Purchase cancelled. You haven’t been charged.");
+          setNotice({
+            tone: "neutral",
+            title: "Purchase cancelled. You haven’t been charged.",
+          });
         else if (status === "verified")
-          showPlanToast("is active", "That purchase has already ended.");
+          reportPlanStatus("is active", "That purchase has already ended.");
       }),
     startRestore: () =>
       sendRequest("restore", async (queue) => {
         await restorePurchases(billing, queue);
-        showPlanToast("restored", "There’s no active purchase to restore.");
+        reportPlanStatus("restored", "There’s no active purchase to restore.");
       }),
     dismissPendingPayment: () =>
       runUserAction(async () => {
