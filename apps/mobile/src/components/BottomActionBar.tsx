@@ -18,7 +18,14 @@ export function BottomActionBar({
   return (
     <View
       className="border-gray-5 bg-card border-t pt-3"
-      style={{ paddingBottom: Math.max(insets.bottom, 12) }}
+      // The background extends under the side insets that Screen applies.
+      style={{
+        marginLeft: -insets.left,
+        marginRight: -insets.right,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+        paddingBottom: Math.max(insets.bottom, 12),
+      }}
     >
       <View className="w-full max-w-[640px] flex-row items-center gap-3 self-center px-4">
         {status ? <View className="flex-1">{status}</View> : null}

@@ -18,7 +18,7 @@ export function DiscardChangesDialog({
       visible={visible}
       onClose={onClose}
       title="Discard your changes?"
-      message="What you entered has not been saved."
+      message="They haven’t been saved yet."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       destructive

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
+import { ColumnScreen } from "@/components/ColumnScreen";
 import { DrawerButton } from "@/components/DrawerButton";
 import { ListSection } from "@/components/ListSection";
-import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
 import { AppearanceRow } from "@/features/account/components/AppearanceRow";
@@ -23,7 +23,7 @@ export function AccountScreen(): ReactElement {
   const syncEngine = useSyncEngine();
 
   return (
-    <Screen>
+    <ColumnScreen>
       <ScreenHeader title="Account" left={<DrawerButton />} />
       <ScreenScrollView>
         {account ? <UserHeader user={account.user} /> : <GuestHeader />}
@@ -45,6 +45,6 @@ export function AccountScreen(): ReactElement {
           </ListSection>
         )}
       </ScreenScrollView>
-    </Screen>
+    </ColumnScreen>
   );
 }

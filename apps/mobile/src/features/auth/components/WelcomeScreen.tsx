@@ -29,6 +29,8 @@ export function WelcomeScreen(): ReactElement {
       <ScrollView
         contentContainerClassName={clsx("grow", isLandscape && "flex-row")}
         alwaysBounceVertical={false}
+        // The illustration extends under the left inset that Screen applies.
+        style={{ marginLeft: -insets.left }}
       >
         <View className="min-h-[120px] flex-1">
           <WelcomeIllustration fadeEdge={isLandscape ? "right" : "bottom"} />

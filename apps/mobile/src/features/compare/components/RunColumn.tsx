@@ -98,7 +98,11 @@ export function RunColumn({
         </View>
       </View>
       <View className="items-center" style={{ height: table.layoutHeight }}>
-        <RunPreview run={run} sheetIndex={sheetIndex} />
+        <RunPreview
+          run={run}
+          sheetIndex={sheetIndex}
+          height={table.thumbnailHeight}
+        />
         <View className="absolute inset-x-0 bottom-8 gap-1">
           {isProvisional && (
             <Badge label="Not synced" className="self-center" />

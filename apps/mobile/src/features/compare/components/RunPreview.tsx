@@ -11,7 +11,7 @@ import { SheetThumbnail } from "@/components/LayoutThumbnail";
 import { useRunContent } from "@/records/useRunContent";
 import { CellText } from "./CellText";
 
-const THUMBNAIL_SIZE = { width: 72, height: 140 };
+const THUMBNAIL_WIDTH = 72;
 const MAX_DOT_COUNT = 7;
 
 interface RunPreviewProps {
@@ -49,22 +49,27 @@ function SheetIndicator({
 }
 
 /** One physical sheet of `run`. A dashed frame replaces a sheet that the run lacks or that is not on this device. */
-export function RunPreview({ run, sheetIndex }: RunPreviewProps): ReactElement {
+export function RunPreview({
+  run,
+  sheetIndex,
+  height,
+}: RunPreviewProps & { height: number }): ReactElement {
   const { data: content } = useRunContent(run.id);
   const layouts = useMemo(
     () => (content ? resolveLayouts(content) : []),
     [content],
   );
+  const size = { width: THUMBNAIL_WIDTH, height };
   const layoutIndex = findLayoutIndex(layouts, sheetIndex);
 
   return (
     <>
       {layoutIndex >= 0 ? (
-        <SheetThumbnail layout={layouts[layoutIndex]} {...THUMBNAIL_SIZE} />
+        <SheetThumbnail layout={layouts[layoutIndex]} {...size} />
       ) : (
         <View
           className="border-gray-6 rounded border border-dashed"
-          style={THUMBNAIL_SIZE}
+          style={size}
         />
       )}
       <View className="flex-1 justify-center">

@@ -2,6 +2,7 @@ import { estimateTextWidth } from "@sheetwright/core/diagram/estimateTextWidth";
 import { clamp } from "es-toolkit/math";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useWindowLayout } from "@/lib/windowLayout";
 
 /** Rows have fixed heights, so that the labels stay level with the columns that scroll beside them. */
 export const MAX_FONT_SCALE = 1.5;
@@ -16,7 +17,10 @@ const VALUE_PADDING = 8;
 /** The part of a further column that shows, as the cue to scroll. */
 const PEEK_WIDTH = 48;
 const HEADING_HEIGHT = 54;
-const LAYOUT_HEIGHT = 164;
+const THUMBNAIL_HEIGHT = 140;
+/** Turns the sheet on its side, which brings the figures into view. */
+const SHORT_THUMBNAIL_HEIGHT = 44;
+const SHEET_INDICATOR_HEIGHT = 24;
 const FIGURE_HEIGHT = 52;
 const STATUS_HEIGHT = 58;
 
@@ -25,6 +29,7 @@ export interface TableLayout {
   columnWidth: number;
   visibleColumnCount: number;
   headingHeight: number;
+  thumbnailHeight: number;
   layoutHeight: number;
   figureHeight: number;
   statusHeight: number;
@@ -38,6 +43,9 @@ export function useTableLayout(
   const { width, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const clampedFontScale = clamp(fontScale, 1, MAX_FONT_SCALE);
+  const thumbnailHeight = useWindowLayout().isShort
+    ? SHORT_THUMBNAIL_HEIGHT
+    : THUMBNAIL_HEIGHT;
   const labelWidth = LABEL_WIDTH * clampedFontScale;
   const listWidth =
     Math.min(width - insets.left - insets.right, MAX_CONTENT_WIDTH) -
@@ -62,7 +70,8 @@ export function useTableLayout(
     ),
     visibleColumnCount,
     headingHeight: HEADING_HEIGHT * clampedFontScale,
-    layoutHeight: LAYOUT_HEIGHT,
+    thumbnailHeight,
+    layoutHeight: thumbnailHeight + SHEET_INDICATOR_HEIGHT,
     figureHeight: FIGURE_HEIGHT * clampedFontScale,
     statusHeight: STATUS_HEIGHT * clampedFontScale,
   };

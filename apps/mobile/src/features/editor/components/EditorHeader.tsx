@@ -17,6 +17,7 @@ import { UnitSwitch } from "@/components/UnitSwitch";
 import type { PartSelection } from "@/features/groups/hooks/usePartSelection";
 import { ProjectMenuButton } from "@/features/projects/components/ProjectMenuButton";
 import { ProjectSyncNotice } from "@/features/sync/components/ProjectSyncNotice";
+import { usePaneDimensions } from "@/lib/paneDimensions";
 import { useWindowLayout } from "@/lib/windowLayout";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { updateProjectSettings } from "../actions/updateProjectSettings";
@@ -29,6 +30,8 @@ const TABS = [
   { value: "parts", label: "Parts" },
   { value: "settings", label: "Settings" },
 ] as const;
+/** From this width on, at the default text size, the tabs and their actions share a row. */
+const SINGLE_ROW_MIN_WIDTH = 650;
 
 interface EditorHeaderProps {
   details: ProjectDetails;
@@ -62,6 +65,8 @@ export function EditorHeader({
 }: EditorHeaderProps): ReactElement {
   const store = useRecordStore();
   const { isLarge } = useWindowLayout();
+  const { width, fontScale } = usePaneDimensions();
+  const isSingleRow = width / fontScale >= SINGLE_ROW_MIN_WIDTH;
   const { project, parts } = details;
   const selectAction = {
     label: "Select parts",
@@ -109,13 +114,12 @@ export function EditorHeader({
   return (
     <ScreenHeader {...titleProps} fade={tab !== "parts"}>
       <ProjectSyncNotice projectId={project.id} />
-      {/* In a wide window the two rows share one line, which leaves more height for the list. */}
       <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2.5">
         <SegmentedControl
           options={TABS}
           value={tab}
           onChange={onTabChange}
-          className="grow basis-[250px]"
+          className={isSingleRow ? "w-2/5" : "w-full"}
         />
         {tab !== "settings" && (
           <View className="shrink grow basis-[352px] flex-row items-center gap-1.5">

@@ -7,11 +7,10 @@ import type { IconComponent } from "@/components/types";
 import { useThemeColors } from "@/lib/theme";
 
 interface SettingsRowProps {
-  /** The name that screen readers announce before `text`. */
   label: string;
   text: string;
   icon: IconComponent;
-  /** Shown as a badge. */
+  /** Shown as a badge in place of `text`. */
   warning?: string;
   onPress: () => void;
 }
@@ -33,16 +32,24 @@ export function SettingsRow({
       onPress={onPress}
     >
       <Icon size={18} color={gray[11]} />
-      <Text
-        variant="footnote"
-        numberOfLines={2}
-        className="text-gray-11 flex-1"
-      >
-        {text}
+      <Text variant="footnote" weight="medium" className="max-w-[45%]">
+        {label}
       </Text>
       {warning ? (
-        <Badge label={warning} tone="warning" className="self-center" />
-      ) : null}
+        <Badge
+          label={warning}
+          tone="warning"
+          className="ml-auto shrink self-center"
+        />
+      ) : (
+        <Text
+          variant="footnote"
+          numberOfLines={2}
+          className="text-gray-10 flex-1 text-right"
+        >
+          {text}
+        </Text>
+      )}
       <CaretRightIcon size={14} weight="bold" color={gray[10]} />
     </Touchable>
   );

@@ -27,6 +27,7 @@ const FAILURE_TEXTS: Record<CameraFailure, { title: string; message: string }> =
 export function ScanScreen(): ReactElement {
   const isFocused = useIsFocused();
   const [failure, setFailure] = useState<CameraFailure | null>(null);
+  const openSettings = failure === "denied" ? openCameraSettings : null;
 
   return (
     <Screen>
@@ -37,12 +38,12 @@ export function ScanScreen(): ReactElement {
           tone="neutral"
           {...FAILURE_TEXTS[failure]}
         >
-          {failure === "denied" && openCameraSettings && (
-            <Button label="Open Settings" onPress={openCameraSettings} />
+          {openSettings && (
+            <Button label="Open Settings" onPress={openSettings} />
           )}
           <Button
             label="Try again"
-            variant="secondary"
+            variant={openSettings ? "secondary" : "primary"}
             onPress={() => setFailure(null)}
           />
         </EmptyState>

@@ -54,15 +54,18 @@ export function RemnantRow({
     >
       <RemnantDrawing piece={remnant} {...drawingProps} />
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Text weight="semibold">
-            {`${formatLengthValue(remnant.lengthMm, unit)} × ${formatLengthValue(remnant.widthMm, unit)}`}
-            <Text
-              variant="footnote"
-              className="text-gray-10"
-            >{` ${unit}`}</Text>
-          </Text>
-          {STATUS_LABELS[getRemnantStatus(remnant)]}
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
+            <Text weight="semibold">
+              {`${formatLengthValue(remnant.lengthMm, unit)} × ${formatLengthValue(remnant.widthMm, unit)}`}
+              <Text
+                variant="footnote"
+                className="text-gray-10"
+              >{` ${unit}`}</Text>
+            </Text>
+            {STATUS_LABELS[getRemnantStatus(remnant)]}
+          </View>
+          <CaretRightIcon size={14} weight="bold" color={gray[10]} />
         </View>
         <Text variant="caption" numberOfLines={2} className="text-gray-10">
           <Text weight="semibold" className="text-gray-11">
@@ -72,7 +75,6 @@ export function RemnantRow({
           <RemnantCaption remnant={remnant} />
         </Text>
       </View>
-      <CaretRightIcon size={14} weight="bold" color={gray[10]} />
     </Touchable>
   );
 }

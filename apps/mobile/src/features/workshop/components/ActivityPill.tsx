@@ -8,7 +8,7 @@ import { STATUS_INDICATORS } from "@/features/sync/statusIndicators";
 import type { Workshop } from "../hooks/useWorkshop";
 
 const PILL_CLASS_NAME =
-  "border-gray-5 min-h-[22px] self-center rounded-full border px-2.5";
+  "border-gray-5 min-h-[22px] self-end rounded-full border px-2.5";
 
 /** Reports that marks are not reaching the team, or else that a teammate made the latest one. */
 export function ActivityPill({

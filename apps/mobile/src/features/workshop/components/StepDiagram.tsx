@@ -23,7 +23,7 @@ export function StepDiagram(props: StepProps): ReactElement {
   return (
     <View
       testID="step-diagram"
-      className="mr-1.5 flex-1"
+      className="mx-1.5 flex-1"
       onLayout={({
         nativeEvent: {
           layout: { width, height },
