@@ -124,13 +124,23 @@ describe("e-mail sign-in", () => {
   });
 
   it("keeps the address when the server is unreachable", async () => {
-    const { user, setOnline } = await renderSignedOut();
-    await setOnline(false);
+    const { user, server } = await renderSignedOut();
+    server.isReachable = false;
 
     await submitEmail(user);
 
     await screen.findByText(/Can’t reach Sheetwright/);
     expect(screen.getByDisplayValue(EMAIL)).toBeOnTheScreen();
+  });
+
+  it("shows a notice and no error while offline", async () => {
+    const { user, setOnline } = await renderSignedOut();
+    await setOnline(false);
+
+    await submitEmail(user);
+
+    await screen.findByText("Signing in needs a connection.");
+    expect(screen.queryByRole("alert")).toBeNull();
   });
 
   it("clears a wrong code", async () => {

@@ -4,15 +4,17 @@ import { requestEmailCode } from "@sheetwright/core/client/authRequests";
 import { router } from "expo-router";
 import { EnvelopeSimpleIcon } from "phosphor-react-native/src/icons/EnvelopeSimple";
 import type { ReactElement } from "react";
-import { FormProvider, useForm } from "react-hook-form";
+import { FormProvider, useForm, useFormState } from "react-hook-form";
 import { Button } from "@/components/Button";
 import { EmailField } from "@/components/EmailField";
+import { InlineError } from "@/components/InlineError";
 import { Text } from "@/components/Text";
 import { SignInStep } from "@/features/auth/components/SignInStep";
 import { useSession } from "@/features/auth/hooks/useSession";
 import { useSignInParams } from "@/features/auth/hooks/useSignInParams";
 import { useApiClient } from "@/features/auth/sessionStoreContext";
 import { describeError } from "@/lib/describeError";
+import { useIsOnline } from "@/lib/useIsOnline";
 
 export function EmailScreen(): ReactElement {
   const apiClient = useApiClient();
@@ -24,6 +26,9 @@ export function EmailScreen(): ReactElement {
       email: session?.kind === "expired" ? session.account.user.email : "",
     },
   });
+  const { errors, isSubmitting } = useFormState({ control: form.control });
+  const isOnline = useIsOnline();
+  const requestError = errors.root?.message;
 
   const submitForm = form.handleSubmit(async ({ email }) => {
     try {
@@ -33,7 +38,8 @@ export function EmailScreen(): ReactElement {
         params: { ...signInParams, email },
       });
     } catch (error) {
-      form.setError("email", { message: describeError(error) });
+      // Offline, SignInStep shows a banner instead.
+      if (isOnline) form.setError("root", { message: describeError(error) });
     }
   });
 
@@ -51,12 +57,13 @@ export function EmailScreen(): ReactElement {
         submitButton={
           <Button
             label="Send code"
-            loading={form.formState.isSubmitting}
+            loading={isSubmitting}
             onPress={submitForm}
           />
         }
       >
         <EmailField autoComplete="email" onSubmit={submitForm} />
+        {requestError ? <InlineError message={requestError} /> : null}
       </SignInStep>
     </FormProvider>
   );
