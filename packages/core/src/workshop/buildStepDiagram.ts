@@ -1,5 +1,6 @@
 import type { Rectangle } from "@sheetwright/solver/model/layout";
 import { getDiagramColors } from "../diagram/diagramColors";
+import { estimateTextWidth } from "../diagram/estimateTextWidth";
 import { fitCodeLabel } from "../diagram/labelForms";
 import { formatCutsPath } from "../diagram/layers/cuts";
 import { drawHatching } from "../diagram/layers/hatching";
@@ -8,8 +9,13 @@ import { drawParts } from "../diagram/layers/parts";
 import { drawSelection } from "../diagram/layers/selection";
 import { drawTrim, MIN_TRIM_WIDTH } from "../diagram/layers/trim";
 import { formatLine, formatRectangle } from "../diagram/paths";
-import type { PathPrimitive, Primitive } from "../diagram/primitives";
+import type {
+  PathPrimitive,
+  Primitive,
+  TextPrimitive,
+} from "../diagram/primitives";
 import {
+  centerRectangle,
   getCenter,
   getShortSide,
   insetRectangle,
@@ -25,7 +31,7 @@ import { transformRectangle } from "../diagram/transform";
 import type { PartTint } from "../theme/palette";
 import type { LengthUnit } from "../units/lengthUnit";
 import type { CutSheet, PartInstance } from "./cutSheets";
-import { drawFenceDistance, drawFenceTab } from "./drawFence";
+import { drawFenceDistance, drawFenceTab, fitDistanceLabel } from "./drawFence";
 import { drawNextCut } from "./drawNextCut";
 
 const PIECE_STROKE_WIDTH = 2.5;
@@ -51,11 +57,23 @@ function drawTintedParts(scene: Scene, tint: PartTint): PathPrimitive[] {
   });
 }
 
-function drawCodes(scene: Scene, unit: LengthUnit, fill: string): Primitive[] {
+function drawCodes(
+  scene: Scene,
+  unit: LengthUnit,
+  fill: string,
+): TextPrimitive[] {
   return drawPartLabels(scene, unit, fitCodeLabel).map((label) => ({
     ...label,
     fill,
   }));
+}
+
+function getCodeBox({ x, y, text, fontSize }: TextPrimitive): Rectangle {
+  return centerRectangle(
+    { x, y: y - fontSize / 2 },
+    estimateTextWidth(text, fontSize),
+    fontSize,
+  );
 }
 
 function formatCheckMark(box: Rectangle): string {
@@ -151,11 +169,18 @@ export function buildStepDiagram(
   const fencePart = freed.find(
     ({ bounds }) => fence && overlapsRectangle(bounds, fence.bounds),
   );
-  const distance = fence
-    ? drawFenceDistance(view, fence, unit, fencePart?.part.code)
-    : [];
+  const distanceLabel =
+    fence && fitDistanceLabel(view, fence, unit, fencePart?.part.code);
+  const uncoveredCodes = drawCodes(
+    createPartScene(view, current),
+    unit,
+    palette.partText,
+  ).filter(
+    (code) =>
+      !distanceLabel || !overlapsRectangle(getCodeBox(code), distanceLabel.box),
+  );
   const unlabeledFreedInstances = freed.filter(
-    (instance) => instance !== fencePart || distance.length === 0,
+    (instance) => instance !== fencePart || !distanceLabel,
   );
 
   return [
@@ -167,13 +192,15 @@ export function buildStepDiagram(
     ...drawTintedParts(createPartScene(view, freed), freedPart),
     ...drawCutLines(view, options),
     ...drawCodes(createPartScene(view, waiting), unit, palette.gray[10]),
-    ...drawCodes(createPartScene(view, current), unit, palette.partText),
+    ...uncoveredCodes,
     ...drawCodes(
       createPartScene(view, unlabeledFreedInstances),
       unit,
       freedPart.stroke,
     ),
-    ...distance,
+    ...(fence && distanceLabel
+      ? drawFenceDistance(view, fence, distanceLabel)
+      : []),
     { ...drawSelection(view, piece), strokeWidth: PIECE_STROKE_WIDTH },
     ...(fence ? drawFenceTab(view, fence) : []),
     ...drawNextCut(view, step, stepIndex + 1),

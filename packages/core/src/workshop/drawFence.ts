@@ -9,6 +9,7 @@ import {
   drawTextBlock,
   getBlockHeight,
   getBlockWidth,
+  type TextBlock,
 } from "../diagram/textBlock";
 import { transformRectangle } from "../diagram/transform";
 import { formatLengthValue } from "../units/formatLength";
@@ -73,14 +74,19 @@ export function drawFenceTab(view: DiagramView, fence: Fence): Primitive[] {
   ];
 }
 
-/** Draws an arrow from the fence to the blade with the distance and `partCode`; nothing where they do not fit. */
-export function drawFenceDistance(
+interface DistanceLabel {
+  block: TextBlock;
+  box: Rectangle;
+  hasPartCode: boolean;
+}
+
+/** Returns the label with the distance and `partCode`, or null where it does not fit between the fence and the blade. */
+export function fitDistanceLabel(
   view: DiagramView,
   fence: Fence,
   unit: LengthUnit,
   partCode: string | undefined,
-): Primitive[] {
-  const { fill, stroke } = getDiagramColors(view.palette).freedPart;
+): DistanceLabel | null {
   const box = transformRectangle(view.transform, fence.bounds);
   const center = getCenter(box);
   const block = [
@@ -98,8 +104,19 @@ export function drawFenceDistance(
     getBlockWidth(block) + 2 * LABEL_PADDING,
     getBlockHeight(block) + 2 * LABEL_PADDING,
   );
-  if (label.w > box.w || label.h > box.h) return [];
+  if (label.w > box.w || label.h > box.h) return null;
+  return { block, box: label, hasPartCode: partCode !== undefined };
+}
 
+/** Draws an arrow from the fence to the blade, under `label`. */
+export function drawFenceDistance(
+  view: DiagramView,
+  fence: Fence,
+  label: DistanceLabel,
+): Primitive[] {
+  const { fill, stroke } = getDiagramColors(view.palette).freedPart;
+  const box = transformRectangle(view.transform, fence.bounds);
+  const center = getCenter(box);
   const isVertical = isMeasuredVertically(view, fence);
   const arrowLength = (isVertical ? box.h : box.w) - 2 * ARROW_INSET;
   return [
@@ -107,10 +124,10 @@ export function drawFenceDistance(
       kind: "path",
       data: formatDoubleArrow(center, arrowLength, isVertical),
       // Only a freed part has the fill that `stroke` contrasts with.
-      stroke: partCode ? stroke : view.palette.accent[11],
+      stroke: label.hasPartCode ? stroke : view.palette.accent[11],
       strokeWidth: 1.5,
     },
-    { kind: "path", data: formatRectangle(label, CORNER_RADIUS), fill },
-    ...drawTextBlock(block, center, false, stroke),
+    { kind: "path", data: formatRectangle(label.box, CORNER_RADIUS), fill },
+    ...drawTextBlock(label.block, center, false, stroke),
   ];
 }
