@@ -15,6 +15,8 @@ import type { DocumentStore } from "@sheetwright/core/storage/documentStore";
 import { formatFakeReceipt } from "./fakeReceipt";
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+/** Holds a `FakeOutage` while the store simulates one. */
+export const OUTAGE_KEY = "fakeStore/outage";
 const PAYMENTS_KEY = "fakeStore/payments";
 export const PENDING_DURATION_SECONDS = 10;
 
@@ -29,6 +31,8 @@ const CATALOG: Record<ProductId, { price: number; dayCount: number | null }> = {
 
 export type FakeOutcome =
   "success" | "cancel" | "pending" | "failure" | "expiredPass";
+
+export type FakeOutage = "unresponsive" | "unavailable";
 
 interface FakePayment {
   receipt: string;
@@ -93,7 +97,12 @@ export function createFakeStore({
   }
 
   return {
-    getProducts: async () => PRODUCT_IDS.map(getProduct),
+    async getProducts() {
+      const outage = await documents.readDocument<FakeOutage>(OUTAGE_KEY);
+      if (outage === "unavailable") throw new BillingError("unavailable");
+      if (outage === "unresponsive") await new Promise(() => undefined);
+      return PRODUCT_IDS.map(getProduct);
+    },
     async purchase(productId) {
       const outcome = await chooseOutcome(getProduct(productId));
       if (outcome === "cancel") return { status: "cancelled" };

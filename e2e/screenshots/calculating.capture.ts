@@ -1,7 +1,7 @@
 import { createKitchen } from "../../dev/server/teamProjects";
 import { tapButton } from "../support/editorSteps";
 import { test } from "../support/fixtures";
-import { captureState } from "./support/capture";
+import { captureMainScreen, captureState } from "./support/capture";
 import { createSlowProject } from "./support/projects";
 import { getEditorUrl, openEditor, seedGuest } from "./support/seedSteps";
 
@@ -17,7 +17,7 @@ test("no layout yet, then cancelled", async ({ page }) => {
 test("improving, then stopped", async ({ page }) => {
   await openEditor(page, createSlowProject());
   await tapButton(page, "Calculate");
-  await captureState(page, "calculating-improving", "Best so far");
+  await captureMainScreen(page, "calculating-improving", "Best so far");
   await tapButton(page, "Stop and use this");
   await captureState(page, "result-stopped-early", "Stopped early");
 });

@@ -18,11 +18,7 @@ import {
   startAsGuest,
 } from "../support/projectSteps";
 import { calculateLayout } from "../support/resultSteps";
-import {
-  captureMainScreen,
-  captureOnPhones,
-  captureState,
-} from "./support/capture";
+import { captureMainScreen, captureState } from "./support/capture";
 import { overrideEntitlement, suspendRequests } from "./support/networkSteps";
 import { createLargeProject } from "./support/projects";
 import { getEditorUrl, openEditor, seedGuest } from "./support/seedSteps";
@@ -32,9 +28,11 @@ test("the tabs and their forms", async ({ page }) => {
   await captureMainScreen(page, "editor-parts", "Base side");
   await selectTab(page, "Settings");
   await captureMainScreen(page, "editor-settings");
+  await page.getByRole("radio", { name: /^Nested/ }).tap();
+  await captureState(page, "editor-pro-lock", "Sign in to get Pro");
+  await tapButton(page, "Close");
   await selectTab(page, "Sheets");
   await captureMainScreen(page, "editor-sheets");
-  await selectTab(page, "Sheets");
   await tapButton(page, /^Oak veneer ply/);
   await captureState(page, "editor-sheet-form");
   await page.reload();
@@ -58,7 +56,7 @@ test("long names and inch fractions", async ({ page }) => {
   await selectTab(page, "Parts");
   await tapButton(page, "Add part");
   await tapKeys(page, ["3", "5", "1/4", "Next", "1", "2", "3/8"]);
-  await captureOnPhones(page, "editor-add-part");
+  await captureMainScreen(page, "editor-add-part");
 });
 
 test("an empty project", async ({ page }) => {

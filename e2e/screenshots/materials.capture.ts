@@ -1,4 +1,4 @@
-import { tapButton, tapKeys } from "../support/editorSteps";
+import { selectTab, tapButton, tapKeys } from "../support/editorSteps";
 import { test } from "../support/fixtures";
 import { openDrawerEntry, startAsGuest } from "../support/projectSteps";
 import { captureState } from "./support/capture";
@@ -15,4 +15,6 @@ test("the library", async ({ page }) => {
   await captureState(page, "materials");
   await page.getByLabel("Search materials").fill("Walnut");
   await captureState(page, "materials-no-matches", "No matching materials");
+  await selectTab(page, "Edge bands");
+  await captureState(page, "materials-no-bands");
 });

@@ -5,6 +5,7 @@ import { test } from "../support/fixtures";
 import { buyPlan } from "../support/planSteps";
 import { openDrawerEntry } from "../support/projectSteps";
 import { captureMainScreen, captureState } from "./support/capture";
+import { seedStoreOutage } from "./support/seedSteps";
 
 async function completePayment(page: Page, outcome: RegExp): Promise<void> {
   await tapButton(page, /^Get /);
@@ -13,10 +14,22 @@ async function completePayment(page: Page, outcome: RegExp): Promise<void> {
 
 test.beforeEach(async ({ page }) => {
   await signIn(page);
+});
+
+test("loading prices", async ({ page }) => {
+  await seedStoreOutage(page, "unresponsive");
   await openDrawerEntry(page, "See plans");
+  await captureState(page, "plans-loading-prices", "Choose your plan");
+});
+
+test("an unreachable store", async ({ page }) => {
+  await seedStoreOutage(page, "unavailable");
+  await openDrawerEntry(page, "See plans");
+  await captureState(page, "plans-store-unreachable", "isn’t available");
 });
 
 test("payments that grant no plan", async ({ page }) => {
+  await openDrawerEntry(page, "See plans");
   await captureMainScreen(page, "plans", "Save 33%");
   await completePayment(page, /^Cancel The/);
   await captureState(page, "plans-cancelled", "Purchase cancelled");
@@ -29,6 +42,7 @@ test("payments that grant no plan", async ({ page }) => {
 });
 
 test("a pass", async ({ page }) => {
+  await openDrawerEntry(page, "See plans");
   await buyPlan(page, "7-day pass");
   await captureState(page, "plans-bought");
   await tapButton(page, "Open menu");

@@ -55,6 +55,9 @@ test("available, reserved and used pieces", async ({ page }) => {
   });
   await page.goto("/remnants");
   await captureMainScreen(page, "remnants", "Reserved");
+  await tapButton(page, /^1220 × 610/);
+  await captureState(page, "remnants-edit", "Rack location");
+  await tapButton(page, "Cancel");
   await tapButton(page, "Filter remnants");
   await page.getByRole("radio", { name: "Used" }).tap();
   await captureState(page, "remnants-used", "Used by Kitchen");

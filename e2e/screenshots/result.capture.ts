@@ -48,5 +48,5 @@ test("no prices and unplaced parts", async ({ page }) => {
       parts: [createPart({ qty: 20 })],
     }),
   );
-  await captureState(page, "result-no-prices", "No prices");
+  await captureMainScreen(page, "result-no-prices", "No prices");
 });

@@ -6,7 +6,7 @@ import {
   tapKeys,
 } from "../support/editorSteps";
 import { test } from "../support/fixtures";
-import { captureOnPhones, captureState } from "./support/capture";
+import { captureMainScreen } from "./support/capture";
 import { openEditor } from "./support/seedSteps";
 
 test("shapes", async ({ page }) => {
@@ -14,10 +14,10 @@ test("shapes", async ({ page }) => {
   await getPartRow(page, "A").tap();
   await tapButton(page, /^Shape,/);
   await page.getByRole("radio", { name: "L shape", exact: true }).tap();
-  await captureState(page, "shape-picker-locked");
+  await captureMainScreen(page, "shape-picker-locked");
   await getField(page, "Leg A").tap();
   await tapKeys(page, "900");
-  await captureOnPhones(
+  await captureMainScreen(
     page,
     "shape-picker-impossible-size",
     "must be less than",

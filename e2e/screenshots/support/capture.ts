@@ -32,7 +32,10 @@ async function emulateDevice(
 
 async function saveScreenshot(page: Page, fileName: string): Promise<Buffer> {
   await page.waitForTimeout(TRANSITION_DURATION_MS);
-  return page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}.png` });
+  return page.screenshot({
+    path: `${OUTPUT_DIRECTORY}/${fileName}.png`,
+    animations: "disabled",
+  });
 }
 
 /** Waits for `expectedText`, then captures the page on a phone in both colour schemes. */
@@ -54,8 +57,8 @@ export async function captureState(
   return { light, dark };
 }
 
-/** Like `captureState`, and also with large text, on a small phone and in landscape. */
-export async function captureOnPhones(
+/** Like `captureState`, and also with large text, on a small phone, in landscape and on a tablet. Ends on the phone. */
+export async function captureMainScreen(
   page: Page,
   stateName: string,
   expectedText?: string | RegExp,
@@ -64,21 +67,10 @@ export async function captureOnPhones(
   const styleTag = await page.addStyleTag({ content: LARGE_TEXT_STYLE });
   await saveScreenshot(page, `large-text/${stateName}`);
   await styleTag.evaluate((element) => element.remove());
-  for (const deviceName of ["small", "landscape"] as const) {
+  for (const deviceName of ["small", "landscape", "tablet"] as const) {
     await emulateDevice(page, deviceName);
     await saveScreenshot(page, `${deviceName}/${stateName}`);
   }
-}
-
-/** Like `captureOnPhones`, and also on a tablet, which resets the editor's tab and form. Ends on the phone. */
-export async function captureMainScreen(
-  page: Page,
-  stateName: string,
-  expectedText?: string | RegExp,
-): Promise<void> {
-  await captureOnPhones(page, stateName, expectedText);
-  await emulateDevice(page, "tablet");
-  await saveScreenshot(page, `tablet/${stateName}`);
   await emulateDevice(page, "phone");
   await page.waitForTimeout(TRANSITION_DURATION_MS);
 }

@@ -9,9 +9,11 @@ import {
   WORKSPACE_SETTINGS_ID,
 } from "@sheetwright/core/records/workspaceSettings";
 import { saveRun, type UnsavedRun } from "@sheetwright/core/runs/saveRun";
+import { DocumentStore } from "@sheetwright/core/storage/documentStore";
 import { openRecordStore } from "@sheetwright/core/test/factories";
 import { createMemoryKeyValueStore } from "@sheetwright/core/test/memoryKeyValueStore";
 import { createUnsavedRun } from "@sheetwright/core/test/runFactories";
+import { type FakeOutage, OUTAGE_KEY } from "../../../dev/billing/fakeStore";
 import { startAsGuest } from "../../support/projectSteps";
 
 /** A browser has no currency of its own. */
@@ -62,6 +64,15 @@ export async function seedGuest(
     await saveRun(store, run);
   }
   await startAsGuest(page);
+  await page.evaluate(writeStoredValues, [...storage.values]);
+}
+
+export async function seedStoreOutage(
+  page: Page,
+  outage: FakeOutage,
+): Promise<void> {
+  const storage = createMemoryKeyValueStore();
+  await new DocumentStore(storage).writeDocument(OUTAGE_KEY, outage);
   await page.evaluate(writeStoredValues, [...storage.values]);
 }
 
