@@ -57,11 +57,7 @@ function drawTintedParts(scene: Scene, tint: PartTint): PathPrimitive[] {
   });
 }
 
-function drawCodes(
-  scene: Scene,
-  unit: LengthUnit,
-  fill: string,
-): TextPrimitive[] {
+function drawCodes(scene: Scene, unit: LengthUnit, fill: string): Primitive[] {
   return drawPartLabels(scene, unit, fitCodeLabel).map((label) => ({
     ...label,
     fill,
@@ -177,7 +173,9 @@ export function buildStepDiagram(
     palette.partText,
   ).filter(
     (code) =>
-      !distanceLabel || !overlapsRectangle(getCodeBox(code), distanceLabel.box),
+      code.kind !== "text" ||
+      !distanceLabel ||
+      !overlapsRectangle(getCodeBox(code), distanceLabel.box),
   );
   const unlabeledFreedInstances = freed.filter(
     (instance) => instance !== fencePart || !distanceLabel,
