@@ -61,6 +61,9 @@ export function findPartInstance(
   address: InstanceAddress,
 ): PartInstance | undefined {
   return buildCutSheets(content)
+    .filter(({ layout }) =>
+      layout.placedParts.some(({ part }) => part.code === address.partCode),
+    )
     .flatMap(({ instances }) => instances)
     .find(
       ({ part, instance }) =>

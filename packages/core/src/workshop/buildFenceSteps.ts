@@ -10,36 +10,41 @@ import {
   convertBoxToRectangle,
   convertRectangleToBox,
   getSheetGeometry,
+  type SheetGeometry,
 } from "@sheetwright/solver/geometry/sheetGeometry";
 import type { Cut, Rectangle } from "@sheetwright/solver/model/layout";
 import type { ResolvedLayout } from "../runs/resolveLayouts";
 import { type CutPosition, getCutPosition } from "./cutPosition";
 import type { CutStep, Fence } from "./cutStep";
 
-/** A part or an offcut, with its index in the layout. */
-interface Region {
-  index: number;
-  box: Box;
-}
-
 interface Piece {
   box: Box;
-  parts: Region[];
-  offcuts: Region[];
+  /** Null for a leaf. */
+  split: Split | null;
+  /** Includes the parts of both halves. */
+  partCount: number;
+  /** Empty unless the piece is a leaf. */
+  placementIndices: number[];
+  /** Empty unless the piece is a leaf. */
+  offcutIndices: number[];
 }
 
 /** A node of the piece tree: `cut` divides `piece` into the halves at its start and its end. */
 interface Split extends Record<Fence["edge"], Piece> {
   cut: Cut;
   axis: Axis;
+  position: number;
   piece: Piece;
 }
 
-function createRegions(rectangles: Rectangle[], kerf: number): Region[] {
-  return rectangles.map((rectangle, index) => ({
-    index,
-    box: convertRectangleToBox(rectangle, kerf),
-  }));
+function createPiece(box: Box): Piece {
+  return {
+    box,
+    split: null,
+    partCount: 0,
+    placementIndices: [],
+    offcutIndices: [],
+  };
 }
 
 function isDividedBy(
@@ -53,59 +58,65 @@ function isDividedBy(
   );
 }
 
-function createHalf({ parts, offcuts }: Piece, box: Box, axis: Axis): Piece {
-  const { start, end } = box[axis];
-  function containsRegion(region: Region): boolean {
-    const center = (region.box[axis].start + region.box[axis].end) / 2;
-    return start < center && center < end;
-  }
-  return {
-    box,
-    parts: parts.filter(containsRegion),
-    offcuts: offcuts.filter(containsRegion),
-  };
-}
-
-/** Rebuilds the piece tree from the stored cuts, so that a newer cut planner never changes an old run's steps. */
-function replayCuts(layout: ResolvedLayout<unknown>): {
-  splits: Split[];
-  leaves: Set<Piece>;
-} {
-  const { kerf, sheetBox } = getSheetGeometry(layout.stock);
-  const partBounds = layout.placedParts.map(({ bounds }) => bounds);
-  const leaves: Piece[] = [
-    {
-      box: sheetBox,
-      parts: createRegions(partBounds, kerf),
-      offcuts: createRegions(layout.offcuts, kerf),
-    },
-  ];
-
-  const splits = layout.cuts.map((cut) => {
+/** Rebuilds the piece tree under `root` from the stored cuts, so that a newer cut planner never changes an old run's steps. */
+function replayCuts(root: Piece, cuts: readonly Cut[], kerf: number): Split[] {
+  const leaves = [root];
+  return cuts.map((cut) => {
     const cutPosition = getCutPosition(cut, kerf);
     const { axis, position } = cutPosition;
-    const index = leaves.findIndex((leaf) => isDividedBy(leaf, cutPosition));
+    // A cut usually divides the newest piece, so the search starts there.
+    let index = leaves.length - 1;
+    while (index >= 0 && !isDividedBy(leaves[index], cutPosition)) index--;
     if (index < 0) {
       throw new RangeError(`Cut ${cut.order} does not run edge to edge`);
     }
     const [piece] = leaves.splice(index, 1);
-    const start = createHalf(
-      piece,
-      getBoxBefore(piece.box, axis, position),
-      axis,
-    );
-    const end = createHalf(piece, getBoxAfter(piece.box, axis, position), axis);
-    // The next cut usually divides the newest piece, so the search starts there.
-    leaves.unshift(start, end);
-    return { cut, axis, piece, start, end };
+    const start = createPiece(getBoxBefore(piece.box, axis, position));
+    const end = createPiece(getBoxAfter(piece.box, axis, position));
+    leaves.push(end, start);
+    piece.split = { cut, axis, position, piece, start, end };
+    return piece.split;
   });
-  return { splits, leaves: new Set(leaves) };
+}
+
+/** Returns the leaf under `root` that contains the center of `rectangle`. */
+function findLeaf(root: Piece, rectangle: Rectangle, kerf: number): Piece {
+  const { x, y } = convertRectangleToBox(rectangle, kerf);
+  const centerX = (x.start + x.end) / 2;
+  const centerY = (y.start + y.end) / 2;
+  let piece = root;
+  while (piece.split) {
+    const { axis, position, start, end } = piece.split;
+    piece = (axis === "x" ? centerX : centerY) < position ? start : end;
+  }
+  return piece;
+}
+
+/** Returns one split per cut, with the parts and offcuts of `layout` assigned to their pieces. */
+function listSplits(
+  { cuts, placedParts, offcuts }: ResolvedLayout<unknown>,
+  { sheetBox, kerf }: SheetGeometry,
+): Split[] {
+  const root = createPiece(sheetBox);
+  const splits = replayCuts(root, cuts, kerf);
+  placedParts.forEach(({ bounds }, index) => {
+    const leaf = findLeaf(root, bounds, kerf);
+    leaf.placementIndices.push(index);
+    leaf.partCount++;
+  });
+  offcuts.forEach((offcut, index) => {
+    findLeaf(root, offcut, kerf).offcutIndices.push(index);
+  });
+  // A piece is divided before its halves are, so the reverse order counts bottom-up.
+  for (const { piece, start, end } of [...splits].reverse())
+    piece.partCount = start.partCount + end.partCount;
+  return splits;
 }
 
 /** The fence sizes a half that holds parts. Without any it takes the wider half, which the blade cannot consume. */
 function selectFenceEdge({ axis, start, end }: Split): Fence["edge"] {
-  if (start.parts.length > 0) return "start";
-  if (end.parts.length > 0) return "end";
+  if (start.partCount > 0) return "start";
+  if (end.partCount > 0) return "end";
   return getLength(start.box[axis]) >= getLength(end.box[axis])
     ? "start"
     : "end";
@@ -118,14 +129,13 @@ function getStepKind({ cut, axis }: Split): CutStep["kind"] {
 
 /** Returns one step for each cut of a guillotine or multi-stage layout. */
 export function buildFenceSteps(layout: ResolvedLayout<unknown>): CutStep[] {
-  const { kerf } = getSheetGeometry(layout.stock);
-  const { splits, leaves } = replayCuts(layout);
+  const sheet = getSheetGeometry(layout.stock);
+  const { kerf } = sheet;
 
-  return splits.map((split) => {
+  return listSplits(layout, sheet).map((split) => {
     const { cut, axis, piece, start, end } = split;
     const edge = selectFenceEdge(split);
     const bounds = convertBoxToRectangle(split[edge].box, kerf);
-    const freedPieces = [start, end].filter((half) => leaves.has(half));
     return {
       kind: getStepKind(split),
       cutOrders: [cut.order],
@@ -135,14 +145,10 @@ export function buildFenceSteps(layout: ResolvedLayout<unknown>): CutStep[] {
         axis,
         edge,
         bounds,
-        partCount: split[edge].parts.length,
+        partCount: split[edge].partCount,
       },
-      placementIndices: freedPieces.flatMap(({ parts }) =>
-        parts.map(({ index }) => index),
-      ),
-      offcutIndices: freedPieces.flatMap(({ offcuts }) =>
-        offcuts.map(({ index }) => index),
-      ),
+      placementIndices: start.placementIndices.concat(end.placementIndices),
+      offcutIndices: start.offcutIndices.concat(end.offcutIndices),
     };
   });
 }

@@ -26,9 +26,7 @@ export function countDoneCuts(doneCuts: DoneCuts): number {
 }
 
 export function countCuts(sheets: readonly CutSheet[]): number {
-  return sumBy(sheets, ({ steps }) =>
-    sumBy(steps, ({ cutOrders }) => cutOrders.length),
-  );
+  return sumBy(sheets, ({ cutCount }) => cutCount);
 }
 
 function isStepDone(
@@ -50,10 +48,14 @@ export function getDoneFlags(
 }
 
 export function isSheetFinished(
-  { sheetIndex, steps }: CutSheet,
+  { sheetIndex, cutCount }: CutSheet,
   doneCuts: DoneCuts,
 ): boolean {
-  return steps.every((step) => isStepDone(doneCuts, sheetIndex, step));
+  const doneOrders = doneCuts.get(sheetIndex);
+  for (let cutOrder = 1; cutOrder <= cutCount; cutOrder++) {
+    if (!doneOrders?.has(cutOrder)) return false;
+  }
+  return true;
 }
 
 /** Returns the first index from `startIndex` on that is not done, else the first such index before it, else null. */

@@ -6,6 +6,7 @@ import {
 } from "@sheetwright/solver/test/arbitraries";
 import { findMissingPieces } from "@sheetwright/solver/test/replayCuts";
 import { validateLayout } from "@sheetwright/solver/validation/validateLayout";
+import { range } from "es-toolkit/math";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { buildRunContent } from "../runs/buildRunContent";
@@ -139,6 +140,20 @@ describe("the steps of a strip with two parts", () => {
 });
 
 describe("buildCutSheets", () => {
+  it("counts exactly the cuts that the steps mark", () => {
+    assertForEachSheet(["guillotine", "nested"], ({ cutCount, steps }) => {
+      expect(steps.flatMap(({ cutOrders }) => cutOrders)).toEqual(
+        range(1, cutCount + 1),
+      );
+    });
+  });
+
+  it("numbers the instances of a sheet that is read before the earlier ones", () => {
+    const [, sheet] = buildCutSheets(createStripContent({ sheetCount: 2 }));
+
+    expect(sheet.instances.map(({ instance }) => instance)).toEqual([2, 3]);
+  });
+
   it("numbers instances across identical sheets", () => {
     const instances = buildCutSheets(
       createStripContent({ sheetCount: 2 }),

@@ -1,7 +1,7 @@
 import type { CutType } from "@sheetwright/solver/model/job";
+import { once } from "es-toolkit/function";
 import { weakMapMemoize } from "reselect";
-import { createSetLabeler } from "../grainSets/placedSets";
-import type { Continuation, RunContent } from "../records/runContent";
+import type { Continuation, Recut, RunContent } from "../records/runContent";
 import {
   type PlacedPart,
   type ResolvedLayout,
@@ -10,6 +10,7 @@ import {
 import { buildFenceSteps } from "./buildFenceSteps";
 import { buildOutlineSteps } from "./buildOutlineSteps";
 import type { CutStep } from "./cutStep";
+import { numberSheets, type SheetNumbering } from "./numberSheets";
 
 export interface PartInstance extends PlacedPart {
   /** Counts from 0 per part, in cut order across all sheets. */
@@ -24,13 +25,18 @@ export interface PartInstance extends PlacedPart {
   isOutdated?: boolean;
 }
 
-/** One physical sheet. Identical sheets share their `layout` and `steps`. */
+/**
+ * One physical sheet. Identical sheets share their `layout` and `steps`. `steps` and
+ * `instances` are built on first access, so showing one sheet does no work for the others.
+ */
 export interface CutSheet {
   sheetIndex: number;
   layout: ResolvedLayout;
-  steps: CutStep[];
+  /** The cuts to mark have the orders 1 to `cutCount`. */
+  cutCount: number;
+  readonly steps: CutStep[];
   /** In cut order. */
-  instances: PartInstance[];
+  readonly instances: PartInstance[];
 }
 
 export function buildCutSteps(
@@ -54,47 +60,69 @@ export function buildCutSteps(
     : buildFenceSteps(layout);
 }
 
+function createCutSheet(
+  { sheetIndex, layout }: Pick<CutSheet, "sheetIndex" | "layout">,
+  getSteps: () => CutStep[],
+  buildInstances: () => PartInstance[],
+): CutSheet {
+  const getInstances = once(buildInstances);
+  return {
+    sheetIndex,
+    layout,
+    // A sheet that needs no cut is marked as cut 1.
+    cutCount: Math.max(1, layout.cuts.length),
+    get steps() {
+      return getSteps();
+    },
+    get instances() {
+      return getInstances();
+    },
+  };
+}
+
+function listInstances(
+  { sheetIndex, layout, steps }: CutSheet,
+  { firstInstances, setLabels }: SheetNumbering,
+  recut: Recut | undefined,
+): PartInstance[] {
+  const nextInstances = new Map(firstInstances);
+  return steps.flatMap(({ placementIndices }, stepIndex) =>
+    placementIndices.map((placementIndex) => {
+      const { part, rotated, bounds } = layout.placedParts[placementIndex];
+      const instance = nextInstances.get(part.id) ?? 0;
+      nextInstances.set(part.id, instance + 1);
+      return {
+        // A replacement is numbered like the spoiled instance.
+        part: recut ? { ...part, qty: recut.qty } : part,
+        instance: recut ? recut.instance : instance,
+        rotated,
+        bounds,
+        sheetIndex,
+        placementIndex,
+        stepIndex,
+        setLabel: setLabels.get(placementIndex),
+      };
+    }),
+  );
+}
+
 /** Returns the physical sheets of a run in cut order, so that `sheetIndex` is the array index. */
 export const buildCutSheets = weakMapMemoize(
   (content: RunContent): CutSheet[] => {
-    const { recut } = content;
-    const instanceCounts = new Map<string, number>();
-    const labelSets = createSetLabeler();
+    const { snapshot, recut } = content;
+    const layouts = resolveLayouts(content);
+    const getNumberings = once(() => numberSheets(layouts));
 
-    function listInstances(
-      layout: ResolvedLayout,
-      steps: CutStep[],
-      sheetIndex: number,
-    ): PartInstance[] {
-      const setLabels = labelSets(layout);
-      return steps.flatMap(({ placementIndices }, stepIndex) =>
-        placementIndices.map((placementIndex) => {
-          const placedPart = layout.placedParts[placementIndex];
-          const instance = instanceCounts.get(placedPart.part.id) ?? 0;
-          instanceCounts.set(placedPart.part.id, instance + 1);
-          return {
-            ...placedPart,
-            instance,
-            sheetIndex,
-            placementIndex,
-            stepIndex,
-            setLabel: setLabels.get(placementIndex),
-            // A replacement is numbered like the spoiled instance.
-            ...(recut && {
-              instance: recut.instance,
-              part: { ...placedPart.part, qty: recut.qty },
-            }),
-          };
-        }),
-      );
-    }
-
-    return resolveLayouts(content).flatMap((layout) => {
-      const steps = buildCutSteps(layout, content.snapshot.cutType);
+    return layouts.flatMap((layout) => {
+      const getSteps = once(() => buildCutSteps(layout, snapshot.cutType));
       return Array.from({ length: layout.count }, (_, copyIndex) => {
         const sheetIndex = layout.firstSheetIndex + copyIndex;
-        const instances = listInstances(layout, steps, sheetIndex);
-        return { sheetIndex, layout, steps, instances };
+        const sheet: CutSheet = createCutSheet(
+          { sheetIndex, layout },
+          getSteps,
+          () => listInstances(sheet, getNumberings()[sheetIndex], recut),
+        );
+        return sheet;
       });
     });
   },
@@ -109,17 +137,22 @@ export function applyContinuation(
   const keptSheetIndices = new Set(continuation.keptSheetIndices);
   const outdatedPartIds = new Set(continuation.outdatedPartIds);
   return sheets.map((sheet) => {
-    if (!keptSheetIndices.has(sheet.sheetIndex))
-      return { ...sheet, steps: [], instances: [] };
-    const instances = sheet.instances.map((instance) => ({
-      ...instance,
-      isOutdated: outdatedPartIds.has(instance.part.id),
-    }));
-    return { ...sheet, instances };
+    const { sheetIndex, layout } = sheet;
+    if (!keptSheetIndices.has(sheetIndex))
+      return { sheetIndex, layout, cutCount: 0, steps: [], instances: [] };
+    return createCutSheet(
+      sheet,
+      () => sheet.steps,
+      () =>
+        sheet.instances.map((instance) => ({
+          ...instance,
+          isOutdated: outdatedPartIds.has(instance.part.id),
+        })),
+    );
   });
 }
 
 /** Returns false for a sheet that a continuation has replaced. */
-export function isActiveSheet({ steps }: CutSheet): boolean {
-  return steps.length > 0;
+export function isActiveSheet({ cutCount }: CutSheet): boolean {
+  return cutCount > 0;
 }
