@@ -6,12 +6,13 @@ import {
 } from "../geometry/box";
 import type { SheetGeometry } from "../geometry/sheetGeometry";
 import { avoidThinStrips } from "./avoidThinStrips";
+import type { Block, SortedBlocks } from "./blocks";
 import { createPiece, type Piece, splitPiece } from "./pieceTree";
 import { hasGap } from "./sheetPlan";
 import {
-  type Block,
   findStrips,
   mergeAlignedStrips,
+  partitionBlocks,
   type Strip,
 } from "./strips";
 
@@ -34,7 +35,10 @@ type PieceTreeResult =
 /** A piece that holds `blocks` and whose next cuts divide `axis`. */
 interface PendingPiece {
   piece: Piece;
+  /** Sorted on `axis`. */
   blocks: readonly Block[];
+  /** `blocks` sorted on the cross axis, so that no stage has to sort. */
+  crossBlocks: readonly Block[];
   axis: Axis;
   stage: number;
 }
@@ -56,12 +60,13 @@ function cutTrim(root: Piece, usableBox: Box): Piece {
 
 /** Cuts `piece` at both ends of every strip and returns the strips' pieces. */
 function cutStrips(
-  { piece, axis, stage }: PendingPiece,
+  { piece, crossBlocks, axis, stage }: PendingPiece,
   strips: readonly Strip[],
 ): PendingPiece[] {
-  const stripPieces: PendingPiece[] = [];
+  const nextBlocks = partitionBlocks(crossBlocks, strips, axis);
+  const nextAxis = getCrossAxis(axis);
   let remainder = piece;
-  for (const { start, end, blocks } of strips) {
+  return strips.map(({ start, end, blocks }, index) => {
     if (hasGap(remainder.box[axis].start, start)) {
       remainder = splitPiece(remainder, axis, start, stage).after;
     }
@@ -71,14 +76,14 @@ function cutStrips(
       stripPiece = split.before;
       remainder = split.after;
     }
-    stripPieces.push({
+    return {
       piece: stripPiece,
-      blocks,
-      axis: getCrossAxis(axis),
+      blocks: nextBlocks[index],
+      crossBlocks: blocks,
+      axis: nextAxis,
       stage: stage + 1,
-    });
-  }
-  return stripPieces;
+    };
+  });
 }
 
 function planStrips(
@@ -106,13 +111,20 @@ function fillsPiece({ box }: Block, piece: Piece): boolean {
 /** Frees the disjoint `blocks` with edge-to-edge cuts, alternating the axis at each stage. */
 export function buildPieceTree(
   sheet: SheetGeometry,
-  blocks: readonly Block[],
+  blocks: SortedBlocks,
   strategy: SplitStrategy,
 ): PieceTreeResult {
   const root = createPiece(sheet.sheetBox);
   const usablePiece = cutTrim(root, sheet.usableBox);
+  const axis = strategy.firstAxis;
   const stack: PendingPiece[] = [
-    { piece: usablePiece, blocks, axis: strategy.firstAxis, stage: 1 },
+    {
+      piece: usablePiece,
+      blocks: blocks[axis],
+      crossBlocks: blocks[getCrossAxis(axis)],
+      axis,
+      stage: 1,
+    },
   ];
 
   for (let pending = stack.pop(); pending; pending = stack.pop()) {

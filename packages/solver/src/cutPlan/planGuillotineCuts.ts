@@ -5,17 +5,20 @@ import {
   intersectsBox,
 } from "../geometry/box";
 import type { SheetGeometry } from "../geometry/sheetGeometry";
+import { type Block, createPartBlocks, sortBlocks } from "./blocks";
 import { buildPieceTree } from "./buildPieceTree";
 import { listPieces, type Piece } from "./pieceTree";
 import { getReusableBoxArea, listOffcutCandidates } from "./reusableOffcuts";
 import { type CutLine, hasGap, type SheetPlan } from "./sheetPlan";
 import type { StageLimits } from "./stageLimits";
-import { type Block, createPartBlocks } from "./strips";
 
 const MAX_OFFCUT_CANDIDATE_COUNT = 8;
 
-interface GuillotinePlan extends SheetPlan {
-  root: Piece;
+/** A piece tree with the figures by which it is ranked. */
+interface RankedTree {
+  /** In sawing order. */
+  pieces: Piece[];
+  offcutBoxes: Box[];
   largestOffcutArea: number;
   cutLength: number;
 }
@@ -29,64 +32,70 @@ function isOffcut(box: Box, { usableBox, kerf }: SheetGeometry): boolean {
   );
 }
 
-function convertTreeToPlan(root: Piece, sheet: SheetGeometry): GuillotinePlan {
-  const cutLines: CutLine[] = [];
+function rankTree(root: Piece, sheet: SheetGeometry): RankedTree {
+  const pieces = listPieces(root);
   const offcutBoxes: Box[] = [];
-  for (const { box, split, placementIndex } of listPieces(root)) {
+  let largestOffcutArea = 0;
+  let cutLength = 0;
+  for (const { box, split, placementIndex } of pieces) {
     if (split) {
-      const { axis, position, stage } = split;
-      const { start, end } = box[getCrossAxis(axis)];
-      cutLines.push({
-        axis,
-        position,
-        stage,
-        span: { start, end: end - sheet.kerf },
-      });
+      cutLength += getLength(box[getCrossAxis(split.axis)]) - sheet.kerf;
     } else if (placementIndex === null && isOffcut(box, sheet)) {
       offcutBoxes.push(box);
+      largestOffcutArea = Math.max(
+        largestOffcutArea,
+        getReusableBoxArea(box, sheet.kerf),
+      );
     }
   }
-  return {
-    root,
-    cutLines,
-    offcutBoxes,
-    largestOffcutArea: offcutBoxes.reduce(
-      (maxArea, box) => Math.max(maxArea, getReusableBoxArea(box, sheet.kerf)),
-      0,
-    ),
-    cutLength: cutLines.reduce((sum, { span }) => sum + getLength(span), 0),
-  };
+  return { pieces, offcutBoxes, largestOffcutArea, cutLength };
 }
 
-/** Orders plans from best to worst. */
-function comparePlans(first: GuillotinePlan, second: GuillotinePlan): number {
+/** Orders trees from best to worst. Each cut adds two pieces. */
+function compareTrees(first: RankedTree, second: RankedTree): number {
   return (
     second.largestOffcutArea - first.largestOffcutArea ||
-    first.cutLines.length - second.cutLines.length ||
+    first.pieces.length - second.pieces.length ||
     first.cutLength - second.cutLength
   );
 }
 
-function findBestPlan(
+function findBestTree(
   sheet: SheetGeometry,
   blocks: readonly Block[],
   { firstAxes, maxStage }: StageLimits,
-): GuillotinePlan | null {
-  let bestPlan: GuillotinePlan | null = null;
+): RankedTree | null {
+  const sortedBlocks = sortBlocks(blocks);
+  let bestTree: RankedTree | null = null;
   for (const firstAxis of firstAxes) {
     for (const mergesStrips of [false, true]) {
-      const { root } = buildPieceTree(sheet, blocks, {
+      const { root } = buildPieceTree(sheet, sortedBlocks, {
         firstAxis,
         maxStage,
         mergesStrips,
       });
       // Merging never saves a stage, so it cannot succeed where not merging fails.
       if (!root) break;
-      const plan = convertTreeToPlan(root, sheet);
-      if (!bestPlan || comparePlans(plan, bestPlan) < 0) bestPlan = plan;
+      const tree = rankTree(root, sheet);
+      if (!bestTree || compareTrees(tree, bestTree) < 0) bestTree = tree;
     }
   }
-  return bestPlan;
+  return bestTree;
+}
+
+function convertTreeToPlan(
+  { pieces, offcutBoxes }: RankedTree,
+  kerf: number,
+): SheetPlan {
+  const cutLines: CutLine[] = [];
+  for (const { box, split } of pieces) {
+    if (!split) continue;
+    const { axis, position, stage } = split;
+    const { start, end } = box[getCrossAxis(axis)];
+    const span = { start, end: end - kerf };
+    cutLines.push({ axis, position, stage, span });
+  }
+  return { cutLines, offcutBoxes };
 }
 
 /**
@@ -97,24 +106,24 @@ export function planGuillotineCuts(
   sheet: SheetGeometry,
   partBoxes: readonly Box[],
   limits: StageLimits,
-): GuillotinePlan | null {
+): SheetPlan | null {
   const partBlocks = createPartBlocks(partBoxes);
-  const basePlan = findBestPlan(sheet, partBlocks, limits);
-  if (!basePlan) return null;
+  const baseTree = findBestTree(sheet, partBlocks, limits);
+  if (!baseTree) return null;
 
   // A larger empty region stays whole if the sheet can be cut with that region as a block.
   const candidates = listOffcutCandidates(sheet, partBoxes)
     .filter(
-      (box) => getReusableBoxArea(box, sheet.kerf) > basePlan.largestOffcutArea,
+      (box) => getReusableBoxArea(box, sheet.kerf) > baseTree.largestOffcutArea,
     )
     .slice(0, MAX_OFFCUT_CANDIDATE_COUNT);
   for (const box of candidates) {
-    const plan = findBestPlan(
+    const tree = findBestTree(
       sheet,
       [...partBlocks, { box, placementIndex: null }],
       limits,
     );
-    if (plan) return plan;
+    if (tree) return convertTreeToPlan(tree, sheet.kerf);
   }
-  return basePlan;
+  return convertTreeToPlan(baseTree, sheet.kerf);
 }

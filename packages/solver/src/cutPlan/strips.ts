@@ -1,17 +1,6 @@
-import {
-  type Axis,
-  type Box,
-  getCrossAxis,
-  type Interval,
-} from "../geometry/box";
+import { type Axis, getCrossAxis, type Interval } from "../geometry/box";
+import type { Block } from "./blocks";
 import { hasGap } from "./sheetPlan";
-
-/** A region that no cut may cross: a part, or an offcut that must stay whole. */
-export interface Block {
-  box: Box;
-  /** Null for an offcut. */
-  placementIndex: number | null;
-}
 
 /** A group of blocks, with its tight bounds on the cut axis and on the cross axis. */
 export interface Strip {
@@ -22,38 +11,66 @@ export interface Strip {
   blocks: Block[];
 }
 
-export function createPartBlocks(partBoxes: readonly Box[]): Block[] {
-  return partBoxes.map((box, placementIndex) => ({ box, placementIndex }));
-}
-
-/** Splits `blocks` at every position on `axis` that no block crosses. */
+/** Splits `blocks`, which are sorted on `axis`, at every position that no block crosses. */
 export function findStrips(blocks: readonly Block[], axis: Axis): Strip[] {
   const crossAxis = getCrossAxis(axis);
-  const sortedBlocks = [...blocks].sort(
-    (first, second) => first.box[axis].start - second.box[axis].start,
-  );
   const strips: Strip[] = [];
   let strip: Strip | undefined;
-  for (const block of sortedBlocks) {
+  for (const block of blocks) {
     const { start, end } = block.box[axis];
     const { start: crossStart, end: crossEnd } = block.box[crossAxis];
     if (strip && start < strip.end) {
-      strip.end = Math.max(strip.end, end);
-      strip.crossStart = Math.min(strip.crossStart, crossStart);
-      strip.crossEnd = Math.max(strip.crossEnd, crossEnd);
+      if (end > strip.end) strip.end = end;
+      if (crossStart < strip.crossStart) strip.crossStart = crossStart;
+      if (crossEnd > strip.crossEnd) strip.crossEnd = crossEnd;
       strip.blocks.push(block);
     } else {
-      strip = { start, end, crossStart, crossEnd, blocks: [block] };
+      const stripBlocks = [block];
+      strip = { start, end, crossStart, crossEnd, blocks: stripBlocks };
       strips.push(strip);
     }
   }
   return strips;
 }
 
+/** Returns the index of the last of `strips` that starts at or before `position`. */
+function findStripIndex(strips: readonly Strip[], position: number): number {
+  let low = 0;
+  let high = strips.length - 1;
+  while (low < high) {
+    const middle = (low + high + 1) >>> 1;
+    if (strips[middle].start <= position) low = middle;
+    else high = middle - 1;
+  }
+  return low;
+}
+
+/** Returns the blocks of each of `strips` on `axis`, in the order that they have in `blocks`. */
+export function partitionBlocks(
+  blocks: readonly Block[],
+  strips: readonly Strip[],
+  axis: Axis,
+): (readonly Block[])[] {
+  if (strips.length === 1) return [blocks];
+  if (strips.length === blocks.length)
+    return strips.map((strip) => strip.blocks);
+  const groups = strips.map((): Block[] => []);
+  for (const block of blocks)
+    groups[findStripIndex(strips, block.box[axis].start)].push(block);
+  return groups;
+}
+
 /** Extends `strip` in place over `nextStrip`, on the cut axis only. */
 export function appendStrip(strip: Strip, nextStrip: Strip): void {
   strip.end = nextStrip.end;
   for (const block of nextStrip.blocks) strip.blocks.push(block);
+}
+
+function hasMargin(strip: Strip, crossInterval: Interval): boolean {
+  return (
+    hasGap(crossInterval.start, strip.crossStart) ||
+    hasGap(strip.crossEnd, crossInterval.end)
+  );
 }
 
 /**
@@ -64,16 +81,14 @@ export function mergeAlignedStrips(
   strips: Strip[],
   crossInterval: Interval,
 ): Strip[] {
+  if (strips.length === 1) return strips;
   const mergedStrips: Strip[] = [];
   for (const strip of strips) {
     const previous = mergedStrips.at(-1);
-    const hasMargin =
-      hasGap(crossInterval.start, strip.crossStart) ||
-      hasGap(strip.crossEnd, crossInterval.end);
     if (
-      hasMargin &&
       previous?.crossStart === strip.crossStart &&
-      previous.crossEnd === strip.crossEnd
+      previous.crossEnd === strip.crossEnd &&
+      hasMargin(strip, crossInterval)
     ) {
       appendStrip(previous, strip);
     } else {

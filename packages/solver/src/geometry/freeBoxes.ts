@@ -13,15 +13,20 @@ function hasMinSide(box: Box, minSide: number): boolean {
   return getLength(box.x) >= minSide && getLength(box.y) >= minSide;
 }
 
-/** Returns the four overlapping regions of `freeBox` beside `obstacle`. Some can have a negative size. */
-function splitAround(freeBox: Box, obstacle: Box): Box[] {
-  return AXES.flatMap((axis) => [
-    getBoxBefore(freeBox, axis, obstacle[axis].start),
-    getBoxAfter(freeBox, axis, obstacle[axis].end),
-  ]);
+/** Returns the up to four overlapping regions of `freeBox` beside `obstacle` that are at least `minSide` wide. */
+function splitAround(freeBox: Box, obstacle: Box, minSide: number): Box[] {
+  const fragments: Box[] = [];
+  for (const axis of AXES) {
+    const { start, end } = obstacle[axis];
+    if (start - freeBox[axis].start >= minSide)
+      fragments.push(getBoxBefore(freeBox, axis, start));
+    if (freeBox[axis].end - end >= minSide)
+      fragments.push(getBoxAfter(freeBox, axis, end));
+  }
+  return fragments;
 }
 
-/** Returns the maximal free boxes that remain when `obstacle` is occupied. */
+/** Returns the maximal free boxes that remain when `obstacle` is occupied. The sides of `freeBoxes` must be at least `minSide`. */
 export function subtractObstacle(
   freeBoxes: readonly Box[],
   obstacle: Box,
@@ -31,11 +36,7 @@ export function subtractObstacle(
   const fragments: Box[] = [];
   for (const freeBox of freeBoxes) {
     if (intersectsBox(freeBox, obstacle)) {
-      fragments.push(
-        ...splitAround(freeBox, obstacle).filter((box) =>
-          hasMinSide(box, minSide),
-        ),
-      );
+      fragments.push(...splitAround(freeBox, obstacle, minSide));
     } else {
       remainingBoxes.push(freeBox);
     }

@@ -6,7 +6,13 @@
 import type { JobPart, SawSettings } from "../model/job";
 import type { Placement, Rectangle } from "../model/layout";
 import type { Stock } from "../model/stock";
-import { type Axis, type Box, getCrossAxis, getLength } from "./box";
+import {
+  type Axis,
+  type Box,
+  getCrossAxis,
+  getLength,
+  type Interval,
+} from "./box";
 import { getMinPieceSize } from "./breakOff";
 import { convertMmToUnits, convertUnitsToMm } from "./fixedPoint";
 
@@ -19,12 +25,22 @@ export interface SheetGeometry {
   usableBox: Box;
 }
 
-export function convertRectangleToBox(rectangle: Rectangle, kerf: number): Box {
-  const x = convertMmToUnits(rectangle.x);
-  const y = convertMmToUnits(rectangle.y);
+function createPaddedInterval(
+  startMm: number,
+  lengthMm: number,
+  kerf: number,
+): Interval {
+  const start = convertMmToUnits(startMm);
+  return { start, end: start + convertMmToUnits(lengthMm) + kerf };
+}
+
+export function convertRectangleToBox(
+  { x, y, w, h }: Rectangle,
+  kerf: number,
+): Box {
   return {
-    x: { start: x, end: x + convertMmToUnits(rectangle.w) + kerf },
-    y: { start: y, end: y + convertMmToUnits(rectangle.h) + kerf },
+    x: createPaddedInterval(x, w, kerf),
+    y: createPaddedInterval(y, h, kerf),
   };
 }
 

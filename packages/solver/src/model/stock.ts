@@ -133,8 +133,10 @@ export function listTrims({ bounds, usableBounds }: Stock): number[] {
 
 /** Returns whether a trim cut leaves a strip under the break-off width. Such stock is unusable. */
 export function hasThinTrim(stock: Stock): boolean {
-  return listTrims(stock).some((trim) =>
-    isThinStrip(trim, getMinPieceSize(stock)),
+  const minPieceSize = getMinPieceSize(stock);
+  return (
+    minPieceSize > 0 &&
+    listTrims(stock).some((trim) => isThinStrip(trim, minPieceSize))
   );
 }
 

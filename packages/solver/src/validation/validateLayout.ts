@@ -20,34 +20,31 @@ interface Layout {
   unplacedParts: readonly UnplacedPart[];
 }
 
-interface ResolvedPart extends JobPart {
-  /** The keys of the sheet materials that the part matches. */
-  materialKeys: string[];
-}
-
 interface ResolvedJob {
   settings: SawSettings;
-  partsById: ReadonlyMap<string, ResolvedPart>;
+  partsById: ReadonlyMap<string, JobPart>;
+  /** The keys of the sheet materials that each part matches. */
+  materialKeysByPart: ReadonlyMap<JobPart, string[]>;
   setsByPartId: ReadonlyMap<string, GrainSet>;
 }
 
-function resolveParts({
-  parts,
-  sheets,
-}: CuttingJob): Map<string, ResolvedPart> {
+function resolveJob(job: CuttingJob): ResolvedJob {
+  const { parts, sheets } = job;
   const matchMaterial = createMaterialMatcher(sheets);
-  return new Map(
-    parts.map((part) => [
-      part.id,
-      { ...part, materialKeys: matchMaterial(part) },
-    ]),
-  );
+  return {
+    settings: job,
+    partsById: new Map(parts.map((part) => [part.id, part])),
+    materialKeysByPart: new Map(
+      parts.map((part) => [part, matchMaterial(part)]),
+    ),
+    setsByPartId: indexGrainSets(parts),
+  };
 }
 
 function validatePlacements(
   placements: readonly Placement[],
   stock: Stock,
-  { settings, partsById, setsByPartId }: ResolvedJob,
+  { settings, partsById, materialKeysByPart, setsByPartId }: ResolvedJob,
 ): SheetViolation[] {
   const violations: SheetViolation[] = [];
   const partRectangles: Rectangle[] = [];
@@ -57,7 +54,7 @@ function validatePlacements(
       violations.push({ kind: "unknownPart", placementIndexes: [index] });
       return;
     }
-    if (!part.materialKeys.includes(stock.materialKey)) {
+    if (!materialKeysByPart.get(part)?.includes(stock.materialKey)) {
       violations.push({ kind: "material", placementIndexes: [index] });
     }
     if (placement.rotated && !canRotatePart(part, stock)) {
@@ -91,12 +88,7 @@ export function validateLayout(
   { patterns, unplacedParts }: Layout,
 ): LayoutViolation[] {
   const stockList = listStock(job);
-  const partsById = resolveParts(job);
-  const resolvedJob = {
-    settings: job,
-    partsById,
-    setsByPartId: indexGrainSets(job.parts),
-  };
+  const resolvedJob = resolveJob(job);
 
   const patternViolations = patterns.flatMap(
     (pattern, patternIndex): LayoutViolation[] => {
@@ -112,7 +104,7 @@ export function validateLayout(
 
   return [
     ...patternViolations,
-    ...validatePartCounts(partsById, patterns, unplacedParts),
+    ...validatePartCounts(resolvedJob.partsById, patterns, unplacedParts),
     ...validateStockCounts(stockList, patterns),
   ];
 }

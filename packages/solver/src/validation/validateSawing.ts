@@ -1,6 +1,6 @@
+import { type Block, createPartBlocks, sortBlocks } from "../cutPlan/blocks";
 import { buildPieceTree } from "../cutPlan/buildPieceTree";
 import { NO_STAGE_LIMITS, type StageLimits } from "../cutPlan/stageLimits";
-import { type Block, createPartBlocks } from "../cutPlan/strips";
 import { AXES, type Box } from "../geometry/box";
 import type { SheetGeometry } from "../geometry/sheetGeometry";
 import type { SheetViolation } from "./layoutViolation";
@@ -12,9 +12,10 @@ function findUncuttableParts(
   { firstAxes, maxStage }: StageLimits,
 ): number[] | null {
   const blocks = createPartBlocks(partBoxes);
+  const sortedBlocks = sortBlocks(blocks);
   let smallestGroup: readonly Block[] = blocks;
   for (const firstAxis of AXES.filter((axis) => firstAxes.includes(axis))) {
-    const result = buildPieceTree(sheet, blocks, {
+    const result = buildPieceTree(sheet, sortedBlocks, {
       firstAxis,
       maxStage,
       mergesStrips: false,
