@@ -8,11 +8,10 @@ import {
 } from "./importSettings";
 import { createNumber } from "./rowCorrection";
 import {
-  NUMBER_FIELDS,
-  type NumberField,
+  findNumberIssue,
+  type NumberIssue,
   parseNumbers,
   type RowNumbers,
-  type ValueProblem,
 } from "./rows/parseNumbers";
 import { createOptionsParser, type RowOptions } from "./rows/parseOptions";
 import { QUALIFIERS_BY_WORD } from "./vocabulary/qualifierWords";
@@ -26,9 +25,7 @@ import {
 } from "./workbook";
 
 export type RowProblem = "total" | "disabled" | "extraCells" | "otherTable";
-export type RowIssue =
-  | { field: NumberField; problem: ValueProblem }
-  | { field: null; problem: RowProblem };
+export type RowIssue = NumberIssue | { field: null; problem: RowProblem };
 
 export interface ImportRow extends RowOptions {
   rowNumber: number;
@@ -61,14 +58,6 @@ function isTotalRow({ cells }: WorksheetRow): boolean {
   );
 }
 
-function findNumberIssue(numbers: RowNumbers): RowIssue | null {
-  for (const field of NUMBER_FIELDS) {
-    const { problem } = numbers[field];
-    if (problem) return { field, problem };
-  }
-  return null;
-}
-
 function repeatsHeader(
   row: WorksheetRow,
   headerRow: WorksheetRow | null,
@@ -94,7 +83,8 @@ function startsOtherTable(
 /** A shape's cut outline follows from its finished one, so the finished size in its cell replaces the row's. */
 function applyShapeSize(row: ImportRow): ImportRow {
   const size = row.shape?.finishedSize;
-  if (!size || row.issue) return row;
+  const { length, width } = row.numbers;
+  if (!size || length.problem || width.problem) return row;
   const numbers = {
     ...row.numbers,
     length: createNumber(size.lengthMm),

@@ -1,3 +1,4 @@
+import { pick } from "es-toolkit/object";
 import type { z } from "zod";
 import {
   createLengthTextSchema,
@@ -9,14 +10,26 @@ import { LENGTH_RULES } from "../records/fields";
 import { type PartValues, partValuesSchema } from "../records/part";
 import type { LengthUnit } from "../units/lengthUnit";
 import type { ImportRow } from "./parseRows";
-import type { ParsedNumber } from "./rows/parseNumbers";
+import {
+  findNumberIssue,
+  NUMBER_FIELDS,
+  type ParsedNumber,
+} from "./rows/parseNumbers";
 
-/** The values that the user entered for a row of the preview. */
-export type RowCorrection = Pick<
+export type RowValues = Pick<
   PartValues,
   "name" | "lengthMm" | "widthMm" | "qty" | "thicknessMm"
 >;
-type CorrectionFormValues = Record<keyof RowCorrection, string>;
+/** The values that the user changed in a row of the preview. The others keep following the settings. */
+export type RowCorrection = Partial<RowValues>;
+type CorrectionFormValues = Record<keyof RowValues, string>;
+
+export const VALUE_NAMES = {
+  length: "lengthMm",
+  width: "widthMm",
+  qty: "qty",
+  thickness: "thicknessMm",
+} as const;
 
 /** An invalid cell starts empty. */
 export function getCorrectionFormValues(
@@ -35,7 +48,7 @@ export function getCorrectionFormValues(
 export function createCorrectionFormSchema(
   { numbers }: ImportRow,
   unit: LengthUnit,
-): z.ZodType<RowCorrection, CorrectionFormValues> {
+): z.ZodType<RowValues, CorrectionFormValues> {
   const rules = { ...partValuesSchema.shape, ...LENGTH_RULES[unit] };
   return partValuesSchema.pick({ name: true }).extend({
     lengthMm: createLengthTextSchema(unit, numbers.length.value).pipe(
@@ -55,19 +68,34 @@ export function createNumber(value: number | null): ParsedNumber {
   return { text: formatNumberText(value), value, problem: null };
 }
 
+/** Returns those of `values` that `row` lacks or has differently. */
+export function buildCorrection(
+  row: ImportRow,
+  values: RowValues,
+): RowCorrection {
+  const changedNames = NUMBER_FIELDS.filter((field) => {
+    const { value, problem } = row.numbers[field];
+    return problem !== null || value !== values[VALUE_NAMES[field]];
+  }).map((field) => VALUE_NAMES[field]);
+  return pick(
+    values,
+    values.name === row.name ? changedNames : [...changedNames, "name"],
+  );
+}
+
 export function applyCorrection(
   row: ImportRow,
   correction: RowCorrection,
 ): ImportRow {
+  const numbers = { ...row.numbers };
+  for (const field of NUMBER_FIELDS) {
+    const value = correction[VALUE_NAMES[field]];
+    if (value !== undefined) numbers[field] = createNumber(value);
+  }
   return {
     ...row,
-    name: correction.name,
-    numbers: {
-      length: createNumber(correction.lengthMm),
-      width: createNumber(correction.widthMm),
-      qty: createNumber(correction.qty),
-      thickness: createNumber(correction.thicknessMm),
-    },
-    issue: null,
+    name: correction.name ?? row.name,
+    numbers,
+    issue: findNumberIssue(numbers),
   };
 }

@@ -29,6 +29,11 @@ export interface ParsedNumber {
 
 export type RowNumbers = Record<NumberField, ParsedNumber>;
 
+export interface NumberIssue {
+  field: NumberField;
+  problem: ValueProblem;
+}
+
 const { lengthMm, widthMm, qty, thicknessMm } = partValuesSchema.shape;
 const SCHEMAS = {
   length: lengthMm,
@@ -144,4 +149,12 @@ export function parseNumbers(
       ? { text: "", value: null, problem: null }
       : parseSize("thickness", rowUnit === "in" ? rowUnit : undefined),
   };
+}
+
+export function findNumberIssue(numbers: RowNumbers): NumberIssue | null {
+  for (const field of NUMBER_FIELDS) {
+    const { problem } = numbers[field];
+    if (problem) return { field, problem };
+  }
+  return null;
 }

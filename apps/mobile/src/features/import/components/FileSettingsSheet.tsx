@@ -20,7 +20,6 @@ const ROW_SAMPLE_LENGTH = 80;
 interface FileSettingsSheetProps {
   draft: ImportDraft;
   onChangeWorksheet: (worksheetIndex: number) => void;
-  onChangeEncoding: (encoding: string) => void;
   onClose: () => void;
 }
 
@@ -44,7 +43,6 @@ function listHeaderOptions({ rows }: Worksheet): SelectOption<number>[] {
 export function FileSettingsSheet({
   draft,
   onChangeWorksheet,
-  onChangeEncoding,
   onClose,
 }: FileSettingsSheetProps): ReactElement {
   const {
@@ -111,11 +109,12 @@ export function FileSettingsSheet({
         <SelectField
           label="Text encoding"
           placeholder={encoding}
-          hint="Change it if letters look wrong. The preview then starts over."
+          hint="Change it if letters look wrong."
           options={ENCODING_OPTIONS}
           value={encoding}
           onChange={(value) => {
-            if (value !== encoding) onChangeEncoding(value);
+            draft.selectEncoding(value);
+            onClose();
           }}
         />
       )}

@@ -62,9 +62,6 @@ export function PreviewSheetHost({
           onChangeWorksheet={(index) =>
             confirmRestart(() => draft.selectWorksheet(index))
           }
-          onChangeEncoding={(encoding) =>
-            confirmRestart(() => loader.changeEncoding(encoding))
-          }
           onClose={onClose}
         />
       );

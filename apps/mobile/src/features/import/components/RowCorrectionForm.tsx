@@ -2,9 +2,12 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { describeRowIssue } from "@sheetwright/core/import/describeRow";
 import type { ImportRow } from "@sheetwright/core/import/parseRows";
 import {
+  buildCorrection,
   createCorrectionFormSchema,
   getCorrectionFormValues,
   type RowCorrection,
+  type RowValues,
+  VALUE_NAMES,
 } from "@sheetwright/core/import/rowCorrection";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
@@ -16,12 +19,6 @@ import { KeypadSheet } from "@/components/KeypadSheet";
 import { TextField } from "@/components/TextField";
 import { useDimensionKeypad } from "@/components/useDimensionKeypad";
 
-const FORM_FIELD_NAMES = {
-  length: "lengthMm",
-  width: "widthMm",
-  qty: "qty",
-  thickness: "thicknessMm",
-} as const;
 const MAX_QUOTE_LENGTH = 60;
 
 interface RowCorrectionFormProps {
@@ -59,11 +56,11 @@ export function RowCorrectionForm({
       },
     },
     saveCorrection,
-    FORM_FIELD_NAMES[issue?.field ?? "length"],
+    VALUE_NAMES[issue?.field ?? "length"],
   );
 
-  function saveCorrection(correction: RowCorrection): void {
-    onSave(correction);
+  function saveCorrection(values: RowValues): void {
+    onSave(buildCorrection(row, values));
     onClose();
   }
 

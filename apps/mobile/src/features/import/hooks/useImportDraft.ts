@@ -1,17 +1,8 @@
 import type { ColumnProfile } from "@sheetwright/core/import/detection/columnProfile";
-import {
-  detectTableSettings,
-  detectWorksheetSettings,
-  hasTooManyRows,
-  profileTable,
-} from "@sheetwright/core/import/detectSettings";
+import { profileTable } from "@sheetwright/core/import/detectSettings";
 import type { ImportPlan } from "@sheetwright/core/import/importChanges";
-import { IMPORT_FAILURES } from "@sheetwright/core/import/importError";
 import { listImportedParts } from "@sheetwright/core/import/importedParts";
-import {
-  DISPLAY_UNITS,
-  type ImportSettings,
-} from "@sheetwright/core/import/importSettings";
+import { DISPLAY_UNITS } from "@sheetwright/core/import/importSettings";
 import {
   type ImportNotice,
   listNotices,
@@ -26,21 +17,17 @@ import {
   applyCorrection,
   type RowCorrection,
 } from "@sheetwright/core/import/rowCorrection";
-import type { Workbook } from "@sheetwright/core/import/workbook";
 import { convertToSheetDraft } from "@sheetwright/core/materials/library";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { MaterialSpec } from "@sheetwright/solver/model/job";
 import { useMemo, useState } from "react";
-import { showToast } from "@/components/showToast";
 import { useBands } from "@/features/bands/hooks/useBands";
 import { useMaterials } from "@/features/materials/hooks/useMaterials";
 import type { LoadedPartList } from "../actions/loadPartList";
+import { type ImportTable, useImportTable } from "./useImportTable";
 
 /** The preview's state: the settings and choices so far, and the rows and plan that follow from them. */
-export interface ImportDraft {
-  fileName: string | null;
-  workbook: Workbook;
-  settings: ImportSettings;
+export interface ImportDraft extends ImportTable {
   /** The unit in which sizes are shown and corrected. */
   unit: LengthUnit;
   columnProfiles: ColumnProfile[];
@@ -48,9 +35,6 @@ export interface ImportDraft {
   notices: ImportNotice[];
   plan: ImportPlan;
   hasUserInput: boolean;
-  updateSettings: (values: Partial<ImportSettings>) => void;
-  selectWorksheet: (worksheetIndex: number) => void;
-  selectHeaderRow: (headerRowIndex: number | null) => void;
   correctRow: (rowNumber: number, correction: RowCorrection) => void;
   setMaterialTarget: (
     materialKey: string,
@@ -61,14 +45,14 @@ export interface ImportDraft {
 }
 
 export function useImportDraft(
-  { fileName, workbook, detectedSettings }: LoadedPartList,
+  partList: LoadedPartList,
   projectSheets: readonly MaterialSpec[] | undefined,
   projectUnit: LengthUnit,
 ): ImportDraft {
   const { data: library } = useMaterials();
   const { data: libraryBands } = useBands();
-  const [settings, setSettings] = useState(detectedSettings);
-  const [hasEditedSettings, setHasEditedSettings] = useState(false);
+  const table = useImportTable(partList, projectUnit);
+  const { workbook, settings } = table;
   const [corrections, setCorrections] = useState(
     new Map<number, RowCorrection>(),
   );
@@ -120,56 +104,30 @@ export function useImportDraft(
     return bandId === undefined ? match : { ...match, bandId };
   });
 
-  /** Returns false, and keeps the current table, when the other one is over the row limit. */
-  function switchTable(tableSettings: ImportSettings): boolean {
-    if (hasTooManyRows(workbook, tableSettings)) {
-      const { title, message } = IMPORT_FAILURES.tooManyRows;
-      showToast(`${title}. ${message}`, { variant: "error" });
-      return false;
-    }
-    setSettings(tableSettings);
-    setHasEditedSettings(false);
-    return true;
-  }
-
   return {
-    fileName,
-    workbook,
-    settings,
+    ...table,
     columnProfiles,
     rows,
     notices,
     unit: DISPLAY_UNITS[settings.units.length],
     plan: { parts, materials, bands, replacesParts },
     hasUserInput:
-      hasEditedSettings ||
+      table.hasEditedSettings ||
       corrections.size > 0 ||
       chosenTargets.size > 0 ||
       chosenBandIds.size > 0,
-    updateSettings(values) {
-      setSettings({ ...settings, ...values });
-      setHasEditedSettings(true);
-    },
     selectWorksheet(worksheetIndex) {
-      if (
-        switchTable(
-          detectWorksheetSettings(workbook, worksheetIndex, projectUnit),
-        )
-      )
-        setCorrections(new Map());
-    },
-    selectHeaderRow(headerRowIndex) {
-      if (headerRowIndex === settings.headerRowIndex) return;
-      switchTable(
-        detectTableSettings(
-          workbook,
-          { worksheetIndex: settings.worksheetIndex, headerRowIndex },
-          projectUnit,
-        ),
-      );
+      const isSelected = table.selectWorksheet(worksheetIndex);
+      if (isSelected) setCorrections(new Map());
+      return isSelected;
     },
     correctRow: (rowNumber, correction) =>
-      setCorrections(new Map(corrections).set(rowNumber, correction)),
+      setCorrections(
+        new Map(corrections).set(rowNumber, {
+          ...corrections.get(rowNumber),
+          ...correction,
+        }),
+      ),
     setMaterialTarget: (materialKey, target) =>
       setChosenTargets(new Map(chosenTargets).set(materialKey, target)),
     setBandTarget: (text, bandId) =>

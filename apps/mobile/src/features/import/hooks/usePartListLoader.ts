@@ -25,7 +25,6 @@ export interface PartListLoader {
   requestedAtMs: number;
   chooseFile: () => void;
   pasteRows: () => void;
-  changeEncoding: (encoding: string) => void;
 }
 
 function createFileSource(file: PickedFile): ImportSource {
@@ -75,13 +74,5 @@ export function usePartListLoader(projectUnit: LengthUnit): PartListLoader {
       }),
     pasteRows: () =>
       loadSource({ fileName: null, readContent: () => getStringAsync() }),
-    changeEncoding(encoding) {
-      if (!partList) return;
-      loadSource({
-        fileName: partList.fileName,
-        readContent: async () => partList.content,
-        encoding,
-      });
-    },
   };
 }
