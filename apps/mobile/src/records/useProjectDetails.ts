@@ -3,6 +3,7 @@ import {
   type ProjectDetails,
   selectProjectDetails,
 } from "@sheetwright/core/projects/projectDetails";
+import { getRunProgressCollection } from "@sheetwright/core/records/collections";
 import { selectReadError } from "@sheetwright/core/records/recordState";
 import { useEffect } from "react";
 import { useStore } from "zustand";
@@ -22,7 +23,11 @@ export function useProjectDetails(
       : details;
   });
   useEffect(() => {
-    void store.preloadCollections(listDetailCollections(projectId));
+    // A run's status is shown with the details, so it is read in the same batch.
+    void store.preloadCollections([
+      ...listDetailCollections(projectId),
+      getRunProgressCollection(projectId),
+    ]);
   }, [store, projectId]);
 
   return toStorageQuery(selection, () => store.preloadCollections(collections));

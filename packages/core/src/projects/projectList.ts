@@ -1,3 +1,6 @@
+import { sortDescending } from "@sheetwright/solver/collections";
+import { startOfISOWeek } from "date-fns/startOfISOWeek";
+import { startOfMonth } from "date-fns/startOfMonth";
 import type { Project } from "../records/project";
 import { compareNames } from "../text/compareNames";
 import { formatPeriod } from "../text/formatDate";
@@ -10,31 +13,41 @@ export interface ProjectGroup {
   projects: Project[];
 }
 
-/** Sorts names ascending and timestamps descending. */
-function sortProjects(
+function groupByPeriod(
   projects: readonly Project[],
-  sortKey: ProjectSortKey,
-): Project[] {
-  return [...projects].sort((first, second) =>
-    sortKey === "name"
-      ? compareNames(first.name, second.name)
-      : Date.parse(second[sortKey]) - Date.parse(first[sortKey]),
-  );
+  field: "updatedAt" | "createdAt",
+  now: Date,
+): ProjectGroup[] {
+  const getTimeMs = (project: Project): number => Date.parse(project[field]);
+  const groups: ProjectGroup[] = [];
+  // A title changes only at the start of a week or a month, so it is formatted once for each.
+  let boundaryMs = Number.POSITIVE_INFINITY;
+  for (const project of sortDescending(projects, getTimeMs)) {
+    const timeMs = getTimeMs(project);
+    if (timeMs < boundaryMs) {
+      boundaryMs = Math.max(
+        startOfISOWeek(timeMs).getTime(),
+        startOfMonth(timeMs).getTime(),
+      );
+      const title = formatPeriod(project[field], now);
+      if (groups.at(-1)?.title !== title) groups.push({ title, projects: [] });
+    }
+    groups[groups.length - 1].projects.push(project);
+  }
+  return groups;
 }
 
-/** Sorts `projects` and groups them by the week or month of `sortKey`. Names form one group. */
+/** Sorts `projects`, latest first, and groups them by the week or month of `sortKey`. Names form one ascending group. */
 export function groupProjects(
   projects: readonly Project[],
   sortKey: ProjectSortKey,
   now: Date,
 ): ProjectGroup[] {
-  const groups: ProjectGroup[] = [];
-  for (const project of sortProjects(projects, sortKey)) {
-    const title =
-      sortKey === "name" ? "A to Z" : formatPeriod(project[sortKey], now);
-    const lastGroup = groups.at(-1);
-    if (lastGroup?.title === title) lastGroup.projects.push(project);
-    else groups.push({ title, projects: [project] });
-  }
-  return groups;
+  if (sortKey !== "name") return groupByPeriod(projects, sortKey, now);
+  const sortedProjects = [...projects].sort((first, second) =>
+    compareNames(first.name, second.name),
+  );
+  return projects.length > 0
+    ? [{ title: "A to Z", projects: sortedProjects }]
+    : [];
 }

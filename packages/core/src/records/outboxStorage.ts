@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { DocumentStore } from "../storage/documentStore";
-import { isCorruptionError, StorageError } from "../storage/storageError";
+import { ignoreCorruption, StorageError } from "../storage/storageError";
 import { ENTITY_TYPES } from "./hierarchy";
 import type { OutboxEntry, SyncFailure } from "./operation";
 
@@ -39,13 +39,10 @@ export class OutboxStorage {
   }
 
   async readContents(): Promise<OutboxContents> {
-    const keys = await this.documents.listDocumentKeys(`${this.namespace}/`);
-    const entries = await this.readDirectory(keys, "outbox", this.entriesByKey);
-    const failures = await this.readDirectory(
-      keys,
-      "failures",
-      this.failuresByKey,
-    );
+    const [entries, failures] = await Promise.all([
+      this.readDirectory("outbox", this.entriesByKey),
+      this.readDirectory("failures", this.failuresByKey),
+    ]);
     this.entriesByKey = entries.valuesByKey;
     this.failuresByKey = failures.valuesByKey;
     return {
@@ -79,23 +76,25 @@ export class OutboxStorage {
   }
 
   private async readDirectory<T>(
-    keys: string[],
     directoryName: string,
     knownValues: ReadonlyMap<string, T>,
   ): Promise<{ valuesByKey: Map<string, T>; unreadableKeys: string[] }> {
-    const prefix = `${this.namespace}/${directoryName}/`;
+    const keys = await this.documents.listDocumentKeys(
+      `${this.namespace}/${directoryName}/`,
+    );
+    const values = await Promise.all(
+      keys.map(
+        async (key) =>
+          knownValues.get(key) ??
+          this.readValue<T>(key).catch(ignoreCorruption),
+      ),
+    );
+
     const valuesByKey = new Map<string, T>();
     const unreadableKeys: string[] = [];
-    for (const key of keys.filter((key) => key.startsWith(prefix))) {
-      try {
-        valuesByKey.set(
-          key,
-          knownValues.get(key) ?? (await this.readValue(key)),
-        );
-      } catch (error) {
-        if (!isCorruptionError(error)) throw error;
-        unreadableKeys.push(key);
-      }
+    for (const [index, value] of values.entries()) {
+      if (value) valuesByKey.set(keys[index], value);
+      else unreadableKeys.push(keys[index]);
     }
     return { valuesByKey, unreadableKeys };
   }

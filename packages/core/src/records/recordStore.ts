@@ -226,9 +226,11 @@ export class RecordStore {
 
   private async readState(): Promise<void> {
     const oldState = this.state.getState();
-    const feed = await this.storage.readFeedState();
-    const trialRunId = await this.storage.readTrialRunId();
-    const contents = await this.storage.outbox.readContents();
+    const [feed, trialRunId, contents] = await Promise.all([
+      this.storage.readFeedState(),
+      this.storage.readTrialRunId(),
+      this.storage.outbox.readContents(),
+    ]);
     const outbox = reuseArray(oldState.outbox, contents.outbox);
 
     const updatedCollections: LoadedCollection[] = [];

@@ -95,6 +95,24 @@ describe("DocumentStore", () => {
     expect(await documents.listDocumentKeys("a/")).toEqual(["a/1", "a/2"]);
   });
 
+  it("lists each directory under a prefix once", async () => {
+    const { documents } = createStores();
+    for (const key of ["a/1", "a/1/x", "a/1/y/z", "a/10/x", "a/2", "b/3/x"])
+      await documents.writeDocument(key, 1);
+    expect(await documents.listDirectoryNames("a/")).toEqual(["1", "10"]);
+  });
+
+  it("orders concurrent reads around a write", async () => {
+    const { documents } = createStores();
+    await documents.writeDocument("key", LARGE_TEXT);
+    const [earlierValue, , laterValue] = await Promise.all([
+      documents.readDocument("key"),
+      documents.writeDocument("key", "new"),
+      documents.readDocument("key"),
+    ]);
+    expect([earlierValue, laterValue]).toEqual([LARGE_TEXT, "new"]);
+  });
+
   it.each([
     ["corrupt JSON", '{"version":1,"val', "corrupt"],
     ["a value without a version", "{}", "corrupt"],

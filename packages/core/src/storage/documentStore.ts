@@ -1,6 +1,6 @@
 import { Semaphore } from "async-mutex";
 import type { z } from "zod";
-import type { KeyValueStore } from "./keyValueStore";
+import { getPrefixRange, type KeyValueStore } from "./keyValueStore";
 import { ignoreCorruption, StorageError } from "./storageError";
 
 export const STORAGE_FORMAT_VERSION = 1;
@@ -116,10 +116,8 @@ export class DocumentStore {
   /** Removes every document whose key starts with `prefix`, readable or not. Not atomic. */
   removeDocuments(prefix: string): Promise<void> {
     return this.runWithLock("write", prefix, async () => {
-      const keys = await this.storage.listKeys();
-      await this.storage.removeItems(
-        keys.filter((key) => key.startsWith(prefix)),
-      );
+      const keys = await this.storage.listKeys(getPrefixRange(prefix));
+      await this.storage.removeItems(keys);
     });
   }
 
@@ -129,8 +127,8 @@ export class DocumentStore {
    */
   moveDocuments(sourcePrefix: string, targetPrefix: string): Promise<void> {
     return this.runWithLock("write", sourcePrefix, async () => {
-      const keys = await this.storage.listKeys();
-      for (const key of keys.filter((key) => key.startsWith(sourcePrefix))) {
+      const keys = await this.storage.listKeys(getPrefixRange(sourcePrefix));
+      for (const key of keys) {
         const value = await this.storage.getItem(key);
         if (value === null) continue;
         await this.storage.setItem(
@@ -145,12 +143,27 @@ export class DocumentStore {
   /** Returns the document keys that start with `prefix`, sorted. */
   listDocumentKeys(prefix: string): Promise<string[]> {
     return this.runWithLock("read", prefix, async () => {
-      const keys = await this.storage.listKeys();
-      return keys
-        .filter(
-          (key) => key.startsWith(prefix) && !key.includes(CHUNK_KEY_SEPARATOR),
-        )
-        .sort();
+      const keys = await this.storage.listKeys(getPrefixRange(prefix));
+      return keys.filter((key) => !key.includes(CHUNK_KEY_SEPARATOR));
+    });
+  }
+
+  /** Returns each `name` for which a key starts with `<prefix><name>/`. It reads one key of each. */
+  listDirectoryNames(prefix: string): Promise<string[]> {
+    return this.runWithLock("read", prefix, async () => {
+      const names: string[] = [];
+      const range = { ...getPrefixRange(prefix), limit: 1 };
+      let [key] = await this.storage.listKeys(range);
+      while (key) {
+        const [name, ...subpath] = key.slice(prefix.length).split("/");
+        const isDirectory = subpath.length > 0;
+        if (isDirectory) names.push(name);
+        const start = isDirectory
+          ? getPrefixRange(`${prefix}${name}/`).end
+          : `${key}\0`;
+        [key] = await this.storage.listKeys({ ...range, start });
+      }
+      return names;
     });
   }
 

@@ -66,6 +66,11 @@ export async function adoptGuestWork(
   device: SyncDevice,
   namespace: string,
 ): Promise<void> {
+  const guestKeys = await device.documents.listDocumentKeys(
+    `${GUEST_NAMESPACE}/`,
+  );
+  if (guestKeys.length === 0) return;
+
   await recordTrialRun(await openGuestStore(device));
   await device.tabs.runExclusive(GUEST_NAMESPACE, () =>
     device.tabs.runExclusive(namespace, () =>

@@ -28,6 +28,7 @@ async function listMissingRunIds(
   storage: RecordStorage,
   runIds: string[],
 ): Promise<string[]> {
+  if (runIds.length === 0) return [];
   const storedIds = new Set(await storage.listStoredRunIds());
   return uniq(runIds).filter((id) => !storedIds.has(id));
 }

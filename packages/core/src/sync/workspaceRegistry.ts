@@ -46,13 +46,10 @@ export class WorkspaceRegistry {
     for (const { store } of this.listOpenWorkspaces())
       await store.reloadState();
 
-    const prefix = getUserPrefix(this.userId);
-    const keys = await this.device.documents.listDocumentKeys(prefix);
-    const storedIds = keys
-      .map((key) => key.slice(prefix.length).split("/"))
-      .filter((segments) => segments.length > 1)
-      .map(([id]) => id);
-    for (const id of new Set(storedIds)) await this.openWorkspace(id);
+    const storedIds = await this.device.documents.listDirectoryNames(
+      getUserPrefix(this.userId),
+    );
+    for (const id of storedIds) await this.openWorkspace(id);
   }
 
   async destroyWorkspace({ id, api, store }: LocalWorkspace): Promise<void> {

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from "../storage/keyValueStore";
+import { getPrefixRange, type KeyValueStore } from "../storage/keyValueStore";
 
 export interface MemoryKeyValueStore extends KeyValueStore {
   values: Map<string, string>;
@@ -17,7 +17,11 @@ export function createMemoryKeyValueStore(): MemoryKeyValueStore {
     values: new Map(),
     remainingWriteCount: Number.POSITIVE_INFINITY,
     getItem: async (key) => store.values.get(key) ?? null,
-    listKeys: async () => [...store.values.keys()],
+    listKeys: async ({ start, end, limit } = getPrefixRange("")) =>
+      [...store.values.keys()]
+        .filter((key) => key >= start && key < end)
+        .sort()
+        .slice(0, limit),
     async setItem(key, value) {
       consumeWrite();
       store.values.set(key, value);

@@ -1,3 +1,9 @@
+import {
+  BANDS,
+  PROJECTS,
+  SYNC_CONFLICTS,
+  WORKSPACE_SETTINGS,
+} from "@sheetwright/core/records/collections";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import {
   openGuestStore,
@@ -18,15 +24,33 @@ import { useSyncTriggers } from "@/records/useSyncTriggers";
 import { useSession } from "../hooks/useSession";
 import { useSessionStore } from "../sessionStoreContext";
 
+/** Most screens read these, so they are loaded before the first one renders. */
+const INITIAL_COLLECTIONS = [
+  PROJECTS,
+  BANDS,
+  WORKSPACE_SETTINGS,
+  SYNC_CONFLICTS,
+];
+
 function stopEngine(engine: SyncEngine): void {
   engine.stopSyncing();
 }
 
 async function openGuestRecords(device: SyncDevice): Promise<RecordStore> {
   const store = await openGuestStore(device);
+  await store.preloadCollections(INITIAL_COLLECTIONS);
   purgeExpiredGuestProjects(store, new Date()).catch((error) =>
     logger.warn("Guest purge failed", error),
   );
+  return store;
+}
+
+async function openUserRecords(
+  engine: SyncEngine,
+  workspaceId: string,
+): Promise<RecordStore> {
+  const store = await engine.selectWorkspace(workspaceId);
+  await store.preloadCollections(INITIAL_COLLECTIONS);
   return store;
 }
 
@@ -56,7 +80,7 @@ export function SessionRecordsProvider({
 
   const openStore = useCallback(async () => {
     if (isGuest) return openGuestRecords(device);
-    return engine && workspaceId ? engine.selectWorkspace(workspaceId) : null;
+    return engine && workspaceId ? openUserRecords(engine, workspaceId) : null;
   }, [device, engine, isGuest, workspaceId]);
   const store = useResource(openStore);
 

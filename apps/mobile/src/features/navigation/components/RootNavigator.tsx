@@ -4,6 +4,7 @@ import { AppProviders } from "@/components/AppProviders";
 import { useDependencies } from "@/dependencies";
 import { useAppearance } from "@/features/account/hooks/useAppearance";
 import { useSessionRefresh } from "@/features/auth/hooks/useSessionRefresh";
+import { useProjectSort } from "@/features/projects/hooks/useProjectSort";
 import { STACK_OPTIONS } from "@/lib/stackOptions";
 import { PageTitle } from "@/platform/PageTitle";
 
@@ -13,6 +14,8 @@ export function RootNavigator(): ReactElement | null {
   // Plans is an overlay that opens Sign-in, a route below every overlay.
   const isSigningIn = useSegments()[0] === "(auth)";
   useSessionRefresh();
+  // Read during the splash screen, so that the first frame of Projects has its list.
+  useProjectSort();
 
   // The splash screen stays visible until AppProviders mounts.
   if (appearance === undefined && !error) return null;

@@ -16,6 +16,10 @@ import { ProjectRow } from "@/features/projects/components/ProjectRow";
 import { useProjectGrid } from "@/features/projects/hooks/useProjectGrid";
 import { useCurrentTime } from "@/lib/useCurrentTime";
 
+/** Until the first scroll the list renders one row beyond the screen, which shortens start-up. */
+const INITIAL_DRAW_DISTANCE = 40;
+const DRAW_DISTANCE = 250;
+
 type ListItem = ProjectGroup | Project;
 
 export type ProjectListRef = FlashListRef<ListItem>;
@@ -59,6 +63,7 @@ export function ProjectList({
   const Heading = hasCards ? CardGroupHeading : GroupHeader;
   const [menuProjectId, setMenuProjectId] = useState<string>();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [hasScrolled, setHasScrolled] = useState(false);
   const menuProject = projects.find((project) => project.id === menuProjectId);
 
   const { items, headerIndices } = useMemo(() => {
@@ -93,6 +98,8 @@ export function ProjectList({
         keyExtractor={(item) => (isGroup(item) ? item.title : item.id)}
         getItemType={(item) => (isGroup(item) ? "group" : "project")}
         ListFooterComponent={<OpenSampleButton className="mt-2 self-center" />}
+        drawDistance={hasScrolled ? DRAW_DISTANCE : INITIAL_DRAW_DISTANCE}
+        onScroll={() => setHasScrolled(true)}
         numColumns={columnCount}
         overrideItemLayout={(layout, item) => {
           layout.span = isGroup(item) ? columnCount : 1;

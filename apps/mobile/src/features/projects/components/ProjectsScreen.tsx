@@ -29,7 +29,7 @@ import { useRecords } from "@/records/useRecords";
 export function ProjectsScreen(): ReactElement {
   const { data: projects, error, retry } = useRecords(PROJECTS);
   const isDownloadIncomplete = useIsDownloadIncomplete();
-  const { sortKey } = useProjectSort();
+  const { sortKey, isLoading: isLoadingSortKey } = useProjectSort();
   const requireProjectCapacity = useRequireProjectCapacity();
   const { hasCards } = useProjectGrid();
   const listRef = useRef<ProjectListRef>(null);
@@ -61,7 +61,8 @@ export function ProjectsScreen(): ReactElement {
           onRetry={retry}
         />
       );
-    if (!projects) return <SkeletonRows rowHeight={PROJECT_ROW_HEIGHT} />;
+    if (!projects || isLoadingSortKey)
+      return <SkeletonRows rowHeight={PROJECT_ROW_HEIGHT} />;
     if (!hasProjects && isDownloadIncomplete) {
       return (
         <FirstDownloadState

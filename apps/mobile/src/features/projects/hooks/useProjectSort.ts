@@ -9,14 +9,19 @@ const sortKeySchema = z.enum(PROJECT_SORT_KEYS);
 
 interface ProjectSort {
   sortKey: ProjectSortKey;
+  isLoading: boolean;
   saveSortKey: (sortKey: ProjectSortKey) => Promise<void>;
 }
 
 /** Subscribes to this device's order of the project list. */
 export function useProjectSort(): ProjectSort {
-  const { data, writeValue } = useStoredDocument(
+  const { data, error, writeValue } = useStoredDocument(
     "preferences/projectSortKey",
     sortKeySchema,
   );
-  return { sortKey: data ?? "updatedAt", saveSortKey: writeValue };
+  return {
+    sortKey: data ?? "updatedAt",
+    isLoading: data === undefined && !error,
+    saveSortKey: writeValue,
+  };
 }
