@@ -1,3 +1,4 @@
+import { mapDistinct } from "@sheetwright/solver/collections";
 import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
 import { mapEdges } from "../bands/mapEdges";
 import { pickMaterial } from "../editor/projectMaterials";
@@ -59,6 +60,7 @@ function listNewSheets(
 /** Returns the sheets and parts that `plan` adds after the `existing` ones. */
 export function buildImportValues(
   plan: ImportPlan,
+  createId: () => string,
   existing: ExistingRecords = { sheets: [], parts: [] },
 ): Omit<ProjectInputValues, "project"> {
   const targets = new Map(
@@ -71,6 +73,10 @@ export function buildImportValues(
     ? 0
     : getNextPartCodeIndex(existing.parts);
   const firstSortIndex = getNextSortIndex(existing.parts);
+  const setIds = mapDistinct(
+    plan.parts.map(({ setCell }) => setCell?.name),
+    () => createId(),
+  );
   return {
     sheets: listNewSheets(plan.materials, existing.sheets),
     parts: plan.parts.map((part, index) => ({
@@ -79,7 +85,11 @@ export function buildImportValues(
       code: formatPartCode(firstCodeIndex + index),
       isCutSize: part.sizeKind === "cut",
 
-      grainSet: null,
+      grainSet: part.setCell && {
+        id: setIds[index],
+        direction: part.setCell.direction,
+        positions: part.setCell.positions,
+      },
       bandEdges: mapEdges((edge) => bandIds.get(part.bandTexts[edge]) ?? null),
       sortIndex: firstSortIndex + index,
       deletedAt: null,
@@ -94,7 +104,7 @@ export function buildImportChanges(
   createId: () => string,
   now: Date,
 ): RecordChange[] {
-  const { sheets, parts } = buildImportValues(plan, existing);
+  const { sheets, parts } = buildImportValues(plan, createId, existing);
   const partCollection = getPartCollection(projectId);
   const replacedParts = plan.replacesParts
     ? existing.parts.filter(isLiveRecord)

@@ -14,6 +14,7 @@ export const IMPORT_FIELDS = [
   "rotation",
   "group",
   "shape",
+  "grainSet",
   "bands",
   "bandTop",
   "bandBottom",

@@ -1,3 +1,4 @@
+import type { SetCell } from "../grainSets/setCell";
 import type { PartValues } from "../records/part";
 import { RECTANGLE_CELL } from "../shapes/shapeCell";
 import type { SizeKind } from "./importSettings";
@@ -21,6 +22,7 @@ export interface ImportedPart
   > {
   bandTexts: BandTexts;
   sizeKind: SizeKind;
+  setCell: SetCell | null;
 }
 
 /** A part's grain runs along its length, so a cross-grain row swaps its sides and their bands. */
@@ -61,6 +63,7 @@ export function listImportedParts(rows: readonly ImportRow[]): ImportedPart[] {
       rotationAllowed: row.rotationAllowed,
       bandTexts: row.bandTexts,
       sizeKind: row.sizeKind,
+      setCell: row.setCell,
     };
     return row.isCrossGrain ? transposePart(part) : part;
   });

@@ -14,6 +14,7 @@ export interface ImportNotice {
     | "unusualSizes"
     | "unreadBands"
     | "unreadShapes"
+    | "unreadSets"
     | "unreadableText";
   /** A blocking notice must be resolved before the import. */
   isBlocking: boolean;
@@ -74,6 +75,9 @@ function listWarnings(
   const unreadShapeCount = rows.filter(
     (row) => !row.shape && !row.issue,
   ).length;
+  const unreadSetCount = rows.filter(
+    (row) => row.hasUnreadSet && !row.issue,
+  ).length;
 
   if (settings.areColumnsInferred) {
     warnings.push({
@@ -110,6 +114,13 @@ function listWarnings(
       title: `The shape is unclear in ${formatCount(unreadShapeCount, "row")}`,
       message:
         "Those parts come in as rectangles. Choose their shapes after the import.",
+    });
+  }
+  if (unreadSetCount > 0) {
+    warnings.push({
+      kind: "unreadSets",
+      title: `The matched set is unclear in ${formatCount(unreadSetCount, "row")}`,
+      message: "Match the grain of those parts after the import.",
     });
   }
   if (

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { createSizeResolver } from "../bands/partSizes";
 import { buildCsvFile } from "../exports/csv/csvFile";
@@ -18,12 +19,15 @@ const BANDS = [
 
 function importFirstPart(content, bands) {
   const { parts } = importContent(content);
-  const [part] = buildImportValues({
-    parts,
-    materials: [],
-    bands: matchBands(parts, bands),
-    replacesParts: false,
-  }).parts;
+  const [part] = buildImportValues(
+    {
+      parts,
+      materials: [],
+      bands: matchBands(parts, bands),
+      replacesParts: false,
+    },
+    randomUUID,
+  ).parts;
   return { ...part, ...createSizeResolver({ sheets: [], bands })(part) };
 }
 

@@ -14,6 +14,7 @@ import {
   type RowNumbers,
 } from "./rows/parseNumbers";
 import { createOptionsParser, type RowOptions } from "./rows/parseOptions";
+import { createSetParser, type RowSet } from "./rows/parseSet";
 import { QUALIFIERS_BY_WORD } from "./vocabulary/qualifierWords";
 import {
   type Cell,
@@ -27,7 +28,7 @@ import {
 export type RowProblem = "total" | "disabled" | "extraCells" | "otherTable";
 export type RowIssue = NumberIssue | { field: null; problem: RowProblem };
 
-export interface ImportRow extends RowOptions {
+export interface ImportRow extends RowOptions, RowSet {
   rowNumber: number;
   name: string;
   groupName: string;
@@ -101,6 +102,7 @@ export function parseRows(
   const { columns, sizeKind } = settings;
   const headerRow = getHeaderRow(workbook, settings);
   const parseOptions = createOptionsParser(columns);
+  const parseSet = createSetParser();
   // In text, a cell beyond the header means that an unquoted delimiter shifted the columns.
   const maxCellCount =
     workbook.format === "text" && headerRow ? headerRow.cells.length : Infinity;
@@ -130,6 +132,7 @@ export function parseRows(
     const problem = findRowProblem(row, options);
     rows.push({
       ...options,
+      ...parseSet(formatCell(getCell(row, columns.grainSet))),
       rowNumber: row.rowNumber,
       name: parseName(getCell(row, columns.name)),
       groupName: parseName(getCell(row, columns.group)),

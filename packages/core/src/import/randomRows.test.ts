@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import Papa from "papaparse";
 import { describe, expect, it } from "vitest";
@@ -92,7 +93,7 @@ describe("a table of random cells", () => {
           bands: [],
         };
 
-        for (const part of buildImportValues(plan).parts)
+        for (const part of buildImportValues(plan, randomUUID).parts)
           expect(partValuesSchema.safeParse(part).error).toBeUndefined();
       }),
       PARAMETERS,

@@ -16,6 +16,7 @@ export const FIELD_LABELS: Record<ImportField, string> = {
   rotation: "Can rotate",
   group: "Cabinet or group",
   shape: "Shape",
+  grainSet: "Matched set",
   bands: "All edges in one column",
   bandTop: "Top edge",
   bandBottom: "Bottom edge",

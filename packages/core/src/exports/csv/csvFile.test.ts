@@ -66,8 +66,9 @@ describe("the part list", () => {
       );
 
       const importedParts = importContent(bytes).parts.map(
-        ({ bandTexts, sizeKind: _, ...values }) => ({
+        ({ bandTexts, sizeKind: _, setCell, ...values }) => ({
           ...values,
+          grainSet: setCell,
           bandEdges: Object.fromEntries(
             EDGES.map((edge) => [
               edge,

@@ -3,6 +3,7 @@ import { formatBand } from "../../bands/formatBand";
 import { isSameSize } from "../../bands/partSizes";
 import { createBandLookup } from "../../bands/usedBands";
 import { describeMemberships } from "../../grainSets/describeSet";
+import { formatSetCell } from "../../grainSets/setCell";
 import { RECTANGLE_SHAPE_ID } from "../../records/part";
 import type { SnapshotPart } from "../../records/runContent";
 import { getKeptContent, listKeptSheets } from "../../recuts/continuedRun";
@@ -111,6 +112,13 @@ export function createPartsTable(source: ExportSource): CsvTable {
   const getBand = createBandLookup(content.snapshot.bands);
   const memberships = describeMemberships(content.snapshot.parts);
 
+  function formatSet({ id, grainSet }: SnapshotPart): string | undefined {
+    const membership = memberships.get(id);
+    return membership && grainSet
+      ? formatSetCell(membership, grainSet.direction)
+      : undefined;
+  }
+
   function formatBandCell(bandId: string | null): string {
     const band = getBand(bandId);
     return band ? formatBand(band, "mm") : formatFlag(bandId !== null);
@@ -139,7 +147,7 @@ export function createPartsTable(source: ExportSource): CsvTable {
       ...EDGES.map((edge) => formatBandCell(part.bandEdges[edge])),
       formatShape(part),
       part.qty - count,
-      ...listOptionalCell(memberships.get(part.id)),
+      ...listOptionalCell(formatSet(part)),
     ]),
   };
 }

@@ -116,6 +116,7 @@ export function matchColumns(columns: ColumnProfile[]): ColumnMapping {
     rotation: findColumnIndex("rotation"),
     group: findColumnIndex("group"),
     shape: findColumnIndex("shape"),
+    grainSet: findColumnIndex("grainSet"),
     enabled: findColumnIndex("enabled"),
   };
 }

@@ -191,6 +191,7 @@ export const HEADING_WORDS = {
     pl: "kształt",
     ru: "форма",
   },
+  grainSet: { en: "matched set" },
   enabled: {
     en: "enabled, active, include, include in optimization",
     de: "aktiv",

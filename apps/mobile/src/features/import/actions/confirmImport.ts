@@ -69,7 +69,7 @@ export async function importAsProject(
     suggestProjectName(projects);
   const projectId = await insertProject(store, {
     project: { ...PROJECT_DEFAULTS, name, unit },
-    ...buildImportValues(plan),
+    ...buildImportValues(plan, store.createId),
   });
 
   router.replace(getEditorRoute(projectId));

@@ -13,7 +13,10 @@ const SECTIONS: { title: string; fields: ImportField[] }[] = [
     title: "Part",
     fields: ["name", "length", "width", "qty", "group", "shape"],
   },
-  { title: "Material", fields: ["material", "thickness", "grain", "rotation"] },
+  {
+    title: "Material",
+    fields: ["material", "thickness", "grain", "rotation", "grainSet"],
+  },
   {
     title: "Edge banding",
     fields: [
