@@ -1,10 +1,14 @@
 import { createRequire } from "node:module";
 import { expect, test } from "@playwright/test";
+import { buildCutPlan } from "@sheetwright/solver/cutPlan/buildCutPlan";
 import { createJob, createJobPart } from "@sheetwright/solver/test/factories";
 import { validateLayout } from "@sheetwright/solver/validation/validateLayout";
 
 // The app's package is CommonJS to Node, which cannot import its named exports.
 const require = createRequire(import.meta.url);
+const {
+  createDeltaDecoder,
+} = require("../apps/mobile/src/platform/solverHost/solutionDelta");
 const {
   solverResponseSchema,
 } = require("../apps/mobile/src/platform/solverHost/solverProtocol");
@@ -75,10 +79,11 @@ async function runSlice(page) {
 }
 
 async function finishSearch(page) {
+  const decodeSolution = createDeltaDecoder();
   let bestSolution = null;
   while (true) {
     const { progress, improvedSolution } = await runSlice(page);
-    bestSolution = improvedSolution ?? bestSolution;
+    if (improvedSolution) bestSolution = decodeSolution(improvedSolution);
     if (progress.stopReason) return bestSolution;
   }
 }
@@ -106,6 +111,12 @@ for (const [runtimeName, loadRuntime] of Object.entries(RUNTIME_LOADERS)) {
       await startSearch(page, JOB);
       const { patterns } = await finishSearch(page);
       expect(validateLayout(JOB, { patterns, unplacedParts: [] })).toEqual([]);
+    });
+
+    test("returns the cut plan of its layout", async ({ page }) => {
+      await startSearch(page, JOB);
+      const { patterns } = await finishSearch(page);
+      expect(patterns).toEqual(buildCutPlan(JOB, patterns));
     });
 
     test("does not send an unchanged solution again", async ({ page }) => {

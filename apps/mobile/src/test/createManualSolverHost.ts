@@ -1,4 +1,5 @@
 import { TEST_SOLVER_OPTIONS } from "@sheetwright/core/test/runFactories";
+import { buildCutPlan } from "@sheetwright/solver/cutPlan/buildCutPlan";
 import type {
   SolverOptions,
   SolverResult,
@@ -6,7 +7,10 @@ import type {
 } from "@sheetwright/solver/model/solution";
 import { solveJob } from "@sheetwright/solver/solveJob";
 import { act } from "@testing-library/react-native";
-import type { SolverHost } from "@/platform/solverHost/solverHost";
+import type {
+  PlannedResult,
+  SolverHost,
+} from "@/platform/solverHost/solverHost";
 
 interface ManualSearch {
   options: SolverOptions;
@@ -14,7 +18,7 @@ interface ManualSearch {
   reportSolution(): Promise<void>;
   finish(
     stopReason: StopReason,
-    overrides?: Partial<SolverResult>,
+    overrides?: Partial<PlannedResult>,
   ): Promise<void>;
 }
 
@@ -26,6 +30,10 @@ export function createManualSolverHost() {
     solveJob: (job, options, { signal, onProgress }) =>
       new Promise((resolve) => {
         const result = solveJob(job, TEST_SOLVER_OPTIONS);
+        const plannedResult = {
+          ...result,
+          patterns: buildCutPlan(job, result.patterns),
+        };
         const progress = {
           elapsedMs: 7000,
           iterationCount: 18_420,
@@ -33,14 +41,17 @@ export function createManualSolverHost() {
           stopReason: null,
         };
         signal.addEventListener("abort", () =>
-          resolve({ ...result, stopReason: "cancelled" }),
+          resolve({ ...plannedResult, stopReason: "cancelled" }),
         );
         searches.push({
           options,
           result,
-          reportSolution: () => act(async () => onProgress(progress, result)),
+          reportSolution: () =>
+            act(async () => onProgress(progress, plannedResult)),
           finish: (stopReason, overrides) =>
-            act(async () => resolve({ ...result, stopReason, ...overrides })),
+            act(async () =>
+              resolve({ ...plannedResult, stopReason, ...overrides }),
+            ),
         });
       }),
   };

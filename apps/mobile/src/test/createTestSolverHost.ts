@@ -1,3 +1,4 @@
+import { buildCutPlan } from "@sheetwright/solver/cutPlan/buildCutPlan";
 import { solveJob } from "@sheetwright/solver/solveJob";
 import type { SolverHost } from "@/platform/solverHost/solverHost";
 
@@ -7,8 +8,13 @@ const ITERATION_LIMIT = 100;
 /** Runs the real solver on the test's thread, without progress reports. */
 export function createTestSolverHost(): SolverHost {
   return {
-    solveJob: async (job, options) =>
-      solveJob(job, { ...options, iterationLimit: ITERATION_LIMIT }),
+    async solveJob(job, options) {
+      const result = solveJob(job, {
+        ...options,
+        iterationLimit: ITERATION_LIMIT,
+      });
+      return { ...result, patterns: buildCutPlan(job, result.patterns) };
+    },
     Runtime: () => null,
   };
 }

@@ -1,5 +1,9 @@
 import { buildCutPlan } from "@sheetwright/solver/cutPlan/buildCutPlan";
-import type { Solution } from "@sheetwright/solver/model/solution";
+import type { CuttingJob } from "@sheetwright/solver/model/job";
+import type {
+  PlannedSolution,
+  Solution,
+} from "@sheetwright/solver/model/solution";
 import { validateLayout } from "@sheetwright/solver/validation/validateLayout";
 import type { RunContent, RunSnapshot } from "../records/runContent";
 import { buildJob } from "./buildJob";
@@ -7,31 +11,47 @@ import { buildJob } from "./buildJob";
 /** Increase when the same placements would get different cuts or offcuts. */
 const SOLVER_VERSION = 1;
 
-/**
- * Plans the cuts of `solution` and drops the remnants that it does not use.
- * Throws a RangeError when it is not a valid layout of `snapshot`.
- */
-export function buildRunContent(
-  snapshot: RunSnapshot,
-  solution: Pick<Solution, "patterns" | "unplacedParts">,
-): RunContent {
-  const job = buildJob(snapshot);
+type LayoutKey = "patterns" | "unplacedParts";
+
+/** Throws a RangeError when `solution` is not a valid layout of `job`. */
+export function assertValidLayout(
+  job: CuttingJob,
+  solution: Pick<Solution, LayoutKey>,
+): void {
   const [violation] = validateLayout(job, solution);
   if (violation) {
     throw new RangeError(
-      `solution is not a valid layout of snapshot: ${JSON.stringify(violation)}`,
+      `solution is not a valid layout of job: ${JSON.stringify(violation)}`,
     );
   }
-  const usedRemnantIds = new Set(
-    solution.patterns.map(({ remnantId }) => remnantId),
-  );
+}
+
+/** Drops the remnants that the patterns do not use. Validates nothing. */
+export function assembleRunContent(
+  snapshot: RunSnapshot,
+  { patterns, unplacedParts }: Pick<PlannedSolution, LayoutKey>,
+): RunContent {
+  const usedRemnantIds = new Set(patterns.map(({ remnantId }) => remnantId));
   return {
     solverVersion: SOLVER_VERSION,
     snapshot: {
       ...snapshot,
       remnants: snapshot.remnants.filter(({ id }) => usedRemnantIds.has(id)),
     },
-    layouts: buildCutPlan(job, solution.patterns),
-    unplacedParts: solution.unplacedParts,
+    layouts: patterns,
+    unplacedParts,
   };
+}
+
+/** Plans the cuts of `solution`. Throws a RangeError when it is not a valid layout of `snapshot`. */
+export function buildRunContent(
+  snapshot: RunSnapshot,
+  solution: Pick<Solution, LayoutKey>,
+): RunContent {
+  const job = buildJob(snapshot);
+  assertValidLayout(job, solution);
+  return assembleRunContent(snapshot, {
+    patterns: buildCutPlan(job, solution.patterns),
+    unplacedParts: solution.unplacedParts,
+  });
 }

@@ -1,4 +1,4 @@
-import type { Pattern } from "./layout";
+import type { Pattern, SheetLayout } from "./layout";
 
 export const STOP_REASONS = [
   "optimal",
@@ -21,6 +21,11 @@ export interface Solution {
   unplacedParts: UnplacedPart[];
   /** True when every material's sheet count equals a proven lower bound. */
   isSheetCountMinimal: boolean;
+}
+
+/** A solution whose patterns have their cuts and offcuts. */
+export interface PlannedSolution extends Solution {
+  patterns: SheetLayout[];
 }
 
 export interface SolverOptions {

@@ -1,3 +1,4 @@
+import { buildCutPlan } from "@sheetwright/solver/cutPlan/buildCutPlan";
 import {
   createJob,
   createJobPart,
@@ -21,7 +22,7 @@ jest.mock("./startLocalSearch", () => ({
 const JOB = createJob({ parts: [createJobPart({ qty: 1 })] });
 const OPTIONS = { seed: 1, timeLimitMs: 20_000, iterationLimit: 100 };
 const SOLUTION = {
-  patterns: [createPattern()],
+  patterns: buildCutPlan(JOB, [createPattern()]),
   unplacedParts: [],
   isSheetCountMinimal: false,
 };
@@ -125,6 +126,13 @@ describe("a job in the WebView", () => {
       elapsedMs: 1_500,
       stopReason: "converged",
     });
+  });
+
+  it("takes an unchanged layout from the previous solution", async () => {
+    const { result } = await startJobInWebView();
+    await sendReport(SOLUTION);
+    await sendReport({ ...SOLUTION, patterns: [0] }, "converged");
+    expect((await result).patterns).toEqual(SOLUTION.patterns);
   });
 
   it("waits for the first solution when it is aborted", async () => {

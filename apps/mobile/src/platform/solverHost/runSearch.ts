@@ -1,13 +1,13 @@
 import type { CuttingJob } from "@sheetwright/solver/model/job";
 import type {
+  PlannedSolution,
   Solution,
   SolverOptions,
   SolverProgress,
-  SolverResult,
 } from "@sheetwright/solver/model/solution";
 import type { SearchReport } from "./searchReport";
 import type { SolverConnection } from "./solverConnection";
-import type { SolveControl } from "./solverHost";
+import type { PlannedResult, SolveControl } from "./solverHost";
 import { startLocalSearch } from "./startLocalSearch";
 
 const INITIAL_PROGRESS: SolverProgress = {
@@ -54,11 +54,11 @@ export async function runSearch(
   job: CuttingJob,
   options: SolverOptions,
   control: SearchControl,
-): Promise<SolverResult> {
+): Promise<PlannedResult> {
   const remoteSearch = connection.startSearch(job, options);
   let advanceSearch = remoteSearch.advance;
   let progress = INITIAL_PROGRESS;
-  let bestSolution: Solution | null = null;
+  let bestSolution: PlannedSolution | null = null;
   try {
     while (true) {
       await control.waitUntilRunnable?.();

@@ -1,16 +1,20 @@
+import { createSolutionPlanner } from "@sheetwright/solver/cutPlan/createSolutionPlanner";
+import type { CuttingJob } from "@sheetwright/solver/model/job";
 import type {
-  Solution,
+  PlannedSolution,
   Solver,
   SolverProgress,
 } from "@sheetwright/solver/model/solution";
 
 const FIRST_SOLUTION_REPORT_INTERVAL_MS = 25;
 const REPORT_INTERVAL_MS = 200;
+/** Cut planning pauses the search, which then runs at least this many times as long. */
+const SEARCH_TIME_RATIO = 4;
 
 export interface SearchReport {
   progress: SolverProgress;
-  /** Null when the best solution has not changed since the previous report. */
-  improvedSolution: Solution | null;
+  /** Null when there is no new solution to report. */
+  improvedSolution: PlannedSolution | null;
 }
 
 interface SearchReporter {
@@ -19,9 +23,28 @@ interface SearchReporter {
   createReport(progress: SolverProgress): SearchReport;
 }
 
-/** Throttles reports, except that the first solution is reported at once. */
-export function createSearchReporter(solver: Solver): SearchReporter {
+/** Plans the cuts of improved solutions and throttles them. The first and the last are reported at once. */
+export function createSearchReporter(
+  job: CuttingJob,
+  solver: Solver,
+): SearchReporter {
+  const planSolution = createSolutionPlanner(job);
   let reportedCount = 0;
+  let nextPlanElapsedMs = 0;
+
+  function planBestSolution({
+    elapsedMs,
+    improvementCount,
+  }: SolverProgress): PlannedSolution | null {
+    const startTimeMs = Date.now();
+    const solution = solver.getBestSolution();
+    const plannedSolution = solution && planSolution(solution);
+    reportedCount = improvementCount;
+    nextPlanElapsedMs =
+      elapsedMs + SEARCH_TIME_RATIO * (Date.now() - startTimeMs);
+    return plannedSolution;
+  }
+
   return {
     getIntervalMs: () =>
       reportedCount === 0
@@ -29,10 +52,12 @@ export function createSearchReporter(solver: Solver): SearchReporter {
         : REPORT_INTERVAL_MS,
     createReport(progress) {
       const hasImproved = progress.improvementCount > reportedCount;
-      reportedCount = progress.improvementCount;
+      const isDue =
+        progress.stopReason !== null || progress.elapsedMs >= nextPlanElapsedMs;
       return {
         progress,
-        improvedSolution: hasImproved ? solver.getBestSolution() : null,
+        improvedSolution:
+          hasImproved && isDue ? planBestSolution(progress) : null,
       };
     },
   };

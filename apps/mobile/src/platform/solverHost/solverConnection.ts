@@ -3,7 +3,9 @@ import type { SolverOptions } from "@sheetwright/solver/model/solution";
 import { logger } from "@/lib/logger";
 import { isInBackground } from "./appActivity";
 import type { SearchReport } from "./searchReport";
+import { createDeltaDecoder } from "./solutionDelta";
 import {
+  type ReportResponse,
   type SolverRequest,
   type SolverResponse,
   solverResponseSchema,
@@ -30,8 +32,9 @@ export class SolverConnection {
   private state: "connecting" | "open" | "closed" = "connecting";
   private readonly unsentMessages: string[] = [];
   /** One entry per unanswered "runSlice", oldest first. */
-  private readonly reportResolvers: ((report: SearchReport | null) => void)[] =
-    [];
+  private readonly reportResolvers: ((
+    report: ReportResponse | null,
+  ) => void)[] = [];
   private heartbeatTimer: ReturnType<typeof setInterval> | undefined;
   private nextSearchId = 1;
 
@@ -40,13 +43,21 @@ export class SolverConnection {
   startSearch(job: CuttingJob, options: SolverOptions): RemoteSearch {
     const searchId = this.nextSearchId++;
     this.sendRequest({ type: "start", searchId, job, options });
+    const decodeSolution = createDeltaDecoder();
     // Requesting one slice ahead keeps the runtime busy while the app renders a report.
     let nextReport = this.requestReport(searchId);
     return {
-      advance: () => {
-        const report = nextReport;
+      advance: async () => {
+        const pendingReport = nextReport;
         nextReport = this.requestReport(searchId);
-        return report;
+        const report = await pendingReport;
+        if (!report) return null;
+        const { progress, improvedSolution } = report;
+        return {
+          progress,
+          improvedSolution:
+            improvedSolution && decodeSolution(improvedSolution),
+        };
       },
       dispose: () => this.sendRequest({ type: "dispose", searchId }),
     };
@@ -92,7 +103,7 @@ export class SolverConnection {
     else if (this.state === "connecting") this.unsentMessages.push(message);
   }
 
-  private requestReport(searchId: number): Promise<SearchReport | null> {
+  private requestReport(searchId: number): Promise<ReportResponse | null> {
     if (this.state === "closed") return Promise.resolve(null);
     return new Promise((resolve) => {
       this.reportResolvers.push(resolve);

@@ -1,11 +1,13 @@
 import type { CuttingJob } from "@sheetwright/solver/model/job";
 import type {
-  Solution,
+  PlannedSolution,
   SolverOptions,
   SolverProgress,
   SolverResult,
 } from "@sheetwright/solver/model/solution";
 import type { ComponentType } from "react";
+
+export type PlannedResult = PlannedSolution & Omit<SolverResult, "patterns">;
 
 export interface SolveControl {
   /**
@@ -14,16 +16,19 @@ export interface SolveControl {
    */
   signal: AbortSignal;
   /** `improvedSolution` is null when the best solution has not changed. */
-  onProgress(progress: SolverProgress, improvedSolution: Solution | null): void;
+  onProgress(
+    progress: SolverProgress,
+    improvedSolution: PlannedSolution | null,
+  ): void;
 }
 
-/** Runs the solver without blocking the UI. */
+/** Runs the solver and plans the cuts without blocking the UI. */
 export interface SolverHost {
   solveJob(
     job: CuttingJob,
     options: SolverOptions,
     control: SolveControl,
-  ): Promise<SolverResult>;
+  ): Promise<PlannedResult>;
   /** Mount once at the app root. It renders nothing visible. */
   Runtime: ComponentType;
 }

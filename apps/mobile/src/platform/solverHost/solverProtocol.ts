@@ -4,6 +4,7 @@
  * so the app pauses a search by not asking, and each answer is a heartbeat.
  */
 import type { CuttingJob } from "@sheetwright/solver/model/job";
+import type { Cut, Rectangle } from "@sheetwright/solver/model/layout";
 import {
   type SolverOptions,
   STOP_REASONS,
@@ -15,7 +16,7 @@ export type SolverRequest =
   | { type: "runSlice"; searchId: number }
   | { type: "dispose"; searchId: number };
 
-const patternSchema = z.object({
+const layoutSchema = z.object({
   stockSheetId: z.string().nullable(),
   remnantId: z.string().nullable(),
   count: z.int().positive(),
@@ -27,10 +28,15 @@ const patternSchema = z.object({
       rotated: z.boolean(),
     }),
   ),
+  // The runtime derives these from the placements, and checking each item is slow without a JIT.
+  cuts: z.custom<Cut[]>(Array.isArray),
+  offcuts: z.custom<Rectangle[]>(Array.isArray),
+  yieldPct: z.number(),
+  cutLengthMm: z.number(),
 });
 
-const solutionSchema = z.object({
-  patterns: z.array(patternSchema),
+const solutionDeltaSchema = z.object({
+  patterns: z.array(z.union([z.int().nonnegative(), layoutSchema])),
   unplacedParts: z.array(z.object({ partId: z.string(), qty: z.int() })),
   isSheetCountMinimal: z.boolean(),
 });
@@ -47,9 +53,10 @@ export const solverResponseSchema = z.discriminatedUnion("type", [
   z.object({
     type: z.literal("report"),
     progress: progressSchema,
-    improvedSolution: solutionSchema.nullable(),
+    improvedSolution: solutionDeltaSchema.nullable(),
   }),
   z.object({ type: z.literal("error"), message: z.string() }),
 ]);
 
 export type SolverResponse = z.infer<typeof solverResponseSchema>;
+export type ReportResponse = Extract<SolverResponse, { type: "report" }>;

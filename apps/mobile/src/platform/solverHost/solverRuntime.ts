@@ -3,16 +3,42 @@
  * `npm run build:solver` exposes these exports as the global `SolverRuntime`.
  */
 import { createSolver } from "@sheetwright/solver/createSolver";
-import { createSearchReporter, type SearchReport } from "./searchReport";
-import type { SolverRequest, SolverResponse } from "./solverProtocol";
+import type { CuttingJob } from "@sheetwright/solver/model/job";
+import type { SolverOptions } from "@sheetwright/solver/model/solution";
+import { createSearchReporter } from "./searchReport";
+import { createDeltaEncoder } from "./solutionDelta";
+import type {
+  ReportResponse,
+  SolverRequest,
+  SolverResponse,
+} from "./solverProtocol";
 
 declare const ReactNativeWebView: { postMessage(message: string): void };
+
+function createSliceRunner(
+  job: CuttingJob,
+  options: SolverOptions,
+): () => ReportResponse {
+  const solver = createSolver(job, options);
+  const { createReport, getIntervalMs } = createSearchReporter(job, solver);
+  const encodeSolution = createDeltaEncoder();
+  return () => {
+    const { progress, improvedSolution } = createReport(
+      solver.runSlice(getIntervalMs()),
+    );
+    return {
+      type: "report",
+      progress,
+      improvedSolution: improvedSolution && encodeSolution(improvedSolution),
+    };
+  };
+}
 
 function serveRequests(
   eventTargets: EventTarget[],
   sendMessage: (message: string) => void,
 ): void {
-  const sliceRunners = new Map<number, () => SearchReport>();
+  const sliceRunners = new Map<number, () => ReportResponse>();
 
   function sendResponse(response: SolverResponse): void {
     sendMessage(JSON.stringify(response));
@@ -20,16 +46,15 @@ function serveRequests(
 
   function handleRequest(request: SolverRequest): void {
     if (request.type === "start") {
-      const solver = createSolver(request.job, request.options);
-      const { createReport, getIntervalMs } = createSearchReporter(solver);
-      sliceRunners.set(request.searchId, () =>
-        createReport(solver.runSlice(getIntervalMs())),
+      sliceRunners.set(
+        request.searchId,
+        createSliceRunner(request.job, request.options),
       );
     } else if (request.type === "runSlice") {
       const runSlice = sliceRunners.get(request.searchId);
       if (!runSlice)
         throw new RangeError(`Unknown searchId ${request.searchId}`);
-      sendResponse({ type: "report", ...runSlice() });
+      sendResponse(runSlice());
     } else {
       sliceRunners.delete(request.searchId);
     }

@@ -16,7 +16,7 @@ export function startLocalSearch(
   options: SolverOptions,
 ): () => Promise<SearchReport> {
   const solver = createSolver(job, options);
-  const reporter = createSearchReporter(solver);
+  const reporter = createSearchReporter(job, solver);
   // Includes the time between slices, so that rendering does not extend the time limit.
   let elapsedMs = 0;
 

@@ -1,10 +1,10 @@
 import type { RunSnapshot } from "@sheetwright/core/records/runContent";
-import { buildRunContent } from "@sheetwright/core/runs/buildRunContent";
+import { assembleRunContent } from "@sheetwright/core/runs/buildRunContent";
 import { describeImprovement } from "@sheetwright/core/runs/describeImprovement";
 import { resolveLayouts } from "@sheetwright/core/runs/resolveLayouts";
 import { computeRunFigures } from "@sheetwright/core/runs/runFigures";
 import type {
-  Solution,
+  PlannedSolution,
   SolverProgress,
 } from "@sheetwright/solver/model/solution";
 import type { CalculationProgress, Preview } from "../calculationState";
@@ -14,7 +14,7 @@ const MIN_PREVIEW_INTERVAL_MS = 500;
 const IDLE_TIME_RATIO = 4;
 
 interface TimedSolution {
-  solution: Solution;
+  solution: PlannedSolution;
   elapsedMs: number;
 }
 
@@ -23,7 +23,7 @@ function buildPreview(
   { solution, elapsedMs }: TimedSolution,
   previous: Preview | null,
 ): Preview {
-  const content = buildRunContent(snapshot, solution);
+  const content = assembleRunContent(snapshot, solution);
   const figures = computeRunFigures(content);
   const description = describeImprovement(previous?.figures, figures);
   const improvements = previous?.improvements ?? [];
@@ -42,7 +42,7 @@ export function createProgressTracker(
   snapshot: RunSnapshot,
 ): (
   progress: SolverProgress,
-  improvedSolution: Solution | null,
+  improvedSolution: PlannedSolution | null,
 ) => CalculationProgress {
   let preview: Preview | null = null;
   let pendingSolution: TimedSolution | null = null;

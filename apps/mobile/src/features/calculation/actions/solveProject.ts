@@ -9,7 +9,10 @@ import type { RunContent } from "@sheetwright/core/records/runContent";
 import type { Remainder } from "@sheetwright/core/recuts/planRemainder";
 import { canUseRemnant } from "@sheetwright/core/remnants/remnantStatus";
 import { buildJob } from "@sheetwright/core/runs/buildJob";
-import { buildRunContent } from "@sheetwright/core/runs/buildRunContent";
+import {
+  assembleRunContent,
+  assertValidLayout,
+} from "@sheetwright/core/runs/buildRunContent";
 import { buildSnapshot } from "@sheetwright/core/runs/buildSnapshot";
 import { getInitialPatterns } from "@sheetwright/core/runs/getInitialPatterns";
 import { isBaselineRun } from "@sheetwright/core/runs/isBaselineRun";
@@ -79,6 +82,7 @@ export async function solveProject(
         onProgress(trackProgress(progress, improvedSolution)),
     },
   );
+  assertValidLayout(job, result);
 
   return {
     id: store.createId(),
@@ -90,7 +94,7 @@ export async function solveProject(
     stopReason: result.stopReason,
     isSheetCountMinimal: result.isSheetCountMinimal,
     content: {
-      ...buildRunContent(snapshot, result),
+      ...assembleRunContent(snapshot, result),
       continuation: remainder?.continuation,
     },
   };
