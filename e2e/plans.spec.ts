@@ -7,6 +7,7 @@ import {
   createProject,
   navigateBack,
   openDrawerEntry,
+  openSampleKitchen,
   startAsGuest,
 } from "./support/projectSteps";
 import { calculateLayout } from "./support/resultSteps";
@@ -107,6 +108,22 @@ test("a guest signs in from Plans, buys and gets the option that they chose", as
   await continueWithEmail(page, createEmail());
   await buyPlan(page);
 
-  await selectTab(page, "Settings");
   await expect(getNestedOption(page)).toBeChecked();
+});
+
+test("Plans stays above the Export sheet after a guest signs in", async ({
+  page,
+}) => {
+  await startAsGuest(page);
+  await openSampleKitchen(page);
+  await tapButton(page, "Export");
+  await tapButton(page, "See plans");
+
+  await tapButton(page, "Sign in to get Pro");
+  await continueWithEmail(page, createEmail());
+  await buyPlan(page);
+
+  await expect(
+    page.getByRole("dialog", { name: "Export and share" }),
+  ).toBeVisible();
 });

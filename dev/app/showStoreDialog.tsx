@@ -5,7 +5,11 @@ import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
-import { closeOverlay, upsertOverlay } from "@/components/overlay/overlayStore";
+import {
+  closeOverlay,
+  createStackIndex,
+  upsertOverlay,
+} from "@/components/overlay/overlayStore";
 import { Panel } from "@/components/overlay/Panel";
 import { Text } from "@/components/Text";
 import {
@@ -90,6 +94,7 @@ export function showStoreDialog(product: StoreProduct): Promise<FakeOutcome> {
     }
     upsertOverlay({
       id: OVERLAY_ID,
+      stackIndex: createStackIndex(),
       content: <StoreDialog product={product} onSelect={selectOutcome} />,
       onClose: () => selectOutcome("cancel"),
       isOpen: true,

@@ -40,6 +40,9 @@ function getRunContentOptions(
     ),
     initialData: () =>
       runId ? store.storage.getWrittenRunContent(runId) : undefined,
+    // A guest's sign-in replaces the store below an open run.
+    placeholderData: (previousContent, previousQuery) =>
+      previousQuery?.queryKey.at(-1) === runId ? previousContent : undefined,
   };
 }
 

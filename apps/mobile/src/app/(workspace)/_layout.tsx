@@ -1,7 +1,8 @@
 import { isActiveSession } from "@sheetwright/core/session/session";
 import { Stack } from "expo-router";
-import { type ReactElement, use } from "react";
+import type { ReactElement } from "react";
 import { SignInRedirect } from "@/features/auth/components/SignInRedirect";
+import { useScreenStore } from "@/features/auth/hooks/useScreenStore";
 import { useSession } from "@/features/auth/hooks/useSession";
 import { WorkspaceFrame } from "@/features/navigation/components/WorkspaceFrame";
 import { SECTION_ROUTE_NAMES } from "@/features/navigation/workspacePanes";
@@ -10,7 +11,6 @@ import { STACK_OPTIONS } from "@/lib/stackOptions";
 import { useWindowLayout } from "@/lib/windowLayout";
 import { ScreenActivity } from "@/platform/ScreenActivity";
 import { RecordStoreContext } from "@/records/recordStoreContext";
-import { SessionRecordsContext } from "@/records/useSyncEngine";
 
 /** Drawer sections replace each other in place, as Result replaces Calculating. */
 const FADE_OPTIONS = { animation: "fade" } as const;
@@ -18,13 +18,12 @@ const FADE_OPTIONS = { animation: "fade" } as const;
 export default function WorkspaceLayout(): ReactElement | null {
   const session = useSession();
   const { isLarge } = useWindowLayout();
-  const { store } = use(SessionRecordsContext);
+  const screenStore = useScreenStore();
   if (!isActiveSession(session)) return <SignInRedirect />;
-  if (!store) return null;
+  if (!screenStore) return null;
 
-  // The key discards screen state that belongs to the previous store.
   return (
-    <RecordStoreContext key={store.instanceId} value={store}>
+    <RecordStoreContext key={screenStore.key} value={screenStore.store}>
       <Stack
         screenOptions={{
           ...STACK_OPTIONS,

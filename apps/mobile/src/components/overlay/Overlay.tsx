@@ -1,6 +1,6 @@
-import { type ReactNode, useId, useLayoutEffect } from "react";
+import { type ReactNode, useId, useLayoutEffect, useState } from "react";
 import { Keyboard } from "react-native";
-import { closeOverlay, upsertOverlay } from "./overlayStore";
+import { closeOverlay, createStackIndex, upsertOverlay } from "./overlayStore";
 import { useBridgedContent } from "./useBridgedContent";
 
 interface OverlayProps {
@@ -18,6 +18,7 @@ interface OverlayProps {
  */
 export function Overlay({ onClose, children }: OverlayProps): null {
   const id = useId();
+  const [stackIndex] = useState(createStackIndex);
   const content = useBridgedContent(children);
 
   useLayoutEffect(() => {
@@ -29,8 +30,8 @@ export function Overlay({ onClose, children }: OverlayProps): null {
   }, [id]);
 
   useLayoutEffect(() => {
-    upsertOverlay({ id, content, onClose, isOpen: true });
-  }, [id, content, onClose]);
+    upsertOverlay({ id, stackIndex, content, onClose, isOpen: true });
+  }, [id, stackIndex, content, onClose]);
 
   return null;
 }

@@ -3,6 +3,8 @@ import { create } from "zustand";
 
 export interface OverlayEntry {
   id: string;
+  /** From `createStackIndex`. */
+  stackIndex: number;
   content: ReactNode;
   onClose: () => void;
   /** False during the exit transition. */
@@ -14,12 +16,19 @@ export const useOverlayStore = create<{ entries: OverlayEntry[] }>(() => ({
   entries: [],
 }));
 
-/** Replaces the entry with the same `id`, or adds `entry` on top. */
+let lastStackIndex = 0;
+
+/** Returns a position above every existing overlay. One that is suspended and shown again keeps its own. */
+export function createStackIndex(): number {
+  lastStackIndex += 1;
+  return lastStackIndex;
+}
+
 export function upsertOverlay(entry: OverlayEntry): void {
   useOverlayStore.setState(({ entries }) => ({
-    entries: entries.some(({ id }) => id === entry.id)
-      ? entries.map((current) => (current.id === entry.id ? entry : current))
-      : [...entries, entry],
+    entries: [...entries.filter(({ id }) => id !== entry.id), entry].sort(
+      (first, second) => first.stackIndex - second.stackIndex,
+    ),
   }));
 }
 

@@ -3,7 +3,7 @@ import { createAccount } from "@sheetwright/core/test/accountFactories";
 import { createProjectInputs } from "@sheetwright/core/test/factories";
 import { FakeServer, USER_TOKEN } from "@sheetwright/core/test/fakeServer";
 import { createMemoryKeyValueStore } from "@sheetwright/core/test/memoryKeyValueStore";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { setItemAsync } from "expo-secure-store";
 import { openAuthSessionAsync } from "expo-web-browser";
@@ -14,6 +14,7 @@ import { createProjectStorage } from "@/test/createProjectStorage";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { advanceTime, findHeading } from "@/test/screenSteps";
+import { EMAIL, enterCode, submitEmail } from "./test/signInSteps";
 
 jest.mock("expo-secure-store");
 jest.mock("expo-web-browser");
@@ -22,7 +23,6 @@ jest.mock("expo-auth-session", () => ({
   makeRedirectUri: ({ native }) => native,
 }));
 
-const EMAIL = "maya@oakline.example";
 const CODE_URL = `/sign-in/code?email=${EMAIL}`;
 const GOOGLE = {
   id: "google",
@@ -35,16 +35,6 @@ const GOOGLE = {
 
 function renderSignedOut(options = {}) {
   return renderApp({ storage: createMemoryKeyValueStore(), ...options });
-}
-
-async function enterCode(text = "482715") {
-  fireEvent.changeText(await screen.findByLabelText("Code"), text);
-}
-
-async function submitEmail(user, email = EMAIL) {
-  await pressButton(user, "Continue with e-mail");
-  await user.paste(await screen.findByLabelText("E-mail address"), email);
-  await pressButton(user, "Send code");
 }
 
 /** Presses Google, whose page answers with `responseParams`. */

@@ -88,12 +88,12 @@ export function ExportSheet({
     router.navigate(getLabelsRoute(project.id, run.id));
   }
 
-  function startSignIn(): void {
-    onClose();
-    openSignIn({ reason: "share" });
-  }
-
-  const linkSection = <LinkSection result={result} onSignIn={startSignIn} />;
+  const linkSection = (
+    <LinkSection
+      result={result}
+      onSignIn={() => openSignIn({ reason: "share" })}
+    />
+  );
   return (
     <BottomSheet
       visible

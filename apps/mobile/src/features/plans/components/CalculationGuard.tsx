@@ -2,9 +2,11 @@ import { FREE_MONTHLY_CALCULATION_LIMIT } from "@sheetwright/core/plans/quota";
 import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
 import { UserCircleIcon } from "phosphor-react-native/src/icons/UserCircle";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, use, useState } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
+import { useRecordStore } from "@/records/recordStoreContext";
+import { SessionRecordsContext } from "@/records/useSyncEngine";
 import { describeReason } from "../describeReason";
 import { useCalculationGate } from "../hooks/useCalculationGate";
 import { FairUseWait } from "./FairUseWait";
@@ -19,11 +21,14 @@ interface CalculationGuardProps {
 export function CalculationGuard({
   details,
   children,
-}: CalculationGuardProps): ReactElement {
+}: CalculationGuardProps): ReactElement | null {
   const { decision, requireCalculation } = useCalculationGate(details);
   // Stays true, because the saved run can use up the quota before Result opens.
   const [hasStarted, setHasStarted] = useState(false);
+  // During a sign-in the plan changes before the store, and a run must not go into the guest's.
+  const isStoreCurrent = useRecordStore() === use(SessionRecordsContext).store;
   if (hasStarted) return children;
+  if (!isStoreCurrent) return null;
 
   switch (decision.status) {
     case "allowed":
