@@ -19,7 +19,6 @@ const server = await startHttpServer({
   fetch: createApp(dependencies).fetch,
   port: config.PORT,
 });
-logger.info({ port: server.port }, "Server started");
 
 closeWithGrace({ logger }, async ({ signal, err }) => {
   logger[err ? "fatal" : "info"]({ signal, err }, "Server stopping");
@@ -27,3 +26,4 @@ closeWithGrace({ logger }, async ({ signal, err }) => {
   await dependencies.threadPool.terminateThreads();
   await dependencies.database.$client.end();
 });
+logger.info({ port: server.port }, "Server started");

@@ -22,7 +22,6 @@ const stopWorker = await startWorker({
   webhookPolicy: PUBLIC_HTTPS_POLICY,
   getCurrentTime: () => new Date(),
 });
-logger.info({ threadCount }, "Worker started");
 
 closeWithGrace({ logger, delay: STOP_TIMEOUT_MS }, async ({ signal, err }) => {
   logger[err ? "fatal" : "info"]({ signal, err }, "Worker stopping");
@@ -30,3 +29,4 @@ closeWithGrace({ logger, delay: STOP_TIMEOUT_MS }, async ({ signal, err }) => {
   await threadPool.terminateThreads();
   await database.$client.end();
 });
+logger.info({ threadCount }, "Worker started");

@@ -16,6 +16,10 @@ export async function startHttpServer(
   return {
     port: (server.address() as AddressInfo).port,
     close: async () => {
+      // `close` ends only idle connections, and a proxy would keep reusing a busy one.
+      server.prependListener("request", (_request, response) =>
+        response.setHeader("Connection", "close"),
+      );
       await once(server.close(), "close");
     },
   };

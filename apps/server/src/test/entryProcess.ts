@@ -2,7 +2,8 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { fileURLToPath } from "node:url";
 
-type StopProcess = (signal?: NodeJS.Signals) => Promise<void>;
+/** Resolves to the exit code, which is null when the process did not handle `signal`. */
+type StopProcess = (signal?: NodeJS.Signals) => Promise<number | null>;
 
 /** Starts a production entry point in a process of its own. Resolves to a function that stops it. */
 export async function startEntryProcess(
@@ -26,5 +27,6 @@ export async function startEntryProcess(
   return async (signal) => {
     child.kill(signal);
     await exit;
+    return child.exitCode;
   };
 }
