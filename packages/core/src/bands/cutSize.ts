@@ -3,7 +3,7 @@ import { RECTANGLE_SHAPE_ID } from "../records/part";
 import { buildOutline } from "../shapes/buildOutline";
 import { type EdgeOffsets, offsetOutline } from "../shapes/offsetOutline";
 import type { PartGeometry, PartSize } from "../shapes/shape";
-import { convertToMm } from "../units/lengthUnit";
+import { roundToResolution } from "../units/lengthUnit";
 import { mapEdges } from "./mapEdges";
 
 /** What is done to a part's edges after cutting. */
@@ -24,8 +24,8 @@ export function getEdgeOffsets({
 
 function createSize(lengthMm: number, widthMm: number): PartSize {
   return {
-    lengthMm: convertToMm(lengthMm, "mm"),
-    widthMm: convertToMm(widthMm, "mm"),
+    lengthMm: roundToResolution(lengthMm),
+    widthMm: roundToResolution(widthMm),
   };
 }
 

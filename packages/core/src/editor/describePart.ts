@@ -1,5 +1,6 @@
+import { upperFirst } from "es-toolkit/string";
 import { countInstances } from "../projects/countInstances";
-import { RECTANGLE_SHAPE_ID } from "../records/part";
+import { type PartValues, RECTANGLE_SHAPE_ID } from "../records/part";
 import { getShapeName } from "../shapes/catalog";
 import { getBandedEdges } from "../shapes/edgeLengths";
 import { formatSize } from "../units/formatLength";
@@ -25,13 +26,21 @@ export function describePartOptions(part: PartDraft): string {
   ]
     .filter(Boolean)
     .join(" · ");
-  return summary[0].toUpperCase() + summary.slice(1);
+  return upperFirst(summary);
 }
 
 /** Returns a part's name, if it has one, and its size: `Side, 72 × 12 3/8"`. */
 export function describePart(part: PartDraft, unit: LengthUnit): string {
   const size = formatSize(part.lengthMm, part.widthMm, unit);
   return part.name ? `${part.name}, ${size}` : size;
+}
+
+/** Returns `C · Door`, or `Part C` without a name. */
+export function formatPartHeading({
+  code,
+  name,
+}: Pick<PartValues, "code" | "name">): string {
+  return name ? `${code} · ${name}` : `Part ${code}`;
 }
 
 /** Returns the sum of the quantities: `9 parts`. */

@@ -6,8 +6,8 @@ import {
   type ImportSettings,
   type SizeKind,
 } from "./importSettings";
-import { createNumber } from "./rowCorrection";
 import {
+  createParsedNumber,
   findNumberIssue,
   type NumberIssue,
   parseNumbers,
@@ -88,8 +88,8 @@ function applyShapeSize(row: ImportRow): ImportRow {
   if (!size || length.problem || width.problem) return row;
   const numbers = {
     ...row.numbers,
-    length: createNumber(size.lengthMm),
-    width: createNumber(size.widthMm),
+    length: createParsedNumber(size.lengthMm),
+    width: createParsedNumber(size.widthMm),
   };
   return { ...row, numbers, sizeKind: "finished" };
 }

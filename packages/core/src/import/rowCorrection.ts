@@ -11,9 +11,9 @@ import { type PartValues, partValuesSchema } from "../records/part";
 import type { LengthUnit } from "../units/lengthUnit";
 import type { ImportRow } from "./parseRows";
 import {
+  createParsedNumber,
   findNumberIssue,
   NUMBER_FIELDS,
-  type ParsedNumber,
 } from "./rows/parseNumbers";
 
 export type RowValues = Pick<
@@ -64,10 +64,6 @@ export function createCorrectionFormSchema(
   });
 }
 
-export function createNumber(value: number | null): ParsedNumber {
-  return { text: formatNumberText(value), value, problem: null };
-}
-
 /** Returns those of `values` that `row` lacks or has differently. */
 export function buildCorrection(
   row: ImportRow,
@@ -90,7 +86,7 @@ export function applyCorrection(
   const numbers = { ...row.numbers };
   for (const field of NUMBER_FIELDS) {
     const value = correction[VALUE_NAMES[field]];
-    if (value !== undefined) numbers[field] = createNumber(value);
+    if (value !== undefined) numbers[field] = createParsedNumber(value);
   }
   return {
     ...row,

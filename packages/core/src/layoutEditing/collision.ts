@@ -11,7 +11,7 @@ import { insetRectangle, overlapsRectangle } from "../diagram/rectangles";
 export const TOLERANCE_MM = 0.5 / UNITS_PER_MM;
 
 /** What a moving group must stay clear of. */
-export interface Surroundings {
+export interface CollisionContext {
   stock: Stock;
   /** The bounds of the other groups on the sheet. */
   obstacles: readonly Rectangle[];
@@ -32,7 +32,7 @@ export function getOverhang(bounds: Rectangle, frame: Rectangle): number {
 /** Returns the obstacles that overlap `bounds` or are less than one kerf from it. */
 export function findCollisions(
   bounds: Rectangle,
-  { stock, obstacles }: Surroundings,
+  { stock, obstacles }: CollisionContext,
 ): Rectangle[] {
   "worklet";
   const clearance = insetRectangle(bounds, TOLERANCE_MM - stock.kerfMm);
@@ -41,11 +41,11 @@ export function findCollisions(
 
 export function isPositionFree(
   bounds: Rectangle,
-  surroundings: Surroundings,
+  context: CollisionContext,
 ): boolean {
   "worklet";
   return (
-    getOverhang(bounds, surroundings.stock.usableBounds) === 0 &&
-    findCollisions(bounds, surroundings).length === 0
+    getOverhang(bounds, context.stock.usableBounds) === 0 &&
+    findCollisions(bounds, context).length === 0
   );
 }

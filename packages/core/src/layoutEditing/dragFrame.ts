@@ -2,7 +2,11 @@ import type { Rectangle } from "@sheetwright/solver/model/layout";
 import { moveInside } from "../diagram/rectangles";
 import type { Point } from "../shapes/outline";
 import { type LengthUnit, MM_PER_UNIT } from "../units/lengthUnit";
-import { findCollisions, getOverhang, type Surroundings } from "./collision";
+import {
+  type CollisionContext,
+  findCollisions,
+  getOverhang,
+} from "./collision";
 import { type SnapResult, snapBounds } from "./snapping";
 
 /** A coordinate that does not snap is a multiple of this, so that a fence can be set to it. */
@@ -13,7 +17,7 @@ const GRID_PITCHES_MM: Record<LengthUnit, number> = {
 };
 
 /** What stays constant during one drag. */
-export interface Drag extends Surroundings {
+export interface Drag extends CollisionContext {
   startBounds: Rectangle;
   unit: LengthUnit;
   /** 0 turns snapping off. */

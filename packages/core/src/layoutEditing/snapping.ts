@@ -3,9 +3,9 @@ import type { Rectangle } from "@sheetwright/solver/model/layout";
 import { insetRectangle } from "../diagram/rectangles";
 import type { Point } from "../shapes/outline";
 import {
+  type CollisionContext,
   findCollisions,
   isPositionFree,
-  type Surroundings,
   TOLERANCE_MM,
 } from "./collision";
 
@@ -27,7 +27,7 @@ export function getSizeOnAxis({ w, h }: Rectangle, axis: Axis): number {
 function listStops(
   bounds: Rectangle,
   axis: Axis,
-  { stock, obstacles }: Surroundings,
+  { stock, obstacles }: CollisionContext,
 ): number[] {
   "worklet";
   const size = getSizeOnAxis(bounds, axis);
@@ -47,12 +47,12 @@ function listStops(
 function listSnapOptions(
   bounds: Rectangle,
   axis: Axis,
-  surroundings: Surroundings,
+  context: CollisionContext,
   rangeMm: number,
 ): (number | null)[] {
   "worklet";
   const start = bounds[axis];
-  const stops = listStops(bounds, axis, surroundings)
+  const stops = listStops(bounds, axis, context)
     .filter((stop) => Math.abs(stop - start) < rangeMm)
     .sort(
       (first, second) => Math.abs(first - start) - Math.abs(second - start),
@@ -63,19 +63,19 @@ function listSnapOptions(
 /** Moves `bounds` by less than `rangeMm` on each axis, to the nearest stops that leave it free. Without any, it stays. */
 export function snapBounds(
   bounds: Rectangle,
-  surroundings: Surroundings,
+  context: CollisionContext,
   rangeMm: number,
 ): SnapResult {
   "worklet";
-  const nearby = {
-    stock: surroundings.stock,
-    obstacles: findCollisions(insetRectangle(bounds, -rangeMm), surroundings),
+  const nearbyContext = {
+    stock: context.stock,
+    obstacles: findCollisions(insetRectangle(bounds, -rangeMm), context),
   };
-  const yOptions = listSnapOptions(bounds, "y", nearby, rangeMm);
-  for (const x of listSnapOptions(bounds, "x", nearby, rangeMm)) {
+  const yOptions = listSnapOptions(bounds, "y", nearbyContext, rangeMm);
+  for (const x of listSnapOptions(bounds, "x", nearbyContext, rangeMm)) {
     for (const y of yOptions) {
       const candidate = { ...bounds, x: x ?? bounds.x, y: y ?? bounds.y };
-      if (isPositionFree(candidate, nearby)) {
+      if (isPositionFree(candidate, nearbyContext)) {
         return {
           bounds: candidate,
           snappedAxisCount: Number(x !== null) + Number(y !== null),
@@ -91,9 +91,9 @@ export function findNextStop(
   bounds: Rectangle,
   axis: Axis,
   direction: 1 | -1,
-  surroundings: Surroundings,
+  context: CollisionContext,
 ): Point | null {
-  const nextStop = listStops(bounds, axis, surroundings)
+  const nextStop = listStops(bounds, axis, context)
     .filter((stop) => direction * (stop - bounds[axis]) > TOLERANCE_MM)
     .sort((first, second) => direction * (first - second))
     .at(0);

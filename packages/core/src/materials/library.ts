@@ -4,14 +4,12 @@ import { buildCreateChange, buildUpdateChange } from "../records/changes";
 import { MATERIALS } from "../records/collections";
 import type { Material } from "../records/material";
 import type { RecordChange } from "../records/operation";
+import { TOTAL_UNITS } from "../runs/formatFigures";
 import { compareNames } from "../text/compareNames";
 import { matchesQuery } from "../text/matchesQuery";
 import { formatSize } from "../units/formatLength";
 import { formatMaterial } from "../units/formatMaterial";
 import type { LengthUnit } from "../units/lengthUnit";
-
-const SQUARE_METRE_MM2 = 1000 ** 2;
-const SQUARE_FOOT_MM2 = 304.8 ** 2;
 
 type SheetIdentity = Pick<
   SheetDraft,
@@ -40,7 +38,7 @@ export function getAreaPrice(
   { pricePerSheet, lengthMm, widthMm }: SheetDraft,
   unit: LengthUnit,
 ): number | null {
-  const unitAreaMm2 = unit === "in" ? SQUARE_FOOT_MM2 : SQUARE_METRE_MM2;
+  const unitAreaMm2 = TOTAL_UNITS[unit].lengthMm ** 2;
   return pricePerSheet === null
     ? null
     : (pricePerSheet * unitAreaMm2) / (lengthMm * widthMm);

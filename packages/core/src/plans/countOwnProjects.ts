@@ -1,4 +1,4 @@
-import { sumBy } from "@sheetwright/solver/collections";
+import { sum } from "es-toolkit/math";
 import type { WorkspaceSummary } from "../api/account";
 import { PROJECTS } from "../records/collections";
 import { isLiveRecord } from "../records/recordMetadata";
@@ -37,5 +37,5 @@ export async function countAllOwnProjects(
         : summary.ownProjectCount;
     }),
   );
-  return sumBy(counts, (count) => count);
+  return sum(counts);
 }

@@ -1,8 +1,8 @@
-import { sortDescending } from "@sheetwright/solver/collections";
 import type { JobRemnant } from "@sheetwright/solver/model/job";
 import { findStock, listStock } from "@sheetwright/solver/model/stock";
 import { validateLayout } from "@sheetwright/solver/validation/validateLayout";
 import { dequal } from "dequal";
+import { maxBy } from "es-toolkit/array";
 import type {
   RunContent,
   RunSnapshot,
@@ -63,10 +63,10 @@ export function buildRecutContent(
     .filter((solution) => validateLayout(job, solution).length === 0)
     .map((solution) => buildRunContent(snapshot, solution));
   return (
-    sortDescending(
+    maxBy(
       contents,
       (content) => computeRunFigures(content).largestOffcutAreaMm2,
-    ).at(0) ?? null
+    ) ?? null
   );
 }
 

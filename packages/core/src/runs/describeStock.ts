@@ -1,6 +1,6 @@
 import type { Stock } from "@sheetwright/solver/model/stock";
 import { formatLength, formatLengthValue } from "../units/formatLength";
-import { convertToMm, type LengthUnit } from "../units/lengthUnit";
+import { type LengthUnit, roundToResolution } from "../units/lengthUnit";
 
 /** Returns the thickness, if there is one, and the kerf: `18 mm · kerf 3`. */
 export function describeThicknessAndKerf(
@@ -19,7 +19,7 @@ export function describeTrim(
 ): string | null {
   const { x, y, w, h } = usableBounds;
   const trimsMm = [x, y, bounds.w - x - w, bounds.h - y - h].map((trimMm) =>
-    convertToMm(trimMm, "mm"),
+    roundToResolution(trimMm),
   );
   if (new Set(trimsMm).size > 1) return "Trim";
   return x === 0 ? null : `Trim ${formatLength(x, unit)}`;

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { createLengthTextSchema, formatLengthText } from "../editor/fieldText";
 import { LENGTH_RULES } from "../records/fields";
-import { convertToMm, type LengthUnit } from "../units/lengthUnit";
+import { type LengthUnit, roundToResolution } from "../units/lengthUnit";
 import {
   formatParameterName,
   type PartGeometry,
@@ -78,7 +78,7 @@ function createSizeSchema(
     })
     .transform(({ lengthMm }) => ({
       lengthMm,
-      widthMm: convertToMm(lengthMm * proportion.widthRatio, "mm"),
+      widthMm: roundToResolution(lengthMm * proportion.widthRatio),
     }));
 }
 

@@ -1,4 +1,8 @@
-import { convertToMm, type LengthUnit, MM_PER_UNIT } from "../units/lengthUnit";
+import {
+  type LengthUnit,
+  MM_PER_UNIT,
+  roundToResolution,
+} from "../units/lengthUnit";
 import { findLimitViolation } from "./limits";
 import type { PartGeometry, PartSize, Shape } from "./shape";
 
@@ -14,7 +18,7 @@ function roundLength(lengthMm: number, unit: LengthUnit): number {
   const stepMm =
     stepsMm.find((candidateMm) => candidateMm * MIN_STEP_COUNT <= lengthMm) ??
     Math.min(...stepsMm);
-  return convertToMm(Math.round(lengthMm / stepMm) * stepMm, "mm");
+  return roundToResolution(Math.round(lengthMm / stepMm) * stepMm);
 }
 
 /** Returns the default parameters for `size`, as round figures in `unit` where the limits allow. */
@@ -34,7 +38,7 @@ export function suggestShapeParams(
     });
     // Rounding half of the length would move an apex or a slot off centre.
     if (violation?.fieldKey === key || defaultMm === size.lengthMm / 2)
-      shapeParams[key] = convertToMm(defaultMm, "mm");
+      shapeParams[key] = roundToResolution(defaultMm);
   }
   return shapeParams;
 }

@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { differenceInCalendarISOWeeks } from "date-fns/differenceInCalendarISOWeeks";
 import { differenceInCalendarMonths } from "date-fns/differenceInCalendarMonths";
 import { format } from "date-fns/format";
+import { lowerFirst } from "es-toolkit/string";
 
 /** Appends the year once the month's name is ambiguous without it. */
 function formatDate(timestamp: string, pattern: string, now: Date): string {
@@ -19,8 +20,7 @@ export function formatDay(timestamp: string, now: Date): string {
 
 /** Like `formatDay`, for the middle of a sentence: today, yesterday, 5 Jan. */
 export function formatDayInSentence(timestamp: string, now: Date): string {
-  const day = formatDay(timestamp, now);
-  return day[0].toLowerCase() + day.slice(1);
+  return lowerFirst(formatDay(timestamp, now));
 }
 
 /** Formats the week or month of `timestamp` relative to `now`: This week, Last week, December. */

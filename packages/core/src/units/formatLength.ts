@@ -1,4 +1,9 @@
-import { convertToMm, type LengthUnit, MM_PER_UNIT } from "./lengthUnit";
+import {
+  convertToMm,
+  type LengthUnit,
+  MM_PER_UNIT,
+  roundToResolution,
+} from "./lengthUnit";
 
 const FINEST_DENOMINATOR = 64;
 const LIMIT_DENOMINATOR = 32;
@@ -32,7 +37,7 @@ export function formatLengthValue(lengthMm: number, unit: LengthUnit): string {
   const decimal = Number(value.toFixed(DECIMAL_PLACES[unit]));
   if (unit !== "in") return String(decimal);
 
-  const exactMm = convertToMm(lengthMm, "mm");
+  const exactMm = roundToResolution(lengthMm);
   const sixtyFourthCount = Math.round(value * FINEST_DENOMINATOR);
   const fraction = formatInchFraction(sixtyFourthCount);
   if (convertToMm(sixtyFourthCount / FINEST_DENOMINATOR, "in") === exactMm)

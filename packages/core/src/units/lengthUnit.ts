@@ -12,7 +12,11 @@ export const MM_PER_UNIT: Record<LengthUnit, number> = {
   in: 25.4,
 };
 
-/** Converts `value` to mm, rounded to the solver's resolution so that exact fits stay exact. */
+/** Rounds to the solver's resolution, so that exact fits stay exact. */
+export function roundToResolution(lengthMm: number): number {
+  return convertUnitsToMm(convertMmToUnits(lengthMm));
+}
+
 export function convertToMm(value: number, unit: LengthUnit): number {
-  return convertUnitsToMm(convertMmToUnits(value * MM_PER_UNIT[unit]));
+  return roundToResolution(value * MM_PER_UNIT[unit]);
 }

@@ -1,4 +1,9 @@
-import { convertToMm, type LengthUnit, MM_PER_UNIT } from "./lengthUnit";
+import {
+  convertToMm,
+  type LengthUnit,
+  MM_PER_UNIT,
+  roundToResolution,
+} from "./lengthUnit";
 import { parseDecimal, parseFraction } from "./parseNumber";
 
 const MAX_TEXT_LENGTH = 64;
@@ -63,5 +68,5 @@ export function parseLength(text: string, unit: LengthUnit): number | null {
   const magnitude = parseMagnitude(suffixMatch?.[1] ?? normalizedText);
   const mmPerUnit = MM_PER_SUFFIX.get(suffixMatch?.[2] ?? unit);
   if (magnitude === null || mmPerUnit === undefined) return null;
-  return convertToMm(magnitude * mmPerUnit, "mm");
+  return roundToResolution(magnitude * mmPerUnit);
 }

@@ -1,5 +1,4 @@
-import { sortDescending } from "@sheetwright/solver/collections";
-import { uniq } from "es-toolkit/array";
+import { maxBy, uniq } from "es-toolkit/array";
 import { HEADER_SEARCH_ROW_COUNT } from "../limits";
 import { isNumericCell } from "../rows/parseNumberCell";
 import type { HeadingTopic } from "../vocabulary/headingWords";
@@ -70,11 +69,11 @@ export function findHeaderRow(rows: readonly WorksheetRow[]): number | null {
   const candidates = leadingRows
     .map((row, index) => ({ index, topics: listTopics(row) }))
     .filter(({ topics }) => topics.length >= 2);
-  const best = sortDescending(candidates, ({ index, topics }) =>
+  const best = maxBy(candidates, ({ index, topics }) =>
     isStockTitle(rows[index - 1])
       ? topics.length
       : topics.length + SIZE_TOPIC_WEIGHT * countSizeTopics(topics),
-  ).at(0);
+  );
   return best?.index ?? findUnknownHeaderRow(leadingRows);
 }
 

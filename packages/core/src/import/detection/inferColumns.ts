@@ -1,4 +1,5 @@
 import { sortDescending } from "@sheetwright/solver/collections";
+import { maxBy } from "es-toolkit/array";
 import { MAX_LENGTH_MM } from "../../records/fields";
 import type { ColumnMapping } from "../importSettings";
 import {
@@ -25,11 +26,11 @@ function findSizePair(
   const pairs = numericColumns
     .slice(1)
     .map((column, index) => [numericColumns[index], column]);
-  return sortDescending(
+  return maxBy(
     pairs,
     ([first, second]) =>
       getMedian(first.magnitudes) * getMedian(second.magnitudes),
-  ).at(0);
+  );
 }
 
 /** `candidates` are the numeric columns nearest to the sizes. Of two counts, the larger is the thickness. */

@@ -1,4 +1,4 @@
-import { convertToMm } from "../../units/lengthUnit";
+import { roundToResolution } from "../../units/lengthUnit";
 import { parseLength } from "../../units/parseLength";
 import { parseDecimal } from "../../units/parseNumber";
 import {
@@ -69,7 +69,7 @@ export function parseSizeCell(
   if (cell === "") return "missing";
   if (typeof cell === "object") return "date";
   if (typeof cell === "number" || INTEGER_PATTERN.test(cell)) {
-    return convertToMm(Number(cell) * MM_PER_SOURCE_UNIT[columnUnit], "mm");
+    return roundToResolution(Number(cell) * MM_PER_SOURCE_UNIT[columnUnit]);
   }
 
   const cellUnit = findCellUnit(cell);

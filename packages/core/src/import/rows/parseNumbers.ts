@@ -1,4 +1,5 @@
 import { sortDescending } from "@sheetwright/solver/collections";
+import { formatNumberText } from "../../editor/fieldText";
 import { partValuesSchema } from "../../records/part";
 import {
   type ImportSettings,
@@ -42,6 +43,10 @@ const SCHEMAS = {
   thickness: thicknessMm,
 };
 const NO_THICKNESS_PATTERN = /^([-–—?]*|0|n\/?a)$/i;
+
+export function createParsedNumber(value: number | null): ParsedNumber {
+  return { text: formatNumberText(value), value, problem: null };
+}
 
 function findRangeProblem(
   field: NumberField,
@@ -146,7 +151,7 @@ export function parseNumbers(
     ),
     // A metric list gives its thickness in mm whatever the unit of its sides.
     thickness: NO_THICKNESS_PATTERN.test(formatCell(sizeCells.thickness))
-      ? { text: "", value: null, problem: null }
+      ? createParsedNumber(null)
       : parseSize("thickness", rowUnit === "in" ? rowUnit : undefined),
   };
 }

@@ -1,4 +1,5 @@
 import type { Rectangle } from "@sheetwright/solver/model/layout";
+import { chunk } from "es-toolkit/array";
 import { buildCutOutline } from "../../bands/cutOutline";
 import type { Primitive } from "../../diagram/primitives";
 import { fitRectangle } from "../../diagram/rectangles";
@@ -101,24 +102,17 @@ function buildTitleBlock(title: string): Block {
 /** Lists the parts with their finished sizes, in two columns. */
 export function buildPartBlocks({ parts, unit }: CustomerQuote): Block[] {
   const continuationHeader = buildTitleBlock("What you get (continued)");
-  const rows = Array.from(
-    { length: Math.ceil(parts.length / COLUMN_COUNT) },
-    (_, rowIndex): Block => {
-      const rowParts = parts.slice(
-        rowIndex * COLUMN_COUNT,
-        (rowIndex + 1) * COLUMN_COUNT,
-      );
-      return {
-        height: ROW_HEIGHT,
-        continuationHeader,
-        draw: (box) => {
-          const columns = splitColumns(box, COLUMN_COUNT, COLUMN_GAP);
-          return rowParts.flatMap((part, index) =>
-            drawPart(part, columns[index], unit),
-          );
-        },
-      };
-    },
+  const rows = chunk(parts, COLUMN_COUNT).map(
+    (rowParts): Block => ({
+      height: ROW_HEIGHT,
+      continuationHeader,
+      draw: (box) => {
+        const columns = splitColumns(box, COLUMN_COUNT, COLUMN_GAP);
+        return rowParts.flatMap((part, index) =>
+          drawPart(part, columns[index], unit),
+        );
+      },
+    }),
   );
   const partCount = countInstances(parts);
   return [

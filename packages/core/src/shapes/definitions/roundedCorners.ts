@@ -1,5 +1,15 @@
-import { arcTo, concaveArcTo, lineTo } from "../pathCommands";
-import { defineShape, type Shape, type ShapeParameter } from "../shape";
+import {
+  arcTo,
+  concaveArcTo,
+  type EdgeCommands,
+  lineTo,
+} from "../pathCommands";
+import {
+  defineShape,
+  type PartSize,
+  type Shape,
+  type ShapeParameter,
+} from "../shape";
 import {
   getShortSideMm,
   LANDSCAPE_SIZE,
@@ -22,16 +32,31 @@ const SINGLE_RADIUS: ShapeParameter<"radiusMm"> = {
 
 /** A radius that occurs at both ends of each side. */
 const REPEATED_RADIUS: ShapeParameter<"radiusMm"> = {
-  label: "Radius",
-  symbol: "R",
+  ...SINGLE_RADIUS,
   getDefaultMm: (size) => getShortSideMm(size) / 4,
   getLimits: (size) => ({ atMost: getShortSideMm(size) / 2 }),
-  getDimension: ({ lengthMm, radiusMm }) => [
-    "top",
-    lengthMm - radiusMm,
-    lengthMm,
-  ],
 };
+
+/** Traces a rectangle with an arc of `traceArc` at each corner. */
+function traceFourCorners(
+  { lengthMm, widthMm, radiusMm }: PartSize & { radiusMm: number },
+  traceArc: typeof concaveArcTo,
+): EdgeCommands {
+  return {
+    top: [
+      traceArc(radiusMm, 0, radiusMm),
+      lineTo(lengthMm - radiusMm, 0),
+      traceArc(lengthMm, radiusMm, radiusMm),
+    ],
+    right: [lineTo(lengthMm, widthMm - radiusMm)],
+    bottom: [
+      traceArc(lengthMm - radiusMm, widthMm, radiusMm),
+      lineTo(radiusMm, widthMm),
+      traceArc(0, widthMm - radiusMm, radiusMm),
+    ],
+    left: [lineTo(0, radiusMm)],
+  };
+}
 
 export const ROUNDED_CORNER_SHAPES: Shape[] = [
   defineShape({
@@ -41,20 +66,7 @@ export const ROUNDED_CORNER_SHAPES: Shape[] = [
     category: "Corners",
     sampleSize: LANDSCAPE_SIZE,
     parameters: { radiusMm: REPEATED_RADIUS },
-    traceEdges: ({ lengthMm, widthMm, radiusMm }) => ({
-      top: [
-        arcTo(radiusMm, 0, radiusMm),
-        lineTo(lengthMm - radiusMm, 0),
-        arcTo(lengthMm, radiusMm, radiusMm),
-      ],
-      right: [lineTo(lengthMm, widthMm - radiusMm)],
-      bottom: [
-        arcTo(lengthMm - radiusMm, widthMm, radiusMm),
-        lineTo(radiusMm, widthMm),
-        arcTo(0, widthMm - radiusMm, radiusMm),
-      ],
-      left: [lineTo(0, radiusMm)],
-    }),
+    traceEdges: (values) => traceFourCorners(values, arcTo),
   }),
   defineShape({
     id: 16,
@@ -169,31 +181,11 @@ export const ROUNDED_CORNER_SHAPES: Shape[] = [
     sampleSize: LANDSCAPE_SIZE,
     parameters: {
       radiusMm: {
-        label: "Radius",
-        symbol: "R",
-        getDefaultMm: (size) => getShortSideMm(size) / 4,
+        ...REPEATED_RADIUS,
         getLimits: (size) => ({ lessThan: getShortSideMm(size) / 2 }),
-        getDimension: ({ lengthMm, radiusMm }) => [
-          "top",
-          lengthMm - radiusMm,
-          lengthMm,
-        ],
       },
     },
-    traceEdges: ({ lengthMm, widthMm, radiusMm }) => ({
-      top: [
-        concaveArcTo(radiusMm, 0, radiusMm),
-        lineTo(lengthMm - radiusMm, 0),
-        concaveArcTo(lengthMm, radiusMm, radiusMm),
-      ],
-      right: [lineTo(lengthMm, widthMm - radiusMm)],
-      bottom: [
-        concaveArcTo(lengthMm - radiusMm, widthMm, radiusMm),
-        lineTo(radiusMm, widthMm),
-        concaveArcTo(0, widthMm - radiusMm, radiusMm),
-      ],
-      left: [lineTo(0, radiusMm)],
-    }),
+    traceEdges: (values) => traceFourCorners(values, concaveArcTo),
   }),
   defineShape({
     id: 23,
