@@ -16,6 +16,11 @@ export function getRemnantStatus({
   return reservedProjectId === null ? "available" : "reserved";
 }
 
+/** Returns whether `remnant` is available or reserved. */
+export function isRemnantInStock(remnant: Remnant): boolean {
+  return getRemnantStatus(remnant) !== "used";
+}
+
 /** Returns whether a calculation of `projectId` may use `remnant`. */
 export function canUseRemnant(remnant: Remnant, projectId: string): boolean {
   const { deletedAt, usedByRunId, reservedProjectId } = remnant;

@@ -10,9 +10,7 @@ export function openRecutWorkshop(
   recutId: string,
   origin: RecutOrigin,
 ): void {
-  router.push(
-    `/projects/${projectId}/runs/${recutId}/workshop?origin=${origin}`,
-  );
+  router.push(`${getWorkshopRoute(projectId, recutId)}?origin=${origin}`);
 }
 
 /** Returns the function that leaves a recut's Workshop for its parent's; undefined for any other run. */

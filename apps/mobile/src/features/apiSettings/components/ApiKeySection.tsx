@@ -1,7 +1,6 @@
 import {
   type ApiKey,
   apiKeyRequestSchema,
-  type CreatedSecret,
 } from "@sheetwright/core/api/apiSettings";
 import { createApiKey } from "@sheetwright/core/client/apiSettingsRequests";
 import { KeyIcon } from "phosphor-react-native/src/icons/Key";
@@ -13,8 +12,7 @@ import { TextPromptSheet } from "@/components/TextPromptSheet";
 import { ApiKeyRow } from "@/features/apiSettings/components/ApiKeyRow";
 import { SecretBanner } from "@/features/apiSettings/components/SecretBanner";
 import { useApiSettingsMutation } from "@/features/apiSettings/hooks/useApiSettings";
-
-type NewKey = CreatedSecret & Pick<ApiKey, "label">;
+import { useNewSecrets } from "../hooks/useNewSecrets";
 
 interface ApiKeySectionProps {
   workspaceId: string;
@@ -28,27 +26,23 @@ export function ApiKeySection({
   canUseApi,
 }: ApiKeySectionProps): ReactElement {
   const [isCreating, setIsCreating] = useState(false);
-  const [newKeys, setNewKeys] = useState<NewKey[]>([]);
+  const { secrets, showSecret, hideSecret } = useNewSecrets();
   const creation = useApiSettingsMutation((apiClient, label: string) =>
     createApiKey(apiClient, workspaceId, label),
   );
 
   async function submitLabel(label: string): Promise<void> {
     const createdKey = await creation.mutateAsync(label);
-    setNewKeys((keys) => [{ ...createdKey, label }, ...keys]);
-  }
-
-  function hideSecret(apiKeyId: string): void {
-    setNewKeys((keys) => keys.filter(({ id }) => id !== apiKeyId));
+    showSecret({ ...createdKey, name: label });
   }
 
   return (
     <>
-      {newKeys.map(({ id, label, secret }) => (
+      {secrets.map(({ id, name, secret }) => (
         <SecretBanner
           key={id}
           title="Copy your new key now"
-          message={`You will not see the key for “${label}” again.`}
+          message={`You will not see the key for “${name}” again.`}
           secret={secret}
         />
       ))}

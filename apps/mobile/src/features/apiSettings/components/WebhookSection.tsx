@@ -1,5 +1,4 @@
 import {
-  type CreatedSecret,
   WEBHOOK_EVENTS,
   type Webhook,
   type WebhookRequest,
@@ -16,13 +15,12 @@ import { WebhookRow } from "@/features/apiSettings/components/WebhookRow";
 import { WebhookSheet } from "@/features/apiSettings/components/WebhookSheet";
 import { formatWebhookUrl } from "@/features/apiSettings/describeWebhook";
 import { useApiSettingsMutation } from "@/features/apiSettings/hooks/useApiSettings";
+import { useNewSecrets } from "../hooks/useNewSecrets";
 
 const NEW_WEBHOOK_VALUES: WebhookRequest = {
   url: "",
   events: [...WEBHOOK_EVENTS],
 };
-
-type NewSecret = CreatedSecret & Pick<Webhook, "url">;
 
 interface WebhookSectionProps {
   workspaceId: string;
@@ -37,7 +35,7 @@ export function WebhookSection({
 }: WebhookSectionProps): ReactElement {
   const [isAdding, setIsAdding] = useState(false);
   const [editedWebhook, setEditedWebhook] = useState<Webhook | null>(null);
-  const [newSecrets, setNewSecrets] = useState<NewSecret[]>([]);
+  const { secrets, showSecret, hideSecret } = useNewSecrets();
   const creation = useApiSettingsMutation(
     (apiClient, request: WebhookRequest) =>
       createWebhook(apiClient, workspaceId, request),
@@ -45,23 +43,16 @@ export function WebhookSection({
 
   async function addWebhook(request: WebhookRequest): Promise<void> {
     const createdSecret = await creation.mutateAsync(request);
-    setNewSecrets((secrets) => [
-      { ...createdSecret, url: request.url },
-      ...secrets,
-    ]);
-  }
-
-  function hideSecret(webhookId: string): void {
-    setNewSecrets((secrets) => secrets.filter(({ id }) => id !== webhookId));
+    showSecret({ ...createdSecret, name: formatWebhookUrl(request.url) });
   }
 
   return (
     <>
-      {newSecrets.map(({ id, url, secret }) => (
+      {secrets.map(({ id, name, secret }) => (
         <SecretBanner
           key={id}
           title="Copy the signing secret now"
-          message={`You will not see the secret for ${formatWebhookUrl(url)} again.`}
+          message={`You will not see the secret for ${name} again.`}
           secret={secret}
         />
       ))}

@@ -1,14 +1,10 @@
 import { EMAIL_CODE_LENGTH } from "@sheetwright/core/api/auth";
+import { range } from "es-toolkit/math";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
 import { Text } from "@/components/Text";
 import { TextInput } from "@/components/TextInput";
-
-const DIGIT_INDEXES = Array.from(
-  { length: EMAIL_CODE_LENGTH },
-  (_, index) => index,
-);
 
 interface CodeFieldProps {
   code: string;
@@ -28,7 +24,7 @@ export function CodeField({
   return (
     <View>
       <View aria-hidden className="flex-row gap-2">
-        {DIGIT_INDEXES.map((index) => {
+        {range(EMAIL_CODE_LENGTH).map((index) => {
           const hasCaret = isFocused && index === code.length;
           return (
             <View

@@ -5,6 +5,7 @@ import {
 } from "@sheetwright/core/runs/resolveLayouts";
 import { formatInteger } from "@sheetwright/core/units/formatQuantities";
 import { clsx } from "clsx";
+import { range } from "es-toolkit/math";
 import { type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 import { SheetThumbnail } from "@/components/LayoutThumbnail";
@@ -32,10 +33,9 @@ function SheetIndicator({
     ) : null;
   }
 
-  const dotIndexes = Array.from({ length: sheetsUsed }, (_, index) => index);
   return (
     <View className="flex-row gap-[3px]">
-      {dotIndexes.map((dotIndex) => (
+      {range(sheetsUsed).map((dotIndex) => (
         <View
           key={dotIndex}
           className={clsx(

@@ -1,3 +1,4 @@
+import { formatPartHeading } from "@sheetwright/core/editor/describePart";
 import {
   type SetDraft,
   swapDraftParts,
@@ -33,9 +34,7 @@ export function SetOrderList({
         return (
           <ListRow
             key={part.id}
-            title={
-              part.name ? `${part.code} · ${part.name}` : `Part ${part.code}`
-            }
+            title={formatPartHeading(part)}
             subtitle={instanceCount > 1 ? `${size} · ×${instanceCount}` : size}
             numberOfLines={1}
             className="py-1.5 pr-1.5"

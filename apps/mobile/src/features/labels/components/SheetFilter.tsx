@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
+import { range } from "es-toolkit/math";
 import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Chip } from "@/components/Chip";
@@ -21,7 +22,7 @@ export function SheetFilter({
   onChange,
 }: SheetFilterProps): ReactElement {
   const sheetIndices = useMemo(
-    () => [null, ...(keptSheetIndices ?? Array(sheetCount).keys())],
+    () => [null, ...(keptSheetIndices ?? range(sheetCount))],
     [sheetCount, keptSheetIndices],
   );
   // The list starts at the chip before the selected one.

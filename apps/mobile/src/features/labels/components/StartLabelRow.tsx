@@ -1,5 +1,6 @@
 import { countLabelsPerPage } from "@sheetwright/core/labels/labelStocks";
 import { clsx } from "clsx";
+import { range } from "es-toolkit/math";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { BottomSheet } from "@/components/BottomSheet";
@@ -77,7 +78,7 @@ export function StartLabelRow({
           Tap the first label that is still on your page.
         </Text>
         <View className="bg-gray-3 flex-row flex-wrap rounded-2xl p-2">
-          {[...Array(countLabelsPerPage(stock)).keys()].map((index) => (
+          {range(countLabelsPerPage(stock)).map((index) => (
             <View
               key={index}
               className="p-0.5"

@@ -1,3 +1,4 @@
+import { formatPartHeading } from "@sheetwright/core/editor/describePart";
 import { formatGroupName } from "@sheetwright/core/layoutEditing/describeProblem";
 import type { PlacementGroup } from "@sheetwright/core/layoutEditing/placementGroup";
 import {
@@ -21,14 +22,16 @@ export function GroupRow({
   onPress,
 }: GroupRowProps): ReactElement {
   const [{ part }] = group.placedParts;
-  const isNamedPart = group.placedParts.length === 1 && part.name !== "";
+
   const { x, y, w, h } = group.bounds;
 
   return (
     <ListRow
       leading={<PartGlyph part={part} />}
       title={
-        isNamedPart ? `${part.code} · ${part.name}` : formatGroupName(group)
+        group.placedParts.length === 1
+          ? formatPartHeading(part)
+          : formatGroupName(group)
       }
       subtitle={`${formatSize(w, h, unit)} at ${formatLengthValue(x, unit)} along, ${formatLengthValue(y, unit)} across`}
       chevron

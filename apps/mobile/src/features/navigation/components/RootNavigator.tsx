@@ -1,8 +1,9 @@
-import { Stack, useSegments } from "expo-router";
+import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 import { AppProviders } from "@/components/AppProviders";
 import { useDependencies } from "@/dependencies";
 import { useAppearance } from "@/features/account/hooks/useAppearance";
+import { useIsSigningIn } from "@/features/auth/hooks/useIsSigningIn";
 import { useSessionRefresh } from "@/features/auth/hooks/useSessionRefresh";
 import { useProjectSort } from "@/features/projects/hooks/useProjectSort";
 import { STACK_OPTIONS } from "@/lib/stackOptions";
@@ -12,7 +13,7 @@ export function RootNavigator(): ReactElement | null {
   const { solverHost } = useDependencies();
   const { data: appearance, error } = useAppearance();
   // Plans is an overlay that opens Sign-in, a route below every overlay.
-  const isSigningIn = useSegments()[0] === "(auth)";
+  const isSigningIn = useIsSigningIn();
   useSessionRefresh();
   // Read during the splash screen, so that the first frame of Projects has its list.
   useProjectSort();

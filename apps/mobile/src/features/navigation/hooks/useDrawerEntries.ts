@@ -3,6 +3,7 @@ import {
   PROJECTS,
   REMNANTS,
 } from "@sheetwright/core/records/collections";
+import { isRemnantInStock } from "@sheetwright/core/remnants/remnantStatus";
 import { ExcludeSquareIcon } from "phosphor-react-native/src/icons/ExcludeSquare";
 import { FolderSimpleIcon } from "phosphor-react-native/src/icons/FolderSimple";
 import { ScanIcon } from "phosphor-react-native/src/icons/Scan";
@@ -25,9 +26,8 @@ interface DrawerEntry {
 export function useDrawerEntries(): DrawerEntry[] {
   const projectCount = useRecords(PROJECTS).data?.length;
   const materialCount = useRecords(MATERIALS).data?.length;
-  const remnantCount = useRecords(REMNANTS).data?.filter(
-    ({ usedByRunId }) => usedByRunId === null,
-  ).length;
+  const remnantCount =
+    useRecords(REMNANTS).data?.filter(isRemnantInStock).length;
   const deletedCount = useRestorableProjects().data?.length;
 
   return [

@@ -3,6 +3,7 @@ import {
   type Quota,
 } from "@sheetwright/core/plans/quota";
 import { clsx } from "clsx";
+import { range } from "es-toolkit/math";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -20,10 +21,7 @@ export function QuotaMeter({
 
   const segmentCount =
     quota.kind === "monthly" ? FREE_MONTHLY_CALCULATION_LIMIT : 1;
-  const segmentIndices = Array.from(
-    { length: segmentCount },
-    (_, index) => index,
-  );
+
   return (
     <View
       accessible
@@ -34,7 +32,7 @@ export function QuotaMeter({
       aria-valuenow={quota.remainingCount}
       className={clsx("flex-row gap-1", className)}
     >
-      {segmentIndices.map((index) => (
+      {range(segmentCount).map((index) => (
         <View
           key={index}
           className={clsx(

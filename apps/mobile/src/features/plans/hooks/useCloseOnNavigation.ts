@@ -1,5 +1,6 @@
-import { usePathname, useSegments } from "expo-router";
+import { usePathname } from "expo-router";
 import { useEffect, useRef } from "react";
+import { useIsSigningIn } from "@/features/auth/hooks/useIsSigningIn";
 
 /**
  * Calls `onClose` when the screen below Plans changes, as on the browser's Back. It stops
@@ -7,7 +8,7 @@ import { useEffect, useRef } from "react";
  */
 export function useCloseOnNavigation(onClose: () => void): void {
   const pathname = usePathname();
-  const isSigningIn = useSegments()[0] === "(auth)";
+  const isSigningIn = useIsSigningIn();
   const observedPathnameRef = useRef<string | null>(pathname);
 
   useEffect(() => {

@@ -60,15 +60,10 @@ export function RemnantForm({
   const grain = useController({ control, name: "grain" });
   const location = useController({ control, name: "location" });
   const reservation = useController({ control, name: "reservedProjectId" });
-  const keypad = useDimensionKeypad(
-    form,
-    {
-      ...createPanelFields(unit),
-    },
-    (draft) =>
-      remnant
-        ? saveChange(buildUpdateChange(REMNANTS, remnant, draft))
-        : addRemnant(draft),
+  const keypad = useDimensionKeypad(form, createPanelFields(unit), (draft) =>
+    remnant
+      ? saveChange(buildUpdateChange(REMNANTS, remnant, draft))
+      : addRemnant(draft),
   );
 
   async function saveChange(change: RecordChange): Promise<boolean> {

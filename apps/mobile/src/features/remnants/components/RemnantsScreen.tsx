@@ -1,7 +1,10 @@
 import { REMNANTS } from "@sheetwright/core/records/collections";
 import type { Remnant } from "@sheetwright/core/records/remnant";
 import { sumAreasMm2 } from "@sheetwright/core/remnants/groupRemnants";
-import { getRemnantStatus } from "@sheetwright/core/remnants/remnantStatus";
+import {
+  getRemnantStatus,
+  isRemnantInStock,
+} from "@sheetwright/core/remnants/remnantStatus";
 import { searchRemnants } from "@sheetwright/core/remnants/searchRemnants";
 import {
   formatMeasure,
@@ -35,8 +38,9 @@ interface RemnantsScreenProps {
 }
 
 function matchesFilter(remnant: Remnant, filter: RemnantFilter): boolean {
-  const status = getRemnantStatus(remnant);
-  return filter === "inStock" ? status !== "used" : status === filter;
+  return filter === "inStock"
+    ? isRemnantInStock(remnant)
+    : getRemnantStatus(remnant) === filter;
 }
 
 function summarizeRemnants(

@@ -4,9 +4,9 @@ import {
   REMNANTS,
 } from "@sheetwright/core/records/collections";
 import { isLiveRecord } from "@sheetwright/core/records/recordMetadata";
-import { groupBy } from "@sheetwright/solver/collections";
 import type { Grain, MaterialSpec } from "@sheetwright/solver/model/job";
 import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
+import { uniqBy } from "es-toolkit/array";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { useRecentProjects } from "@/records/useRecentProjects";
 import { useRecords } from "@/records/useRecords";
@@ -35,5 +35,5 @@ export function useKnownMaterials(): KnownMaterial[] {
     ...materials,
     ...remnants,
   ];
-  return [...groupBy(sources, getMaterialKey).values()].map(([first]) => first);
+  return uniqBy(sources, getMaterialKey);
 }

@@ -20,6 +20,10 @@ function formatRunName(run: Run, isProvisional: boolean): string {
   return `Run ${run.number}${isProvisional ? " (not synced)" : ""}`;
 }
 
+function formatRunSettings({ cutType }: Run, { unit }: Project): string {
+  return `${CUT_TYPE_NAMES[cutType].toLowerCase()} · ${unit}`;
+}
+
 export function ResultHeader({
   project,
   run,
@@ -35,7 +39,7 @@ export function ResultHeader({
         title={run && formatRunName(run, isProvisional)}
         subtitle={
           run &&
-          `${formatDay(run.createdAt, now)} · ${CUT_TYPE_NAMES[run.cutType].toLowerCase()} · ${project.unit}`
+          `${formatDay(run.createdAt, now)} · ${formatRunSettings(run, project)}`
         }
         pageTitle={project.name}
         fade={false}
@@ -48,7 +52,7 @@ export function ResultHeader({
       title={project.name}
       subtitle={
         run &&
-        `${formatRunName(run, isProvisional)} · ${CUT_TYPE_NAMES[run.cutType].toLowerCase()} · ${project.unit}`
+        `${formatRunName(run, isProvisional)} · ${formatRunSettings(run, project)}`
       }
       left={<BackButton fallbackHref={getEditorRoute(project.id)} />}
       right={<ProjectMenuButton project={project} />}

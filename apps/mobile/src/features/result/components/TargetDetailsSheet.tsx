@@ -1,7 +1,10 @@
 import { getFinishedGeometry } from "@sheetwright/core/bands/cutOutline";
 import { describeFinishedSize } from "@sheetwright/core/bands/describeSizes";
 import type { DiagramTarget } from "@sheetwright/core/diagram/findTarget";
-import { describePartOptions } from "@sheetwright/core/editor/describePart";
+import {
+  describePartOptions,
+  formatPartHeading,
+} from "@sheetwright/core/editor/describePart";
 import { describeMemberships } from "@sheetwright/core/grainSets/describeSet";
 import { listDistinctParts } from "@sheetwright/core/grainSets/placedSets";
 import {
@@ -107,7 +110,7 @@ function PartDetailsSheet({
     <BottomSheet
       visible
       onClose={onClose}
-      title={part.name ? `${part.code} · ${part.name}` : `Part ${part.code}`}
+      title={formatPartHeading(part)}
       accessory={part.groupName ? <Badge label={part.groupName} /> : null}
     >
       <ListSection>

@@ -2,7 +2,7 @@ import type { WorkspaceSummary } from "@sheetwright/core/api/account";
 import { renameWorkspace } from "@sheetwright/core/client/teamRequests";
 import { PROJECTS, REMNANTS } from "@sheetwright/core/records/collections";
 import { nameSchema } from "@sheetwright/core/records/fields";
-import { getRemnantStatus } from "@sheetwright/core/remnants/remnantStatus";
+import { isRemnantInStock } from "@sheetwright/core/remnants/remnantStatus";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { type ReactElement, useState } from "react";
 import { ProfileHeader } from "@/components/ProfileHeader";
@@ -26,9 +26,7 @@ export function WorkspaceHeader({
     renameWorkspace(apiClient, workspace.id, name),
   );
   const projectCountText = formatCount(projects.length, "project");
-  const remnantCount = remnants.filter(
-    (remnant) => getRemnantStatus(remnant) !== "used",
-  ).length;
+  const remnantCount = remnants.filter(isRemnantInStock).length;
   const contentText =
     remnantCount > 0
       ? `${projectCountText} and ${formatCount(remnantCount, "remnant")}`
