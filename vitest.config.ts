@@ -5,7 +5,7 @@ export default defineConfig({
     include: [
       "packages/*/src/**/*.test.ts",
       "apps/server/src/**/*.test.ts",
-      "dev/server/*.test.ts",
+      "dev/*/*.test.ts",
       "scripts/**/*.test.ts",
     ],
     // No test mocks a module, so files can share their imports.

@@ -2,6 +2,7 @@ import { nameSchema } from "@sheetwright/core/records/fields";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { Platform, TextInput } from "react-native";
 import { renderComponent } from "@/test/renderComponent";
+import { suppressNextWarning } from "@/test/screenSteps";
 import { TextPromptSheet } from "./TextPromptSheet";
 
 describe("TextPromptSheet", () => {
@@ -34,12 +35,19 @@ describe("TextPromptSheet", () => {
     );
   });
 
-  it("submits the parsed value and closes", async () => {
-    const { user, onSubmit, onClose } = renderPrompt({ text: " Pantry " });
+  it("submits the parsed value", async () => {
+    const { user, onSubmit } = renderPrompt({ text: " Pantry " });
 
     await user.press(screen.getByRole("button", { name: "Save" }));
 
     expect(onSubmit).toHaveBeenCalledWith("Pantry");
+  });
+
+  it("closes after a submission", async () => {
+    const { user, onClose } = renderPrompt({ text: "Pantry" });
+
+    await user.press(screen.getByRole("button", { name: "Save" }));
+
     expect(onClose).toHaveBeenCalled();
   });
 
@@ -53,7 +61,7 @@ describe("TextPromptSheet", () => {
   });
 
   it("stays open with the text when saving fails", async () => {
-    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+    suppressNextWarning();
     const { user, onClose } = renderPrompt({
       text: "Pantry",
       onSubmit: jest.fn().mockRejectedValue(new Error("write failed")),

@@ -1,4 +1,5 @@
 import { act, screen, type userEvent } from "@testing-library/react-native";
+import { logger } from "@/lib/logger";
 
 export type User = ReturnType<typeof userEvent.setup>;
 
@@ -12,4 +13,9 @@ export function findHeading(name: string | RegExp) {
 
 export async function selectOption(user: User, name: string | RegExp) {
   await user.press(await screen.findByRole("radio", { name }));
+}
+
+/** Keeps the warning about a failure that the test causes out of Jest's output. */
+export function suppressNextWarning() {
+  jest.spyOn(logger, "warn").mockImplementationOnce(() => undefined);
 }

@@ -61,12 +61,17 @@ describe("saveEditedRun", () => {
     expect(content?.snapshot).toEqual(PARENT_CONTENT.snapshot);
   });
 
-  it("rebuilds the cuts and offcuts", async () => {
+  it("rebuilds the cuts", async () => {
     const { content } = await saveSheets(EDITED_SHEETS);
 
     expect(content?.layouts[0].cuts).toContainEqual(
       expect.objectContaining({ x1: 1420, x2: 1420 }),
     );
+  });
+
+  it("rebuilds the offcuts", async () => {
+    const { content } = await saveSheets(EDITED_SHEETS);
+
     expect(content?.layouts[0].offcuts).toContainEqual({
       x: 1422,
       y: 10,

@@ -13,7 +13,11 @@ import { tokenStore } from "@/platform/tokenStore";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
-import { advanceTime, findHeading } from "@/test/screenSteps";
+import {
+  advanceTime,
+  findHeading,
+  suppressNextWarning,
+} from "@/test/screenSteps";
 import { EMAIL, enterCode, submitEmail } from "./test/signInSteps";
 
 jest.mock("expo-secure-store");
@@ -204,7 +208,7 @@ describe("provider sign-in", () => {
   });
 
   it("rejects a response with another request's state", async () => {
-    jest.spyOn(console, "warn").mockImplementationOnce(jest.fn());
+    suppressNextWarning();
     const server = await continueWithGoogle({
       id_token: "id-token",
       state: "other",

@@ -14,13 +14,16 @@ import {
   screen,
   waitFor,
 } from "@testing-library/react-native";
-import { logger } from "@/lib/logger";
 import { createManualSolverHost } from "@/test/createManualSolverHost";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import { addPart, addSheet, pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { layOutSheetView, waitForResult } from "@/test/resultSteps";
-import { advanceTime, selectOption } from "@/test/screenSteps";
+import {
+  advanceTime,
+  selectOption,
+  suppressNextWarning,
+} from "@/test/screenSteps";
 import { createProgressTracker } from "./actions/createProgressTracker";
 import { useProgressVisibility } from "./hooks/useProgressVisibility";
 
@@ -41,8 +44,6 @@ async function renderCalculating(
   await screen.findByText("Placing the parts");
   return { ...app, editorUrl, searches, search: searches[0] };
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 describe("the main flow", () => {
   it("leads from Try once through a sheet and parts to a layout", async () => {
@@ -112,7 +113,7 @@ describe("Calculating", () => {
     ).toBeDisabled();
   });
 
-  it("shows the best layout so far and the time used", async () => {
+  it("shows the best layout so far", async () => {
     const { search } = await renderCalculating();
 
     await search.reportSolution();
@@ -121,6 +122,13 @@ describe("Calculating", () => {
     expect(
       screen.getByLabelText(/^Cutting layout, Sheet 1: 4 parts/),
     ).toBeOnTheScreen();
+  });
+
+  it("shows the elapsed time", async () => {
+    const { search } = await renderCalculating();
+
+    await search.reportSolution();
+
     expect(screen.getByText("7 s of 20 s")).toBeOnTheScreen();
   });
 
@@ -145,13 +153,18 @@ describe("Calculating", () => {
     expect(screen.getByText("Stopped early")).toBeOnTheScreen();
   });
 
-  it("shows the notice after a timeout at 20 s", async () => {
+  it("limits the search to 20 s", async () => {
+    const { search } = await renderCalculating();
+
+    expect(search.options.timeLimitMs).toBe(20_000);
+  });
+
+  it("shows a notice after a timeout", async () => {
     const { search } = await renderCalculating();
 
     await search.finish("timeout");
     await waitForResult();
 
-    expect(search.options.timeLimitMs).toBe(20_000);
     expect(screen.getByText("Stopped at the 20 s limit")).toBeOnTheScreen();
   });
 
@@ -167,7 +180,7 @@ describe("Calculating", () => {
   });
 
   it("saves the same layout on Try again after a failed save", async () => {
-    jest.spyOn(logger, "warn").mockImplementation();
+    suppressNextWarning();
     const { user, search, searches, storage } = await renderCalculating();
     storage.remainingWriteCount = 0;
     await search.finish("optimal");
@@ -181,7 +194,7 @@ describe("Calculating", () => {
   });
 
   it("rejects an invalid layout from the solver", async () => {
-    jest.spyOn(logger, "warn").mockImplementation();
+    suppressNextWarning();
     const { search } = await renderCalculating();
 
     await search.finish("optimal", { patterns: [] });

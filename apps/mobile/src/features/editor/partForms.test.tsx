@@ -12,6 +12,7 @@ import {
   pressKeys,
   waitUntilFormCloses,
 } from "@/test/editorSteps";
+import { suppressNextWarning } from "@/test/screenSteps";
 import { setWindowSize } from "@/test/setWindowSize";
 import { renderEditor } from "./test/renderEditor";
 
@@ -28,14 +29,24 @@ beforeEach(() => {
 });
 
 describe("part entry", () => {
-  it("stores an inch fraction exactly and shows it as entered", async () => {
-    const { user, readStoredInputs } = await openPartEntry({
+  async function addInchPart() {
+    const editor = await openPartEntry({
       project: createProject({ unit: "in" }),
     });
+    await pressKeys(editor.user, ["1", "2", "3/8", "Next", "9", "Add"]);
+    await screen.findByText(/^Added /);
+    return editor;
+  }
 
-    await pressKeys(user, ["1", "2", "3/8", "Next", "9", "Add"]);
+  it("shows an inch fraction as entered", async () => {
+    await addInchPart();
 
-    expect(await screen.findByText('Added 12 3/8 × 9"')).toBeOnTheScreen();
+    expect(screen.getByText('Added 12 3/8 × 9"')).toBeOnTheScreen();
+  });
+
+  it("stores an inch fraction exactly", async () => {
+    const { readStoredInputs } = await addInchPart();
+
     expect((await readStoredInputs()).parts).toMatchObject([
       { lengthMm: 314.325, widthMm: 228.6, qty: 1 },
     ]);
@@ -99,7 +110,7 @@ describe("part entry", () => {
   });
 
   it("keeps the input when the write fails", async () => {
-    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+    suppressNextWarning();
     const { user, storage } = await openPartEntry();
     storage.remainingWriteCount = 0;
 

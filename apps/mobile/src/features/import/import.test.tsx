@@ -10,7 +10,7 @@ import { getStringAsync } from "expo-clipboard";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import { pressButton, pressKeys, selectTab } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
-import { selectOption } from "@/test/screenSteps";
+import { selectOption, suppressNextWarning } from "@/test/screenSteps";
 
 jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));
 
@@ -71,13 +71,13 @@ async function confirmImport(user) {
 }
 
 describe("preview", () => {
-  it("shows why a row is skipped and counts it", async () => {
+  it.each([
+    ["why a row is skipped", "Row 3: length is not a number"],
+    ["the number of skipped rows", "1 row will be skipped"],
+  ])("shows %s", async (_description, expectedText) => {
     await renderPreview();
 
-    expect(
-      await screen.findByText("Row 3: length is not a number"),
-    ).toBeOnTheScreen();
-    expect(screen.getByText("1 row will be skipped")).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
   it("renders only the first of 5,000 rows", async () => {
@@ -190,6 +190,60 @@ describe("preview", () => {
   });
 });
 
+describe("File settings", () => {
+  async function changeSetting(user, settingName, optionName) {
+    await pressButton(user, /^File settings/);
+    await pressButton(user, new RegExp(`^${settingName}`));
+    await selectOption(user, new RegExp(`^${optionName}`));
+    await pressButton(user, "Done");
+  }
+
+  it.each([
+    [
+      "Length and width",
+      "Centimetres",
+      "Rail;240;90;1;18",
+      { lengthMm: 2400, widthMm: 900 },
+    ],
+    ["Thickness", "Centimetres", "Top;716;396;1;4", { thicknessMm: 40 }],
+    [
+      "Decimal separator",
+      "Decimal comma",
+      "Top;1.234;600;1;18",
+      { lengthMm: 1234 },
+    ],
+  ])("applies %s: %s", async (settingName, optionName, row, expectedValues) => {
+    const { user, readStoredInputs } = await renderPreview(
+      `${HEADER};Thickness\n${row}`,
+    );
+
+    await changeSetting(user, settingName, optionName);
+    await confirmImport(user);
+
+    expect((await readStoredInputs()).parts[1]).toMatchObject(expectedValues);
+  });
+
+  it("reads the first row as data with No headings", async () => {
+    const { user } = await renderPreview();
+
+    await changeSetting(user, "Headings", "No headings");
+
+    expect(await screen.findByText("3 rows · no headings")).toBeOnTheScreen();
+  });
+
+  it("reads the selected worksheet", async () => {
+    const { user } = await renderPreview(
+      readFileSync(path.join(FIXTURES_DIRECTORY, "21-second-worksheet.xlsx")),
+    );
+
+    await changeSetting(user, "Worksheet", "Job");
+
+    expect(
+      await screen.findByRole("button", { name: /^File settings, Job/ }),
+    ).toBeOnTheScreen();
+  });
+});
+
 describe("Confirm", () => {
   it("appends the parts once after a double press", async () => {
     const { existingPart, readStoredInputs } = await renderPreview();
@@ -224,7 +278,7 @@ describe("Confirm", () => {
 
   it("keeps the preview for another try after a failed save", async () => {
     const { user, storage, readStoredInputs } = await renderPreview();
-    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+    suppressNextWarning();
     jest
       .spyOn(storage, "setItem")
       .mockRejectedValueOnce(new Error("Disk full"));

@@ -12,6 +12,7 @@ import { State } from "react-native-gesture-handler";
 import { Text as SvgText } from "react-native-svg";
 import { pinchTopEdge } from "@/test/diagramSteps";
 import { pressButton } from "@/test/editorSteps";
+import { suppressNextWarning } from "@/test/screenSteps";
 import {
   dragPart,
   dragPartWithoutDrop,
@@ -163,6 +164,32 @@ describe("moving without a gesture", () => {
   });
 });
 
+describe("Redo", () => {
+  async function undoCollision() {
+    const { user } = await renderLayoutEditor();
+    await dragPart(DOOR, OVERLAPPING_POSITION);
+    await pressButton(user, "Undo");
+    await screen.findByText("Drag a part to move it");
+    return user;
+  }
+
+  it("repeats an undone edit", async () => {
+    const user = await undoCollision();
+
+    await pressButton(user, "Redo");
+
+    expect(screen.getByText("Door overlaps Shelf")).toBeOnTheScreen();
+  });
+
+  it("is disabled by a new edit", async () => {
+    await undoCollision();
+
+    await dragPart(DOOR, FREE_POSITION);
+
+    expect(screen.getByRole("button", { name: "Redo" })).toBeDisabled();
+  });
+});
+
 describe("saving", () => {
   async function saveInterlockedParts(options?) {
     const { user } = await renderLayoutEditor(
@@ -201,7 +228,7 @@ describe("saving", () => {
   it("keeps the edits when the write fails", async () => {
     const { user, storage } = await renderLayoutEditor();
     await dragPart(DOOR, FREE_POSITION);
-    jest.spyOn(console, "warn").mockImplementationOnce(() => {});
+    suppressNextWarning();
     jest
       .spyOn(storage, "setItem")
       .mockRejectedValueOnce(new Error("Disk is full"));

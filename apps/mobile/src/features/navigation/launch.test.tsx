@@ -8,6 +8,7 @@ import { screen } from "@testing-library/react-native";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
+import { suppressNextWarning } from "@/test/screenSteps";
 
 describe("Welcome", () => {
   it.each(["/", "/deleted"])(
@@ -39,6 +40,7 @@ describe("Welcome", () => {
     const { user, storage } = await renderApp({
       storage: createMemoryKeyValueStore(),
     });
+    suppressNextWarning();
     storage.remainingWriteCount = 0;
 
     await pressButton(user, /Try once/);

@@ -12,10 +12,9 @@ import { focusManager } from "@tanstack/react-query";
 import { act, screen } from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
 import { addSeconds } from "date-fns/addSeconds";
-import { logger } from "@/lib/logger";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
-import { advanceTime } from "@/test/screenSteps";
+import { advanceTime, suppressNextWarning } from "@/test/screenSteps";
 import { createExpiringAccount, renderWithPlan } from "./test/renderWithPlan";
 
 const YEARLY_BUTTON = "Get Pro for £90.00 a year";
@@ -105,7 +104,7 @@ describe("a purchase", () => {
   ])(
     "that is %s is explained in a toast",
     async (_, purchase, expectedText) => {
-      jest.spyOn(logger, "warn").mockImplementation();
+      suppressNextWarning();
       const { user } = await openPlans({ billing: { purchase } });
 
       await pressButton(user, YEARLY_BUTTON);

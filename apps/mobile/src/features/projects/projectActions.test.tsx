@@ -12,6 +12,7 @@ import { addHours } from "date-fns/addHours";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
+import { suppressNextWarning } from "@/test/screenSteps";
 
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ currencyCode: "CAD", measurementSystem: "us" }],
@@ -78,6 +79,7 @@ describe("New project", () => {
 
   it("keeps the typed name after a failed write", async () => {
     const app = await renderApp();
+    suppressNextWarning();
     app.storage.remainingWriteCount = 0;
     await pressButtons(app, "New project");
     await enterName(app, "Wardrobe");
@@ -160,6 +162,7 @@ describe("Delete", () => {
 
   it("keeps the project after a failed write", async () => {
     const app = await renderKitchen();
+    suppressNextWarning();
     app.storage.remainingWriteCount = 0;
 
     await pressButtons(app, "Options for Kitchen", "Delete");

@@ -16,7 +16,7 @@ import {
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { createStoredRun } from "@/test/resultSteps";
-import { selectOption } from "@/test/screenSteps";
+import { selectOption, suppressNextWarning } from "@/test/screenSteps";
 
 const exporter = setUpDeviceExporter();
 
@@ -201,6 +201,7 @@ describe("the quote PDF", () => {
   });
 
   it("can be tried again after a failure", async () => {
+    suppressNextWarning();
     printToFileAsync.mockRejectedValueOnce(
       new Error("No space left on device"),
     );

@@ -11,7 +11,11 @@ import { deviceStorage } from "@/platform/deviceStorage";
 import { layOutStepDiagram } from "@/test/diagramSteps";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
-import { advanceTime, findHeading } from "@/test/screenSteps";
+import {
+  advanceTime,
+  findHeading,
+  suppressNextWarning,
+} from "@/test/screenSteps";
 import { setWindowSize } from "@/test/setWindowSize";
 import {
   createServerRun,
@@ -102,7 +106,7 @@ describe("Cut", () => {
   it("stays on the cut when the mark cannot be stored", async () => {
     const { user, storage } = await renderWorkshop();
     await findHeading("Cut 1");
-    jest.spyOn(console, "warn").mockImplementationOnce(() => undefined);
+    suppressNextWarning();
     jest.spyOn(storage, "setItem").mockRejectedValue(new Error("Disk full"));
 
     await markCuts(user, 1);

@@ -22,7 +22,7 @@ async function completeJob(overrides) {
 }
 
 describe("a completed job", () => {
-  it("has a result with the caller's IDs and the totals", async () => {
+  async function fetchDoorResult() {
     const fetchOutput = await completeJob({
       bandPricePerM: 2,
       parts: [
@@ -36,15 +36,20 @@ describe("a completed job", () => {
       ],
     });
 
-    const result = jobResultSchema.parse(
-      await (await fetchOutput("result")).json(),
-    );
+    return jobResultSchema.parse(await (await fetchOutput("result")).json());
+  }
 
-    expect(result).toMatchObject({
+  it("has a result with the totals", async () => {
+    expect(await fetchDoorResult()).toMatchObject({
       sheetsUsed: 1,
       bandLengthMm: 1400,
       totalCost: 2.8,
     });
+  });
+
+  it("has a result with the caller's IDs", async () => {
+    const result = await fetchDoorResult();
+
     expect(result.layouts[0].placements).toMatchObject([
       { partId: "door", instance: 0 },
       { partId: "door", instance: 1 },

@@ -76,10 +76,15 @@ describe("the purge", () => {
     ]);
   });
 
-  it("removes the project's records and run contents", async () => {
-    const { user, run } = await purgeAfter(31);
+  it("removes the project's records", async () => {
+    const { user } = await purgeAfter(31);
 
     expect((await user.pullPage()).records).toEqual([]);
+  });
+
+  it("removes the project's run contents", async () => {
+    const { user, run } = await purgeAfter(31);
+
     expect(
       (
         await user.get(
