@@ -36,7 +36,7 @@ function findCheapestCover(
   let bestCost = Infinity;
   let nodeCount = 0;
 
-  function branch(typeIndex: number, area: number, cost: number): void {
+  function exploreBranch(typeIndex: number, area: number, cost: number): void {
     if (area >= minArea && cost >= minCost) {
       bestCost = Math.min(bestCost, cost);
       return;
@@ -62,7 +62,7 @@ function findCheapestCover(
       if (++nodeCount > SEARCH_CONFIG.bounds.maxCoverNodeCount)
         bestCost = relaxedCost;
       else
-        branch(
+        exploreBranch(
           typeIndex + 1,
           area + count * stockType.area,
           cost + count * stockType.cost,
@@ -70,7 +70,7 @@ function findCheapestCover(
     }
   }
 
-  branch(0, 0, 0);
+  exploreBranch(0, 0, 0);
   return bestCost;
 }
 

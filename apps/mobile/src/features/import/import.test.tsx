@@ -1,16 +1,19 @@
 import { readFileSync } from "node:fs";
 import path from "node:path";
-import { loadProjectInputs } from "@sheetwright/core/projects/loadProjectInputs";
-import {
-  createProjectInputs,
-  openRecordStore,
-} from "@sheetwright/core/test/factories";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getStringAsync } from "expo-clipboard";
-import { createProjectStorage } from "@/test/createProjectStorage";
 import { pressButton, pressKeys, selectTab } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { selectOption, suppressNextWarning } from "@/test/screenSteps";
+import {
+  confirmImport,
+  createFilePicker,
+  FIXTURES_DIRECTORY,
+  HEADER,
+  PART_LIST,
+  renderPreview,
+  renderProject,
+} from "./test/importSteps";
 
 jest.mock("expo-clipboard", () => ({ getStringAsync: jest.fn() }));
 
@@ -22,53 +25,6 @@ jest.mock("./actions/loadWorkbookReader", () => {
   Object.assign(globalThis, { Buffer: nodeBuffer });
   return { loadWorkbookReader: async () => readWorkbook };
 });
-
-const FIXTURES_DIRECTORY = path.join(
-  path.dirname(require.resolve("@sheetwright/core/import/readWorkbook")),
-  "fixtures",
-);
-const HEADER = "Name;Length;Width;Qty";
-const PART_LIST = `${HEADER}\nDoor;716;396;3\nFiller;tbc;60;2`;
-
-function createFilePicker(content: string | Buffer) {
-  const bytes = new Uint8Array(Buffer.from(content));
-  return {
-    pickFile: async () => ({
-      name: "Harlow.csv",
-      byteCount: bytes.length,
-      readBytes: async () => bytes,
-    }),
-  };
-}
-
-/** Opens the editor of a project with one birch sheet and one part. The file picker returns `content`. */
-async function renderProject(content: string | Buffer = PART_LIST) {
-  const inputs = createProjectInputs();
-  const storage = await createProjectStorage([inputs]);
-  const app = await renderApp({
-    initialUrl: `/projects/${inputs.project.id}`,
-    storage,
-    dependencies: { filePicker: createFilePicker(content) },
-  });
-  return {
-    ...app,
-    existingPart: { name: inputs.parts[0].name },
-    readStoredInputs: async () =>
-      loadProjectInputs(await openRecordStore(storage), inputs.project),
-  };
-}
-
-async function renderPreview(content?: string | Buffer) {
-  const app = await renderProject(content);
-  await pressButton(app.user, "Import");
-  await pressButton(app.user, "Choose a file");
-  return app;
-}
-
-async function confirmImport(user) {
-  await pressButton(user, /^(Add|Replace with) \d+ parts?$/);
-  await screen.findByText(/^Imported/);
-}
 
 describe("preview", () => {
   it.each([
