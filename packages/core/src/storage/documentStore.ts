@@ -96,7 +96,7 @@ export class DocumentStore {
       const oldChunks = await this.readChunkAddress(key);
       const json = JSON.stringify(value);
       if (json.length <= MAX_CHUNK_LENGTH) {
-        await this.writeHeader(key, { value });
+        await this.writeHeader(key, "value", json);
       } else {
         await this.writeChunks(key, json, (oldChunks?.generation ?? 0) + 1);
       }
@@ -189,11 +189,12 @@ export class DocumentStore {
 
   private writeHeader(
     key: string,
-    content: Omit<DocumentHeader, "version">,
+    fieldName: "value" | "chunks",
+    fieldJson: string,
   ): Promise<void> {
     return this.storage.setItem(
       key,
-      JSON.stringify({ version: STORAGE_FORMAT_VERSION, ...content }),
+      `{"version":${STORAGE_FORMAT_VERSION},"${fieldName}":${fieldJson}}`,
     );
   }
 
@@ -209,7 +210,7 @@ export class DocumentStore {
       for (const [index, chunkKey] of chunkKeys.entries()) {
         await this.storage.setItem(chunkKey, chunkTexts[index]);
       }
-      await this.writeHeader(key, { chunks });
+      await this.writeHeader(key, "chunks", JSON.stringify(chunks));
     } catch (error) {
       // No header references these chunks, and they would keep a full storage full.
       await this.storage.removeItems(chunkKeys);
