@@ -23,6 +23,8 @@ export default defineConfig({
     hasTouch: true,
     locale: "en-GB",
     timezoneId: "Europe/London",
+    // `page.route` does not see the requests that a service worker answers.
+    serviceWorkers: "block",
     actionTimeout: 15_000,
     screenshot: "only-on-failure",
     launchOptions: {

@@ -1,23 +1,11 @@
-import { readdirSync } from "node:fs";
 import { expect, test } from "@playwright/test";
-
-const ROUTES_DIRECTORY = new URL("../apps/mobile/src/app", import.meta.url);
-
-/** Returns the path of every screen, with "1" for each parameter. */
-function listScreenPaths(): string[] {
-  return readdirSync(ROUTES_DIRECTORY, { recursive: true, encoding: "utf8" })
-    .filter((filePath) => /(^|\/)[^_+/][^/]*\.tsx$/.test(filePath))
-    .map((filePath) =>
-      `/${filePath}`
-        .replace(/\(\w+\)\/|(\/index)?\.tsx$/g, "")
-        .replace(/\[\w+\]/g, "1"),
-    );
-}
+import { listScreenPaths } from "../scripts/listScreenPaths";
+import { createProject, startAsGuest } from "./support/projectSteps";
 
 test("no server route shadows a screen's address", async ({ request }) => {
   const indexPage = await (await request.get("/")).text();
 
-  for (const path of listScreenPaths()) {
+  for (const path of listScreenPaths("1")) {
     expect(await (await request.get(path)).text(), path).toBe(indexPage);
   }
 });
@@ -46,4 +34,32 @@ test("the API reference lists the routes", async ({ page }) => {
   await expect(
     page.getByRole("button", { name: /Submit a job/ }),
   ).toBeVisible();
+});
+
+test.describe("with the service worker", () => {
+  test.use({ serviceWorkers: "allow" });
+
+  test.beforeEach(async ({ page }) => {
+    await startAsGuest(page);
+    await expect
+      .poll(() => page.evaluate("navigator.serviceWorker.controller?.state"))
+      .toBe("activated");
+  });
+
+  test("a project's address loads offline", async ({ page, context }) => {
+    await createProject(page, "Kitchen");
+    const session = await context.newCDPSession(page);
+    await session.send("Network.clearBrowserCache");
+    await context.setOffline(true);
+
+    await page.reload();
+
+    await expect(page.getByRole("heading", { name: "Kitchen" })).toBeVisible();
+  });
+
+  test("the server's own pages bypass the cache", async ({ page }) => {
+    for (const path of ["/health", "/v1/openapi.json", "/share/1"]) {
+      expect((await page.goto(path))?.fromServiceWorker(), path).toBe(false);
+    }
+  });
 });

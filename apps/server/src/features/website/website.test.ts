@@ -12,6 +12,7 @@ function createWebExport() {
   const directory = mkdtempSync(join(tmpdir(), "sheetwright-website-"));
   mkdirSync(join(directory, "_expo/static"), { recursive: true });
   writeFileSync(join(directory, "index.html"), INDEX_PAGE);
+  writeFileSync(join(directory, "service-worker.js"), "precache()");
   writeFileSync(join(directory, BUNDLE_PATH), "start()");
   writeFileSync(join(directory, `${BUNDLE_PATH}.gz`), gzipSync("start()"));
   afterAll(() => rmSync(directory, { recursive: true }));
@@ -57,6 +58,7 @@ describe("the website", () => {
 
   it.each([
     ["/", "no-cache"],
+    ["/service-worker.js", "no-cache"],
     [BUNDLE_PATH, expect.stringContaining("immutable")],
     ["/_expo/static/index-old.js", null],
   ])("sets the Cache-Control of %s", async (path, expected) => {

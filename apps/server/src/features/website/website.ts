@@ -7,6 +7,12 @@ import { type AppEnv, createRouter, type Router } from "../../http/router";
 /** Expo puts a content hash in the name of every file under these paths. */
 const HASHED_FILE_PATHS = ["/_expo/static/*", "/assets/*"];
 
+const UNHASHED_FILE_PATHS = [
+  "/favicon.ico",
+  "/service-worker.js",
+  "/register-service-worker.js",
+];
+
 /** The REST API, the association files and any path with a file extension. */
 const NON_PAGE_PATH_PATTERN = /^\/(v1|\.well-known)\/|\.\w+$/;
 
@@ -15,8 +21,8 @@ const CONTENT_SECURITY_POLICY = [
   "default-src 'self'",
   // Zod probes for eval once and then parses without it.
   "script-src 'self'",
-  // The solver's worker starts from a string in the bundle.
-  "worker-src blob:",
+  // The service worker is a file; the solver's worker starts from a string in the bundle.
+  "worker-src 'self' blob:",
   // React Native Web and printed documents insert style elements.
   "style-src 'self' 'unsafe-inline'",
   "img-src 'self' data: blob:",
@@ -30,7 +36,10 @@ const CONTENT_SECURITY_POLICY = [
 export function createWebsiteFileRoutes(directory: string): Router {
   const serveFile = serveStatic({ root: directory, precompressed: true });
   const router = createRouter();
-  router.get("/favicon.ico", serveFile);
+  router.on("GET", UNHASHED_FILE_PATHS, (context, next) => {
+    context.header("Cache-Control", "no-cache");
+    return serveFile(context, next);
+  });
   router.on(
     "GET",
     HASHED_FILE_PATHS,
