@@ -47,3 +47,11 @@ export function formatPartHeading({
 export function formatInstanceCount(parts: readonly { qty: number }[]): string {
   return formatCount(countInstances(parts), "part");
 }
+
+/** Returns `C Door`, or `Part C` without a name. */
+export function formatPartTitle({
+  code,
+  name,
+}: Pick<PartValues, "code" | "name">): string {
+  return name ? `${code} ${name}` : `Part ${code}`;
+}

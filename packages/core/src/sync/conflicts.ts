@@ -1,5 +1,6 @@
 import { dequal } from "dequal";
 import { pick } from "es-toolkit/object";
+import { formatPartTitle } from "../editor/describePart";
 import { buildDeleteChange, buildUpdateChange } from "../records/changes";
 import { SYNC_CONFLICTS } from "../records/collections";
 import type { Collection, EntityRecord } from "../records/entities";
@@ -28,10 +29,7 @@ export function getConflictCollection({
 }
 
 function formatRecordName(record: EntityRecord, { unit }: ValueFormat): string {
-  if ("code" in record)
-    return record.name
-      ? `${record.code} ${record.name}`
-      : `Part ${record.code}`;
+  if ("code" in record) return formatPartTitle(record);
   if ("name" in record) return record.name;
   return "material" in record ? formatMaterial(record, unit) : "Workspace";
 }

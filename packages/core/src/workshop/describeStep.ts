@@ -1,6 +1,6 @@
 import { getReusableArea } from "@sheetwright/solver/cutPlan/reusableOffcuts";
 import type { Rectangle } from "@sheetwright/solver/model/layout";
-import type { SnapshotPart } from "../records/runContent";
+import { formatPartTitle } from "../editor/describePart";
 import { describeOffcutOrigin } from "../recuts/describeRecut";
 import { describeRemnantLocation } from "../remnants/describeRemnantLocation";
 import { formatMaterial } from "../units/formatMaterial";
@@ -24,11 +24,6 @@ export function listFreedReusableOffcuts(
   return step.offcutIndices
     .map((index) => layout.offcuts[index])
     .filter((offcut) => getReusableArea(offcut) > 0);
-}
-
-/** Returns `C Door`, or `Part C` without a name. */
-export function formatPartTitle({ code, name }: SnapshotPart): string {
-  return name ? `${code} ${name}` : `Part ${code}`;
 }
 
 /** Names what `step` frees: `C Door`, `C Door + 1 more`, `Edge trim` or `Strip`. */

@@ -1,9 +1,10 @@
 import type { Rectangle } from "@sheetwright/solver/model/layout";
 import { clsx } from "clsx";
-import { type ReactElement, type ReactNode, useState } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useWindowLayout } from "@/lib/windowLayout";
 import { arrangeSheetView } from "../arrangeSheetView";
+import { useLayoutSize } from "../hooks/useLayoutSize";
 import type { Size } from "../zoom";
 
 interface SheetViewProps {
@@ -52,21 +53,16 @@ function ArrangedSheet({
 /** Fills its parent with one sheet's diagram and, unless FigureColumn shows them, the figures beside or below it. */
 export function SheetView(props: SheetViewProps): ReactElement {
   const { hasFigureColumn } = useWindowLayout();
-  const [size, setSize] = useState<Size | null>(null);
+  const { size, onLayout } = useLayoutSize();
 
   return (
     <View
       testID="sheet-view"
       className="mt-2 mr-4 mb-4 ml-2.5 flex-1"
-      onLayout={({ nativeEvent }) => {
-        // The website reports an empty layout for a screen that another one covers.
-        if (nativeEvent.layout.width > 0) setSize(nativeEvent.layout);
-      }}
+      onLayout={onLayout}
     >
       {size && hasFigureColumn && (
-        <View className="absolute inset-0">
-          {props.renderDiagram({ width: size.width, height: size.height })}
-        </View>
+        <View className="absolute inset-0">{props.renderDiagram(size)}</View>
       )}
       {size && !hasFigureColumn && <ArrangedSheet {...props} size={size} />}
     </View>

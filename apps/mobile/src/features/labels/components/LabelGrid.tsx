@@ -5,9 +5,10 @@ import {
 } from "@sheetwright/core/labels/labelStocks";
 import type { Label } from "@sheetwright/core/labels/listLabels";
 import { FlashList } from "@shopify/flash-list";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { HEADER_FADE_INSET } from "@/components/ScreenHeader";
+import { useLayoutSize } from "@/features/diagram/hooks/useLayoutSize";
 import { LabelPreview } from "./LabelPreview";
 
 const MAX_WIDTH = 640;
@@ -29,9 +30,9 @@ export function LabelGrid({
   stock,
   header,
 }: LabelGridProps): ReactElement {
-  const [availableWidth, setAvailableWidth] = useState(
-    useWindowDimensions().width,
-  );
+  const { size, onLayout } = useLayoutSize();
+  const windowWidth = useWindowDimensions().width;
+  const availableWidth = size?.width ?? windowWidth;
   const gridWidth = Math.min(availableWidth, MAX_WIDTH) - 2 * GRID_PADDING;
   const minCellWidth =
     getLabelBounds(stock).w * MIN_PREVIEW_SCALE + 2 * CELL_PADDING;
@@ -41,10 +42,7 @@ export function LabelGrid({
     <View
       className="flex-1"
       style={{ marginTop: -HEADER_FADE_INSET }}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // The website reports an empty layout for a screen that another one covers.
-        if (layout.width > 0) setAvailableWidth(layout.width);
-      }}
+      onLayout={onLayout}
     >
       <FlashList
         data={labels}

@@ -1,6 +1,7 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { DotGrid } from "@/components/DotGrid";
+import { useLayoutSize } from "@/features/diagram/hooks/useLayoutSize";
 import type { Size } from "@/features/diagram/zoom";
 
 /** Fills its parent with a dot grid and passes its size to `children`. */
@@ -9,20 +10,13 @@ export function DrawingSurface({
 }: {
   children: (size: Size) => ReactNode;
 }): ReactElement {
-  const [size, setSize] = useState<Size | null>(null);
+  const { size, onLayout } = useLayoutSize();
 
   return (
     <View
       testID="drawing-surface"
       className="mx-2 mt-1.5 flex-1"
-      onLayout={({
-        nativeEvent: {
-          layout: { width, height },
-        },
-      }) => {
-        // The website reports an empty layout for a screen that another one covers.
-        if (width > 0) setSize({ width, height });
-      }}
+      onLayout={onLayout}
     >
       {size && (
         <View className="absolute inset-0">

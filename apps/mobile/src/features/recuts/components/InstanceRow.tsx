@@ -1,8 +1,8 @@
+import { formatPartTitle } from "@sheetwright/core/editor/describePart";
 import { formatInstanceNumber } from "@sheetwright/core/recuts/describeRecut";
 import { formatSize } from "@sheetwright/core/units/formatLength";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { PartInstance } from "@sheetwright/core/workshop/cutSheets";
-import { formatPartTitle } from "@sheetwright/core/workshop/describeStep";
 import type { ReactElement, ReactNode } from "react";
 import { ListRow } from "@/components/ListRow";
 import { PartGlyph } from "@/components/PartGlyph";

@@ -1,6 +1,6 @@
+import { formatPartTitle } from "@sheetwright/core/editor/describePart";
 import type { Remainder } from "@sheetwright/core/recuts/planRemainder";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
-import { formatPartTitle } from "@sheetwright/core/workshop/describeStep";
 import { groupBy } from "@sheetwright/solver/collections";
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";

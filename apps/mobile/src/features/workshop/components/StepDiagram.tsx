@@ -3,7 +3,7 @@ import { FENCE_TAB_THICKNESS } from "@sheetwright/core/workshop/drawFence";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
-import type { Size } from "@/features/diagram/zoom";
+import { useLayoutSize } from "@/features/diagram/hooks/useLayoutSize";
 import { RecutSheet } from "@/features/recuts/components/RecutSheet";
 import type { StepProps } from "./types";
 import { ZoomableStep } from "./ZoomableStep";
@@ -13,7 +13,7 @@ const MIN_SIDE = 3 * FENCE_TAB_THICKNESS;
 
 /** Fills its parent with the sheet at the current step. Each step starts with the whole sheet in view. */
 export function StepDiagram(props: StepProps): ReactElement {
-  const [size, setSize] = useState<Size | null>(null);
+  const { size, onLayout } = useLayoutSize(MIN_SIDE);
   const [spoiledInstance, setSpoiledInstance] = useState<PartInstance | null>(
     null,
   );
@@ -21,18 +21,7 @@ export function StepDiagram(props: StepProps): ReactElement {
   const label = `Sheet ${props.workshop.sheet.sheetIndex + 1} at cut ${props.stepIndex + 1}`;
 
   return (
-    <View
-      testID="step-diagram"
-      className="mx-1.5 flex-1"
-      onLayout={({
-        nativeEvent: {
-          layout: { width, height },
-        },
-      }) => {
-        // The website reports an empty layout for a screen that another one covers.
-        if (Math.min(width, height) >= MIN_SIDE) setSize({ width, height });
-      }}
-    >
+    <View testID="step-diagram" className="mx-1.5 flex-1" onLayout={onLayout}>
       {size && (
         <Animated.View
           key={label}
