@@ -58,7 +58,7 @@ test.describe("with the service worker", () => {
   });
 
   test("the server's own pages bypass the cache", async ({ page }) => {
-    for (const path of ["/health", "/v1/openapi.json", "/share/1"]) {
+    for (const path of ["/health", "/v1/openapi.json", "/s/1"]) {
       expect((await page.goto(path))?.fromServiceWorker(), path).toBe(false);
     }
   });
