@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
+import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
 import { Text } from "./Text";
 import type { IconComponent } from "./types";
 import { type Tone, useToneColors } from "./useToneColors";
@@ -35,6 +36,7 @@ export function Badge({
         variant="micro"
         weight="semibold"
         numberOfLines={1}
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         className="shrink"
         style={{ color }}
       >

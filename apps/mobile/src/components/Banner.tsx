@@ -3,7 +3,7 @@ import { SealCheckIcon } from "phosphor-react-native/src/icons/SealCheck";
 import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { twMerge } from "tailwind-merge";
 import { Button } from "./Button";
 import { Text } from "./Text";
@@ -19,12 +19,15 @@ const TONE_ICONS: Record<Tone, IconComponent> = {
   error: WarningCircleIcon,
 };
 
+/** In a narrower window, at the default text size, the action is below the text. */
+const INLINE_ACTION_MIN_WIDTH = 300;
+
 interface BannerProps {
   tone?: Tone;
   title: string;
   message?: string;
   icon?: IconComponent;
-  /** A compact button on the right. */
+  /** A compact button. */
   action?: LabeledAction;
   className?: string;
   /** Shown below the message, at the banner's full width. */
@@ -41,6 +44,16 @@ export function Banner({
   children,
 }: BannerProps): ReactElement {
   const { color, backgroundColor } = useToneColors(tone);
+  const { width, fontScale } = useWindowDimensions();
+  const isActionInline = width / fontScale >= INLINE_ACTION_MIN_WIDTH;
+  const actionButton = action && (
+    <Button
+      variant="secondary"
+      size="compact"
+      className={isActionInline ? "max-w-[45%]" : "max-w-full"}
+      {...action}
+    />
+  );
 
   return (
     <View
@@ -64,15 +77,9 @@ export function Banner({
             </Text>
           ) : null}
         </View>
-        {action && (
-          <Button
-            variant="secondary"
-            size="compact"
-            className="max-w-[45%]"
-            {...action}
-          />
-        )}
+        {isActionInline && actionButton}
       </View>
+      {!isActionInline && actionButton}
       {children}
     </View>
   );

@@ -2,6 +2,7 @@ import type { Palette } from "@sheetwright/core/theme/palette";
 import type { ReactElement } from "react";
 import { ActivityIndicator, type PressableProps } from "react-native";
 import { twMerge } from "tailwind-merge";
+import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
 import { useThemeColors } from "@/lib/theme";
 import { CompactPill } from "./CompactPill";
 import { Text } from "./Text";
@@ -106,6 +107,7 @@ export function Button({
       <Text
         variant={sizeStyle.textVariant}
         weight="semibold"
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         className="shrink text-center"
         style={{ color }}
       >

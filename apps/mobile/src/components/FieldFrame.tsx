@@ -2,6 +2,7 @@ import { clsx } from "clsx";
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, type PressableProps, View } from "react-native";
 import { twMerge } from "tailwind-merge";
+import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
 import { InlineError } from "./InlineError";
 import { Text } from "./Text";
 
@@ -45,8 +46,9 @@ export function FieldFrame({
           variant="caption"
           weight={focused || invalid ? "medium" : "regular"}
           numberOfLines={1}
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
           className={clsx(
-            "text-gray-10",
+            "text-gray-10 -mr-2",
             focused && "text-accent-11",
             invalid && "text-error",
           )}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
 import { Text } from "./Text";
 
 const VALUE_VARIANTS = {
@@ -33,19 +34,28 @@ export function Metric({
       aria-label={unit ? `${label}: ${value} ${unit}` : `${label}: ${value}`}
       className={className}
     >
-      <Text variant="caption" className="text-gray-10">
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+        className="text-gray-10"
+      >
         {label}
       </Text>
       <View className="flex-row flex-wrap items-baseline gap-x-0.5">
         <Text
           variant={VALUE_VARIANTS[size]}
           weight={size === "large" ? "bold" : "semibold"}
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
           className="shrink"
         >
           {value}
         </Text>
         {unit ? (
-          <Text variant="footnote" className="text-gray-10">
+          <Text
+            variant="footnote"
+            maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+            className="text-gray-10"
+          >
             {unit}
           </Text>
         ) : null}

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { twMerge } from "tailwind-merge";
+import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
 import { playHaptic } from "@/lib/haptics";
 import { SegmentThumb } from "./SegmentThumb";
 import { Text } from "./Text";
@@ -54,6 +55,7 @@ export function SegmentedControl<Value extends string | number>({
                 weight={isSelected ? "semibold" : "medium"}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
                 className={isSelected ? "text-gray-1" : "text-gray-11"}
               >
                 {option.label}

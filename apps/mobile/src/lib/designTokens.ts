@@ -7,6 +7,9 @@ export const FONT_FAMILIES = {
   bold: "Inter_700Bold",
 } as const;
 
+/** Limits the system's text scaling in controls and figures, where a word would break at the full scale. */
+export const CONTROL_MAX_FONT_SCALE = 1.5;
+
 /** Values for the `style` prop. */
 export const SHADOWS = {
   raised: { boxShadow: "0 1px 2px rgba(0, 0, 0, 0.14)" },

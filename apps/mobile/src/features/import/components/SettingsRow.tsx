@@ -4,6 +4,7 @@ import { Badge } from "@/components/Badge";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import type { IconComponent } from "@/components/types";
+import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
 import { useThemeColors } from "@/lib/theme";
 
 interface SettingsRowProps {
@@ -32,7 +33,12 @@ export function SettingsRow({
       onPress={onPress}
     >
       <Icon size={18} color={gray[11]} />
-      <Text variant="footnote" weight="medium" className="max-w-[45%]">
+      <Text
+        variant="footnote"
+        weight="medium"
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+        className="max-w-[45%]"
+      >
         {label}
       </Text>
       {warning ? (
@@ -45,6 +51,7 @@ export function SettingsRow({
         <Text
           variant="footnote"
           numberOfLines={2}
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
           className="text-gray-10 flex-1 text-right"
         >
           {text}

@@ -64,7 +64,7 @@ export function ProCard(props: PlanOptionsProps): ReactElement {
       {BENEFITS.map(({ icon: Icon, label }) => (
         <View
           key={label}
-          className="min-h-8 flex-row items-center gap-3.5 pl-0.5"
+          className="min-h-8 flex-row items-center gap-3.5 py-1 pl-0.5"
         >
           <Icon size={18} weight="bold" color={accent[9]} />
           <Text variant="label" className="flex-1">

@@ -17,6 +17,7 @@ import { ProjectBadge } from "@/features/projects/components/ProjectBadge";
 import { ProjectThumbnail } from "@/features/projects/components/ProjectThumbnail";
 import { useProjectGrid } from "@/features/projects/hooks/useProjectGrid";
 import { ProjectSyncBadge } from "@/features/sync/components/ProjectSyncBadge";
+import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
 import { playHaptic } from "@/lib/haptics";
 import { memoWithHandler } from "@/lib/memoWithHandler";
 import { useThemeColors } from "@/lib/theme";
@@ -99,7 +100,11 @@ export const ProjectRow = memoWithHandler(
               </View>
               {latestRun && (
                 <View className="items-end">
-                  <Text weight="semibold" tabular>
+                  <Text
+                    weight="semibold"
+                    tabular
+                    maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+                  >
                     {formatYield(latestRun.yieldPct)}
                   </Text>
                   <Text variant="caption" className="text-gray-10">

@@ -10,6 +10,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
 import { useThemeColors } from "@/lib/theme";
 import type { StepProps } from "./types";
 
@@ -56,17 +57,18 @@ export function CutListRow({
       <View className="flex-1">
         <Text
           weight="medium"
-          numberOfLines={1}
+          numberOfLines={2}
           className={clsx(isDone && "text-gray-10")}
         >
           {title}
         </Text>
-        <Text variant="caption" numberOfLines={1} className="text-gray-10">
+        <Text variant="caption" className="text-gray-10">
           {`${formatSize(step.piece.w, step.piece.h, unit)} · ${STEP_KIND_NAMES[step.kind]}`}
         </Text>
       </View>
       <Text
         variant="headline"
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         tabular
         className={clsx(isDone && "text-gray-10")}
       >
@@ -75,7 +77,7 @@ export function CutListRow({
       {isDone ? (
         <CheckCircleIcon size={22} weight="fill" color={success} />
       ) : (
-        <CircleIcon size={22} color={gray[6]} />
+        <CircleIcon size={22} color={gray[8]} />
       )}
     </Touchable>
   );

@@ -10,7 +10,7 @@ import { Text } from "@/components/Text";
 import { RecutButton } from "@/features/recuts/components/RecutButton";
 import { useWorkshopLayout } from "../hooks/useWorkshopLayout";
 import { FreedPieces } from "./FreedPieces";
-import { formatFactSize, StepFact } from "./StepFact";
+import { FACT_MAX_FONT_SCALE, formatFactSize, StepFact } from "./StepFact";
 import type { StepProps } from "./types";
 
 function NextStepFact({
@@ -49,6 +49,7 @@ export function StepDetails(props: StepProps): ReactElement {
         role="heading"
         variant={size === "small" ? "title" : "display"}
         weight="bold"
+        maxFontSizeMultiplier={FACT_MAX_FONT_SCALE}
         className="text-accent-11"
       >
         {`Cut ${stepIndex + 1}`}
@@ -56,6 +57,7 @@ export function StepDetails(props: StepProps): ReactElement {
       <Text
         variant={size === "small" ? "footnote" : "body"}
         weight="medium"
+        maxFontSizeMultiplier={FACT_MAX_FONT_SCALE}
         className="text-gray-11"
       >
         {`of ${steps.length} · ${STEP_KIND_NAMES[kind]}`}

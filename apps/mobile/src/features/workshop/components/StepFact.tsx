@@ -2,9 +2,12 @@ import { estimateTextWidth } from "@sheetwright/core/diagram/estimateTextWidth";
 import { formatLengthValue } from "@sheetwright/core/units/formatLength";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Text } from "@/components/Text";
 import { useWorkshopLayout } from "../hooks/useWorkshopLayout";
+
+/** The facts are large already, and at a greater scale an inch size would break inside its fraction. */
+export const FACT_MAX_FONT_SCALE = 1.25;
 
 const VALUE_STYLES = {
   small: { fontSize: 17, lineHeight: 22 },
@@ -47,8 +50,12 @@ export function StepFact({
   notes = [],
 }: StepFactProps): ReactElement {
   const { size } = useWorkshopLayout();
+  const fontScale = Math.min(
+    useWindowDimensions().fontScale,
+    FACT_MAX_FONT_SCALE,
+  );
   const variant = (
-    { small: "footnote", regular: "body", large: "title" } as const
+    { small: "footnote", regular: "body", large: "headline" } as const
   )[size];
   const valueStyle =
     VALUE_STYLES[
@@ -60,12 +67,17 @@ export function StepFact({
   const longestWordWidth = Math.max(
     ...value
       .split(" ")
-      .map((word) => estimateTextWidth(word, valueStyle.fontSize)),
+      .map((word) => estimateTextWidth(word, valueStyle.fontSize * fontScale)),
   );
 
   return (
     <View accessible className="shrink">
-      <Text variant={variant} weight="regular" className="text-gray-10">
+      <Text
+        variant={variant}
+        weight="regular"
+        maxFontSizeMultiplier={FACT_MAX_FONT_SCALE}
+        className="text-gray-10"
+      >
         {label}
       </Text>
       <View className="flex-row flex-wrap items-center gap-x-2 py-0.5">
@@ -73,6 +85,7 @@ export function StepFact({
         <Text
           variant="title"
           numberOfLines={2}
+          maxFontSizeMultiplier={FACT_MAX_FONT_SCALE}
           className="shrink grow"
           style={[valueStyle, { flexBasis: longestWordWidth }]}
         >
@@ -84,6 +97,7 @@ export function StepFact({
           key={note}
           variant={variant}
           weight="medium"
+          maxFontSizeMultiplier={FACT_MAX_FONT_SCALE}
           className="text-gray-11"
         >
           {note}

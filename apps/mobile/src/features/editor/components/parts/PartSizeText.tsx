@@ -27,7 +27,7 @@ export function PartSizeText({
   const variant = unit === "in" ? "label" : "body";
 
   return (
-    <View className="flex-row items-center gap-1">
+    <View className="flex-row flex-wrap items-center gap-x-1">
       <Text
         variant={variant}
         weight="medium"
