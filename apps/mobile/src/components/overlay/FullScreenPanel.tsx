@@ -21,9 +21,9 @@ export function FullScreenPanel({
   return (
     <Animated.View
       onLayout={measurePanel}
-      style={[StyleSheet.absoluteFill, motionStyle]}
+      style={[StyleSheet.absoluteFill, { overflow: "hidden" }, motionStyle]}
     >
-      <Screen role="dialog" aria-label={label} className="overflow-hidden">
+      <Screen role="dialog" aria-label={label}>
         {children}
       </Screen>
     </Animated.View>

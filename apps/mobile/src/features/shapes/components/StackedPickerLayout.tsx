@@ -70,7 +70,7 @@ export function StackedPickerLayout({
         )}
       </View>
       <View
-        className="border-gray-5 bg-background -mx-px shrink rounded-t-3xl border border-b-0"
+        className="border-gray-5 bg-background shrink rounded-t-3xl border-t"
         style={[SHADOWS.sheet, { marginTop: -FORM_OVERLAP }]}
       >
         <GestureDetector gesture={dragGesture}>
