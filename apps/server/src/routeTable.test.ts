@@ -83,7 +83,7 @@ async function createFieldValues() {
       })
     ).body.id,
     userId: (await server.addMember(owner)).userId,
-    invitationId: (await server.invite(owner)).id,
+    invitationId: (await server.sendInvitation(owner)).id,
     apiKeyId,
     webhookId: (await addWebhook(webhookUrl)).id,
     jobId: (await api.post("/v1/jobs", createJobRequest())).body.id,

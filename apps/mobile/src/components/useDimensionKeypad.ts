@@ -38,7 +38,7 @@ export interface KeypadController<Name extends string = string> {
   isTextFieldFocused: boolean;
   /** True while a hardware keyboard replaces the keys. */
   areKeysHidden: boolean;
-  /** Spread on the form's TextFields, so that the keypad gives way to the system keyboard. */
+  /** Spread on the form's TextFields, so that the keypad is hidden while the system keyboard is open. */
   textFieldProps: TextInputProps;
   getText(name: Name): string;
   getError(name: Name): string | undefined;

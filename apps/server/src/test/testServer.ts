@@ -129,7 +129,7 @@ export class TestServer {
   }
 
   /** Invites a new address to the workspace of `admin`. */
-  async invite(admin: TestUser, role = "member") {
+  async sendInvitation(admin: TestUser, role = "member") {
     const email = createEmail();
     const { body } = await admin.post("/invites", {
       workspaceId: admin.workspaceId,
@@ -141,7 +141,7 @@ export class TestServer {
 
   /** Returns a new user who has joined the workspace of `admin` and works in it. */
   async addMember(admin: TestUser, role = "member") {
-    const { email, token } = await this.invite(admin, role);
+    const { email, token } = await this.sendInvitation(admin, role);
     const member = await this.signIn(email);
     await member.post("/invites/accept", { token });
     member.workspaceId = admin.workspaceId;

@@ -3,7 +3,7 @@ import { checkProject } from "../checks/checkProject";
 import { NO_BAND_EDGES, PROJECT_BAND_ID } from "../records/part";
 import { hashInputs } from "../runs/hashInputs";
 import { resolveLayouts } from "../runs/resolveLayouts";
-import { SHAPES } from "../shapes/catalog";
+import { getShapeByName } from "../shapes/test/factories";
 import { createBandedInputs } from "../test/bandFactories";
 import { createBand, createPart, createSheet } from "../test/factories";
 import { createRunContent } from "../test/runFactories";
@@ -127,7 +127,7 @@ describe("a run", () => {
   });
 
   it("cuts a banded circle with a smaller radius", () => {
-    const shapeId = SHAPES.find(({ name }) => name === "Circle").id;
+    const shapeId = getShapeByName("Circle").id;
     const { snapshot } = createRunContent(
       createBandedInputs({ part: { shapeId, lengthMm: 400 } }),
     );

@@ -1,5 +1,5 @@
 import { describe, expect, it } from "vitest";
-import { SHAPES } from "../shapes/catalog";
+import { getShapeByName } from "../shapes/test/factories";
 import {
   createPart,
   createProject,
@@ -44,7 +44,7 @@ describe("blocker", () => {
   });
 
   it("is invalidShape for a circle whose width differs from its length", () => {
-    const shapeId = SHAPES.find(({ name }) => name === "Circle")?.id;
+    const shapeId = getShapeByName("Circle").id;
     const parts = [createPart({ shapeId, lengthMm: 600, widthMm: 400 })];
 
     expect(checkProject(createProjectInputs({ parts })).blocker?.kind).toBe(

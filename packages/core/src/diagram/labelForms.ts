@@ -14,7 +14,7 @@ import {
 const FULL_CODE_FONT_SIZE = 17;
 const TEXT_FONT_SIZE = 11;
 export const SIZE_FONT_SIZE = 10;
-/** Descending. A code alone takes the largest that has room to spare, or else the last. */
+/** Descending. A code alone takes the largest that fits with `CODE_CLEARANCE_RATIO`, or else the last. */
 const CODE_FONT_SIZES = [
   FULL_CODE_FONT_SIZE,
   14,

@@ -24,7 +24,7 @@ export interface ExportFile {
   bytes: Uint8Array;
 }
 
-/** Returns a name that is safe in file systems and file URIs. A long title loses its middle, because its end tells files apart. */
+/** Returns a name that is safe in file systems and file URIs. A long `title` is truncated in the middle, because its end distinguishes the files. */
 export function formatFileName(title: string, format: FileFormat): string {
   const safeTitle = sanitizeFileName(
     shortenMiddle(

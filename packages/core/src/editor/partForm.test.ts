@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { buildUpdateChange } from "../records/changes";
 import { getPartCollection } from "../records/collections";
-import { SHAPES } from "../shapes/catalog";
+import { getShapeByName } from "../shapes/test/factories";
 import { createPart } from "../test/factories";
 import { LENGTH_UNITS, type LengthUnit } from "../units/lengthUnit";
 import {
@@ -48,7 +48,7 @@ describe("createPartFormSchema", () => {
   });
 
   it("rejects a size that the shape cannot have", () => {
-    const shapeId = SHAPES.find(({ name }) => name === "Circle")?.id;
+    const shapeId = getShapeByName("Circle").id;
 
     expect(
       parseForm({ shapeId, lengthMm: "600", widthMm: "400" }).error?.issues,

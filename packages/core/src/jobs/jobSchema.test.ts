@@ -5,7 +5,7 @@ import {
   createJobSheet,
 } from "@sheetwright/solver/test/factories";
 import { describe, expect, it } from "vitest";
-import { SHAPES } from "../shapes/catalog";
+import { getShapeByName } from "../shapes/test/factories";
 import { jobSchema } from "./jobSchema";
 
 function listIssuePaths(overrides) {
@@ -73,7 +73,7 @@ describe("jobSchema", () => {
   });
 
   it("names a shape parameter that is too large for the part", () => {
-    const shape = SHAPES.find(({ name }) => name === "L shape");
+    const shape = getShapeByName("L shape");
     const [key] = Object.keys(shape.parameters);
     const part = createJobPart({
       shapeId: shape.id,

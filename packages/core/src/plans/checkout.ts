@@ -46,7 +46,7 @@ export async function syncReceipts(
   billing: Billing,
   queue: ReceiptQueue,
 ): Promise<void> {
-  // An unreachable store must not hold back the queued receipts.
+  // An unreachable store must not block the queued receipts.
   const { receipts } = await billing
     .getEntitlement()
     .catch(() => ({ receipts: [] }));

@@ -9,7 +9,7 @@ export function sortRuns(runs: readonly Run[]): Run[] {
   );
 }
 
-/** Ignores recuts, which do not stand for the project. */
+/** Ignores recuts, which contain one part instead of the project. */
 export function findLatestRun(runs: readonly Run[]): Run | undefined {
   return sortRuns(runs.filter(({ kind }) => kind !== "recut")).at(-1);
 }

@@ -15,7 +15,7 @@ const FOOT = { lengthMm: 12 * MM_PER_UNIT.in, symbol: "ft" };
 /** The unit in which a project with each display unit shows sums of lengths and areas. */
 export const TOTAL_UNITS = { mm: METRE, cm: METRE, in: FOOT };
 
-/** From this value on, decimals cost more room than they are worth. */
+/** Values of at least this are formatted without decimals. */
 const MIN_ROUNDED_VALUE = 1000;
 
 function formatDecimal(value: number, fractionDigitCount: number): string {

@@ -1,6 +1,7 @@
 import { sumBy } from "@sheetwright/solver/collections";
 import type { JobSheet } from "@sheetwright/solver/model/job";
 import type { Pattern } from "@sheetwright/solver/model/layout";
+import { sum } from "es-toolkit/math";
 import { type BandTotal, listBandTotals } from "../bands/bandTotals";
 import type { RunContent, RunSnapshot } from "../records/runContent";
 import { convertToMajorUnits, convertToMinorUnits } from "../units/money";
@@ -82,7 +83,7 @@ export function computeRunCosts(content: RunContent): RunCosts {
   const lineCosts = [...sheetLines, ...bandLines].map(({ cost }) => cost);
   const knownCosts = lineCosts.filter((cost) => cost !== null);
   const hasMissingPrices = knownCosts.length < lineCosts.length;
-  const knownTotal = sumBy(knownCosts, (cost) => cost);
+  const knownTotal = sum(knownCosts);
 
   return {
     sheetLines,

@@ -159,7 +159,7 @@ export class SyncEngine {
     this.replaceRemoval(id, null);
   }
 
-  /** Ends syncing for good and ignores the responses that are still to come. Stored data stays. */
+  /** Stops syncing permanently and ignores pending responses. Stored data stays. */
   stopSyncing(): void {
     this.isStopped = true;
     this.scheduler.stopCycles();
@@ -188,7 +188,7 @@ export class SyncEngine {
     }
   }
 
-  /** A failure in one workspace does not hold back the others. */
+  /** A failure in one workspace does not block the others. */
   private async syncWorkspaces(): Promise<void> {
     await this.registry.reloadWorkspaces();
     const errors: unknown[] = [];

@@ -24,7 +24,7 @@ export interface SyncSession {
 
 /**
  * Binds `sessionStore` to `userId`; null unless that user is signed in. Once another user
- * has signed in, requests reject, so that one user's outbox never travels with another's token.
+ * has signed in, requests reject, so that one user's outbox is never sent with another's token.
  */
 export function createSyncSession(
   sessionStore: SessionStore,

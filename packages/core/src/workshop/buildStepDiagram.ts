@@ -109,7 +109,7 @@ function drawDimming(
   };
 }
 
-/** Done cuts are solid and open ones dashed. The trim band stands for the trim cuts. */
+/** Done cuts are solid and open ones dashed. The trim band represents the trim cuts. */
 function drawCutLines(
   view: DiagramView,
   { sheet, doneFlags }: StepDiagramOptions,

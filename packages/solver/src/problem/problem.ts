@@ -67,7 +67,7 @@ export interface StockType extends Size {
   readonly kerf: number;
   /** The price, or the area in m² when a sheet of the material has no price. */
   readonly cost: number;
-  /** `cost` scaled to about 1 for the dearest sheet, plus a small area term. Always positive. */
+  /** `cost` scaled to about 1 for the most expensive sheet, plus a small area term. Always positive. */
   readonly relativeCost: number;
   /** Infinity for unlimited stock. */
   readonly supply: number;

@@ -20,7 +20,7 @@ interface Assignment {
   pendingParts: PartType[];
 }
 
-/** Rewards gathering the free area on few sheets. Free area on a remnant earns nothing. */
+/** Rewards gathering the free area on few sheets. Free area on a remnant counts as 0. */
 function getSquaredFreeArea(packing: Packing): number {
   const freeArea = packing.stockType.isRemnant ? 0 : getFreeArea(packing);
   return freeArea * freeArea;
@@ -50,7 +50,7 @@ export function* insertPendingParts(
   for (let move = 0; move < moveCount && bestArea > 0; move++) {
     yield;
     temperature *= coolingFactor;
-    // Drawing the acceptance threshold first lets a hopeless move end early.
+    // Sampling `threshold` first lets a move that exceeds it abort early.
     const threshold =
       pendingArea - temperature * Math.log(random.sampleFloat());
     const parts = pendingParts.slice();

@@ -10,7 +10,7 @@ export interface SearchContext {
   readonly incumbent: Incumbent;
 }
 
-/** Returns a factor of at most 1 for move counts: a tiny job needs few moves, and a crowded sheet makes them slow. */
+/** Returns a factor of at most 1 for move counts: a job with few instances needs few moves, and many parts per sheet make them slow. */
 export function getMoveScale({ problem, incumbent }: SearchContext): number {
   const { typicalPartCount } = SEARCH_CONFIG.schedule;
   const instanceCount = countInstances(problem);

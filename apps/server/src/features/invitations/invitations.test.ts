@@ -11,7 +11,7 @@ describe("an invitation", () => {
   it("is listed with the team", async () => {
     const admin = await server.signIn();
 
-    const { id, email } = await server.invite(admin);
+    const { id, email } = await server.sendInvitation(admin);
 
     expect((await admin.getTeam()).invitations).toMatchObject([
       { id, email, role: "member" },
@@ -19,7 +19,7 @@ describe("an invitation", () => {
   });
 
   it("can be previewed before sign-in", async () => {
-    const { token, email } = await server.invite(
+    const { token, email } = await server.sendInvitation(
       await server.signIn("maya@oakline.example"),
     );
 
@@ -37,7 +37,7 @@ describe("an invitation", () => {
 
   it("gives its role to an account with another address", async () => {
     const admin = await server.signIn();
-    const { token } = await server.invite(admin, "admin");
+    const { token } = await server.sendInvitation(admin, "admin");
 
     const { body } = await acceptAsNewUser(token);
 
@@ -59,7 +59,7 @@ describe("an invitation", () => {
     ],
   ])("is refused once it %s", async (_, invalidateInvitation) => {
     const admin = await server.signIn();
-    const invitation = await server.invite(admin);
+    const invitation = await server.sendInvitation(admin);
     await invalidateInvitation(admin, invitation);
 
     expect((await acceptAsNewUser(invitation.token)).errorCode).toBe(
@@ -68,7 +68,7 @@ describe("an invitation", () => {
   });
 
   it("admits exactly one of two accounts that accept at once", async () => {
-    const { token } = await server.invite(await server.signIn());
+    const { token } = await server.sendInvitation(await server.signIn());
     const users = [await server.signIn(), await server.signIn()];
 
     const responses = await Promise.all(
@@ -80,7 +80,7 @@ describe("an invitation", () => {
 
   it("works again when it is resent after its expiry", async () => {
     const admin = await server.signIn();
-    const { id, email } = await server.invite(admin);
+    const { id, email } = await server.sendInvitation(admin);
     server.advanceTime({ days: INVITATION_LIFETIME_DAYS });
 
     await admin.post(`/invites/${id}/resend`);
@@ -92,7 +92,7 @@ describe("an invitation", () => {
 
   it("stays valid when a resend cannot be delivered", async () => {
     const admin = await server.signIn();
-    const { id, token } = await server.invite(admin);
+    const { id, token } = await server.sendInvitation(admin);
     vi.spyOn(server.dependencies.mailer, "sendMail").mockRejectedValueOnce(
       new Error("SMTP timeout"),
     );
@@ -104,7 +104,7 @@ describe("an invitation", () => {
 
   it("changes nothing when an existing member opens it", async () => {
     const admin = await server.signIn();
-    const { token } = await server.invite(admin);
+    const { token } = await server.sendInvitation(admin);
     const team = await admin.getTeam();
 
     await admin.post("/invites/accept", { token });
@@ -130,7 +130,7 @@ describe("an invitation", () => {
       name: "<b>Oak</b>",
     });
 
-    const { email } = await server.invite(admin);
+    const { email } = await server.sendInvitation(admin);
 
     expect(server.getLastMessage(email).html).toContain(
       "Join &lt;b&gt;Oak&lt;/b&gt;",

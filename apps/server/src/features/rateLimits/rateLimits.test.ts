@@ -52,7 +52,7 @@ describe("the other limits", () => {
 
   it("limits the invitations of one user", async () => {
     const admin = await server.signIn();
-    await server.invite(admin);
+    await server.sendInvitation(admin);
 
     const response = await admin.post("/invites", {
       workspaceId: admin.workspaceId,

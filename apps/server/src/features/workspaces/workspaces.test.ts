@@ -35,12 +35,12 @@ describe.each([
   [
     "resend an invitation",
     async (user, { admin }) =>
-      user.post(`/invites/${(await server.invite(admin)).id}/resend`),
+      user.post(`/invites/${(await server.sendInvitation(admin)).id}/resend`),
   ],
   [
     "cancel an invitation",
     async (user, { admin }) =>
-      user.delete(`/invites/${(await server.invite(admin)).id}`),
+      user.delete(`/invites/${(await server.sendInvitation(admin)).id}`),
   ],
   [
     "change a role",
@@ -107,7 +107,7 @@ describe("a team", () => {
 
   it("cancels the invitations of a demoted admin", async () => {
     const { admin, member } = await createTeam("admin");
-    await server.invite(member, "admin");
+    await server.sendInvitation(member, "admin");
 
     await admin.patch(getMemberPath(member), { role: "member" });
 
@@ -122,14 +122,14 @@ describe("a team", () => {
       },
     );
 
-    await server.invite(member, "admin");
+    await server.sendInvitation(member, "admin");
 
     expect((await admin.getTeam()).invitations).toEqual([]);
   });
 
   it("cancels the invitations of a removed admin", async () => {
     const { admin, member } = await createTeam("admin");
-    await server.invite(member);
+    await server.sendInvitation(member);
 
     await admin.delete(getMemberPath(member));
 

@@ -39,7 +39,7 @@ function buildDeletionToggle(collection: Collection, record: EntityRecord) {
     : buildDeleteChange(collection, record, new Date());
 }
 
-/** Makes random edits. Each writes a value that no other edit writes, so that its fate can be traced. */
+/** Makes random edits. Each writes a value that no other edit writes, so that a lost edit can be detected. */
 export class RandomEditor {
   /** The changes that a device has confirmed to its user. */
   readonly confirmedChanges: RecordChange[] = [];

@@ -28,7 +28,7 @@ export function formatCutsPath(
     .join("");
 }
 
-/** Draws each cut on the center of its kerf. The trim band stands for the trim cuts. */
+/** Draws each cut on the center of its kerf. The trim band represents the trim cuts. */
 export function drawCuts(scene: Scene): PathPrimitive[] {
   const { layout, palette } = scene;
   const data = formatCutsPath(

@@ -7,7 +7,7 @@ import {
   TOLERANCE_MM,
 } from "../../shapes/outline";
 
-/** The largest distance between an ellipse and the circular arcs that stand for it. */
+/** The largest distance between an ellipse and the circular arcs that approximate it. */
 const ELLIPSE_TOLERANCE_MM = 0.01;
 const MAX_SUBDIVISION_DEPTH = 10;
 

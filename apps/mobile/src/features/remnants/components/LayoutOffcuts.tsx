@@ -53,7 +53,7 @@ function SingleOffcut({
   );
 }
 
-/** Keeps offcuts from Result, where one layout stands for all of its identical sheets. */
+/** Keeps offcuts from Result, where one layout represents all of its identical sheets. */
 export function LayoutOffcuts({
   run,
   layout: { firstSheetIndex, count },
