@@ -11,10 +11,20 @@ export function createRandomJobAssertion(
   solverOptions: SolverOptions,
   jobCount: number,
 ): (assertSolution: SolutionAssertion, seed?: number) => void {
+  // Assertions with the same `seed` receive the same jobs, which are solved once.
+  const solutionsByJob = new Map<string, SolverResult>();
+
+  function getSolution(job: CuttingJob): SolverResult {
+    const key = JSON.stringify(job);
+    const solution = solutionsByJob.get(key) ?? solveJob(job, solverOptions);
+    solutionsByJob.set(key, solution);
+    return solution;
+  }
+
   return (assertSolution, seed = 1) => {
     fc.assert(
       fc.property(jobs, (job) => {
-        assertSolution(job, solveJob(job, solverOptions));
+        assertSolution(job, getSolution(job));
       }),
       { seed, numRuns: jobCount },
     );
