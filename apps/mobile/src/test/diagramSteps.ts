@@ -38,7 +38,7 @@ export function listDiagramTexts() {
     .map((text) => text.props.children);
 }
 
-/** Jest has no layout engine, so this reports the room that a phone gives Workshop's diagram. */
+/** Jest has no layout engine, so this reports the size that a phone gives Workshop's diagram. */
 export async function layOutStepDiagram() {
   fireEvent(await screen.findByTestId("step-diagram"), "layout", {
     nativeEvent: { layout: { width: 238, height: 440 } },

@@ -6,7 +6,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { createProjectStorage } from "./createProjectStorage";
 import { renderApp } from "./renderApp";
 
-/** Jest has no layout engine, so this reports the room that a phone gives the sheet. */
+/** Jest has no layout engine, so this reports the size that a phone gives the sheet. */
 export async function layOutSheetView() {
   fireEvent(await screen.findByTestId("sheet-view"), "layout", {
     nativeEvent: { layout: { x: 0, y: 0, width: 364, height: 490 } },

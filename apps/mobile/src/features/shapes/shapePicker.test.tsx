@@ -19,10 +19,8 @@ import {
   waitUntilFormCloses,
 } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
-import { advanceTime } from "@/test/screenSteps";
+import { advanceTime, type User } from "@/test/screenSteps";
 import { setWindowSize } from "@/test/setWindowSize";
-
-type User = Parameters<typeof pressButton>[0];
 
 const cornerShelf = createPart(
   createGeometry("L shape", 860, 800, { legAMm: 540, legBMm: 480 }),
