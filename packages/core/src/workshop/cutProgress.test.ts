@@ -9,7 +9,7 @@ import {
 import { findLastOwnStep, findOpenStep, indexDoneCuts } from "./cutProgress";
 import { buildCutSheets } from "./cutSheets";
 import { findOwnOpenStep } from "./findOwnOpenStep";
-import { getRunStatus } from "./runStatus";
+import { getJobStatus, getRunStatus } from "./runStatus";
 import {
   buildMarkChanges,
   buildSheetMarkChanges,
@@ -129,6 +129,20 @@ describe("getRunStatus", () => {
     "derives the status of a run that is %s",
     (_, record, marks, expectedStatus) => {
       expect(getRunStatus(record, marks)).toBe(expectedStatus);
+    },
+  );
+});
+
+describe("getJobStatus", () => {
+  it.each([
+    ["completed", "in_workshop", "in_workshop"],
+    ["draft", "completed", "in_workshop"],
+    ["completed", "draft", "completed"],
+    ["completed", "completed", "completed"],
+  ])(
+    "of a latest run that is %s and a linked one that is %s is %s",
+    (latestStatus, linkedStatus, expectedStatus) => {
+      expect(getJobStatus([latestStatus, linkedStatus])).toBe(expectedStatus);
     },
   );
 });

@@ -6,6 +6,7 @@ import type { CutMark } from "../records/cutMark";
 import type { OutboxEntry } from "../records/operation";
 import type { Project } from "../records/project";
 import { isLiveRecord } from "../records/recordMetadata";
+import { type RecordState, selectRecords } from "../records/recordState";
 import type { RecordStore } from "../records/recordStore";
 import type { RunProgress } from "../records/runProgress";
 import { countDoneCuts, indexDoneCuts } from "./cutProgress";
@@ -35,6 +36,36 @@ export function getRunStatus(
     ? countDoneCuts(indexDoneCuts(marks.filter(isLiveRecord)))
     : progress.doneCutCount;
   return doneCutCount >= progress.cutCount ? "completed" : "in_workshop";
+}
+
+/** Returns undefined until the project's progress is loaded. It counts a run's loaded marks when some are unsent. */
+export function selectRunStatuses(
+  state: RecordState,
+  projectId: string,
+  runIds: readonly string[],
+): RunStatus[] | undefined {
+  const records = selectRecords(state, getRunProgressCollection(projectId));
+  return (
+    records &&
+    runIds.map((runId) =>
+      getRunStatus(
+        records.find(({ id }) => id === runId),
+        hasUnsentMarks(state.outbox, runId)
+          ? selectRecords(state, getCutMarkCollection(runId))
+          : undefined,
+      ),
+    )
+  );
+}
+
+/** Returns the status of a job from that of its latest run, followed by those of its linked runs. */
+export function getJobStatus([
+  status,
+  ...linkedStatuses
+]: RunStatus[]): RunStatus {
+  return linkedStatuses.some((other) => other !== "draft" && other !== status)
+    ? "in_workshop"
+    : status;
 }
 
 /** Resolves to the runs of `projects` that are started and not completed. */

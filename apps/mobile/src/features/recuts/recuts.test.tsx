@@ -119,6 +119,39 @@ describe("Recut", () => {
   });
 });
 
+describe("a job whose sheets are cut and whose recut is open", () => {
+  async function createJob() {
+    const job = await createStartedRun();
+    await job.driver.saveRecut();
+    await job.driver.markFirstCut(1);
+    await job.driver.markFirstCut(2);
+    return job;
+  }
+
+  it("is in workshop in the project list", async () => {
+    const { storage } = await createJob();
+
+    await renderApp({ storage });
+
+    await screen.findByText("In workshop");
+    await advanceTime(100);
+    expect(screen.queryByText("Completed")).not.toBeOnTheScreen();
+  });
+
+  it("finishes after the recut", async () => {
+    const { storage, resultUrl } = await createJob();
+    const { user } = await renderApp({
+      storage,
+      initialUrl: `${resultUrl}/workshop`,
+    });
+
+    await pressButton(user, "Start recut");
+    await finishRecut(user);
+
+    expect(await screen.findByText("Job finished")).toBeOnTheScreen();
+  });
+});
+
 describe("Recalculate the rest", () => {
   it("plans a resized part again", async () => {
     const { user } = await renderWorkshop(

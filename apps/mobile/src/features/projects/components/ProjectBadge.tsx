@@ -1,4 +1,5 @@
 import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
+import { listLinkedRuns } from "@sheetwright/core/recuts/linkedRuns";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { LightningSlashIcon } from "phosphor-react-native/src/icons/LightningSlash";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
@@ -45,5 +46,11 @@ export function ProjectBadge({
       />
     );
   }
-  return <RunStatusBadge projectId={details.project.id} runId={latestRun.id} />;
+  return (
+    <RunStatusBadge
+      projectId={details.project.id}
+      runId={latestRun.id}
+      linkedRunIds={listLinkedRuns(details.runs, latestRun).map(({ id }) => id)}
+    />
+  );
 }

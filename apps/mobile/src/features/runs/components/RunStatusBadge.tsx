@@ -1,9 +1,10 @@
+import { getJobStatus } from "@sheetwright/core/workshop/runStatus";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import { CircleDashedIcon } from "phosphor-react-native/src/icons/CircleDashed";
 import { PlayIcon } from "phosphor-react-native/src/icons/Play";
 import type { ReactElement } from "react";
 import { Badge } from "@/components/Badge";
-import { useRunStatus } from "../hooks/useRunStatus";
+import { useRunStatuses } from "../hooks/useRunStatuses";
 
 const STATUS_BADGES = {
   draft: { tone: "neutral", icon: CircleDashedIcon, label: "Draft" },
@@ -14,10 +15,13 @@ const STATUS_BADGES = {
 export function RunStatusBadge({
   projectId,
   runId,
+  linkedRunIds = [],
 }: {
   projectId: string;
   runId: string;
+  /** With these, the badge covers the whole job. */
+  linkedRunIds?: string[];
 }): ReactElement | null {
-  const status = useRunStatus(projectId, runId);
-  return status ? <Badge {...STATUS_BADGES[status]} /> : null;
+  const statuses = useRunStatuses(projectId, [runId, ...linkedRunIds]);
+  return statuses ? <Badge {...STATUS_BADGES[getJobStatus(statuses)]} /> : null;
 }

@@ -1,6 +1,7 @@
 import type { Run } from "@sheetwright/core/records/run";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { isSheetFinished } from "@sheetwright/core/workshop/cutProgress";
+import { isActiveSheet } from "@sheetwright/core/workshop/cutSheets";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { sumBy } from "@sheetwright/solver/collections";
 import { router } from "expo-router";
@@ -20,6 +21,7 @@ import { OffcutList } from "@/features/remnants/components/OffcutList";
 import { useChildRuns } from "@/features/runs/hooks/useChildRuns";
 import { getLabelsRoute } from "@/lib/labelRoutes";
 import { useThemeColors } from "@/lib/theme";
+import { useNextRun } from "../hooks/useNextRun";
 import { useWorkshopLayout } from "../hooks/useWorkshopLayout";
 import type { WorkshopProps } from "./types";
 
@@ -27,20 +29,23 @@ const TICK_FADE_MS = 240;
 
 function describeFinishedRun(
   run: CuttingRun,
-  continuation: Run | undefined,
+  nextRun: Run | undefined,
 ): { title: string; message: string } {
   if (run.recut)
     return {
       title: "Recut finished",
       message: "The new part takes the spoiled part’s label.",
     };
-  if (continuation)
+  if (nextRun)
     return {
       title: "Sheets finished",
-      message: `The job continues in run ${continuation.number}.`,
+      message:
+        nextRun.kind === "recut"
+          ? "A spoiled part still needs its recut."
+          : `The job continues in run ${nextRun.number}.`,
     };
 
-  const { sheets } = run;
+  const sheets = run.sheets.filter(isActiveSheet);
   const partCount = sumBy(sheets, ({ instances }) => instances.length);
   return {
     title: "Job finished",
@@ -55,15 +60,15 @@ export function FinishedSheet({
 }: WorkshopProps): ReactElement {
   const { card } = useThemeColors();
   const { size } = useWorkshopLayout();
-  const { recuts, continuation } = useChildRuns(run.projectId, run.runId);
+  const { recuts } = useChildRuns(run.projectId, run.runId);
+  const nextRun = useNextRun(run);
   const openSheetCount = run.sheets.filter(
     (other) => !isSheetFinished(other, doneCuts),
   ).length;
-  const Icon =
-    openSheetCount === 0 && !continuation ? FlagCheckeredIcon : CheckIcon;
+  const Icon = openSheetCount === 0 && !nextRun ? FlagCheckeredIcon : CheckIcon;
   const { title, message } =
     openSheetCount === 0
-      ? describeFinishedRun(run, continuation)
+      ? describeFinishedRun(run, nextRun)
       : {
           title: `Sheet ${sheet.sheetIndex + 1} finished`,
           message: `${formatCount(sheet.instances.length, "part")} cut · ${formatCount(openSheetCount, "sheet")} to go`,

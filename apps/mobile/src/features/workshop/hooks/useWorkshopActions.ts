@@ -10,13 +10,16 @@ import { ArrowRightIcon } from "phosphor-react-native/src/icons/ArrowRight";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import { useCallback, useRef } from "react";
 import type { IconComponent } from "@/components/types";
-import { useReturnToParent } from "@/features/recuts/recutNavigation";
-import { useChildRuns } from "@/features/runs/hooks/useChildRuns";
+import {
+  openRecutWorkshop,
+  useReturnToParent,
+} from "@/features/recuts/recutNavigation";
 import { playHaptic } from "@/lib/haptics";
 import { getWorkshopRoute } from "@/lib/projectRoutes";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { closeWorkshop } from "../closeWorkshop";
+import { useNextRun } from "./useNextRun";
 import type { Workshop } from "./useWorkshop";
 
 /** A gloved tap often registers twice. */
@@ -41,7 +44,7 @@ export function useWorkshopActions(workshop: Workshop): WorkshopActions {
   const store = useRecordStore();
   const lastPressTimeRef = useRef(Number.NEGATIVE_INFINITY);
   const returnToParent = useReturnToParent(run);
-  const { continuation } = useChildRuns(run.projectId, run.runId);
+  const nextRun = useNextRun(run);
 
   // The second tap of a double "Back to job" lands on this screen's Cut.
   const hasLostFocusRef = useRef(false);
@@ -84,12 +87,19 @@ export function useWorkshopActions(workshop: Workshop): WorkshopActions {
         icon: ArrowLeftIcon,
         onPress: returnToParent,
       };
-    if (continuation) {
+    if (nextRun?.kind === "recut") {
+      return {
+        label: "Start recut",
+        icon: ArrowRightIcon,
+        onPress: () => openRecutWorkshop(run.projectId, nextRun.id, "workshop"),
+      };
+    }
+    if (nextRun) {
       return {
         label: "Next run",
         icon: ArrowRightIcon,
         onPress: () =>
-          router.replace(getWorkshopRoute(run.projectId, continuation.id)),
+          router.replace(getWorkshopRoute(run.projectId, nextRun.id)),
       };
     }
     return {
