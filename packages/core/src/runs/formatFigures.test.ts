@@ -21,6 +21,7 @@ describe("measures", () => {
     ["18.8 m", getCutLengthMeasure(18_790, "mm")],
     ["8.0 ft", getCutLengthMeasure(2438.4, "in")],
     ["12,346 m", getCutLengthMeasure(12_345_600, "mm")],
+    ["50.96 m", getBandLengthMeasure(50_955)],
     ["4.80 m", getBandLengthMeasure(4800)],
   ])("formats %s", (expected, measure) => {
     expect(formatMeasure(measure)).toBe(expected);

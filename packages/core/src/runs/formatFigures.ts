@@ -1,5 +1,6 @@
 import { formatInteger } from "../units/formatQuantities";
 import { type LengthUnit, MM_PER_UNIT } from "../units/lengthUnit";
+import { roundHalfUp } from "../units/money";
 import type { ResolvedLayout } from "./resolveLayouts";
 import { MM_PER_METRE } from "./runCosts";
 
@@ -19,9 +20,10 @@ export const TOTAL_UNITS = { mm: METRE, cm: METRE, in: FOOT };
 const MIN_ROUNDED_VALUE = 1000;
 
 function formatDecimal(value: number, fractionDigitCount: number): string {
+  const scale = 10 ** fractionDigitCount;
   return value >= MIN_ROUNDED_VALUE
     ? formatInteger(Math.round(value))
-    : value.toFixed(fractionDigitCount);
+    : (roundHalfUp(value * scale) / scale).toFixed(fractionDigitCount);
 }
 
 export function getYieldMeasure(yieldPct: number): Measure {
