@@ -4,7 +4,7 @@ import {
   buildImportValues,
   type ImportPlan,
 } from "@sheetwright/core/import/importChanges";
-import { PROJECT_DEFAULTS } from "@sheetwright/core/projects/projectDefaults";
+import { buildProjectValues } from "@sheetwright/core/projects/projectDefaults";
 import { suggestProjectName } from "@sheetwright/core/projects/projectNames";
 import { buildUndoChanges } from "@sheetwright/core/records/changes";
 import {
@@ -63,12 +63,12 @@ export async function importAsProject(
   fileName: string | null,
   unit: LengthUnit,
 ): Promise<void> {
-  const projects = (await store.loadRecords(PROJECTS)).filter(isLiveRecord);
+  const projects = await store.loadRecords(PROJECTS);
   const name =
     nameSchema.safeParse(fileName?.replace(/\.\w+$/, "")).data ??
-    suggestProjectName(projects);
+    suggestProjectName(projects.filter(isLiveRecord));
   const projectId = await insertProject(store, {
-    project: { ...PROJECT_DEFAULTS, name, unit },
+    project: buildProjectValues(name, unit, projects),
     ...buildImportValues(plan, store.createId),
   });
 

@@ -1,6 +1,6 @@
 import { loadProjectInputs } from "@sheetwright/core/projects/loadProjectInputs";
 import { buildProjectChanges } from "@sheetwright/core/projects/projectChanges";
-import { PROJECT_DEFAULTS } from "@sheetwright/core/projects/projectDefaults";
+import { buildProjectValues } from "@sheetwright/core/projects/projectDefaults";
 import type { ProjectInputValues } from "@sheetwright/core/projects/projectInputs";
 import { suggestCopyName } from "@sheetwright/core/projects/projectNames";
 import { SAMPLE_KITCHEN } from "@sheetwright/core/projects/sampleKitchen";
@@ -31,7 +31,7 @@ export async function createEmptyProject(
   unit: LengthUnit,
 ): Promise<string> {
   return insertProject(store, {
-    project: { ...PROJECT_DEFAULTS, name, unit },
+    project: buildProjectValues(name, unit, await store.loadRecords(PROJECTS)),
     sheets: [],
     parts: [],
   });
