@@ -1,4 +1,5 @@
 import { describe, expect, it } from "vitest";
+import { runToCompletion } from "../documents/resumable";
 import { buildCuttingReport } from "../exports/report/cuttingReport";
 import { drawLabel } from "../labels/drawLabel";
 import { listLabels } from "../labels/listLabels";
@@ -38,7 +39,9 @@ describe("a banded part", () => {
   it.each(["Finished 597 × 400", "Oak ABS · 2 mm", "1.99 m net", "2.19 m"])(
     "puts %j in the cutting report",
     (text) => {
-      expect(JSON.stringify(buildCuttingReport(source, "a4"))).toContain(text);
+      expect(
+        JSON.stringify(runToCompletion(buildCuttingReport(source, "a4"))),
+      ).toContain(text);
     },
   );
 });

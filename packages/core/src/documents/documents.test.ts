@@ -3,6 +3,7 @@ import { listTexts } from "../test/exportFactories";
 import { formatFileName } from "./exportFile";
 import { html } from "./markup";
 import { paginateBlocks } from "./pageFlow";
+import { runToCompletion } from "./resumable";
 import { buildTableBlocks } from "./table";
 import { drawFittedText, TEXT_STYLES, wrapText } from "./text";
 
@@ -59,10 +60,8 @@ describe("a paginated table", () => {
       100,
       { fontSize: 10, rowPadding: 0, columnGap: 0 },
     );
-    return paginateBlocks(
-      [...precedingBlocks, ...blocks],
-      template,
-      template,
+    return runToCompletion(
+      paginateBlocks([...precedingBlocks, ...blocks], template, template),
     ).map(listTexts);
   }
 

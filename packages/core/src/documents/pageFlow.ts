@@ -1,5 +1,6 @@
 import type { Rectangle } from "@sheetwright/solver/model/layout";
 import type { Primitive } from "../diagram/primitives";
+import type { Resumable } from "./resumable";
 
 /** Content that is never split between frames. */
 export interface Block {
@@ -35,11 +36,11 @@ export function splitColumns(
 }
 
 /** Stacks `blocks` in the frames of as many pages as they need, and at least one. */
-export function paginateBlocks(
+export function* paginateBlocks(
   blocks: readonly Block[],
   firstPage: PageTemplate,
   followingPages: PageTemplate,
-): Primitive[][] {
+): Resumable<Primitive[][]> {
   const pages: Primitive[][] = [];
   let unusedFrames: Rectangle[] = [];
 
@@ -64,7 +65,7 @@ export function paginateBlocks(
     usedHeight += height;
   }
 
-  for (const block of blocks) {
+  for (const [index, block] of blocks.entries()) {
     const {
       height,
       marginTop = 0,
@@ -73,6 +74,7 @@ export function paginateBlocks(
     } = block;
     if (usedHeight > 0) usedHeight += marginTop;
     if (usedHeight + height + minHeightBelow > frame.h) {
+      yield index / blocks.length;
       frame = takeFrame();
       usedHeight = 0;
       if (continuationHeader) appendBlock(continuationHeader);

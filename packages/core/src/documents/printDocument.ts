@@ -2,10 +2,14 @@ import type { FontWeight, Primitive } from "../diagram/primitives";
 import { html, type Markup } from "./markup";
 import type { PageSize } from "./paperSize";
 import { CSS_FONT_WEIGHTS, renderSvg } from "./renderSvg";
+import { mapResumably, type Resumable, scaleProgress } from "./resumable";
 import { renderWatermark } from "./watermark";
 
 /** A page that is exactly as high as the paper can overflow onto a blank one. */
 const PAGE_HEIGHT_TOLERANCE = 2;
+
+/** The share of a document's time that passes before its pages are rendered. */
+const BUILD_PROGRESS = 0.8;
 
 export interface PrintDocument {
   /** Also the base of the PDF's file name. */
@@ -13,6 +17,12 @@ export interface PrintDocument {
   pageSize: PageSize;
   pages: Primitive[][];
   hasWatermark: boolean;
+}
+
+export interface RenderedDocument
+  extends Pick<PrintDocument, "title" | "pageSize"> {
+  /** One SVG element for each page. */
+  pages: Markup[];
 }
 
 /** One weight of Inter. On a phone `url` is a data URL, because the print engine loads no local files. */
@@ -25,19 +35,42 @@ function renderFontFace({ weight, url }: DocumentFont): Markup {
   return html`@font-face { font-family: Inter; font-weight: ${CSS_FONT_WEIGHTS[weight]}; src: url("${url}"); }`;
 }
 
-/**
- * Renders static HTML for printing and for previews. Each page is one SVG at the paper's
- * full width, because print engines disagree on the size of a CSS millimetre.
- */
-export function renderDocumentHtml(
-  { title, pageSize, pages, hasWatermark }: PrintDocument,
-  fonts: readonly DocumentFont[],
-): string {
+export function* renderPages({
+  title,
+  pageSize,
+  pages,
+  hasWatermark,
+}: PrintDocument): Resumable<RenderedDocument> {
   const svgSize = {
     ...pageSize,
     height: pageSize.height - PAGE_HEIGHT_TOLERANCE,
   };
   const watermark = hasWatermark ? renderWatermark(pageSize) : undefined;
+  return {
+    title,
+    pageSize,
+    pages: yield* mapResumably(pages, (page) =>
+      renderSvg(page, svgSize, watermark),
+    ),
+  };
+}
+
+/** Runs `builder` and renders the pages of its document. */
+export function* renderDocument(
+  builder: Resumable<PrintDocument>,
+): Resumable<RenderedDocument> {
+  const document = yield* scaleProgress(builder, 0, BUILD_PROGRESS);
+  return yield* scaleProgress(renderPages(document), BUILD_PROGRESS, 1);
+}
+
+/**
+ * Renders static HTML for printing and for previews. Each page is one SVG at the paper's
+ * full width, because print engines disagree on the size of a CSS millimetre.
+ */
+export function renderDocumentHtml(
+  { title, pageSize, pages }: RenderedDocument,
+  fonts: readonly DocumentFont[],
+): string {
   return html`<!doctype html>
 <html lang="en">
 <head>
@@ -56,6 +89,6 @@ svg + svg { page-break-before: always; }
 }
 </style>
 </head>
-<body>${pages.map((page) => renderSvg(page, svgSize, watermark))}</body>
+<body>${pages}</body>
 </html>`.toString();
 }

@@ -1,3 +1,5 @@
+import { escape as escapeHtml } from "es-toolkit/string";
+import { raw } from "hono/html";
 import type {
   FontWeight,
   PathPrimitive,
@@ -15,7 +17,10 @@ export const CSS_FONT_WEIGHTS: Record<FontWeight, number> = {
   bold: 700,
 };
 
-function renderPath(path: PathPrimitive): Markup {
+// The elements are plain strings, because the `html` tag is slow without a JIT.
+// Only the `text` of a primitive can contain user input.
+
+function renderPath(path: PathPrimitive): string {
   const {
     data,
     fill = "none",
@@ -25,27 +30,30 @@ function renderPath(path: PathPrimitive): Markup {
     strokeOpacity = 1,
     dashLength,
   } = path;
-  const strokeAttributes =
-    stroke && html` stroke="${stroke}" stroke-width="${strokeWidth}"`;
+  const strokeAttributes = stroke
+    ? ` stroke="${stroke}" stroke-width="${strokeWidth}"`
+    : "";
   const dashes =
-    dashLength !== undefined && html` stroke-dasharray="${dashLength}"`;
+    dashLength === undefined ? "" : ` stroke-dasharray="${dashLength}"`;
   const opacities =
-    (fillOpacity < 1 || strokeOpacity < 1) &&
-    html` fill-opacity="${fillOpacity}" stroke-opacity="${strokeOpacity}"`;
-  return html`<path d="${data}" fill="${fill}"${strokeAttributes}${dashes}${opacities}/>`;
+    fillOpacity < 1 || strokeOpacity < 1
+      ? ` fill-opacity="${fillOpacity}" stroke-opacity="${strokeOpacity}"`
+      : "";
+  return `<path d="${data}" fill="${fill}"${strokeAttributes}${dashes}${opacities}/>`;
 }
 
-function renderText(primitive: TextPrimitive): Markup {
+function renderText(primitive: TextPrimitive): string {
   const { text, fontSize, fontWeight, fill, anchor = "middle" } = primitive;
   const x = Math.round(primitive.x * 100) / 100;
   const y = Math.round(primitive.y * 100) / 100;
-  const rotation =
-    primitive.isUpward && html` transform="rotate(-90 ${x} ${y})"`;
+  const rotation = primitive.isUpward
+    ? ` transform="rotate(-90 ${x} ${y})"`
+    : "";
   // Not `tabular-nums`: a PDF stores Inter's tabular figures as private-use characters, which no search finds.
-  const style =
-    primitive.hasWideSpaces &&
-    html` style="word-spacing:${EXTRA_SPACE_WIDTH_EM}em"`;
-  return html`<text x="${x}" y="${y}" font-size="${fontSize}" font-weight="${CSS_FONT_WEIGHTS[fontWeight]}" fill="${fill}" text-anchor="${anchor}"${rotation}${style}>${text}</text>`;
+  const style = primitive.hasWideSpaces
+    ? ` style="word-spacing:${EXTRA_SPACE_WIDTH_EM}em"`
+    : "";
+  return `<text x="${x}" y="${y}" font-size="${fontSize}" font-weight="${CSS_FONT_WEIGHTS[fontWeight]}" fill="${fill}" text-anchor="${anchor}"${rotation}${style}>${escapeHtml(text)}</text>`;
 }
 
 /** Renders an SVG element that scales to its container. `foreground` is drawn above `primitives`. */
@@ -57,5 +65,5 @@ export function renderSvg(
   const elements = primitives.map((primitive) =>
     primitive.kind === "path" ? renderPath(primitive) : renderText(primitive),
   );
-  return html`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}" font-family="Inter, system-ui, sans-serif" text-rendering="geometricPrecision" fill-rule="evenodd" stroke-linecap="round" stroke-linejoin="round">${elements}${foreground}</svg>`;
+  return html`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}" font-family="Inter, system-ui, sans-serif" text-rendering="geometricPrecision" fill-rule="evenodd" stroke-linecap="round" stroke-linejoin="round">${raw(elements.join(""))}${foreground}</svg>`;
 }

@@ -1,11 +1,12 @@
 import { strFromU8 } from "fflate";
 import { describe, expect, it } from "vitest";
 import { html } from "../documents/markup";
-import { renderDocumentHtml } from "../documents/printDocument";
+import { runToCompletion } from "../documents/resumable";
 import { buildLabelDocument } from "../labels/labelDocument";
 import { listLabels } from "../labels/listLabels";
 import { NO_BAND_EDGES } from "../records/part";
 import {
+  buildHtml,
   createExportSource,
   createLabelFormat,
   createNamedSource,
@@ -19,23 +20,24 @@ import { buildDxfFile } from "./dxf/dxfFile";
 import { buildCuttingReport } from "./report/cuttingReport";
 
 const DOCUMENT_RENDERERS = {
-  report: (source) => renderDocumentHtml(buildCuttingReport(source, "a4"), []),
+  report: (source) => buildHtml(buildCuttingReport(source, "a4")),
   labels: (source) =>
-    renderDocumentHtml(
+    buildHtml(
       buildLabelDocument(
         source,
         listLabels(source, "https://sheetwright.example", null),
         createLabelFormat(),
       ),
-      [],
     ),
 };
 const FILE_RENDERERS = {
-  DXF: (source) => strFromU8(buildDxfFile(source).bytes),
-  "parts CSV": (source) => strFromU8(buildCsvFile(source, "parts").bytes),
+  DXF: (source) => strFromU8(runToCompletion(buildDxfFile(source)).bytes),
+  "parts CSV": (source) =>
+    strFromU8(runToCompletion(buildCsvFile(source, "parts")).bytes),
   "placements CSV": (source) =>
-    strFromU8(buildCsvFile(source, "placements").bytes),
-  "cuts CSV": (source) => strFromU8(buildCsvFile(source, "cuts").bytes),
+    strFromU8(runToCompletion(buildCsvFile(source, "placements")).bytes),
+  "cuts CSV": (source) =>
+    strFromU8(runToCompletion(buildCsvFile(source, "cuts")).bytes),
 };
 
 function createPricedContent(price) {

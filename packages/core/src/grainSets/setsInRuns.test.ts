@@ -2,6 +2,7 @@ import { validateLayout } from "@sheetwright/solver/validation/validateLayout";
 import { strFromU8 } from "fflate";
 import { describe, expect, it } from "vitest";
 import { buildFittedDiagram } from "../diagram/buildFittedDiagram";
+import { runToCompletion } from "../documents/resumable";
 import { buildCsvFile } from "../exports/csv/csvFile";
 import { buildCuttingReport } from "../exports/report/cuttingReport";
 import { drawLabel } from "../labels/drawLabel";
@@ -58,16 +59,18 @@ describe("a run with two copies of a set", () => {
   });
 
   it("names the set in the cutting report", () => {
-    expect(listTexts(buildCuttingReport(source, "a4").pages.flat())).toContain(
-      "Set A · 2 of 3",
-    );
+    expect(
+      listTexts(runToCompletion(buildCuttingReport(source, "a4")).pages.flat()),
+    ).toContain("Set A · 2 of 3");
   });
 
   it.each([
     ["parts", "Set A · 2 of 3"],
     ["placements", "Set A2 · 2 of 3"],
   ])("names the set in the %s file", (kind, expectedText) => {
-    expect(strFromU8(buildCsvFile(source, kind).bytes)).toContain(expectedText);
+    expect(
+      strFromU8(runToCompletion(buildCsvFile(source, kind)).bytes),
+    ).toContain(expectedText);
   });
 
   it("has one group per copy in the layout editor", () => {

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { listGrainSets } from "@sheetwright/solver/model/grainSet";
 import { createSetMembers } from "@sheetwright/solver/test/factories";
 import { describe, expect, it } from "vitest";
+import { runToCompletion } from "../documents/resumable";
 import { buildCsvFile } from "../exports/csv/csvFile";
 import { createExportSource } from "../test/exportFactories";
 import { createPart } from "../test/factories";
@@ -46,7 +47,9 @@ describe("grain-matched sets", () => {
   ])("import back from the part list: a set %s", (_, parts) => {
     const source = createExportSource({ content: createRunContent({ parts }) });
 
-    const importedParts = importParts(buildCsvFile(source, "parts").bytes);
+    const importedParts = importParts(
+      runToCompletion(buildCsvFile(source, "parts")).bytes,
+    );
 
     expect(describeSets(importedParts)).toEqual(describeSets(parts));
   });

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { createSizeResolver } from "../bands/partSizes";
+import { runToCompletion } from "../documents/resumable";
 import { buildCsvFile } from "../exports/csv/csvFile";
 import { PROJECT_BAND_ID } from "../records/part";
 import { createBandedInputs } from "../test/bandFactories";
@@ -75,9 +76,11 @@ describe("an imported size", () => {
 describe("an exported part list", () => {
   const inputs = createBandedInputs();
   const exportParts = (unit) =>
-    buildCsvFile(
-      createExportSource({ content: createRunContent(inputs), unit }),
-      "parts",
+    runToCompletion(
+      buildCsvFile(
+        createExportSource({ content: createRunContent(inputs), unit }),
+        "parts",
+      ),
     ).bytes;
 
   it.each(["mm", "cm", "in"])(

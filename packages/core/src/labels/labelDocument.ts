@@ -4,6 +4,7 @@ import type { Primitive } from "../diagram/primitives";
 import { getCenter, insetRectangle } from "../diagram/rectangles";
 import { drawBox } from "../documents/graphics";
 import type { PrintDocument } from "../documents/printDocument";
+import type { Resumable } from "../documents/resumable";
 import { drawText, TEXT_STYLES } from "../documents/text";
 import { type ExportSource, formatExportTitle } from "../exports/exportSource";
 import type { Point } from "../shapes/outline";
@@ -50,11 +51,11 @@ function drawPrintedLabel(
     : primitives;
 }
 
-export function buildLabelDocument(
+export function* buildLabelDocument(
   source: ExportSource,
   labels: readonly Label[],
   format: LabelFormat,
-): PrintDocument {
+): Resumable<PrintDocument> {
   if (labels.length > LABEL_BATCH_SIZE) {
     throw new RangeError(
       `labels.length must be at most ${LABEL_BATCH_SIZE}, received ${labels.length}`,
@@ -70,6 +71,7 @@ export function buildLabelDocument(
     pages[Math.floor(position / boxes.length)].push(
       ...drawPrintedLabel(label, source, boxes[position % boxes.length]),
     );
+    yield (labelIndex + 1) / labels.length;
   }
   return {
     title: formatExportTitle(source, "labels"),

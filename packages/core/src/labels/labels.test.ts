@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { insetRectangle, overlapsRectangle } from "../diagram/rectangles";
+import { runToCompletion } from "../documents/resumable";
 import { NO_BAND_EDGES } from "../records/part";
 import {
   createExportSource,
@@ -90,10 +91,8 @@ describe("drawLabel", () => {
 
 describe("buildLabelDocument", () => {
   it("prints the code, name, size, material, project and sheet", () => {
-    const [page] = buildLabelDocument(
-      source,
-      labels.slice(2, 3),
-      createLabelFormat(),
+    const [page] = runToCompletion(
+      buildLabelDocument(source, labels.slice(2, 3), createLabelFormat()),
     ).pages;
 
     expect(listTexts(page)).toEqual([
@@ -107,10 +106,8 @@ describe("buildLabelDocument", () => {
   });
 
   it("skips the used labels of the first page", () => {
-    const { pages } = buildLabelDocument(
-      source,
-      labels,
-      createLabelFormat({ startIndex: 20 }),
+    const { pages } = runToCompletion(
+      buildLabelDocument(source, labels, createLabelFormat({ startIndex: 20 })),
     );
 
     expect(
@@ -121,10 +118,12 @@ describe("buildLabelDocument", () => {
   });
 
   it("prints a roll as one page per label", () => {
-    const document = buildLabelDocument(
-      source,
-      labels,
-      createLabelFormat({ stock: LABEL_STOCKS.dymo30252 }),
+    const document = runToCompletion(
+      buildLabelDocument(
+        source,
+        labels,
+        createLabelFormat({ stock: LABEL_STOCKS.dymo30252 }),
+      ),
     );
 
     expect(document).toMatchObject({
@@ -135,10 +134,12 @@ describe("buildLabelDocument", () => {
 
   it("refuses more than one batch", () => {
     expect(() =>
-      buildLabelDocument(
-        source,
-        Array(LABEL_BATCH_SIZE + 1).fill(labels[0]),
-        createLabelFormat(),
+      runToCompletion(
+        buildLabelDocument(
+          source,
+          Array(LABEL_BATCH_SIZE + 1).fill(labels[0]),
+          createLabelFormat(),
+        ),
       ),
     ).toThrow(RangeError);
   });

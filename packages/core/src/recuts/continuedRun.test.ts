@@ -2,6 +2,7 @@ import { uniq } from "es-toolkit/array";
 import { strFromU8, unzipSync } from "fflate";
 import Papa from "papaparse";
 import { describe, expect, it } from "vitest";
+import { runToCompletion } from "../documents/resumable";
 import { buildCsvFile } from "../exports/csv/csvFile";
 import { buildDxfFile } from "../exports/dxf/dxfFile";
 import { buildCuttingReport } from "../exports/report/cuttingReport";
@@ -50,7 +51,9 @@ describe("a run of four identical sheets whose middle two were replaced", () => 
   });
 
   it("reports only the kept sheets", () => {
-    const texts = buildCuttingReport(source, "a4").pages.flatMap(listTexts);
+    const texts = runToCompletion(
+      buildCuttingReport(source, "a4"),
+    ).pages.flatMap(listTexts);
 
     expect(texts.join("\n").match(/Sheets? \S+ of 4/g)).toEqual([
       "Sheet 1 of 4",
@@ -59,7 +62,9 @@ describe("a run of four identical sheets whose middle two were replaced", () => 
   });
 
   it("has a DXF of only the kept sheets", () => {
-    expect(Object.keys(unzipSync(buildDxfFile(source).bytes))).toEqual([
+    expect(
+      Object.keys(unzipSync(runToCompletion(buildDxfFile(source)).bytes)),
+    ).toEqual([
       expect.stringMatching(/sheet.1/),
       expect.stringMatching(/sheet.4/),
     ]);
@@ -70,10 +75,13 @@ describe("a run of four identical sheets whose middle two were replaced", () => 
     ["placements", "Sheet", ["1", "4"]],
     ["cuts", "Sheet", ["1", "4"]],
   ])("lists only the kept %s in a CSV", (kind, heading, expectedValues) => {
-    const { data } = Papa.parse(strFromU8(buildCsvFile(source, kind).bytes), {
-      header: true,
-      skipEmptyLines: true,
-    });
+    const { data } = Papa.parse(
+      strFromU8(runToCompletion(buildCsvFile(source, kind)).bytes),
+      {
+        header: true,
+        skipEmptyLines: true,
+      },
+    );
 
     expect(uniq(data.map((row) => row[heading]))).toEqual(expectedValues);
   });

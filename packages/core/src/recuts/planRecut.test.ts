@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { CUT_TYPES } from "@sheetwright/solver/model/job";
 import { describe, expect, it } from "vitest";
+import { runToCompletion } from "../documents/resumable";
 import { buildCuttingReport } from "../exports/report/cuttingReport";
 import { listLabels } from "../labels/listLabels";
 import { listPendingCalculations } from "../plans/calculations";
@@ -183,7 +184,9 @@ describe("saveRecut", () => {
     const recut = await (await createRunDriver()).saveRecut();
     const { content } = await recut.loadRun();
 
-    const { pages } = buildCuttingReport(createExportSource({ content }), "a4");
+    const { pages } = runToCompletion(
+      buildCuttingReport(createExportSource({ content }), "a4"),
+    );
 
     expect(pages.flatMap(listTexts)).toContain("Shelf");
   });
@@ -192,7 +195,9 @@ describe("saveRecut", () => {
     const recut = await (await createRunDriver()).saveRecut();
     const { content } = await recut.loadRun();
 
-    const { pages } = buildCuttingReport(createExportSource({ content }), "a4");
+    const { pages } = runToCompletion(
+      buildCuttingReport(createExportSource({ content }), "a4"),
+    );
 
     expect(pages.flatMap(listTexts).join()).toMatch(/Offcut of sheet \d/);
   });

@@ -1,5 +1,11 @@
 import { randomUUID } from "node:crypto";
 import type { Primitive } from "../diagram/primitives";
+import {
+  type PrintDocument,
+  renderDocument,
+  renderDocumentHtml,
+} from "../documents/printDocument";
+import { type Resumable, runToCompletion } from "../documents/resumable";
 import type { ExportSource } from "../exports/exportSource";
 import type { LabelFormat } from "../labels/labelDocument";
 import { LABEL_STOCKS } from "../labels/labelStocks";
@@ -113,4 +119,9 @@ export function listTexts(primitives: readonly Primitive[]): string[] {
   return primitives.flatMap((primitive) =>
     primitive.kind === "text" ? primitive.text : [],
   );
+}
+
+/** Returns the HTML of the document that `builder` builds, without fonts. */
+export function buildHtml(builder: Resumable<PrintDocument>): string {
+  return renderDocumentHtml(runToCompletion(renderDocument(builder)), []);
 }

@@ -1,3 +1,4 @@
+import { buildDxfFile } from "@sheetwright/core/exports/dxf/dxfFile";
 import { createAccount } from "@sheetwright/core/test/accountFactories";
 import { createPart, createSheet } from "@sheetwright/core/test/factories";
 import { screen, waitFor } from "@testing-library/react-native";
@@ -10,9 +11,26 @@ import {
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { createStoredRun } from "@/test/resultSteps";
-import { selectOption } from "@/test/screenSteps";
+import { advanceTime, selectOption } from "@/test/screenSteps";
+
+jest.mock("@sheetwright/core/exports/dxf/dxfFile", () => ({
+  buildDxfFile: jest.fn(
+    jest.requireActual("@sheetwright/core/exports/dxf/dxfFile").buildDxfFile,
+  ),
+}));
+
+const SLOW_STEP_COUNT = 2_000;
 
 const deviceExporter = setUpDeviceExporter();
+
+/** Each step fills a slice, and the fake timers start one slice per millisecond. */
+function* buildFileSlowly() {
+  for (let index = 0; index < SLOW_STEP_COUNT; index++) {
+    jest.setSystemTime(Date.now() + 100);
+    yield 0.5;
+  }
+  return { name: "Kitchen.dxf", format: "dxf", bytes: new Uint8Array() };
+}
 
 async function openExportSheet(options = {}, inputOverrides = {}) {
   const app = await renderApp({
@@ -115,6 +133,26 @@ describe("the export sheet", () => {
     await pressButton(user, /^CNC drawing/);
 
     expect(shareAsync).toHaveBeenCalledTimes(1);
+  });
+
+  it("shows the progress of a long export", async () => {
+    const { user } = await openExportSheet();
+    buildDxfFile.mockImplementationOnce(buildFileSlowly);
+
+    await pressButton(user, /^CNC drawing/);
+
+    expect(await screen.findByText("Preparing… 50%")).toBeOnTheScreen();
+  });
+
+  it("cancels a long export when it closes", async () => {
+    const { user } = await openExportSheet();
+    buildDxfFile.mockImplementationOnce(buildFileSlowly);
+    await pressButton(user, /^CNC drawing/);
+
+    await pressButton(user, "Dismiss");
+    await advanceTime(2 * SLOW_STEP_COUNT);
+
+    expect(shareAsync).not.toHaveBeenCalled();
   });
 
   it("repeats a failed export", async () => {

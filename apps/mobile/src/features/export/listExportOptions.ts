@@ -2,6 +2,7 @@ import {
   PAPER_SIZE_NAMES,
   type PaperSize,
 } from "@sheetwright/core/documents/paperSize";
+import { renderDocument } from "@sheetwright/core/documents/printDocument";
 import { buildCsvFile } from "@sheetwright/core/exports/csv/csvFile";
 import { buildDxfFile } from "@sheetwright/core/exports/dxf/dxfFile";
 import type { ExportSource } from "@sheetwright/core/exports/exportSource";
@@ -15,12 +16,12 @@ import { LayoutIcon } from "phosphor-react-native/src/icons/Layout";
 import { ListNumbersIcon } from "phosphor-react-native/src/icons/ListNumbers";
 import { VectorTwoIcon } from "phosphor-react-native/src/icons/VectorTwo";
 import type { IconComponent } from "@/components/types";
-import type { ExportTask } from "./hooks/useExportTask";
+import type { ExportTask } from "./actions/performExport";
 
-export interface ExportOption extends ExportTask {
+export type ExportOption = ExportTask & {
   description: string;
   icon: IconComponent;
-}
+};
 
 export function listExportOptions(
   source: ExportSource,
@@ -33,8 +34,8 @@ export function listExportOptions(
       name: "Cutting report",
       description: `PDF · ${formatCount(layoutCount, "layout")} on ${PAPER_SIZE_NAMES[paperSize]}`,
       icon: FilePdfIcon,
-      perform: (exporter) =>
-        exporter.sharePdf(buildCuttingReport(source, paperSize)),
+      method: "sharePdf",
+      build: () => renderDocument(buildCuttingReport(source, paperSize)),
     },
     {
       name: "CNC drawing",
@@ -43,26 +44,29 @@ export function listExportOptions(
           ? `DXF · ${formatCount(layoutCount, "file")} in one ZIP`
           : "DXF · true outlines",
       icon: VectorTwoIcon,
-      perform: (exporter) => exporter.shareFile(buildDxfFile(source)),
+      method: "shareFile",
+      build: () => buildDxfFile(source),
     },
     {
       name: "Part list",
       description: `CSV · ${formatCount(figures.partCount + figures.unplacedCount, "part")}`,
       icon: FileCsvIcon,
-      perform: (exporter) => exporter.shareFile(buildCsvFile(source, "parts")),
+      method: "shareFile",
+      build: () => buildCsvFile(source, "parts"),
     },
     {
       name: "Placements",
       description: "CSV · where each part lies",
       icon: LayoutIcon,
-      perform: (exporter) =>
-        exporter.shareFile(buildCsvFile(source, "placements")),
+      method: "shareFile",
+      build: () => buildCsvFile(source, "placements"),
     },
     {
       name: "Cut order",
       description: `CSV · ${formatCount(figures.cutCount, "cut")}`,
       icon: ListNumbersIcon,
-      perform: (exporter) => exporter.shareFile(buildCsvFile(source, "cuts")),
+      method: "shareFile",
+      build: () => buildCsvFile(source, "cuts"),
     },
   ];
 }

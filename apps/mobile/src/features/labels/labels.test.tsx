@@ -4,7 +4,6 @@ import {
   createAccount,
   createWorkspace,
 } from "@sheetwright/core/test/accountFactories";
-import { listTexts } from "@sheetwright/core/test/exportFactories";
 import { FakeServer } from "@sheetwright/core/test/fakeServer";
 import { createUnsavedRun } from "@sheetwright/core/test/runFactories";
 import { createSyncedDevice } from "@sheetwright/core/test/syncFactories";
@@ -42,7 +41,9 @@ async function renderRun(path = "labels", runOverrides = {}) {
 async function printLabels({ user, exporter }) {
   await pressButton(user, "Print");
   await waitFor(() => expect(exporter.printDocument).toHaveBeenCalled());
-  return exporter.printDocument.mock.lastCall[0].pages.map(listTexts);
+  return exporter.printDocument.mock.lastCall[0].pages.map((page) =>
+    [...page.matchAll(/>([^<]*)<\/text>/g)].map(([, text]) => text),
+  );
 }
 
 async function selectRowOption(user, rowName, optionName) {

@@ -6,7 +6,7 @@ import {
 } from "@sheetwright/core/documents/exportFile";
 import {
   type DocumentFont,
-  type PrintDocument,
+  type RenderedDocument,
   renderDocumentHtml,
 } from "@sheetwright/core/documents/printDocument";
 import { Asset } from "expo-asset";
@@ -37,12 +37,12 @@ function loadFonts(): Promise<DocumentFont[]> {
   );
 }
 
-async function renderHtml(document: PrintDocument): Promise<string> {
+async function renderHtml(document: RenderedDocument): Promise<string> {
   return renderDocumentHtml(document, await loadFonts());
 }
 
 async function buildPrintOptions(
-  document: PrintDocument,
+  document: RenderedDocument,
 ): Promise<FilePrintOptions> {
   return {
     html: await renderHtml(document),
@@ -51,12 +51,17 @@ async function buildPrintOptions(
   };
 }
 
-async function printDocument(document: PrintDocument): Promise<void> {
+async function printDocument(
+  document: RenderedDocument,
+  signal: AbortSignal,
+): Promise<void> {
   const { width, height } = document.pageSize;
   const orientation =
     width > height ? Orientation.landscape : Orientation.portrait;
+  const options = await buildPrintOptions(document);
+  if (signal.aborted) return;
   try {
-    await printAsync({ ...(await buildPrintOptions(document)), orientation });
+    await printAsync({ ...options, orientation });
   } catch (error) {
     if (!printCancellationSchema.safeParse(error).success) throw error;
   }
@@ -69,11 +74,14 @@ function openShareSheet(file: File, format: FileFormat): Promise<void> {
   });
 }
 
-async function sharePdf(document: PrintDocument): Promise<void> {
+async function sharePdf(
+  document: RenderedDocument,
+  signal: AbortSignal,
+): Promise<void> {
   const { uri } = await printToFileAsync(await buildPrintOptions(document));
   const file = new File(Paths.cache, formatFileName(document.title, "pdf"));
   await new File(uri).move(file, { overwrite: true });
-  await openShareSheet(file, "pdf");
+  if (!signal.aborted) await openShareSheet(file, "pdf");
 }
 
 async function shareFile({ name, format, bytes }: ExportFile): Promise<void> {

@@ -3,7 +3,7 @@ import {
   MIME_TYPES,
 } from "@sheetwright/core/documents/exportFile";
 import {
-  type PrintDocument,
+  type RenderedDocument,
   renderDocumentHtml,
 } from "@sheetwright/core/documents/printDocument";
 import { Asset } from "expo-asset";
@@ -14,7 +14,7 @@ const PRINT_FRAME_ID = "print-frame";
 /** Browsers read a download's URL some time after the click. */
 const DOWNLOAD_URL_LIFETIME_MS = 60_000;
 
-async function renderHtml(printedDocument: PrintDocument): Promise<string> {
+async function renderHtml(printedDocument: RenderedDocument): Promise<string> {
   const fonts = FONT_ASSETS.map(({ weight, source }) => ({
     weight,
     url: new URL(Asset.fromModule(source).uri, window.location.origin).href,
@@ -23,7 +23,10 @@ async function renderHtml(printedDocument: PrintDocument): Promise<string> {
 }
 
 /** The frame stays until the next print, because `print` can return while its dialog is open. */
-async function printDocument(printedDocument: PrintDocument): Promise<void> {
+async function printDocument(
+  printedDocument: RenderedDocument,
+  signal: AbortSignal,
+): Promise<void> {
   document.getElementById(PRINT_FRAME_ID)?.remove();
   const frame = document.createElement("iframe");
   frame.id = PRINT_FRAME_ID;
@@ -42,7 +45,7 @@ async function printDocument(printedDocument: PrintDocument): Promise<void> {
   await Promise.allSettled(
     [...contentWindow.document.fonts].map((font) => font.load()),
   );
-  contentWindow.print();
+  if (!signal.aborted) contentWindow.print();
 }
 
 async function downloadFile({

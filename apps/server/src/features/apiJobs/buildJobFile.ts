@@ -4,6 +4,7 @@ import {
   formatFileName,
 } from "@sheetwright/core/documents/exportFile";
 import { renderSvg } from "@sheetwright/core/documents/renderSvg";
+import { runToCompletion } from "@sheetwright/core/documents/resumable";
 import {
   buildCsvFile,
   type CsvKind,
@@ -68,8 +69,8 @@ export function buildJobFile({
     case "svg":
       return buildSvgFile(source, options.sheetIndex);
     case "dxf":
-      return buildDxfFile(source);
+      return runToCompletion(buildDxfFile(source));
     case "csv":
-      return buildCsvFile(source, options.table);
+      return runToCompletion(buildCsvFile(source, options.table));
   }
 }

@@ -2,6 +2,7 @@ import { EDGES } from "@sheetwright/solver/model/job";
 import { strFromU8 } from "fflate";
 import Papa from "papaparse";
 import { describe, expect, it } from "vitest";
+import { runToCompletion } from "../../documents/resumable";
 import { importContent } from "../../import/test/importSteps";
 import { NO_BAND_EDGES } from "../../records/part";
 import { SHAPES } from "../../shapes/catalog";
@@ -18,10 +19,13 @@ import { LENGTH_UNITS } from "../../units/lengthUnit";
 import { buildCsvFile } from "./csvFile";
 
 function readRows(source, kind) {
-  return Papa.parse(strFromU8(buildCsvFile(source, kind).bytes), {
-    header: true,
-    skipEmptyLines: true,
-  }).data;
+  return Papa.parse(
+    strFromU8(runToCompletion(buildCsvFile(source, kind)).bytes),
+    {
+      header: true,
+      skipEmptyLines: true,
+    },
+  ).data;
 }
 
 describe("the part list", () => {
@@ -60,9 +64,11 @@ describe("the part list", () => {
 
   describe.each([false, true])("with hasWatermark = %s", (hasWatermark) => {
     it.each(LENGTH_UNITS)("imports back from %s unchanged", (unit) => {
-      const { bytes } = buildCsvFile(
-        createExportSource({ content, unit, hasWatermark }),
-        "parts",
+      const { bytes } = runToCompletion(
+        buildCsvFile(
+          createExportSource({ content, unit, hasWatermark }),
+          "parts",
+        ),
       );
 
       const importedParts = importContent(bytes).parts.map(
@@ -98,7 +104,8 @@ describe("the part list", () => {
       });
 
       expect(
-        importContent(buildCsvFile(source, "parts").bytes).parts,
+        importContent(runToCompletion(buildCsvFile(source, "parts")).bytes)
+          .parts,
       ).toMatchObject([{ ...part, sizeKind: "finished" }]);
     },
   );

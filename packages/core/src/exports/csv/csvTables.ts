@@ -1,4 +1,5 @@
 import { EDGES } from "@sheetwright/solver/model/job";
+import { chunk } from "es-toolkit/array";
 import { formatBand } from "../../bands/formatBand";
 import { isSameSize } from "../../bands/partSizes";
 import { createBandLookup } from "../../bands/usedBands";
@@ -7,7 +8,11 @@ import { formatSetCell } from "../../grainSets/setCell";
 import { RECTANGLE_SHAPE_ID } from "../../records/part";
 import type { SnapshotPart } from "../../records/runContent";
 import { getKeptContent, listKeptSheets } from "../../recuts/continuedRun";
-import { countPlacedParts, countUnplacedParts } from "../../runs/partCounts";
+import {
+  countPlacedParts,
+  countUnplacedParts,
+  type PartCount,
+} from "../../runs/partCounts";
 import { formatShapeCell } from "../../shapes/shapeCell";
 import { type LengthUnit, MM_PER_UNIT } from "../../units/lengthUnit";
 import type { CutSheet } from "../../workshop/cutSheets";
@@ -21,13 +26,14 @@ import type { ExportSource } from "../exportSource";
 const LENGTH_RESOLUTION = 1e7;
 const NOT_PLACED = "Not placed";
 const SET_HEADING = "Matched set";
+const PARTS_PER_GROUP = 100;
 
-type CsvRow = (string | number | null)[];
+export type CsvRow = (string | number | null)[];
 
 export interface CsvTable {
   headings: string[];
-  /** A row that is shorter than `headings` ends in empty cells. */
-  rows: CsvRow[];
+  /** Each lists the next few rows. A row that is shorter than `headings` ends in empty cells. */
+  rowGroups: (() => CsvRow[])[];
 }
 
 function convertLengths(
@@ -124,6 +130,21 @@ export function createPartsTable(source: ExportSource): CsvTable {
     return band ? formatBand(band, "mm") : formatFlag(bandId !== null);
   }
 
+  function buildRow({ part, count }: PartCount): CsvRow {
+    return [
+      ...partColumns.listCells(part),
+      part.qty,
+      part.material,
+      ...convertLengths([part.thicknessMm], unit),
+      formatFlag(part.grainLocked),
+      formatFlag(part.rotationAllowed),
+      ...EDGES.map((edge) => formatBandCell(part.bandEdges[edge])),
+      formatShape(part),
+      part.qty - count,
+      ...listOptionalCell(formatSet(part)),
+    ];
+  }
+
   return {
     headings: [
       ...partColumns.headings,
@@ -137,18 +158,9 @@ export function createPartsTable(source: ExportSource): CsvTable {
       NOT_PLACED,
       ...listOptionalCell(memberships.size > 0 && SET_HEADING),
     ],
-    rows: countPlacedParts(content).map(({ part, count }) => [
-      ...partColumns.listCells(part),
-      part.qty,
-      part.material,
-      ...convertLengths([part.thicknessMm], unit),
-      formatFlag(part.grainLocked),
-      formatFlag(part.rotationAllowed),
-      ...EDGES.map((edge) => formatBandCell(part.bandEdges[edge])),
-      formatShape(part),
-      part.qty - count,
-      ...listOptionalCell(formatSet(part)),
-    ]),
+    rowGroups: chunk(countPlacedParts(content), PARTS_PER_GROUP).map(
+      (partCounts) => () => partCounts.map(buildRow),
+    ),
   };
 }
 
@@ -158,25 +170,33 @@ export function createPlacementsTable(source: ExportSource): CsvTable {
   const content = getKeptContent(source);
   const partColumns = createPartColumns(content.snapshot.parts, unit);
   const hasSets = describeMemberships(content.snapshot.parts).size > 0;
-  const placedRows = listKeptSheets(source).flatMap(
-    ({ sheetIndex, layout: { stock }, instances }) =>
-      instances.map(({ part, instance, bounds, rotated, setLabel }) => [
-        sheetIndex + 1,
-        ...partColumns.listCells(part),
-        instance + 1,
-        stock.material,
-        ...convertLengths([stock.thicknessMm, bounds.x, bounds.y], unit),
-        formatFlag(rotated),
-        ...listOptionalCell(setLabel),
-      ]),
-  );
-  const unplacedRows = countUnplacedParts(content).flatMap(({ part, count }) =>
-    Array.from({ length: count }, (_, index) => [
-      NOT_PLACED,
+
+  function listPlacedRows({
+    sheetIndex,
+    layout: { stock },
+    instances,
+  }: CutSheet): CsvRow[] {
+    return instances.map(({ part, instance, bounds, rotated, setLabel }) => [
+      sheetIndex + 1,
       ...partColumns.listCells(part),
-      part.qty - count + index + 1,
-    ]),
-  );
+      instance + 1,
+      stock.material,
+      ...convertLengths([stock.thicknessMm, bounds.x, bounds.y], unit),
+      formatFlag(rotated),
+      ...listOptionalCell(setLabel),
+    ]);
+  }
+
+  function listUnplacedRows(): CsvRow[] {
+    return countUnplacedParts(content).flatMap(({ part, count }) =>
+      Array.from({ length: count }, (_, index) => [
+        NOT_PLACED,
+        ...partColumns.listCells(part),
+        part.qty - count + index + 1,
+      ]),
+    );
+  }
+
   return {
     headings: [
       "Sheet",
@@ -187,7 +207,10 @@ export function createPlacementsTable(source: ExportSource): CsvTable {
       "Rotated",
       ...listOptionalCell(hasSets && SET_HEADING),
     ],
-    rows: [...placedRows, ...unplacedRows],
+    rowGroups: [
+      ...listKeptSheets(source).map((sheet) => () => listPlacedRows(sheet)),
+      listUnplacedRows,
+    ],
   };
 }
 
@@ -233,13 +256,14 @@ export function createCutsTable(source: ExportSource): CsvTable {
         unit,
       ),
     ],
-    rows: [
-      ...listKeptSheets(source).flatMap((sheet) => listCutRows(sheet, unit)),
-      ...countUnplacedParts(content).map(({ part, count }) => [
-        NOT_PLACED,
-        null,
-        `${count} × ${part.code} ${part.name}`.trimEnd(),
-      ]),
+    rowGroups: [
+      ...listKeptSheets(source).map((sheet) => () => listCutRows(sheet, unit)),
+      () =>
+        countUnplacedParts(content).map(({ part, count }) => [
+          NOT_PLACED,
+          null,
+          `${count} × ${part.code} ${part.name}`.trimEnd(),
+        ]),
     ],
   };
 }

@@ -2,6 +2,7 @@ import DxfParser from "dxf-parser";
 import { uniq } from "es-toolkit/array";
 import { strFromU8, unzipSync } from "fflate";
 import { describe, expect, it } from "vitest";
+import { runToCompletion } from "../../documents/resumable";
 import { buildRunContent } from "../../runs/buildRunContent";
 import { buildSnapshot } from "../../runs/buildSnapshot";
 import { buildOutline } from "../../shapes/buildOutline";
@@ -26,7 +27,9 @@ const PART_OFFSET_MM = 10;
 const SAMPLE_COUNT = 400;
 
 function parseDxf(source) {
-  return new DxfParser().parseSync(strFromU8(buildDxfFile(source).bytes));
+  return new DxfParser().parseSync(
+    strFromU8(runToCompletion(buildDxfFile(source)).bytes),
+  );
 }
 
 function listEntities(source, layerName) {
@@ -212,8 +215,8 @@ describe("buildDxfFile", () => {
   });
 
   it("stores several layouts uncompressed in a ZIP", () => {
-    const { bytes } = buildDxfFile(
-      createExportSource({ content: createGridContent(2, 2, 2) }),
+    const { bytes } = runToCompletion(
+      buildDxfFile(createExportSource({ content: createGridContent(2, 2, 2) })),
     );
 
     const storedFiles = unzipSync(bytes, {

@@ -2,6 +2,7 @@ import { strToU8, zipSync } from "fflate";
 import { buildCutOutline } from "../../bands/cutOutline";
 import { getCenter, getShortSide } from "../../diagram/rectangles";
 import { type ExportFile, formatFileName } from "../../documents/exportFile";
+import { mapResumably, type Resumable } from "../../documents/resumable";
 import { TEXT_STYLES, truncateText } from "../../documents/text";
 import { WATERMARK_TEXT } from "../../documents/watermark";
 import { describeMemberships } from "../../grainSets/describeSet";
@@ -23,6 +24,14 @@ const TEXT_HEIGHT_MM = 20;
 const NOTE_PITCH_MM = 40;
 /** Keeps a text of digits and letters within the 255 characters that a TEXT entity holds. */
 const MAX_TEXT_WIDTH = 900;
+
+/** What the files of all layouts share. */
+interface DxfContext {
+  source: ExportSource;
+  setLabelsByPartId: ReadonlyMap<string, string>;
+  /** Empty when every part is placed. */
+  unplacedNote: string;
+}
 
 function limitTextLength(text: string): string {
   return truncateText(text, TEXT_STYLES.body, MAX_TEXT_WIDTH);
@@ -70,14 +79,14 @@ function addPart(
 /** The notes lie under the sheet and the watermark above it, where no toolpath reaches. */
 function addNotes(
   drawing: SheetDrawing,
-  source: ExportSource,
+  { source, unplacedNote }: DxfContext,
   layout: ResolvedLayout,
 ): void {
   const notes = [
     formatExportTitle(source, formatSheetRange(layout)),
     formatMaterial(layout.stock, source.unit) +
       (layout.stock.hasGrain ? " · grain along X" : ""),
-    limitTextLength(describeUnplacedParts(source) ?? ""),
+    unplacedNote,
   ].filter(Boolean);
   for (const [index, text] of notes.entries()) {
     const position = {
@@ -96,10 +105,10 @@ function addNotes(
 }
 
 function buildLayoutFile(
-  source: ExportSource,
+  context: DxfContext,
   layout: ResolvedLayout,
-  setLabelsByPartId: Map<string, string>,
 ): ExportFile {
+  const { source, setLabelsByPartId } = context;
   const { w, h } = layout.stock.bounds;
   const unit = getDxfUnit(source);
   const drawing = new SheetDrawing(h, unit);
@@ -116,7 +125,7 @@ function buildLayoutFile(
     addPart(drawing, placedPart, setLabelsByPartId.get(placedPart.part.id));
   for (const { x1, y1, x2, y2 } of layout.cuts)
     drawing.addLine("CUTS", { x: x1, y: y1 }, { x: x2, y: y2 });
-  addNotes(drawing, source, layout);
+  addNotes(drawing, context, layout);
 
   const title = formatExportTitle(
     source,
@@ -130,10 +139,14 @@ function buildLayoutFile(
 }
 
 /** Returns the DXF of a run's only layout, or a ZIP with one DXF for each distinct layout. */
-export function buildDxfFile(source: ExportSource): ExportFile {
-  const setLabelsByPartId = describeMemberships(source.content.snapshot.parts);
-  const files = listKeptLayouts(source).map((layout) =>
-    buildLayoutFile(source, layout, setLabelsByPartId),
+export function* buildDxfFile(source: ExportSource): Resumable<ExportFile> {
+  const context: DxfContext = {
+    source,
+    setLabelsByPartId: describeMemberships(source.content.snapshot.parts),
+    unplacedNote: limitTextLength(describeUnplacedParts(source) ?? ""),
+  };
+  const files = yield* mapResumably(listKeptLayouts(source), (layout) =>
+    buildLayoutFile(context, layout),
   );
   if (files.length === 1) return files[0];
 

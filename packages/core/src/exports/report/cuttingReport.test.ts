@@ -1,5 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { PAPER_SIZES } from "../../documents/paperSize";
+import { runToCompletion } from "../../documents/resumable";
 import {
   createExportSource,
   createGridContent,
@@ -13,9 +14,9 @@ import { formatSizeValue } from "../../units/formatLength";
 import { buildCuttingReport } from "./cuttingReport";
 
 function listPageTexts(overrides, paperSize = "a4") {
-  return buildCuttingReport(createExportSource(overrides), paperSize).pages.map(
-    listTexts,
-  );
+  return runToCompletion(
+    buildCuttingReport(createExportSource(overrides), paperSize),
+  ).pages.map(listTexts);
 }
 
 describe("buildCuttingReport", () => {

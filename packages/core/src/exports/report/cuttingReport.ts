@@ -2,6 +2,11 @@ import { sumBy } from "@sheetwright/solver/collections";
 import { buildFramedDocument, getContentBox } from "../../documents/pageFrame";
 import type { PaperSize } from "../../documents/paperSize";
 import type { PrintDocument } from "../../documents/printDocument";
+import {
+  chainResumables,
+  type Resumable,
+  scaleProgress,
+} from "../../documents/resumable";
 import { getKeptContent, listKeptSheets } from "../../recuts/continuedRun";
 import {
   formatMeasure,
@@ -13,6 +18,9 @@ import { formatCount } from "../../units/formatQuantities";
 import { type ExportSource, formatExportTitle } from "../exportSource";
 import { buildLayoutPages } from "./layoutPages";
 import { buildSummaryPages } from "./summaryPages";
+
+/** The summary draws a thumbnail of each layout, which takes this share of the time. */
+const SUMMARY_PROGRESS = 0.15;
 
 function describeJob(
   figures: RunFigures,
@@ -35,23 +43,31 @@ function describeJob(
 }
 
 /** Builds a summary and the pages of each distinct layout. */
-export function buildCuttingReport(
+export function* buildCuttingReport(
   source: ExportSource,
   paperSize: PaperSize,
-): PrintDocument {
+): Resumable<PrintDocument> {
   const context = { source, contentBox: getContentBox(paperSize) };
   const figures = computeRunFigures(getKeptContent(source));
   const sheetCount = sumBy(source.content.layouts, ({ count }) => count);
   const distinctSheets = listKeptSheets(source).filter(
     ({ sheetIndex, layout }) => sheetIndex === layout.firstSheetIndex,
   );
-  const pages = [
-    ...buildSummaryPages(context, figures, distinctSheets),
-    ...distinctSheets.flatMap((sheet) =>
-      buildLayoutPages(context, sheet, sheetCount),
+  const summaryPages = yield* scaleProgress(
+    buildSummaryPages(context, figures, distinctSheets),
+    0,
+    SUMMARY_PROGRESS,
+  );
+  const layoutPages = yield* scaleProgress(
+    chainResumables(
+      distinctSheets.map((sheet) =>
+        buildLayoutPages(context, sheet, sheetCount),
+      ),
     ),
-  ];
-  return buildFramedDocument(pages, {
+    SUMMARY_PROGRESS,
+    1,
+  );
+  return buildFramedDocument([...summaryPages, ...layoutPages.flat()], {
     title: formatExportTitle(source, "cutting report"),
     paperSize,
     footerText: describeJob(figures, source),

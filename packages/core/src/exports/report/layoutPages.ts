@@ -6,6 +6,7 @@ import {
   paginateBlocks,
   splitColumns,
 } from "../../documents/pageFlow";
+import { chainResumables, type Resumable } from "../../documents/resumable";
 import {
   buildTableBlocks,
   getRowHeight,
@@ -129,11 +130,11 @@ function fitTables(
 }
 
 /** Returns the diagram's page, followed by the pages on which its tables continue. */
-export function buildLayoutPages(
+export function* buildLayoutPages(
   context: ReportContext,
   sheet: CutSheet,
   sheetCount: number,
-): Primitive[][] {
+): Resumable<Primitive[][]> {
   const { unit } = context.source;
   const { layout } = sheet;
   const title = `${formatSheetName({ ...layout, remnantId: null })} of ${sheetCount}`;
@@ -181,7 +182,7 @@ export function buildLayoutPages(
   );
   const partBlocks = blocks.slice(0, 1 + partTable.rows.length);
   if (measureBlocks(partBlocks) <= bodyBox.h) {
-    return paginateBlocks(
+    return yield* paginateBlocks(
       blocks,
       createDiagramTemplate(TABLE_WIDTHS[unit], 1),
       continuation,
@@ -198,8 +199,9 @@ export function buildLayoutPages(
     template.frames[0].w,
     SIZE_TABLE_DENSITY,
   );
-  return [
-    ...paginateBlocks(sizeBlocks, template, continuation),
-    ...paginateBlocks(blocks, continuation, continuation),
-  ];
+  const pageGroups = yield* chainResumables([
+    paginateBlocks(sizeBlocks, template, continuation),
+    paginateBlocks(blocks, continuation, continuation),
+  ]);
+  return pageGroups.flat();
 }

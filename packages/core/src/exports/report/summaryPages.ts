@@ -5,6 +5,7 @@ import type { Primitive } from "../../diagram/primitives";
 import { centerRectangle, getCenter } from "../../diagram/rectangles";
 import { drawBox } from "../../documents/graphics";
 import { type Block, paginateBlocks } from "../../documents/pageFlow";
+import type { Resumable } from "../../documents/resumable";
 import {
   buildTableBlocks,
   type Table,
@@ -148,7 +149,7 @@ export function buildSummaryPages(
   context: ReportContext,
   figures: RunFigures,
   sheets: readonly CutSheet[],
-): Primitive[][] {
+): Resumable<Primitive[][]> {
   const { source } = context;
   const { unit } = source;
   const { w } = context.contentBox;

@@ -1,7 +1,8 @@
 import { sumBy } from "@sheetwright/solver/collections";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
-import { renderDocumentHtml } from "../../documents/printDocument";
+import { renderDocumentHtml, renderPages } from "../../documents/printDocument";
+import { runToCompletion } from "../../documents/resumable";
 import { listTexts, NAMES_TO_ESCAPE } from "../../test/exportFactories";
 import {
   createQuoteContent,
@@ -22,10 +23,12 @@ function createCustomerQuote(overrides, businessName = "Oakline Joinery") {
 }
 
 const buildDocument = (...args) =>
-  buildQuoteDocument(createCustomerQuote(...args), {
-    paperSize: "a4",
-    hasWatermark: false,
-  });
+  runToCompletion(
+    buildQuoteDocument(createCustomerQuote(...args), {
+      paperSize: "a4",
+      hasWatermark: false,
+    }),
+  );
 const listPrintedTexts = (overrides) =>
   listTexts(buildDocument(overrides).pages.flat());
 const parseMinorUnits = (text) => Number(text.replace(/\D/g, ""));
@@ -146,7 +149,11 @@ describe("the quote PDF", () => {
       name,
     );
     const listTagNames = (printed) =>
-      new Set(renderDocumentHtml(printed, []).match(/<\w+/g));
+      new Set(
+        renderDocumentHtml(runToCompletion(renderPages(printed)), []).match(
+          /<\w+/g,
+        ),
+      );
 
     expect(listTexts(document.pages[0])).toContain(name.replace("\n", " "));
     expect(listTagNames(document)).toEqual(listTagNames(buildDocument({})));

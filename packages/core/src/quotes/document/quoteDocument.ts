@@ -7,6 +7,7 @@ import {
 import { buildFramedDocument, getContentBox } from "../../documents/pageFrame";
 import type { PaperSize } from "../../documents/paperSize";
 import type { PrintDocument } from "../../documents/printDocument";
+import type { Resumable } from "../../documents/resumable";
 import {
   drawText,
   TEXT_STYLES,
@@ -68,10 +69,10 @@ function appendSignature(blocks: Block[]): Block[] {
   return [...blocks.slice(0, -1), lastBlock, SIGNATURE_BLOCK];
 }
 
-export function buildQuoteDocument(
+export function* buildQuoteDocument(
   quote: CustomerQuote,
   { paperSize, hasWatermark }: { paperSize: PaperSize; hasWatermark: boolean },
-): PrintDocument {
+): Resumable<PrintDocument> {
   const contentBox = getContentBox(paperSize);
   const template = { primitives: [], frames: [contentBox] };
   const blocks = [
@@ -81,7 +82,7 @@ export function buildQuoteDocument(
     ...buildNoteBlocks(quote.notes, contentBox.w),
     ...appendSignature(buildPartBlocks(quote)),
   ];
-  const pages = paginateBlocks(blocks, template, template);
+  const pages = yield* paginateBlocks(blocks, template, template);
   return buildFramedDocument(pages, {
     title: `${quote.projectName} quote ${quote.number}`,
     paperSize,

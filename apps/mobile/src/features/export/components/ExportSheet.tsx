@@ -1,3 +1,4 @@
+import { renderDocument } from "@sheetwright/core/documents/printDocument";
 import { buildCuttingReport } from "@sheetwright/core/exports/report/cuttingReport";
 import { getKeptContent } from "@sheetwright/core/recuts/continuedRun";
 import { computeRunFigures } from "@sheetwright/core/runs/runFigures";
@@ -29,6 +30,12 @@ const PRINT_TASK_NAME = "Print report";
 
 export type ExportSection = "files" | "link";
 
+function describeProgress({ progress }: ExportTaskRunner): string {
+  return progress === null
+    ? "Preparing…"
+    : `Preparing… ${Math.floor(progress * 100)}%`;
+}
+
 function ExportRow({
   option,
   runner,
@@ -43,7 +50,7 @@ function ExportRow({
     <ListRow
       icon={option.icon}
       title={option.name}
-      subtitle={isRunning ? "Preparing…" : option.description}
+      subtitle={isRunning ? describeProgress(runner) : option.description}
       trailing={
         isRunning ? (
           <ActivityIndicator color={gray[10]} />
@@ -78,8 +85,8 @@ export function ExportSheet({
   function printReport(): void {
     runner.startTask({
       name: PRINT_TASK_NAME,
-      perform: (exporter) =>
-        exporter.printDocument(buildCuttingReport(source, paperSize)),
+      method: "printDocument",
+      build: () => renderDocument(buildCuttingReport(source, paperSize)),
     });
   }
 
@@ -122,7 +129,7 @@ export function ExportSheet({
         action={{
           label:
             runner.runningTaskName === PRINT_TASK_NAME
-              ? "Preparing…"
+              ? describeProgress(runner)
               : PRINT_TASK_NAME,
           icon: PrinterIcon,
           onPress: printReport,

@@ -1,3 +1,4 @@
+import { renderPages } from "@sheetwright/core/documents/printDocument";
 import {
   buildLabelTestPage,
   TEST_FRAME_INSET_MM,
@@ -85,7 +86,8 @@ export function AlignmentRow({ format }: AlignmentProps): ReactElement {
   function printTestPage(): void {
     runner.startTask({
       name: "Test page",
-      perform: (exporter) => exporter.printDocument(buildLabelTestPage(format)),
+      method: "printDocument",
+      build: () => renderPages(buildLabelTestPage(format)),
     });
   }
 

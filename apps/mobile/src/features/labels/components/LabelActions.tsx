@@ -1,4 +1,8 @@
-import type { PrintDocument } from "@sheetwright/core/documents/printDocument";
+import {
+  type PrintDocument,
+  renderDocument,
+} from "@sheetwright/core/documents/printDocument";
+import type { Resumable } from "@sheetwright/core/documents/resumable";
 import { ExportIcon } from "phosphor-react-native/src/icons/Export";
 import { PrinterIcon } from "phosphor-react-native/src/icons/Printer";
 import type { ReactElement } from "react";
@@ -6,6 +10,7 @@ import { View } from "react-native";
 import { BottomActionBar } from "@/components/BottomActionBar";
 import { Button } from "@/components/Button";
 import { ExportErrorBanner } from "@/features/export/components/ExportErrorBanner";
+import { ExportProgressBar } from "@/features/export/components/ExportProgressBar";
 import { useExportTask } from "@/features/export/hooks/useExportTask";
 
 const ACTIONS = [
@@ -26,13 +31,14 @@ const ACTIONS = [
 export function LabelActions({
   buildDocument,
 }: {
-  buildDocument: () => PrintDocument;
+  buildDocument: () => Resumable<PrintDocument>;
 }): ReactElement {
   const runner = useExportTask();
 
   return (
     <BottomActionBar>
       <ExportErrorBanner runner={runner} />
+      <ExportProgressBar runner={runner} />
       <View className="flex-row gap-2.5">
         {ACTIONS.map(({ name, method, variant, icon }) => (
           <Button
@@ -44,7 +50,8 @@ export function LabelActions({
             onPress={() =>
               runner.startTask({
                 name,
-                perform: (exporter) => exporter[method](buildDocument()),
+                method,
+                build: () => renderDocument(buildDocument()),
               })
             }
             className="flex-1 px-2"

@@ -7,6 +7,7 @@ import { BottomActionBar } from "@/components/BottomActionBar";
 import { Button } from "@/components/Button";
 import { ErrorState } from "@/components/ErrorState";
 import { ExportErrorBanner } from "@/features/export/components/ExportErrorBanner";
+import { ExportProgressBar } from "@/features/export/components/ExportProgressBar";
 import { WatermarkBanner } from "@/features/export/components/WatermarkBanner";
 import { useExportTask } from "@/features/export/hooks/useExportTask";
 import { useThemeColors } from "@/lib/theme";
@@ -25,7 +26,7 @@ export function QuotePreview({
 }): ReactElement {
   const { gray } = useThemeColors();
   const document = useQuoteDocument(editor);
-  const { html, isError, retry } = useDocumentHtml(document);
+  const { html, isError, retry } = useDocumentHtml(document.build);
   const runner = useExportTask();
   const isCreatingPdf = runner.runningTaskName !== null;
 
@@ -33,7 +34,8 @@ export function QuotePreview({
     if (await editor.saveChanges())
       runner.startTask({
         name: "Quote",
-        perform: (exporter) => exporter.sharePdf(document),
+        method: "sharePdf",
+        build: document.build,
       });
   }
 
@@ -62,6 +64,7 @@ export function QuotePreview({
       <BottomActionBar>
         <ExportErrorBanner runner={runner} />
         {document.hasWatermark && !runner.failedTask && <WatermarkBanner />}
+        <ExportProgressBar runner={runner} />
         <Button
           label={isCreatingPdf ? "Creating PDF…" : "Share PDF"}
           icon={ExportIcon}

@@ -1,4 +1,8 @@
-import type { PrintDocument } from "@sheetwright/core/documents/printDocument";
+import {
+  type RenderedDocument,
+  renderDocument,
+} from "@sheetwright/core/documents/printDocument";
+import type { Resumable } from "@sheetwright/core/documents/resumable";
 import { buildCustomerQuote } from "@sheetwright/core/quotes/customerQuote";
 import { buildQuoteDocument } from "@sheetwright/core/quotes/document/quoteDocument";
 import { useMemo } from "react";
@@ -8,12 +12,17 @@ import { useBusinessSettings } from "@/records/useBusinessSettings";
 import { usePaperSize } from "@/records/usePaperSize";
 import type { QuoteEditor } from "./useQuoteEditor";
 
+interface QuoteDocument {
+  hasWatermark: boolean;
+  build: () => Resumable<RenderedDocument>;
+}
+
 /** Returns the customer's PDF. Without a business name, its letterhead has the workspace's. */
 export function useQuoteDocument({
   quote,
   source,
   issuedOn,
-}: QuoteEditor): PrintDocument {
+}: QuoteEditor): QuoteDocument {
   const settings = useBusinessSettings();
   const workspaceName = useCurrentWorkspace()?.name ?? "";
   const paperSize = usePaperSize();
@@ -24,10 +33,16 @@ export function useQuoteDocument({
       businessName: settings.businessName || workspaceName,
       contactDetails: settings.contactDetails,
     };
-    return buildQuoteDocument(
-      buildCustomerQuote({ ...quote, issuedOn }, source, letterhead),
-      { paperSize, hasWatermark },
-    );
+    return {
+      hasWatermark,
+      build: () =>
+        renderDocument(
+          buildQuoteDocument(
+            buildCustomerQuote({ ...quote, issuedOn }, source, letterhead),
+            { paperSize, hasWatermark },
+          ),
+        ),
+    };
   }, [
     quote,
     source,
