@@ -40,7 +40,7 @@ export function countLabelPages(
   return Math.ceil((startIndex + labelCount) / countLabelsPerPage(stock));
 }
 
-function drawPrintedLabel(
+export function drawPrintedLabel(
   label: Label,
   source: ExportSource,
   box: Rectangle,
