@@ -18,7 +18,7 @@ import {
 import { createSmtpMailer, type Mailer } from "./mail/mailer";
 import { ThreadPool } from "./threads/threadPool";
 
-/** The server's threads only build downloads, and start with the first one. */
+/** The server's threads check large jobs and build downloads, and start with the first task. */
 const SERVER_THREAD_POOL_SIZE = { minThreads: 0, maxThreads: 2 };
 
 export interface WorkerDependencies {

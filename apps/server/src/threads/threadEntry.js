@@ -5,4 +5,4 @@ register();
 
 const { TASKS } = await import("./tasks.ts");
 
-export const { solveApiJob, buildJobFile } = TASKS;
+export const { findJobIssues, solveApiJob, buildJobFile } = TASKS;

@@ -101,7 +101,8 @@ function* checkCutSizes({ parts }: RunSnapshot): Generator<JobIssue> {
 }
 
 function* checkFit(snapshot: RunSnapshot): Generator<JobIssue> {
-  const stockList = listStock(snapshot);
+  // Sheets first, because most parts fit one and few fit a given remnant.
+  const stockList = listStock(snapshot).reverse();
   const matchMaterial = createMaterialMatcher(snapshot.sheets);
   for (const [index, part] of snapshot.parts.entries()) {
     const materialKeys = matchMaterial(part);

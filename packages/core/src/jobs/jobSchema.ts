@@ -132,37 +132,38 @@ const grainSetSchema = z.object({
     ),
 });
 
-/** The JSON format of a job, for the command line and the REST API. Unknown keys are dropped. */
-export const jobSchema = z
-  .object({
-    cutType: cutTypeSchema.default("guillotine"),
-    firstCut: z
-      .enum(FIRST_CUTS)
-      .default("any")
-      .describe(
-        "The direction of the first cuts after the trim, relative to the sheet's longer side. Nested layouts ignore it.",
-      ),
-    useRemnants: z.boolean().default(false),
-    currency: currencySchema
-      .default("USD")
-      .describe("An ISO 4217 code. Costs are rounded to its minor unit."),
-    bandPricePerM: priceSchema
-      .nullable()
-      .default(null)
-      .describe("The price of the band on edges that are `true`."),
-    sheets: createListSchema(sheetSchema, 1, MAX_SHEET_COUNT),
-    remnants: createListSchema(remnantSchema, 0, MAX_REMNANT_COUNT).default([]),
-    bands: createListSchema(bandSchema, 0, MAX_BAND_COUNT).default([]),
-    parts: createListSchema(partSchema, 1, MAX_INSTANCE_COUNT),
-    grainSets: createListSchema(grainSetSchema, 0, MAX_SET_COUNT)
-      .default([])
-      .describe("Parts that are cut adjacent, in order and one kerf apart."),
-  })
-  .superRefine((job, context) => {
-    if (context.issues.length > 0) return;
-    for (const issue of findJobIssues(job)) {
-      context.addIssue({ code: "custom", ...issue });
-    }
-  });
+/** The rules of each field of a job, without those of `findJobIssues`. Unknown keys are dropped. */
+export const jobFieldsSchema = z.object({
+  cutType: cutTypeSchema.default("guillotine"),
+  firstCut: z
+    .enum(FIRST_CUTS)
+    .default("any")
+    .describe(
+      "The direction of the first cuts after the trim, relative to the sheet's longer side. Nested layouts ignore it.",
+    ),
+  useRemnants: z.boolean().default(false),
+  currency: currencySchema
+    .default("USD")
+    .describe("An ISO 4217 code. Costs are rounded to its minor unit."),
+  bandPricePerM: priceSchema
+    .nullable()
+    .default(null)
+    .describe("The price of the band on edges that are `true`."),
+  sheets: createListSchema(sheetSchema, 1, MAX_SHEET_COUNT),
+  remnants: createListSchema(remnantSchema, 0, MAX_REMNANT_COUNT).default([]),
+  bands: createListSchema(bandSchema, 0, MAX_BAND_COUNT).default([]),
+  parts: createListSchema(partSchema, 1, MAX_INSTANCE_COUNT),
+  grainSets: createListSchema(grainSetSchema, 0, MAX_SET_COUNT)
+    .default([])
+    .describe("Parts that are cut adjacent, in order and one kerf apart."),
+});
 
-export type JobDocument = z.infer<typeof jobSchema>;
+/** The JSON format of a job, for the command line and the REST API. */
+export const jobSchema = jobFieldsSchema.superRefine((job, context) => {
+  if (context.issues.length > 0) return;
+  for (const issue of findJobIssues(job)) {
+    context.addIssue({ code: "custom", ...issue });
+  }
+});
+
+export type JobDocument = z.infer<typeof jobFieldsSchema>;

@@ -4,6 +4,7 @@ import { z } from "zod";
 import { describeJsonBody, describeJsonResponse } from "../../http/router";
 import { requireApiKey } from "../apiKeys/middleware";
 import { getCompletedJob, getJob, listJobs } from "./queries";
+import { requireSolvableJob } from "./requireSolvableJob";
 import { createRestRouter, ERROR_RESPONSE } from "./restRouter";
 import {
   apiJobSchema,
@@ -49,9 +50,12 @@ apiJobRoutes.openapi(
     },
   }),
   async (context) => {
-    const job = await submitJob(context.var.dependencies, {
-      ...context.var.owner,
-      request: context.req.valid("json"),
+    const { dependencies, owner } = context.var;
+    const request = context.req.valid("json");
+    await requireSolvableJob(dependencies.threadPool, request);
+    const job = await submitJob(dependencies, {
+      ...owner,
+      request,
       idempotencyKey: context.req.valid("header")["Idempotency-Key"],
     });
     return context.json(job, 202, { Location: `/v1/jobs/${job.id}` });

@@ -1,4 +1,4 @@
-import { jobSchema } from "@sheetwright/core/jobs/jobSchema";
+import { jobFieldsSchema } from "@sheetwright/core/jobs/jobSchema";
 import {
   idSchema,
   nameSchema,
@@ -33,8 +33,9 @@ const EXAMPLE_JOB = {
   ],
 };
 
-export const jobRequestSchema = jobSchema
-  .safeExtend({
+/** `requireSolvableJob` checks the rules that span several fields. */
+export const jobRequestSchema = jobFieldsSchema
+  .extend({
     name: nameSchema.default("Job").describe("Appears in file names."),
     timeLimitMs: z
       .int()

@@ -51,6 +51,21 @@ describe("POST /v1/jobs", () => {
     },
   );
 
+  it("names the part that does not fit in a job large enough for a thread", async () => {
+    const { submitJob } = await signInIntegrator(server);
+    const parts = Array.from({ length: 1000 }, (_, index) => ({
+      ...PART,
+      id: `p${index}`,
+      lengthMm: index === 700 ? 3000 : 300,
+    }));
+
+    expect((await submitJob({ parts })).error).toEqual({
+      code: "invalid_request",
+      message: expect.stringContaining("does not fit"),
+      field: "parts.700",
+    });
+  });
+
   it("explains a body that is not JSON", async () => {
     const { api } = await signInIntegrator(server);
 
