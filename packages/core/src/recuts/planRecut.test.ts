@@ -12,7 +12,12 @@ import { findLatestRun } from "../runs/findLatestRun";
 import { createExportSource, listTexts } from "../test/exportFactories";
 import { createProject } from "../test/factories";
 import { createRunDriver, createShelfInputs } from "../test/recutFactories";
-import { createRemnant } from "../test/workshopFactories";
+import {
+  createCutMarks,
+  createCuttingRun,
+  createRemnant,
+  createStripContent,
+} from "../test/workshopFactories";
 import { describeRecutSource } from "./describeRecut";
 import { listRecutCandidates } from "./recutCandidates";
 import { cancelRecut } from "./saveRecut";
@@ -243,11 +248,23 @@ describe("cancelRecut", () => {
 });
 
 describe("listRecutCandidates", () => {
+  it("lists the user's instances before those that a teammate cut later", () => {
+    const run = createCuttingRun({
+      content: createStripContent({ sheetCount: 2 }),
+      marks: [
+        ...createCutMarks(7, { createdBy: "tom", sheetIndex: 1 }),
+        ...createCutMarks(7, { createdBy: "maya" }),
+      ],
+    });
+
+    expect(listRecutCandidates(run, "tom")[0].sheetIndex).toBe(1);
+  });
+
   it("lists the most recently cut instance first", async () => {
     const driver = await createRunDriver();
     await driver.markFirstCut(1);
 
-    expect(listRecutCandidates(await driver.loadRun())).toMatchObject([
+    expect(listRecutCandidates(await driver.loadRun(), null)).toMatchObject([
       { instance: 1, isCut: true },
       { instance: 0, isCut: false },
     ]);

@@ -7,13 +7,16 @@ export interface RecutCandidate extends PartInstance {
   isCut: boolean;
 }
 
-/** Returns the instances of `run`, most recently cut first. Uncut ones follow in cut order. */
-export function listRecutCandidates({
-  sheets,
-  marks,
-}: CuttingRun): RecutCandidate[] {
+/** Returns the instances that `userId` cut, then teammates', each most recent first. Uncut ones follow in cut order. */
+export function listRecutCandidates(
+  { sheets, marks }: CuttingRun,
+  userId: string | null,
+): RecutCandidate[] {
+  const sortedMarks = sortDescending(marks, ({ createdBy }) =>
+    Number(createdBy !== userId),
+  );
   const markIndices = new Map(
-    marks.map(({ sheetIndex, cutOrder }, index) => [
+    sortedMarks.map(({ sheetIndex, cutOrder }, index) => [
       `${sheetIndex}/${cutOrder}`,
       index,
     ]),

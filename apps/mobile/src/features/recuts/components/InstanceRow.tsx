@@ -25,7 +25,13 @@ export function InstanceRow({
     <ListRow
       leading={<PartGlyph part={part} />}
       title={`${formatPartTitle(part)} · ${formatInstanceNumber(instance)}`}
-      subtitle={`${formatSize(part.lengthMm, part.widthMm, unit)} · sheet ${sheetIndex + 1}`}
+      subtitle={[
+        part.groupName,
+        formatSize(part.lengthMm, part.widthMm, unit),
+        `sheet ${sheetIndex + 1}`,
+      ]
+        .filter(Boolean)
+        .join(" · ")}
       trailing={trailing}
       chevron={onPress !== undefined}
       onPress={onPress}

@@ -9,6 +9,7 @@ import { Badge } from "@/components/Badge";
 import { BottomSheet } from "@/components/BottomSheet";
 import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
+import { useRecordStore } from "@/records/recordStoreContext";
 import { InstanceRow } from "./InstanceRow";
 import { RecutSheet } from "./RecutSheet";
 
@@ -21,8 +22,9 @@ interface SpoiledPartSheetProps {
 /** Asks at the saw which instance is spoiled, then offers its recut. */
 export function SpoiledPartSheet(props: SpoiledPartSheetProps): ReactElement {
   const { run, unit, onClose } = props;
+  const { userId } = useRecordStore();
   // A teammate's mark must not reorder the rows under a thumb.
-  const [candidates] = useState(() => listRecutCandidates(run));
+  const [candidates] = useState(() => listRecutCandidates(run, userId));
   const [instance, setInstance] = useState<PartInstance | null>(null);
   if (instance)
     return <RecutSheet {...props} instance={instance} origin="workshop" />;
