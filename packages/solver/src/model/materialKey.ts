@@ -37,9 +37,10 @@ export function createMaterialMatcher(
 ): (part: MaterialSpec) => string[] {
   const cache = new Map<string, string[]>();
   return (part) => {
-    const partKey = getMaterialKey(part);
-    const materialKeys = cache.get(partKey) ?? findMaterialKeys(part, sheets);
-    cache.set(partKey, materialKeys);
+    // Not `getMaterialKey`, so that only a cache miss normalizes the name.
+    const cacheKey = `${part.thicknessMm}|${part.material}`;
+    const materialKeys = cache.get(cacheKey) ?? findMaterialKeys(part, sheets);
+    cache.set(cacheKey, materialKeys);
     return materialKeys;
   };
 }

@@ -1,12 +1,18 @@
 import { legacyHookDecode, normalizeEncoding } from "@exodus/bytes/encoding.js";
+import { utf8toStringLoose } from "@exodus/bytes/utf8.js";
 import { detect } from "chardet";
 import { ImportError } from "../importError";
 
 /** Without a JIT, chardet takes seconds for a whole file. */
 const DETECTION_BYTE_COUNT = 4096;
+/** Another encoding, read as UTF-8, gives replacement characters or control characters. */
+const NOT_UTF8_PATTERN = /\ufffd|(?![\t\r\n])\p{Cc}/u;
 
 export function detectEncoding(bytes: Uint8Array): string {
-  const label = detect(bytes.subarray(0, DETECTION_BYTE_COUNT));
+  const sample = bytes.subarray(0, DETECTION_BYTE_COUNT);
+  if (!NOT_UTF8_PATTERN.test(utf8toStringLoose(sample))) return "utf-8";
+
+  const label = detect(sample);
   return label === null || label === "ASCII"
     ? "utf-8"
     : (normalizeEncoding(label) ?? label);
