@@ -16,7 +16,7 @@ import {
 } from "./parseNumberCell";
 
 export const NUMBER_FIELDS = ["length", "width", "qty", "thickness"] as const;
-export type NumberField = (typeof NUMBER_FIELDS)[number];
+type NumberField = (typeof NUMBER_FIELDS)[number];
 export type ValueProblem =
   NumberProblem | "zero" | "negative" | "tooLarge" | "notInteger";
 
