@@ -102,6 +102,18 @@ describe("the main flow", () => {
     expect(searches[1].options.initialPatterns).toEqual(search.result.patterns);
     expect(searches[1].options.seed).not.toBe(search.options.seed);
   });
+
+  it("saves an up-to-date run when two parts share a code", async () => {
+    const { search, restartApp } = await renderCalculating({
+      parts: [createPart({ code: "A" }), createPart({ code: "A" })],
+    });
+    await search.finish("converged");
+    await waitForResult();
+
+    await restartApp();
+
+    expect(await screen.findByText("Draft")).toBeOnTheScreen();
+  });
 });
 
 describe("Calculating", () => {

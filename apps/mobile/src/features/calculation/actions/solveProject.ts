@@ -1,6 +1,10 @@
 import type { Plan } from "@sheetwright/core/plans/products";
 import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import {
+  applyPartCodes,
+  saveUniquePartCodes,
+} from "@sheetwright/core/projects/uniquePartCodes";
+import {
   REMNANTS,
   WORKSPACE_SETTINGS,
 } from "@sheetwright/core/records/collections";
@@ -15,6 +19,7 @@ import {
 } from "@sheetwright/core/runs/buildRunContent";
 import { buildSnapshot } from "@sheetwright/core/runs/buildSnapshot";
 import { getInitialPatterns } from "@sheetwright/core/runs/getInitialPatterns";
+import { hashInputs } from "@sheetwright/core/runs/hashInputs";
 import { isBaselineRun } from "@sheetwright/core/runs/isBaselineRun";
 import type { UnsavedRun } from "@sheetwright/core/runs/saveRun";
 import { DEFAULT_TIME_LIMIT_MS } from "@sheetwright/solver/model/solution";
@@ -56,8 +61,9 @@ export async function solveProject(
 ): Promise<UnsavedRun> {
   const settings = await store.loadRecords(WORKSPACE_SETTINGS);
   const remnants = await store.loadRecords(REMNANTS);
+  const partCodes = await saveUniquePartCodes(store, details.project.id);
   const snapshot = buildSnapshot(
-    remainder?.inputs ?? details,
+    applyPartCodes(remainder?.inputs ?? details, partCodes),
     settings.at(0)?.currency ?? getDeviceCurrency(),
     remainder?.remnants ??
       remnants.filter((remnant) => canUseRemnant(remnant, details.project.id)),
@@ -90,7 +96,7 @@ export async function solveProject(
     kind: remainder ? "continuation" : "computed",
     parentRunId: remainder?.parentRun.id ?? null,
     plan,
-    inputsHash: details.inputsHash,
+    inputsHash: hashInputs(applyPartCodes(details, partCodes)),
     stopReason: result.stopReason,
     isSheetCountMinimal: result.isSheetCountMinimal,
     content: {
