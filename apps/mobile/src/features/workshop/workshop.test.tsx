@@ -111,6 +111,7 @@ describe("Cut", () => {
 
     await markCuts(user, 1);
 
+    await screen.findByText(/^That was not saved/);
     expect(await findHeading("Cut 1")).toBeOnTheScreen();
   });
 
