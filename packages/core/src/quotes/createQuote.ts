@@ -1,12 +1,12 @@
+import { listBandTotals } from "../bands/bandTotals";
 import { formatBand } from "../bands/formatBand";
 import type { QuoteContent, QuoteLine } from "../records/quote";
 import { MM_PER_METRE } from "../runs/runCosts";
-import type { RunFigures } from "../runs/runFigures";
 import { getShortCode } from "../text/shortCode";
 import { convertToMinorUnits } from "../units/money";
 import { buildMaterialLines } from "./materialLines";
 import { roundQuantity } from "./quantities";
-import type { QuoteSource } from "./quoteSource";
+import { type QuoteSource, sumFigure } from "./quoteSource";
 
 const DEFAULT_VALIDITY_DAY_COUNT = 30;
 const DEFAULT_HOUR_COUNT = 1;
@@ -19,43 +19,48 @@ export function formatQuoteNumber(uuid: string): string {
 }
 
 export function getLabourQuantity(
-  figures: RunFigures,
+  { layouts }: QuoteSource,
   basis: QuoteLine["unit"],
 ): number {
   if (basis === "hour") return DEFAULT_HOUR_COUNT;
   return basis === "cut"
-    ? figures.cutCount
-    : roundQuantity(figures.cutLengthMm / MM_PER_METRE);
+    ? sumFigure(layouts, "cutCount")
+    : roundQuantity(sumFigure(layouts, "cutLengthMm") / MM_PER_METRE);
 }
 
 function buildBandLines(
-  { project, figures }: QuoteSource,
+  { project, snapshot }: QuoteSource,
   currency: string,
 ): QuoteLine[] {
-  return figures.bandLines.map(({ band, orderLengthMm }) => ({
-    id: `band-${band.id}`,
-    kind: "band",
-    label: formatBand(band, project.unit),
-    detail: "",
-    qty: roundQuantity(orderLengthMm / MM_PER_METRE),
-    unit: "metre",
-    unitCostMinor:
-      band.pricePerM === null
-        ? null
-        : convertToMinorUnits(band.pricePerM, currency),
-  }));
+  const partCounts = snapshot.parts.map((part) => ({ part, count: part.qty }));
+  return listBandTotals(snapshot, partCounts).map(
+    ({ band, orderLengthMm }) => ({
+      id: `band-${band.id}`,
+      kind: "band",
+      label: formatBand(band, project.unit),
+      detail: "",
+      qty: roundQuantity(orderLengthMm / MM_PER_METRE),
+      unit: "metre",
+      unitCostMinor:
+        band.pricePerM === null
+          ? null
+          : convertToMinorUnits(band.pricePerM, currency),
+    }),
+  );
 }
 
 function buildLabourLine(
-  { project, figures }: QuoteSource,
+  source: QuoteSource,
   currency: string,
+  hasBands: boolean,
 ): QuoteLine {
+  const { project } = source;
   return {
     id: "labour",
     kind: "labour",
     label: "Labour",
-    detail: figures.bandLengthMm > 0 ? "Cutting and banding" : "Cutting",
-    qty: getLabourQuantity(figures, project.labourBasis),
+    detail: hasBands ? "Cutting and banding" : "Cutting",
+    qty: getLabourQuantity(source, project.labourBasis),
     unit: project.labourBasis,
     // A project without a rate does not charge for labour.
     unitCostMinor: convertToMinorUnits(project.labourRate ?? 0, currency),
@@ -68,6 +73,7 @@ export function createQuote(
   number: string,
 ): QuoteContent {
   const materialBasis = "sheets";
+  const bandLines = buildBandLines(source, currency);
   return {
     runId: source.runId,
     number,
@@ -78,8 +84,8 @@ export function createQuote(
     materialBasis,
     lines: [
       ...buildMaterialLines(source, { materialBasis, currency }),
-      ...buildBandLines(source, currency),
-      buildLabourLine(source, currency),
+      ...bandLines,
+      buildLabourLine(source, currency, bandLines.length > 0),
     ],
     marginPct: source.project.marginPct,
     taxName,

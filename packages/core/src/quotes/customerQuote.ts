@@ -54,7 +54,7 @@ function buildCustomerLine({
 
 export function buildCustomerQuote(
   quote: QuoteContent & { issuedOn: string },
-  { project, content }: QuoteSource,
+  { project, snapshot }: QuoteSource,
   letterhead: Letterhead,
 ): CustomerQuote {
   const { lines, subtotalMinor, taxMinor, totalMinor } =
@@ -79,6 +79,6 @@ export function buildCustomerQuote(
           },
     totalMinor,
     unit: project.unit,
-    parts: content.snapshot.parts,
+    parts: snapshot.parts,
   };
 }

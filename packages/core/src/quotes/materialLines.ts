@@ -1,19 +1,15 @@
 import { groupBy, sumBy } from "@sheetwright/solver/collections";
 import type { JobSheet } from "@sheetwright/solver/model/job";
-import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
-import type { Stock } from "@sheetwright/solver/model/stock";
 import type { MaterialBasis, QuoteContent, QuoteLine } from "../records/quote";
-import type { RunSnapshot } from "../records/runContent";
 import { TOTAL_UNITS } from "../runs/formatFigures";
-import { type ResolvedLayout, resolveLayouts } from "../runs/resolveLayouts";
-import { computeSheetFigures, type SheetFigures } from "../runs/runFigures";
+import type { ResolvedLayout } from "../runs/resolveLayouts";
 import { formatSize } from "../units/formatLength";
 import { formatMaterial } from "../units/formatMaterial";
 import { formatCount } from "../units/formatQuantities";
 import { convertToMinorUnits, roundHalfUp } from "../units/money";
 import { getAreaMm2 } from "../units/panelArea";
 import { roundQuantity } from "./quantities";
-import type { QuoteSource } from "./quoteSource";
+import { type PricedLayout, type QuoteSource, sumFigure } from "./quoteSource";
 
 interface MaterialCharge {
   line: QuoteLine;
@@ -22,29 +18,6 @@ interface MaterialCharge {
 }
 
 type PricingOptions = Pick<QuoteContent, "materialBasis" | "currency">;
-
-/** Returns the sheet whose price applies to `stock`. A remnant takes the first priced sheet of its material. */
-function findPricingSheet({ sheets }: RunSnapshot, stock: Stock): JobSheet {
-  const candidates = sheets.filter((sheet) =>
-    stock.remnantId
-      ? getMaterialKey(sheet) === stock.materialKey
-      : sheet.id === stock.stockSheetId,
-  );
-  return (
-    candidates.find(({ pricePerSheet }) => pricePerSheet !== null) ??
-    candidates[0]
-  );
-}
-
-function sumFigure(
-  layouts: ResolvedLayout[],
-  name: keyof SheetFigures,
-): number {
-  return sumBy(
-    layouts,
-    (layout) => layout.count * computeSheetFigures(layout)[name],
-  );
-}
 
 function countSheets(layouts: ResolvedLayout[]): number {
   return sumBy(layouts, ({ count }) => count);
@@ -75,12 +48,11 @@ function describeMaterial(
 
 /** `layouts` use one stock sheet, or the remnants of one material. Remnants are always charged by area. */
 function buildCharge(
-  layouts: ResolvedLayout[],
+  layouts: PricedLayout[],
   source: QuoteSource,
   { materialBasis, currency }: PricingOptions,
 ): MaterialCharge {
-  const [{ stock }] = layouts;
-  const sheet = findPricingSheet(source.content.snapshot, stock);
+  const [{ stock, pricingSheet: sheet }] = layouts;
   const areaUnit = source.project.unit === "in" ? "squareFoot" : "squareMetre";
   const unitAreaMm2 = TOTAL_UNITS[source.project.unit].lengthMm ** 2;
   const areaMm2 = sumFigure(
@@ -111,8 +83,8 @@ function listCharges(
   options: PricingOptions,
 ): MaterialCharge[] {
   const layoutGroups = groupBy(
-    resolveLayouts(source.content),
-    ({ stock }) => stock.stockSheetId ?? stock.materialKey,
+    source.layouts,
+    ({ pricingSheet, remnantId }) => `${pricingSheet.id}/${remnantId !== null}`,
   );
   return [...layoutGroups.values()].map((layouts) =>
     buildCharge(layouts, source, options),

@@ -1,11 +1,95 @@
+import { sumBy } from "@sheetwright/solver/collections";
+import type { JobSheet } from "@sheetwright/solver/model/job";
+import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
+import type { Stock } from "@sheetwright/solver/model/stock";
+import { isSameSheet } from "../materials/library";
 import type { Project } from "../records/project";
-import type { RunContent } from "../records/runContent";
-import type { RunFigures } from "../runs/runFigures";
+import type { RunContent, RunSnapshot } from "../records/runContent";
+import type { RunGroup } from "../recuts/loadRunGroup";
+import { type ResolvedLayout, resolveLayouts } from "../runs/resolveLayouts";
+import { computeSheetFigures, type SheetFigures } from "../runs/runFigures";
+import { isActiveSheet } from "../workshop/cutSheets";
 
-/** The run that a quote prices. */
+export interface PricedLayout extends ResolvedLayout {
+  /** The sheet whose price applies. */
+  pricingSheet: JobSheet;
+}
+
+/** The job that a quote prices. */
 export interface QuoteSource {
   project: Project;
   runId: string;
-  content: RunContent;
-  figures: RunFigures;
+  /** Has all of the job's parts. */
+  snapshot: RunSnapshot;
+  layouts: PricedLayout[];
+}
+
+/** A remnant takes the first priced sheet of its material. */
+function findPricingSheet({ sheets }: RunSnapshot, stock: Stock): JobSheet {
+  const candidates = sheets.filter((sheet) =>
+    stock.remnantId
+      ? getMaterialKey(sheet) === stock.materialKey
+      : sheet.id === stock.stockSheetId,
+  );
+  return (
+    candidates.find(({ pricePerSheet }) => pricePerSheet !== null) ??
+    candidates[0]
+  );
+}
+
+/** Returns the started sheets of the runs that the group's run continues, at its prices where it still has them. */
+function listEarlierLayouts({ run, linkedRuns }: RunGroup): PricedLayout[] {
+  return linkedRuns
+    .slice(0, linkedRuns.indexOf(run))
+    .filter(({ recut }) => !recut)
+    .flatMap(({ sheets, content }, runIndex) =>
+      sheets.filter(isActiveSheet).map(({ layout }) => {
+        const oldSheet = findPricingSheet(content.snapshot, layout.stock);
+        const pricingSheet = run.content.snapshot.sheets.find((sheet) =>
+          isSameSheet(sheet, oldSheet),
+        ) ?? { ...oldSheet, id: `${oldSheet.id}-${runIndex}` };
+        return { ...layout, count: 1, pricingSheet };
+      }),
+    );
+}
+
+/** Returns whether `content` describes a whole job. */
+export function isQuotable({
+  recut,
+  continuation,
+  projectSnapshot,
+}: RunContent): boolean {
+  return !recut && (!continuation || projectSnapshot !== undefined);
+}
+
+/** A continuation needs its `group`. */
+export function buildQuoteSource(
+  project: Project,
+  runId: string,
+  content: RunContent,
+  group?: RunGroup | null,
+): QuoteSource {
+  const { snapshot, projectSnapshot = snapshot } = content;
+  return {
+    project,
+    runId,
+    snapshot: projectSnapshot,
+    layouts: [
+      ...(group ? listEarlierLayouts(group) : []),
+      ...resolveLayouts(content).map((layout) => ({
+        ...layout,
+        pricingSheet: findPricingSheet(snapshot, layout.stock),
+      })),
+    ],
+  };
+}
+
+export function sumFigure(
+  layouts: ResolvedLayout[],
+  name: keyof SheetFigures,
+): number {
+  return sumBy(
+    layouts,
+    (layout) => layout.count * computeSheetFigures(layout)[name],
+  );
 }

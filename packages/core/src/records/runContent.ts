@@ -117,6 +117,8 @@ export const runContentSchema = z.object({
   unplacedParts: z.array(z.object({ partId: idSchema, qty: countSchema })),
   recut: recutSchema.optional(),
   continuation: continuationSchema.optional(),
+  /** The whole project, for the quote of a continuation, whose `snapshot` has only the missing parts. */
+  projectSnapshot: runSnapshotSchema.optional(),
 });
 
 export type RunContent = z.infer<typeof runContentSchema>;

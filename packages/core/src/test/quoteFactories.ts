@@ -1,22 +1,25 @@
 import { randomUUID } from "node:crypto";
 import type { ProjectInputs } from "../projects/projectInputs";
 import { createExtraLine } from "../quotes/quoteForms";
-import type { QuoteSource } from "../quotes/quoteSource";
+import { buildQuoteSource } from "../quotes/quoteSource";
 import type { QuoteContent, QuoteLine } from "../records/quote";
 import type { RunSnapshot } from "../records/runContent";
 import { computeRunFigures } from "../runs/runFigures";
 import { createProject } from "./factories";
 import { createRunContent } from "./runFactories";
 
+/** Also returns the `figures` that Result shows. */
 export function createQuoteSource(
   inputs: Partial<ProjectInputs> = {},
   snapshotOverrides: Partial<RunSnapshot> = {},
-): QuoteSource {
+) {
   const content = createRunContent(inputs, snapshotOverrides);
   return {
-    project: inputs.project ?? createProject(),
-    runId: randomUUID(),
-    content,
+    ...buildQuoteSource(
+      inputs.project ?? createProject(),
+      randomUUID(),
+      content,
+    ),
     figures: computeRunFigures(content),
   };
 }

@@ -104,6 +104,7 @@ export class RunDriver {
       parentRunId: this.runId,
     });
     run.content.continuation = remainder.continuation;
+    run.content.projectSnapshot = buildSnapshot(inputs, "USD");
     await saveRun(this.store, run, remainder.changes);
     return new RunDriver(this.store, this.projectId, run.id);
   }

@@ -10,6 +10,7 @@ import { createProjectStorage } from "@/test/createProjectStorage";
 import { layOutStepDiagram, pinchTopEdge } from "@/test/diagramSteps";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
+import { waitForResult } from "@/test/resultSteps";
 import { advanceTime } from "@/test/screenSteps";
 
 /** Stores a run of three sheets with one part each, of which the first is cut. `partChanges` apply after the run. */
@@ -175,6 +176,20 @@ describe("Recalculate the rest", () => {
     });
 
     expect(await screen.findByText("Plan 2 parts")).toBeOnTheScreen();
+  });
+
+  it("leads to a quote of the started and the new sheets", async () => {
+    const { user } = await renderWorkshop(
+      { qty: 5 },
+      { account: createAccount() },
+    );
+    await pressButton(user, "Recalculate");
+    await pressButton(user, "Recalculate the rest");
+    await waitForResult();
+
+    await pressButton(user, "Quote");
+
+    expect(await screen.findByText(/^3 sheets/)).toBeOnTheScreen();
   });
 
   it("asks a guest who has used the trial to sign in", async () => {

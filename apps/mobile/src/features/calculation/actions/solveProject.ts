@@ -62,8 +62,9 @@ export async function solveProject(
   const settings = await store.loadRecords(WORKSPACE_SETTINGS);
   const remnants = await store.loadRecords(REMNANTS);
   const partCodes = await saveUniquePartCodes(store, details.project.id);
+  const inputs = applyPartCodes(details, partCodes);
   const snapshot = buildSnapshot(
-    applyPartCodes(remainder?.inputs ?? details, partCodes),
+    remainder ? applyPartCodes(remainder.inputs, partCodes) : inputs,
     settings.at(0)?.currency ?? getDeviceCurrency(),
     remainder?.remnants ??
       remnants.filter((remnant) => canUseRemnant(remnant, details.project.id)),
@@ -96,12 +97,15 @@ export async function solveProject(
     kind: remainder ? "continuation" : "computed",
     parentRunId: remainder?.parentRun.id ?? null,
     plan,
-    inputsHash: hashInputs(applyPartCodes(details, partCodes)),
+    inputsHash: hashInputs(inputs),
     stopReason: result.stopReason,
     isSheetCountMinimal: result.isSheetCountMinimal,
     content: {
       ...assembleRunContent(snapshot, result),
       continuation: remainder?.continuation,
+      projectSnapshot: remainder
+        ? buildSnapshot(inputs, snapshot.currency)
+        : undefined,
     },
   };
 }

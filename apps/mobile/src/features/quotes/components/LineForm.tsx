@@ -49,9 +49,7 @@ export function LineForm({
     setValue(
       "qty",
       formatNumberText(
-        basis === line.unit
-          ? line.qty
-          : getLabourQuantity(source.figures, basis),
+        basis === line.unit ? line.qty : getLabourQuantity(source, basis),
       ),
     );
   }

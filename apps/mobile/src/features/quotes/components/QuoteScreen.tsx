@@ -1,13 +1,17 @@
 import { quoteDraftSchema } from "@sheetwright/core/quotes/quoteDrafts";
 import {
+  buildQuoteSource,
+  isQuotable,
+} from "@sheetwright/core/quotes/quoteSource";
+import {
   getQuoteCollection,
   WORKSPACE_SETTINGS,
 } from "@sheetwright/core/records/collections";
-import { computeRunFigures } from "@sheetwright/core/runs/runFigures";
 import { getQuoteDraftPrefix } from "@sheetwright/core/sync/namespaces";
 import { Redirect } from "expo-router";
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
+import { useRunGroup } from "@/features/recuts/hooks/useRunGroup";
 import {
   type LoadedRun,
   RunLoader,
@@ -17,6 +21,7 @@ import { getResultRoute } from "@/lib/projectRoutes";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { useRecords } from "@/records/useRecords";
 import { useStoredDocument } from "@/records/useStoredDocument";
+import { MissingRunScreen } from "./MissingRunScreen";
 import { QuoteView } from "./QuoteView";
 
 export type QuoteParams = RunParams & { quoteId?: string };
@@ -37,27 +42,24 @@ function QuoteLoader({
     unsavedDraftsSchema,
     "Unsaved changes to this quote couldn’t be read. Saved quotes are intact.",
   );
-  const source = useMemo(
-    () => ({
-      project,
-      runId: run.id,
-      content,
-      figures: computeRunFigures(content),
-    }),
-    [project, run.id, content],
-  );
+  const groupQuery = useRunGroup(project.id, content.continuation && run.id);
 
-  if (run.unplacedCount > 0)
+  if (run.unplacedCount > 0 || !isQuotable(content))
     return <Redirect href={getResultRoute(project.id, run.id)} />;
   // A new quote copies the currency and the tax, so it waits for the settings.
-  const pendingQuery = [settingsQuery, quotesQuery, draftsQuery].find(
-    ({ data }) => data === undefined,
-  );
+  const pendingQuery = [
+    settingsQuery,
+    quotesQuery,
+    draftsQuery,
+    ...(content.continuation ? [groupQuery] : []),
+  ].find(({ data }) => data === undefined);
   if (pendingQuery) return <ProjectFallbackScreen query={pendingQuery} />;
+  if (content.continuation && !groupQuery.data?.isComplete)
+    return <MissingRunScreen onRetry={groupQuery.retry} />;
 
   return (
     <QuoteView
-      source={source}
+      source={buildQuoteSource(project, run.id, content, groupQuery.data)}
       runNumber={run.number}
       quotes={quotesQuery.data ?? []}
       unsavedDrafts={draftsQuery.data ?? []}

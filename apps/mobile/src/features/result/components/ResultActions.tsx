@@ -1,3 +1,4 @@
+import { isQuotable } from "@sheetwright/core/quotes/quoteSource";
 import { isPartialRun } from "@sheetwright/core/recuts/linkedRuns";
 import { clsx } from "clsx";
 import { router } from "expo-router";
@@ -51,20 +52,18 @@ export function ResultActions({
       )}
     >
       {isWholeProject && (
-        <>
-          <IconAction
-            label="Edit"
-            icon={PencilSimpleIcon}
-            disabled={run.sheetsUsed === 0}
-            onPress={() =>
-              router.navigate(
-                getLayoutEditorRoute(project.id, run.id, sheetIndex),
-              )
-            }
-          />
-          <QuoteAction result={result} />
-        </>
+        <IconAction
+          label="Edit"
+          icon={PencilSimpleIcon}
+          disabled={run.sheetsUsed === 0}
+          onPress={() =>
+            router.navigate(
+              getLayoutEditorRoute(project.id, run.id, sheetIndex),
+            )
+          }
+        />
       )}
+      {isQuotable(result.content) && <QuoteAction result={result} />}
       <ExportAction result={result} section="files" />
       {!isCondensed && <ExportAction result={result} section="link" />}
       {isWholeProject && (

@@ -1,0 +1,53 @@
+import { describe, expect, it } from "vitest";
+import { NO_BAND_EDGES } from "../records/part";
+import { createRunDriver, createShelfInputs } from "../test/recutFactories";
+import { createQuote } from "./createQuote";
+import { buildQuoteSource } from "./quoteSource";
+
+/** Cuts and recuts one of three banded shelves, then plans five on sheets that hold two each. */
+async function quoteContinuation(sheetChanges = {}) {
+  const inputs = createShelfInputs(
+    { qty: 3, bandEdges: { ...NO_BAND_EDGES, top: "project" } },
+    { pricePerSheet: 40 },
+  );
+  const driver = await createRunDriver({ inputs });
+  await driver.markFirstCut();
+  await driver.saveRecut();
+  const continuation = await driver.saveContinuation({
+    ...inputs,
+    parts: [{ ...inputs.parts[0], qty: 5 }],
+    sheets: [{ ...inputs.sheets[0], ...sheetChanges }],
+  });
+  const group = await continuation.loadGroup();
+  const { runId, content } = group.run;
+  const source = buildQuoteSource(inputs.project, runId, content, group);
+  return createQuote(source, { currency: "USD" }, "Q-1").lines;
+}
+
+describe("the quote of a continuation", () => {
+  it.each([
+    ["at a changed price", { pricePerSheet: 50 }, [[3, 5000]]],
+    [
+      "apart from those of a changed size",
+      { lengthMm: 1250, pricePerSheet: 30 },
+      [
+        [1, 4000],
+        [2, 3000],
+      ],
+    ],
+  ])("charges the started sheets %s", async (_, sheetChanges, expected) => {
+    const lines = await quoteContinuation(sheetChanges);
+
+    expect(
+      lines
+        .filter(({ kind }) => kind === "material")
+        .map(({ qty, unitCostMinor }) => [qty, unitCostMinor]),
+    ).toEqual(expected);
+  });
+
+  it("charges the band of every part", async () => {
+    expect(await quoteContinuation()).toContainEqual(
+      expect.objectContaining({ kind: "band", qty: 3 }),
+    );
+  });
+});
