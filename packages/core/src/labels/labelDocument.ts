@@ -40,7 +40,7 @@ export function countLabelPages(
   return Math.ceil((startIndex + labelCount) / countLabelsPerPage(stock));
 }
 
-export function drawPrintedLabel(
+function drawPrintedLabel(
   label: Label,
   source: ExportSource,
   box: Rectangle,

@@ -4,7 +4,7 @@ import QRCode from "qrcode";
 import type { PathPrimitive } from "../diagram/primitives";
 import { formatMove } from "../shapes/svgPath";
 
-const QR_ERROR_CORRECTION_LEVEL = "M";
+export const QR_ERROR_CORRECTION_LEVEL = "M";
 /** Every mask is valid, and rating all eight takes most of the encoder's time. */
 const MASK_PATTERN = 2;
 

@@ -1,5 +1,4 @@
 import { randomUUID } from "node:crypto";
-import { drawQrCode } from "@sheetwright/core/labels/qrCode";
 import { saveRun } from "@sheetwright/core/runs/saveRun";
 import {
   createAccount,
@@ -11,17 +10,13 @@ import { createSyncedDevice } from "@sheetwright/core/test/syncFactories";
 import { createStripContent } from "@sheetwright/core/test/workshopFactories";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { useCameraPermissions } from "expo-camera";
+import QRCode from "react-native-qrcode-svg";
 import { createTestExporter } from "@/test/createTestExporter";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { createStoredRun } from "@/test/resultSteps";
 import { selectOption } from "@/test/screenSteps";
 
-jest.mock("@sheetwright/core/labels/qrCode", () => ({
-  drawQrCode: jest.fn(
-    jest.requireActual("@sheetwright/core/labels/qrCode").drawQrCode,
-  ),
-}));
 jest.mock("expo-camera", () => ({
   CameraView: "CameraView",
   useCameraPermissions: jest.fn(),
@@ -124,7 +119,7 @@ describe("Scan label", () => {
   it("opens the part of a previewed label", async () => {
     const { restartApp } = await renderRun();
     await screen.findAllByLabelText(/^Label: A, Shelf/);
-    const [url] = drawQrCode.mock.lastCall;
+    const url = screen.UNSAFE_getAllByType(QRCode)[3].props.value;
     await restartApp("/scan");
     await screen.findByText("Point at a part’s label");
 

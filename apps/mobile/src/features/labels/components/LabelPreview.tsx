@@ -1,13 +1,18 @@
 import type { ExportSource } from "@sheetwright/core/exports/exportSource";
-import { drawPrintedLabel } from "@sheetwright/core/labels/labelDocument";
-import { LABEL_PAPER } from "@sheetwright/core/labels/labelLayout";
+import { drawLabel } from "@sheetwright/core/labels/drawLabel";
+import {
+  arrangeLabel,
+  LABEL_PAPER,
+} from "@sheetwright/core/labels/labelLayout";
 import {
   getLabelBounds,
   type LabelStock,
 } from "@sheetwright/core/labels/labelStocks";
 import type { Label } from "@sheetwright/core/labels/listLabels";
+import { QR_ERROR_CORRECTION_LEVEL } from "@sheetwright/core/labels/qrCode";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
+import QRCode from "react-native-qrcode-svg";
 import { Drawing } from "@/components/Drawing";
 import { SHADOWS } from "@/lib/designTokens";
 
@@ -27,7 +32,8 @@ export const LabelPreview = memo(function LabelPreview({
 }: LabelPreviewProps): ReactElement {
   const bounds = getLabelBounds(stock);
   const scale = width / bounds.w;
-  const primitives = drawPrintedLabel(label, source, bounds);
+  const { qrBox } = arrangeLabel(bounds);
+  const primitives = drawLabel(label, source, bounds);
   const texts = primitives.flatMap((primitive) =>
     primitive.kind === "text" ? primitive.text : [],
   );
@@ -46,6 +52,18 @@ export const LabelPreview = memo(function LabelPreview({
         height={bounds.h * scale}
         scale={scale}
       />
+      {label.kind === "part" && (
+        <View
+          className="absolute"
+          style={{ left: qrBox.x * scale, top: qrBox.y * scale }}
+        >
+          <QRCode
+            value={label.url}
+            size={qrBox.w * scale}
+            ecl={QR_ERROR_CORRECTION_LEVEL}
+          />
+        </View>
+      )}
     </View>
   );
 });
