@@ -19,7 +19,7 @@ const UNCHANGED_NOTICE: Notice = {
   tone: "neutral",
   icon: HandTapIcon,
   title: "Drag a part to move it",
-  message: "Tap to turn it. Hold two parts to swap.",
+  message: "Tap to turn it. Hold two to swap.",
 };
 const EMPTY_SHEET_NOTICE: Notice = {
   tone: "success",

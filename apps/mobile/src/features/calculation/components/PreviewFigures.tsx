@@ -3,6 +3,7 @@ import {
   getYieldMeasure,
 } from "@sheetwright/core/runs/formatFigures";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { clsx } from "clsx";
 import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -15,14 +16,19 @@ const MAX_HISTORY_LENGTH = 3;
 
 function ImprovementHistory({
   improvements,
+  hasDivider,
 }: {
   improvements: Improvement[];
+  hasDivider: boolean;
 }): ReactElement {
   return (
     <View
       role="list"
       aria-label="Improvements"
-      className="border-gray-5 flex-row flex-wrap gap-x-2 gap-y-2 border-t pt-3"
+      className={clsx(
+        "border-gray-5 flex-row flex-wrap gap-2",
+        hasDivider && "border-t pt-3",
+      )}
     >
       {improvements
         .slice(0, MAX_HISTORY_LENGTH)
@@ -82,7 +88,7 @@ export function PreviewFigures({
           }}
         />
       </View>
-      <ImprovementHistory improvements={improvements} />
+      <ImprovementHistory improvements={improvements} hasDivider={isBeside} />
     </>
   );
 }
