@@ -4,10 +4,11 @@ import { test } from "../support/fixtures";
 import { captureMainScreen, captureState } from "./support/capture";
 import { createSlowProject } from "./support/projects";
 import { getEditorUrl, openEditor, seedGuest } from "./support/seedSteps";
+import { stubEmptySearch, throttleSearch } from "./support/solverSteps";
 
 test("no layout yet, then cancelled", async ({ page }) => {
-  await page.addInitScript("Worker.prototype.postMessage = () => {}");
   await openEditor(page, createKitchen());
+  await stubEmptySearch(page);
   await tapButton(page, "Calculate");
   await captureState(page, "calculating-no-layout", "Placing the parts");
   await tapButton(page, "Close");
@@ -17,6 +18,8 @@ test("no layout yet, then cancelled", async ({ page }) => {
 test("improving, then stopped", async ({ page }) => {
   await openEditor(page, createSlowProject());
   await tapButton(page, "Calculate");
+  await page.getByText("Best so far").waitFor();
+  await throttleSearch(page);
   await captureMainScreen(page, "calculating-improving", "Best so far");
   await tapButton(page, "Stop and use this");
   await captureState(page, "result-stopped-early", "Stopped early");
@@ -26,5 +29,7 @@ test("not enough stock", async ({ page }) => {
   const inputs = createSlowProject(20);
   await seedGuest(page, { projects: [inputs] });
   await page.goto(`${getEditorUrl(inputs)}/calculating`);
+  await page.getByText("Best so far").waitFor();
+  await throttleSearch(page);
   await captureState(page, "calculating-not-enough-stock", "Not enough stock");
 });

@@ -21,7 +21,7 @@ test("Welcome and the e-mail address", async ({ page, context }) => {
   await getField(page, "E-mail address").fill(createEmail());
   await context.setOffline(true);
   await tapButton(page, "Send code");
-  await captureState(page, "sign-in-offline", "Can’t reach");
+  await captureState(page, "sign-in-offline", "needs a connection");
   await context.setOffline(false);
   await suspendRequests(page, "/auth/code");
   await getField(page, "E-mail address").press("Enter");

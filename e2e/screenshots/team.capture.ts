@@ -29,8 +29,6 @@ test("the last admin", async ({ page, context }) => {
 
 test("a member", async ({ page }) => {
   await signIn(page, TEST_LOGINS.teamMember.email);
-  await openDrawerEntry(page, "Tom Okafor’s workshop");
-  await page.getByRole("radio", { name: "Oakline Joinery" }).tap();
   await openDrawerEntry(page, "Team");
   await captureState(page, "team-member", "Maya Lindqvist");
 });

@@ -57,7 +57,7 @@ export function createLargeProject(): ProjectInputs {
   });
 }
 
-/** Returns a project with so many different sizes that its search uses the whole time limit. */
+/** Returns a project with so many different sizes that its search takes several seconds. */
 export function createSlowProject(
   sheetQty: number | null = null,
 ): ProjectInputs {
