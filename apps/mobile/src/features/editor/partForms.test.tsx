@@ -5,6 +5,7 @@ import {
 } from "@sheetwright/core/test/factories";
 import { screen } from "@testing-library/react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
+import { FRACTION_SCALE } from "@/components/MixedNumber";
 import {
   addPart,
   enterNumber,
@@ -42,6 +43,30 @@ describe("part entry", () => {
     await addInchPart();
 
     expect(screen.getByText('Added 12 3/8 × 9"')).toBeOnTheScreen();
+  });
+
+  it("draws a field's fraction smaller than its whole number", async () => {
+    const { user } = await openPartEntry({
+      project: createProject({ unit: "in" }),
+    });
+
+    await pressKeys(user, ["1", "2", "space", "5", "/16"]);
+
+    expect(
+      screen.getByText("5/16", { includeHiddenElements: true }),
+    ).toHaveStyle({ fontSize: 22 * FRACTION_SCALE });
+  });
+
+  it("leaves a hardware keyboard's fraction to the input", async () => {
+    const { user } = await openPartEntry({
+      project: createProject({ unit: "in" }),
+    });
+
+    await user.paste(screen.getByLabelText("Length"), "12 5/16");
+
+    expect(
+      screen.queryByText("5/16", { includeHiddenElements: true }),
+    ).toBeNull();
   });
 
   it("stores an inch fraction exactly", async () => {

@@ -35,6 +35,24 @@ describe("a phone", () => {
     expect(screen.queryByLabelText("Editor")).toBeNull();
   });
 
+  it("moves a sheet's figures to the side column in landscape", async () => {
+    setWindowSize({ width: 844, height: 390 });
+
+    await renderResult();
+
+    expect(screen.getByLabelText("Figures and actions")).toHaveTextContent(
+      /Sheet yield/,
+    );
+  });
+
+  it("omits Share from Result's actions at a width of 320", async () => {
+    setWindowSize({ width: 320, height: 568 });
+
+    await renderResult();
+
+    expect(screen.queryByRole("button", { name: "Share" })).toBeNull();
+  });
+
   it("opens the drawer on an edge swipe", async () => {
     await renderApp();
     await screen.findByRole("button", { name: "Open menu" });

@@ -101,17 +101,29 @@ describe("a purchase", () => {
       NO_STORE_BILLING.purchase,
       /^The store isn’t available, so/,
     ],
-  ])(
-    "that is %s is explained in a toast",
-    async (_, purchase, expectedText) => {
-      suppressNextWarning();
-      const { user } = await openPlans({ billing: { purchase } });
+  ])("that is %s is explained", async (_, purchase, expectedText) => {
+    suppressNextWarning();
+    const { user } = await openPlans({ billing: { purchase } });
 
-      await pressButton(user, YEARLY_BUTTON);
+    await pressButton(user, YEARLY_BUTTON);
 
-      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-    },
-  );
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it("clears the notice of the previous attempt", async () => {
+    const purchase = jest
+      .fn()
+      .mockResolvedValueOnce({ status: "cancelled" })
+      .mockResolvedValueOnce({ status: "pending" });
+    const { user } = await openPlans({ billing: { purchase } });
+    await pressButton(user, YEARLY_BUTTON);
+    await screen.findByText(/^Purchase cancelled/);
+
+    await pressButton(user, YEARLY_BUTTON);
+    await screen.findByText("Payment pending");
+
+    expect(screen.queryByText(/^Purchase cancelled/)).toBeNull();
+  });
 
   it("that is pending is granted on the foreground after its approval", async () => {
     const receipts = [];
