@@ -85,6 +85,20 @@ describe("Recut", () => {
     ).toBeChecked();
   });
 
+  it("shows that an offcut is still needed when it comes free", async () => {
+    const { storage, driver, resultUrl } = await createStartedRun();
+    await driver.saveRecut();
+    await driver.saveRecut();
+    const { user } = await renderApp({
+      storage,
+      initialUrl: `${resultUrl}/workshop`,
+    });
+
+    await pressButton(user, "Cut");
+
+    expect(await screen.findByText("Still needed")).toBeOnTheScreen();
+  });
+
   it("starts from the instance of a scanned label", async () => {
     const { storage, resultUrl } = await createStartedRun();
     const { user } = await renderApp({

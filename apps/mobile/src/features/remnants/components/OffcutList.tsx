@@ -1,7 +1,4 @@
-import {
-  listKeepableOffcuts,
-  type SheetOffcut,
-} from "@sheetwright/core/remnants/keptOffcuts";
+import { listKeepableOffcuts } from "@sheetwright/core/remnants/keptOffcuts";
 import {
   formatMeasure,
   getAreaMeasure,
@@ -16,6 +13,7 @@ import { Badge } from "@/components/Badge";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
 import { Text } from "@/components/Text";
+import { useRunStatuses } from "@/features/runs/hooks/useRunStatuses";
 import { KeepOffcutsButton } from "./KeepOffcutsButton";
 import { getDrawingScale, RemnantDrawing } from "./RemnantDrawing";
 
@@ -25,8 +23,32 @@ interface OffcutListProps {
   unit: LengthUnit;
 }
 
-function KeptCode({ remnantId, isUsed }: SheetOffcut): ReactElement {
-  if (isUsed) return <Badge label="Already used" />;
+function ClaimBadge({
+  projectId,
+  runId,
+}: Pick<CuttingRun, "projectId" | "runId">): ReactElement {
+  return useRunStatuses(projectId, [runId])?.[0] === "in_workshop" ? (
+    <Badge tone="warning" label="Still needed" />
+  ) : (
+    <Badge label="Already used" />
+  );
+}
+
+function KeptCode({
+  run,
+  remnantId,
+}: {
+  run: CuttingRun;
+  remnantId: string;
+}): ReactElement {
+  const remnant = run.remnantsById.get(remnantId);
+  if (remnant?.usedByProjectId && remnant.usedByRunId)
+    return (
+      <ClaimBadge
+        projectId={remnant.usedByProjectId}
+        runId={remnant.usedByRunId}
+      />
+    );
   return (
     <View
       accessible
@@ -76,7 +98,7 @@ export function OffcutList({
               className="px-3 py-2"
               trailing={
                 offcut.isKept ? (
-                  <KeptCode {...offcut} />
+                  <KeptCode run={run} remnantId={offcut.remnantId} />
                 ) : (
                   <KeepOffcutsButton
                     run={run}
