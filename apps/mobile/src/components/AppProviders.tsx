@@ -19,6 +19,7 @@ interface AppProvidersProps {
   appearance?: Appearance;
   /** Hides the open sheets and dialogs, which keep their state. */
   hidesOverlays?: boolean;
+  showsToastsAtTop?: boolean;
   children: ReactNode;
 }
 
@@ -26,6 +27,7 @@ interface AppProvidersProps {
 export function AppProviders({
   appearance = "system",
   hidesOverlays = false,
+  showsToastsAtTop = false,
   children,
 }: AppProvidersProps): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
@@ -43,7 +45,7 @@ export function AppProviders({
         <KeyboardProvider>
           <ThemeProvider appearance={appearance}>
             <OverlayHost hidesOverlays={hidesOverlays}>{children}</OverlayHost>
-            <ToastHost />
+            <ToastHost prefersTop={showsToastsAtTop} />
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

@@ -13,21 +13,26 @@ const TOAST_ANIMATION = {
   exit: FadeOut.duration(150),
 };
 
-export function ToastHost(): ReactElement {
+export function ToastHost({
+  prefersTop,
+}: {
+  prefersTop: boolean;
+}): ReactElement {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const hasOpenOverlay = useOverlayStore((state) =>
     state.entries.some((entry) => entry.isOpen),
   );
+  // At the bottom, a toast would cover an open sheet's controls.
+  const isAtTop = prefersTop || hasOpenOverlay;
   const bottomOffset =
     Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE;
 
   return (
     <Toaster
-      // At the bottom, a toast would cover an open sheet's controls.
-      position={hasOpenOverlay ? "top-center" : "bottom-center"}
+      position={isAtTop ? "top-center" : "bottom-center"}
       duration={TOAST_DURATION_MS}
-      offset={hasOpenOverlay ? undefined : bottomOffset}
+      offset={isAtTop ? undefined : bottomOffset}
       gap={8}
       animation={TOAST_ANIMATION}
       swipeToDismissDirection="left"

@@ -1,4 +1,4 @@
-import { Stack } from "expo-router";
+import { Stack, useSegments } from "expo-router";
 import type { ReactElement } from "react";
 import { AppProviders } from "@/components/AppProviders";
 import { useDependencies } from "@/dependencies";
@@ -14,6 +14,8 @@ export function RootNavigator(): ReactElement | null {
   const { data: appearance, error } = useAppearance();
   // Plans is an overlay that opens Sign-in, a route below every overlay.
   const isSigningIn = useIsSigningIn();
+  // At the bottom, a toast would cover the fence distance and part of the Cut button.
+  const isInWorkshop = useSegments().at(-1) === "workshop";
   useSessionRefresh();
   // Read during the splash screen, so that the first frame of Projects has its list.
   useProjectSort();
@@ -25,6 +27,7 @@ export function RootNavigator(): ReactElement | null {
     <AppProviders
       appearance={appearance ?? "system"}
       hidesOverlays={isSigningIn}
+      showsToastsAtTop={isInWorkshop}
     >
       <PageTitle />
       <Stack screenOptions={{ ...STACK_OPTIONS, animation: "fade" }}>
