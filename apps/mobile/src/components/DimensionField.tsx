@@ -1,6 +1,6 @@
 import { splitMixedNumber } from "@sheetwright/core/units/splitMixedNumber";
 import { clsx } from "clsx";
-import { clamp } from "es-toolkit/math";
+import { clamp } from "es-toolkit/math/clamp";
 import { type ReactElement, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { FieldFrame } from "./FieldFrame";

@@ -1,4 +1,4 @@
-import { clamp } from "es-toolkit/math";
+import { clamp } from "es-toolkit/math/clamp";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { twMerge } from "tailwind-merge";

@@ -1,5 +1,5 @@
 import type { Edge } from "@sheetwright/solver/model/job";
-import { uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array/uniq";
 import type { ProjectInputs } from "../projects/projectInputs";
 import type { Band } from "../records/band";
 import { type BandEdges, PROJECT_BAND_ID } from "../records/part";

@@ -1,4 +1,4 @@
-import { delay } from "es-toolkit/promise";
+import { delay } from "es-toolkit/promise/delay";
 
 /** Short enough that the app answers a tap between two slices. */
 const SLICE_MS = 40;

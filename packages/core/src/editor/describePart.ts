@@ -1,4 +1,4 @@
-import { upperFirst } from "es-toolkit/string";
+import { upperFirst } from "es-toolkit/string/upperFirst";
 import { countInstances } from "../projects/countInstances";
 import { type PartValues, RECTANGLE_SHAPE_ID } from "../records/part";
 import { getShapeName } from "../shapes/catalog";

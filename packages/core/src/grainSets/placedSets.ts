@@ -6,7 +6,7 @@ import {
   countSetPositions,
   indexGrainSets,
 } from "@sheetwright/solver/model/grainSet";
-import { uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array/uniq";
 import type { SnapshotPart } from "../records/runContent";
 import type { ResolvedLayout } from "../runs/resolveLayouts";
 import { formatSetName, formatSetPosition } from "./describeSet";

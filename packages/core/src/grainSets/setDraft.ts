@@ -4,7 +4,7 @@ import {
 } from "@sheetwright/solver/model/grainSet";
 import type { JobRemnant, SetDirection } from "@sheetwright/solver/model/job";
 import { listStock } from "@sheetwright/solver/model/stock";
-import { uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array/uniq";
 import { findSetProblem } from "../checks/findSetProblems";
 import { countInstances } from "../projects/countInstances";
 import type { ProjectInputs } from "../projects/projectInputs";

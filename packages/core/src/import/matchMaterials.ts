@@ -1,7 +1,7 @@
 import { groupBy } from "@sheetwright/solver/collections";
 import type { MaterialSpec } from "@sheetwright/solver/model/job";
 import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
-import { uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array/uniq";
 import {
   indexMaterials,
   pickMaterial,

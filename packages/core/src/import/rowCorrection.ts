@@ -1,4 +1,4 @@
-import { pick } from "es-toolkit/object";
+import { pick } from "es-toolkit/object/pick";
 import type { z } from "zod";
 import {
   createLengthTextSchema,

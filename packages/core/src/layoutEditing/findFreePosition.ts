@@ -11,8 +11,8 @@ import {
 } from "@sheetwright/solver/geometry/sheetGeometry";
 import type { SawSettings } from "@sheetwright/solver/model/job";
 import { validateGeometry } from "@sheetwright/solver/validation/validateGeometry";
-import { uniq } from "es-toolkit/array";
-import { clamp } from "es-toolkit/math";
+import { uniq } from "es-toolkit/array/uniq";
+import { clamp } from "es-toolkit/math/clamp";
 import type { Point } from "../shapes/outline";
 import { getDistance } from "../shapes/outline";
 import { type DraftSheet, listPlacedParts } from "./draftSheet";

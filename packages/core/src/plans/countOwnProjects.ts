@@ -1,4 +1,4 @@
-import { sum } from "es-toolkit/math";
+import { sum } from "es-toolkit/math/sum";
 import type { WorkspaceSummary } from "../api/account";
 import { PROJECTS } from "../records/collections";
 import { isLiveRecord } from "../records/recordMetadata";

@@ -1,4 +1,4 @@
-import { uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array/uniq";
 import { z } from "zod";
 import { entitlementResponseSchema } from "../api/plans";
 import { type ApiError, hasErrorCode } from "../client/apiError";

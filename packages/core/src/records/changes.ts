@@ -1,5 +1,5 @@
 import { dequal } from "dequal";
-import { pick } from "es-toolkit/object";
+import { pick } from "es-toolkit/object/pick";
 import {
   type Collection,
   ENTITIES,

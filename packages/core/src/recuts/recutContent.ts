@@ -2,7 +2,7 @@ import type { JobRemnant } from "@sheetwright/solver/model/job";
 import { findStock, listStock } from "@sheetwright/solver/model/stock";
 import { validateLayout } from "@sheetwright/solver/validation/validateLayout";
 import { dequal } from "dequal";
-import { maxBy } from "es-toolkit/array";
+import { maxBy } from "es-toolkit/array/maxBy";
 import type {
   RunContent,
   RunSnapshot,

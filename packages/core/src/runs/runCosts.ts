@@ -1,7 +1,7 @@
 import { sumBy } from "@sheetwright/solver/collections";
 import type { JobSheet } from "@sheetwright/solver/model/job";
 import type { Pattern } from "@sheetwright/solver/model/layout";
-import { sum } from "es-toolkit/math";
+import { sum } from "es-toolkit/math/sum";
 import { type BandTotal, listBandTotals } from "../bands/bandTotals";
 import type { RunContent, RunSnapshot } from "../records/runContent";
 import { convertToMajorUnits, convertToMinorUnits } from "../units/money";

@@ -1,4 +1,4 @@
-import { pick } from "es-toolkit/object";
+import { pick } from "es-toolkit/object/pick";
 import type { RunContent, RunSnapshot } from "../records/runContent";
 import type { ContinuedRun } from "../recuts/continuedRun";
 import type { LengthUnit } from "../units/lengthUnit";

@@ -1,4 +1,4 @@
-import { pick } from "es-toolkit/object";
+import { pick } from "es-toolkit/object/pick";
 import { describe, expect, it } from "vitest";
 import { getFieldGroup } from "../records/changes";
 import { ENTITIES } from "../records/entities";

@@ -1,5 +1,5 @@
 import { dequal } from "dequal";
-import { pick } from "es-toolkit/object";
+import { pick } from "es-toolkit/object/pick";
 import { formatPartTitle } from "../editor/describePart";
 import { buildDeleteChange, buildUpdateChange } from "../records/changes";
 import { SYNC_CONFLICTS } from "../records/collections";

@@ -1,5 +1,5 @@
 import { dequal } from "dequal";
-import { uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array/uniq";
 import type { FeedPage } from "../api/sync";
 import type { EntityType } from "../records/entities";
 import { isLiveRecord } from "../records/recordMetadata";

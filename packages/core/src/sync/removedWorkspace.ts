@@ -1,4 +1,4 @@
-import { uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array/uniq";
 import { buildCreateChange } from "../records/changes";
 import { BANDS, MATERIALS, REMNANTS } from "../records/collections";
 import type { Collection } from "../records/entities";

@@ -2,7 +2,7 @@ import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { differenceInCalendarISOWeeks } from "date-fns/differenceInCalendarISOWeeks";
 import { differenceInCalendarMonths } from "date-fns/differenceInCalendarMonths";
 import { format } from "date-fns/format";
-import { lowerFirst } from "es-toolkit/string";
+import { lowerFirst } from "es-toolkit/string/lowerFirst";
 
 /** Appends the year once the month's name is ambiguous without it. */
 function formatDate(timestamp: string, pattern: string, now: Date): string {

@@ -6,7 +6,7 @@ import {
 } from "@sheetwright/solver/test/arbitraries";
 import { findMissingPieces } from "@sheetwright/solver/test/replayCuts";
 import { validateLayout } from "@sheetwright/solver/validation/validateLayout";
-import { range } from "es-toolkit/math";
+import { range } from "es-toolkit/math/range";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 import { buildRunContent } from "../runs/buildRunContent";

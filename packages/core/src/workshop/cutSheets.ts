@@ -1,5 +1,5 @@
 import type { CutType } from "@sheetwright/solver/model/job";
-import { once } from "es-toolkit/function";
+import { once } from "es-toolkit/function/once";
 import { weakMapMemoize } from "reselect";
 import type { Continuation, Recut, RunContent } from "../records/runContent";
 import {

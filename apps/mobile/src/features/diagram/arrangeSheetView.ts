@@ -1,6 +1,6 @@
 import { measureDiagram } from "@sheetwright/core/diagram/buildDiagram";
 import type { Rectangle } from "@sheetwright/solver/model/layout";
-import { clamp } from "es-toolkit/math";
+import { clamp } from "es-toolkit/math/clamp";
 import type { Size } from "./zoom";
 
 const FIGURE_COLUMN_WIDTH = 106;

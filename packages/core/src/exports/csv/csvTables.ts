@@ -1,5 +1,5 @@
 import { EDGES } from "@sheetwright/solver/model/job";
-import { chunk } from "es-toolkit/array";
+import { chunk } from "es-toolkit/array/chunk";
 import { formatBand } from "../../bands/formatBand";
 import { isSameSize } from "../../bands/partSizes";
 import { createBandLookup } from "../../bands/usedBands";

@@ -1,5 +1,5 @@
 import DxfParser from "dxf-parser";
-import { uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array/uniq";
 import { strFromU8, unzipSync } from "fflate";
 import { describe, expect, it } from "vitest";
 import { runToCompletion } from "../../documents/resumable";

@@ -1,4 +1,5 @@
-import { maxBy, uniq } from "es-toolkit/array";
+import { maxBy } from "es-toolkit/array/maxBy";
+import { uniq } from "es-toolkit/array/uniq";
 import { HEADER_SEARCH_ROW_COUNT } from "../limits";
 import { isNumericCell } from "../rows/parseNumberCell";
 import type { HeadingTopic } from "../vocabulary/headingWords";

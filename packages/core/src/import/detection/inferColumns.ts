@@ -1,5 +1,5 @@
 import { sortDescending } from "@sheetwright/solver/collections";
-import { maxBy } from "es-toolkit/array";
+import { maxBy } from "es-toolkit/array/maxBy";
 import { MAX_LENGTH_MM } from "../../records/fields";
 import type { ColumnMapping } from "../importSettings";
 import {

@@ -1,5 +1,5 @@
 import type { Rectangle } from "@sheetwright/solver/model/layout";
-import { chunk } from "es-toolkit/array";
+import { chunk } from "es-toolkit/array/chunk";
 import { buildCutOutline } from "../../bands/cutOutline";
 import type { Primitive } from "../../diagram/primitives";
 import { fitRectangle } from "../../diagram/rectangles";

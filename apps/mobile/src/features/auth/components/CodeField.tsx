@@ -1,5 +1,5 @@
 import { EMAIL_CODE_LENGTH } from "@sheetwright/core/api/auth";
-import { range } from "es-toolkit/math";
+import { range } from "es-toolkit/math/range";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { twMerge } from "tailwind-merge";

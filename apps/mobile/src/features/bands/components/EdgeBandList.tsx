@@ -9,7 +9,7 @@ import type { BandEdges } from "@sheetwright/core/records/part";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { Edge } from "@sheetwright/solver/model/job";
 import { EDGES } from "@sheetwright/solver/model/job";
-import { uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array/uniq";
 import type { ReactElement } from "react";
 import { useState } from "react";
 import { ListRow } from "@/components/ListRow";

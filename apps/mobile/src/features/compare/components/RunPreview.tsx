@@ -5,7 +5,7 @@ import {
 } from "@sheetwright/core/runs/resolveLayouts";
 import { formatInteger } from "@sheetwright/core/units/formatQuantities";
 import { clsx } from "clsx";
-import { range } from "es-toolkit/math";
+import { range } from "es-toolkit/math/range";
 import { type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 import { SheetThumbnail } from "@/components/LayoutThumbnail";

@@ -1,5 +1,5 @@
 import { estimateTextWidth } from "@sheetwright/core/diagram/estimateTextWidth";
-import { clamp } from "es-toolkit/math";
+import { clamp } from "es-toolkit/math/clamp";
 import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWindowLayout } from "@/lib/windowLayout";

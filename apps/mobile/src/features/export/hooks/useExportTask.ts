@@ -1,5 +1,5 @@
 import { useMutation } from "@tanstack/react-query";
-import { throttle } from "es-toolkit/function";
+import { throttle } from "es-toolkit/function/throttle";
 import { useEffect, useRef, useState } from "react";
 import { useDependencies } from "@/dependencies";
 import { logger } from "@/lib/logger";

@@ -1,7 +1,7 @@
 import { listGroupNames } from "@sheetwright/core/groups/partGroups";
 import { nameSchema } from "@sheetwright/core/records/fields";
 import type { Part } from "@sheetwright/core/records/part";
-import { uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array/uniq";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import type { ReactElement } from "react";
 import { useState } from "react";

@@ -1,5 +1,5 @@
 import { FlashList } from "@shopify/flash-list";
-import { range } from "es-toolkit/math";
+import { range } from "es-toolkit/math/range";
 import { type ReactElement, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Chip } from "@/components/Chip";

@@ -1,6 +1,6 @@
 import { countLabelsPerPage } from "@sheetwright/core/labels/labelStocks";
 import { clsx } from "clsx";
-import { range } from "es-toolkit/math";
+import { range } from "es-toolkit/math/range";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { BottomSheet } from "@/components/BottomSheet";

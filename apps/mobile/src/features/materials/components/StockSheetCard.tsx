@@ -11,7 +11,7 @@ import {
   formatMoney,
 } from "@sheetwright/core/units/formatQuantities";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
-import { chunk } from "es-toolkit/array";
+import { chunk } from "es-toolkit/array/chunk";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import type { ReactElement } from "react";
 import { View } from "react-native";

@@ -3,7 +3,7 @@ import {
   type Quota,
 } from "@sheetwright/core/plans/quota";
 import { clsx } from "clsx";
-import { range } from "es-toolkit/math";
+import { range } from "es-toolkit/math/range";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 

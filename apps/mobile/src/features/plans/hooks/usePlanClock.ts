@@ -2,7 +2,7 @@ import {
   type Entitlement,
   getNextExpiryTimeMs,
 } from "@sheetwright/core/plans/entitlement";
-import { clamp } from "es-toolkit/math";
+import { clamp } from "es-toolkit/math/clamp";
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 

@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { formatNumberText } from "@sheetwright/core/editor/fieldText";
 import { businessFormSchema } from "@sheetwright/core/quotes/quoteForms";
 import type { BusinessSettings } from "@sheetwright/core/records/workspaceSettings";
-import { pickBy } from "es-toolkit/object";
+import { pickBy } from "es-toolkit/object/pickBy";
 import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";

@@ -6,7 +6,7 @@ import {
 import { isLiveRecord } from "@sheetwright/core/records/recordMetadata";
 import type { Grain, MaterialSpec } from "@sheetwright/solver/model/job";
 import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
-import { uniqBy } from "es-toolkit/array";
+import { uniqBy } from "es-toolkit/array/uniqBy";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { useRecentProjects } from "@/records/useRecentProjects";
 import { useRecords } from "@/records/useRecords";

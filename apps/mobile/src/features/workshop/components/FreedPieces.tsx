@@ -5,7 +5,7 @@ import {
   describeFreedPieces,
   listFreedReusableOffcuts,
 } from "@sheetwright/core/workshop/describeStep";
-import { uniq } from "es-toolkit/array";
+import { uniq } from "es-toolkit/array/uniq";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/Text";
