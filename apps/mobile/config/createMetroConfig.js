@@ -2,6 +2,9 @@ const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
 
+// The app has no native tabs, whose icons add a 1 MB font on Android.
+process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = "1";
+
 /**
  * Returns the Metro config for an Expo project that bundles this app.
  *
