@@ -11,7 +11,11 @@ import {
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { createStoredRun } from "@/test/resultSteps";
-import { advanceTime, selectOption } from "@/test/screenSteps";
+import {
+  advanceTime,
+  selectOption,
+  suppressNextWarning,
+} from "@/test/screenSteps";
 
 jest.mock("@sheetwright/core/exports/dxf/dxfFile", () => ({
   buildDxfFile: jest.fn(
@@ -156,6 +160,7 @@ describe("the export sheet", () => {
   });
 
   it("repeats a failed export", async () => {
+    suppressNextWarning();
     printToFileAsync.mockRejectedValueOnce(
       new Error("No space left on device"),
     );
