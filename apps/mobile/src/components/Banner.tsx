@@ -21,6 +21,8 @@ const TONE_ICONS: Record<Tone, IconComponent> = {
 
 /** In a narrower window, at the default text size, the action is below the text. */
 const INLINE_ACTION_MIN_WIDTH = 300;
+/** A label up to this length fits beside the text in every window. */
+const SHORT_LABEL_LENGTH = 4;
 
 interface BannerProps {
   tone?: Tone;
@@ -45,7 +47,9 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { color, backgroundColor } = useToneColors(tone);
   const { width, fontScale } = useWindowDimensions();
-  const isActionInline = width / fontScale >= INLINE_ACTION_MIN_WIDTH;
+  const isActionInline =
+    width / fontScale >= INLINE_ACTION_MIN_WIDTH ||
+    (action?.label.length ?? 0) <= SHORT_LABEL_LENGTH;
   const actionButton = action && (
     <Button
       variant="secondary"

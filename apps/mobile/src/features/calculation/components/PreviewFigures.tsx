@@ -26,7 +26,7 @@ function ImprovementHistory({
       role="list"
       aria-label="Improvements"
       className={clsx(
-        "border-gray-5 flex-row flex-wrap gap-2",
+        "border-gray-5 flex-row flex-wrap gap-x-3 gap-y-2",
         hasDivider && "border-t pt-3",
       )}
     >

@@ -4,6 +4,7 @@ import {
   describeFreedPieces,
   STEP_KIND_NAMES,
 } from "@sheetwright/core/workshop/describeStep";
+import { clsx } from "clsx";
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { Text } from "@/components/Text";
@@ -105,14 +106,17 @@ export function StepDetails(props: StepProps): ReactElement {
     <View
       className={
         isLandscape
-          ? "border-gray-4 -mt-3 mb-3 flex-1 border-b pl-1"
+          ? "border-gray-4 -mt-3 mb-3 flex-1 border-b px-1"
           : "w-[37.5%]"
       }
     >
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="always"
-        contentContainerClassName="grow justify-between gap-1 py-4 pr-4"
+        contentContainerClassName={clsx(
+          "grow justify-between gap-1 py-4",
+          !isLandscape && "pr-4",
+        )}
       >
         {heading}
         {divider}
