@@ -30,6 +30,20 @@ function createProject(platform) {
     },
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/src/test/setup.ts"],
+    // The preset's transform, with React Compiler enabled as in the app.
+    transform: {
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        {
+          caller: {
+            name: "metro",
+            bundler: "jest",
+            platform,
+            supportsReactCompiler: true,
+          },
+        },
+      ],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
       "/node_modules/react-native-worklets/plugin/",

@@ -62,6 +62,7 @@ function createAppConfig(projectRoot) {
       },
     },
     web: { output: "single", favicon: resolveFile("assets/favicon.png") },
+    experiments: { reactCompiler: true },
     plugins: [
       "expo-router",
       [

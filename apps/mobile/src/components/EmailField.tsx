@@ -13,13 +13,17 @@ export function EmailField({
   autoComplete,
   onSubmit,
 }: EmailFieldProps): ReactElement {
-  const { field, fieldState, formState } = useController<{ email: string }>({
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+    formState,
+  } = useController<{ email: string }>({
     name: "email",
   });
 
   return (
     <TextField
-      ref={field.ref}
+      ref={ref}
       label="E-mail address"
       placeholder="name@example.com"
       autoFocus
@@ -29,9 +33,9 @@ export function EmailField({
       autoComplete={autoComplete}
       enterKeyHint="send"
       submitBehavior="submit"
-      value={field.value}
+      value={value}
       error={fieldState.error?.message}
-      onChangeText={field.onChange}
+      onChangeText={onChange}
       onSubmitEditing={formState.isSubmitting ? undefined : () => onSubmit()}
     />
   );

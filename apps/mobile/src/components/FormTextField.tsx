@@ -19,15 +19,18 @@ export function FormTextField<Values extends FieldValues, Output>({
   name,
   ...fieldProps
 }: FormTextFieldProps<Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
 
   return (
     <TextField
-      ref={field.ref}
-      value={field.value}
+      ref={ref}
+      value={value}
       error={fieldState.error?.message}
-      onChangeText={field.onChange}
-      onBlur={field.onBlur}
+      onChangeText={onChange}
+      onBlur={onBlur}
       {...fieldProps}
     />
   );

@@ -68,9 +68,8 @@ function TextPrompt<Value>({
     } catch (error) {
       logger.warn(`onSubmit of prompt "${title}" failed`, error);
       setErrorMessage(describeError(error));
-    } finally {
-      setIsSubmitting(false);
     }
+    setIsSubmitting(false);
   }
 
   return (

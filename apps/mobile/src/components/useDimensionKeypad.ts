@@ -3,13 +3,16 @@ import {
   type KeypadKey,
   type NumberFormat,
 } from "@sheetwright/core/editor/keypadKeys";
-import { useMemo, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import {
+  type FieldErrors,
   type FieldValues,
   get,
   type Path,
   type PathValue,
   type UseFormReturn,
+  useFormState,
+  useWatch,
 } from "react-hook-form";
 import { Platform, type TextInput, type TextInputProps } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
@@ -60,6 +63,14 @@ interface Cursor<Name> {
   selection: "all" | "end" | "uncontrolled";
 }
 
+function getSelection(
+  { selection }: Cursor<string>,
+  text: string,
+): TextInputProps["selection"] {
+  if (selection === "uncontrolled") return undefined;
+  return { start: selection === "all" ? 0 : text.length, end: text.length };
+}
+
 /**
  * Connects the string values of `form` that `fields` names to DimensionFields and a DimensionKeypad.
  * The order of `fields` is the order of the Next key. `initialName`, or else the first field, starts focused.
@@ -87,17 +98,13 @@ export function useDimensionKeypad<
   const [isTextFieldFocused, setIsTextFieldFocused] = useState(false);
   // No platform reports a hardware keyboard. A mouse implies one, and so does typing on a tablet.
   const [areKeysHidden, setAreKeysHidden] = useState(hasMousePointer);
-  const values = form.watch();
-  const { formState } = form;
+  const { control } = form;
+  const values = useWatch({ control });
+  const formState = useFormState({ control });
   const { isSubmitting } = formState;
 
   const getText = (name: Name): string => get(values, name, "");
   const activeName = names.includes(cursor.name) ? cursor.name : names[0];
-  const end = getText(activeName).length;
-  const selection = useMemo(() => {
-    if (cursor.selection === "uncontrolled") return undefined;
-    return { start: cursor.selection === "all" ? 0 : end, end };
-  }, [cursor, end]);
 
   function moveCursor(
     name: Name,
@@ -120,15 +127,15 @@ export function useDimensionKeypad<
     form.clearErrors(name);
   }
 
-  const validateAndSubmit = form.handleSubmit(onSubmit, (fieldErrors) => {
+  function focusInvalidField(fieldErrors: FieldErrors<Values>): void {
     const invalidName = names.find((name) => get(fieldErrors, name));
     if (invalidName) moveCursor(invalidName, "all");
-  });
+  }
 
   return {
     fields,
     activeName,
-    selection,
+    selection: getSelection(cursor, getText(activeName)),
     isTextFieldFocused,
     areKeysHidden,
     textFieldProps: {
@@ -161,7 +168,7 @@ export function useDimensionKeypad<
       moveCursor(activeName, "end");
     },
     submitForm() {
-      if (!isSubmitting) void validateAndSubmit();
+      if (!isSubmitting) void form.handleSubmit(onSubmit, focusInvalidField)();
     },
   };
 }

@@ -9,8 +9,9 @@ import {
 import type { PartGeometry, PartSize } from "@sheetwright/core/shapes/shape";
 import type { DraftGeometry } from "@sheetwright/core/shapes/shapeForm";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { identity } from "es-toolkit/function";
 import { useMemo, useState } from "react";
-import { type UseFormReturn, useForm } from "react-hook-form";
+import { type UseFormReturn, useForm, useWatch } from "react-hook-form";
 import {
   type KeypadController,
   useDimensionKeypad,
@@ -54,7 +55,7 @@ export function usePartForm({
     },
     onSubmit,
   );
-  const values = form.watch();
+  const values = useWatch({ control: form.control, compute: identity });
 
   function updateValues(changedValues: Partial<PartFormValues>): void {
     form.reset(

@@ -60,11 +60,6 @@ export function RemnantForm({
   const grain = useController({ control, name: "grain" });
   const location = useController({ control, name: "location" });
   const reservation = useController({ control, name: "reservedProjectId" });
-  const keypad = useDimensionKeypad(form, createPanelFields(unit), (draft) =>
-    remnant
-      ? saveChange(buildUpdateChange(REMNANTS, remnant, draft))
-      : addRemnant(draft),
-  );
 
   async function saveChange(change: RecordChange): Promise<boolean> {
     const isSaved = await runUserAction(() => store.commitChanges([change]));
@@ -92,6 +87,12 @@ export function RemnantForm({
     });
     setThicknessMm(source.thicknessMm);
   }
+
+  const keypad = useDimensionKeypad(form, createPanelFields(unit), (draft) =>
+    remnant
+      ? saveChange(buildUpdateChange(REMNANTS, remnant, draft))
+      : addRemnant(draft),
+  );
 
   return (
     <KeypadSheet

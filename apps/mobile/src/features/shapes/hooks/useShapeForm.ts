@@ -10,6 +10,7 @@ import {
   suggestParameterTexts,
 } from "@sheetwright/core/shapes/shapeForm";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { identity } from "es-toolkit/function";
 import { useCallback, useMemo, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { Keyboard } from "react-native";
@@ -64,7 +65,7 @@ export function useShapeForm(
     resolver: zodResolver(schema),
     defaultValues: getShapeFormValues(shape, unit, draft),
   });
-  const values = useWatch({ control: form.control });
+  const values = useWatch({ control: form.control, compute: identity });
   const geometry = useMemo(
     () => schema.safeParse(values).data ?? null,
     [schema, values],
@@ -75,12 +76,7 @@ export function useShapeForm(
   );
   const visibleIssue = isIssueSettled || !isKeypadVisible ? issue : null;
 
-  const defaultTexts = suggestParameterTexts(
-    shape,
-    unit,
-    draft,
-    form.getValues(),
-  );
+  const defaultTexts = suggestParameterTexts(shape, unit, draft, values);
   const keypad = useDimensionKeypad(
     form,
     getKeypadFields(shape, unit, defaultTexts),

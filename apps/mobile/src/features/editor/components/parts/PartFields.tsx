@@ -7,6 +7,7 @@ import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
 import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
 import type { ReactElement } from "react";
 import { useMemo } from "react";
+import { useFormState } from "react-hook-form";
 import { View } from "react-native";
 import { DimensionFieldRow } from "@/components/DimensionFieldRow";
 import { InlineError } from "@/components/InlineError";
@@ -32,7 +33,7 @@ export function PartFields({
 }: PartFieldsProps): ReactElement {
   const { project, sheets, parts, bands } = inputs;
   const { form, keypad, values, updateValues } = partForm;
-  const { errors } = form.formState;
+  const { errors } = useFormState({ control: form.control });
   const material = resolveMaterial(values, sheets);
   const recentBandId = useMemo(() => findRecentBandId(inputs), [inputs]);
 
