@@ -17,6 +17,8 @@ export default {
   darkMode: "class",
   // On a touch screen, `:hover` would stay on the last element tapped.
   future: { hoverOnlyWhenSupported: true },
+  // By default every element gets about 50 custom properties, which slows style recalculation.
+  experimental: { optimizeUniversalDefaults: true },
   // Each weight of Inter is a font family, so `font-medium` selects a family.
   corePlugins: { fontWeight: false },
   theme: {
