@@ -7,7 +7,7 @@ import { memo, type ReactElement } from "react";
 import Svg, { Path, Text } from "react-native-svg";
 import { FONT_FAMILIES } from "@/lib/designTokens";
 
-function renderPath({
+const DrawingPath = memo(function DrawingPath({
   data,
   fill = "none",
   fillOpacity,
@@ -21,18 +21,15 @@ function renderPath({
       d={data}
       fill={fill}
       fillOpacity={fillOpacity}
-      fillRule="evenodd"
       stroke={stroke}
       strokeWidth={strokeWidth}
       strokeOpacity={strokeOpacity}
       strokeDasharray={dashLength}
-      strokeLinecap="round"
-      strokeLinejoin="round"
     />
   );
-}
+});
 
-function renderText({
+const DrawingText = memo(function DrawingText({
   text,
   x,
   y,
@@ -46,7 +43,7 @@ function renderText({
     <Text
       x={x}
       y={y}
-      transform={`rotate(${isUpward ? -90 : 0} ${x} ${y})`}
+      transform={isUpward ? `rotate(-90 ${x} ${y})` : undefined}
       textAnchor={anchor}
       fontFamily={FONT_FAMILIES[fontWeight]}
       fontSize={fontSize}
@@ -55,16 +52,6 @@ function renderText({
       {text}
     </Text>
   );
-}
-
-const DrawingNode = memo(function DrawingNode({
-  primitive,
-}: {
-  primitive: Primitive;
-}): ReactElement {
-  return primitive.kind === "path"
-    ? renderPath(primitive)
-    : renderText(primitive);
 });
 
 interface DrawingProps {
@@ -75,8 +62,21 @@ interface DrawingProps {
   scale?: number;
 }
 
+/** Keys count paths and texts separately, so that the next drawing updates their nodes instead of replacing them. */
+function renderPrimitives(primitives: readonly Primitive[]): ReactElement[] {
+  let pathCount = 0;
+  let textCount = 0;
+  return primitives.map((primitive) =>
+    primitive.kind === "path" ? (
+      <DrawingPath key={`path ${pathCount++}`} {...primitive} />
+    ) : (
+      <DrawingText key={`text ${textCount++}`} {...primitive} />
+    ),
+  );
+}
+
 /** Renders diagram primitives. It is decorative: its parent carries the accessible name. */
-export const Drawing = memo(function Drawing({
+export function Drawing({
   primitives,
   width,
   height,
@@ -89,11 +89,11 @@ export const Drawing = memo(function Drawing({
       width={width}
       height={height}
       viewBox={`0 0 ${width / scale} ${height / scale}`}
+      fillRule="evenodd"
+      strokeLinecap="round"
+      strokeLinejoin="round"
     >
-      {primitives.map((primitive, index) => (
-        // biome-ignore lint/suspicious/noArrayIndexKey: primitives are stateless, and their index is their paint order
-        <DrawingNode key={index} primitive={primitive} />
-      ))}
+      {renderPrimitives(primitives)}
     </Svg>
   );
-});
+}

@@ -1,7 +1,7 @@
 import { measureDiagram } from "@sheetwright/core/diagram/buildDiagram";
 import type { Rectangle } from "@sheetwright/solver/model/layout";
 import { clamp } from "es-toolkit/math/clamp";
-import type { Size } from "./zoom";
+import type { Size } from "@/components/MeasuredView";
 
 const FIGURE_COLUMN_WIDTH = 106;
 /** From this width on, figures beside the sheet get two columns. */

@@ -1,15 +1,11 @@
 import type { Zoom } from "@sheetwright/core/diagram/transform";
 import type { Point } from "@sheetwright/core/shapes/outline";
+import type { Size } from "@/components/MeasuredView";
 
 export const MAX_ZOOM_SCALE = 8;
 
 /** The whole sheet is visible. */
 export const FIT_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface ZoomLimits {
   viewport: Size;

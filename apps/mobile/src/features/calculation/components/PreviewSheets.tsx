@@ -1,7 +1,7 @@
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { type ReactElement, useState } from "react";
-import { StyleSheet } from "react-native";
-import Animated, { FadeIn, FadeOut } from "react-native-reanimated";
+import { View } from "react-native";
+import { CrossFade } from "@/features/diagram/components/CrossFade";
 import { SheetTabs } from "@/features/diagram/components/SheetTabs";
 import { SheetView } from "@/features/diagram/components/SheetView";
 import { StaticDiagram } from "@/features/diagram/components/StaticDiagram";
@@ -36,23 +36,22 @@ export function PreviewSheets(props: PreviewSheetsProps): ReactElement | null {
       <SheetView
         sheetBounds={layout.stock.bounds}
         renderDiagram={(size) => (
-          <Animated.View
-            key={preview.version}
+          <View
             accessible
             role="img"
             aria-label={describeDiagram(layout, unit)}
-            entering={FadeIn.duration(CROSS_FADE_MS)}
-            exiting={FadeOut.duration(CROSS_FADE_MS)}
-            style={StyleSheet.absoluteFill}
+            className="flex-1"
           >
-            <StaticDiagram
-              layout={layout}
-              unit={unit}
-              labels="codes"
-              hasRulers
-              {...size}
-            />
-          </Animated.View>
+            <CrossFade contentKey={preview.version} durationMs={CROSS_FADE_MS}>
+              <StaticDiagram
+                layout={layout}
+                unit={unit}
+                labels="codes"
+                hasRulers
+                {...size}
+              />
+            </CrossFade>
+          </View>
         )}
         renderFigures={(isBeside) => (
           <PreviewFigures {...props} isBeside={isBeside} />

@@ -4,8 +4,8 @@ import type { StockSheet } from "@sheetwright/core/records/stockSheet";
 import type { Rectangle } from "@sheetwright/solver/model/layout";
 import type { ReactElement } from "react";
 import { ActivityIndicator, View } from "react-native";
+import type { Size } from "@/components/MeasuredView";
 import { SheetView } from "@/features/diagram/components/SheetView";
-import type { Size } from "@/features/diagram/zoom";
 import { useThemeColors } from "@/lib/theme";
 
 const PLACEHOLDER_KEYS = [0, 1, 2];

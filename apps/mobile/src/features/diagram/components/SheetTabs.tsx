@@ -1,28 +1,54 @@
+import { estimateTextWidth } from "@sheetwright/core/diagram/estimateTextWidth";
 import {
   formatSheetName,
   formatYield,
 } from "@sheetwright/core/runs/formatFigures";
 import type { ResolvedLayout } from "@sheetwright/core/runs/resolveLayouts";
 import { formatInteger } from "@sheetwright/core/units/formatQuantities";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { clsx } from "clsx";
-import { type ReactElement, useEffect, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { clamp } from "es-toolkit/math";
+import {
+  type ReactElement,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+} from "react";
+import { FlatList, StyleSheet, View } from "react-native";
 import { SheetThumbnail } from "@/components/LayoutThumbnail";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { playHaptic } from "@/lib/haptics";
 import { memoWithHandler } from "@/lib/memoWithHandler";
+import { usePaneDimensions } from "@/lib/paneDimensions";
 import { useHighlightStore } from "../highlightStore";
 
 const MAX_FONT_SCALE = 1.3;
-/** About two tabs beyond the visible ones. */
-const DRAW_DISTANCE = 180;
+const NAME_FONT_SIZE = 12;
+const THUMBNAIL_SIZE = { width: 17, height: 31 };
+/** A tab's margins, borders, padding and thumbnail. */
+const TAB_BASE_WIDTH = 47;
+const TAB_MARGIN = 3;
+const LIST_PADDING = 13;
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: 13 } });
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: LIST_PADDING },
+});
+
+/** All tabs have one width, so that the list renders and scrolls without measuring them. */
+function computeTabWidth(layouts: ResolvedLayout[], fontScale: number): number {
+  const textWidths = ["Replaced", ...layouts.map(formatSheetName)].map((text) =>
+    estimateTextWidth(text, NAME_FONT_SIZE),
+  );
+  return Math.ceil(
+    TAB_BASE_WIDTH +
+      Math.max(...textWidths) * Math.min(fontScale, MAX_FONT_SCALE),
+  );
+}
 
 interface SheetTabProps {
   layout: ResolvedLayout;
+  width: number;
   isSelected: boolean;
   onPress: () => void;
 }
@@ -31,6 +57,7 @@ const SheetTab = memoWithHandler(
   "onPress",
   function SheetTab({
     layout,
+    width,
     isSelected,
     onPress,
   }: SheetTabProps): ReactElement {
@@ -39,6 +66,8 @@ const SheetTab = memoWithHandler(
     const hasHighlightedPart = useHighlightStore(({ partId }) =>
       layout.placedParts.some(({ part }) => part.id === partId),
     );
+    // The thumbnail follows the screen's first frame.
+    const hasThumbnail = useDeferredValue(true, false);
     const nameClassName = isSelected ? "text-gray-1" : "text-gray-12";
 
     return (
@@ -52,9 +81,10 @@ const SheetTab = memoWithHandler(
         }
         onPress={onPress}
         className={clsx(
-          "mx-[3px] h-11 min-w-[85px] flex-row items-center gap-1.5 rounded-xl border px-[7px]",
+          "h-11 flex-row items-center gap-1.5 rounded-xl border px-[7px]",
           isSelected ? "border-gray-12 bg-gray-12" : "border-gray-5 bg-card",
         )}
+        style={{ width: width - 2 * TAB_MARGIN, marginHorizontal: TAB_MARGIN }}
       >
         {hasHighlightedPart && (
           <View
@@ -62,7 +92,11 @@ const SheetTab = memoWithHandler(
             className="border-accent-9 absolute -inset-px rounded-xl border-2"
           />
         )}
-        <SheetThumbnail layout={layout} width={17} height={31} />
+        <View style={THUMBNAIL_SIZE}>
+          {hasThumbnail && (
+            <SheetThumbnail layout={layout} {...THUMBNAIL_SIZE} />
+          )}
+        </View>
         <View>
           <Text
             variant="caption"
@@ -105,17 +139,24 @@ export function SheetTabs({
   selectedIndex,
   onSelect,
 }: SheetTabsProps): ReactElement {
-  const listRef = useRef<FlashListRef<ResolvedLayout>>(null);
-  const [isLoaded, setIsLoaded] = useState(false);
+  const listRef = useRef<FlatList<ResolvedLayout>>(null);
+  const { width, fontScale } = usePaneDimensions();
+  const tabWidth = computeTabWidth(layouts, fontScale);
+  const visibleCount = Math.ceil(width / tabWidth);
+  const [initialIndex] = useState(
+    clamp(selectedIndex - 1, 0, Math.max(0, layouts.length - visibleCount)),
+  );
 
   useEffect(() => {
-    if (!isLoaded) return;
-    void listRef.current?.scrollToIndex({
-      index: selectedIndex,
-      viewPosition: 0.5,
-      animated: true,
-    });
-  }, [isLoaded, selectedIndex]);
+    // Scrolling in the same frame would force a second layout.
+    const frameId = requestAnimationFrame(() =>
+      listRef.current?.scrollToIndex({
+        index: selectedIndex,
+        viewPosition: 0.5,
+      }),
+    );
+    return () => cancelAnimationFrame(frameId);
+  }, [selectedIndex]);
 
   function selectTab(index: number): void {
     playHaptic("selection");
@@ -124,18 +165,25 @@ export function SheetTabs({
 
   return (
     <View role="tablist" aria-label="Sheets" className="mt-2 h-11">
-      <FlashList
+      <FlatList
         ref={listRef}
         horizontal
         data={layouts}
-        drawDistance={DRAW_DISTANCE}
+        initialScrollIndex={initialIndex}
+        initialNumToRender={visibleCount}
+        windowSize={3}
+        getItemLayout={(_, index) => ({
+          index,
+          length: tabWidth,
+          offset: LIST_PADDING + index * tabWidth,
+        })}
         extraData={selectedIndex}
-        onLoad={() => setIsLoaded(true)}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
         renderItem={({ item, index }) => (
           <SheetTab
             layout={item}
+            width={tabWidth}
             isSelected={index === selectedIndex}
             onPress={() => selectTab(index)}
           />

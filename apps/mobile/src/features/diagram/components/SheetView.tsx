@@ -2,10 +2,9 @@ import type { Rectangle } from "@sheetwright/solver/model/layout";
 import { clsx } from "clsx";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
+import { MeasuredView, type Size } from "@/components/MeasuredView";
 import { useWindowLayout } from "@/lib/windowLayout";
 import { arrangeSheetView } from "../arrangeSheetView";
-import { useLayoutSize } from "../hooks/useLayoutSize";
-import type { Size } from "../zoom";
 
 interface SheetViewProps {
   sheetBounds: Rectangle;
@@ -53,18 +52,16 @@ function ArrangedSheet({
 /** Fills its parent with one sheet's diagram and, unless FigureColumn shows them, the figures beside or below it. */
 export function SheetView(props: SheetViewProps): ReactElement {
   const { hasFigureColumn } = useWindowLayout();
-  const { size, onLayout } = useLayoutSize();
 
   return (
-    <View
-      testID="sheet-view"
-      className="mt-2 mr-4 mb-4 ml-2.5 flex-1"
-      onLayout={onLayout}
-    >
-      {size && hasFigureColumn && (
-        <View className="absolute inset-0">{props.renderDiagram(size)}</View>
-      )}
-      {size && !hasFigureColumn && <ArrangedSheet {...props} size={size} />}
-    </View>
+    <MeasuredView testID="sheet-view" className="mt-2 mr-4 mb-4 ml-2.5 flex-1">
+      {(size) =>
+        hasFigureColumn ? (
+          <View className="absolute inset-0">{props.renderDiagram(size)}</View>
+        ) : (
+          <ArrangedSheet {...props} size={size} />
+        )
+      }
+    </MeasuredView>
   );
 }

@@ -13,8 +13,9 @@ import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { Rectangle } from "@sheetwright/solver/model/layout";
 import { type ReactElement, useMemo } from "react";
 import { Drawing } from "@/components/Drawing";
+import type { Size } from "@/components/MeasuredView";
 import { useThemeColors } from "@/lib/theme";
-import { FIT_ZOOM, type Size } from "../zoom";
+import { FIT_ZOOM } from "../zoom";
 
 export interface DiagramProps extends Size {
   layout: ResolvedLayout;

@@ -22,8 +22,7 @@ import { ZoomButtons } from "./ZoomButtons";
 const styles = StyleSheet.create({
   layer: {
     position: "absolute",
-    top: 0,
-    left: 0,
+    inset: 0,
     transformOrigin: "left top",
     pointerEvents: "none",
   },

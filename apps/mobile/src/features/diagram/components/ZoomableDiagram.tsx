@@ -22,7 +22,11 @@ export function ZoomableDiagram({
 }: ZoomableDiagramProps): ReactElement {
   const { layout, unit } = diagramProps;
   const highlightedPartId = useHighlightStore((state) => state.partId);
-  const controls = useZoom(layout.stock.bounds, diagramProps);
+  const controls = useZoom(
+    layout.stock.bounds,
+    diagramProps,
+    layout.firstSheetIndex,
+  );
 
   function selectTarget(point: Point, zoom: Zoom): void {
     const target = findTarget(

@@ -5,7 +5,7 @@ import {
 import type { SheetTransform, Zoom } from "@sheetwright/core/diagram/transform";
 import type { Point } from "@sheetwright/core/shapes/outline";
 import type { Rectangle } from "@sheetwright/solver/model/layout";
-import { useState } from "react";
+import { useLayoutEffect, useState } from "react";
 import {
   Gesture,
   type PanGesture,
@@ -18,13 +18,8 @@ import {
   withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import {
-  FIT_ZOOM,
-  type Size,
-  scaleZoom,
-  translateZoom,
-  type ZoomLimits,
-} from "../zoom";
+import type { Size } from "@/components/MeasuredView";
+import { FIT_ZOOM, scaleZoom, translateZoom, type ZoomLimits } from "../zoom";
 
 const ZOOM_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
 
@@ -44,12 +39,23 @@ export interface ZoomControls {
   animateZoom: (zoom: Zoom) => void;
 }
 
+/** The zoom returns to `FIT_ZOOM` when `contentKey` or the size changes. */
 export function useZoom(
   sheetBounds: Rectangle,
   { width, height }: Size,
+  contentKey: string | number,
 ): ZoomControls {
   const liveZoom = useSharedValue(FIT_ZOOM);
   const [committedZoom, setCommittedZoom] = useState(FIT_ZOOM);
+  const resetKey = `${contentKey} ${width} ${height}`;
+  const [previousResetKey, setPreviousResetKey] = useState(resetKey);
+  if (resetKey !== previousResetKey) {
+    setPreviousResetKey(resetKey);
+    setCommittedZoom(FIT_ZOOM);
+  }
+  // biome-ignore lint/correctness/useExhaustiveDependencies: `resetKey` triggers the reset
+  useLayoutEffect(() => liveZoom.set(FIT_ZOOM), [liveZoom, resetKey]);
+
   const viewport = { x: 0, y: 0, w: width, h: height };
   const limits = {
     viewport: { width, height },

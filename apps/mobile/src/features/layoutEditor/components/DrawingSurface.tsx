@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { DotGrid } from "@/components/DotGrid";
-import { useLayoutSize } from "@/features/diagram/hooks/useLayoutSize";
-import type { Size } from "@/features/diagram/zoom";
+import { MeasuredView, type Size } from "@/components/MeasuredView";
 
 /** Fills its parent with a dot grid and passes its size to `children`. */
 export function DrawingSurface({
@@ -10,15 +9,9 @@ export function DrawingSurface({
 }: {
   children: (size: Size) => ReactNode;
 }): ReactElement {
-  const { size, onLayout } = useLayoutSize();
-
   return (
-    <View
-      testID="drawing-surface"
-      className="mx-2 mt-1.5 flex-1"
-      onLayout={onLayout}
-    >
-      {size && (
+    <MeasuredView testID="drawing-surface" className="mx-2 mt-1.5 flex-1">
+      {(size) => (
         <View className="absolute inset-0">
           <View aria-hidden className="absolute inset-0">
             <DotGrid {...size} />
@@ -26,6 +19,6 @@ export function DrawingSurface({
           {children(size)}
         </View>
       )}
-    </View>
+    </MeasuredView>
   );
 }

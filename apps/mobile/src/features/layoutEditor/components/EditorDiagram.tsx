@@ -9,10 +9,10 @@ import { type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import { Drawing } from "@/components/Drawing";
+import type { Size } from "@/components/MeasuredView";
 import { StaticDiagram } from "@/features/diagram/components/StaticDiagram";
 import { ZoomViewport } from "@/features/diagram/components/ZoomViewport";
 import { useZoom } from "@/features/diagram/hooks/useZoom";
-import type { Size } from "@/features/diagram/zoom";
 import { useThemeColors } from "@/lib/theme";
 import { useDragGesture } from "../hooks/useDragGesture";
 import type { LayoutEditor } from "../hooks/useLayoutEditor";
@@ -37,7 +37,7 @@ export function EditorDiagram({
   const { sheet, unit, feedback, draftProblems } = editor;
   const { sheetIndex, selectedGroup } = editor.draft;
   const palette = useThemeColors();
-  const controls = useZoom(sheet.stock.bounds, size);
+  const controls = useZoom(sheet.stock.bounds, size, sheetIndex);
   const drag = useDragGesture(editor, controls, isSnapEnabled);
   const { tap, longPress } = usePressGestures(editor, controls);
   const gesture = Gesture.Race(

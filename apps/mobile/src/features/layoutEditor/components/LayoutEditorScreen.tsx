@@ -82,8 +82,6 @@ export function LayoutEditorScreen(loadedRun: LoadedRun): ReactElement {
         <DrawingSurface>
           {(size) => (
             <EditorDiagram
-              // A zoom belongs to one sheet at one size.
-              key={`${draft.sheetIndex} ${size.width} ${size.height}`}
               editor={editor}
               size={size}
               isSnapEnabled={isSnapEnabled}

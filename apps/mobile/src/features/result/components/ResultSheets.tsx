@@ -66,8 +66,6 @@ export function ResultSheets({
         sheetBounds={layout.stock.bounds}
         renderDiagram={({ width, height }) => (
           <ZoomableDiagram
-            // A zoom belongs to one sheet at one size.
-            key={`${layoutIndex} ${width} ${height}`}
             layout={layout}
             unit={unit}
             width={width}

@@ -15,12 +15,15 @@ import type {
 import { FENCE_TAB_THICKNESS } from "@sheetwright/core/workshop/drawFence";
 import { type ReactElement, useMemo } from "react";
 import { Drawing } from "@/components/Drawing";
+import type { Size } from "@/components/MeasuredView";
+import { CrossFade } from "@/features/diagram/components/CrossFade";
 import { ZoomViewport } from "@/features/diagram/components/ZoomViewport";
 import { useZoom } from "@/features/diagram/hooks/useZoom";
 import { useZoomGestures } from "@/features/diagram/hooks/useZoomGestures";
-import type { Size } from "@/features/diagram/zoom";
 import { useThemeColors } from "@/lib/theme";
 import type { StepProps } from "./types";
+
+const CROSS_FADE_MS = 220;
 
 interface ZoomableStepProps extends StepProps, Size {
   label: string;
@@ -67,7 +70,7 @@ export function ZoomableStep({
   ...props
 }: ZoomableStepProps): ReactElement {
   const { sheet, doneFlags } = props.workshop;
-  const controls = useZoom(sheet.layout.stock.bounds, props);
+  const controls = useZoom(sheet.layout.stock.bounds, props, label);
 
   function selectInstance(point: Point, zoom: Zoom): void {
     const instances = sheet.instances.filter(
@@ -87,7 +90,11 @@ export function ZoomableStep({
       controls={controls}
       gesture={gesture}
       aria-label={label}
-      renderDrawing={(zoom) => <StepDrawing {...props} zoom={zoom} />}
+      renderDrawing={(zoom) => (
+        <CrossFade contentKey={label} durationMs={CROSS_FADE_MS}>
+          <StepDrawing {...props} zoom={zoom} />
+        </CrossFade>
+      )}
     />
   );
 }
