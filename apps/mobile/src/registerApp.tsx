@@ -1,4 +1,5 @@
 import "../global.css";
+import { delay } from "es-toolkit/promise";
 import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
 import Head from "expo-router/head";
@@ -6,6 +7,18 @@ import { preventAutoHideAsync } from "expo-splash-screen";
 import { type AppDependencies, DependenciesContext } from "@/dependencies";
 
 const routes = require.context("./app", true, /\.tsx$/);
+
+const PRELOAD_DELAY_MS = 1000;
+const PRELOAD_INTERVAL_MS = 16;
+
+/** Evaluates one route module after another once the first screen is up, so that no screen does so while it opens. */
+async function preloadRoutes(): Promise<void> {
+  await delay(PRELOAD_DELAY_MS);
+  for (const routePath of routes.keys()) {
+    routes(routePath);
+    await delay(PRELOAD_INTERVAL_MS);
+  }
+}
 
 /** Starts the app with `dependencies`. Each entry point calls it once. */
 export function registerApp(dependencies: AppDependencies): void {
@@ -18,4 +31,5 @@ export function registerApp(dependencies: AppDependencies): void {
       </Head.Provider>
     </DependenciesContext>
   ));
+  void preloadRoutes();
 }

@@ -6,9 +6,9 @@ import {
 import type { Label } from "@sheetwright/core/labels/listLabels";
 import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
+import { MeasuredView } from "@/components/MeasuredView";
 import { HEADER_FADE_INSET } from "@/components/ScreenHeader";
-import { useLayoutSize } from "@/features/diagram/hooks/useLayoutSize";
 import { LabelPreview } from "./LabelPreview";
 
 const MAX_WIDTH = 640;
@@ -24,48 +24,52 @@ interface LabelGridProps {
   header: ReactElement;
 }
 
-export function LabelGrid({
+function LabelList({
   labels,
   source,
   stock,
   header,
-}: LabelGridProps): ReactElement {
-  const { size, onLayout } = useLayoutSize();
-  const windowWidth = useWindowDimensions().width;
-  const availableWidth = size?.width ?? windowWidth;
+  availableWidth,
+}: LabelGridProps & { availableWidth: number }): ReactElement {
   const gridWidth = Math.min(availableWidth, MAX_WIDTH) - 2 * GRID_PADDING;
   const minCellWidth =
     getLabelBounds(stock).w * MIN_PREVIEW_SCALE + 2 * CELL_PADDING;
   const columnCount = Math.max(1, Math.floor(gridWidth / minCellWidth));
 
   return (
-    <View
+    <FlashList
+      data={labels}
+      numColumns={columnCount}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={{ padding: CELL_PADDING }}
+      contentContainerStyle={{
+        paddingTop: HEADER_FADE_INSET,
+        paddingBottom: GRID_PADDING,
+        paddingHorizontal: (availableWidth - gridWidth) / 2,
+      }}
+      renderItem={({ item }) => (
+        <View style={{ padding: CELL_PADDING }}>
+          <LabelPreview
+            label={item}
+            source={source}
+            stock={stock}
+            width={gridWidth / columnCount - 2 * CELL_PADDING}
+          />
+        </View>
+      )}
+    />
+  );
+}
+
+export function LabelGrid(props: LabelGridProps): ReactElement {
+  return (
+    <MeasuredView
+      testID="label-grid"
       className="flex-1"
       style={{ marginTop: -HEADER_FADE_INSET }}
-      onLayout={onLayout}
     >
-      <FlashList
-        data={labels}
-        numColumns={columnCount}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={header}
-        ListHeaderComponentStyle={{ padding: CELL_PADDING }}
-        contentContainerStyle={{
-          paddingTop: HEADER_FADE_INSET,
-          paddingBottom: GRID_PADDING,
-          paddingHorizontal: (availableWidth - gridWidth) / 2,
-        }}
-        renderItem={({ item }) => (
-          <View style={{ padding: CELL_PADDING }}>
-            <LabelPreview
-              label={item}
-              source={source}
-              stock={stock}
-              width={gridWidth / columnCount - 2 * CELL_PADDING}
-            />
-          </View>
-        )}
-      />
-    </View>
+      {({ width }) => <LabelList {...props} availableWidth={width} />}
+    </MeasuredView>
   );
 }

@@ -1,9 +1,17 @@
 import { clsx } from "clsx";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import type { Workshop } from "../hooks/useWorkshop";
 
 const MAX_SEGMENT_COUNT = 40;
+
+const StepSegment = memo(function StepSegment({
+  className,
+}: {
+  className: string;
+}): ReactElement {
+  return <View className={clsx("flex-1 rounded-[3px]", className)} />;
+});
 
 /** One segment for each step of the sheet, or a continuous bar when they are too many. */
 export function StepProgress({
@@ -39,9 +47,9 @@ export function StepProgress({
         </View>
       ) : (
         sheet.steps.map(({ cutOrders }, index) => (
-          <View
+          <StepSegment
             key={cutOrders[0]}
-            className={clsx("flex-1 rounded-[3px]", getSegmentClassName(index))}
+            className={getSegmentClassName(index)}
           />
         ))
       )}
