@@ -8,12 +8,7 @@ import {
 } from "@sheetwright/core/test/factories";
 import { createMemoryKeyValueStore } from "@sheetwright/core/test/memoryKeyValueStore";
 import { createRunContent } from "@sheetwright/core/test/runFactories";
-import {
-  act,
-  renderHook,
-  screen,
-  waitFor,
-} from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { createManualSolverHost } from "@/test/createManualSolverHost";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import { addPart, addSheet, pressButton } from "@/test/editorSteps";
@@ -25,7 +20,6 @@ import {
   suppressNextWarning,
 } from "@/test/screenSteps";
 import { createProgressTracker } from "./actions/createProgressTracker";
-import { useProgressVisibility } from "./hooks/useProgressVisibility";
 
 async function renderCalculating(
   overrides: Partial<ProjectInputs> = {},
@@ -254,26 +248,4 @@ describe("createProgressTracker", () => {
 
     expect(versions).toEqual([1, 1, 1, 2, 2]);
   });
-});
-
-describe("useProgressVisibility", () => {
-  it.each([
-    [200, 300, false],
-    [300, 800, true],
-    [300, 1000, false],
-  ])(
-    "for a task that ends at %d ms, at %d ms is %s",
-    (taskDurationMs, timeMs, expected) => {
-      jest.useFakeTimers();
-      const { result, rerender } = renderHook(useProgressVisibility, {
-        initialProps: false,
-      });
-      act(() => jest.advanceTimersByTime(taskDurationMs));
-
-      rerender(true);
-      act(() => jest.advanceTimersByTime(timeMs - taskDurationMs));
-
-      expect(result.current).toBe(expected);
-    },
-  );
 });

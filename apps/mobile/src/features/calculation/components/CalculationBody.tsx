@@ -8,7 +8,6 @@ import { playHaptic } from "@/lib/haptics";
 import { getResultRoute } from "@/lib/projectRoutes";
 import { useRunContent } from "@/records/useRunContent";
 import { useCalculation } from "../hooks/useCalculation";
-import { useProgressVisibility } from "../hooks/useProgressVisibility";
 import { CalculationButton, CalculationPanel } from "./CalculationPanel";
 import { PreviewFigures } from "./PreviewFigures";
 import { PreviewSheets } from "./PreviewSheets";
@@ -29,10 +28,9 @@ export function CalculationBody({
   // With the content in the cache, Result's first frame is complete.
   const content = useRunContent(runId);
   const isResultReady = content.data !== undefined || content.error !== null;
-  const isProgressVisible = useProgressVisibility(isResultReady);
 
   // `replace` acts on the focused screen, which is another one after a deep link.
-  const canShowResult = useIsFocused() && isResultReady && !isProgressVisible;
+  const canShowResult = useIsFocused() && isResultReady;
 
   useEffect(() => {
     if (!runId || !canShowResult) return;
@@ -49,7 +47,6 @@ export function CalculationBody({
       />
     );
   }
-  if (!isProgressVisible) return null;
 
   return (
     <DiagramScreenBody
