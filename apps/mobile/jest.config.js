@@ -24,9 +24,6 @@ function createProject(platform) {
     testMatch: ["<rootDir>/src/**/*.test.{ts,tsx}"],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/src/$1",
-      // Metro loads the source. The CommonJS build's gesture callbacks do not become worklets.
-      "^react-native-gesture-handler/ReanimatedSwipeable$":
-        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
     },
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/src/test/setup.ts"],

@@ -1,23 +1,14 @@
 import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
-import {
-  type ReactElement,
-  type ReactNode,
-  useEffect,
-  useRef,
-  useState,
-} from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import Swipeable, {
-  type SwipeableMethods,
-} from "react-native-gesture-handler/ReanimatedSwipeable";
+import { GestureDetector } from "react-native-gesture-handler";
+import Animated from "react-native-reanimated";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import type { IconComponent } from "@/components/types";
 import { useThemeColors } from "@/lib/theme";
-
-/** Leaves the left edge to the back swipe of iOS. */
-const SWIPE_HIT_SLOP = { left: -24 };
+import { ACTIONS_WIDTH, useRowSwipe } from "../../hooks/useRowSwipe";
 
 interface SwipeActionProps {
   label: string;
@@ -62,7 +53,10 @@ interface SwipeableRowProps {
   children: ReactNode;
 }
 
-/** Reveals Duplicate and Delete on a swipe to the left. They are mounted only then, to keep scrolling cheap. */
+/**
+ * Reveals Duplicate and Delete on a swipe to the left, and mounts them only then.
+ * Gesture Handler's Swipeable would double the cost of a row with its six animated views.
+ */
 export function SwipeableRow({
   recordId,
   enabled,
@@ -71,55 +65,49 @@ export function SwipeableRow({
   children,
 }: SwipeableRowProps): ReactElement {
   const colors = useThemeColors();
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  const [swipedRecordId, setSwipedRecordId] = useState<string | null>(null);
-  const isSwiped = swipedRecordId === recordId;
-
-  useEffect(() => {
-    if (swipedRecordId === null || swipedRecordId === recordId) return;
-    swipeableRef.current?.reset();
-    setSwipedRecordId(null);
-  }, [swipedRecordId, recordId]);
+  const { gesture, rowStyle, isSwiped, closeRow } = useRowSwipe(
+    recordId,
+    enabled,
+  );
 
   function runAction(action: () => void): void {
-    swipeableRef.current?.close();
+    closeRow();
     action();
   }
 
-  function renderActions(): ReactElement {
-    return (
-      <View className="w-40 flex-row">
-        {isSwiped && (
-          <>
-            <SwipeAction
-              label="Duplicate"
-              icon={CopyIcon}
-              backgroundColor={colors.gray[11]}
-              onPress={() => runAction(onDuplicate)}
-            />
-            <SwipeAction
-              label="Delete"
-              icon={TrashIcon}
-              backgroundColor={colors.error}
-              onPress={() => runAction(onDelete)}
-            />
-          </>
-        )}
-      </View>
-    );
-  }
-
   return (
-    <Swipeable
-      ref={swipeableRef}
-      enabled={enabled}
-      hitSlop={SWIPE_HIT_SLOP}
-      overshootRight={false}
-      renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => setSwipedRecordId(recordId)}
-      onSwipeableClose={() => setSwipedRecordId(null)}
-    >
-      {children}
-    </Swipeable>
+    <View className="overflow-hidden">
+      {isSwiped && (
+        <View
+          className="absolute inset-y-0 right-0 flex-row"
+          style={{ width: ACTIONS_WIDTH }}
+        >
+          <SwipeAction
+            label="Duplicate"
+            icon={CopyIcon}
+            backgroundColor={colors.gray[11]}
+            onPress={() => runAction(onDuplicate)}
+          />
+          <SwipeAction
+            label="Delete"
+            icon={TrashIcon}
+            backgroundColor={colors.error}
+            onPress={() => runAction(onDelete)}
+          />
+        </View>
+      )}
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View style={rowStyle}>
+          {children}
+          {isSwiped && (
+            <Touchable
+              aria-label="Hide actions"
+              onPress={closeRow}
+              className="absolute inset-0"
+            />
+          )}
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
