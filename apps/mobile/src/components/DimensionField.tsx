@@ -6,8 +6,12 @@ import { useWindowDimensions, View } from "react-native";
 import { FieldFrame } from "./FieldFrame";
 import { FRACTION_SCALE, MixedNumber } from "./MixedNumber";
 import { Text } from "./Text";
-import { TextInput } from "./TextInput";
-import type { KeypadController, KeypadField } from "./useDimensionKeypad";
+import { TextInput, type TextInputProps } from "./TextInput";
+import {
+  type KeypadController,
+  type KeypadField,
+  useKeypadSelector,
+} from "./useDimensionKeypad";
 
 const MAX_FONT_SIZE = 22;
 const MIN_FONT_SIZE = 13;
@@ -40,7 +44,7 @@ interface MixedNumberOverlayProps {
   text: string;
   fontSize: number;
   /** The keypad selects either all of `text` or its end. */
-  selection: KeypadController["selection"];
+  selection: TextInputProps["selection"];
 }
 
 /** Covers the input, which has one font size, and redraws its selection or caret. */
@@ -81,11 +85,11 @@ export function DimensionField<Name extends string>({
   const [inputWidth, setInputWidth] = useState(Infinity);
   const { fontScale } = useWindowDimensions();
   const field = keypad.fields[name];
-  const text = keypad.getText(name);
-  const error = keypad.getError(name);
+  const text = useKeypadSelector(keypad, ({ getText }) => getText(name));
+  const error = useKeypadSelector(keypad, ({ getError }) => getError(name));
   const suffix = getSuffix(field);
   const isActive = keypad.activeName === name && !keypad.isTextFieldFocused;
-  const selection = isActive ? keypad.selection : undefined;
+  const selection = isActive ? keypad.getSelection(text) : undefined;
   const { whole, fraction } = splitMixedNumber(text);
   // A hardware keyboard can put the caret anywhere, which only the input itself shows.
   const hasHardwareCaret = isActive && (keypad.areKeysHidden || !selection);

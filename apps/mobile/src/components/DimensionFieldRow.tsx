@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { DimensionField } from "./DimensionField";
 import { InlineError } from "./InlineError";
-import type { KeypadController } from "./useDimensionKeypad";
+import { type KeypadController, useKeypadSelector } from "./useDimensionKeypad";
 
 interface DimensionFieldRowProps<Name extends string> {
   keypad: KeypadController<Name>;
@@ -14,7 +14,9 @@ export function DimensionFieldRow<Name extends string>({
   keypad,
   names,
 }: DimensionFieldRowProps<Name>): ReactElement {
-  const error = names.map(keypad.getError).find(Boolean);
+  const error = useKeypadSelector(keypad, ({ getError }) =>
+    names.map(getError).find(Boolean),
+  );
 
   return (
     <View className="gap-1.5">

@@ -11,7 +11,7 @@ import { twMerge } from "tailwind-merge";
 import { DimensionKey } from "./DimensionKey";
 import { KeyboardBar } from "./KeyboardBar";
 import type { IconComponent } from "./types";
-import type { KeypadController } from "./useDimensionKeypad";
+import { type KeypadController, useKeypadSelector } from "./useDimensionKeypad";
 
 const DECIMAL_ROWS: KeypadKey[][] = [
   ["1", "2", "3"],
@@ -46,6 +46,10 @@ export function DimensionKeypad({
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const keyHeight =
     useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 44 : 48;
+  const enteredFraction = useKeypadSelector(
+    keypad,
+    ({ getText, activeName }) => getText(activeName).match(/\d+\/\d+$/)?.[0],
+  );
   if (keypad.isTextFieldFocused && isKeyboardVisible) return null;
   if (keypad.areKeysHidden) {
     return (
@@ -65,9 +69,6 @@ export function DimensionKeypad({
     ({ format }) => format === "in",
   );
   const rows = hasInchKeys ? INCH_ROWS : DECIMAL_ROWS;
-  const enteredFraction = keypad
-    .getText(keypad.activeName)
-    .match(/\d+\/\d+$/)?.[0];
 
   function renderKey(key: KeypadKey): ReactElement {
     const variant = /^\d$/.test(key) ? "digit" : "symbol";

@@ -3,7 +3,8 @@ import {
   type KeypadKey,
   type NumberFormat,
 } from "@sheetwright/core/editor/keypadKeys";
-import { useRef, useState } from "react";
+import { isEqual } from "es-toolkit/predicate";
+import { useRef, useState, useSyncExternalStore } from "react";
 import {
   type FieldErrors,
   type FieldValues,
@@ -11,8 +12,6 @@ import {
   type Path,
   type PathValue,
   type UseFormReturn,
-  useFormState,
-  useWatch,
 } from "react-hook-form";
 import { Platform, type TextInput, type TextInputProps } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
@@ -36,15 +35,17 @@ export interface KeypadController<Name extends string = string> {
   fields: Record<Name, KeypadField>;
   /** The field that receives the keys. */
   activeName: Name;
-  /** The selection in the active field; undefined leaves it to a hardware keyboard. */
-  selection: TextInputProps["selection"];
+  /** Returns the selection in the active field's `text`; undefined leaves it to a hardware keyboard. */
+  getSelection(text: string): TextInputProps["selection"];
   isTextFieldFocused: boolean;
   /** True while a hardware keyboard replaces the keys. */
   areKeysHidden: boolean;
   /** Spread on the form's TextFields, so that the keypad is hidden while the system keyboard is open. */
   textFieldProps: TextInputProps;
+  /** A component reads texts and errors through `useKeypadSelector`. */
   getText(name: Name): string;
   getError(name: Name): string | undefined;
+  subscribe(onChange: () => void): () => void;
   registerInput(name: Name, input: TextInput | null): void;
   /** Makes `name` the active field and selects its value. */
   focusField(name: Name): void;
@@ -63,12 +64,20 @@ interface Cursor<Name> {
   selection: "all" | "end" | "uncontrolled";
 }
 
-function getSelection(
+function getCursorSelection(
   { selection }: Cursor<string>,
   text: string,
 ): TextInputProps["selection"] {
   if (selection === "uncontrolled") return undefined;
   return { start: selection === "all" ? 0 : text.length, end: text.length };
+}
+
+/** Subscribes to a text or an error of `keypad`, so that a key renders only what it changes. */
+export function useKeypadSelector<Name extends string, Value>(
+  keypad: KeypadController<Name>,
+  select: (keypad: KeypadController<Name>) => Value,
+): Value {
+  return useSyncExternalStore(keypad.subscribe, () => select(keypad));
 }
 
 /**
@@ -98,13 +107,19 @@ export function useDimensionKeypad<
   const [isTextFieldFocused, setIsTextFieldFocused] = useState(false);
   // No platform reports a hardware keyboard. A mouse implies one, and so does typing on a tablet.
   const [areKeysHidden, setAreKeysHidden] = useState(hasMousePointer);
-  const { control } = form;
-  const values = useWatch({ control });
-  const formState = useFormState({ control });
-  const { isSubmitting } = formState;
+  const isSubmitting = useRef(false);
 
-  const getText = (name: Name): string => get(values, name, "");
+  const getText = (name: Name): string => form.getValues(name) ?? "";
   const activeName = names.includes(cursor.name) ? cursor.name : names[0];
+
+  /** Repeating "all" selects the text again, because a tap has moved the input's own caret. */
+  function updateCursor(nextCursor: Cursor<Name>): void {
+    setCursor((current) =>
+      nextCursor.selection !== "all" && isEqual(current, nextCursor)
+        ? current
+        : nextCursor,
+    );
+  }
 
   function moveCursor(
     name: Name,
@@ -119,7 +134,7 @@ export function useDimensionKeypad<
     if (Platform.OS === "android")
       void KeyboardController.dismiss({ keepFocus: true });
     setIsTextFieldFocused(false);
-    setCursor({ name, selection: nextSelection });
+    updateCursor({ name, selection: nextSelection });
   }
 
   function setText(name: Name, text: string): void {
@@ -135,7 +150,7 @@ export function useDimensionKeypad<
   return {
     fields,
     activeName,
-    selection: getSelection(cursor, getText(activeName)),
+    getSelection: (text) => getCursorSelection(cursor, text),
     isTextFieldFocused,
     areKeysHidden,
     textFieldProps: {
@@ -146,7 +161,9 @@ export function useDimensionKeypad<
       onSubmitEditing: () => moveCursor(activeName, "all"),
     },
     getText,
-    getError: (name) => form.getFieldState(name, formState).error?.message,
+    getError: (name) => form.getFieldState(name).error?.message,
+    subscribe: (callback) =>
+      form.subscribe({ formState: { values: true, errors: true }, callback }),
     registerInput: (name, input) => void inputs.current.set(name, input),
     focusField: (name) => moveCursor(name, "all"),
     focusNextField() {
@@ -155,7 +172,7 @@ export function useDimensionKeypad<
     consumeFocusRequest: (name) => pendingFocusNames.current.delete(name),
     changeText(name, text) {
       setText(name, text);
-      setCursor({ name, selection: "uncontrolled" });
+      updateCursor({ name, selection: "uncontrolled" });
       if (getWindowLayout().isLarge) setAreKeysHidden(true);
     },
     pressKey(key) {
@@ -168,7 +185,13 @@ export function useDimensionKeypad<
       moveCursor(activeName, "end");
     },
     submitForm() {
-      if (!isSubmitting) void form.handleSubmit(onSubmit, focusInvalidField)();
+      if (isSubmitting.current) return;
+      isSubmitting.current = true;
+      void form
+        .handleSubmit(onSubmit, focusInvalidField)()
+        .finally(() => {
+          isSubmitting.current = false;
+        });
     },
   };
 }

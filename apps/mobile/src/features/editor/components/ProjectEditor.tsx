@@ -2,7 +2,7 @@ import { checkProject } from "@sheetwright/core/checks/checkProject";
 import type { PartListItem } from "@sheetwright/core/editor/buildPartList";
 import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import type { FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useMemo, useRef } from "react";
+import { type ReactElement, useDeferredValue, useMemo, useRef } from "react";
 import { View } from "react-native";
 import { Screen } from "@/components/Screen";
 import { SelectionBar } from "@/features/groups/components/selection/SelectionBar";
@@ -17,10 +17,12 @@ import { SettingsTab } from "./settings/SettingsTab";
 import { SheetsTab } from "./sheets/SheetsTab";
 
 export function ProjectEditor({
-  details,
+  details: latestDetails,
 }: {
   details: ProjectDetails;
 }): ReactElement {
+  // The form that saves a change responds before the lists behind it follow.
+  const details = useDeferredValue(latestDetails);
   const [{ tab, grouping }, updateState] = useEditorState(details);
   const selection = usePartSelection(details.parts);
   const partListRef = useRef<FlashListRef<PartListItem>>(null);

@@ -10,7 +10,7 @@ import type { PartGeometry, PartSize } from "@sheetwright/core/shapes/shape";
 import type { DraftGeometry } from "@sheetwright/core/shapes/shapeForm";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { identity } from "es-toolkit/function";
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { type UseFormReturn, useForm, useWatch } from "react-hook-form";
 import {
   type KeypadController,
@@ -28,6 +28,7 @@ interface PartFormOptions {
 export interface PartForm {
   form: UseFormReturn<PartFormValues, unknown, PartDraft>;
   keypad: KeypadController<"lengthMm" | "widthMm" | "qty">;
+  /** Deferred, so that a field shows a key before the rest of the form follows it. */
   values: PartFormValues;
   geometry: DraftGeometry;
   updateValues: (values: Partial<PartFormValues>) => void;
@@ -55,7 +56,9 @@ export function usePartForm({
     },
     onSubmit,
   );
-  const values = useWatch({ control: form.control, compute: identity });
+  const values = useDeferredValue(
+    useWatch({ control: form.control, compute: identity }),
+  );
 
   function updateValues(changedValues: Partial<PartFormValues>): void {
     form.reset(

@@ -15,7 +15,7 @@ import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { type ReactElement, useState } from "react";
-import { useController, useForm } from "react-hook-form";
+import { useController, useForm, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { createPanelFields } from "@/components/createPanelFields";
 import { DimensionFieldRow } from "@/components/DimensionFieldRow";
@@ -56,6 +56,7 @@ export function RemnantForm({
     ),
   });
   const { control } = form;
+  const thicknessText = useWatch({ control, name: "thicknessMm" });
   const material = useController({ control, name: "material" });
   const grain = useController({ control, name: "grain" });
   const location = useController({ control, name: "location" });
@@ -105,7 +106,7 @@ export function RemnantForm({
     >
       <MaterialChips
         material={material.field.value}
-        thicknessText={keypad.getText("thicknessMm")}
+        thicknessText={thicknessText}
         unit={unit}
         onSelect={selectMaterial}
       />

@@ -10,9 +10,9 @@ import { useMemo } from "react";
 import { useFormState } from "react-hook-form";
 import { View } from "react-native";
 import { DimensionFieldRow } from "@/components/DimensionFieldRow";
+import { FormTextField } from "@/components/FormTextField";
 import { InlineError } from "@/components/InlineError";
 import { SelectField } from "@/components/SelectField";
-import { TextField } from "@/components/TextField";
 import { BandChip } from "@/features/bands/components/BandChip";
 import { SizeSummary } from "@/features/bands/components/SizeSummary";
 import { GroupChip } from "@/features/groups/components/GroupChip";
@@ -33,19 +33,18 @@ export function PartFields({
 }: PartFieldsProps): ReactElement {
   const { project, sheets, parts, bands } = inputs;
   const { form, keypad, values, updateValues } = partForm;
-  const { errors } = useFormState({ control: form.control });
+  const { errors } = useFormState({ control: form.control, name: "shapeId" });
   const material = resolveMaterial(values, sheets);
   const recentBandId = useMemo(() => findRecentBandId(inputs), [inputs]);
 
   return (
     <>
       <View className="flex-row gap-2">
-        <TextField
+        <FormTextField
+          control={form.control}
+          name="name"
           label="Name"
           placeholder="Optional"
-          value={values.name}
-          onChangeText={(name) => updateValues({ name })}
-          error={errors.name?.message}
           className="flex-1"
           {...keypad.textFieldProps}
         />
