@@ -1,9 +1,9 @@
 import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useMemo, useState } from "react";
 import { View } from "react-native";
 import { DiscardChangesDialog } from "@/components/DiscardChangesDialog";
+import { RecyclingList } from "@/components/RecyclingList";
 import type { LoadedPartList } from "../actions/loadPartList";
 import { useImportDraft } from "../hooks/useImportDraft";
 import type { PartListLoader } from "../hooks/usePartListLoader";
@@ -49,7 +49,7 @@ export function ImportPreview({
   return (
     <>
       <View className="w-full max-w-[640px] flex-1 self-center">
-        <FlashList
+        <RecyclingList
           // The key returns the list to its top when the filter changes.
           key={String(showsSkippedOnly)}
           data={showsSkippedOnly ? skippedRows : draft.rows}
@@ -62,7 +62,6 @@ export function ImportPreview({
               onPress={() => setOpenSheet({ type: "row", row: item })}
             />
           )}
-          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={
             <View className="border-gray-5 gap-3 border-b px-4 pt-3 pb-2">
               <SourceCard

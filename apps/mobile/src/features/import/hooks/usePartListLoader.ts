@@ -15,6 +15,7 @@ import {
   type LoadedPartList,
   loadPartList,
 } from "../actions/loadPartList";
+import { loadWorkbookReader } from "../actions/loadWorkbookReader";
 import { pastedRowsStore } from "../pastedRowsStore";
 
 export interface PartListLoader {
@@ -69,7 +70,11 @@ export function usePartListLoader(projectUnit: LengthUnit): PartListLoader {
     requestedAtMs: submittedAt,
     chooseFile: () =>
       runUserAction(async () => {
-        const file = await filePicker.pickFile();
+        // The reader loads while the user chooses the file.
+        const [file] = await Promise.all([
+          filePicker.pickFile(),
+          loadWorkbookReader(),
+        ]);
         if (file) loadSource(createFileSource(file));
       }),
     pasteRows: () =>

@@ -4,10 +4,10 @@ import {
   type LabelStock,
 } from "@sheetwright/core/labels/labelStocks";
 import type { Label } from "@sheetwright/core/labels/listLabels";
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { MeasuredView } from "@/components/MeasuredView";
+import { RecyclingList } from "@/components/RecyclingList";
 import { HEADER_FADE_INSET } from "@/components/ScreenHeader";
 import { LabelPreview } from "./LabelPreview";
 
@@ -37,10 +37,9 @@ function LabelList({
   const columnCount = Math.max(1, Math.floor(gridWidth / minCellWidth));
 
   return (
-    <FlashList
+    <RecyclingList
       data={labels}
       numColumns={columnCount}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={{ padding: CELL_PADDING }}
       contentContainerStyle={{

@@ -1,11 +1,11 @@
 import { convertToSheetDraft } from "@sheetwright/core/materials/library";
 import type { Material } from "@sheetwright/core/records/material";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FLOATING_ACTION_CLEARANCE } from "@/components/FloatingActionButton";
+import { RecyclingList } from "@/components/RecyclingList";
 import { useRecordStore } from "@/records/recordStoreContext";
 import {
   addMaterial,
@@ -30,7 +30,7 @@ export function MaterialList({
 
   return (
     <>
-      <FlashList
+      <RecyclingList
         data={materials}
         keyExtractor={(material) => material.id}
         renderItem={({ item }) => (
@@ -45,7 +45,6 @@ export function MaterialList({
         )}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{
           paddingBottom: FLOATING_ACTION_CLEARANCE + insets.bottom,
         }}

@@ -1,6 +1,7 @@
 import { loadProjectInputs } from "@sheetwright/core/projects/loadProjectInputs";
 import { buildProjectChanges } from "@sheetwright/core/projects/projectChanges";
 import { buildProjectValues } from "@sheetwright/core/projects/projectDefaults";
+import { listDetailCollections } from "@sheetwright/core/projects/projectDetails";
 import type { ProjectInputValues } from "@sheetwright/core/projects/projectInputs";
 import { suggestCopyName } from "@sheetwright/core/projects/projectNames";
 import { SAMPLE_KITCHEN } from "@sheetwright/core/projects/sampleKitchen";
@@ -21,6 +22,8 @@ export async function insertProject(
     ...(await buildMissingSettingsChanges(store)),
     ...buildProjectChanges(projectId, inputs, store.createId),
   ]);
+  // The editor then opens without a loading state.
+  await store.preloadCollections(listDetailCollections(projectId));
   return projectId;
 }
 

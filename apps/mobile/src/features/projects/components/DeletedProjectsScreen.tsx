@@ -1,5 +1,4 @@
 import { PROJECT_RETENTION_DAYS } from "@sheetwright/core/records/project";
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import type { ReactElement } from "react";
@@ -9,6 +8,7 @@ import { ColumnScreen } from "@/components/ColumnScreen";
 import { DrawerButton } from "@/components/DrawerButton";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
+import { RecyclingList } from "@/components/RecyclingList";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { SkeletonRows } from "@/components/SkeletonRows";
 import { DeletedProjectRow } from "@/features/projects/components/DeletedProjectRow";
@@ -45,7 +45,7 @@ function DeletedProjectList(): ReactElement {
     );
   }
   return (
-    <FlashList
+    <RecyclingList
       data={entries}
       renderItem={({ item }) => <DeletedProjectRow {...item} />}
       keyExtractor={(entry) => entry.project.id}

@@ -10,11 +10,11 @@ import {
 } from "@sheetwright/core/runs/formatFigures";
 import { formatMaterial } from "@sheetwright/core/units/formatMaterial";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
-import { FlashList } from "@shopify/flash-list";
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import { type ReactElement, useMemo } from "react";
 import { FLOATING_ACTION_CLEARANCE } from "@/components/FloatingActionButton";
 import { GroupHeader } from "@/components/GroupHeader";
+import { RecyclingList } from "@/components/RecyclingList";
 import { getDrawingScale } from "./RemnantDrawing";
 import { RemnantRow } from "./RemnantRow";
 
@@ -49,7 +49,7 @@ export function RemnantList({
   }, [remnants]);
 
   return (
-    <FlashList
+    <RecyclingList
       data={items}
       renderItem={({ item }) =>
         isGroup(item) ? (
@@ -74,7 +74,6 @@ export function RemnantList({
       }
       getItemType={(item) => (isGroup(item) ? "group" : "remnant")}
       stickyHeaderIndices={headerIndices}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: FLOATING_ACTION_CLEARANCE }}

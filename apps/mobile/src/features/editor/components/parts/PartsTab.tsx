@@ -10,11 +10,12 @@ import type { NamedGroup } from "@sheetwright/core/groups/partGroups";
 import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
 import type { Part } from "@sheetwright/core/records/part";
 import { formatMaterial } from "@sheetwright/core/units/formatMaterial";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import { DresserIcon } from "phosphor-react-native/src/icons/Dresser";
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
 import { type ReactElement, type Ref, useMemo, useState } from "react";
 import { View } from "react-native";
+import { RecyclingList } from "@/components/RecyclingList";
 import { GrainSetBar } from "@/features/grainSets/components/GrainSetBar";
 import { GroupingBar } from "@/features/groups/components/GroupingBar";
 import { GroupMenu } from "@/features/groups/components/GroupMenu";
@@ -153,7 +154,7 @@ export function PartsTab({
         }
       />
       <View className="flex-1 overflow-hidden">
-        <FlashList
+        <RecyclingList
           // The key returns the list to its top when the grouping changes.
           key={String(isByGroup)}
           ref={listRef}
@@ -162,8 +163,6 @@ export function PartsTab({
           keyExtractor={(item) => item.key}
           getItemType={(item) => item.type}
           stickyHeaderIndices={headerIndices}
-          // A part that moves to the top with a problem must come into view, not hide above it.
-          maintainVisibleContentPosition={{ disabled: true }}
         />
       </View>
       {menuGroup && (
