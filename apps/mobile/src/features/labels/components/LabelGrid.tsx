@@ -6,9 +6,10 @@ import {
 import type { Label } from "@sheetwright/core/labels/listLabels";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { MeasuredView } from "@/components/MeasuredView";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RecyclingList } from "@/components/RecyclingList";
 import { HEADER_FADE_INSET } from "@/components/ScreenHeader";
+import { usePaneDimensions } from "@/lib/paneDimensions";
 import { LabelPreview } from "./LabelPreview";
 
 const MAX_WIDTH = 640;
@@ -24,51 +25,42 @@ interface LabelGridProps {
   header: ReactElement;
 }
 
-function LabelList({
+export function LabelGrid({
   labels,
   source,
   stock,
   header,
-  availableWidth,
-}: LabelGridProps & { availableWidth: number }): ReactElement {
+}: LabelGridProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const availableWidth = usePaneDimensions().width - insets.left - insets.right;
   const gridWidth = Math.min(availableWidth, MAX_WIDTH) - 2 * GRID_PADDING;
   const minCellWidth =
     getLabelBounds(stock).w * MIN_PREVIEW_SCALE + 2 * CELL_PADDING;
   const columnCount = Math.max(1, Math.floor(gridWidth / minCellWidth));
 
   return (
-    <RecyclingList
-      data={labels}
-      numColumns={columnCount}
-      ListHeaderComponent={header}
-      ListHeaderComponentStyle={{ padding: CELL_PADDING }}
-      contentContainerStyle={{
-        paddingTop: HEADER_FADE_INSET,
-        paddingBottom: GRID_PADDING,
-        paddingHorizontal: (availableWidth - gridWidth) / 2,
-      }}
-      renderItem={({ item }) => (
-        <View style={{ padding: CELL_PADDING }}>
-          <LabelPreview
-            label={item}
-            source={source}
-            stock={stock}
-            width={gridWidth / columnCount - 2 * CELL_PADDING}
-          />
-        </View>
-      )}
-    />
-  );
-}
-
-export function LabelGrid(props: LabelGridProps): ReactElement {
-  return (
-    <MeasuredView
-      testID="label-grid"
-      className="flex-1"
-      style={{ marginTop: -HEADER_FADE_INSET }}
-    >
-      {({ width }) => <LabelList {...props} availableWidth={width} />}
-    </MeasuredView>
+    <View className="flex-1" style={{ marginTop: -HEADER_FADE_INSET }}>
+      <RecyclingList
+        data={labels}
+        numColumns={columnCount}
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={{ padding: CELL_PADDING }}
+        contentContainerStyle={{
+          paddingTop: HEADER_FADE_INSET,
+          paddingBottom: GRID_PADDING,
+          paddingHorizontal: (availableWidth - gridWidth) / 2,
+        }}
+        renderItem={({ item }) => (
+          <View style={{ padding: CELL_PADDING }}>
+            <LabelPreview
+              label={item}
+              source={source}
+              stock={stock}
+              width={gridWidth / columnCount - 2 * CELL_PADDING}
+            />
+          </View>
+        )}
+      />
+    </View>
   );
 }
