@@ -1,5 +1,5 @@
 import "../global.css";
-import { delay } from "es-toolkit/promise";
+import { delay } from "es-toolkit/promise/delay";
 import { registerRootComponent } from "expo";
 import { ExpoRoot } from "expo-router";
 import Head from "expo-router/head";

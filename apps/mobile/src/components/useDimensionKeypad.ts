@@ -3,7 +3,7 @@ import {
   type KeypadKey,
   type NumberFormat,
 } from "@sheetwright/core/editor/keypadKeys";
-import { isEqual } from "es-toolkit/predicate";
+import { isEqual } from "es-toolkit/predicate/isEqual";
 import { useRef, useState, useSyncExternalStore } from "react";
 import {
   type FieldErrors,

@@ -6,7 +6,7 @@ import {
 import type { ResolvedLayout } from "@sheetwright/core/runs/resolveLayouts";
 import { formatInteger } from "@sheetwright/core/units/formatQuantities";
 import { clsx } from "clsx";
-import { clamp } from "es-toolkit/math";
+import { clamp } from "es-toolkit/math/clamp";
 import {
   type ReactElement,
   useDeferredValue,

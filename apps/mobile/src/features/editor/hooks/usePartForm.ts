@@ -9,7 +9,7 @@ import {
 import type { PartGeometry, PartSize } from "@sheetwright/core/shapes/shape";
 import type { DraftGeometry } from "@sheetwright/core/shapes/shapeForm";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
-import { identity } from "es-toolkit/function";
+import { identity } from "es-toolkit/function/identity";
 import { useDeferredValue, useMemo, useState } from "react";
 import { type UseFormReturn, useForm, useWatch } from "react-hook-form";
 import {

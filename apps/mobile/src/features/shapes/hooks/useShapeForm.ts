@@ -10,7 +10,7 @@ import {
   suggestParameterTexts,
 } from "@sheetwright/core/shapes/shapeForm";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
-import { identity } from "es-toolkit/function";
+import { identity } from "es-toolkit/function/identity";
 import { useCallback, useMemo, useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { Keyboard } from "react-native";
