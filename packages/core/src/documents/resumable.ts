@@ -6,7 +6,7 @@ const SLICE_MS = 40;
 /** A computation that yields its completed fraction, from 0 to 1, wherever it can pause. */
 export type Resumable<Result> = Generator<number, Result, void>;
 
-export interface SliceControl {
+interface SliceControl {
   signal: Pick<AbortSignal, "aborted">;
   /** Called between slices, and so never for a computation that fits into one. */
   onProgress?: (progress: number) => void;
