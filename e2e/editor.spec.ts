@@ -82,3 +82,11 @@ test("a swipe reveals Delete", async ({ page }) => {
 
   await expect(page.getByText("List your parts")).toBeVisible();
 });
+
+test("a newly selected tab has the selected text colour", async ({ page }) => {
+  await selectTab(page, "Settings");
+
+  await expect(
+    page.getByRole("tab", { name: "Settings" }).getByText("Settings"),
+  ).toHaveCSS("color", "rgb(245, 244, 239)");
+});

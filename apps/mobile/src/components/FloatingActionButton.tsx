@@ -19,7 +19,7 @@ export function FloatingActionButton({
       {...action}
       icon={icon}
       className="absolute right-5 min-h-14"
-      style={[SHADOWS.floating, { bottom: Math.max(insets.bottom, 8) + 12 }]}
+      style={{ ...SHADOWS.floating, bottom: Math.max(insets.bottom, 8) + 12 }}
     />
   );
 }

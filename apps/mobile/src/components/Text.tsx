@@ -3,6 +3,7 @@ import { createContext, type ReactElement, use } from "react";
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
+  StyleSheet,
   type TextStyle,
 } from "react-native";
 import { twMerge } from "tailwind-merge";
@@ -76,8 +77,12 @@ export function Text({
           className,
         ),
       )}
-      // NativeWind resolves the classes again whenever `style` is a new array.
-      style={ownStyles.some(Boolean) ? [...ownStyles, style] : style}
+      // On the web NativeWind pushes the classes onto a `style` array, so a memoized one keeps old classes.
+      style={
+        ownStyles.some(Boolean)
+          ? StyleSheet.flatten([...ownStyles, style])
+          : style
+      }
       {...textProps}
     >
       <IsNestedTextContext value={true}>{children}</IsNestedTextContext>

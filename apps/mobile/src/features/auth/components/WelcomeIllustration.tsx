@@ -66,7 +66,7 @@ export function WelcomeIllustration({
                 <View
                   key={layout.firstSheetIndex}
                   className="absolute rounded"
-                  style={[bounds, SHADOWS.floating]}
+                  style={{ ...bounds, ...SHADOWS.floating }}
                 >
                   <StaticDiagram
                     layout={layout}

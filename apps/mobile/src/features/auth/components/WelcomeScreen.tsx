@@ -57,7 +57,7 @@ export function WelcomeScreen(): ReactElement {
       {isDismissible && (
         <View
           className="bg-card absolute left-4 rounded-full"
-          style={[SHADOWS.floating, { top: Math.max(insets.top, 12) }]}
+          style={{ ...SHADOWS.floating, top: Math.max(insets.top, 12) }}
         >
           <BackButton variant="close" fallbackHref={returnTo} />
         </View>

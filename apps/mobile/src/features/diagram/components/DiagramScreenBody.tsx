@@ -41,7 +41,7 @@ export function DiagramScreenBody({
           style={
             hasSidePanel
               ? { marginBottom: bottomSpace }
-              : [SHADOWS.sheet, { paddingBottom: bottomSpace }]
+              : { ...SHADOWS.sheet, paddingBottom: bottomSpace }
           }
         >
           <View

@@ -44,7 +44,7 @@ export const LabelPreview = memo(function LabelPreview({
       role="img"
       aria-label={`Label: ${texts.join(", ")}`}
       className="rounded-lg"
-      style={[SHADOWS.raised, { width, backgroundColor: LABEL_PAPER }]}
+      style={{ ...SHADOWS.raised, width, backgroundColor: LABEL_PAPER }}
     >
       <Drawing
         primitives={primitives}

@@ -30,7 +30,7 @@ export function QuoteTotalBar({
   return (
     <View
       className="bg-card border-gray-4 rounded-t-3xl border border-b-0 pt-3"
-      style={[SHADOWS.sheet, { paddingBottom: Math.max(insets.bottom, 12) }]}
+      style={{ ...SHADOWS.sheet, paddingBottom: Math.max(insets.bottom, 12) }}
     >
       <View
         className={clsx(

@@ -71,7 +71,7 @@ export function StackedPickerLayout({
       </View>
       <View
         className="border-gray-5 bg-background shrink rounded-t-3xl border-t"
-        style={[SHADOWS.sheet, { marginTop: -FORM_OVERLAP }]}
+        style={{ ...SHADOWS.sheet, marginTop: -FORM_OVERLAP }}
       >
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false}>

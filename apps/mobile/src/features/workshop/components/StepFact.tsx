@@ -87,7 +87,7 @@ export function StepFact({
           numberOfLines={2}
           maxFontSizeMultiplier={FACT_MAX_FONT_SCALE}
           className="shrink grow"
-          style={[valueStyle, { flexBasis: longestWordWidth }]}
+          style={{ ...valueStyle, flexBasis: longestWordWidth }}
         >
           {value}
         </Text>

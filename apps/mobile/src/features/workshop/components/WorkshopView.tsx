@@ -49,10 +49,10 @@ export function WorkshopView({
     <Screen>
       <View
         className={clsx("flex-1", isLandscape ? "flex-row" : "flex-col")}
-        style={[
-          { paddingTop: Math.max(insets.top, 12) },
-          isLandscape && bottomSpace,
-        ]}
+        style={{
+          paddingTop: Math.max(insets.top, 12),
+          ...(isLandscape && bottomSpace),
+        }}
       >
         <View className="flex-1">
           <View className="gap-2.5 px-4">
@@ -77,7 +77,7 @@ export function WorkshopView({
               ? "mr-3 w-2/5 min-w-[310px] rounded-3xl border pb-4"
               : "rounded-t-3xl border-t",
           )}
-          style={!isLandscape && [SHADOWS.sheet, bottomSpace]}
+          style={!isLandscape && { ...SHADOWS.sheet, ...bottomSpace }}
         >
           {stepProps && isLandscape && <StepDetails {...stepProps} />}
           {stepProps ? (
