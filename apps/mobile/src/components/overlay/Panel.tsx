@@ -8,11 +8,9 @@ import { SHADOWS } from "@/lib/designTokens";
 import { KeyboardAvoidingLayer } from "./KeyboardAvoidingLayer";
 import { usePanelMotion } from "./usePanelMotion";
 
-// The negative margin leaves only the top border and its corners on screen.
 const BOTTOM_FRAME_STYLE: ViewStyle = {
   flexShrink: 1,
   alignSelf: "stretch",
-  marginHorizontal: -1,
 };
 
 interface PanelProps {
@@ -61,8 +59,8 @@ export function Panel({
           role={role}
           aria-label={label}
           className={twMerge(
-            "border-gray-4 shrink overflow-hidden border",
-            isCentered ? "rounded-3xl pt-3" : "rounded-t-3xl border-b-0",
+            "border-gray-4 shrink overflow-hidden",
+            isCentered ? "rounded-3xl border pt-3" : "rounded-t-3xl border-t",
             className,
           )}
           style={isCentered ? SHADOWS.floating : SHADOWS.sheet}
