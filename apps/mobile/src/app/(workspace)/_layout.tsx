@@ -1,6 +1,7 @@
 import { isActiveSession } from "@sheetwright/core/session/session";
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
+import { ForcedSignIn } from "@/features/auth/components/ForcedSignIn";
 import { SignInRedirect } from "@/features/auth/components/SignInRedirect";
 import { useScreenStore } from "@/features/auth/hooks/useScreenStore";
 import { useSession } from "@/features/auth/hooks/useSession";
@@ -19,8 +20,7 @@ export default function WorkspaceLayout(): ReactElement | null {
   const session = useSession();
   const { isLarge } = useWindowLayout();
   const screenStore = useScreenStore();
-  if (!isActiveSession(session)) return <SignInRedirect />;
-  if (!screenStore) return null;
+  if (!screenStore) return isActiveSession(session) ? null : <SignInRedirect />;
 
   return (
     <RecordStoreContext key={screenStore.key} value={screenStore.store}>
@@ -51,6 +51,7 @@ export default function WorkspaceLayout(): ReactElement | null {
         />
       </Stack>
       <RemovedWorkspaceDialog />
+      {session?.kind === "expired" && <ForcedSignIn />}
     </RecordStoreContext>
   );
 }

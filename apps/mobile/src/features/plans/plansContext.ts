@@ -16,7 +16,7 @@ export interface PlansRequest {
 }
 
 interface PlansContextValue extends PlanStatus {
-  /** The cached one; null unless a user is signed in. */
+  /** The cached one; null for a guest and after a sign-out. */
   entitlement: Entitlement | null;
   /** The time at which the plan was evaluated. It exists only in memory. */
   deviceTime: Date;

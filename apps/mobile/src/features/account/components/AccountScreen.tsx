@@ -13,13 +13,13 @@ import { PaperSizeRow } from "@/features/account/components/PaperSizeRow";
 import { SignOutRow } from "@/features/account/components/SignOutRow";
 import { UserHeader } from "@/features/account/components/UserHeader";
 import { ApiSettingsRow } from "@/features/apiSettings/components/ApiSettingsRow";
-import { useAccount } from "@/features/auth/hooks/useSession";
+import { useLastAccount } from "@/features/auth/hooks/useSession";
 import { PlanSummary } from "@/features/plans/components/PlanSummary";
 import { BusinessDetailsRow } from "@/features/quotes/components/BusinessDetailsRow";
 import { useSyncEngine } from "@/records/useSyncEngine";
 
 export function AccountScreen(): ReactElement {
-  const account = useAccount();
+  const account = useLastAccount();
   const syncEngine = useSyncEngine();
 
   return (

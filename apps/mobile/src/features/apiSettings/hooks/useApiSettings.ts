@@ -7,7 +7,7 @@ import {
   useQuery,
 } from "@tanstack/react-query";
 import { useApiMutation } from "@/features/auth/hooks/useApiMutation";
-import { useAccount } from "@/features/auth/hooks/useSession";
+import { useLastAccount } from "@/features/auth/hooks/useSession";
 import { useApiClient } from "@/features/auth/sessionStoreContext";
 
 const API_SETTINGS_QUERY_KEY = "apiSettings";
@@ -16,7 +16,7 @@ export function useApiSettings(
   workspaceId: string,
 ): UseQueryResult<ApiSettings> {
   const apiClient = useApiClient();
-  const userId = useAccount()?.user.id;
+  const userId = useLastAccount()?.user.id;
   return useQuery({
     queryKey: [API_SETTINGS_QUERY_KEY, workspaceId, userId],
     queryFn: () => fetchApiSettings(apiClient, workspaceId),

@@ -1,4 +1,6 @@
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
+import type { Session } from "@sheetwright/core/session/session";
+import { getWorkspaceNamespace } from "@sheetwright/core/sync/namespaces";
 import { use, useEffect, useState } from "react";
 import { SessionRecordsContext } from "@/records/useSyncEngine";
 import { useSession } from "./useSession";
@@ -9,30 +11,38 @@ interface ScreenStore {
   key: string;
 }
 
+/** Returns whether `session` is a user's, on the workspace of `store` or the one that adopts a guest's work. */
+function hasSameRecords(session: Session | null, store: RecordStore): boolean {
+  if (!session || session.kind === "guest") return false;
+  const { account, workspaceId } = session;
+  return store.userId === null
+    ? workspaceId === account.ownWorkspaceId
+    : store.namespace === getWorkspaceNamespace(account.user.id, workspaceId);
+}
+
 /**
- * Returns the record store that the screens show. When a guest signs in, they keep their key, and
- * the guest's store until the user's has loaded the same collections, so that no open form unmounts.
+ * Returns the record store that the screens show. While a guest or a user with an expired session
+ * signs in, they keep their key, and the old store until the new one has loaded the same
+ * collections, so that no open form unmounts.
  */
 export function useScreenStore(): ScreenStore | null {
   const session = useSession();
   const { store } = use(SessionRecordsContext);
   const [current, setCurrent] = useState<ScreenStore | null>(null);
-  const isAdoptingGuestWork =
-    current?.store.userId === null &&
-    session?.kind === "user" &&
-    session.workspaceId === session.account.ownWorkspaceId;
+  const keepsScreens =
+    current !== null && hasSameRecords(session, current.store);
 
   useEffect(() => {
-    if (!isAdoptingGuestWork || !store) return;
+    if (!keepsScreens || !store || store === current.store) return;
     const { loadedCollections } = current.store.state.getState();
     void store
       .preloadCollections(
         Object.values(loadedCollections).map(({ collection }) => collection),
       )
       .then(() => setCurrent({ store, key: current.key }));
-  }, [isAdoptingGuestWork, current, store]);
+  }, [keepsScreens, current, store]);
 
-  if (isAdoptingGuestWork || store === (current?.store ?? null)) return current;
+  if (keepsScreens || store === (current?.store ?? null)) return current;
   const next = store && { store, key: store.instanceId };
   setCurrent(next);
   return next;

@@ -13,3 +13,9 @@ export function useAccount(): Account | null {
   const session = useSession();
   return session?.kind === "user" ? session.account : null;
 }
+
+/** Like `useAccount`, but also during an expired session, so that the forms below Sign-in stay mounted. */
+export function useLastAccount(): Account | null {
+  const session = useSession();
+  return session && session.kind !== "guest" ? session.account : null;
+}

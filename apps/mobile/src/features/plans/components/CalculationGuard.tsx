@@ -25,10 +25,10 @@ export function CalculationGuard({
   const { decision, requireCalculation } = useCalculationGate(details);
   // Stays true, because the saved run can use up the quota before Result opens.
   const [hasStarted, setHasStarted] = useState(false);
-  // During a sign-in the plan changes before the store, and a run must not go into the guest's.
+  // During a sign-in the plan changes before the store, and a run must not go into the old one.
   const isStoreCurrent = useRecordStore() === use(SessionRecordsContext).store;
-  if (hasStarted) return children;
   if (!isStoreCurrent) return null;
+  if (hasStarted) return children;
 
   switch (decision.status) {
     case "allowed":

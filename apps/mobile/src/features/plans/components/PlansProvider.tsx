@@ -1,6 +1,6 @@
 import { getPlanStatus } from "@sheetwright/core/plans/entitlement";
 import { type ReactElement, type ReactNode, useMemo, useState } from "react";
-import { useAccount } from "@/features/auth/hooks/useSession";
+import { useLastAccount } from "@/features/auth/hooks/useSession";
 import { useEntitlementSync } from "../hooks/useEntitlementSync";
 import { usePlanClock } from "../hooks/usePlanClock";
 import { PlansContext, type PlansRequest } from "../plansContext";
@@ -12,7 +12,7 @@ export function PlansProvider({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const entitlement = useAccount()?.entitlement ?? null;
+  const entitlement = useLastAccount()?.entitlement ?? null;
   const deviceTime = usePlanClock(entitlement);
   const [request, setRequest] = useState<PlansRequest | null>(null);
   useEntitlementSync(deviceTime);
