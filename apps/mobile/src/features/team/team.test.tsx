@@ -4,10 +4,11 @@ import {
   createWorkspace,
 } from "@sheetwright/core/test/accountFactories";
 import { FakeServer } from "@sheetwright/core/test/fakeServer";
+import { createSyncedDevice } from "@sheetwright/core/test/syncFactories";
 import { screen } from "@testing-library/react-native";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
-import { selectOption } from "@/test/screenSteps";
+import { findHeading, selectOption } from "@/test/screenSteps";
 
 const TEAM_ROUTE = "GET /workspaces/:workspaceId/team";
 const PAST_TIME = "2020-01-01T00:00:00.000Z";
@@ -225,3 +226,38 @@ it.each([
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   },
 );
+
+describe("a link to a project in another workspace", () => {
+  /** Returns a device with a project in the workspace that a new session does not select. */
+  async function createLinkedProject() {
+    jest.useFakeTimers();
+    const account = createAccount({
+      workspaces: [createWorkspace({ revision: 100 }), createWorkspace()],
+    });
+    const device = await createSyncedDevice(undefined, account);
+    device.engine.stopSyncing();
+    const { id, name } = device.inputs.project;
+    return { ...device, account, name, initialUrl: `/projects/${id}` };
+  }
+
+  it("opens offline when the project is on the device", async () => {
+    const { account, server, storage, name, initialUrl } =
+      await createLinkedProject();
+    server.isReachable = false;
+
+    await renderApp({ account, server, storage, initialUrl });
+
+    expect(await findHeading(name)).toBeOnTheScreen();
+  });
+
+  it("opens on a new device", async () => {
+    const { account, server, name, initialUrl } = await createLinkedProject();
+    server.setHandler("GET /projects/:projectId/workspace", () => ({
+      body: { workspaceId: account.workspaces[1].id },
+    }));
+
+    await renderApp({ account, server, initialUrl });
+
+    expect(await findHeading(name)).toBeOnTheScreen();
+  });
+});

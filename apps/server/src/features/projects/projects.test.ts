@@ -113,3 +113,15 @@ describe("the purge", () => {
     ]);
   });
 });
+
+describe("GET /projects/{projectId}/workspace", () => {
+  it("names the workspace to a member who has several", async () => {
+    const user = await server.signIn();
+    const { project } = await user.pushProject();
+    const teammate = await server.addMember(user);
+
+    const { body } = await teammate.get(`/projects/${project.id}/workspace`);
+
+    expect(body).toEqual({ workspaceId: user.workspaceId });
+  });
+});

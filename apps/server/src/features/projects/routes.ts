@@ -1,9 +1,11 @@
 import { createRoute } from "@hono/zod-openapi";
 import { workspaceScopeSchema } from "@sheetwright/core/api/fields";
 import { projectListSchema } from "@sheetwright/core/api/sync";
+import { idSchema } from "@sheetwright/core/records/fields";
+import { z } from "zod";
 import { createRouter, describeJsonResponse } from "../../http/router";
 import { requireAccount } from "../auth/middleware";
-import { listProjectRecords } from "./service";
+import { getProjectWorkspaceId, listProjectRecords } from "./service";
 
 export const projectRoutes = createRouter();
 
@@ -20,5 +22,24 @@ projectRoutes.openapi(
     const member = { ...context.req.valid("query"), userId };
     const records = await listProjectRecords(dependencies.database, member);
     return context.json({ records });
+  },
+);
+
+projectRoutes.openapi(
+  createRoute({
+    method: "get",
+    path: "/projects/{projectId}/workspace",
+    middleware: requireAccount,
+    request: { params: z.object({ projectId: idSchema }) },
+    responses: describeJsonResponse(workspaceScopeSchema),
+  }),
+  async (context) => {
+    const { dependencies, userId } = context.var;
+    const workspaceId = await getProjectWorkspaceId(
+      dependencies.database,
+      userId,
+      context.req.valid("param").projectId,
+    );
+    return context.json({ workspaceId });
   },
 );

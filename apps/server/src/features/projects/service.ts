@@ -1,6 +1,7 @@
 import type { FeedRecord } from "@sheetwright/core/api/sync";
 import { and, desc, eq, isNull, sql } from "drizzle-orm";
 import type { Database } from "../../database/database";
+import { ApiError } from "../../http/apiError";
 import { runs } from "../runs/tables";
 import {
   combineQueries,
@@ -11,6 +12,8 @@ import {
 import { buildFeedRecord } from "../sync/storedRecord";
 import { requireMember } from "../workspaces/access";
 import type { MemberKey } from "../workspaces/memberOwnership";
+import { memberships } from "../workspaces/tables";
+import { projects } from "./tables";
 
 /** Resolves to the workspace's projects and the latest run of each: all that the project list shows. */
 export async function listProjectRecords(
@@ -32,4 +35,20 @@ export async function listProjectRecords(
     ]),
   );
   return rows.map((row) => buildFeedRecord(parseRecordRow(row)));
+}
+
+/** Resolves to the ID of the workspace, among those of `userId`, that has the project. */
+export async function getProjectWorkspaceId(
+  database: Database,
+  userId: string,
+  projectId: string,
+): Promise<string> {
+  const [row] = await database
+    .select({ workspaceId: projects.workspaceId })
+    .from(projects)
+    .innerJoin(memberships, eq(memberships.workspaceId, projects.workspaceId))
+    .where(and(eq(memberships.userId, userId), eq(projects.id, projectId)));
+  if (!row)
+    throw new ApiError("not_found", "This project is no longer available.");
+  return row.workspaceId;
 }

@@ -12,7 +12,6 @@ import { type ReactElement, useState } from "react";
 import { BackButton } from "@/components/BackButton";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
-import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { CalculationGuard } from "@/features/plans/components/CalculationGuard";
@@ -22,6 +21,7 @@ import {
 } from "@/features/recuts/components/RemainderChoice";
 import { useRemainder } from "@/features/recuts/hooks/useRemainder";
 import { useUsableRemnants } from "@/features/remnants/hooks/useUsableRemnants";
+import { ProjectFallbackScreen } from "@/features/sync/components/ProjectFallbackScreen";
 import { getEditorRoute } from "@/lib/projectRoutes";
 import { useWindowLayout } from "@/lib/windowLayout";
 import { useProjectDetails } from "@/records/useProjectDetails";

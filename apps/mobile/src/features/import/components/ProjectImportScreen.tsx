@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
+import { ProjectFallbackScreen } from "@/features/sync/components/ProjectFallbackScreen";
 import { useProjectDetails } from "@/records/useProjectDetails";
 import { ImportScreen } from "./ImportScreen";
 

@@ -1,13 +1,12 @@
 import type { LabelAddress } from "@sheetwright/core/labels/labelLink";
 import { findPartInstance } from "@sheetwright/core/labels/listLabels";
-import {
-  findRunProjectId,
-  findRunWorkspaceId,
-} from "@sheetwright/core/labels/locateRun";
+import { findRunProjectId } from "@sheetwright/core/labels/locateRun";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import type { SessionStore } from "@sheetwright/core/session/sessionStore";
 import type { DocumentStore } from "@sheetwright/core/storage/documentStore";
+import { findRunWorkspaceId } from "@sheetwright/core/sync/findWorkspace";
 import type { SyncEngine } from "@sheetwright/core/sync/syncEngine";
+import { switchWorkspace } from "@/features/auth/actions/switchWorkspace";
 
 interface LabelLookup {
   documents: DocumentStore;
@@ -50,18 +49,12 @@ export async function locateLabel(
   if (session?.kind !== "user" || !engine) return { status: "signInRequired" };
 
   const workspaceId = await findRunWorkspaceId(
-    documents,
-    sessionStore.apiClient,
-    session.account,
+    { documents, client: sessionStore.apiClient, account: session.account },
     address.runId,
   );
   if (!workspaceId) return { status: "unknown" };
   if (workspaceId !== session.workspaceId) {
-    const isListed = session.account.workspaces.some(
-      ({ id }) => id === workspaceId,
-    );
-    if (!isListed) await sessionStore.refreshAccount();
-    await sessionStore.selectWorkspace(workspaceId);
+    await switchWorkspace(sessionStore, workspaceId);
     return { status: "switchedWorkspace" };
   }
 

@@ -10,13 +10,13 @@ import {
 import { getQuoteDraftPrefix } from "@sheetwright/core/sync/namespaces";
 import { Redirect } from "expo-router";
 import type { ReactElement } from "react";
-import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
 import { useRunGroup } from "@/features/recuts/hooks/useRunGroup";
 import {
   type LoadedRun,
   RunLoader,
   type RunParams,
 } from "@/features/runs/components/RunLoader";
+import { ProjectFallbackScreen } from "@/features/sync/components/ProjectFallbackScreen";
 import { getResultRoute } from "@/lib/projectRoutes";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { useRecords } from "@/records/useRecords";

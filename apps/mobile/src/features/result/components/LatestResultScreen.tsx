@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { EmptyState } from "@/components/EmptyState";
-import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
+import { ProjectFallbackScreen } from "@/features/sync/components/ProjectFallbackScreen";
 import { useProjectDetails } from "@/records/useProjectDetails";
 import { LayoutPlaceholder } from "./LayoutPlaceholder";
 import { ResultScreen } from "./ResultScreen";

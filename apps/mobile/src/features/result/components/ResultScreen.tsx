@@ -3,8 +3,8 @@ import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingG
 import type { ReactElement } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
-import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
 import { Screen } from "@/components/Screen";
+import { ProjectFallbackScreen } from "@/features/sync/components/ProjectFallbackScreen";
 import { useIsRunProvisional } from "@/features/sync/hooks/useIsRunProvisional";
 import { getEditorRoute } from "@/lib/projectRoutes";
 import { useProjectDetails } from "@/records/useProjectDetails";

@@ -1,7 +1,7 @@
 import { Redirect } from "expo-router";
 import { Fragment, type ReactElement, type ReactNode } from "react";
 import { z } from "zod";
-import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
+import { ProjectFallbackScreen } from "@/features/sync/components/ProjectFallbackScreen";
 import { getResultRoute } from "@/lib/projectRoutes";
 import { useProjectDetails } from "@/records/useProjectDetails";
 import { useRunContent } from "@/records/useRunContent";

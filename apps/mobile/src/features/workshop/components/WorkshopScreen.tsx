@@ -1,8 +1,8 @@
 import { isActiveSheet } from "@sheetwright/core/workshop/cutSheets";
 import { Redirect } from "expo-router";
 import type { ReactElement } from "react";
-import { ProjectFallbackScreen } from "@/components/ProjectFallbackScreen";
 import { useCuttingRun } from "@/features/runs/hooks/useCuttingRun";
+import { ProjectFallbackScreen } from "@/features/sync/components/ProjectFallbackScreen";
 import { getResultRoute } from "@/lib/projectRoutes";
 import { useProjectDetails } from "@/records/useProjectDetails";
 import { WorkshopView } from "./WorkshopView";
