@@ -14,7 +14,8 @@ const claimsSchema = z.object({
   sub: z.string(),
   exp: z.number(),
   nonce: z.string(),
-  email: emailSchema,
+  // Apple omits it for some accounts.
+  email: emailSchema.optional().catch(undefined),
   // Apple may send it as a string.
   email_verified: z.union([z.boolean(), z.stringbool()]).default(false),
   name: nameSchema.optional().catch(undefined),
@@ -22,7 +23,7 @@ const claimsSchema = z.object({
 
 type IdTokenClaims = z.infer<typeof claimsSchema>;
 
-function createIdTokenError(): ApiError {
+export function createIdTokenError(): ApiError {
   return new ApiError(
     "invalid_id_token",
     "We couldn’t confirm that sign-in. Try again, or use your e-mail address.",

@@ -74,7 +74,17 @@ describe("ID tokens", () => {
     expect(second.body.account.user).toEqual(first.body.account.user);
   });
 
+  it("signs in a known subject whose token has no address", async () => {
+    const sub = randomUUID();
+    await signInWithClaims({ sub });
+
+    const { body } = await signInWithClaims({ sub, email: undefined });
+
+    expect(body.status).toBe("signedIn");
+  });
+
   it.each([
+    ["a new subject and no address", { email: undefined }],
     ["another audience", { aud: "other-client" }],
     ["another issuer", { iss: "https://other.example" }],
     ["a past expiry", { exp: 1 }],

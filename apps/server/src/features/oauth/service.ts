@@ -8,7 +8,7 @@ import {
   findIdentityUserId,
   linkIdentity,
 } from "./identities";
-import { consumeIdToken } from "./idTokens";
+import { consumeIdToken, createIdTokenError } from "./idTokens";
 
 /**
  * Signs in a known identity, or creates an account for a new, verified address. Any
@@ -21,9 +21,8 @@ export async function signInWithIdToken(
   const { database, getCurrentTime } = dependencies;
   const claims = await consumeIdToken(dependencies, request);
   const { email } = claims;
-  const identity = { provider: request.provider, subject: claims.sub, email };
+  const identity = { provider: request.provider, subject: claims.sub };
   const profile = {
-    email,
     displayName: claims.name ?? request.displayName,
     defaultUnit: request.defaultUnit,
   };
@@ -33,16 +32,25 @@ export async function signInWithIdToken(
     const userId = await findIdentityUserId(transaction, identity);
     if (userId)
       return signInUser(transaction, { userId, isNewAccount: false }, now);
-    if (!claims.email_verified) return null;
+    if (!email || !claims.email_verified) return null;
 
-    const user = await findOrCreateUser(transaction, profile, now);
+    const user = await findOrCreateUser(
+      transaction,
+      { ...profile, email },
+      now,
+    );
     if (!user.isNewAccount) return null;
     await linkIdentity(transaction, identity, user.userId);
     return signInUser(transaction, user, now);
   });
   if (signInResponse) return signInResponse;
+  if (!email) throw createIdTokenError();
 
   await sendEmailCode(dependencies, email);
-  const linkToken = await createPendingIdentity(database, identity, now);
+  const linkToken = await createPendingIdentity(
+    database,
+    { ...identity, email },
+    now,
+  );
   return { status: "codeRequired", email, linkToken };
 }
