@@ -13,9 +13,13 @@ export function useApiMutation<Result, Variables = void>(
 ): UseMutationResult<Result, Error, Variables> {
   const apiClient = useApiClient();
   const queryClient = useQueryClient();
+  const reloadQueries = (): Promise<void> =>
+    queryClient.invalidateQueries({ queryKey: [queryKeyPrefix] });
+
   return useMutation({
     mutationFn: (variables: Variables) => sendRequest(apiClient, variables),
-    onSuccess: () =>
-      queryClient.invalidateQueries({ queryKey: [queryKeyPrefix] }),
+    onSuccess: reloadQueries,
+    // A refusal usually means that the data has changed on another device.
+    onError: () => void reloadQueries(),
   });
 }

@@ -4,14 +4,10 @@ import { fetchTeam } from "@sheetwright/core/client/teamRequests";
 import {
   type UseMutationResult,
   type UseQueryResult,
-  useMutation,
   useQuery,
-  useQueryClient,
 } from "@tanstack/react-query";
-import {
-  useApiClient,
-  useSessionStore,
-} from "@/features/auth/sessionStoreContext";
+import { useApiMutation } from "@/features/auth/hooks/useApiMutation";
+import { useSessionStore } from "@/features/auth/sessionStoreContext";
 
 const TEAM_QUERY_KEY = "team";
 
@@ -34,15 +30,5 @@ export function useTeam(workspaceId: string): UseQueryResult<Team> {
 export function useTeamMutation<Variables = void>(
   sendRequest: (apiClient: ApiClient, variables: Variables) => Promise<unknown>,
 ): UseMutationResult<unknown, Error, Variables> {
-  const apiClient = useApiClient();
-  const queryClient = useQueryClient();
-  const reloadTeam = (): Promise<void> =>
-    queryClient.invalidateQueries({ queryKey: [TEAM_QUERY_KEY] });
-
-  return useMutation({
-    mutationFn: (variables: Variables) => sendRequest(apiClient, variables),
-    onSuccess: reloadTeam,
-    // A refusal usually means that another admin has changed the team.
-    onError: () => void reloadTeam(),
-  });
+  return useApiMutation(TEAM_QUERY_KEY, sendRequest);
 }
