@@ -25,12 +25,12 @@ export function formatSetName({
 
 export function formatSetPosition(
   name: string,
-  memberIndexes: readonly number[],
+  memberIndices: readonly number[],
   memberCount: number,
 ): string {
-  return memberIndexes.length === memberCount
+  return memberIndices.length === memberCount
     ? `${name} · ${memberCount} in a row`
-    : `${name} · ${memberIndexes.map((index) => index + 1).join(", ")} of ${memberCount}`;
+    : `${name} · ${memberIndices.map((index) => index + 1).join(", ")} of ${memberCount}`;
 }
 
 /** Returns the set and position of each part that is in a set, by part ID: `Set D · 2 of 3`. */
@@ -39,14 +39,14 @@ export function describeMemberships(
 ): Map<string, string> {
   return new Map(
     [...indexGrainSets(parts)].map(([partId, set]) => {
-      const memberIndexes = set.members.flatMap(({ id }, index) =>
+      const memberIndices = set.members.flatMap(({ id }, index) =>
         id === partId ? index : [],
       );
       return [
         partId,
         formatSetPosition(
           formatSetName(set),
-          memberIndexes,
+          memberIndices,
           set.members.length,
         ),
       ];

@@ -17,7 +17,7 @@ export function listDistinctParts({ placedParts }: SheetParts): SnapshotPart[] {
   return uniq(placedParts.map(({ part }) => part));
 }
 
-/** Returns the copies of grain-matched sets on a sheet. Their indexes refer to `placedParts`. */
+/** Returns the copies of grain-matched sets on a sheet. Their indices refer to `placedParts`. */
 export function listPlacedSets(sheet: SheetParts): PlacedSet[] {
   const { stock, placedParts } = sheet;
   const setsByPartId = indexGrainSets(listDistinctParts(sheet));
@@ -39,8 +39,8 @@ export function createSetLabeler(): (sheet: SheetParts) => Map<number, string> {
   const copyCounts = new Map<string, number>();
   return (sheet) => {
     const labels = new Map<number, string>();
-    for (const { placementIndexes } of listPlacedSets(sheet)) {
-      const members = placementIndexes.map(
+    for (const { placementIndices } of listPlacedSets(sheet)) {
+      const members = placementIndices.map(
         (index) => sheet.placedParts[index].part,
       );
       const [firstPart] = members;
@@ -48,7 +48,7 @@ export function createSetLabeler(): (sheet: SheetParts) => Map<number, string> {
       copyCounts.set(firstPart.id, copyNumber);
       const hasCopies = firstPart.qty > countSetPositions(firstPart);
       const name = formatSetName({ members }) + (hasCopies ? copyNumber : "");
-      for (const [memberIndex, placementIndex] of placementIndexes.entries())
+      for (const [memberIndex, placementIndex] of placementIndices.entries())
         labels.set(
           placementIndex,
           formatSetPosition(name, [memberIndex], members.length),

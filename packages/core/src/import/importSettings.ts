@@ -30,7 +30,7 @@ export const IMPORT_FIELDS = [
 ] as const;
 export type ImportField = (typeof IMPORT_FIELDS)[number];
 
-/** Column indexes. Length and width share a column whose cells read `600 x 400`. */
+/** Column indices. Length and width share a column whose cells read `600 x 400`. */
 export type ColumnMapping = Partial<Record<ImportField, number>>;
 
 export const SIZE_FIELDS = ["length", "width", "thickness"] as const;

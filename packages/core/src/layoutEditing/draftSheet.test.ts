@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { createDraft, movePart, SHELF } from "../test/draftFactories";
-import { listChangedIndexes, mergeSheets } from "./draftSheet";
+import { listChangedIndices, mergeSheets } from "./draftSheet";
 
 const SHEETS = createDraft({ sheetCount: 3 }).sheets;
 const EDITED_SHEETS = movePart(SHEETS, "Shelf", { x: 1000, y: 10 });
@@ -24,13 +24,13 @@ describe("mergeSheets", () => {
   });
 });
 
-describe("listChangedIndexes", () => {
+describe("listChangedIndices", () => {
   it.each([
     ["a moved part", EDITED_SHEETS, [0]],
     ["a part that is back at its position", RESTORED_SHEETS, []],
     ["a new sheet", [...SHEETS, SHEETS[0]], [3]],
     ["a new sheet that is empty again", [...SHEETS, EMPTY_SHEET], []],
-  ])("handles %s", (_, sheets, expectedIndexes) => {
-    expect(listChangedIndexes(sheets, SHEETS)).toEqual(expectedIndexes);
+  ])("handles %s", (_, sheets, expectedIndices) => {
+    expect(listChangedIndices(sheets, SHEETS)).toEqual(expectedIndices);
   });
 });

@@ -96,8 +96,8 @@ export function mergeSheets(sheets: readonly DraftSheet[]): Pattern[] {
   }));
 }
 
-/** Returns the indexes of the sheets whose placements differ from those in `initialSheets`. */
-export function listChangedIndexes(
+/** Returns the indices of the sheets whose placements differ from those in `initialSheets`. */
+export function listChangedIndices(
   sheets: readonly DraftSheet[],
   initialSheets: readonly DraftSheet[],
 ): number[] {

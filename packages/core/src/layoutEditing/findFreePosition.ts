@@ -61,8 +61,8 @@ function canAddGroup(
     ({ bounds }) => bounds,
   );
   return validateGeometry(sheet.stock, rectangles, settings).every(
-    ({ placementIndexes }) =>
-      placementIndexes.every((index) => index >= placedParts.length),
+    ({ placementIndices }) =>
+      placementIndices.every((index) => index >= placedParts.length),
   );
 }
 

@@ -37,17 +37,17 @@ export function findProblems(
   const violations = validateLayout(omitUnrelatedParts(job, pattern), {
     patterns: [pattern],
     unplacedParts: [],
-  }).filter((violation) => "placementIndexes" in violation);
+  }).filter((violation) => "placementIndices" in violation);
 
   const overlapsFirst = sortDescending(violations, ({ kind }) =>
     Number(kind === "overlap"),
   );
   return sortDescending(
     overlapsFirst,
-    ({ placementIndexes }) => placementIndexes[placementIndexes.length - 1],
-  ).map(({ kind, placementIndexes }) => {
+    ({ placementIndices }) => placementIndices[placementIndices.length - 1],
+  ).map(({ kind, placementIndices }) => {
     const involvedGroups = new Set(
-      placementIndexes.map((index) => groupsByPlacementIndex[index]),
+      placementIndices.map((index) => groupsByPlacementIndex[index]),
     );
     const [group, ...otherGroups] = [...involvedGroups].reverse();
     return { kind, sheetIndex, group, otherGroups };

@@ -17,8 +17,8 @@ export interface PlacementGroup {
 /** Returns one group for each grain-matched set, and one for each other part instance. */
 export function groupPlacedParts(layout: ResolvedLayout): PlacementGroup[] {
   const setGroups = listPlacedSets(layout).map(
-    ({ placementIndexes, bounds }) => ({
-      placedParts: placementIndexes.map((index) => layout.placedParts[index]),
+    ({ placementIndices, bounds }) => ({
+      placedParts: placementIndices.map((index) => layout.placedParts[index]),
       bounds,
     }),
   );

@@ -7,7 +7,7 @@ import { arrangeSet, measureSet } from "./setGeometry";
 /** One copy of a grain-matched set on a sheet. */
 export interface PlacedSet {
   /** In the order of the set's members. */
-  placementIndexes: number[];
+  placementIndices: number[];
   /** The members' bounding box, in mm. */
   bounds: Rectangle;
 }
@@ -38,7 +38,7 @@ export function findPlacedSets(
     const set = setsByPartId.get(placement.partId);
     return set ? { placement, index, set } : [];
   });
-  const unassignedIndexes = new Map(
+  const unassignedIndices = new Map(
     entries.map(({ placement, index }) => [getPlacementKey(placement), index]),
   );
   // A part can repeat within a set, so a row of them must be read from its start.
@@ -56,11 +56,11 @@ export function findPlacedSets(
       ({ x, y }, index) =>
         getPlacementKey({ partId: set.members[index].id, x, y, rotated }),
     );
-    const placementIndexes = keys.flatMap(
-      (key) => unassignedIndexes.get(key) ?? [],
+    const placementIndices = keys.flatMap(
+      (key) => unassignedIndices.get(key) ?? [],
     );
-    if (placementIndexes.length < keys.length) return [];
-    for (const key of keys) unassignedIndexes.delete(key);
-    return { placementIndexes, bounds };
+    if (placementIndices.length < keys.length) return [];
+    for (const key of keys) unassignedIndices.delete(key);
+    return { placementIndices, bounds };
   });
 }

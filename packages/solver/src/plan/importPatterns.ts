@@ -74,8 +74,8 @@ function importSets(
     placements,
     setsByPartId,
     stockType.source.kerfMm,
-  ).flatMap(({ placementIndexes, bounds }) => {
-    const { partId, rotated } = placements[placementIndexes[0]];
+  ).flatMap(({ placementIndices, bounds }) => {
+    const { partId, rotated } = placements[placementIndices[0]];
     const entry = partsById.get(partId);
     const footprint =
       entry && getFootprints(stockType, entry.partType).at(Number(rotated));

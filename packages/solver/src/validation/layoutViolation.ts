@@ -31,8 +31,8 @@ type PlacementViolationKind =
 export interface PlacementViolation {
   kind: PlacementViolationKind;
   patternIndex: number;
-  /** Ascending indexes into the pattern's `placements`. */
-  placementIndexes: number[];
+  /** Ascending indices into the pattern's `placements`. */
+  placementIndices: number[];
 }
 
 export type SheetViolation = Omit<PlacementViolation, "patternIndex">;

@@ -40,7 +40,7 @@ function findThinGaps(
   return partBoxes.flatMap((box, index) =>
     indexesByStart
       .filter(([start]) => isThinStrip(start - box[axis].end, minPieceSize))
-      .flatMap(([, indexes]) => indexes)
+      .flatMap(([, indices]) => indices)
       .filter((otherIndex) => {
         const { start, end } = partBoxes[otherIndex][crossAxis];
         return start < box[crossAxis].end && box[crossAxis].start < end;
@@ -64,5 +64,5 @@ export function validateBreakOff(
     ...AXES.flatMap((axis) =>
       findThinGaps(partBoxes, axis, sheet.minPieceSize),
     ),
-  ].map((placementIndexes) => ({ kind: "thinStrip", placementIndexes }));
+  ].map((placementIndices) => ({ kind: "thinStrip", placementIndices }));
 }

@@ -20,7 +20,7 @@ function validateBounds(
   return partBoxes.flatMap((box, index) => {
     if (containsBox(sheet.usableBox, box)) return [];
     const kind = containsBox(sheet.sheetBox, box) ? "trim" : "outOfBounds";
-    return { kind, placementIndexes: [index] };
+    return { kind, placementIndices: [index] };
   });
 }
 
@@ -28,13 +28,13 @@ function validateSpacing(
   partRectangles: readonly Rectangle[],
   partBoxes: readonly Box[],
 ): SheetViolation[] {
-  return findIntersections(partBoxes).map((placementIndexes) => {
-    const [first, second] = placementIndexes.map((index) =>
+  return findIntersections(partBoxes).map((placementIndices) => {
+    const [first, second] = placementIndices.map((index) =>
       convertRectangleToBox(partRectangles[index], 0),
     );
     return {
       kind: intersectsBox(first, second) ? "overlap" : "kerfGap",
-      placementIndexes,
+      placementIndices,
     };
   });
 }

@@ -18,32 +18,32 @@ export function validateGrainSets(
 ): SheetViolation[] {
   if (setsByPartId.size === 0) return [];
   const placedSets = findPlacedSets(placements, setsByPartId, kerfMm);
-  const memberIndexes = new Set(
-    placedSets.flatMap(({ placementIndexes }) => placementIndexes),
+  const memberIndices = new Set(
+    placedSets.flatMap(({ placementIndices }) => placementIndices),
   );
-  const singleIndexes = [...placements.keys()].filter(
-    (index) => !memberIndexes.has(index),
+  const singleIndices = [...placements.keys()].filter(
+    (index) => !memberIndices.has(index),
   );
-  const brokenIndexes = singleIndexes.filter((index) =>
+  const brokenIndices = singleIndices.filter((index) =>
     setsByPartId.has(placements[index].partId),
   );
-  if (brokenIndexes.length > 0)
-    return [{ kind: "brokenSet", placementIndexes: brokenIndexes }];
+  if (brokenIndices.length > 0)
+    return [{ kind: "brokenSet", placementIndices: brokenIndices }];
 
   const groups = [
     ...placedSets,
-    ...singleIndexes.map((index) => ({
-      placementIndexes: [index],
+    ...singleIndices.map((index) => ({
+      placementIndices: [index],
       bounds: partRectangles[index],
     })),
   ];
   const boxes = groups.map(({ bounds }) =>
     convertRectangleToBox(bounds, convertMmToUnits(kerfMm)),
   );
-  return findIntersections(boxes).map((groupIndexes) => ({
+  return findIntersections(boxes).map((groupIndices) => ({
     kind: "overlap",
-    placementIndexes: groupIndexes
-      .flatMap((index) => groups[index].placementIndexes)
+    placementIndices: groupIndices
+      .flatMap((index) => groups[index].placementIndices)
       .sort((first, second) => first - second),
   }));
 }

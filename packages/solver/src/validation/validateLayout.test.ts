@@ -48,7 +48,7 @@ describe("validateLayout positions", () => {
   ])("reports %s for a part at x = %d, y = %d", (kind, x, y) => {
     expect(
       validateRectangles([[x, y, 100, 100]], { kerfMm: 4, trimMm: 10 }),
-    ).toEqual([{ kind, patternIndex: 0, placementIndexes: [0] }]);
+    ).toEqual([{ kind, patternIndex: 0, placementIndices: [0] }]);
   });
 
   it.each([
@@ -77,8 +77,8 @@ describe("validateLayout positions", () => {
       [50, 50, 100, 100],
     ]);
     expect(violations).toMatchObject([
-      { placementIndexes: [0, 2] },
-      { placementIndexes: [1, 2] },
+      { placementIndices: [0, 2] },
+      { placementIndices: [1, 2] },
     ]);
   });
 
@@ -113,7 +113,7 @@ describe("validateLayout cut types", () => {
         {
           kind: "notGuillotine",
           patternIndex: 0,
-          placementIndexes: [1, 2, 3, 4],
+          placementIndices: [1, 2, 3, 4],
         },
       ]);
     },
@@ -121,7 +121,7 @@ describe("validateLayout cut types", () => {
 
   it("names the part that needs a fourth stage", () => {
     expect(validateRectangles(FOUR_STAGES, { cutType: "multistage" })).toEqual([
-      { kind: "stageLimit", patternIndex: 0, placementIndexes: [3] },
+      { kind: "stageLimit", patternIndex: 0, placementIndices: [3] },
     ]);
   });
 });
@@ -170,7 +170,7 @@ describe("validateLayout parts and stock", () => {
     expect(validateOnePart({ part: { id: "p2" } })).toContainEqual({
       kind: "unknownPart",
       patternIndex: 0,
-      placementIndexes: [0],
+      placementIndices: [0],
     });
   });
 

@@ -5,7 +5,7 @@ import { AXES, type Box } from "../geometry/box";
 import type { SheetGeometry } from "../geometry/sheetGeometry";
 import type { SheetViolation } from "./layoutViolation";
 
-/** Returns the indexes of a group of parts that no cuts within `limits` free, or null when all come free. */
+/** Returns the indices of a group of parts that no cuts within `limits` free, or null when all come free. */
 function findUncuttableParts(
   sheet: SheetGeometry,
   partBoxes: readonly Box[],
@@ -35,8 +35,8 @@ export function validateSawing(
   partBoxes: readonly Box[],
   limits: StageLimits,
 ): SheetViolation[] {
-  const uncuttableIndexes = findUncuttableParts(sheet, partBoxes, limits);
-  if (!uncuttableIndexes) return [];
+  const uncuttableIndices = findUncuttableParts(sheet, partBoxes, limits);
+  if (!uncuttableIndices) return [];
 
   const sheetWithoutBreakOff = { ...sheet, minPieceSize: 0 };
   const limitsWithoutFirstCut = {
@@ -49,12 +49,12 @@ export function validateSawing(
     ["thinStrip", sheet, limitsWithoutFirstCut],
   ] as const;
   for (const [kind, relaxedSheet, relaxedLimits] of relaxations) {
-    const placementIndexes = findUncuttableParts(
+    const placementIndices = findUncuttableParts(
       relaxedSheet,
       partBoxes,
       relaxedLimits,
     );
-    if (placementIndexes) return [{ kind, placementIndexes }];
+    if (placementIndices) return [{ kind, placementIndices }];
   }
-  return [{ kind: "firstCut", placementIndexes: uncuttableIndexes }];
+  return [{ kind: "firstCut", placementIndices: uncuttableIndices }];
 }

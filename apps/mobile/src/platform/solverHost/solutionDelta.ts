@@ -11,12 +11,12 @@ interface SolutionDelta extends Omit<PlannedSolution, "patterns"> {
 export function createDeltaEncoder(): (
   solution: PlannedSolution,
 ) => SolutionDelta {
-  let previousIndexes = new Map<SheetLayout, number>();
+  let previousIndices = new Map<SheetLayout, number>();
   return (solution) => {
     const patterns = solution.patterns.map(
-      (layout) => previousIndexes.get(layout) ?? layout,
+      (layout) => previousIndices.get(layout) ?? layout,
     );
-    previousIndexes = new Map(
+    previousIndices = new Map(
       solution.patterns.map((layout, index) => [layout, index]),
     );
     return { ...solution, patterns };

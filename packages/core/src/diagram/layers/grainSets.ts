@@ -28,15 +28,15 @@ export function drawGrainSets({
   palette,
 }: DiagramView): Primitive[] {
   const placedSets = listPlacedSets(layout)
-    .map(({ placementIndexes, bounds }) => ({
-      placementIndexes,
+    .map(({ placementIndices, bounds }) => ({
+      placementIndices,
       box: transformRectangle(transform, bounds),
     }))
     .filter(({ box }) => overlapsRectangle(box, viewport));
   if (placedSets.length === 0) return [];
 
-  const tags = placedSets.flatMap(({ placementIndexes }) =>
-    placementIndexes.flatMap((placementIndex, memberIndex) => {
+  const tags = placedSets.flatMap(({ placementIndices }) =>
+    placementIndices.flatMap((placementIndex, memberIndex) => {
       const partBox = transformRectangle(
         transform,
         layout.placedParts[placementIndex].bounds,

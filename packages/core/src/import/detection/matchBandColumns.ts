@@ -42,10 +42,10 @@ function getBandField({
 /** Maps each band field to the first column whose heading names it. */
 export function matchBandColumns(columns: ColumnProfile[]): ColumnMapping {
   const edgeColumns: ColumnMapping = {};
-  const generalIndexes: number[] = [];
+  const generalIndices: number[] = [];
   for (const { heading, headingText, index } of columns) {
     const field = getBandField(heading);
-    if (field === "bands") generalIndexes.push(index);
+    if (field === "bands") generalIndices.push(index);
     else if (field && edgeColumns[field] === undefined)
       edgeColumns[field] = index;
     else {
@@ -58,6 +58,6 @@ export function matchBandColumns(columns: ColumnProfile[]): ColumnMapping {
 
   // Once other columns say which edges are banded, a general column names the product.
   return Object.keys(edgeColumns).length > 0
-    ? { ...edgeColumns, bandName: generalIndexes[0] }
-    : { bands: generalIndexes[0], bandName: generalIndexes[1] };
+    ? { ...edgeColumns, bandName: generalIndices[0] }
+    : { bands: generalIndices[0], bandName: generalIndices[1] };
 }

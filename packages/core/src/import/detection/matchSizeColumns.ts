@@ -74,12 +74,12 @@ function matchSharedHeading(columns: ColumnProfile[]): ColumnMapping {
     return { length: combinedColumn.index, width: combinedColumn.index };
   if (sizeColumns.length === 0) return {};
 
-  const spannedIndexes: number[] = [];
+  const spannedIndices: number[] = [];
   for (const column of columns.slice(sizeColumns[0].index)) {
     if (column.headingText !== "" && column.heading.topic !== "size") break;
-    if (isNumericColumn(column)) spannedIndexes.push(column.index);
+    if (isNumericColumn(column)) spannedIndices.push(column.index);
   }
-  const [length, width, thickness] = spannedIndexes;
+  const [length, width, thickness] = spannedIndices;
   return { length, width, thickness };
 }
 

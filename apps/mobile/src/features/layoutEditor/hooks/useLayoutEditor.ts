@@ -1,7 +1,7 @@
 import {
   createDraftSheets,
   type DraftSheet,
-  listChangedIndexes,
+  listChangedIndices,
 } from "@sheetwright/core/layoutEditing/draftSheet";
 import {
   createEditorState,
@@ -48,13 +48,13 @@ export function useLayoutEditor(
   );
   const { sheets, sheetIndex } = state.draft;
 
-  const changedIndexes = useMemo(
-    () => listChangedIndexes(sheets, initialSheets),
+  const changedIndices = useMemo(
+    () => listChangedIndices(sheets, initialSheets),
     [sheets, initialSheets],
   );
   const draftProblems = useMemo(
-    () => changedIndexes.flatMap((index) => findProblems(job, sheets, index)),
-    [job, sheets, changedIndexes],
+    () => changedIndices.flatMap((index) => findProblems(job, sheets, index)),
+    [job, sheets, changedIndices],
   );
   const feedback = useMemo(
     () => getSheetFeedback(job, state, draftProblems),
@@ -68,7 +68,7 @@ export function useLayoutEditor(
     sheet: sheets[sheetIndex],
     feedback,
     draftProblems,
-    hasChanges: changedIndexes.length > 0,
+    hasChanges: changedIndices.length > 0,
     dispatch,
   };
 }
