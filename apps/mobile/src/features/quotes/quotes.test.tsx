@@ -16,7 +16,11 @@ import {
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { createStoredRun } from "@/test/resultSteps";
-import { selectOption, suppressNextWarning } from "@/test/screenSteps";
+import {
+  advanceTime,
+  selectOption,
+  suppressNextWarning,
+} from "@/test/screenSteps";
 
 const exporter = setUpDeviceExporter();
 
@@ -212,4 +216,14 @@ describe("the quote PDF", () => {
 
     expect((await readSharedFile()).mimeType).toBe("application/pdf");
   });
+});
+
+it("dates an open draft from the new day after midnight", async () => {
+  await renderQuote();
+  await findTotal("$100.00, draft");
+
+  jest.setSystemTime(new Date(2030, 2, 1));
+  await advanceTime(60_000);
+
+  expect(screen.getByText("31 March 2030")).toBeOnTheScreen();
 });

@@ -10,6 +10,7 @@ import { BottomSheet } from "@/components/BottomSheet";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
 import { getQuoteRoute } from "@/lib/projectRoutes";
+import { useCurrentTime } from "@/lib/useCurrentTime";
 import { useRecords } from "@/records/useRecords";
 import type { QuoteEditor } from "../hooks/useQuoteEditor";
 
@@ -22,6 +23,7 @@ export function SavedQuotesSheet({
   onClose: () => void;
 }): ReactElement {
   const { project, runId } = editor.source;
+  const now = useCurrentTime();
   const { data: runs } = useRecords(getRunCollection(project.id));
 
   function describeQuote(quote: Quote): string {
@@ -29,7 +31,7 @@ export function SavedQuotesSheet({
     return [
       quote.number,
       run && `Run ${run.number}`,
-      formatDay(quote.createdAt, new Date()),
+      formatDay(quote.createdAt, now),
     ]
       .filter(Boolean)
       .join(" · ");

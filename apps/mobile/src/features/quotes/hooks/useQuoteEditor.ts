@@ -26,6 +26,7 @@ import { useMutation } from "@tanstack/react-query";
 import { useRef, useState } from "react";
 import { showToast } from "@/components/showToast";
 import { runUserAction } from "@/lib/runUserAction";
+import { useCurrentTime } from "@/lib/useCurrentTime";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { useBusinessSettings } from "@/records/useBusinessSettings";
 import { useCurrency } from "@/records/useCurrency";
@@ -69,6 +70,7 @@ export function useQuoteEditor({
   initialQuoteId,
 }: QuoteEditorInput): QuoteEditor {
   const store = useRecordStore();
+  const now = useCurrentTime();
   const defaults = { ...useBusinessSettings(), currency: useCurrency() };
   const draftWrite = useMutation({ mutationFn: writeUnsavedDrafts, gcTime: 0 });
   const isSavingRef = useRef(false);
@@ -147,7 +149,7 @@ export function useQuoteEditor({
     totals: computeQuoteTotals(draft.content),
     savedQuote,
     isSaved: unchangedQuote !== undefined,
-    issuedOn: unchangedQuote?.issuedOn ?? formatIsoDay(new Date()),
+    issuedOn: unchangedQuote?.issuedOn ?? formatIsoDay(now),
     draftError: draftWrite.error,
     updateQuote,
     openQuote: (quoteId) =>

@@ -12,6 +12,7 @@ import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
 import { copyText } from "@/lib/copyText";
 import { runUserAction } from "@/lib/runUserAction";
+import { useCurrentTime } from "@/lib/useCurrentTime";
 import { useIsOnline } from "@/lib/useIsOnline";
 import { usePageViewer } from "@/platform/pageViewer/usePageViewer";
 import { sendLink } from "@/platform/sendLink";
@@ -28,6 +29,7 @@ export function ActiveLinkCard({
   onRevoke,
 }: ActiveLinkCardProps): ReactElement {
   const isOnline = useIsOnline();
+  const now = useCurrentTime();
   const { openPage, viewer } = usePageViewer("Shared page");
 
   return (
@@ -49,7 +51,7 @@ export function ActiveLinkCard({
         <ListRow
           icon={LinkIcon}
           title="Anyone with the link can view"
-          subtitle={`Run ${link.runNumber}, no prices · created ${formatDayInSentence(link.createdAt, new Date())}`}
+          subtitle={`Run ${link.runNumber}, no prices · created ${formatDayInSentence(link.createdAt, now)}`}
           trailing={
             <IconButton
               label="Copy link"

@@ -7,6 +7,7 @@ import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
 import { useCurrentWorkspace } from "@/features/auth/hooks/useCurrentWorkspace";
 import type { RunResult } from "@/features/runs/runResult";
+import { useCurrentTime } from "@/lib/useCurrentTime";
 import { useShareLinks } from "../hooks/useShareLinks";
 import { ActiveLinkCard } from "./ActiveLinkCard";
 import { CreateLinkCard } from "./CreateLinkCard";
@@ -20,6 +21,8 @@ function OtherRunLinks({
   links: ShareLink[];
   onRevoke: (link: ShareLink) => void;
 }): ReactElement {
+  const now = useCurrentTime();
+
   return (
     <ListSection title="Links to other runs">
       {links.map((link) => (
@@ -27,7 +30,7 @@ function OtherRunLinks({
           key={link.id}
           icon={LinkIcon}
           title={`Run ${link.runNumber}`}
-          subtitle={`Link created ${formatDayInSentence(link.createdAt, new Date())}`}
+          subtitle={`Link created ${formatDayInSentence(link.createdAt, now)}`}
           trailing={
             <Button
               label="Revoke"

@@ -1,7 +1,7 @@
 import type { EntityType } from "@sheetwright/core/records/entities";
 import type { PendingChange } from "@sheetwright/core/sync/pendingChanges";
 import { formatDay } from "@sheetwright/core/text/formatDate";
-import { isToday } from "date-fns/isToday";
+import { isSameDay } from "date-fns/isSameDay";
 import { CheckSquareIcon } from "phosphor-react-native/src/icons/CheckSquare";
 import { ExcludeSquareIcon } from "phosphor-react-native/src/icons/ExcludeSquare";
 import { FolderSimpleIcon } from "phosphor-react-native/src/icons/FolderSimple";
@@ -12,6 +12,7 @@ import type { ReactElement } from "react";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
 import type { IconComponent } from "@/components/types";
+import { useCurrentTime } from "@/lib/useCurrentTime";
 import { useProjectName } from "../hooks/useProjectName";
 
 const ENTITY_ICONS: Partial<Record<EntityType, IconComponent>> = {
@@ -24,13 +25,13 @@ const ENTITY_ICONS: Partial<Record<EntityType, IconComponent>> = {
   remnant: ExcludeSquareIcon,
 };
 
-function formatChangeTime(timestamp: string): string {
-  return isToday(timestamp)
+function formatChangeTime(timestamp: string, now: Date): string {
+  return isSameDay(timestamp, now)
     ? new Date(timestamp).toLocaleTimeString(undefined, {
         hour: "numeric",
         minute: "2-digit",
       })
-    : formatDay(timestamp, new Date());
+    : formatDay(timestamp, now);
 }
 
 export function PendingChangeRow({
@@ -39,6 +40,7 @@ export function PendingChangeRow({
   change: PendingChange;
 }): ReactElement {
   const { title, address, isCharged, changedAt } = change;
+  const now = useCurrentTime();
   const details = [
     useProjectName(address),
     isCharged && "counts when you reconnect",
@@ -53,7 +55,7 @@ export function PendingChangeRow({
       trailing={
         changedAt && (
           <Text variant="footnote" tabular className="text-gray-10">
-            {formatChangeTime(changedAt)}
+            {formatChangeTime(changedAt, now)}
           </Text>
         )
       }
