@@ -11,6 +11,7 @@ import {
 } from "@sheetwright/core/test/runFactories";
 import { formatMoney } from "@sheetwright/core/units/formatQuantities";
 import { screen, within } from "@testing-library/react-native";
+import { getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import {
   fireGesture,
   listDiagramTexts,
@@ -209,6 +210,15 @@ describe("the diagram", () => {
     await tapDiagram({ y: 400 });
 
     expect(await screen.findByText("A · Worktop")).toBeOnTheScreen();
+  });
+
+  it("accumulates no gesture relations across renders", async () => {
+    await renderResult({ parts: [STRIP_PART] });
+
+    await pinchTopEdge(4);
+
+    const { config } = getByGestureTestId("diagram-pan");
+    expect(config.simultaneousWith).toHaveLength(1);
   });
 
   it("magnifies at most eight times", async () => {

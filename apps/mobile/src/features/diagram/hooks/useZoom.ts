@@ -7,11 +7,6 @@ import type { Point } from "@sheetwright/core/shapes/outline";
 import type { Rectangle } from "@sheetwright/solver/model/layout";
 import { useLayoutEffect, useState } from "react";
 import {
-  Gesture,
-  type PanGesture,
-  type PinchGesture,
-} from "react-native-gesture-handler";
-import {
   Easing,
   type SharedValue,
   useSharedValue,
@@ -19,11 +14,11 @@ import {
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import type { Size } from "@/components/MeasuredView";
-import { FIT_ZOOM, scaleZoom, translateZoom, type ZoomLimits } from "../zoom";
+import { FIT_ZOOM, translateZoom, type ZoomLimits } from "../zoom";
 
 const ZOOM_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
 
-/** Its functions are worklets. Destructure it for use in a worklet, which cannot capture the gestures. */
+/** Its functions are worklets. */
 export interface ZoomControls {
   limits: ZoomLimits;
   /** The transform of a diagram with rulers at `FIT_ZOOM`. */
@@ -32,8 +27,6 @@ export interface ZoomControls {
   liveZoom: SharedValue<Zoom>;
   /** The zoom at the end of the last gesture. */
   committedZoom: Zoom;
-  pinch: PinchGesture;
-  pan: PanGesture;
   panZoom: (delta: Point) => void;
   commitZoom: () => void;
   animateZoom: (zoom: Zoom) => void;
@@ -78,37 +71,11 @@ export function useZoom(
     scheduleOnRN(setCommittedZoom, zoom);
   }
 
-  const pinch = Gesture.Pinch()
-    .withTestId("diagram-pinch")
-    .onChange(({ scaleChange, focalX, focalY }) => {
-      "worklet";
-      liveZoom.set(
-        scaleZoom(
-          liveZoom.get(),
-          scaleChange,
-          { x: focalX, y: focalY },
-          limits,
-        ),
-      );
-    })
-    .onEnd(commitZoom);
-
-  const pan = Gesture.Pan()
-    .withTestId("diagram-pan")
-    .averageTouches(true)
-    .onChange(({ changeX, changeY }) => {
-      "worklet";
-      panZoom({ x: changeX, y: changeY });
-    })
-    .onEnd(commitZoom);
-
   return {
     limits,
     fitTransform: fitDiagram(sheetBounds, viewport, true),
     liveZoom,
     committedZoom,
-    pinch,
-    pan,
     panZoom,
     commitZoom,
     animateZoom,

@@ -2,6 +2,7 @@ import type { Zoom } from "@sheetwright/core/diagram/transform";
 import type { Point } from "@sheetwright/core/shapes/outline";
 import { type ComposedGesture, Gesture } from "react-native-gesture-handler";
 import { scheduleOnRN } from "react-native-worklets";
+import { createZoomGesture } from "../createZoomGesture";
 import { FIT_ZOOM, scaleZoom } from "../zoom";
 import type { ZoomControls } from "./useZoom";
 
@@ -11,9 +12,10 @@ const TAP_MAX_DISTANCE = 16;
 
 /** Pinch and pan; a double tap zooms in, or back out to fit. `onTap` receives a point in the viewport. */
 export function useZoomGestures(
-  { limits, liveZoom, committedZoom, pinch, pan, animateZoom }: ZoomControls,
+  controls: ZoomControls,
   onTap: (point: Point, zoom: Zoom) => void,
 ): ComposedGesture {
+  const { limits, liveZoom, committedZoom, animateZoom } = controls;
   const doubleTap = Gesture.Tap()
     .withTestId("diagram-double-tap")
     .numberOfTaps(2)
@@ -38,7 +40,7 @@ export function useZoomGestures(
   // Until the sheet is magnified, one finger is left to the system's back gesture.
   const minPanPointerCount = committedZoom.scale > 1 ? 1 : 2;
   return Gesture.Race(
-    Gesture.Simultaneous(pinch, pan.minPointers(minPanPointerCount)),
+    createZoomGesture(controls, minPanPointerCount),
     Gesture.Exclusive(doubleTap, tap),
   );
 }

@@ -12,12 +12,16 @@ import { Drawing } from "@/components/Drawing";
 import type { Size } from "@/components/MeasuredView";
 import { StaticDiagram } from "@/features/diagram/components/StaticDiagram";
 import { ZoomViewport } from "@/features/diagram/components/ZoomViewport";
+import { createZoomGesture } from "@/features/diagram/createZoomGesture";
 import { useZoom } from "@/features/diagram/hooks/useZoom";
 import { useThemeColors } from "@/lib/theme";
 import { useDragGesture } from "../hooks/useDragGesture";
 import type { LayoutEditor } from "../hooks/useLayoutEditor";
 import { usePressGestures } from "../hooks/usePressGestures";
 import { DraggedGroup } from "./DraggedGroup";
+
+/** One finger drags. */
+const MIN_PAN_POINTER_COUNT = 2;
 
 interface EditorDiagramProps {
   editor: LayoutEditor;
@@ -41,7 +45,7 @@ export function EditorDiagram({
   const drag = useDragGesture(editor, controls, isSnapEnabled);
   const { tap, longPress } = usePressGestures(editor, controls);
   const gesture = Gesture.Race(
-    Gesture.Simultaneous(controls.pinch, controls.pan.minPointers(2)),
+    createZoomGesture(controls, MIN_PAN_POINTER_COUNT),
     // A finger that rests before it moves still drags.
     Gesture.Simultaneous(drag.gesture, longPress),
     tap,
