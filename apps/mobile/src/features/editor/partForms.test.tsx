@@ -3,7 +3,7 @@ import {
   createProject,
   createSheet,
 } from "@sheetwright/core/test/factories";
-import { screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { FRACTION_SCALE } from "@/components/MixedNumber";
 import {
@@ -75,6 +75,17 @@ describe("part entry", () => {
     expect((await readStoredInputs()).parts).toMatchObject([
       { lengthMm: 314.325, widthMm: 228.6, qty: 1 },
     ]);
+  });
+
+  it("bands two edges that are tapped before the form renders again", async () => {
+    await openPartEntry();
+
+    await act(async () => {
+      fireEvent.press(screen.getByLabelText("Band top edge"));
+      fireEvent.press(screen.getByLabelText("Band left edge"));
+    });
+
+    expect(screen.getByLabelText("Band top edge")).toBeChecked();
   });
 
   it("keeps the options and returns to the length after Add", async () => {

@@ -62,9 +62,8 @@ interface BandEdgePickerProps {
   geometry: DraftGeometry;
   tintIndex: number;
   grainLocked: boolean;
-  newBandId: string;
   value: BandEdges;
-  onChange: (bandEdges: BandEdges) => void;
+  onToggle: (edge: Edge) => void;
 }
 
 function buildPreviewOutline({
@@ -89,9 +88,8 @@ export function BandEdgePicker({
   geometry,
   tintIndex,
   grainLocked,
-  newBandId,
   value,
-  onChange,
+  onToggle,
 }: BandEdgePickerProps): ReactElement {
   const colors = useThemeColors();
   const tint = getPartTint(colors, tintIndex);
@@ -112,10 +110,7 @@ export function BandEdgePicker({
 
   function toggleEdge(edge: Edge): void {
     playHaptic("selection");
-    onChange({
-      ...value,
-      [edge]: value[edge] === null ? newBandId : null,
-    });
+    onToggle(edge);
   }
 
   return (

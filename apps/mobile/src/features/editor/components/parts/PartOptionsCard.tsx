@@ -1,5 +1,6 @@
 import { getShapeName } from "@sheetwright/core/shapes/catalog";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import type { Edge } from "@sheetwright/solver/model/job";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
@@ -32,10 +33,17 @@ export function PartOptionsCard({
   tintIndex,
   newBandId,
 }: PartOptionsCardProps): ReactElement {
-  const { values, geometry, updateValues, updateGeometry } = partForm;
+  const { form, values, geometry, updateValues, updateGeometry } = partForm;
   const { gray } = useThemeColors();
   const [isPickingShape, setIsPickingShape] = useState(false);
   const shapeName = getShapeName(values.shapeId);
+
+  function toggleEdge(edge: Edge): void {
+    // `values` is deferred, so it can lack the previous tap.
+    const bandEdges = form.getValues("bandEdges");
+    const bandId = bandEdges[edge] === null ? newBandId : null;
+    updateValues({ bandEdges: { ...bandEdges, [edge]: bandId } });
+  }
 
   return (
     <Card className="flex-row rounded-xl">
@@ -44,9 +52,8 @@ export function PartOptionsCard({
           geometry={geometry}
           tintIndex={tintIndex}
           grainLocked={values.grainLocked}
-          newBandId={newBandId}
           value={values.bandEdges}
-          onChange={(bandEdges) => updateValues({ bandEdges })}
+          onToggle={toggleEdge}
         />
         <Text variant="caption" className="text-gray-10 text-center">
           Tap an edge to band it
