@@ -4,6 +4,7 @@ import { addPart, addSheet, tapButton } from "./support/editorSteps";
 import {
   createProject,
   navigateBack,
+  openSampleKitchen,
   startAsGuest,
 } from "./support/projectSteps";
 import {
@@ -113,4 +114,15 @@ test("band on both long edges totals quantity × 2 × length", async ({
   await calculateLayout(page);
 
   await expect(getTotal(page, "Band")).toHaveAccessibleName("Band: 4.35 m");
+});
+
+test("the tabs of four sheets fit a phone", async ({ page }) => {
+  await openSampleKitchen(page);
+
+  await expect(page.getByRole("tab", { name: /^Sheet 1,/ })).toBeInViewport({
+    ratio: 1,
+  });
+  await expect(page.getByRole("tab", { name: /^Sheet 4,/ })).toBeInViewport({
+    ratio: 1,
+  });
 });

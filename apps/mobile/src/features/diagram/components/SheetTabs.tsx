@@ -27,9 +27,10 @@ const MAX_FONT_SCALE = 1.3;
 const NAME_FONT_SIZE = 12;
 const THUMBNAIL_SIZE = { width: 17, height: 31 };
 /** A tab's margins, borders, padding and thumbnail. */
-const TAB_BASE_WIDTH = 47;
+const TAB_BASE_WIDTH = 45;
 const TAB_MARGIN = 3;
 const LIST_PADDING = 13;
+const REPLACED_LABEL = "Replaced";
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: LIST_PADDING },
@@ -37,9 +38,12 @@ const styles = StyleSheet.create({
 
 /** All tabs have one width, so that the list renders and scrolls without measuring them. */
 function computeTabWidth(layouts: ResolvedLayout[], fontScale: number): number {
-  const textWidths = ["Replaced", ...layouts.map(formatSheetName)].map((text) =>
-    estimateTextWidth(text, NAME_FONT_SIZE),
-  );
+  const textWidths = layouts
+    .flatMap((layout) => [
+      formatSheetName(layout),
+      layout.isReplaced ? REPLACED_LABEL : "",
+    ])
+    .map((text) => estimateTextWidth(text, NAME_FONT_SIZE));
   return Math.ceil(
     TAB_BASE_WIDTH +
       Math.max(...textWidths) * Math.min(fontScale, MAX_FONT_SCALE),
@@ -113,7 +117,7 @@ const SheetTab = memoWithHandler(
             maxFontSizeMultiplier={MAX_FONT_SCALE}
             className={isSelected ? "text-gray-5" : "text-gray-10"}
           >
-            {layout.isReplaced ? "Replaced" : sheetYield}
+            {layout.isReplaced ? REPLACED_LABEL : sheetYield}
             {layout.count > 1 && !layout.isReplaced && (
               <Text
                 weight="semibold"
@@ -150,13 +154,13 @@ export function SheetTabs({
   useEffect(() => {
     // Scrolling in the same frame would force a second layout.
     const frameId = requestAnimationFrame(() =>
-      listRef.current?.scrollToIndex({
-        index: selectedIndex,
-        viewPosition: 0.5,
+      // Centring the tab would need the list's width, which may not be measured yet.
+      listRef.current?.scrollToOffset({
+        offset: Math.max(0, selectedIndex - 1) * tabWidth,
       }),
     );
     return () => cancelAnimationFrame(frameId);
-  }, [selectedIndex]);
+  }, [selectedIndex, tabWidth]);
 
   function selectTab(index: number): void {
     playHaptic("selection");
