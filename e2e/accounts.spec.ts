@@ -7,7 +7,7 @@ import {
   joinWorkspace,
   signIn,
 } from "./support/accountSteps";
-import { tapButton } from "./support/editorSteps";
+import { getField, selectTab, tapButton } from "./support/editorSteps";
 import { test } from "./support/fixtures";
 import {
   createProject,
@@ -142,4 +142,40 @@ test("the successor of a deleted account becomes admin and keeps its projects", 
   await expect(
     secondPage.getByRole("button", { name: "Invite by e-mail" }),
   ).toBeVisible();
+});
+
+test("a link to a project switches to its workspace", async ({
+  page,
+  secondPage,
+}) => {
+  await signIn(secondPage);
+  const email = await signIn(page, createEmail("jonas"));
+  await createProject(page, "Bookcase");
+  const projectUrl = page.url();
+  await joinWorkspace(page, await inviteMember(secondPage, email));
+
+  await page.goto(projectUrl);
+
+  await expect(page.getByRole("heading", { name: "Bookcase" })).toBeVisible();
+});
+
+test("an open form keeps its text when the session expires", async ({
+  page,
+}) => {
+  const email = await signIn(page);
+  await createProject(page, "Bookcase");
+  await selectTab(page, "Parts");
+  await tapButton(page, "Add part");
+  await getField(page, "Name").fill("Table top");
+  await page.route(
+    "**/me",
+    (route) => route.continue({ headers: { authorization: "Bearer expired" } }),
+    { times: 1 },
+  );
+  await page.context().setOffline(true);
+  await page.context().setOffline(false);
+
+  await continueWithEmail(page, email);
+
+  await expect(getField(page, "Name")).toHaveValue("Table top");
 });
