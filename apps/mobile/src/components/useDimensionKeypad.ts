@@ -15,6 +15,7 @@ import {
 } from "react-hook-form";
 import { Platform, type TextInput, type TextInputProps } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
+import useLatestCallback from "use-latest-callback";
 import { getWindowLayout } from "@/lib/windowLayout";
 import { hasMousePointer } from "@/platform/pointer";
 
@@ -108,6 +109,8 @@ export function useDimensionKeypad<
   // No platform reports a hardware keyboard. A mouse implies one, and so does typing on a tablet.
   const [areKeysHidden, setAreKeysHidden] = useState(hasMousePointer);
   const isSubmitting = useRef(false);
+  // A new `onSubmit` must not replace the controller, which would render every field and key.
+  const submitOutput = useLatestCallback(onSubmit);
 
   const getText = (name: Name): string => form.getValues(name) ?? "";
   const activeName = names.includes(cursor.name) ? cursor.name : names[0];
@@ -188,7 +191,7 @@ export function useDimensionKeypad<
       if (isSubmitting.current) return;
       isSubmitting.current = true;
       void form
-        .handleSubmit(onSubmit, focusInvalidField)()
+        .handleSubmit(submitOutput, focusInvalidField)()
         .finally(() => {
           isSubmitting.current = false;
         });
