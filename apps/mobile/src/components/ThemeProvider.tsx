@@ -67,7 +67,8 @@ export function ThemeProvider({
     <PaletteContext value={palette}>
       <StatusBar style={isDark ? "light" : "dark"} />
       <View
-        className="bg-background flex-1 overflow-hidden"
+        // Unlike `hidden`, `clip` stops a browser from scrolling to the focused field of a sheet that is sliding in.
+        className="bg-background web:overflow-clip flex-1 overflow-hidden"
         style={colorVariables}
       >
         <NavigationThemeProvider value={navigationTheme}>
