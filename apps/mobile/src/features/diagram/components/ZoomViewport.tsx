@@ -79,7 +79,10 @@ export function ZoomViewport({
             {isZoomed && (
               <View
                 className="bg-background"
-                style={[styles.layer, getInverseStyle(committedZoom)]}
+                style={StyleSheet.flatten([
+                  styles.layer,
+                  getInverseStyle(committedZoom),
+                ])}
               >
                 {renderDrawing(committedZoom, "detailed")}
               </View>
