@@ -85,7 +85,11 @@ export function Text({
       }
       {...textProps}
     >
-      <IsNestedTextContext value={true}>{children}</IsNestedTextContext>
+      {typeof children === "object" ? (
+        <IsNestedTextContext value={true}>{children}</IsNestedTextContext>
+      ) : (
+        children
+      )}
     </NativeText>
   );
 }

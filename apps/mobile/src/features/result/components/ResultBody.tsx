@@ -53,28 +53,16 @@ function LoadedResult({
   const [sheetIndex, setSheetIndex] = useState(linkedInstance?.sheetIndex ?? 0);
   const layout = layouts.at(findLayoutIndex(layouts, sheetIndex));
   const isOutOfDate = isRunOutOfDate(run, details);
-  const result = useMemo(
-    () => ({
-      project,
-      run,
-      content,
-      figures,
-      missingSheets,
-      cuttingRun,
-      isOutOfDate,
-      onRecalculate,
-    }),
-    [
-      project,
-      run,
-      content,
-      figures,
-      missingSheets,
-      cuttingRun,
-      isOutOfDate,
-      onRecalculate,
-    ],
-  );
+  const result = {
+    project,
+    run,
+    content,
+    figures,
+    missingSheets,
+    cuttingRun,
+    isOutOfDate,
+    onRecalculate,
+  };
   const isProvenMinimal =
     run.isSheetCountMinimal && figures.unplacedCount === 0;
 

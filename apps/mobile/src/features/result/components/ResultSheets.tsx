@@ -7,7 +7,7 @@ import {
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { PartInstance } from "@sheetwright/core/workshop/cutSheets";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { SheetTabs } from "@/features/diagram/components/SheetTabs";
 import { SheetView } from "@/features/diagram/components/SheetView";
 import { ZoomableDiagram } from "@/features/diagram/components/ZoomableDiagram";
@@ -37,13 +37,15 @@ export function ResultSheets({
   const [spoiledInstance, setSpoiledInstance] = useState<PartInstance | null>(
     null,
   );
-  const layout = layouts.at(layoutIndex);
+  // The tab responds first, and a quick second tap interrupts the drawing.
+  const shownSheetIndex = useDeferredValue(sheetIndex);
+  const layout = layouts.at(findLayoutIndex(layouts, shownSheetIndex));
   if (!layout) return null;
 
   const instance =
     cuttingRun &&
     target?.part &&
-    findRecutCandidate(cuttingRun, sheetIndex, target.bounds);
+    findRecutCandidate(cuttingRun, shownSheetIndex, target.bounds);
 
   function markAsSpoiled(partInstance: PartInstance): void {
     setTarget(null);
