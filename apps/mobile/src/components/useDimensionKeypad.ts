@@ -3,7 +3,6 @@ import {
   type KeypadKey,
   type NumberFormat,
 } from "@sheetwright/core/editor/keypadKeys";
-import { isEqual } from "es-toolkit/predicate/isEqual";
 import { useRef, useState, useSyncExternalStore } from "react";
 import {
   type FieldErrors,
@@ -18,6 +17,12 @@ import { KeyboardController } from "react-native-keyboard-controller";
 import useLatestCallback from "use-latest-callback";
 import { getWindowLayout } from "@/lib/windowLayout";
 import { hasMousePointer } from "@/platform/pointer";
+import {
+  type Cursor,
+  getCursorSelection,
+  hasSelectedText,
+  isSameCursor,
+} from "./keypadCursor";
 
 export interface KeypadField {
   label: string;
@@ -60,19 +65,6 @@ export interface KeypadController<Name extends string = string> {
   submitForm(): void;
 }
 
-interface Cursor<Name> {
-  name: Name;
-  selection: "all" | "end" | "uncontrolled";
-}
-
-function getCursorSelection(
-  { selection }: Cursor<string>,
-  text: string,
-): TextInputProps["selection"] {
-  if (selection === "uncontrolled") return undefined;
-  return { start: selection === "all" ? 0 : text.length, end: text.length };
-}
-
 /** Subscribes to a text or an error of `keypad`, so that a key renders only what it changes. */
 export function useKeypadSelector<Name extends string, Value>(
   keypad: KeypadController<Name>,
@@ -101,10 +93,14 @@ export function useDimensionKeypad<
   const inputs = useRef(new Map<Name, TextInput | null>());
   // The focus event of a `focus()` call can arrive after later key presses and must not undo them.
   const pendingFocusNames = useRef(new Set<Name>());
-  const [cursor, setCursor] = useState<Cursor<Name>>({
-    name: initialName ?? names[0],
-    selection: "all",
+  const getText = (name: Name): string => form.getValues(name) ?? "";
+  const selectText = (name: Name): Cursor<Name> => ({
+    name,
+    selection: { start: 0, end: getText(name).length },
   });
+  const [cursor, setCursor] = useState(() =>
+    selectText(initialName ?? names[0]),
+  );
   const [isTextFieldFocused, setIsTextFieldFocused] = useState(false);
   // No platform reports a hardware keyboard. A mouse implies one, and so does typing on a tablet.
   const [areKeysHidden, setAreKeysHidden] = useState(hasMousePointer);
@@ -112,22 +108,16 @@ export function useDimensionKeypad<
   // A new `onSubmit` must not replace the controller, which would render every field and key.
   const submitOutput = useLatestCallback(onSubmit);
 
-  const getText = (name: Name): string => form.getValues(name) ?? "";
   const activeName = names.includes(cursor.name) ? cursor.name : names[0];
 
-  /** Repeating "all" selects the text again, because a tap has moved the input's own caret. */
   function updateCursor(nextCursor: Cursor<Name>): void {
     setCursor((current) =>
-      nextCursor.selection !== "all" && isEqual(current, nextCursor)
-        ? current
-        : nextCursor,
+      isSameCursor(current, nextCursor) ? current : nextCursor,
     );
   }
 
-  function moveCursor(
-    name: Name,
-    nextSelection: Cursor<Name>["selection"],
-  ): void {
+  function moveCursor(nextCursor: Cursor<Name>): void {
+    const { name } = nextCursor;
     const input = inputs.current.get(name);
     if (input && !input.isFocused()) {
       pendingFocusNames.current.add(name);
@@ -137,7 +127,7 @@ export function useDimensionKeypad<
     if (Platform.OS === "android")
       void KeyboardController.dismiss({ keepFocus: true });
     setIsTextFieldFocused(false);
-    updateCursor({ name, selection: nextSelection });
+    updateCursor(nextCursor);
   }
 
   function setText(name: Name, text: string): void {
@@ -147,7 +137,7 @@ export function useDimensionKeypad<
 
   function focusInvalidField(fieldErrors: FieldErrors<Values>): void {
     const invalidName = names.find((name) => get(fieldErrors, name));
-    if (invalidName) moveCursor(invalidName, "all");
+    if (invalidName) moveCursor(selectText(invalidName));
   }
 
   return {
@@ -161,16 +151,18 @@ export function useDimensionKeypad<
       submitBehavior: "submit",
       onFocus: () => setIsTextFieldFocused(true),
       onBlur: () => setIsTextFieldFocused(false),
-      onSubmitEditing: () => moveCursor(activeName, "all"),
+      onSubmitEditing: () => moveCursor(selectText(activeName)),
     },
     getText,
     getError: (name) => form.getFieldState(name).error?.message,
     subscribe: (callback) =>
       form.subscribe({ formState: { values: true, errors: true }, callback }),
     registerInput: (name, input) => void inputs.current.set(name, input),
-    focusField: (name) => moveCursor(name, "all"),
+    focusField: (name) => moveCursor(selectText(name)),
     focusNextField() {
-      moveCursor(names[(names.indexOf(activeName) + 1) % names.length], "all");
+      moveCursor(
+        selectText(names[(names.indexOf(activeName) + 1) % names.length]),
+      );
     },
     consumeFocusRequest: (name) => pendingFocusNames.current.delete(name),
     changeText(name, text) {
@@ -179,13 +171,13 @@ export function useDimensionKeypad<
       if (getWindowLayout().isLarge) setAreKeysHidden(true);
     },
     pressKey(key) {
-      const text = cursor.selection === "all" ? "" : getText(activeName);
+      const text = hasSelectedText(cursor) ? "" : getText(activeName);
       setText(activeName, applyKey(text, key));
-      moveCursor(activeName, "end");
+      moveCursor({ name: activeName, selection: "end" });
     },
     showKeys() {
       setAreKeysHidden(false);
-      moveCursor(activeName, "end");
+      moveCursor({ name: activeName, selection: "end" });
     },
     submitForm() {
       if (isSubmitting.current) return;
