@@ -1,11 +1,13 @@
 import { sortDescending, sumBy } from "../collections";
 import { PartialPlan } from "../plan/partialPlan";
+import { listSheetTypes } from "../problem/problem";
 import { reduceCost } from "../ruinRecreate/reduceCost";
 import { StockMixSelector } from "../ruinRecreate/stockMix";
 import { SEARCH_CONFIG } from "../search/config";
 import type { SearchContext } from "../search/searchContext";
 import type { Steps } from "../search/steps";
-import { diveToPlan } from "./dive";
+import { type DiveNode, diveToPlan } from "./dive";
+import { DiveTree } from "./diveTree";
 import {
   generateColumns,
   getWarmStart,
@@ -49,23 +51,17 @@ export class ColumnGeneration {
   /** The relative cost of the relaxation, per completed dive. */
   readonly costEstimates: number[] = [];
   private readonly mixSelector: StockMixSelector;
+  private warmStart: WarmStart;
 
-  constructor(
-    private readonly context: SearchContext,
-    public warmStart: WarmStart,
-  ) {
+  constructor(private readonly context: SearchContext) {
+    this.warmStart = createWarmStart(context);
     this.mixSelector = new StockMixSelector(context);
   }
 
   /** Never ends. */
   *runDives(): Steps {
-    const sheetTypes = this.context.problem.stockTypes.filter(
-      ({ isRemnant }) => !isRemnant,
-    );
-    const partialDiveCount =
-      sheetTypes.length > 1
-        ? CONFIG.mixedStockDiveCount
-        : CONFIG.partialDiveCount;
+    const hasMixedStock = listSheetTypes(this.context.problem).length > 1;
+    const partialDiveCount = hasMixedStock ? CONFIG.partialDiveCount : 0;
     for (
       let effort = 1;
       ;
@@ -81,7 +77,10 @@ export class ColumnGeneration {
       this.warmStart = getWarmStart(master);
       yield* this.roundSolution(plan, master, effort);
       for (let count = 0; count < partialDiveCount; count++)
-        yield* this.replaceWorstSheets(costEstimate, effort);
+        yield* this.replaceWorstSheets(
+          costEstimate,
+          CONFIG.partialEffortShare * effort,
+        );
       this.costEstimates.push(costEstimate);
     }
   }
@@ -104,17 +103,36 @@ export class ColumnGeneration {
     );
   }
 
+  /** Dives from the solution of `master`, and again from the best nodes while their estimates allow a saving. */
   private *roundSolution(
     plan: PartialPlan,
     master: MasterProblem,
     effort: number,
   ): Steps {
-    const packings = yield* diveToPlan(this.context, plan, master, effort);
-    this.context.incumbent.offerPlan(packings);
-    yield* reduceCost(this.context, this.mixSelector, packings, {
-      moveCount: effort * CONFIG.repairMoveCount,
-      maxSheetCount: CONFIG.repairSheetCount,
-    });
+    const { context } = this;
+    const tree = new DiveTree(context);
+    let start: DiveNode | null = { plan, master, depth: 0 };
+    tree.addNodes([start]);
+    for (
+      let restartCount = 0;
+      start && restartCount <= CONFIG.maxRestartCount;
+      restartCount++
+    ) {
+      const { priorityNoise, restartNoise } = SEARCH_CONFIG.dive;
+      const { packings, nodes } = yield* diveToPlan(
+        context,
+        start,
+        effort,
+        restartCount === 0 ? priorityNoise : restartNoise,
+      );
+      context.incumbent.offerPlan(packings);
+      yield* reduceCost(context, this.mixSelector, packings, {
+        moveCount: effort * CONFIG.repairMoveCount,
+        maxSheetCount: CONFIG.repairSheetCount,
+      });
+      tree.addNodes(nodes);
+      start = tree.selectRestartNode();
+    }
   }
 
   /** Keeps the incumbent's sheets of lowest reduced cost and dives for the rest, within a cheaper stock mix. */
@@ -137,8 +155,7 @@ export class ColumnGeneration {
       );
     });
     const plan = new PartialPlan(problem);
-    // With one stock type the limit would only make the relaxation infeasible.
-    if (mix.length > 1) plan.supplies.set(mix);
+    plan.supplies.set(mix);
     for (const packing of sortedPackings.slice(0, -CONFIG.replacedSheetCount))
       plan.addCopies(packing, 1);
     const master = yield* this.solveRelaxation(

@@ -25,13 +25,15 @@ function fixColumns(
   plan: PartialPlan,
   columns: readonly PatternColumn[],
   minSheetCount: number,
+  priorityNoise: number,
   random: Random,
 ): void {
   const targetCount = plan.packings.length + minSheetCount;
   const sortedColumns = sortDescending(
     columns,
     (column) =>
-      getFixingPriority(column) * random.sampleNoise(CONFIG.priorityNoise),
+      getFixingPriority(column) *
+      Math.exp(priorityNoise * random.sampleFloat()),
   );
   for (const { packing, level } of sortedColumns) {
     if (level >= 1) plan.addCopies(packing, Math.floor(level));
@@ -41,20 +43,42 @@ function fixColumns(
   }
 }
 
-/** Rounds the solution of `rootMaster` to a complete plan by fixing sheets and solving for the rest. */
+/** A plan with some sheets fixed, and the relaxation of its open demand. */
+export interface DiveNode {
+  readonly plan: PartialPlan;
+  readonly master: MasterProblem;
+  readonly depth: number;
+}
+
+interface DiveResult {
+  packings: Packing[];
+  /** The nodes below the start from which another dive could differ. */
+  nodes: DiveNode[];
+}
+
+/** Rounds the solution at `start` to a complete plan by fixing sheets and solving for the rest. `firstNoise` is the priority noise of the first level. */
 export function* diveToPlan(
   context: SearchContext,
-  plan: PartialPlan,
-  rootMaster: MasterProblem,
+  start: DiveNode,
   effort: number,
-): Steps<Packing[]> {
+  firstNoise: number,
+): Steps<DiveResult> {
   const sheetArea = getMaxStockArea(context.problem);
-  let master = rootMaster;
+  const plan = start.plan.clone();
+  const nodes: DiveNode[] = [];
+  let { master, depth } = start;
   while (master.columns.length > 0) {
     const fixedCount = Math.round(
       (CONFIG.fixedShare * plan.getOpenArea()) / sheetArea,
     );
-    fixColumns(plan, master.columns, Math.max(1, fixedCount), context.random);
+    const noise = depth === start.depth ? firstNoise : CONFIG.priorityNoise;
+    fixColumns(
+      plan,
+      master.columns,
+      Math.max(1, fixedCount),
+      noise,
+      context.random,
+    );
     if (plan.getOpenArea() < CONFIG.greedySheetCount * sheetArea) break;
     master = yield* generateColumns(
       context,
@@ -63,6 +87,12 @@ export function* diveToPlan(
       CONFIG.roundsPerLevel,
       effort,
     );
+    nodes.push({ plan: plan.clone(), master, depth: ++depth });
   }
-  return yield* completePlan(context, plan.packings, CONFIG.completionEffort);
+  const packings = yield* completePlan(
+    context,
+    plan.packings,
+    CONFIG.completionEffort,
+  );
+  return { packings, nodes: nodes.slice(0, -CONFIG.minRestartLevelCount) };
 }

@@ -40,6 +40,9 @@ describe("generateColumns", () => {
 describe("diveToPlan", () => {
   it("rounds the relaxation to the optimal plan", () => {
     const { context, plan, master } = solveRelaxation(STRIPS);
-    expect(runSteps(diveToPlan(context, plan, master, 1))).toHaveLength(9);
+    const { packings } = runSteps(
+      diveToPlan(context, { plan, master, depth: 0 }, 1, 0),
+    );
+    expect(packings).toHaveLength(9);
   });
 });

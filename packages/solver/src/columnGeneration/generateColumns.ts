@@ -6,9 +6,13 @@ import { canTabulate, tabulatePackings } from "../patterns/tabulatePackings";
 import type { PartialPlan } from "../plan/partialPlan";
 import type { StockType } from "../problem/problem";
 import { SEARCH_CONFIG } from "../search/config";
-import type { SearchContext } from "../search/searchContext";
+import {
+  type SearchContext,
+  sampleRepresentation,
+} from "../search/searchContext";
 import type { Steps } from "../search/steps";
 import { MasterProblem } from "./masterProblem";
+import { recombineColumns } from "./recombineColumns";
 
 const CONFIG = SEARCH_CONFIG.pricing;
 
@@ -24,6 +28,7 @@ export function getWarmStart({ columns, duals }: MasterProblem): WarmStart {
 
 /** Offers every packing that short local searches visit. Most start from a column in use. */
 function* priceByLocalSearch(
+  context: SearchContext,
   master: MasterProblem,
   knapsack: Knapsack,
   stockTypes: StockType[],
@@ -38,13 +43,24 @@ function* priceByLocalSearch(
     const startPacking =
       usedColumns.length === 0 ||
       random.sampleBoolean(CONFIG.newPackingProbability)
-        ? yield* generatePacking(knapsack, random.sampleItem(stockTypes))
+        ? yield* generatePacking(
+            knapsack,
+            random.sampleItem(stockTypes),
+            CONFIG.stripSampleCount,
+          )
         : random.sampleItem(usedColumns).packing;
     yield* improvePacking(
       knapsack,
-      startPacking,
+      sampleRepresentation(context)(startPacking),
       CONFIG.movesPerAttempt,
-      (packing, value) => master.offerPacking(packing, value),
+      (packing, value) => {
+        const { stockType } = packing;
+        if (
+          value > master.getAdmissionValue(stockType) &&
+          !master.hasColumn(stockType, packing.partHash)
+        )
+          master.addPacking(packing.createDraft());
+      },
     );
   }
 }
@@ -69,12 +85,12 @@ export function* generateColumns(
   yield* master.improveSolution();
 
   const stockTypes = plan.listAvailableStockTypes();
+  const knapsack = new Knapsack(context, master.duals, plan.demands);
   for (
     let round = 1;
     round <= effort * roundCount && stockTypes.length > 0;
     round++
   ) {
-    const knapsack = new Knapsack(context, master.duals, plan.demands);
     const stockType = context.random.sampleItem(stockTypes);
     if (
       round % CONFIG.tabulationInterval === 0 &&
@@ -83,7 +99,8 @@ export function* generateColumns(
       for (const packing of yield* tabulatePackings(knapsack, stockType))
         master.addPacking(packing);
     }
-    yield* priceByLocalSearch(master, knapsack, stockTypes);
+    yield* recombineColumns(master, knapsack, stockTypes);
+    yield* priceByLocalSearch(context, master, knapsack, stockTypes);
     yield* master.improveSolution();
   }
   return master;

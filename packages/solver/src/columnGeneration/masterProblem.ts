@@ -1,13 +1,14 @@
 import { sumBy } from "../collections";
 import type { Packing } from "../packing/packing";
 import type { PartialPlan } from "../plan/partialPlan";
+import type { StockType } from "../problem/problem";
 import { SEARCH_CONFIG } from "../search/config";
 import type { Steps } from "../search/steps";
 import {
   createColumn,
   getReducedCost,
   getStockRow,
-  hashContents,
+  hashColumn,
   type PatternColumn,
 } from "./patternColumn";
 
@@ -52,15 +53,16 @@ export class MasterProblem {
       sumBy(partRows, (row) => demands[row]);
   }
 
-  /** Adds a copy of `packing` without the parts that exceed the open demand. */
+  /** Adds `packing` without the parts that exceed the open demand. */
   addPacking(packing: Packing): void {
-    const hash = hashContents(packing);
-    if (this.hashes.has(hash) || this.limits[getStockRow(packing)] === 0)
+    const { stockType, partHash } = packing;
+    const hash = hashColumn(stockType, partHash);
+    if (this.hashes.has(hash) || this.limits[getStockRow(stockType)] === 0)
       return;
 
-    const draft = packing.createDraft();
-    const column = createColumn(draft, hash, this.limits);
+    const column = createColumn(packing, hash, this.limits);
     if (column.maxCopyCount < 1) {
+      const draft = packing.createDraft();
       const openCounts = column.rows.map((row) => this.limits[row]);
       draft.removeParts(
         ({ index }) => --openCounts[column.rows.indexOf(index)] < 0,
@@ -72,12 +74,17 @@ export class MasterProblem {
     }
   }
 
-  /** Adds `packing` if `value`, the sum of its parts' duals, makes it a candidate for the solution. */
-  offerPacking(packing: Packing, value: number): void {
-    const reducedCost =
-      packing.stockType.relativeCost - this.duals[getStockRow(packing)] - value;
-    if (reducedCost < CONFIG.admissionTemperatures * this.temperature)
-      this.addPacking(packing);
+  hasColumn(stockType: StockType, partHash: number): boolean {
+    return this.hashes.has(hashColumn(stockType, partHash));
+  }
+
+  /** Returns the sum of part duals above which a packing of `stockType` is a candidate for the solution. */
+  getAdmissionValue(stockType: StockType): number {
+    return (
+      stockType.relativeCost -
+      this.duals[getStockRow(stockType)] -
+      CONFIG.admissionTemperatures * this.temperature
+    );
   }
 
   /** Moves the solution towards the optimum, and drops the least used columns when there are too many. */
@@ -87,6 +94,7 @@ export class MasterProblem {
       this.updateDuals();
       yield;
     }
+    this.updateBiases();
     const keptCount =
       CONFIG.minColumnCount + CONFIG.columnsPerRow * this.activeRows.length;
     if (this.columns.length > CONFIG.pruningFactor * keptCount) {
@@ -114,7 +122,7 @@ export class MasterProblem {
     for (const column of this.columns) {
       const { rows, coefficients, maxCopyCount } = column;
       const weight = Math.exp(
-        -getReducedCost(column, duals) / this.temperature,
+        column.bias - getReducedCost(column, duals) / this.temperature,
       );
       const level = Math.min(
         CONFIG.maxLevelFactor * maxCopyCount,
@@ -124,6 +132,14 @@ export class MasterProblem {
       if (level < CONFIG.negligibleLevel) continue;
       for (let entry = 0; entry < rows.length; entry++)
         coverage[rows[entry]] += coefficients[entry] * level;
+    }
+  }
+
+  /** Centres the entropy term on the current levels, as the exponential method of multipliers does, so that the solution gathers on few columns. */
+  private updateBiases(): void {
+    for (const column of this.columns) {
+      const logWeight = Math.log(column.level / CONFIG.neutralLevel);
+      column.bias = CONFIG.biasShare * Math.max(CONFIG.minLogWeight, logWeight);
     }
   }
 

@@ -1,4 +1,5 @@
-import type { Packing } from "../packing/packing";
+import { hashInteger, type Packing } from "../packing/packing";
+import type { StockType } from "../problem/problem";
 
 /**
  * A packing as a column of the master problem. The rows are the part types in
@@ -7,26 +8,20 @@ import type { Packing } from "../packing/packing";
 export interface PatternColumn {
   readonly packing: Packing;
   readonly hash: number;
+  readonly cost: number;
   readonly rows: readonly number[];
   readonly coefficients: readonly number[];
   /** The number of copies that demand and supply allow. */
   readonly maxCopyCount: number;
   /** The fractional number of copies in the current solution. */
   level: number;
-}
-
-function hashInteger(integer: number): number {
-  const bits = Math.imul(integer + 1, 0x9e3779b1);
-  const mixedBits = Math.imul(bits ^ (bits >>> 15), 0x85ebca6b);
-  return mixedBits ^ (mixedBits >>> 13);
+  /** The logarithm of a factor on `level`, which carries over the previous solution. */
+  bias: number;
 }
 
 /** Packings of the same parts on the same stock have equal hashes. A collision only loses a column. */
-export function hashContents(packing: Packing): number {
-  let hash = hashInteger(-2 - packing.stockType.index);
-  for (const { index } of packing.listParts())
-    hash = (hash + hashInteger(index)) | 0;
-  return hash;
+export function hashColumn(stockType: StockType, partHash: number): number {
+  return (partHash + hashInteger(-2 - stockType.index)) | 0;
 }
 
 /** `limits` holds the demand or supply of each row. */
@@ -47,7 +42,7 @@ export function createColumn(
     }
   }
 
-  const stockRow = getStockRow(packing);
+  const stockRow = getStockRow(packing.stockType);
   if (limits[stockRow] < Infinity) {
     rows.push(stockRow);
     coefficients.push(1);
@@ -56,18 +51,28 @@ export function createColumn(
     (count, row, entry) => Math.min(count, limits[row] / coefficients[entry]),
     Infinity,
   );
-  return { packing, hash, rows, coefficients, maxCopyCount, level: 0 };
+  const cost = packing.stockType.relativeCost;
+  return {
+    packing,
+    hash,
+    cost,
+    rows,
+    coefficients,
+    maxCopyCount,
+    level: 0,
+    bias: 0,
+  };
 }
 
-export function getStockRow({ stockType }: Packing): number {
+export function getStockRow(stockType: StockType): number {
   return stockType.footprints.partTypes.length + stockType.index;
 }
 
 export function getReducedCost(
-  { packing, rows, coefficients }: PatternColumn,
+  { cost, rows, coefficients }: PatternColumn,
   duals: Float64Array,
 ): number {
-  let reducedCost = packing.stockType.relativeCost;
+  let reducedCost = cost;
   for (let entry = 0; entry < rows.length; entry++)
     reducedCost -= coefficients[entry] * duals[rows[entry]];
   return reducedCost;

@@ -45,10 +45,10 @@ function buildNode(
   return node;
 }
 
-/** Returns `packing` as a cut tree, or null when the cuts of `cutType` cannot produce it. */
+/** Returns `packing` as a cut tree, or null when edge-to-edge cuts within the stages of `cutType` cannot produce it. */
 export function convertToTree(
   packing: Packing,
-  cutType: Exclude<CutType, "nested">,
+  cutType: CutType,
 ): Packing | null {
   for (const axis of ["x", "y"] as const) {
     const tree = new CutTree();

@@ -17,14 +17,16 @@ const KIND = 2;
 const PARENT = 3;
 const FIRST_CHILD = 4;
 const NEXT_SIBLING = 5;
-const FIELD_COUNT = 6;
+const PART_AREA = 6;
+const FIELD_COUNT = 7;
+
+/** Areas are stored in this unit, so that every field is a small integer. */
+const AREA_UNIT = 2 ** 23;
 
 // The kind of a leaf is its part type index.
 const ROW = -1;
 const COLUMN = -2;
 const UNUSED = -3;
-
-const INITIAL_NODE_CAPACITY = 16;
 
 /**
  * A guillotine cut tree. Leaves are parts; rows and columns alternate by depth
@@ -33,17 +35,18 @@ const INITIAL_NODE_CAPACITY = 16;
  */
 export class CutTree {
   root = NO_NODE;
-  private fields: Int32Array;
-  private usedLength = 0;
+  /** A plain array, because allocating a typed array costs ten times as much. */
+  private fields: number[] = [];
   private firstUnusedNode = NO_NODE;
   private minPieceSize = 0;
 
-  constructor(nodeCapacity = INITIAL_NODE_CAPACITY) {
-    this.fields = new Int32Array(nodeCapacity * FIELD_COUNT);
-  }
-
   getSize(node: number, dimension: Dimension): number {
     return this.fields[node + dimension];
+  }
+
+  /** Returns the area of the parts under `node`, rounded down. */
+  getMinPartArea(node: number): number {
+    return this.fields[node + PART_AREA] * AREA_UNIT;
   }
 
   isLeaf(node: number): boolean {
@@ -73,7 +76,7 @@ export class CutTree {
 
   /** Returns the number of allocated nodes, unused ones included. */
   getNodeCount(): number {
-    return this.usedLength / FIELD_COUNT;
+    return this.fields.length / FIELD_COUNT;
   }
 
   /** Returns `NO_NODE` when the node at `index` is unused. */
@@ -83,17 +86,14 @@ export class CutTree {
   }
 
   copyFrom(source: CutTree): void {
-    if (this.fields.length < source.fields.length)
-      this.fields = source.fields.slice();
-    else this.fields.set(source.fields);
+    this.fields = source.fields.slice();
     this.root = source.root;
-    this.usedLength = source.usedLength;
     this.firstUnusedNode = source.firstUnusedNode;
     this.minPieceSize = source.minPieceSize;
   }
 
   clone(): CutTree {
-    const tree = new CutTree(this.fields.length / FIELD_COUNT);
+    const tree = new CutTree();
     tree.copyFrom(this);
     return tree;
   }
@@ -185,13 +185,16 @@ export class CutTree {
     const crossDimension = getCrossDimension(dimension);
     let length = 0;
     let breadth = 0;
+    let partArea = 0;
     let child = this.getFirstChild(container);
     for (; child !== NO_NODE; child = this.getNextSibling(child)) {
       length += this.getSize(child, dimension);
+      partArea += this.fields[child + PART_AREA];
       breadth = Math.max(breadth, this.getSize(child, crossDimension));
     }
     this.fields[container + dimension] = length;
     this.fields[container + crossDimension] = breadth;
+    this.fields[container + PART_AREA] = partArea;
     if (this.minPieceSize > 0) this.addMargin(container, crossDimension);
   }
 
@@ -220,25 +223,27 @@ export class CutTree {
   }
 
   private allocateNode(kind: number, width: number, height: number): number {
-    let node = this.firstUnusedNode;
+    const partArea = ((width * height) / AREA_UNIT) | 0;
+    const node = this.firstUnusedNode;
     if (node === NO_NODE) {
-      node = this.usedLength;
-      this.usedLength += FIELD_COUNT;
-      if (this.usedLength > this.fields.length) this.growCapacity();
-    } else {
-      this.firstUnusedNode = this.getNextSibling(node);
+      this.fields.push(
+        width,
+        height,
+        kind,
+        NO_NODE,
+        NO_NODE,
+        NO_NODE,
+        partArea,
+      );
+      return this.fields.length - FIELD_COUNT;
     }
+    this.firstUnusedNode = this.getNextSibling(node);
     this.fields[node + HORIZONTAL] = width;
     this.fields[node + VERTICAL] = height;
     this.fields[node + KIND] = kind;
     this.fields[node + FIRST_CHILD] = NO_NODE;
+    this.fields[node + PART_AREA] = partArea;
     return node;
-  }
-
-  private growCapacity(): void {
-    const fields = new Int32Array(2 * this.fields.length);
-    fields.set(this.fields);
-    this.fields = fields;
   }
 
   private releaseNode(node: number): void {

@@ -1,4 +1,4 @@
-import type { StockType } from "../problem/problem";
+import type { FootprintTable, StockType } from "../problem/problem";
 import {
   type CutTree,
   getCrossDimension,
@@ -37,11 +37,13 @@ function addInnerSlots(
   container: number,
   maxLength: number,
   maxBreadth: number,
-  minGap: number,
+  footprints: FootprintTable,
 ): void {
   const dimension = tree.getDimension(container);
   const crossDimension = getCrossDimension(dimension);
   const slack = maxLength - tree.getSize(container, dimension);
+  const minGap =
+    dimension === HORIZONTAL ? footprints.minHeight : footprints.minWidth;
 
   let child = tree.getFirstChild(container);
   for (; child !== NO_NODE; child = tree.getNextSibling(child)) {
@@ -55,8 +57,10 @@ function addInnerSlots(
       if (runLength > 0 && runLength + slack < maxLength)
         slots.addSlot("run", child, crossDimension, gap, runLength + slack);
     }
-    if (!tree.isLeaf(child))
-      addInnerSlots(slots, tree, child, maxBreadth, length + slack, minGap);
+    if (tree.isLeaf(child)) continue;
+    const freeArea = maxBreadth * (length + slack) - tree.getMinPartArea(child);
+    if (freeArea >= footprints.minArea)
+      addInnerSlots(slots, tree, child, maxBreadth, length + slack, footprints);
   }
 }
 
@@ -92,7 +96,6 @@ export function addGuillotineSlots(
   { width, height, footprints, constraints }: StockType,
 ): void {
   const { root } = tree;
-  const minGap = Math.min(footprints.minWidth, footprints.minHeight);
   slots.addSlot(
     "node",
     root,
@@ -108,8 +111,8 @@ export function addGuillotineSlots(
     width,
   );
   if (tree.getDimension(root) === HORIZONTAL)
-    addInnerSlots(slots, tree, root, width, height, minGap);
-  else addInnerSlots(slots, tree, root, height, width, minGap);
+    addInnerSlots(slots, tree, root, width, height, footprints);
+  else addInnerSlots(slots, tree, root, height, width, footprints);
   if (constraints?.firstDimension === tree.getDimension(root))
     addStripEndSlots(slots, tree, [width, height]);
 }

@@ -9,7 +9,12 @@ import {
   findMaximalRectangles,
   subtractPart,
 } from "./maximalRectangles";
-import type { DraftPacking, PlacedPart, SlotList } from "./packing";
+import {
+  type DraftPacking,
+  hashInteger,
+  type PlacedPart,
+  type SlotList,
+} from "./packing";
 
 const CONFIG = SEARCH_CONFIG.nested;
 
@@ -50,6 +55,12 @@ export class NestedPacking implements DraftPacking {
     placedParts: readonly PlacedPart[],
   ) {
     this.setPlacedParts(placedParts);
+  }
+
+  get partHash(): number {
+    return (
+      sumBy(this.placedParts, ({ partType }) => hashInteger(partType.index)) | 0
+    );
   }
 
   getSlots(): RectangleList {

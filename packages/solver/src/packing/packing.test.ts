@@ -8,12 +8,16 @@ import { createPlacedJob } from "../test/factories";
 import { createCabinetJob, createSearchContext } from "../test/searchFactories";
 import { validateLayout } from "../validation/validateLayout";
 import { findBestFit, getWastePenalty } from "./bestFit";
-import { convertToTree } from "./convertPacking";
+import { convertToNested, convertToTree } from "./convertPacking";
 import { createPacking } from "./createPacking";
 
 /** Returns the states of one sheet under random removals and insertions. */
 function samplePackings({ problem, random }) {
-  const draft = createPacking(problem.stockTypes[0], problem.cutType);
+  const treePacking = createPacking(problem.stockTypes[0], problem.cutType);
+  const draft =
+    problem.cutType === "nested"
+      ? convertToNested(treePacking).createDraft()
+      : treePacking;
   return Array.from({ length: 200 }, () => {
     draft.removeRandomParts(random, []);
     for (let count = 0; count < 6; count++) {

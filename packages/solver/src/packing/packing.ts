@@ -26,6 +26,8 @@ export interface SlotList {
 export interface Packing {
   readonly stockType: StockType;
   readonly partArea: number;
+  /** The sum of `hashInteger` over the part type indexes, as an int32. */
+  readonly partHash: number;
   getSlots(): SlotList;
   /** Returns whether the saw settings allow `footprint`, which must fit `slot`, to go there. */
   canInsertPart(slot: Slot, footprint: Footprint): boolean;
@@ -37,7 +39,7 @@ export interface Packing {
 
 /** A private copy of a packing that a local search modifies in place. */
 export interface DraftPacking extends Packing {
-  /** `source` must be a packing for the same cut type. */
+  /** `source` must be of the same class. */
   copyFrom(source: Packing): void;
   /** `slot` must come from this packing or from the one that it has just copied. */
   insertPart(slot: Slot, footprint: Footprint): void;
@@ -45,6 +47,13 @@ export interface DraftPacking extends Packing {
   removeRandomParts(random: Random, removedParts: PartType[]): void;
   /** Calls `shouldRemove` once per part instance. */
   removeParts(shouldRemove: (partType: PartType) => boolean): void;
+}
+
+/** Mixes the bits of `integer`, so that sums of hashes rarely collide. */
+export function hashInteger(integer: number): number {
+  const bits = Math.imul(integer + 1, 0x9e3779b1);
+  const mixedBits = Math.imul(bits ^ (bits >>> 15), 0x85ebca6b);
+  return mixedBits ^ (mixedBits >>> 13);
 }
 
 export function canFitSlot(slot: Slot, { width, height }: Size): boolean {

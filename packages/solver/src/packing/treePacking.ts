@@ -1,11 +1,10 @@
-import { sumBy } from "../collections";
 import { isAllowedFootprint } from "../problem/allowedFootprints";
 import type { Footprint, PartType, StockType } from "../problem/problem";
 import { SEARCH_CONFIG } from "../search/config";
 import type { Random } from "../search/random";
 import { CutTree, HORIZONTAL, NO_NODE } from "./cutTree";
 import { findInfeasibleNode } from "./findInfeasibleNode";
-import type { DraftPacking, PlacedPart } from "./packing";
+import { type DraftPacking, hashInteger, type PlacedPart } from "./packing";
 import { insertIntoSlot, type TreeSlot, TreeSlotList } from "./treeSlot";
 import { collectParts, countLeaves, placeLeaves } from "./treeTraversal";
 
@@ -29,6 +28,7 @@ export class TreePacking implements DraftPacking {
     private readonly addSlots: SlotRule,
     readonly tree: CutTree,
     public partArea: number,
+    public partHash: number,
   ) {
     this.slots = new TreeSlotList(stockType);
   }
@@ -39,8 +39,9 @@ export class TreePacking implements DraftPacking {
     slotRule: SlotRule,
     tree: CutTree,
   ): TreePacking {
-    const packing = new TreePacking(stockType, slotRule, tree, 0);
-    packing.partArea = sumBy(packing.listParts(), ({ area }) => area);
+    const packing = new TreePacking(stockType, slotRule, tree, 0, 0);
+    for (const partType of packing.listParts())
+      packing.updateTotals(partType, 1);
     if (stockType.constraints) {
       tree.setMinPieceSize(stockType.constraints.minPieceSize);
       packing.removeInfeasibleNodes([]);
@@ -92,19 +93,21 @@ export class TreePacking implements DraftPacking {
       this.addSlots,
       this.tree.clone(),
       this.partArea,
+      this.partHash,
     );
   }
 
   copyFrom(source: TreePacking): void {
     this.stockType = source.stockType;
     this.partArea = source.partArea;
+    this.partHash = source.partHash;
     this.tree.copyFrom(source.tree);
     this.areSlotsCurrent = false;
   }
 
   insertPart(slot: TreeSlot, footprint: Footprint): void {
     insertIntoSlot(this.tree, slot, footprint);
-    this.partArea += footprint.partType.area;
+    this.updateTotals(footprint.partType, 1);
     this.areSlotsCurrent = false;
   }
 
@@ -137,6 +140,12 @@ export class TreePacking implements DraftPacking {
     this.removeInfeasibleNodes([]);
   }
 
+  private updateTotals({ area, index }: PartType, countChange: number): void {
+    this.partArea += countChange * area;
+    this.partHash =
+      (this.partHash + Math.imul(countChange, hashInteger(index))) | 0;
+  }
+
   /** A removal can break the constraints too, for example by leaving two strips of nearly equal length. */
   private removeInfeasibleNodes(removedParts: PartType[]): void {
     let node = findInfeasibleNode(this.tree, this.stockType);
@@ -157,7 +166,7 @@ export class TreePacking implements DraftPacking {
       removedParts,
     );
     for (let index = firstIndex; index < removedParts.length; index++)
-      this.partArea -= removedParts[index].area;
+      this.updateTotals(removedParts[index], -1);
     this.tree.removeNode(node);
     this.areSlotsCurrent = false;
   }

@@ -3,7 +3,9 @@ import { type CutTree, type Dimension, HORIZONTAL } from "../packing/cutTree";
 import { isAllowedFootprint } from "../problem/allowedFootprints";
 import {
   type Footprint,
+  getBreadth,
   getFootprints,
+  getLength,
   isUsableSize,
   type StockType,
 } from "../problem/problem";
@@ -37,14 +39,6 @@ export interface Generation {
   /** The directions in which strips may run. */
   dimensions: readonly Dimension[];
   maxSampleCount: number;
-}
-
-function getLength(footprint: Footprint, dimension: Dimension): number {
-  return dimension === HORIZONTAL ? footprint.width : footprint.height;
-}
-
-export function getBreadth(footprint: Footprint, dimension: Dimension): number {
-  return dimension === HORIZONTAL ? footprint.height : footprint.width;
 }
 
 function listCandidates(

@@ -5,7 +5,9 @@ import type { Footprint } from "../problem/problem";
 export class FootprintIndex {
   readonly lengths: number[];
   readonly breadths: number[];
-  readonly partTypeIndexes: number[];
+  readonly partTypeIndices: number[];
+  /** Per position, the nearest earlier one of smaller breadth, or -1. */
+  private readonly narrowerPositions: number[] = [];
 
   constructor(
     readonly footprints: readonly Footprint[],
@@ -15,7 +17,19 @@ export class FootprintIndex {
     const heights = footprints.map(({ height }) => height);
     this.lengths = dimension === HORIZONTAL ? widths : heights;
     this.breadths = dimension === HORIZONTAL ? heights : widths;
-    this.partTypeIndexes = footprints.map(({ partType }) => partType.index);
+    this.partTypeIndices = footprints.map(({ partType }) => partType.index);
+    for (const [position, breadth] of this.breadths.entries())
+      this.narrowerPositions.push(
+        this.findNarrowPosition(position - 1, breadth - 1),
+      );
+  }
+
+  /** Returns the last position up to `lastPosition` whose breadth is at most `maxBreadth`, or -1. */
+  findNarrowPosition(lastPosition: number, maxBreadth: number): number {
+    let position = lastPosition;
+    while (position >= 0 && this.breadths[position] > maxBreadth)
+      position = this.narrowerPositions[position];
+    return position;
   }
 
   /** Returns the last position whose length is at most `maxLength`, or -1. */

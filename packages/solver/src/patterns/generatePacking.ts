@@ -8,13 +8,12 @@ import {
   VERTICAL,
 } from "../packing/cutTree";
 import type { Packing } from "../packing/packing";
-import { isUsableSize, type StockType } from "../problem/problem";
+import { getBreadth, isUsableSize, type StockType } from "../problem/problem";
 import { SEARCH_CONFIG } from "../search/config";
 import type { Steps } from "../search/steps";
 import {
   findDensestStrip,
   type Generation,
-  getBreadth,
   type Strip,
 } from "./findDensestStrip";
 import type { Knapsack } from "./knapsack";

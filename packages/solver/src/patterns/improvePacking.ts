@@ -58,23 +58,25 @@ export function* improvePacking(
   visitPacking(initialPacking, value);
   if (parts.length > SEARCH_CONFIG.packing.maxEditablePartCount) return;
 
-  let [current, candidate] = knapsack.drafts;
-  current.copyFrom(initialPacking);
+  const current = initialPacking.createDraft();
+  const candidate = initialPacking.createDraft();
   knapsack.releaseAllParts();
   knapsack.takeParts(parts);
   for (let move = 0; move < moveCount; move++) {
     yield;
-    candidate.copyFrom(current);
     const newValue = tryMove(
       knapsack,
       candidate,
       value,
       bestValue * (1 - CONFIG.acceptedLossPerWaste * knapsack.wasteShare),
     );
-    if (newValue === null) continue;
+    if (newValue === null) {
+      candidate.copyFrom(current);
+      continue;
+    }
     if (Math.abs(newValue - value) > VALUE_TOLERANCE * value)
       visitPacking(candidate, newValue);
-    [current, candidate] = [candidate, current];
+    current.copyFrom(candidate);
     value = newValue;
     bestValue = Math.max(bestValue, value);
   }

@@ -1,7 +1,5 @@
 import type { CutType } from "../model/job";
-import { createPacking } from "../packing/createPacking";
 import { HORIZONTAL, VERTICAL } from "../packing/cutTree";
-import type { DraftPacking } from "../packing/packing";
 import type { FootprintTable, PartType, StockType } from "../problem/problem";
 import type { Random } from "../search/random";
 import type { SearchContext } from "../search/searchContext";
@@ -9,19 +7,17 @@ import { FootprintIndex } from "./footprintIndex";
 
 /**
  * The problem of packing the most valuable parts on one sheet. Typed arrays are
- * indexed by part type. The caller may lower `demands` between packings.
+ * indexed by part type. The caller may change `values` and lower `demands` between packings.
  */
 export class Knapsack {
   /** The share of a sheet that good packings are expected to waste. */
   readonly wasteShare: number;
   readonly cutType: CutType;
   readonly random: Random;
-  /** The part types in demand, in descending order of value. */
+  /** The part types in demand, in descending order of their initial value. */
   readonly partTypes: readonly PartType[];
   /** The demand that the packing in progress has not used. */
   readonly availableCounts: Int32Array;
-  /** Buffers for the local search. */
-  readonly drafts: readonly [DraftPacking, DraftPacking];
   private readonly indexCache = new Map<FootprintTable, FootprintIndex[]>();
 
   constructor(
@@ -36,8 +32,6 @@ export class Knapsack {
       .filter(({ index }) => demands[index] > 0)
       .sort((first, second) => values[second.index] - values[first.index]);
     this.availableCounts = demands.slice();
-    const draft = createPacking(problem.stockTypes[0], problem.cutType);
-    this.drafts = [draft, draft.createDraft()];
   }
 
   /** Returns the footprints of `partTypes`, indexed once per dimension. */

@@ -31,28 +31,26 @@ function scanSlot(
   choice: Choice,
 ): void {
   const { random, values, availableCounts } = knapsack;
-  const { lengths, breadths, partTypeIndexes } = index;
+  const { lengths, breadths, partTypeIndices } = index;
   const { areaPrice, remainderShare, noise } = weights;
   const maxLength = index.dimension === HORIZONTAL ? slot.width : slot.height;
   const maxBreadth = index.dimension === HORIZONTAL ? slot.height : slot.width;
   let openCount = CONFIG.candidateCount;
 
   for (
-    let position = index.findLastPosition(maxLength);
+    let position = index.findNarrowPosition(
+      index.findLastPosition(maxLength),
+      maxBreadth,
+    );
     position >= 0 && openCount > 0;
-    position--
+    position = index.findNarrowPosition(position - 1, maxBreadth)
   ) {
-    const breadth = breadths[position];
-    if (
-      breadth > maxBreadth ||
-      availableCounts[partTypeIndexes[position]] === 0
-    )
-      continue;
+    if (availableCounts[partTypeIndices[position]] === 0) continue;
     openCount--;
     const length = lengths[position];
-    const value = values[partTypeIndexes[position]];
+    const value = values[partTypeIndices[position]];
     const consumedLength = length + remainderShare * (maxLength - length);
-    const gain = value - areaPrice * breadth * consumedLength;
+    const gain = value - areaPrice * breadths[position] * consumedLength;
     if (gain <= choice.gain) continue;
 
     const noisyGain = gain - noise * value * random.sampleFloat();

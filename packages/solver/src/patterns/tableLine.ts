@@ -1,29 +1,19 @@
-import { type Dimension, HORIZONTAL, VERTICAL } from "../packing/cutTree";
-import type { Footprint } from "../problem/problem";
+import type { Dimension } from "../packing/cutTree";
+import { getLength } from "../problem/problem";
+import { type Block, joinBlocks, MIN_GAIN } from "./block";
 
-/** One part, or two blocks side by side in `dimension`, with its exact size. */
-export interface Block {
-  readonly width: number;
-  readonly height: number;
-  readonly value: number;
-  readonly content:
-    | Footprint
-    | { dimension: Dimension; first: Block; second: Block }
-    | null;
+export function isMoreValuable(
+  first: Block | null,
+  second: Block | null,
+): boolean {
+  return (
+    first !== null && (second === null || first.value > second.value + MIN_GAIN)
+  );
 }
 
-const EMPTY_BLOCK: Block = { width: 0, height: 0, value: 0, content: null };
-
-/** A gain below this is a rounding error. */
-const MIN_GAIN = 1e-9;
-
-export function isMoreValuable(first: Block, second: Block): boolean {
-  return first.value > second.value + MIN_GAIN;
-}
-
-/** One row or column of the table: the best block for each size limit in `dimension`. */
+/** One row or column of the table: the best block for each size limit in `dimension`, or null when no part fits. */
 export class TableLine {
-  private readonly blocks: Block[] = [EMPTY_BLOCK];
+  private readonly blocks: (Block | null)[] = [null];
   private readonly lengths: Int32Array;
   private readonly values: Float64Array;
   /** The cells whose block beats every pair of shorter blocks. Only they need to start a pair. */
@@ -39,10 +29,10 @@ export class TableLine {
   }
 
   /** Returns the best pair of blocks that is at most `maxLength` long, or the last block if that is as good. */
-  findBestBlock(maxLength: number): Block {
+  findBestBlock(maxLength: number): Block | null {
     const { lengths, values } = this;
     const lastBlock = this.blocks[this.blocks.length - 1];
-    let bestValue = lastBlock.value;
+    let bestValue = values[this.blocks.length - 1];
     let bestCell = 0;
     for (const cell of this.indivisibleCells) {
       if (2 * lengths[cell] > maxLength) break;
@@ -57,15 +47,15 @@ export class TableLine {
   }
 
   listPairs(maxLength: number): Block[] {
-    return this.indivisibleCells.map((cell) =>
-      this.createPair(cell, maxLength),
+    return this.indivisibleCells.flatMap(
+      (cell) => this.createPair(cell, maxLength) ?? [],
     );
   }
 
-  appendBlock(block: Block, isIndivisible: boolean): void {
+  appendBlock(block: Block | null, isIndivisible: boolean): void {
     const cell = this.blocks.push(block) - 1;
-    this.lengths[cell] =
-      this.dimension === HORIZONTAL ? block.width : block.height;
+    if (block === null) return;
+    this.lengths[cell] = getLength(block, this.dimension);
     this.values[cell] = block.value;
     if (isIndivisible) this.indivisibleCells.push(cell);
   }
@@ -79,21 +69,9 @@ export class TableLine {
     return cell - Number(this.lengths[cell] > maxLength);
   }
 
-  private createPair(cell: number, maxLength: number): Block {
-    const { dimension } = this;
+  private createPair(cell: number, maxLength: number): Block | null {
     const first = this.blocks[cell];
     const second = this.blocks[this.findCell(maxLength - this.lengths[cell])];
-    return {
-      width:
-        dimension === HORIZONTAL
-          ? first.width + second.width
-          : Math.max(first.width, second.width),
-      height:
-        dimension === VERTICAL
-          ? first.height + second.height
-          : Math.max(first.height, second.height),
-      value: first.value + second.value,
-      content: { dimension, first, second },
-    };
+    return first && second ? joinBlocks(this.dimension, first, second) : first;
   }
 }

@@ -1,35 +1,15 @@
 import { sumBy } from "../collections";
-import { createPacking } from "../packing/createPacking";
-import { CutTree, HORIZONTAL, NO_NODE, VERTICAL } from "../packing/cutTree";
+import { HORIZONTAL, VERTICAL } from "../packing/cutTree";
 import type { Packing } from "../packing/packing";
 import { isAllowedFootprint } from "../problem/allowedFootprints";
 import { getFootprints, type StockType } from "../problem/problem";
 import { SEARCH_CONFIG } from "../search/config";
 import type { Steps } from "../search/steps";
+import { type Block, convertToPacking, createPartBlock } from "./block";
 import type { Knapsack } from "./knapsack";
-import { type Block, isMoreValuable, TableLine } from "./tableLine";
+import { isMoreValuable, TableLine } from "./tableLine";
 
 const CONFIG = SEARCH_CONFIG.tabulation;
-
-function buildNode(tree: CutTree, { content }: Block): number {
-  if (content === null) return NO_NODE;
-  if ("partType" in content) return tree.createLeaf(content);
-  return tree.joinNodes(
-    content.dimension,
-    buildNode(tree, content.second),
-    buildNode(tree, content.first),
-  );
-}
-
-function convertToPacking(
-  block: Block,
-  { cutType }: Knapsack,
-  stockType: StockType,
-): Packing {
-  const tree = new CutTree();
-  tree.attachNode(NO_NODE, buildNode(tree, block));
-  return createPacking(stockType, cutType, tree);
-}
 
 /** Appends one cell to every column. `partBlocks` are the parts that no earlier row was high enough for. */
 function fillRow(
@@ -90,12 +70,7 @@ export function* tabulatePackings(
   const partBlocks = knapsack.partTypes
     .flatMap((partType) => getFootprints(stockType, partType))
     .filter((footprint) => isAllowedFootprint(stockType, footprint))
-    .map((footprint) => ({
-      width: footprint.width,
-      height: footprint.height,
-      value: knapsack.values[footprint.partType.index],
-      content: footprint,
-    }));
+    .map((footprint) => createPartBlock(footprint, knapsack.values));
   const columns = Array.from(
     { length: cellCount },
     () => new TableLine(VERTICAL, height / cellCount, cellCount),

@@ -29,6 +29,10 @@ const MATERIAL_CRITERIA = [
   "remnantArea",
 ] as const;
 
+export function getRelativeCost(packings: readonly Packing[]): number {
+  return sumBy(packings, ({ stockType }) => stockType.relativeCost);
+}
+
 export function scorePlan(
   problem: Problem,
   packings: readonly Packing[],

@@ -2,7 +2,7 @@ import { sumBy } from "../collections";
 import type { GrainSet } from "../model/grainSet";
 import type { CutType, JobPart } from "../model/job";
 import type { Stock } from "../model/stock";
-import type { Dimension } from "../packing/cutTree";
+import { type Dimension, HORIZONTAL } from "../packing/cutTree";
 import { isAllowedFootprint } from "./allowedFootprints";
 
 /*
@@ -98,8 +98,22 @@ export function countInstances({ partTypes }: Problem): number {
   return sumBy(partTypes, ({ demand }) => demand);
 }
 
+/** Returns the stock types that are not remnants. */
+export function listSheetTypes({ stockTypes }: Problem): StockType[] {
+  return stockTypes.filter(({ isRemnant }) => !isRemnant);
+}
+
 export function getMaxStockArea({ stockTypes }: Problem): number {
   return Math.max(...stockTypes.map(({ area }) => area));
+}
+
+export function getLength(size: Size, dimension: Dimension): number {
+  return dimension === HORIZONTAL ? size.width : size.height;
+}
+
+/** Returns the size across `dimension`. */
+export function getBreadth(size: Size, dimension: Dimension): number {
+  return dimension === HORIZONTAL ? size.height : size.width;
 }
 
 export function canContain(outer: Size, inner: Size): boolean {

@@ -5,7 +5,10 @@ import { completePlan } from "../patterns/packSequentially";
 import { PartialPlan } from "../plan/partialPlan";
 import type { PartType, Problem } from "../problem/problem";
 import { SEARCH_CONFIG } from "../search/config";
-import type { SearchContext } from "../search/searchContext";
+import {
+  type SearchContext,
+  sampleRepresentation,
+} from "../search/searchContext";
 import type { Steps } from "../search/steps";
 import { insertPendingParts } from "./insertPendingParts";
 import { isEditable } from "./sheetSet";
@@ -82,7 +85,7 @@ export function* reduceCost(
   if (editedSheets.length === 0) return;
 
   const assignment = {
-    packings: editedSheets,
+    packings: editedSheets.map(sampleRepresentation(context)),
     pendingParts: listPendingParts(context, sheets),
   };
   const result = yield* insertPendingParts(

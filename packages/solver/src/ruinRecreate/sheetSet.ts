@@ -14,24 +14,24 @@ export class SheetSet {
   readonly packings: DraftPacking[];
   /** The committed packing of each edited sheet; otherwise a spare buffer. */
   private readonly backups: DraftPacking[];
-  private readonly editedIndexes: Int32Array;
+  private readonly editedIndices: Int32Array;
   private editedCount = 0;
 
   constructor(packings: readonly Packing[]) {
     this.packings = packings.map((packing) => packing.createDraft());
     this.backups = packings.map((packing) => packing.createDraft());
-    this.editedIndexes = new Int32Array(packings.length);
+    this.editedIndices = new Int32Array(packings.length);
   }
 
   editSheet(sheetIndex: number): DraftPacking {
     const original = this.packings[sheetIndex];
     for (let index = 0; index < this.editedCount; index++) {
-      if (this.editedIndexes[index] === sheetIndex) return original;
+      if (this.editedIndices[index] === sheetIndex) return original;
     }
     const draft = this.backups[sheetIndex];
     draft.copyFrom(original);
     this.swapWithBackup(sheetIndex);
-    this.editedIndexes[this.editedCount++] = sheetIndex;
+    this.editedIndices[this.editedCount++] = sheetIndex;
     return draft;
   }
 
@@ -39,7 +39,7 @@ export class SheetSet {
   getChange(measureSheet: (packing: Packing) => number): number {
     let change = 0;
     for (let index = 0; index < this.editedCount; index++) {
-      const sheetIndex = this.editedIndexes[index];
+      const sheetIndex = this.editedIndices[index];
       change +=
         measureSheet(this.packings[sheetIndex]) -
         measureSheet(this.backups[sheetIndex]);
@@ -53,7 +53,7 @@ export class SheetSet {
 
   rollBackEdits(): void {
     while (this.editedCount > 0)
-      this.swapWithBackup(this.editedIndexes[--this.editedCount]);
+      this.swapWithBackup(this.editedIndices[--this.editedCount]);
   }
 
   copyPackings(): Packing[] {

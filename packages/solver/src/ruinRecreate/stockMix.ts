@@ -1,7 +1,7 @@
 import { sumBy } from "../collections";
 import type { Packing } from "../packing/packing";
 import { compareTotals } from "../plan/planScore";
-import type { StockType } from "../problem/problem";
+import { listSheetTypes, type StockType } from "../problem/problem";
 import { SEARCH_CONFIG } from "../search/config";
 import type { SearchContext } from "../search/searchContext";
 
@@ -16,9 +16,7 @@ export class StockMixSelector {
   private readonly sheetTypes: StockType[];
 
   constructor(private readonly context: SearchContext) {
-    this.sheetTypes = context.problem.stockTypes.filter(
-      ({ isRemnant }) => !isRemnant,
-    );
+    this.sheetTypes = listSheetTypes(context.problem);
   }
 
   /** Returns the mix of `packings` plus every unused remnant. */

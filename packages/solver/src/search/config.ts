@@ -3,10 +3,15 @@ export const SEARCH_CONFIG = {
   schedule: {
     /** Value correction improves fastest at first, so it starts alone. */
     valueCorrectionLead: 10000,
-    /** Iterations per turn of each algorithm. */
-    valueCorrectionTurn: 200,
-    ruinRecreateTurn: 600,
+    /** Iterations per turn of each algorithm. Value correction stops after the first dive, and ruin and recreate gets its minimum until then. */
+    valueCorrectionTurn: 100,
+    /** A turn that saves material continues for this many iterations. */
+    turnAfterSaving: 2500,
     columnGenerationTurn: 4000,
+    minRuinRecreateTurn: 200,
+    maxRuinRecreateTurn: 4000,
+    /** A move changes only a few sheets, so the turn shrinks in proportion for a plan with more than these. */
+    ruinRecreateSheetCount: 8,
     /** Each share is of the budget that remains when its phase starts. */
     costShare: 0.92,
     guillotineShareOfNested: 0.7,
@@ -43,6 +48,8 @@ export const SEARCH_CONFIG = {
     slideProbability: 0.7,
     /** A plan with more parts on one sheet stays a guillotine plan. */
     maxPartCount: 120,
+    /** Of a local search converting its cut trees to nested packings. */
+    searchProbability: 0.5,
   },
   bestFit: {
     slotAreaWeight: 0.02,
@@ -60,7 +67,7 @@ export const SEARCH_CONFIG = {
     leaderBias: 3,
   },
   packingImprovement: {
-    maxRemovalCount: 2,
+    maxRemovalCount: 3,
     /** The share of the best value that a move may lose, over the waste share of the incumbent. */
     acceptedLossPerWaste: 0.1,
   },
@@ -98,61 +105,88 @@ export const SEARCH_CONFIG = {
   columnGeneration: {
     /** Effort starts at 1, grows with each dive and multiplies round and move counts. */
     effortGrowth: 1.5,
-    maxEffort: 16,
-    rootRoundCount: 40,
+    maxEffort: 8,
+    rootRoundCount: 30,
     /** Of scarce stock, for its first dual. */
     expectedFillRatio: 0.85,
     /** Ruin and recreate on the emptiest sheets after a dive. */
-    repairMoveCount: 1000,
-    repairSheetCount: 16,
-    /** Dives that replace only the worst sheets of the incumbent, per full dive. */
-    partialDiveCount: 3,
-    /** Replaces it when there are several sheet sizes, since each dive tries another mix. */
-    mixedStockDiveCount: 9,
+    repairMoveCount: 2000,
+    repairSheetCount: 10,
+    /** Further dives from the nodes of the first, per relaxation. */
+    maxRestartCount: 6,
+    /** With several sheet sizes: dives that replace only the worst sheets of the incumbent, each in another mix, per full dive. */
+    partialDiveCount: 20,
     /** They are skipped for a mix that costs this many sheets less than the relaxation. */
     estimateTolerance: 0.02,
+    partialEffortShare: 0.3,
     partialRoundCount: 12,
     replacedSheetCount: 14,
     replacementNoise: 0.01,
   },
   masterProblem: {
     /** The temperature is the reduced cost, in sheets, that divides a level by e. It falls with waste and effort. */
-    temperaturePerWaste: 0.065,
+    temperaturePerWaste: 0.1,
     coolingExponent: 0.3,
     /** The level of a column with a reduced cost of 0. */
-    neutralLevel: 0.03,
+    neutralLevel: 0.05,
     negligibleLevel: 0.00001,
     /** A level is at most this multiple of the copies that demand allows. */
     maxLevelFactor: 2,
     /** Gradient steps per round. */
-    stepCount: 8,
+    stepCount: 24,
     stepSize: 1,
     momentum: 0.5,
+    /** The share of a column's log weight that it keeps for the next round. The minimum lets an unused column return. */
+    biasShare: 0.95,
+    minLogWeight: -2,
     /** Caps the logarithm of demand over coverage in one step. */
     maxShortfall: 1.5,
     /** A column enters when its reduced cost is below this many temperatures. */
-    admissionTemperatures: 2,
+    admissionTemperatures: 1,
     minColumnCount: 50,
     columnsPerRow: 2,
     pruningFactor: 1.3,
   },
   pricing: {
     minAttemptCount: 4,
-    attemptsPerPartType: 0.1,
-    movesPerAttempt: 12,
+    attemptsPerPartType: 0.05,
+    movesPerAttempt: 14,
     newPackingProbability: 0.1,
     minStartLevel: 0.04,
     /** Rounds between runs of the dynamic program. */
     tabulationInterval: 8,
+    /** Replaces `stripGeneration.sampleCount` for a new packing. */
+    stripSampleCount: 4,
+  },
+  recombination: {
+    /** Holes sampled per round. Each also contributes its block. */
+    minHoleCount: 300,
+    holesPerPartType: 10,
+    maxHoleCount: 4000,
+    /** Per hole and dimension. */
+    scannedBlockCount: 16,
+    /** Of the table that finds the best block for a length. */
+    cellCount: 512,
+    holesPerIteration: 16,
   },
   dive: {
     /** Of the open sheets, per level. */
     fixedShare: 0.2,
-    roundsPerLevel: 5,
+    roundsPerLevel: 7,
     largePartBias: 1.5,
+    /** The largest logarithm of a random factor on a fixing priority; `restartNoise` on the first level of a restart. */
     priorityNoise: 0.2,
+    restartNoise: 2,
+    /** A restart needs this many levels below its node. */
+    minRestartLevelCount: 2,
+    /** The expected rise of the estimate per level, in sheets, over the square root of the waste share. */
+    levelLossFactor: 0.08,
+    /** Each restart from a node ranks it as this many levels shallower. */
+    levelsPerRestart: 2,
+    /** By how many sheets, over the waste share, the estimate of a restart node may exceed the target. */
+    tolerancePerWaste: 0.5,
     /** The last sheets are packed sequentially. */
-    greedySheetCount: 2,
+    greedySheetCount: 1,
     completionEffort: 4,
   },
 
@@ -182,7 +216,7 @@ export const SEARCH_CONFIG = {
     sampleCount: 200,
     maxRemovedSheetCount: 8,
     maxAddedSheetCount: 24,
-    droppedSheetPenalty: 0.5,
+    droppedSheetPenalty: 0.8,
   },
 
   remnantFilling: {

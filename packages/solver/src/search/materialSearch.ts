@@ -1,21 +1,12 @@
 import { computeLowerBounds, type LowerBounds } from "../bounds/lowerBounds";
 import { mapDistinct } from "../collections";
-import {
-  ColumnGeneration,
-  createWarmStart,
-} from "../columnGeneration/columnGeneration";
-import type { WarmStart } from "../columnGeneration/generateColumns";
 import { compareCutPlans } from "../finishing/compareCutPlans";
 import { fillRemnants } from "../finishing/fillRemnants";
 import { finishPlan } from "../finishing/finishPlan";
-import type { CutType, CuttingJob } from "../model/job";
+import type { CuttingJob } from "../model/job";
 import type { Pattern } from "../model/layout";
 import type { StopReason } from "../model/solution";
-import {
-  convertToNested,
-  convertToTree,
-  simplifyNested,
-} from "../packing/convertPacking";
+import { convertToTree, simplifyNested } from "../packing/convertPacking";
 import type { Packing } from "../packing/packing";
 import { TreePacking } from "../packing/treePacking";
 import { completePlan } from "../patterns/packSequentially";
@@ -25,7 +16,7 @@ import { Incumbent } from "../plan/incumbent";
 import type { Problem } from "../problem/problem";
 import type { Budget } from "./budget";
 import { SEARCH_CONFIG } from "./config";
-import { isCostOptimal, minimizeCost } from "./minimizeCost";
+import { CostSearch, isCostOptimal } from "./costSearch";
 import { Random } from "./random";
 import type { SearchContext } from "./searchContext";
 import type { Steps } from "./steps";
@@ -41,9 +32,7 @@ interface Baseline {
 /** The whole search for one material, from the first plan to the finished one. */
 export class MaterialSearch {
   private readonly incumbent: Incumbent;
-  private readonly random: Random;
-  /** A nested search starts and finishes on guillotine cut trees. */
-  private readonly treeCutType: Exclude<CutType, "nested">;
+  private readonly context: SearchContext;
   private bounds: LowerBounds = { cost: 0, sheetCount: 1 };
   private baseline: Baseline | null = null;
   private hasConverged = false;
@@ -55,20 +44,22 @@ export class MaterialSearch {
     seed: number,
   ) {
     this.incumbent = new Incumbent(problem);
-    this.random = new Random(seed);
-    this.treeCutType =
-      problem.cutType === "nested" ? "guillotine" : problem.cutType;
+    this.context = {
+      problem,
+      random: new Random(seed),
+      incumbent: this.incumbent,
+      isNestingEnabled: false,
+    };
   }
 
   /** `initialPatterns` must be valid for the job. Those of other materials are ignored. */
   *buildFirstPlan(initialPatterns: readonly Pattern[]): Steps {
-    const { incumbent } = this;
-    const context = this.getContext(this.treeCutType);
+    const { incumbent, context } = this;
     const packingsByPattern = importPatterns(this.problem, initialPatterns);
     if (packingsByPattern.size > 0) {
       const packings = [...packingsByPattern].flatMap(([{ count }, packing]) =>
         new Array<Packing>(count).fill(
-          convertToTree(packing, this.treeCutType) ?? packing,
+          convertToTree(packing, this.problem.cutType) ?? packing,
         ),
       );
       incumbent.offerPlan(packings);
@@ -83,23 +74,18 @@ export class MaterialSearch {
 
   *improvePlan(): Steps {
     this.bounds = yield* computeLowerBounds(this.problem);
-    const context = this.getContext(this.treeCutType);
-    const columnGeneration = new ColumnGeneration(
-      context,
-      createWarmStart(context),
-    );
-    const isNested = this.problem.cutType === "nested";
+    const costSearch = new CostSearch(this.context, this.bounds);
+    const canNest = this.canNest();
     if (
       this.incumbent.packings.every((packing) => packing instanceof TreePacking)
     ) {
       yield* this.minimizeMaterial(
-        context,
-        columnGeneration,
-        isNested ? CONFIG.guillotineShareOfNested : CONFIG.costShare,
+        costSearch,
+        canNest ? CONFIG.guillotineShareOfNested : CONFIG.costShare,
       );
     }
-    if (isNested) yield* this.searchNestedLayouts(columnGeneration.warmStart);
-    yield* finishPlan(context, this.budget);
+    if (canNest) yield* this.searchNestedLayouts(costSearch);
+    yield* finishPlan(this.context, this.budget);
 
     const baselinePatterns = this.getBaselinePatterns();
     if (!baselinePatterns) return;
@@ -135,53 +121,42 @@ export class MaterialSearch {
       : null;
   }
 
-  private getContext(cutType: CutType): SearchContext {
-    return {
-      problem: { ...this.problem, cutType },
-      random: this.random,
-      incumbent: this.incumbent,
-    };
+  private canNest(): boolean {
+    const { problem, incumbent } = this;
+    return (
+      problem.cutType === "nested" &&
+      // Only cut trees respect a break-off width.
+      problem.stockTypes.every(({ constraints }) => constraints === null) &&
+      incumbent.packings.every(
+        (packing) =>
+          packing.listParts().length <= SEARCH_CONFIG.nested.maxPartCount,
+      )
+    );
   }
 
   private *minimizeMaterial(
-    context: SearchContext,
-    columnGeneration: ColumnGeneration,
+    costSearch: CostSearch,
     budgetShare: number,
   ): Steps {
     this.hasConverged = false;
     this.hasConverged = yield* this.budget.runShare(
       budgetShare,
-      minimizeCost(context, this.bounds, columnGeneration),
+      costSearch.minimizeCost(),
     );
-    yield* this.budget.runShare(CONFIG.remnantShare, fillRemnants(context));
+    yield* this.budget.runShare(
+      CONFIG.remnantShare,
+      fillRemnants(this.context),
+    );
   }
 
   /** Continues without the guillotine constraint, and keeps the result only if it saves material. */
-  private *searchNestedLayouts({ packings: columns, duals }: WarmStart): Steps {
+  private *searchNestedLayouts(costSearch: CostSearch): Steps {
     const { incumbent } = this;
     const { packings, materialRevision } = incumbent;
-    const isCrowded = packings.some(
-      (packing) =>
-        packing.listParts().length > SEARCH_CONFIG.nested.maxPartCount,
-    );
-    // Only cut trees respect a break-off width.
-    const hasConstraints = this.problem.stockTypes.some(
-      ({ constraints }) => constraints !== null,
-    );
-    if (
-      isCrowded ||
-      hasConstraints ||
-      isCostOptimal(incumbent.score, this.bounds)
-    )
-      return;
+    if (isCostOptimal(incumbent.score, this.bounds)) return;
 
-    const context = this.getContext("nested");
-    const columnGeneration = new ColumnGeneration(context, {
-      packings: columns.map(convertToNested),
-      duals,
-    });
-    incumbent.offerEquivalentPlan(mapDistinct(packings, convertToNested));
-    yield* this.minimizeMaterial(context, columnGeneration, CONFIG.costShare);
+    this.context.isNestingEnabled = true;
+    yield* this.minimizeMaterial(costSearch, CONFIG.costShare);
     const hasSavedMaterial = incumbent.materialRevision !== materialRevision;
     incumbent.offerEquivalentPlan(
       hasSavedMaterial

@@ -57,7 +57,12 @@ export function createCabinetJob(
 /** Returns the context of the job's first material, with an empty incumbent. */
 export function createSearchContext(job: CuttingJob): SearchContext {
   const [problem] = buildProblems(job);
-  return { problem, random: new Random(1), incumbent: new Incumbent(problem) };
+  return {
+    problem,
+    random: new Random(1),
+    incumbent: new Incumbent(problem),
+    isNestingEnabled: false,
+  };
 }
 
 export function runSteps<Result>(steps: Steps<Result>): Result {

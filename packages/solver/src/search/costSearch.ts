@@ -1,0 +1,116 @@
+import type { LowerBounds } from "../bounds/lowerBounds";
+import { ColumnGeneration } from "../columnGeneration/columnGeneration";
+import { runValueCorrection } from "../patterns/valueCorrection";
+import { compareTotals, type PlanScore } from "../plan/planScore";
+import { countInstances } from "../problem/problem";
+import { runRuinRecreate } from "../ruinRecreate/reduceCost";
+import { SEARCH_CONFIG } from "./config";
+import {
+  getMoveScale,
+  getTargetCost,
+  type SearchContext,
+} from "./searchContext";
+import type { Steps } from "./steps";
+
+const CONFIG = SEARCH_CONFIG.schedule;
+
+export function isCostOptimal(
+  { unplacedArea, cost }: PlanScore,
+  bounds: LowerBounds,
+): boolean {
+  return unplacedArea === 0 && compareTotals(cost, bounds.cost) <= 0;
+}
+
+/** Returns whether the relaxation costs more than a plan with one sheet less, by a margin that falls with each dive. */
+function isSavingUnlikely(
+  context: SearchContext,
+  costEstimates: readonly number[],
+): boolean {
+  const targetCost = getTargetCost(context);
+  const diveCount = costEstimates.length;
+  return (
+    targetCost !== null &&
+    diveCount >= CONFIG.minDiveCount &&
+    Math.min(...costEstimates.slice(-2)) >
+      targetCost + CONFIG.relaxationMargin / diveCount
+  );
+}
+
+interface Turn {
+  steps: Steps;
+  iterationCount: number;
+}
+
+/** Runs the three cost algorithms in turns. They keep their state between calls of `minimizeCost`. */
+export class CostSearch {
+  private readonly columnGeneration: ColumnGeneration;
+  private readonly dives: Steps;
+  private readonly valueCorrection: Steps;
+  private readonly ruinRecreate: Steps;
+  private leadIterationCount: number;
+
+  constructor(
+    private readonly context: SearchContext,
+    private readonly bounds: LowerBounds,
+  ) {
+    this.columnGeneration = new ColumnGeneration(context);
+    this.dives = this.columnGeneration.runDives();
+    this.valueCorrection = runValueCorrection(context);
+    this.ruinRecreate = runRuinRecreate(context);
+    this.leadIterationCount =
+      CONFIG.valueCorrectionLead * getMoveScale(context);
+  }
+
+  /** Ends when the cost reaches its lower bound or stagnates. */
+  *minimizeCost(): Steps {
+    const { context } = this;
+    const { problem, incumbent } = context;
+    const { costEstimates } = this.columnGeneration;
+    const firstDiveIndex = costEstimates.length;
+    const maxStalledCount =
+      getMoveScale(context) *
+      Math.min(
+        CONFIG.maxStalledIterations,
+        CONFIG.stalledIterationsPerInstance * countInstances(problem),
+      );
+    let stalledCount = 0;
+    while (
+      stalledCount < maxStalledCount &&
+      !isSavingUnlikely(context, costEstimates.slice(firstDiveIndex))
+    ) {
+      for (const { steps, iterationCount } of this.takeTurns()) {
+        for (let openCount = iterationCount; openCount > 0; openCount--) {
+          if (isCostOptimal(incumbent.score, this.bounds)) return;
+          const { materialRevision } = incumbent;
+          steps.next();
+          stalledCount++;
+          if (incumbent.materialRevision !== materialRevision) {
+            stalledCount = 0;
+            openCount = Math.max(openCount, CONFIG.turnAfterSaving);
+          }
+          yield;
+        }
+      }
+    }
+  }
+
+  private takeTurns(): Turn[] {
+    const hasDived = this.columnGeneration.costEstimates.length > 0;
+    const valueCorrectionTurn =
+      this.leadIterationCount + (hasDived ? 0 : CONFIG.valueCorrectionTurn);
+    this.leadIterationCount = 0;
+    const reach = Math.min(
+      1,
+      CONFIG.ruinRecreateSheetCount / this.context.incumbent.packings.length,
+    );
+    const ruinRecreateTurn = Math.max(
+      CONFIG.minRuinRecreateTurn,
+      hasDived ? reach * CONFIG.maxRuinRecreateTurn : 0,
+    );
+    return [
+      { steps: this.valueCorrection, iterationCount: valueCorrectionTurn },
+      { steps: this.ruinRecreate, iterationCount: ruinRecreateTurn },
+      { steps: this.dives, iterationCount: CONFIG.columnGenerationTurn },
+    ];
+  }
+}
