@@ -4,7 +4,8 @@ import {
   planRemainder,
   type Remainder,
 } from "@sheetwright/core/recuts/planRemainder";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
+import { useRunStatuses } from "@/features/runs/hooks/useRunStatuses";
 import { useRunGroup } from "./useRunGroup";
 
 /**
@@ -19,12 +20,18 @@ export function useRemainder(
   const run =
     runs.find(({ id }) => id === runId && !findContinuation(runs, id)) ??
     latestRun;
-  const { data: group, error } = useRunGroup(project.id, run?.id);
+  const statuses = useRunStatuses(project.id, run ? [run.id] : []);
+  // A run that nobody has started is not read. Decided once, so that a teammate's first cut does not restart the search.
+  const [isUnstarted] = useState(
+    statuses?.at(0) === "draft" && run?.kind !== "continuation",
+  );
+  const groupRunId = isUnstarted ? undefined : run?.id;
+  const { data: group, error } = useRunGroup(project.id, groupRunId);
   const remainder = useMemo(
     () => group && planRemainder(group, details, new Date()),
     [group, details],
   );
 
   // An unreadable run must not block a new one.
-  return run && !error ? remainder : null;
+  return groupRunId && !error ? remainder : null;
 }
