@@ -1,6 +1,7 @@
+import type { DiagramOptions } from "@sheetwright/core/diagram/buildDiagram";
 import type { Zoom } from "@sheetwright/core/diagram/transform";
 import { ArrowsInSimpleIcon } from "phosphor-react-native/src/icons/ArrowsInSimple";
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useDeferredValue } from "react";
 import {
   type AccessibilityProps,
   StyleSheet,
@@ -37,7 +38,7 @@ function getInverseStyle({ scale, x, y }: Zoom): ViewStyle {
 interface ZoomViewportProps extends AccessibilityProps {
   controls: ZoomControls;
   gesture: ComposedGesture;
-  renderDrawing: (zoom: Zoom, labels: "detailed" | "none") => ReactNode;
+  renderDrawing: (zoom: Zoom, labels: DiagramOptions["labels"]) => ReactNode;
   /** Shown above the drawing, in the viewport's coordinates. */
   children?: ReactNode;
 }
@@ -62,6 +63,11 @@ export function ZoomViewport({
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
   const isZoomed = committedZoom.scale > 1;
+  // Most of a diagram's nodes are detailed labels, so the screen's first frame has only codes.
+  const labels = useDeferredValue<DiagramOptions["labels"]>(
+    "detailed",
+    "codes",
+  );
 
   return (
     <View ref={viewRef}>
@@ -75,7 +81,7 @@ export function ZoomViewport({
           {...accessibilityProps}
         >
           <Animated.View style={[styles.layer, liveStyle]}>
-            {renderDrawing(FIT_ZOOM, isZoomed ? "none" : "detailed")}
+            {renderDrawing(FIT_ZOOM, isZoomed ? "none" : labels)}
             {isZoomed && (
               <View
                 className="bg-background"

@@ -4,7 +4,7 @@ import {
 } from "@sheetwright/core/diagram/findTarget";
 import { applyZoom, type Zoom } from "@sheetwright/core/diagram/transform";
 import type { Point } from "@sheetwright/core/shapes/outline";
-import { type ReactElement, useDeferredValue } from "react";
+import type { ReactElement } from "react";
 import { describeDiagram } from "../describeDiagram";
 import { useHighlightStore } from "../highlightStore";
 import { useZoom } from "../hooks/useZoom";
@@ -27,8 +27,6 @@ export function ZoomableDiagram({
     diagramProps,
     layout.firstSheetIndex,
   );
-  // Most of a diagram's nodes are detailed labels, so the screen's first frame has only codes.
-  const isFirstFrame = useDeferredValue(false, true);
 
   function selectTarget(point: Point, zoom: Zoom): void {
     const target = findTarget(
@@ -52,7 +50,7 @@ export function ZoomableDiagram({
           hasRulers
           highlightedPartId={highlightedPartId}
           zoom={zoom}
-          labels={isFirstFrame ? "codes" : labels}
+          labels={labels}
         />
       )}
     />

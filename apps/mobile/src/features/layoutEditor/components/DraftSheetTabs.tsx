@@ -1,5 +1,5 @@
 import { convertSheetToLayout } from "@sheetwright/core/layoutEditing/draftSheet";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { SheetTabs } from "@/features/diagram/components/SheetTabs";
 import type { LayoutEditor } from "../hooks/useLayoutEditor";
 
@@ -9,10 +9,10 @@ export function DraftSheetTabs({
 }: {
   editor: LayoutEditor;
 }): ReactElement | null {
-  const layouts = useMemo(
-    () =>
-      draft.sheets.map((sheet, index) => convertSheetToLayout(sheet, index)),
-    [draft.sheets],
+  // A thumbnail follows the diagram after an edit.
+  const sheets = useDeferredValue(draft.sheets);
+  const layouts = sheets.map((sheet, index) =>
+    convertSheetToLayout(sheet, index),
   );
   if (layouts.length === 1) return null;
 

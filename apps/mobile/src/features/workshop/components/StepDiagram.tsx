@@ -1,6 +1,6 @@
 import type { PartInstance } from "@sheetwright/core/workshop/cutSheets";
 import { FENCE_TAB_THICKNESS } from "@sheetwright/core/workshop/drawFence";
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 import { MeasuredView } from "@/components/MeasuredView";
 import { RecutSheet } from "@/features/recuts/components/RecutSheet";
@@ -10,9 +10,7 @@ import { ZoomableStep } from "./ZoomableStep";
 const MIN_SIDE = 3 * FENCE_TAB_THICKNESS;
 
 /** Fills its parent with the sheet at the current step. Each step starts with the whole sheet in view. */
-export function StepDiagram(latestProps: StepProps): ReactElement {
-  // The fence distance changes at once, and the drawing follows.
-  const props = useDeferredValue(latestProps);
+export function StepDiagram(props: StepProps): ReactElement {
   const [spoiledInstance, setSpoiledInstance] = useState<PartInstance | null>(
     null,
   );

@@ -1,15 +1,16 @@
 import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import type { Run } from "@sheetwright/core/records/run";
+import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { clsx } from "clsx";
 import { useKeepAwake } from "expo-keep-awake";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Screen } from "@/components/Screen";
 import { useFastSync } from "@/features/sync/hooks/useFastSync";
 import { SHADOWS } from "@/lib/designTokens";
-import { useWorkshop } from "../hooks/useWorkshop";
+import { useWorkshop, type Workshop } from "../hooks/useWorkshop";
 import { useWorkshopLayout } from "../hooks/useWorkshopLayout";
 import { ActivityPill } from "./ActivityPill";
 import { FenceReadout } from "./FenceReadout";
@@ -19,6 +20,7 @@ import { StartCuttingDialog } from "./StartCuttingDialog";
 import { StepDetails } from "./StepDetails";
 import { StepDiagram } from "./StepDiagram";
 import { StepProgress } from "./StepProgress";
+import type { StepProps } from "./types";
 import { WorkshopControls } from "./WorkshopControls";
 import { WorkshopHeader } from "./WorkshopHeader";
 import { WorkshopNotices } from "./WorkshopNotices";
@@ -27,6 +29,12 @@ interface WorkshopViewProps {
   run: CuttingRun;
   summary: Run;
   details: ProjectDetails;
+}
+
+/** Returns null for a finished sheet. */
+function getStepProps(workshop: Workshop, unit: LengthUnit): StepProps | null {
+  const { stepIndex } = workshop;
+  return stepIndex === null ? null : { workshop, stepIndex, unit };
 }
 
 export function WorkshopView({
@@ -42,8 +50,10 @@ export function WorkshopView({
   const insets = useSafeAreaInsets();
   const bottomSpace = { paddingBottom: Math.max(insets.bottom, 12) };
   const { unit } = details.project;
-  const { stepIndex } = workshop;
-  const stepProps = stepIndex === null ? null : { workshop, stepIndex, unit };
+  const stepProps = getStepProps(workshop, unit);
+  // The fence distance and the controls change at once, and the sheet above them follows.
+  const deferredWorkshop = useDeferredValue(workshop);
+  const deferredStepProps = getStepProps(deferredWorkshop, unit);
 
   return (
     <Screen>
@@ -56,17 +66,21 @@ export function WorkshopView({
       >
         <View className="flex-1">
           <View className="gap-2.5 px-4">
-            <WorkshopHeader workshop={workshop} unit={unit} />
+            <WorkshopHeader workshop={deferredWorkshop} unit={unit} />
             <StepProgress workshop={workshop} />
-            <WorkshopNotices run={run} summary={summary} details={details} />
+            <WorkshopNotices
+              run={deferredWorkshop.run}
+              summary={summary}
+              details={details}
+            />
           </View>
-          {stepProps ? (
+          {deferredStepProps ? (
             <View className="flex-1 flex-row">
-              <StepDiagram {...stepProps} />
-              {!isLandscape && <StepDetails {...stepProps} />}
+              <StepDiagram {...deferredStepProps} />
+              {!isLandscape && <StepDetails {...deferredStepProps} />}
             </View>
           ) : (
-            <FinishedSheet workshop={workshop} unit={unit} />
+            <FinishedSheet workshop={deferredWorkshop} unit={unit} />
           )}
         </View>
         <View
