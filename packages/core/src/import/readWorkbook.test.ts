@@ -123,6 +123,17 @@ describe("readWorkbook", () => {
     expect(importContent(text).sizes).toEqual([ROW]);
   });
 
+  it.each(["latin1", "utf8"] as const)(
+    "detects %s when the first 12 KB are ASCII",
+    (encoding) => {
+      const text = `${"Seite;720;560;2\n".repeat(750)}Rückwand;720;600;1`;
+
+      const { worksheets } = readWorkbook(Buffer.from(text, encoding));
+
+      expect(worksheets[0].rows[750].cells[0]).toBe("Rückwand");
+    },
+  );
+
   it("decodes with the given encoding instead of the detected one", () => {
     const bytes = new Uint8Array([0x50, 0xf3, 0xb3, 0x6b, 0x61]);
 
