@@ -37,6 +37,10 @@ const STRIP_PART = createPart({
   qty: 1,
   rotationAllowed: false,
 });
+const TWO_MATERIALS = {
+  sheets: [createSheet(), createSheet({ material: "Oak", sortIndex: 1 })],
+  parts: [STRIP_PART, createPart({ material: "Oak", code: "B", sortIndex: 1 })],
+};
 const SHORT_OF_STOCK = {
   sheets: [createSheet({ qty: 1 })],
   parts: [createPart({ lengthMm: 1300, widthMm: 700, qty: 4 })],
@@ -138,13 +142,7 @@ describe("the sheets", () => {
   });
 
   it("shows the sheet of the pressed tab", async () => {
-    const { user } = await renderResult({
-      sheets: [createSheet(), createSheet({ material: "Oak", sortIndex: 1 })],
-      parts: [
-        createPart(),
-        createPart({ material: "Oak", code: "B", sortIndex: 1 }),
-      ],
-    });
+    const { user } = await renderResult(TWO_MATERIALS);
 
     await user.press(screen.getByRole("tab", { name: /^Sheet 2/ }));
 
@@ -244,6 +242,16 @@ describe("the diagram", () => {
     await tapDiagram({ y: 400 });
 
     expect(await screen.findByText("1216 × 1200 mm")).toBeOnTheScreen();
+  });
+
+  it("resets the zoom for another sheet", async () => {
+    const { user } = await renderResult(TWO_MATERIALS);
+    await pinchTopEdge(4);
+    const resetButton = screen.getByLabelText("Show the whole sheet");
+
+    await user.press(screen.getByRole("tab", { name: /^Sheet 2/ }));
+
+    expect(resetButton).not.toBeOnTheScreen();
   });
 
   it("fits the sheet again on a double tap", async () => {

@@ -8,7 +8,7 @@ import { createCutMarks } from "@sheetwright/core/test/workshopFactories";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { impactAsync, notificationAsync } from "expo-haptics";
 import { deviceStorage } from "@/platform/deviceStorage";
-import { layOutStepDiagram } from "@/test/diagramSteps";
+import { layOutStepDiagram, pinchTopEdge } from "@/test/diagramSteps";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import {
@@ -86,6 +86,17 @@ describe("a step", () => {
 });
 
 describe("Cut", () => {
+  it("resets the zoom", async () => {
+    const { user } = await renderWorkshop();
+    await layOutStepDiagram();
+    await pinchTopEdge(4);
+    const resetButton = screen.getByLabelText("Show the whole sheet");
+
+    await markCuts(user, 1);
+
+    expect(resetButton).not.toBeOnTheScreen();
+  });
+
   it("plays a heavy impact", async () => {
     const { user } = await renderWorkshop();
 
