@@ -16,4 +16,5 @@ export type EditorForm =
   | { type: "editPart"; part: Part }
   | { type: "editGrainSet"; parts: Part[] }
   | { type: "chooseMaterial"; parts: Part[] }
-  | { type: "editPrices"; initialField: PriceField };
+  | { type: "editPrices"; initialField: PriceField }
+  | { type: "renameProject" };

@@ -16,6 +16,8 @@ export interface EditorState {
   tab: EditorTab;
   grouping: PartGrouping;
   openForm: EditorForm | null;
+  /** Null outside selection mode. */
+  selectedPartIds: ReadonlySet<string> | null;
 }
 
 /** The state of the editor that changed last; null until an editor changes. */
@@ -33,6 +35,7 @@ function createEditorState({
     tab: sheets.length === 0 && parts.length === 0 ? "sheets" : "parts",
     grouping: "material",
     openForm: null,
+    selectedPartIds: null,
   };
 }
 

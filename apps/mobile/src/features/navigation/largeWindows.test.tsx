@@ -136,6 +136,26 @@ describe("a tablet in portrait", () => {
     expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Door");
   });
 
+  it("keeps a typed project name in split view", async () => {
+    const { user } = await renderUncalculatedProject();
+    await pressButton(user, "Project options");
+    await pressButton(user, "Rename");
+    await user.paste(await screen.findByLabelText("Project name"), "Pantry");
+
+    act(() => setWindowSize(SPLIT_VIEW));
+
+    expect(await screen.findByDisplayValue("Pantry")).toBeOnTheScreen();
+  });
+
+  it("keeps the selected parts in split view", async () => {
+    const { user } = await renderUncalculatedProject();
+    await user.longPress(await screen.findByLabelText(/^Part A,/));
+
+    act(() => setWindowSize(SPLIT_VIEW));
+
+    expect(await screen.findByText("1 selected")).toBeOnTheScreen();
+  });
+
   it("hides the keypad after a hardware key", async () => {
     const { user } = await renderUncalculatedProject();
     await pressButton(user, "Add part");

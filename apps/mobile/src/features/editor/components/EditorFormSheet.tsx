@@ -6,6 +6,7 @@ import { saveSheetToLibrary } from "@/features/materials/actions/materialActions
 import { MaterialPickerSheet } from "@/features/materials/components/MaterialPickerSheet";
 import { StockSheetForm } from "@/features/materials/components/StockSheetForm";
 import { getMaterialSelectProps } from "@/features/materials/materialSelectProps";
+import { RenameProjectPrompt } from "@/features/projects/components/RenameProjectPrompt";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { useProjectDetails } from "@/records/useProjectDetails";
 import { setPartsMaterial } from "../actions/partActions";
@@ -85,6 +86,8 @@ export function EditorFormSheet({
           onClose={onClose}
         />
       );
+    case "renameProject":
+      return <RenameProjectPrompt project={project} onClose={onClose} />;
     case "chooseMaterial":
       return (
         <SelectSheet

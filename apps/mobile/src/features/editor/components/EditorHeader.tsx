@@ -107,6 +107,7 @@ export function EditorHeader({
             screenActions={
               tab === "parts" && parts.length > 0 ? [selectAction] : []
             }
+            onRename={() => onOpenForm({ type: "renameProject" })}
           />
         ),
       };

@@ -23,8 +23,11 @@ export function ProjectEditor({
 }): ReactElement {
   // The form that saves a change responds before the lists behind it follow.
   const details = useDeferredValue(latestDetails);
-  const [{ tab, grouping }, updateState] = useEditorState(details);
-  const selection = usePartSelection(details.parts);
+  const [{ tab, grouping, selectedPartIds }, updateState] =
+    useEditorState(details);
+  const selection = usePartSelection(details.parts, selectedPartIds, (ids) =>
+    updateState({ selectedPartIds: ids }),
+  );
   const partListRef = useRef<FlashListRef<PartListItem>>(null);
   const { data: remnants } = useUsableRemnants(details.project.id);
   const check = useMemo(
@@ -42,8 +45,7 @@ export function ProjectEditor({
   }
 
   function changeTab(nextTab: EditorTab): void {
-    updateState({ tab: nextTab });
-    selection.endSelection();
+    updateState({ tab: nextTab, selectedPartIds: null });
   }
 
   function openForm(form: EditorForm): void {

@@ -1,6 +1,6 @@
 import type { Part } from "@sheetwright/core/records/part";
 import { useFocusEffect } from "expo-router";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useMemo } from "react";
 import useLatestCallback from "use-latest-callback";
 import { playHaptic } from "@/lib/haptics";
 import { subscribeToDismissRequests } from "@/platform/dismissRequests";
@@ -17,10 +17,11 @@ export interface PartSelection {
   endSelection: () => void;
 }
 
-export function usePartSelection(projectParts: readonly Part[]): PartSelection {
-  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(
-    null,
-  );
+export function usePartSelection(
+  projectParts: readonly Part[],
+  selectedIds: ReadonlySet<string> | null,
+  setSelectedIds: (ids: ReadonlySet<string> | null) => void,
+): PartSelection {
   const isActive = selectedIds !== null;
   const selectedParts = useMemo(() => {
     if (!selectedIds) return [];
@@ -28,13 +29,12 @@ export function usePartSelection(projectParts: readonly Part[]): PartSelection {
     return [...selectedIds].flatMap((id) => partsById.get(id) ?? []);
   }, [projectParts, selectedIds]);
 
+  const endSelection = useLatestCallback((): void => setSelectedIds(null));
+
   useFocusEffect(
     useCallback(
-      () =>
-        isActive
-          ? subscribeToDismissRequests(() => setSelectedIds(null))
-          : undefined,
-      [isActive],
+      () => (isActive ? subscribeToDismissRequests(endSelection) : undefined),
+      [isActive, endSelection],
     ),
   );
 
@@ -62,6 +62,6 @@ export function usePartSelection(projectParts: readonly Part[]): PartSelection {
     hasParts,
     addParts: (parts) => setPartsSelected(parts, true),
     toggleParts,
-    endSelection: () => setSelectedIds(null),
+    endSelection,
   };
 }

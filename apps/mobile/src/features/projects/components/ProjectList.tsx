@@ -13,6 +13,7 @@ import { Text } from "@/components/Text";
 import { OpenSampleButton } from "@/features/projects/components/OpenSampleButton";
 import { ProjectMenu } from "@/features/projects/components/ProjectMenu";
 import { ProjectRow } from "@/features/projects/components/ProjectRow";
+import { RenameProjectPrompt } from "@/features/projects/components/RenameProjectPrompt";
 import { useProjectGrid } from "@/features/projects/hooks/useProjectGrid";
 import { useCurrentTime } from "@/lib/useCurrentTime";
 
@@ -63,6 +64,7 @@ export function ProjectList({
   const Heading = hasCards ? CardGroupHeading : GroupHeader;
   const [menuProjectId, setMenuProjectId] = useState<string>();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isRenaming, setIsRenaming] = useState(false);
   const [hasScrolled, setHasScrolled] = useState(false);
   const menuProject = projects.find((project) => project.id === menuProjectId);
 
@@ -119,6 +121,13 @@ export function ProjectList({
           project={menuProject}
           visible={isMenuOpen}
           onClose={() => setIsMenuOpen(false)}
+          onRename={() => setIsRenaming(true)}
+        />
+      )}
+      {menuProject && isRenaming && (
+        <RenameProjectPrompt
+          project={menuProject}
+          onClose={() => setIsRenaming(false)}
         />
       )}
     </>

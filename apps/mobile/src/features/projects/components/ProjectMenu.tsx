@@ -1,4 +1,3 @@
-import { nameSchema } from "@sheetwright/core/records/fields";
 import {
   PROJECT_RETENTION_DAYS,
   type Project,
@@ -8,17 +7,15 @@ import { router } from "expo-router";
 import { CopyIcon } from "phosphor-react-native/src/icons/Copy";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import type { SheetAction } from "@/components/ActionSheet";
 import { ActionSheet } from "@/components/ActionSheet";
 import { showToast } from "@/components/showToast";
 import { showUndoToast } from "@/components/showUndoToast";
-import { TextPromptSheet } from "@/components/TextPromptSheet";
 import { useRequireProjectCapacity } from "@/features/plans/hooks/useRequireProjectCapacity";
 import { duplicateProject } from "@/features/projects/actions/createProject";
 import {
   deleteProject,
-  renameProject,
   restoreProject,
 } from "@/features/projects/actions/updateProject";
 import { getEditorRoute } from "@/lib/projectRoutes";
@@ -31,21 +28,21 @@ interface ProjectMenuProps {
   screenActions?: SheetAction[];
   visible: boolean;
   onClose: () => void;
+  onRename: () => void;
   /** Called after the deletion is stored. */
   onDeleted?: () => void;
 }
 
-/** Rename, duplicate and delete. Keep it mounted while not `visible`: it also shows the rename prompt. */
 export function ProjectMenu({
   project,
   screenActions = [],
   visible,
   onClose,
+  onRename,
   onDeleted,
 }: ProjectMenuProps): ReactElement {
   const store = useRecordStore();
   const requireProjectCapacity = useRequireProjectCapacity();
-  const [isRenaming, setIsRenaming] = useState(false);
 
   async function handleDuplicate(currentStore: RecordStore): Promise<void> {
     const copyId = await duplicateProject(currentStore, project);
@@ -64,45 +61,34 @@ export function ProjectMenu({
   }
 
   return (
-    <>
-      <ActionSheet
-        visible={visible}
-        onClose={onClose}
-        title={project.name}
-        actions={[
-          ...screenActions,
-          {
-            label: "Rename",
-            icon: PencilSimpleIcon,
-            onPress: () => setIsRenaming(true),
-          },
-          {
-            label: "Duplicate",
-            description: "Copies sheets, parts and settings",
-            icon: CopyIcon,
-            onPress: () =>
-              requireProjectCapacity((currentStore) =>
-                runUserAction(() => handleDuplicate(currentStore)),
-              ),
-          },
-          {
-            label: "Delete",
-            description: `You can restore it for ${PROJECT_RETENTION_DAYS} days`,
-            icon: TrashIcon,
-            destructive: true,
-            onPress: () => runUserAction(handleDelete),
-          },
-        ]}
-      />
-      <TextPromptSheet
-        visible={isRenaming}
-        onClose={() => setIsRenaming(false)}
-        title="Rename project"
-        label="Project name"
-        initialValue={project.name}
-        schema={nameSchema}
-        onSubmit={(name) => renameProject(store, project, name)}
-      />
-    </>
+    <ActionSheet
+      visible={visible}
+      onClose={onClose}
+      title={project.name}
+      actions={[
+        ...screenActions,
+        {
+          label: "Rename",
+          icon: PencilSimpleIcon,
+          onPress: onRename,
+        },
+        {
+          label: "Duplicate",
+          description: "Copies sheets, parts and settings",
+          icon: CopyIcon,
+          onPress: () =>
+            requireProjectCapacity((currentStore) =>
+              runUserAction(() => handleDuplicate(currentStore)),
+            ),
+        },
+        {
+          label: "Delete",
+          description: `You can restore it for ${PROJECT_RETENTION_DAYS} days`,
+          icon: TrashIcon,
+          destructive: true,
+          onPress: () => runUserAction(handleDelete),
+        },
+      ]}
+    />
   );
 }

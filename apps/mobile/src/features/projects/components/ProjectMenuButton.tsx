@@ -10,9 +10,11 @@ import { ProjectMenu } from "@/features/projects/components/ProjectMenu";
 export function ProjectMenuButton({
   project,
   screenActions,
+  onRename,
 }: {
   project: Project;
   screenActions?: SheetAction[];
+  onRename: () => void;
 }): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
 
@@ -29,6 +31,7 @@ export function ProjectMenuButton({
         screenActions={screenActions}
         visible={isOpen}
         onClose={() => setIsOpen(false)}
+        onRename={onRename}
         onDeleted={() => router.dismissTo("/")}
       />
     </>

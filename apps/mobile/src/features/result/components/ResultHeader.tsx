@@ -1,3 +1,4 @@
+import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
 import type { Project } from "@sheetwright/core/records/project";
 import type { Run } from "@sheetwright/core/records/run";
 import { CUT_TYPE_NAMES } from "@sheetwright/core/runs/cutTypeNames";
@@ -5,13 +6,14 @@ import { formatDay } from "@sheetwright/core/text/formatDate";
 import type { ReactElement } from "react";
 import { BackButton } from "@/components/BackButton";
 import { ScreenHeader } from "@/components/ScreenHeader";
+import { useEditorState } from "@/features/editor/editorState";
 import { ProjectMenuButton } from "@/features/projects/components/ProjectMenuButton";
 import { getEditorRoute } from "@/lib/projectRoutes";
 import { useCurrentTime } from "@/lib/useCurrentTime";
 import { useWindowLayout } from "@/lib/windowLayout";
 
 interface ResultHeaderProps {
-  project: Project;
+  inputs: ProjectInputs;
   run: Run | undefined;
   isProvisional: boolean;
 }
@@ -25,12 +27,14 @@ function formatRunSettings({ cutType }: Run, { unit }: Project): string {
 }
 
 export function ResultHeader({
-  project,
+  inputs,
   run,
   isProvisional,
 }: ResultHeaderProps): ReactElement {
   const { isLarge } = useWindowLayout();
   const now = useCurrentTime();
+  const [, updateEditorState] = useEditorState(inputs);
+  const { project } = inputs;
 
   // The editor beside Result has the project's name, Back and the menu.
   if (isLarge) {
@@ -55,7 +59,14 @@ export function ResultHeader({
         `${formatRunName(run, isProvisional)} · ${formatRunSettings(run, project)}`
       }
       left={<BackButton fallbackHref={getEditorRoute(project.id)} />}
-      right={<ProjectMenuButton project={project} />}
+      right={
+        <ProjectMenuButton
+          project={project}
+          onRename={() =>
+            updateEditorState({ openForm: { type: "renameProject" } })
+          }
+        />
+      }
       fade={false}
     />
   );

@@ -23,13 +23,12 @@ export function ResultScreen({
   const details = query.data;
   if (!details) return <ProjectFallbackScreen query={query} />;
 
-  const { project, runs } = details;
-  const run = runs.find(({ id }) => id === runId);
+  const run = details.runs.find(({ id }) => id === runId);
   const editorRoute = getEditorRoute(projectId);
 
   return (
     <Screen>
-      <ResultHeader project={project} run={run} isProvisional={isProvisional} />
+      <ResultHeader inputs={details} run={run} isProvisional={isProvisional} />
       {run ? (
         <ResultBody key={run.id} details={details} run={run} />
       ) : (
