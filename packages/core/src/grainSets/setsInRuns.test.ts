@@ -18,7 +18,8 @@ import { buildJob } from "../runs/buildJob";
 import { createExportSource, listTexts } from "../test/exportFactories";
 import { createProjectInputs } from "../test/factories";
 import { createFrontSet } from "../test/grainSetFactories";
-import { createRunContent } from "../test/runFactories";
+import { createRunDriver } from "../test/recutFactories";
+import { createRunContent, createUnsavedRun } from "../test/runFactories";
 import { LIGHT_PALETTE } from "../theme/palette";
 import { buildCutSheets } from "../workshop/cutSheets";
 
@@ -106,6 +107,17 @@ describe("a run with two copies of a set", () => {
     });
 
     expect(recut.snapshot.parts).toMatchObject([{ qty: 1, grainSet: null }]);
+  });
+
+  it("names the spoiled member's position on a recut's label", async () => {
+    const run = createUnsavedRun(inputs, { content });
+    const driver = await createRunDriver({ inputs, run });
+
+    const recut = await driver.saveRecut();
+
+    expect(listLabels(await recut.loadRun(), "", null)).toMatchObject([
+      { partInstance: { setLabel: "Set A1 · 1 of 3" } },
+    ]);
   });
 
   it("plans whole sets again after one member has changed", () => {

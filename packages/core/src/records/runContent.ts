@@ -7,6 +7,8 @@ import { partValuesSchema } from "./part";
 import { projectValuesSchema } from "./project";
 import { stockSheetValuesSchema } from "./stockSheet";
 
+const MAX_SET_LABEL_LENGTH = 40;
+
 const countSchema = z.int().min(1).max(MAX_INSTANCE_COUNT);
 
 /** `qty` is 0 in a continuation whose earlier runs have used up the stock. */
@@ -90,6 +92,8 @@ const recutSchema = z.object({
   instance: z.int().nonnegative(),
   /** The part's `qty` in that run. */
   qty: countSchema,
+  /** Its grain-matched set and its position there, if it is in one. */
+  setLabel: z.string().max(MAX_SET_LABEL_LENGTH).optional(),
   /** Null when the recut takes a library remnant or a new sheet. */
   offcut: z
     .object({

@@ -26,7 +26,7 @@ export function getOffcutOrigin({
 
 function findFirstOption(
   run: StoredRun,
-  { part, instance, sheetIndex }: PartInstance,
+  { part, instance, sheetIndex, setLabel }: PartInstance,
   sources: RecutSource[],
 ): RecutOption | null {
   for (const source of sources) {
@@ -38,6 +38,7 @@ function findFirstOption(
       sheetIndex,
       instance,
       qty: part.qty,
+      setLabel,
       offcut,
     };
     return { source, content: { ...content, recut } };

@@ -100,7 +100,7 @@ function listInstances(
         sheetIndex,
         placementIndex,
         stepIndex,
-        setLabel: setLabels.get(placementIndex),
+        setLabel: recut ? recut.setLabel : setLabels.get(placementIndex),
       };
     }),
   );
