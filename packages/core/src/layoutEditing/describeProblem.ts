@@ -39,7 +39,7 @@ export function describeProblem(
   unit: LengthUnit,
 ): Description {
   const name = formatGroupName(problem.group);
-  const overhangHint = `Move it ${formatLength(getOverhang(problem.group.bounds, stock.usableBounds), unit)} in to save.`;
+  const overhangHint = `Move it ${formatLength(getOverhang(problem.group.bounds, stock.usableBounds), unit)} inwards to save.`;
 
   switch (problem.kind) {
     case "overlap":

@@ -39,6 +39,12 @@ describe("drawEditorMarks", () => {
     expect(listTexts(drawCollision())).toEqual(["Fits", "here", "B", "!"]);
   });
 
+  it("omits the label of a free position that the part covers", () => {
+    const freeBounds = { ...DOOR_GROUP.bounds, x: DOOR_GROUP.bounds.x + 10 };
+
+    expect(listTexts(drawCollision({ freeBounds }))).toEqual(["B", "!"]);
+  });
+
   it("outlines the other part without a fill", () => {
     const outlines = drawCollision().filter(
       (primitive) =>

@@ -1,4 +1,5 @@
 import type { Rectangle } from "@sheetwright/solver/model/layout";
+import { maxBy } from "es-toolkit/array/maxBy";
 import { drawHatchedBox } from "../diagram/layers/hatching";
 import { drawParts } from "../diagram/layers/parts";
 import { drawSelection } from "../diagram/layers/selection";
@@ -64,25 +65,60 @@ function drawOrigin(
     : [drawOriginCover(view, drag.origin), ...outlines];
 }
 
-function drawFreePosition(view: DiagramView, bounds: Rectangle): Primitive[] {
-  const { success, successSurface } = view.palette;
-  const box = transformRectangle(view.transform, bounds);
+/** Returns the largest strip of `box` beside `cover`, or `box` when they do not overlap. */
+function findUncoveredBox(box: Rectangle, cover: Rectangle): Rectangle {
+  const overlap = intersectRectangles(box, cover);
+  if (getShortSide(overlap) <= 0) return box;
+  const right = overlap.x + overlap.w;
+  const bottom = overlap.y + overlap.h;
+  return maxBy(
+    [
+      { ...box, w: overlap.x - box.x },
+      { ...box, h: overlap.y - box.y },
+      { ...box, x: right, w: box.x + box.w - right },
+      { ...box, y: bottom, h: box.y + box.h - bottom },
+    ],
+    ({ w, h }) => w * h,
+  );
+}
+
+/** Uses the first form that fits `box`: one line, two lines, or one line that reads upward. */
+function drawFreeLabel(box: Rectangle, color: string): Primitive[] {
   const words = ["Fits", "here"].map((word) =>
     createSpan(word, LABEL_FONT_SIZE, "semibold"),
   );
-  const label = [[words], words.map((word) => [word])].find(
-    (block) =>
-      getBlockWidth(block) + LABEL_PADDING <= box.w &&
-      getBlockHeight(block) + LABEL_PADDING <= box.h,
+  const label = [
+    { block: [words], isVertical: false },
+    { block: words.map((word) => [word]), isVertical: false },
+    { block: [words], isVertical: true },
+  ].find(
+    ({ block, isVertical }) =>
+      getBlockWidth(block) + LABEL_PADDING <= (isVertical ? box.h : box.w) &&
+      getBlockHeight(block) + LABEL_PADDING <= (isVertical ? box.w : box.h),
+  );
+  return label
+    ? drawTextBlock(label.block, getCenter(box), label.isVertical, color)
+    : [];
+}
+
+function drawFreePosition(
+  view: DiagramView,
+  { freeBounds, problems }: EditorMarks,
+): Primitive[] {
+  if (!freeBounds) return [];
+  const { success, successSurface } = view.palette;
+  const labelBox = transformRectangle(
+    view.transform,
+    findUncoveredBox(freeBounds, problems[0].group.bounds),
   );
   return [
     {
-      ...drawSelection(view, bounds),
+      ...drawSelection(view, freeBounds),
       fill: successSurface,
       stroke: success,
       ...DASHED_STROKE,
     },
-    ...(label ? drawTextBlock(label, getCenter(box), false, success) : []),
+    ...drawFreeLabel(labelBox, success),
   ];
 }
 
@@ -134,10 +170,10 @@ export function drawEditorMarks(
   marks: EditorMarks,
   unit: LengthUnit,
 ): Primitive[] {
-  const { detachedGroups, selectedGroup, freeBounds, drag } = marks;
+  const { detachedGroups, selectedGroup, drag } = marks;
   return [
     ...drawOrigin(view, marks),
-    ...(freeBounds ? drawFreePosition(view, freeBounds) : []),
+    ...drawFreePosition(view, marks),
     ...detachedGroups
       .filter((group) => group !== drag?.origin)
       .flatMap((group) => drawGroup(view, group, unit)),

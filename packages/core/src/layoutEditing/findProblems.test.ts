@@ -33,8 +33,16 @@ describe("the problems of a move", () => {
       "Leave 4 mm for the blade.",
       { x: 612, y: 10 },
     ],
-    ["Door is in the edge trim", "Move it 6 mm in to save.", { x: 614, y: 4 }],
-    ["Door is off the sheet", "Move it 70 mm in to save.", { x: 2200, y: 10 }],
+    [
+      "Door is in the edge trim",
+      "Move it 6 mm inwards to save.",
+      { x: 614, y: 4 },
+    ],
+    [
+      "Door is off the sheet",
+      "Move it 70 mm inwards to save.",
+      { x: 2200, y: 10 },
+    ],
   ])("reports: %s", (title, message, position) => {
     expect(describeMove("Door", position)).toEqual([{ title, message }]);
   });
