@@ -13,6 +13,7 @@ interface WindowLayout {
   hasSidebar: boolean;
   /** True on a small phone, a phone in landscape and with large text. */
   isShort: boolean;
+  isPhoneLandscape: boolean;
   /** True when Result's figures and actions have a column beside the diagram: in the widest windows and on a phone in landscape. */
   hasFigureColumn: boolean;
 }
@@ -23,14 +24,14 @@ function computeWindowLayout({
   fontScale,
 }: ScaledSize): WindowLayout {
   const hasSidebar = width >= EXPANDED_MIN_WIDTH;
+  const isPhoneLandscape = width > height && height < TABLET_MIN_HEIGHT;
   return {
     isLarge:
       hasSidebar || (width >= MEDIUM_MIN_WIDTH && height >= TABLET_MIN_HEIGHT),
     hasSidebar,
     isShort: height / fontScale < REGULAR_MIN_HEIGHT,
-    hasFigureColumn:
-      width >= FIGURE_COLUMN_MIN_WIDTH ||
-      (width > height && height < TABLET_MIN_HEIGHT),
+    isPhoneLandscape,
+    hasFigureColumn: width >= FIGURE_COLUMN_MIN_WIDTH || isPhoneLandscape,
   };
 }
 

@@ -9,15 +9,14 @@ import { Redirect, router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { BackButton } from "@/components/BackButton";
 import { Banner } from "@/components/Banner";
-import { BottomActionBar } from "@/components/BottomActionBar";
 import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
-import { ScreenScrollView } from "@/components/ScreenScrollView";
 import { ProjectFallbackScreen } from "@/features/sync/components/ProjectFallbackScreen";
 import { playHaptic } from "@/lib/haptics";
 import { getResultRoute } from "@/lib/projectRoutes";
 import { useProjectDetails } from "@/records/useProjectDetails";
+import { CompareBody } from "./CompareBody";
 import {
   type CompareOptions,
   CompareOptionsButton,
@@ -78,8 +77,17 @@ function RunComparison({
           )
         }
       />
-      <ScreenScrollView contentClassName="gap-3">
-        <Banner {...describeRanking(ranking, metrics)} />
+      <CompareBody
+        banner={<Banner {...describeRanking(ranking, metrics)} />}
+        action={
+          <Button
+            label={`Open run ${selectedRun.number}`}
+            onPress={() =>
+              router.dismissTo(getResultRoute(project.id, selectedRun.id))
+            }
+          />
+        }
+      >
         <RunTable
           // A scroll position belongs to one list of columns.
           key={JSON.stringify(options)}
@@ -93,15 +101,7 @@ function RunComparison({
           selectedRun={selectedRun}
           onSelect={selectRun}
         />
-      </ScreenScrollView>
-      <BottomActionBar>
-        <Button
-          label={`Open run ${selectedRun.number}`}
-          onPress={() =>
-            router.dismissTo(getResultRoute(project.id, selectedRun.id))
-          }
-        />
-      </BottomActionBar>
+      </CompareBody>
     </Screen>
   );
 }

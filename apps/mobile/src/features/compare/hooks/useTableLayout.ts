@@ -7,6 +7,8 @@ import { useWindowLayout } from "@/lib/windowLayout";
 /** Rows have fixed heights, so that the labels stay level with the columns that scroll beside them. */
 export const MAX_FONT_SCALE = 1.5;
 
+export const SIDE_PANEL_WIDTH = 204;
+
 const MAX_CONTENT_WIDTH = 640;
 /** The screen's gutters, the card's borders and its right padding. */
 const HORIZONTAL_INSET = 38;
@@ -22,6 +24,7 @@ const THUMBNAIL_HEIGHT = 140;
 const SHORT_THUMBNAIL_HEIGHT = 44;
 const SHEET_INDICATOR_HEIGHT = 24;
 const FIGURE_HEIGHT = 52;
+const LANDSCAPE_FIGURE_HEIGHT = 38;
 const STATUS_HEIGHT = 58;
 
 export interface TableLayout {
@@ -43,12 +46,18 @@ export function useTableLayout(
   const { width, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const clampedFontScale = clamp(fontScale, 1, MAX_FONT_SCALE);
-  const thumbnailHeight = useWindowLayout().isShort
-    ? SHORT_THUMBNAIL_HEIGHT
-    : THUMBNAIL_HEIGHT;
+  const { isShort, isPhoneLandscape } = useWindowLayout();
+  const thumbnailHeight = isShort ? SHORT_THUMBNAIL_HEIGHT : THUMBNAIL_HEIGHT;
+  const figureHeight = isPhoneLandscape
+    ? LANDSCAPE_FIGURE_HEIGHT
+    : FIGURE_HEIGHT;
+  const panelWidth = isPhoneLandscape ? SIDE_PANEL_WIDTH : 0;
   const labelWidth = LABEL_WIDTH * clampedFontScale;
   const listWidth =
-    Math.min(width - insets.left - insets.right, MAX_CONTENT_WIDTH) -
+    Math.min(
+      width - insets.left - insets.right - panelWidth,
+      MAX_CONTENT_WIDTH,
+    ) -
     HORIZONTAL_INSET -
     labelWidth;
   const valueWidths = values.map(
@@ -72,7 +81,7 @@ export function useTableLayout(
     headingHeight: HEADING_HEIGHT * clampedFontScale,
     thumbnailHeight,
     layoutHeight: thumbnailHeight + SHEET_INDICATOR_HEIGHT,
-    figureHeight: FIGURE_HEIGHT * clampedFontScale,
+    figureHeight: figureHeight * clampedFontScale,
     statusHeight: STATUS_HEIGHT * clampedFontScale,
   };
 }
