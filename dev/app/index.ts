@@ -9,6 +9,8 @@ const dependencies = createDeviceDependencies(getDevServerUrl());
 
 registerApp({
   ...dependencies,
+  termsUrl: "https://example.com/terms",
+  privacyUrl: "https://example.com/privacy",
   billing: createFakeStore({
     documents: dependencies.documents,
     chooseOutcome: showStoreDialog,

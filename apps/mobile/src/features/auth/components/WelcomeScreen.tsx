@@ -12,6 +12,7 @@ import { describeSignInReason } from "@/features/auth/describeSignInReason";
 import { useSession } from "@/features/auth/hooks/useSession";
 import { useSignInParams } from "@/features/auth/hooks/useSignInParams";
 import { SHADOWS } from "@/lib/designTokens";
+import { useWindowLayout } from "@/lib/windowLayout";
 
 export function WelcomeScreen(): ReactElement {
   // Keeps the content still while the screen closes after the session has changed.
@@ -20,6 +21,7 @@ export function WelcomeScreen(): ReactElement {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const isLandscape = width > height;
+  const { isPhoneLandscape } = useWindowLayout();
   const isDismissible =
     initialSession?.kind === "guest" || reason === "invitation";
   const { title, message } = describeSignInReason(initialSession, reason);
@@ -44,8 +46,13 @@ export function WelcomeScreen(): ReactElement {
         >
           <View className="w-full max-w-[400px]">
             <Wordmark logoSize={34} />
-            <Text role="heading" variant="display" className="mt-4">
-              {title}
+            <Text
+              role="heading"
+              variant={isPhoneLandscape ? "title" : "display"}
+              weight="bold"
+              className="mt-4"
+            >
+              {isPhoneLandscape ? title.replace("\n", " ") : title}
             </Text>
             <Text className="text-gray-11 mt-2">{message}</Text>
             <SignInOptions
