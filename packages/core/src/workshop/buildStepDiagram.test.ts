@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 import { insetRectangle } from "../diagram/rectangles";
-import { fitSheet } from "../diagram/transform";
+import { applyZoom, fitSheet } from "../diagram/transform";
 import { createStripContent } from "../test/workshopFactories";
 import { LIGHT_PALETTE } from "../theme/palette";
 import { buildStepDiagram } from "./buildStepDiagram";
@@ -9,11 +9,15 @@ import { FENCE_TAB_THICKNESS } from "./drawFence";
 
 const HORIZONTAL_VIEWPORT = { x: 0, y: 0, w: 420, h: 390 };
 const UPRIGHT_VIEWPORT = { x: 0, y: 0, w: 390, h: 420 };
+const CENTER_ZOOM = { scale: 3, x: -420, y: -390 };
 
 function drawTexts(
   stepIndex,
-  viewport = HORIZONTAL_VIEWPORT,
-  cutType = "guillotine",
+  {
+    viewport = HORIZONTAL_VIEWPORT,
+    cutType = "guillotine",
+    zoom = { scale: 1, x: 0, y: 0 },
+  } = {},
 ) {
   const [sheet] = buildCutSheets(createStripContent({ cutType }));
   const { layout, steps } = sheet;
@@ -23,7 +27,12 @@ function drawTexts(
   );
   const doneFlags = steps.map((_, index) => index < stepIndex);
   return buildStepDiagram(
-    { layout, transform, viewport, palette: LIGHT_PALETTE },
+    {
+      layout,
+      transform: applyZoom(transform, zoom),
+      viewport,
+      palette: LIGHT_PALETTE,
+    },
     { sheet, stepIndex, doneFlags, unit: "mm" },
   ).filter(({ kind }) => kind === "text");
 }
@@ -41,18 +50,32 @@ describe("buildStepDiagram", () => {
   it("omits the one of two codes that the distance covers", () => {
     const viewport = { x: 0, y: 0, w: 136, h: 135 };
 
-    expect(drawTexts(4, viewport).map(({ text }) => text)).toEqual([
-      "A",
+    expect(drawTexts(4, { viewport }).map(({ text }) => text)).toEqual([
       "400",
+      "A",
       "Fence",
       "5",
     ]);
   });
 
+  it("leaves a fence that is out of view outside the viewport", () => {
+    const texts = drawTexts(0, { zoom: CENTER_ZOOM });
+
+    expect(texts.find(({ text }) => text === "Fence").y).toBeGreaterThan(
+      HORIZONTAL_VIEWPORT.h,
+    );
+  });
+
+  it("omits the number of a cut that is out of view", () => {
+    const texts = drawTexts(0, { zoom: CENTER_ZOOM });
+
+    expect(texts.map(({ text }) => text)).not.toContain("1");
+  });
+
   it("draws no fence for a nested step", () => {
-    expect(
-      drawTexts(1, HORIZONTAL_VIEWPORT, "nested").map(({ text }) => text),
-    ).toEqual(["A", "2"]);
+    expect(drawTexts(1, { cutType: "nested" }).map(({ text }) => text)).toEqual(
+      ["A", "2"],
+    );
   });
 
   it.each([
@@ -63,7 +86,7 @@ describe("buildStepDiagram", () => {
   ])(
     "puts the fence %s",
     (_, stepIndex, viewport, distanceText, expectedDirection) => {
-      const texts = drawTexts(stepIndex, viewport);
+      const texts = drawTexts(stepIndex, { viewport });
       const [fence, distance] = ["Fence", distanceText].map((label) =>
         texts.find(({ text }) => text === label),
       );

@@ -190,7 +190,6 @@ export function buildStepDiagram(
     ...drawTintedParts(createPartScene(view, freed), freedPart),
     ...drawCutLines(view, options),
     ...drawCodes(createPartScene(view, waiting), unit, palette.gray[10]),
-    ...uncoveredCodes,
     ...drawCodes(
       createPartScene(view, unlabeledFreedInstances),
       unit,
@@ -199,6 +198,7 @@ export function buildStepDiagram(
     ...(fence && distanceLabel
       ? drawFenceDistance(view, fence, distanceLabel)
       : []),
+    ...uncoveredCodes,
     { ...drawSelection(view, piece), strokeWidth: PIECE_STROKE_WIDTH },
     ...(fence ? drawFenceTab(view, fence) : []),
     ...drawNextCut(view, step, stepIndex + 1),

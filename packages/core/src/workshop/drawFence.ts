@@ -2,7 +2,13 @@ import type { Rectangle } from "@sheetwright/solver/model/layout";
 import { getDiagramColors } from "../diagram/diagramColors";
 import { formatDoubleArrow, formatRectangle } from "../diagram/paths";
 import type { Primitive } from "../diagram/primitives";
-import { centerRectangle, getCenter, moveInside } from "../diagram/rectangles";
+import {
+  centerRectangle,
+  getCenter,
+  insetRectangle,
+  intersectRectangles,
+  moveInside,
+} from "../diagram/rectangles";
 import type { DiagramView } from "../diagram/scene";
 import {
   createSpan,
@@ -42,7 +48,8 @@ function getFenceLine({ axis, edge, bounds, distanceMm }: Fence): Rectangle {
 
 /** Labels the edge of the piece that lies against the fence. */
 export function drawFenceTab(view: DiagramView, fence: Fence): Primitive[] {
-  const { transform, viewport, palette } = view;
+  const { layout, transform, viewport, palette } = view;
+  const sheetBox = transformRectangle(transform, layout.stock.bounds);
   const line = transformRectangle(transform, getFenceLine(fence));
   const { x, y } = getCenter(line);
   const pieceCenter = getCenter(transformRectangle(transform, fence.bounds));
@@ -61,8 +68,9 @@ export function drawFenceTab(view: DiagramView, fence: Fence): Primitive[] {
           length,
           FENCE_TAB_THICKNESS,
         ),
-    viewport,
+    insetRectangle(sheetBox, -FENCE_TAB_THICKNESS),
   );
+  const labelCenter = getCenter(intersectRectangles(tab, viewport));
   const block = [[createSpan("Fence", TAB_FONT_SIZE, "semibold")]];
   return [
     {
@@ -70,7 +78,7 @@ export function drawFenceTab(view: DiagramView, fence: Fence): Primitive[] {
       data: formatRectangle(tab, CORNER_RADIUS),
       fill: palette.gray[12],
     },
-    ...drawTextBlock(block, getCenter(tab), isUpward, palette.gray[1]),
+    ...drawTextBlock(block, labelCenter, isUpward, palette.gray[1]),
   ];
 }
 

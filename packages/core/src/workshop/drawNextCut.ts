@@ -1,7 +1,12 @@
 import { formatCutsPath, getCutBounds } from "../diagram/layers/cuts";
 import { formatLine } from "../diagram/paths";
 import type { Primitive } from "../diagram/primitives";
-import { centerRectangle, getCenter, moveInside } from "../diagram/rectangles";
+import {
+  centerRectangle,
+  getCenter,
+  moveInside,
+  overlapsRectangle,
+} from "../diagram/rectangles";
 import type { DiagramView } from "../diagram/scene";
 import { createSpan, drawTextBlock } from "../diagram/textBlock";
 import { transformRectangle } from "../diagram/transform";
@@ -14,7 +19,7 @@ const MIN_DISC_WIDTH = 36.1;
 const NUMBER_FONT_SIZE = 17;
 const NUMBER_PADDING = 10;
 
-/** Draws the cuts of `step`, with `stepNumber` on a disc at the start of the first one. */
+/** Draws the cuts of `step`, with `stepNumber` on a disc where the first one comes into view. */
 export function drawNextCut(
   view: DiagramView,
   step: CutStep,
@@ -26,7 +31,17 @@ export function drawNextCut(
   );
   if (cuts.length === 0) return [];
 
-  const { x, y, w, h } = transformRectangle(transform, getCutBounds(cuts[0]));
+  const color = palette.accent[9];
+  const line: Primitive = {
+    kind: "path",
+    data: formatCutsPath(cuts, view),
+    stroke: color,
+    strokeWidth: CUT_STROKE_WIDTH,
+  };
+  const cutBox = transformRectangle(transform, getCutBounds(cuts[0]));
+  if (!overlapsRectangle(cutBox, viewport)) return [line];
+
+  const { x, y, w, h } = cutBox;
   const span = createSpan(String(stepNumber), NUMBER_FONT_SIZE, "bold");
   const disc = moveInside(
     centerRectangle(
@@ -36,14 +51,8 @@ export function drawNextCut(
     ),
     viewport,
   );
-  const color = palette.accent[9];
   return [
-    {
-      kind: "path",
-      data: formatCutsPath(cuts, view),
-      stroke: color,
-      strokeWidth: CUT_STROKE_WIDTH,
-    },
+    line,
     // Round caps turn a short line into a disc, which widens for a long number.
     {
       kind: "path",
