@@ -1,4 +1,4 @@
-const FRACTION_SUFFIX_PATTERN = / \d+\/\d*$/;
+const FRACTION_SUFFIX_PATTERN = /\s\d+\/\d*$/;
 
 /** Splits `12 3/8` before its space. `fraction` is empty unless `text` has both parts. */
 export function splitMixedNumber(text: string): {

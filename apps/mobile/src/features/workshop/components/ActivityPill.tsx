@@ -25,7 +25,7 @@ export function ActivityPill({
     return (
       <Badge
         icon={icon}
-        label={`${label} · cuts are saved on this device`}
+        label={`${label} · cuts are saved`}
         className={PILL_CLASS_NAME}
       />
     );

@@ -41,6 +41,7 @@ export function FenceReadout(props: StepProps): ReactElement {
     estimateTextWidth(fraction, FRACTION_SCALE) +
     estimateTextWidth(suffix, SUFFIX_SCALE);
   const fontSize = Math.min(readoutFontSize, Math.floor(width / widthPerPoint));
+  const lineHeight = readoutFontSize + 4;
   useLiveRegion(`${title} ${value}${suffix}`);
 
   return (
@@ -63,12 +64,12 @@ export function FenceReadout(props: StepProps): ReactElement {
         </Text>
         <FenceStatus {...props} />
       </View>
-      <View className="flex-row items-baseline justify-center">
-        <Text
-          variant="readout"
-          tabular
-          style={{ fontSize, lineHeight: readoutFontSize + 4 }}
-        >
+      <View
+        className="flex-row items-baseline justify-center"
+        // A fraction makes the line taller, which would resize the diagram between steps.
+        style={{ height: lineHeight }}
+      >
+        <Text variant="readout" tabular style={{ fontSize, lineHeight }}>
           <MixedNumber text={value} fontSize={fontSize} />
         </Text>
         <Text

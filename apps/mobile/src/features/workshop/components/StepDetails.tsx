@@ -5,14 +5,20 @@ import {
   STEP_KIND_NAMES,
 } from "@sheetwright/core/workshop/describeStep";
 import { clsx } from "clsx";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { Text } from "@/components/Text";
 import { RecutButton } from "@/features/recuts/components/RecutButton";
-import { useWorkshopLayout } from "../hooks/useWorkshopLayout";
+import {
+  FACT_MAX_FONT_SCALE,
+  useWorkshopLayout,
+} from "../hooks/useWorkshopLayout";
 import { FreedPieces } from "./FreedPieces";
-import { FACT_MAX_FONT_SCALE, formatFactSize, StepFact } from "./StepFact";
+import { formatFactSize, StepFact } from "./StepFact";
 import type { StepProps } from "./types";
+
+/** The column beside the diagram, at the default text size. */
+const COLUMN_WIDTH_PCT = 37.5;
 
 function NextStepFact({
   workshop: { sheet, doneFlags },
@@ -36,16 +42,33 @@ function NextStepFact({
   );
 }
 
-/** The step's number, the piece to take, what comes free and the next step. */
+function FactList({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerClassName="grow justify-between gap-1"
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** The step's number, the piece to take, what comes free and the next step. Recut stays in view when they scroll. */
 export function StepDetails(props: StepProps): ReactElement {
   const { workshop, stepIndex, unit } = props;
   const { steps } = workshop.sheet;
   const { kind, piece } = steps[stepIndex];
-  const { size, isLandscape } = useWorkshopLayout();
-  const divider = size !== "small" && <View className="bg-gray-4 h-px" />;
+  const { size, isLandscape, factFontScale } = useWorkshopLayout();
+  const divider = <View className="bg-gray-4 h-px" />;
 
   const heading = (
-    <View accessible aria-live="polite">
+    <View
+      accessible
+      aria-live="polite"
+      className={clsx(
+        size !== "regular" && "flex-row flex-wrap items-baseline gap-x-2",
+      )}
+    >
       <Text
         role="heading"
         variant={size === "small" ? "title" : "display"}
@@ -78,55 +101,74 @@ export function StepDetails(props: StepProps): ReactElement {
       label="Recut"
       size="compact"
       radiusClassName="rounded-2xl"
-      className="min-h-14"
+      className={clsx(
+        "min-h-14",
+        size === "small" && "min-w-14 flex-col gap-0 px-1",
+      )}
     />
   );
 
-  if (isLandscape && size === "small") {
+  const footer = (
+    <View className="flex-row items-center justify-between gap-1">
+      <NextStepFact {...props} />
+      {recutButton}
+    </View>
+  );
+
+  if (size === "small" && isLandscape) {
     return (
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="always"
-        className="border-gray-4 mb-1.5 border-b"
-        contentContainerClassName="flex-row gap-3 px-1 pb-2"
-      >
-        <View className="flex-1 gap-1">
+      <View className="border-gray-4 -mt-1.5 mb-1.5 flex-1 border-b px-1 pb-1.5">
+        <FactList>
+          <View className="flex-row gap-2">
+            <View className="flex-1">
+              {heading}
+              {pieceFact}
+            </View>
+            <View className="flex-1">
+              <FreedPieces {...props} />
+            </View>
+          </View>
+        </FactList>
+        {footer}
+      </View>
+    );
+  }
+  if (size === "small") {
+    return (
+      <View className="w-[156px] gap-2.5 pt-2 pr-4 pb-3">
+        <FactList>
           {heading}
           {pieceFact}
-          <NextStepFact {...props} />
-        </View>
-        <View className="flex-1 gap-2">
           <FreedPieces {...props} />
-          {recutButton}
-        </View>
-      </ScrollView>
+        </FactList>
+        {footer}
+      </View>
     );
   }
   return (
     <View
-      className={
+      className={clsx(
+        "gap-2",
         isLandscape
-          ? "border-gray-4 -mt-3 mb-3 flex-1 border-b px-1"
-          : "w-[37.5%]"
-      }
+          ? "border-gray-4 mb-3 flex-1 border-b px-1 pb-2"
+          : "pt-3 pr-4 pb-4",
+      )}
+      style={{
+        width: isLandscape
+          ? "auto"
+          : `${COLUMN_WIDTH_PCT * Math.max(1, factFontScale)}%`,
+      }}
     >
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="always"
-        contentContainerClassName={clsx(
-          "grow justify-between gap-1 py-4",
-          !isLandscape && "pr-4",
-        )}
-      >
+      <FactList>
         {heading}
         {divider}
         {pieceFact}
         {divider}
         <FreedPieces {...props} />
         {divider}
-        <NextStepFact {...props} />
-        {recutButton}
-      </ScrollView>
+        {!isLandscape && <NextStepFact {...props} />}
+      </FactList>
+      {isLandscape ? footer : recutButton}
     </View>
   );
 }

@@ -19,7 +19,7 @@ export function StepDiagram(props: StepProps): ReactElement {
 
   return (
     <>
-      <MeasuredView testID="step-diagram" className="mx-1.5 flex-1">
+      <MeasuredView testID="step-diagram" className="m-1.5 flex-1">
         {(size) =>
           Math.min(size.width, size.height) >= MIN_SIDE && (
             <View className="absolute inset-0">

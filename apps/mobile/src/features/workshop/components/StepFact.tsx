@@ -2,12 +2,14 @@ import { estimateTextWidth } from "@sheetwright/core/diagram/estimateTextWidth";
 import { formatLengthValue } from "@sheetwright/core/units/formatLength";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { ReactElement, ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
+import { MixedNumber } from "@/components/MixedNumber";
 import { Text } from "@/components/Text";
-import { useWorkshopLayout } from "../hooks/useWorkshopLayout";
-
-/** The facts are large already, and at a greater scale an inch size would break inside its fraction. */
-export const FACT_MAX_FONT_SCALE = 1.25;
+import { useWindowLayout } from "@/lib/windowLayout";
+import {
+  FACT_MAX_FONT_SCALE,
+  useWorkshopLayout,
+} from "../hooks/useWorkshopLayout";
 
 const VALUE_STYLES = {
   small: { fontSize: 17, lineHeight: 22 },
@@ -15,8 +17,10 @@ const VALUE_STYLES = {
   large: { fontSize: 32, lineHeight: 40 },
 };
 
-/** A longer value beside `leading` takes the next smaller style. */
-const MAX_FULL_SIZE_LENGTH = 7;
+const SIZE_SEPARATOR = " × ";
+/** A longer value takes the next smaller style. */
+const MAX_VALUE_LENGTH = 12;
+const MAX_VALUE_LENGTH_WITH_LEADING = 7;
 const SMALLER_SIZES = {
   small: "small",
   regular: "small",
@@ -31,7 +35,26 @@ export function formatFactSize(
 ): string {
   return [lengthMm, widthMm]
     .map((sizeMm) => formatLengthValue(sizeMm, unit).replace(" ", "\u00A0"))
-    .join(" × ");
+    .join(SIZE_SEPARATOR);
+}
+
+/** Sets the fractions of a size smaller, so that it fits one line. */
+function FactValue({
+  text,
+  fontSize,
+}: {
+  text: string;
+  fontSize: number;
+}): ReactNode {
+  const separatorIndex = text.indexOf(SIZE_SEPARATOR);
+  if (separatorIndex < 0) return text;
+
+  return (
+    <>
+      <MixedNumber text={text.slice(0, separatorIndex)} fontSize={fontSize} />
+      <MixedNumber text={text.slice(separatorIndex)} fontSize={fontSize} />
+    </>
+  );
 }
 
 interface StepFactProps {
@@ -49,25 +72,21 @@ export function StepFact({
   leading,
   notes = [],
 }: StepFactProps): ReactElement {
-  const { size } = useWorkshopLayout();
-  const fontScale = Math.min(
-    useWindowDimensions().fontScale,
-    FACT_MAX_FONT_SCALE,
-  );
+  const { size, factFontScale } = useWorkshopLayout();
+  const { isShort } = useWindowLayout();
   const variant = (
     { small: "footnote", regular: "body", large: "headline" } as const
   )[size];
+  const maxLength = leading ? MAX_VALUE_LENGTH_WITH_LEADING : MAX_VALUE_LENGTH;
   const valueStyle =
-    VALUE_STYLES[
-      leading && value.length > MAX_FULL_SIZE_LENGTH
-        ? SMALLER_SIZES[size]
-        : size
-    ];
+    VALUE_STYLES[value.length > maxLength ? SMALLER_SIZES[size] : size];
   // The value moves below `leading` only when a word would break beside it.
   const longestWordWidth = Math.max(
     ...value
       .split(" ")
-      .map((word) => estimateTextWidth(word, valueStyle.fontSize * fontScale)),
+      .map((word) =>
+        estimateTextWidth(word, valueStyle.fontSize * factFontScale),
+      ),
   );
 
   return (
@@ -84,12 +103,12 @@ export function StepFact({
         {leading}
         <Text
           variant="title"
-          numberOfLines={2}
+          numberOfLines={leading && isShort ? 1 : 2}
           maxFontSizeMultiplier={FACT_MAX_FONT_SCALE}
           className="shrink grow"
           style={{ ...valueStyle, flexBasis: longestWordWidth }}
         >
-          {value}
+          <FactValue text={value} fontSize={valueStyle.fontSize} />
         </Text>
       </View>
       {notes.map((note) => (

@@ -1,5 +1,8 @@
 import { useWindowDimensions } from "react-native";
 
+/** The facts are large already, and at a greater scale an inch size would break inside its fraction. */
+export const FACT_MAX_FONT_SCALE = 1.25;
+
 const TABLET_MIN_SIDE = 700;
 const REGULAR_MIN_HEIGHT = 720;
 
@@ -12,15 +15,15 @@ const SIZES = {
 type WorkshopLayout = (typeof SIZES)[keyof typeof SIZES] & {
   /** The controls are beside the diagram instead of below it. */
   isLandscape: boolean;
+  factFontScale: number;
 };
 
 export function useWorkshopLayout(): WorkshopLayout {
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
-  if (Math.min(width, height) >= TABLET_MIN_SIDE)
-    return { ...SIZES.large, isLandscape };
+  const { width, height, fontScale } = useWindowDimensions();
+  const phoneSize = height < REGULAR_MIN_HEIGHT ? SIZES.small : SIZES.regular;
   return {
-    ...(height < REGULAR_MIN_HEIGHT ? SIZES.small : SIZES.regular),
-    isLandscape,
+    ...(Math.min(width, height) >= TABLET_MIN_SIDE ? SIZES.large : phoneSize),
+    isLandscape: width > height,
+    factFontScale: Math.min(fontScale, FACT_MAX_FONT_SCALE),
   };
 }
