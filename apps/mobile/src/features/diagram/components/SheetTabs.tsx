@@ -150,17 +150,24 @@ export function SheetTabs({
   const [initialIndex] = useState(
     clamp(selectedIndex - 1, 0, Math.max(0, layouts.length - visibleCount)),
   );
+  // Centring the tab would need the list's width, which may not be measured yet.
+  const offset = Math.max(0, selectedIndex - 1) * tabWidth;
+  const isInitialScrollPendingRef = useRef(initialIndex > 0);
 
   useEffect(() => {
     // Scrolling in the same frame would force a second layout.
     const frameId = requestAnimationFrame(() =>
-      // Centring the tab would need the list's width, which may not be measured yet.
-      listRef.current?.scrollToOffset({
-        offset: Math.max(0, selectedIndex - 1) * tabWidth,
-      }),
+      listRef.current?.scrollToOffset({ offset }),
     );
     return () => cancelAnimationFrame(frameId);
-  }, [selectedIndex, tabWidth]);
+  }, [offset]);
+
+  /** The list's own scroll to `initialIndex` can leave one of the last tabs out of view. */
+  function correctInitialScroll(): void {
+    if (!isInitialScrollPendingRef.current) return;
+    isInitialScrollPendingRef.current = false;
+    listRef.current?.scrollToOffset({ offset, animated: false });
+  }
 
   function selectTab(index: number): void {
     playHaptic("selection");
@@ -181,6 +188,7 @@ export function SheetTabs({
           length: tabWidth,
           offset: LIST_PADDING + index * tabWidth,
         })}
+        onContentSizeChange={correctInitialScroll}
         extraData={selectedIndex}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.content}
