@@ -4,6 +4,7 @@ import {
   createSheet,
 } from "@sheetwright/core/test/factories";
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { delay } from "es-toolkit/promise/delay";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { FRACTION_SCALE } from "@/components/MixedNumber";
 import {
@@ -13,7 +14,7 @@ import {
   pressKeys,
   waitUntilFormCloses,
 } from "@/test/editorSteps";
-import { suppressNextWarning } from "@/test/screenSteps";
+import { advanceTime, suppressNextWarning } from "@/test/screenSteps";
 import { setWindowSize } from "@/test/setWindowSize";
 import { renderEditor } from "./test/renderEditor";
 
@@ -104,6 +105,26 @@ describe("part entry", () => {
     expect((await readStoredInputs()).parts).toMatchObject([
       { code: "A", lengthMm: 600, qty: 2, ...options },
       { code: "B", lengthMm: 500, qty: 1, ...options },
+    ]);
+  });
+
+  it("adds every part that is entered during a slow write", async () => {
+    const { user, storage, readStoredInputs } = await openPartEntry();
+    jest
+      .spyOn(storage, "setItem")
+      .mockImplementationOnce(async (key, value) => {
+        await delay(10_000);
+        await storage.setItem(key, value);
+      });
+
+    for (const length of ["7", "8", "9"])
+      await pressKeys(user, [length, "Next", "5", "Add"]);
+    await advanceTime(10_000);
+
+    expect((await readStoredInputs()).parts).toMatchObject([
+      { code: "A", lengthMm: 7 },
+      { code: "B", lengthMm: 8 },
+      { code: "C", lengthMm: 9 },
     ]);
   });
 

@@ -6,12 +6,27 @@ import {
 import type { PartDraft } from "@sheetwright/core/editor/partForm";
 import { buildUpdateChange } from "@sheetwright/core/records/changes";
 import { getPartCollection } from "@sheetwright/core/records/collections";
+import type { RecordChange } from "@sheetwright/core/records/operation";
 import type { Part } from "@sheetwright/core/records/part";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import type { MaterialSpec } from "@sheetwright/solver/model/job";
+import { limitAsync } from "es-toolkit/promise/limitAsync";
 import { showToast } from "@/components/showToast";
 import { runUserAction } from "@/lib/runUserAction";
 import { deleteWithUndo } from "@/records/deleteWithUndo";
+
+/** Calls run one at a time, because a new part's code follows from the stored `parts`. */
+const commitNewPart = limitAsync(
+  async (
+    store: RecordStore,
+    projectId: string,
+    buildChange: (parts: readonly Part[]) => RecordChange,
+  ): Promise<void> => {
+    const parts = await store.loadRecords(getPartCollection(projectId));
+    await store.commitChanges([buildChange(parts)]);
+  },
+  1,
+);
 
 // Each action shows its own failure and resolves to whether it was saved.
 
@@ -20,12 +35,11 @@ export function addPart(
   projectId: string,
   draft: PartDraft,
 ): Promise<boolean> {
-  return runUserAction(async () => {
-    const parts = await store.loadRecords(getPartCollection(projectId));
-    await store.commitChanges([
+  return runUserAction(() =>
+    commitNewPart(store, projectId, (parts) =>
       buildAddPartChange(projectId, parts, store.createId(), draft),
-    ]);
-  });
+    ),
+  );
 }
 
 export function updatePart(
@@ -58,10 +72,9 @@ export function duplicatePart(
   part: Part,
 ): Promise<boolean> {
   return runUserAction(async () => {
-    const parts = await store.loadRecords(getPartCollection(projectId));
-    await store.commitChanges([
+    await commitNewPart(store, projectId, (parts) =>
       buildDuplicatePartChange(projectId, parts, store.createId(), part),
-    ]);
+    );
     showToast(`Part ${part.code} duplicated`);
   });
 }

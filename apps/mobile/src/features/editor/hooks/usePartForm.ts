@@ -22,7 +22,7 @@ interface PartFormOptions {
   defaultValues: PartFormValues;
   /** The stored size of the part that is edited. */
   initialSize?: PartSize;
-  onSubmit: (draft: PartDraft) => Promise<void>;
+  onSubmit: (draft: PartDraft) => unknown;
 }
 
 export interface PartForm {

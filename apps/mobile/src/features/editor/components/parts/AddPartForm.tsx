@@ -41,7 +41,8 @@ export function AddPartForm({
   const partForm = usePartForm({
     unit: project.unit,
     defaultValues: getNewPartFormValues(getDefaultMaterial(inputs)),
-    onSubmit: savePart,
+    // Not awaited: the keypad ignores Add while `onSubmit` is pending.
+    onSubmit: (draft) => void savePart(draft),
   });
   const { name, lengthMm, widthMm, qty } = partForm.values;
   usePastedRows(project.id, [name, lengthMm, widthMm, qty], onClose);
