@@ -6,6 +6,7 @@ import {
   RunDriver,
 } from "@sheetwright/core/test/recutFactories";
 import { screen } from "@testing-library/react-native";
+import { markCuts } from "@/features/workshop/test/workshopSteps";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import { layOutStepDiagram, pinchTopEdge } from "@/test/diagramSteps";
 import { pressButton } from "@/test/editorSteps";
@@ -52,12 +53,21 @@ async function startRecut(user) {
 
 async function finishRecut(user) {
   await screen.findByText("Recut of A");
-  await pressButton(user, "Cut");
-  await advanceTime(400);
+  await markCuts(user, 1);
   await pressButton(user, "Back to job");
 }
 
 describe("Recut", () => {
+  it("marks no cut after a double tap on Start recut", async () => {
+    const { user } = await renderWorkshop();
+    await startRecut(user);
+    await screen.findByText("Recut of A");
+
+    await pressButton(user, "Cut");
+
+    expect(screen.getByLabelText("0 of 1 cuts done")).toBeOnTheScreen();
+  });
+
   it("returns to the same cut, even after a double tap", async () => {
     const { user } = await renderWorkshop();
     await startRecut(user);
@@ -94,7 +104,7 @@ describe("Recut", () => {
       initialUrl: `${resultUrl}/workshop`,
     });
 
-    await pressButton(user, "Cut");
+    await markCuts(user, 1);
 
     expect(await screen.findByText("Still needed")).toBeOnTheScreen();
   });
@@ -159,6 +169,8 @@ describe("a job whose sheets are cut and whose recut is open", () => {
       storage,
       initialUrl: `${resultUrl}/workshop`,
     });
+    await screen.findByRole("button", { name: "Start recut" });
+    await advanceTime(400);
 
     await pressButton(user, "Start recut");
     await finishRecut(user);

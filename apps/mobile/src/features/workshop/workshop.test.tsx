@@ -22,6 +22,7 @@ import {
   markCuts,
   openWorkshopFromProjects,
   renderWorkshop,
+  waitUntilCutIsReady,
 } from "./test/workshopSteps";
 
 jest.mock("expo-haptics", () => ({
@@ -107,9 +108,11 @@ describe("Cut", () => {
 
   it("ignores a second press within 400 ms", async () => {
     const { user } = await renderWorkshop();
+    await waitUntilCutIsReady();
 
     await pressButton(user, "Cut");
-    await markCuts(user, 1);
+    await pressButton(user, "Cut");
+    await advanceTime(400);
 
     expect(await findHeading("Cut 2")).toBeOnTheScreen();
   });
@@ -128,6 +131,7 @@ describe("Cut", () => {
 
   it("is pressed once by a held Space key", async () => {
     await renderWorkshop();
+    await waitUntilCutIsReady();
     const input = await screen.findByTestId("space-key-listener", {
       includeHiddenElements: true,
     });

@@ -46,14 +46,10 @@ export function useWorkshopActions(workshop: Workshop): WorkshopActions {
   const returnToParent = useReturnToParent(run);
   const nextRun = useNextRun(run);
 
-  // The second tap of a double "Back to job" lands on this screen's Cut.
-  const hasLostFocusRef = useRef(false);
+  // A double tap on the button that opens this screen ends on its Cut.
   useFocusEffect(
     useCallback(() => {
-      if (hasLostFocusRef.current) lastPressTimeRef.current = performance.now();
-      return () => {
-        hasLostFocusRef.current = true;
-      };
+      lastPressTimeRef.current = performance.now();
     }, []),
   );
 
