@@ -63,9 +63,9 @@ export class ColumnGeneration {
     const hasMixedStock = listSheetTypes(this.context.problem).length > 1;
     const partialDiveCount = hasMixedStock ? CONFIG.partialDiveCount : 0;
     for (
-      let effort = 1;
+      let effort: number = CONFIG.firstEffort;
       ;
-      effort = Math.min(CONFIG.maxEffort, effort * CONFIG.effortGrowth)
+      effort = Math.min(CONFIG.maxEffort, effort + CONFIG.effortIncrement)
     ) {
       const plan = new PartialPlan(this.context.problem);
       const master = yield* this.solveRelaxation(
@@ -76,7 +76,7 @@ export class ColumnGeneration {
       const costEstimate = master.estimateCost();
       this.warmStart = getWarmStart(master);
       yield* this.roundSolution(plan, master, effort);
-      for (let count = 0; count < partialDiveCount; count++)
+      for (let count = 0; count < effort * partialDiveCount; count++)
         yield* this.replaceWorstSheets(
           costEstimate,
           CONFIG.partialEffortShare * effort,
@@ -115,7 +115,7 @@ export class ColumnGeneration {
     tree.addNodes([start]);
     for (
       let restartCount = 0;
-      start && restartCount <= CONFIG.maxRestartCount;
+      start && restartCount <= effort * CONFIG.maxRestartCount;
       restartCount++
     ) {
       const { priorityNoise, restartNoise } = SEARCH_CONFIG.dive;

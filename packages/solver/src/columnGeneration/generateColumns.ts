@@ -1,3 +1,4 @@
+import { convertToNested } from "../packing/convertPacking";
 import type { Packing } from "../packing/packing";
 import { generatePacking } from "../patterns/generatePacking";
 import { improvePacking } from "../patterns/improvePacking";
@@ -6,10 +7,7 @@ import { canTabulate, tabulatePackings } from "../patterns/tabulatePackings";
 import type { PartialPlan } from "../plan/partialPlan";
 import type { StockType } from "../problem/problem";
 import { SEARCH_CONFIG } from "../search/config";
-import {
-  type SearchContext,
-  sampleRepresentation,
-} from "../search/searchContext";
+import type { SearchContext } from "../search/searchContext";
 import type { Steps } from "../search/steps";
 import { MasterProblem } from "./masterProblem";
 import { recombineColumns } from "./recombineColumns";
@@ -49,9 +47,12 @@ function* priceByLocalSearch(
             CONFIG.stripSampleCount,
           )
         : random.sampleItem(usedColumns).packing;
+    const isNested =
+      context.isNestingEnabled &&
+      random.sampleBoolean(SEARCH_CONFIG.nested.searchProbability);
     yield* improvePacking(
       knapsack,
-      sampleRepresentation(context)(startPacking),
+      isNested ? convertToNested(startPacking) : startPacking,
       CONFIG.movesPerAttempt,
       (packing, value) => {
         const { stockType } = packing;

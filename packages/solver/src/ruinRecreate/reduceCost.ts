@@ -1,14 +1,12 @@
 import { sortDescending } from "../collections";
+import { convertToNested } from "../packing/convertPacking";
 import { createPacking } from "../packing/createPacking";
 import { getFreeArea, type Packing } from "../packing/packing";
 import { completePlan } from "../patterns/packSequentially";
 import { PartialPlan } from "../plan/partialPlan";
 import type { PartType, Problem } from "../problem/problem";
 import { SEARCH_CONFIG } from "../search/config";
-import {
-  type SearchContext,
-  sampleRepresentation,
-} from "../search/searchContext";
+import type { SearchContext } from "../search/searchContext";
 import type { Steps } from "../search/steps";
 import { insertPendingParts } from "./insertPendingParts";
 import { isEditable } from "./sheetSet";
@@ -85,7 +83,9 @@ export function* reduceCost(
   if (editedSheets.length === 0) return;
 
   const assignment = {
-    packings: editedSheets.map(sampleRepresentation(context)),
+    packings: context.isNestingEnabled
+      ? editedSheets.map(convertToNested)
+      : editedSheets,
     pendingParts: listPendingParts(context, sheets),
   };
   const result = yield* insertPendingParts(

@@ -2,7 +2,8 @@
 export const SEARCH_CONFIG = {
   schedule: {
     /** Value correction improves fastest at first, so it starts alone. */
-    valueCorrectionLead: 10000,
+    valueCorrectionLeadPerPartType: 100,
+    maxValueCorrectionLead: 10_000,
     /** Iterations per turn of each algorithm. Value correction stops after the first dive, and ruin and recreate gets its minimum until then. */
     valueCorrectionTurn: 100,
     /** A turn that saves material continues for this many iterations. */
@@ -48,7 +49,7 @@ export const SEARCH_CONFIG = {
     slideProbability: 0.7,
     /** A plan with more parts on one sheet stays a guillotine plan. */
     maxPartCount: 120,
-    /** Of a local search converting its cut trees to nested packings. */
+    /** Of a pricing attempt converting its cut tree to a nested packing. */
     searchProbability: 0.5,
   },
   bestFit: {
@@ -103,8 +104,9 @@ export const SEARCH_CONFIG = {
   },
 
   columnGeneration: {
-    /** Effort starts at 1, grows with each dive and multiplies round and move counts. */
-    effortGrowth: 1.5,
+    /** Effort grows with each relaxation and multiplies round, move and dive counts. */
+    firstEffort: 0.4,
+    effortIncrement: 0.7,
     maxEffort: 8,
     rootRoundCount: 30,
     /** Of scarce stock, for its first dual. */
@@ -113,9 +115,9 @@ export const SEARCH_CONFIG = {
     repairMoveCount: 2000,
     repairSheetCount: 10,
     /** Further dives from the nodes of the first, per relaxation. */
-    maxRestartCount: 6,
+    maxRestartCount: 4,
     /** With several sheet sizes: dives that replace only the worst sheets of the incumbent, each in another mix, per full dive. */
-    partialDiveCount: 20,
+    partialDiveCount: 8,
     /** They are skipped for a mix that costs this many sheets less than the relaxation. */
     estimateTolerance: 0.02,
     partialEffortShare: 0.3,
@@ -125,7 +127,7 @@ export const SEARCH_CONFIG = {
   },
   masterProblem: {
     /** The temperature is the reduced cost, in sheets, that divides a level by e. It falls with waste and effort. */
-    temperaturePerWaste: 0.1,
+    temperaturePerWaste: 0.08,
     coolingExponent: 0.3,
     /** The level of a column with a reduced cost of 0. */
     neutralLevel: 0.05,

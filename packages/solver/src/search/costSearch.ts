@@ -41,12 +41,11 @@ interface Turn {
   iterationCount: number;
 }
 
-/** Runs the three cost algorithms in turns. They keep their state between calls of `minimizeCost`. */
+/** Runs the three cost algorithms in turns. Value correction and column generation keep their state between calls of `minimizeCost`. */
 export class CostSearch {
   private readonly columnGeneration: ColumnGeneration;
   private readonly dives: Steps;
   private readonly valueCorrection: Steps;
-  private readonly ruinRecreate: Steps;
   private leadIterationCount: number;
 
   constructor(
@@ -56,9 +55,12 @@ export class CostSearch {
     this.columnGeneration = new ColumnGeneration(context);
     this.dives = this.columnGeneration.runDives();
     this.valueCorrection = runValueCorrection(context);
-    this.ruinRecreate = runRuinRecreate(context);
     this.leadIterationCount =
-      CONFIG.valueCorrectionLead * getMoveScale(context);
+      Math.min(
+        CONFIG.maxValueCorrectionLead,
+        CONFIG.valueCorrectionLeadPerPartType *
+          context.problem.partTypes.length,
+      ) * getMoveScale(context);
   }
 
   /** Ends when the cost reaches its lower bound or stagnates. */
@@ -73,12 +75,14 @@ export class CostSearch {
         CONFIG.maxStalledIterations,
         CONFIG.stalledIterationsPerInstance * countInstances(problem),
       );
+    // A run in progress would keep the representation of the previous call.
+    const ruinRecreate = runRuinRecreate(context);
     let stalledCount = 0;
     while (
       stalledCount < maxStalledCount &&
       !isSavingUnlikely(context, costEstimates.slice(firstDiveIndex))
     ) {
-      for (const { steps, iterationCount } of this.takeTurns()) {
+      for (const { steps, iterationCount } of this.takeTurns(ruinRecreate)) {
         for (let openCount = iterationCount; openCount > 0; openCount--) {
           if (isCostOptimal(incumbent.score, this.bounds)) return;
           const { materialRevision } = incumbent;
@@ -94,7 +98,7 @@ export class CostSearch {
     }
   }
 
-  private takeTurns(): Turn[] {
+  private takeTurns(ruinRecreate: Steps): Turn[] {
     const hasDived = this.columnGeneration.costEstimates.length > 0;
     const valueCorrectionTurn =
       this.leadIterationCount + (hasDived ? 0 : CONFIG.valueCorrectionTurn);
@@ -109,7 +113,7 @@ export class CostSearch {
     );
     return [
       { steps: this.valueCorrection, iterationCount: valueCorrectionTurn },
-      { steps: this.ruinRecreate, iterationCount: ruinRecreateTurn },
+      { steps: ruinRecreate, iterationCount: ruinRecreateTurn },
       { steps: this.dives, iterationCount: CONFIG.columnGenerationTurn },
     ];
   }

@@ -1,5 +1,3 @@
-import { convertToNested } from "../packing/convertPacking";
-import type { Packing } from "../packing/packing";
 import type { Incumbent } from "../plan/incumbent";
 import { getRelativeCost } from "../plan/planScore";
 import {
@@ -27,17 +25,6 @@ export function getTargetCost({
   const sheetTypes = listSheetTypes(problem);
   if (sheetTypes.length !== 1 || incumbent.score.unplacedArea > 0) return null;
   return getRelativeCost(incumbent.packings) - sheetTypes[0].relativeCost;
-}
-
-/** Returns the conversion to the representation in which one local search edits its sheets. */
-export function sampleRepresentation({
-  isNestingEnabled,
-  random,
-}: SearchContext): (packing: Packing) => Packing {
-  return isNestingEnabled &&
-    random.sampleBoolean(SEARCH_CONFIG.nested.searchProbability)
-    ? convertToNested
-    : (packing) => packing;
 }
 
 /** Returns a factor of at most 1 for move counts: a job with few instances needs few moves, and many parts per sheet make them slow. */
