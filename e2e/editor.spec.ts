@@ -9,6 +9,7 @@ import {
   tapKeys,
 } from "./support/editorSteps";
 import { createProject, startAsGuest } from "./support/projectSteps";
+import { swipeLeft } from "./support/touchSteps";
 
 test.beforeEach(async ({ page }) => {
   await startAsGuest(page);
@@ -68,16 +69,19 @@ test("typing replaces the value of a tapped field", async ({ page }) => {
   await expect(getField(page, "Width")).toHaveValue("350");
 });
 
+test("a swipe with the mouse does not open the part", async ({ page }) => {
+  await addPart(page, { length: "600", width: "400" });
+
+  await swipeLeft(getPartRow(page, "A"));
+  await tapButton(page, "Hide actions");
+
+  await expect(page.getByText("Edit part A")).toBeHidden();
+});
+
 test("a swipe reveals Delete", async ({ page }) => {
   await addPart(page, { length: "600", width: "400" });
-  const row = getPartRow(page, "A");
 
-  await row.dragTo(row, {
-    sourcePosition: { x: 350, y: 20 },
-    targetPosition: { x: 150, y: 20 },
-    steps: 10,
-    force: true,
-  });
+  await swipeLeft(getPartRow(page, "A"));
   await tapButton(page, "Delete");
 
   await expect(page.getByText("List your parts")).toBeVisible();

@@ -8,6 +8,15 @@ export function getCenter(locator: Locator): Promise<Point> {
   });
 }
 
+export async function swipeLeft(row: Locator): Promise<void> {
+  await row.dragTo(row, {
+    sourcePosition: { x: 350, y: 20 },
+    targetPosition: { x: 150, y: 20 },
+    steps: 10,
+    force: true,
+  });
+}
+
 /** Playwright's touchscreen only taps, so this sends the touch events of one finger. */
 export async function startTouch(page: Page, start: Point) {
   const session = await page.context().newCDPSession(page);

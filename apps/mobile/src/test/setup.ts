@@ -32,6 +32,8 @@ jest.mock("react-native-reanimated/mock", () => {
   return {
     ...reanimated,
     useReducedMotion: () => false,
+    // The library's mock returns undefined.
+    clamp: require("es-toolkit/math/clamp").clamp,
     // The library's mock creates a new value on every render.
     useSharedValue: (initialValue) =>
       useState(reanimated.useSharedValue(initialValue))[0],

@@ -6,9 +6,14 @@ import {
 } from "@sheetwright/core/test/factories";
 import { createUnsavedRun } from "@sheetwright/core/test/runFactories";
 import { screen, waitFor } from "@testing-library/react-native";
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from "react-native-gesture-handler/jest-utils";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import { addPart, pressButton, pressKeys } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
+import { advanceTime } from "@/test/screenSteps";
 import { renderEditor } from "./test/renderEditor";
 
 function getCalculateButton() {
@@ -78,6 +83,47 @@ describe("a material without a sheet", () => {
     await user.press(screen.getByText("Birch · 18 mm"));
 
     await waitFor(() => expect(getCalculateButton()).toBeEnabled());
+  });
+});
+
+describe("a swipe on a part's row", () => {
+  async function swipeRow(editor, { partIndex = 0, distance = 100 } = {}) {
+    const { id } = (await editor.readStoredInputs()).parts[partIndex];
+    const events = [0, 0, -distance, -distance].map((translationX) => ({
+      translationX,
+      velocityX: 0,
+    }));
+    fireGestureHandler(getByGestureTestId(`row-swipe-${id}`), events);
+    await advanceTime(300);
+  }
+
+  it("reveals Delete, which deletes the part", async () => {
+    const editor = await renderEditor();
+
+    await swipeRow(editor);
+    await pressButton(editor.user, "Delete");
+
+    await screen.findByText("List your parts");
+    expect((await editor.readStoredInputs()).parts).toEqual([]);
+  });
+
+  it("closes again when it is shorter than one action", async () => {
+    const editor = await renderEditor();
+
+    await swipeRow(editor, { distance: 60 });
+
+    expect(screen.queryByText("Delete")).toBeNull();
+  });
+
+  it("closes the row that was open", async () => {
+    const editor = await renderEditor({
+      parts: [createPart(), createPart({ code: "B" })],
+    });
+    await swipeRow(editor);
+
+    await swipeRow(editor, { partIndex: 1 });
+
+    await waitFor(() => expect(screen.getAllByText("Delete")).toHaveLength(1));
   });
 });
 

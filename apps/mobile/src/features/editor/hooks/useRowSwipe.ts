@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import type { ViewStyle } from "react-native";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import {
@@ -8,6 +8,7 @@ import {
   withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
+import { create } from "zustand";
 
 export const ACTIONS_WIDTH = 160;
 const ACTIVATION_DISTANCE = 10;
@@ -17,6 +18,10 @@ const HIT_SLOP = { left: -24 };
 const PROJECTION_SECONDS = 0.1;
 const TIMING = { duration: 200 };
 
+const useLatestSwipeStore = create<{ recordId: string | null }>(() => ({
+  recordId: null,
+}));
+
 interface RowSwipe {
   gesture: PanGesture;
   rowStyle: ReturnType<typeof useAnimatedStyle<ViewStyle>>;
@@ -25,10 +30,13 @@ interface RowSwipe {
   closeRow: () => void;
 }
 
-/** Slides a row left by `ACTIONS_WIDTH`. It closes at once when the list recycles it for another `recordId`. */
+/** Slides a row left by `ACTIONS_WIDTH`. It closes when another row is swiped, and when the list recycles it for another `recordId`. */
 export function useRowSwipe(recordId: string, enabled: boolean): RowSwipe {
   const offset = useSharedValue(0);
   const [swipedRecordId, setSwipedRecordId] = useState<string | null>(null);
+  const isSuperseded = useLatestSwipeStore(
+    (latest) => swipedRecordId !== null && latest.recordId !== swipedRecordId,
+  );
   const rowStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offset.get() }],
   }));
@@ -49,6 +57,16 @@ export function useRowSwipe(recordId: string, enabled: boolean): RowSwipe {
     );
   }
 
+  const closeSupersededRow = useEffectEvent(closeRow);
+  useEffect(() => {
+    if (isSuperseded) closeSupersededRow();
+  }, [isSuperseded]);
+
+  function startSwipe(): void {
+    useLatestSwipeStore.setState({ recordId });
+    setSwipedRecordId(recordId);
+  }
+
   const gesture = Gesture.Pan()
     .withTestId(`row-swipe-${recordId}`)
     .enabled(enabled)
@@ -56,7 +74,7 @@ export function useRowSwipe(recordId: string, enabled: boolean): RowSwipe {
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onStart(() => {
       "worklet";
-      scheduleOnRN(setSwipedRecordId, recordId);
+      scheduleOnRN(startSwipe);
     })
     .onChange(({ changeX }) => {
       "worklet";

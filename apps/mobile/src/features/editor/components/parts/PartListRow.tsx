@@ -120,6 +120,7 @@ export const PartListRow = memo(function PartListRow(
   const editPart = (): void => onOpenForm({ type: "editPart", part });
   const togglePart = (): void => props.onToggleParts([part]);
   const isSelecting = isSelected !== undefined;
+  const handlePress = isSelecting ? togglePart : editPart;
   const fixes: LabeledAction[] = [{ label: "Edit part", onPress: editPart }];
   if (problem?.kind === "setDoesNotFit" || problem?.kind === "invalidSet") {
     fixes.unshift({
@@ -136,16 +137,18 @@ export const PartListRow = memo(function PartListRow(
         onDuplicate={() => duplicatePart(store, projectId, part)}
         onDelete={() => deletePart(store, projectId, part)}
       >
-        <PartRow
-          part={part}
-          unit={unit}
-          problem={problem}
-          sizes={props.resolveSizes(part)}
-          context={context}
-          isSelected={isSelected}
-          onPress={isSelecting ? togglePart : editPart}
-          onLongPress={togglePart}
-        />
+        {(isSwiped) => (
+          <PartRow
+            part={part}
+            unit={unit}
+            problem={problem}
+            sizes={props.resolveSizes(part)}
+            context={context}
+            isSelected={isSelected}
+            onPress={isSwiped ? undefined : handlePress}
+            onLongPress={togglePart}
+          />
+        )}
       </SwipeableRow>
       {problem?.kind === "doesNotFit" && (
         <FitProblemDetails {...props} problem={problem} />

@@ -37,7 +37,7 @@ interface PartRowProps {
   context: string;
   /** When defined, the row is a checkbox. */
   isSelected: boolean | undefined;
-  onPress: () => void;
+  onPress?: () => void;
   onLongPress: () => void;
 }
 

@@ -50,7 +50,8 @@ interface SwipeableRowProps {
   enabled: boolean;
   onDuplicate: () => void;
   onDelete: () => void;
-  children: ReactNode;
+  /** The row must ignore a press while `isSwiped`: a browser ends a mouse drag with a click. */
+  children: (isSwiped: boolean) => ReactNode;
 }
 
 /**
@@ -98,7 +99,7 @@ export function SwipeableRow({
       )}
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <Animated.View style={rowStyle}>
-          {children}
+          {children(isSwiped)}
           {isSwiped && (
             <Touchable
               aria-label="Hide actions"
