@@ -18,6 +18,7 @@ import {
   startAsGuest,
 } from "../support/projectSteps";
 import { calculateLayout } from "../support/resultSteps";
+import { swipeLeft } from "../support/touchSteps";
 import { captureMainScreen, captureState } from "./support/capture";
 import { overrideEntitlement, suspendRequests } from "./support/networkSteps";
 import { createLargeProject } from "./support/projects";
@@ -26,6 +27,8 @@ import { getEditorUrl, openEditor, seedGuest } from "./support/seedSteps";
 test("the tabs and their forms", async ({ page }) => {
   await openEditor(page, createKitchen());
   await captureMainScreen(page, "editor-parts", "Base side");
+  await swipeLeft(getPartRow(page, "C"));
+  await captureState(page, "editor-row-swiped", "Duplicate");
   await selectTab(page, "Settings");
   await captureMainScreen(page, "editor-settings");
   await page.getByRole("radio", { name: /^Nested/ }).tap();

@@ -15,12 +15,15 @@ test("the kitchen", async ({ page }) => {
   await openResult(page, createKitchen());
   await captureMainScreen(page, "result", "Total yield");
   await getDiagram(page).tap({ position: { x: 80, y: 80 } });
-  await captureState(page, "result-part-details");
+  await captureState(page, "result-part-details", "Mark as spoiled");
   await page.keyboard.press("Escape");
   await tapButton(page, "Shopping list");
   await captureState(page, "result-shopping-list");
   await page.keyboard.press("Escape");
+  await getDiagram(page).dblclick({ position: { x: 130, y: 60 } });
+  await captureState(page, "result-zoomed");
   await page.getByRole("tab", { name: /^Sheet 3/ }).tap();
+  await captureState(page, "result-third-sheet");
   await tapButton(page, "Keep offcuts");
   await page
     .getByRole("button", { name: /^Keep \d/ })

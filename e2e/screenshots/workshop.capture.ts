@@ -23,6 +23,10 @@ test("the steps of a sheet", async ({ page }) => {
   await captureState(page, "workshop-strip", "Move the fence");
   for (let index = 0; index < 4; index++) await markCut(page);
   await captureMainScreen(page, "workshop");
+  await page
+    .getByRole("img", { name: "Sheet 1 at cut 9" })
+    .dblclick({ position: { x: 190, y: 400 } });
+  await captureState(page, "workshop-zoomed");
   await tapButton(page, /^Sheet 1 of/);
   await captureState(page, "workshop-cut-list");
   await page.keyboard.press("Escape");

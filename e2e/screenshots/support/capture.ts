@@ -3,6 +3,7 @@ import { expect, type Page } from "@playwright/test";
 const OUTPUT_DIRECTORY = "screenshots";
 /** Longer than the longest transition, a bottom sheet's 260 ms. */
 const TRANSITION_DURATION_MS = 350;
+const MAX_FRAME_COUNT = 8;
 /** Approximates a phone's enlarged system text, which a browser does not report to the app. */
 const LARGE_TEXT_STYLE =
   "html, body { text-size-adjust: 130% !important } svg, .text-readout { text-size-adjust: 100% }";
@@ -30,12 +31,20 @@ async function emulateDevice(
   await page.setViewportSize(viewport);
 }
 
+/** Captures until two frames are equal, because a search can start a cross-fade at any time. */
 async function saveScreenshot(page: Page, fileName: string): Promise<Buffer> {
-  await page.waitForTimeout(TRANSITION_DURATION_MS);
-  return page.screenshot({
+  const options = {
     path: `${OUTPUT_DIRECTORY}/${fileName}.png`,
     animations: "disabled",
-  });
+  } as const;
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
+  let frame = await page.screenshot(options);
+  for (let frameCount = 1; frameCount < MAX_FRAME_COUNT; frameCount++) {
+    const previousFrame = frame;
+    frame = await page.screenshot(options);
+    if (frame.equals(previousFrame)) break;
+  }
+  return frame;
 }
 
 /** Waits for `expectedText`, then captures the page on a phone in both colour schemes. */
