@@ -63,3 +63,28 @@ test.describe("with the service worker", () => {
     }
   });
 });
+
+test.describe("during a rolling upgrade", () => {
+  test.use({ serviceWorkers: "allow" });
+
+  test("the service worker rejects another version's page", async ({
+    page,
+    context,
+  }) => {
+    await context.route("/", (route) =>
+      route.fulfill({ contentType: "text/html", body: "Another version" }),
+    );
+    await page.goto("/health");
+
+    const state = await page.evaluate(async () => {
+      const { installing } =
+        await navigator.serviceWorker.register("/service-worker.js");
+      await new Promise((resolve) =>
+        installing?.addEventListener("statechange", resolve),
+      );
+      return installing?.state;
+    });
+
+    expect(state).toBe("redundant");
+  });
+});

@@ -27,7 +27,12 @@ writeFileSync(
 // The page names the bundle, so its hash identifies the export.
 const revision = hash("sha256", indexPage);
 const precacheEntries: PrecacheEntry[] = [
-  { url: "/", revision },
+  // During a rolling upgrade, another version's server can answer. The installation must then fail.
+  {
+    url: "/",
+    revision,
+    integrity: `sha256-${hash("sha256", indexPage, "base64")}`,
+  },
   { url: "/favicon.ico", revision },
   { url: `/${REGISTRATION_FILE_NAME}`, revision },
   ...readdirSync(webDirectory, { recursive: true, encoding: "utf8" })
