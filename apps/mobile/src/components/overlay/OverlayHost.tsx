@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from "react";
+import { Fragment, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
 import { ObscurableView } from "./ObscurableView";
 import { OverlayLayer } from "./OverlayLayer";
 import { useOverlayStore } from "./overlayStore";
@@ -22,12 +23,17 @@ export function OverlayHost({
         {children}
       </ObscurableView>
       {entries.map((entry) => (
-        <OverlayLayer
-          key={entry.id}
-          entry={entry}
-          isTop={entry === topEntry}
-          isHidden={hidesOverlays}
-        />
+        <Fragment key={entry.id}>
+          <OverlayLayer
+            entry={entry}
+            isTop={entry === topEntry}
+            isHidden={hidesOverlays}
+          />
+          {/* Without it, a double tap that closes an overlay presses the button below. */}
+          {!entry.isOpen && (
+            <View collapsable={false} className="absolute inset-0" />
+          )}
+        </Fragment>
       ))}
     </>
   );
