@@ -27,7 +27,7 @@ describe("numbers", () => {
     ).toMatchObject({ name: "Side", lengthMm });
   });
 
-  it.each(["2", "2,00", "2x", "×2", "2 pcs", "2 шт."])(
+  it.each(["2", "2,00", "2x", "×2", "2 pcs", "2 шт.", "２"])(
     "reads the quantity %s",
     (text) => {
       expect(importContent(`${HEADER}\nSide;720;560;${text}`).sizes).toEqual([
@@ -36,7 +36,7 @@ describe("numbers", () => {
     },
   );
 
-  it.each(["1.234", "1,234"])(
+  it.each(["1.234", "1,234", "１，２３４"])(
     "blocks the import on %s when nothing shows the separator",
     (text) => {
       expect(importContent(`${HEADER}\nSide;${text};560;1`)).toMatchObject({

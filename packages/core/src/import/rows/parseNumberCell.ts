@@ -12,6 +12,7 @@ import type { Cell } from "../workbook";
 export type NumberProblem = "missing" | "date" | "notNumber" | "ambiguous";
 
 const INTEGER_PATTERN = /^\d+$/;
+const FULL_WIDTH_PATTERN = /[！-～]+/g;
 const EXPONENT_PATTERN = /^\d+([.,]\d+)?e[+-]\d+$|^\d[.,]\d+e\d+$/i;
 const NUMBER_PATTERN = /[\d.,]*\d/;
 /** `1.234` and `12,345` read both ways. `720.000` does not: no size or quantity is that large. */
@@ -37,6 +38,7 @@ function normalizeNumberText(
   decimalSeparator: DecimalSeparator | null,
 ): string | null {
   const plainText = text
+    .replace(FULL_WIDTH_PATTERN, (characters) => characters.normalize("NFKC"))
     .replace(DECORATION_PATTERN, "$1$2")
     .replace(SPACED_THOUSANDS_PATTERN, "$1$2");
   if (EXPONENT_PATTERN.test(plainText))
