@@ -11,6 +11,7 @@ import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { type ReactElement, useMemo, useState } from "react";
+import { useWatch } from "react-hook-form";
 import { AccessibilityInfo } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { Badge } from "@/components/Badge";
@@ -43,6 +44,10 @@ export function AddPartForm({
     defaultValues: getNewPartFormValues(getDefaultMaterial(inputs)),
     // Not awaited: the keypad ignores Add while `onSubmit` is pending.
     onSubmit: (draft) => void savePart(draft),
+  });
+  const hasText = useWatch({
+    control: partForm.form.control,
+    compute: hasPartText,
   });
   const { name, lengthMm, widthMm, qty } = partForm.values;
   usePastedRows(project.id, [name, lengthMm, widthMm, qty], onClose);
@@ -78,7 +83,7 @@ export function AddPartForm({
       keypad={partForm.keypad}
       submitLabel="Add"
       submitIcon={PlusIcon}
-      hasUnsavedChanges={hasPartText(partForm.values)}
+      hasUnsavedChanges={hasText}
       onClose={onClose}
     >
       <PartFields partForm={partForm} inputs={inputs} tintIndex={tintIndex} />
