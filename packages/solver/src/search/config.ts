@@ -2,8 +2,7 @@
 export const SEARCH_CONFIG = {
   schedule: {
     /** Value correction improves fastest at first, so it starts alone. */
-    valueCorrectionLeadPerPartType: 100,
-    maxValueCorrectionLead: 10_000,
+    valueCorrectionLead: 10_000,
     /** Iterations per turn of each algorithm. Value correction stops after the first dive, and ruin and recreate gets its minimum until then. */
     valueCorrectionTurn: 100,
     /** A turn that saves material continues for this many iterations. */

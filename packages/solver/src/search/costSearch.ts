@@ -56,11 +56,7 @@ export class CostSearch {
     this.dives = this.columnGeneration.runDives();
     this.valueCorrection = runValueCorrection(context);
     this.leadIterationCount =
-      Math.min(
-        CONFIG.maxValueCorrectionLead,
-        CONFIG.valueCorrectionLeadPerPartType *
-          context.problem.partTypes.length,
-      ) * getMoveScale(context);
+      CONFIG.valueCorrectionLead * getMoveScale(context);
   }
 
   /** Ends when the cost reaches its lower bound or stagnates. */
