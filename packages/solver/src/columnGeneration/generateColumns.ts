@@ -53,7 +53,10 @@ function* priceByLocalSearch(
     yield* improvePacking(
       knapsack,
       isNested ? convertToNested(startPacking) : startPacking,
-      CONFIG.movesPerAttempt,
+      {
+        moveCount: CONFIG.movesPerAttempt,
+        maxRemovalCount: CONFIG.maxRemovalCount,
+      },
       (packing, value) => {
         const { stockType } = packing;
         if (

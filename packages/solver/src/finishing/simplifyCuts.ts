@@ -60,8 +60,8 @@ function createObjective(random: Random): Objective {
 function groupEqualSheets(packings: readonly Packing[]): SheetGroup[] {
   const groups = groupBy(packings, (packing) => {
     const { index, width, height } = packing.stockType;
-    const partIndexes = packing.listParts().map((partType) => partType.index);
-    return `${index},${width},${height}:${partIndexes.sort()}`;
+    const partIndices = packing.listParts().map((partType) => partType.index);
+    return `${index},${width},${height}:${partIndices.sort()}`;
   });
   return [...groups.values()].map((group) => ({
     packing: group[0],

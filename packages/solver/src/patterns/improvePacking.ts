@@ -13,20 +13,23 @@ const VALUE_TOLERANCE = 1e-12;
 /** `packing` is a buffer that changes after the call. */
 type PackingVisitor = (packing: Packing, value: number) => void;
 
+interface MoveLimits {
+  moveCount: number;
+  /** Of the regions that one move removes. */
+  maxRemovalCount: number;
+}
+
 /** Removes and refills regions of `draft`. Returns its new value, or null when that is below `minValue`. */
 function tryMove(
   knapsack: Knapsack,
   draft: DraftPacking,
   value: number,
   minValue: number,
+  maxRemovalCount: number,
 ): number | null {
   const { random } = knapsack;
   const removedParts: PartType[] = [];
-  for (
-    let count = random.sampleCount(CONFIG.maxRemovalCount);
-    count > 0;
-    count--
-  )
+  for (let count = random.sampleCount(maxRemovalCount); count > 0; count--)
     draft.removeRandomParts(random, removedParts);
   knapsack.releaseParts(removedParts);
   const insertedParts = refillPacking(
@@ -49,7 +52,7 @@ function tryMove(
 export function* improvePacking(
   knapsack: Knapsack,
   initialPacking: Packing,
-  moveCount: number,
+  { moveCount, maxRemovalCount }: MoveLimits,
   visitPacking: PackingVisitor,
 ): Steps {
   const parts = initialPacking.listParts();
@@ -69,6 +72,7 @@ export function* improvePacking(
       candidate,
       value,
       bestValue * (1 - CONFIG.acceptedLossPerWaste * knapsack.wasteShare),
+      maxRemovalCount,
     );
     if (newValue === null) {
       candidate.copyFrom(current);

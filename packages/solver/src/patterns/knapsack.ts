@@ -35,10 +35,10 @@ export class Knapsack {
   }
 
   /** Returns the footprints of `partTypes`, indexed once per dimension. */
-  getFootprintIndexes({
+  getFootprintIndices({
     footprints: table,
   }: StockType): readonly FootprintIndex[] {
-    return this.indexCache.get(table) ?? this.buildIndexes(table);
+    return this.indexCache.get(table) ?? this.buildIndices(table);
   }
 
   sumValues(parts: readonly PartType[]): number {
@@ -59,16 +59,16 @@ export class Knapsack {
     this.availableCounts.set(this.demands);
   }
 
-  private buildIndexes(table: FootprintTable): FootprintIndex[] {
+  private buildIndices(table: FootprintTable): FootprintIndex[] {
     const { demands } = this;
-    const indexes = [table.byWidth, table.byHeight].map(
+    const indices = [table.byWidth, table.byHeight].map(
       (footprints) =>
         new FootprintIndex(
           footprints.filter(({ partType }) => demands[partType.index] > 0),
           footprints === table.byWidth ? HORIZONTAL : VERTICAL,
         ),
     );
-    this.indexCache.set(table, indexes);
-    return indexes;
+    this.indexCache.set(table, indices);
+    return indices;
   }
 }

@@ -47,7 +47,10 @@ function* packSheet(
   yield* improvePacking(
     knapsack,
     best.packing,
-    effort * CONFIG.movesPerEffort,
+    {
+      moveCount: effort * CONFIG.movesPerEffort,
+      maxRemovalCount: CONFIG.maxRemovalCount,
+    },
     (packing, value) => {
       if (value > best.value) best = { packing: packing.createDraft(), value };
     },

@@ -75,13 +75,13 @@ function chooseInsertion(
   weights: GainWeights,
 ): Choice {
   const { items, count } = draft.getSlots();
-  const indexes = knapsack.getFootprintIndexes(draft.stockType);
+  const indices = knapsack.getFootprintIndices(draft.stockType);
   const choice: Choice = { slot: null, footprint: null, gain: -Infinity };
   const firstIndex = knapsack.random.sampleIndex(count);
   for (let offset = 0; offset < count; offset++) {
     if (choice.slot && offset >= CONFIG.scannedSlotCount) break;
     const slot = items[(firstIndex + offset) % count];
-    for (const index of indexes)
+    for (const index of indices)
       scanSlot(knapsack, draft, index, slot, weights, choice);
   }
   return choice;

@@ -67,7 +67,6 @@ export const SEARCH_CONFIG = {
     leaderBias: 3,
   },
   packingImprovement: {
-    maxRemovalCount: 3,
     /** The share of the best value that a move may lose, over the waste share of the incumbent. */
     acceptedLossPerWaste: 0.1,
   },
@@ -95,6 +94,7 @@ export const SEARCH_CONFIG = {
   sequentialPacking: {
     areaExponent: 1.07,
     movesPerEffort: 15,
+    maxRemovalCount: 2,
   },
   valueCorrection: {
     maxValueFactor: 2,
@@ -152,6 +152,7 @@ export const SEARCH_CONFIG = {
     minAttemptCount: 4,
     attemptsPerPartType: 0.05,
     movesPerAttempt: 14,
+    maxRemovalCount: 3,
     newPackingProbability: 0.1,
     minStartLevel: 0.04,
     /** Rounds between runs of the dynamic program. */
