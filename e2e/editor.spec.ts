@@ -87,7 +87,7 @@ test("a swipe reveals Delete", async ({ page }) => {
   await expect(page.getByText("List your parts")).toBeVisible();
 });
 
-test("a newly selected tab has the selected text colour", async ({ page }) => {
+test("a newly selected tab has the selected text color", async ({ page }) => {
   await selectTab(page, "Settings");
 
   await expect(
