@@ -16,10 +16,13 @@ function drawTexts(
   {
     viewport = HORIZONTAL_VIEWPORT,
     cutType = "guillotine",
+    sheet: stockSheet = {},
     zoom = { scale: 1, x: 0, y: 0 },
   } = {},
 ) {
-  const [sheet] = buildCutSheets(createStripContent({ cutType }));
+  const [sheet] = buildCutSheets(
+    createStripContent({ cutType, sheet: stockSheet }),
+  );
   const { layout, steps } = sheet;
   const transform = fitSheet(
     layout.stock.bounds,
@@ -56,6 +59,15 @@ describe("buildStepDiagram", () => {
       "Fence",
       "5",
     ]);
+  });
+
+  it("moves the distance arrow off the codes in the middle of the piece", () => {
+    const texts = drawTexts(2, { sheet: { widthMm: 420 } });
+    const [code, distance] = ["A", "1310"].map((label) =>
+      texts.find(({ text }) => text === label),
+    );
+
+    expect(Math.abs(distance.y - code.y)).toBeGreaterThan(code.fontSize / 2);
   });
 
   it("leaves a fence that is out of view outside the viewport", () => {

@@ -31,7 +31,12 @@ import { transformRectangle } from "../diagram/transform";
 import type { PartTint } from "../theme/palette";
 import type { LengthUnit } from "../units/lengthUnit";
 import type { CutSheet, PartInstance } from "./cutSheets";
-import { drawFenceDistance, drawFenceTab, fitDistanceLabel } from "./drawFence";
+import {
+  drawFenceDistance,
+  drawFenceTab,
+  fitDistanceLabel,
+  overlapsDistanceLabel,
+} from "./drawFence";
 import { drawNextCut } from "./drawNextCut";
 
 const PIECE_STROKE_WIDTH = 2.5;
@@ -57,11 +62,17 @@ function drawTintedParts(scene: Scene, tint: PartTint): PathPrimitive[] {
   });
 }
 
-function drawCodes(scene: Scene, unit: LengthUnit, fill: string): Primitive[] {
-  return drawPartLabels(scene, unit, fitCodeLabel).map((label) => ({
-    ...label,
-    fill,
-  }));
+function drawCodes(
+  scene: Scene,
+  unit: LengthUnit,
+  fill: string,
+): TextPrimitive[] {
+  return drawPartLabels(scene, unit, fitCodeLabel)
+    .filter((label) => label.kind === "text")
+    .map((label) => ({
+      ...label,
+      fill,
+    }));
 }
 
 function getCodeBox({ x, y, text, fontSize }: TextPrimitive): Rectangle {
@@ -165,17 +176,23 @@ export function buildStepDiagram(
   const fencePart = freed.find(
     ({ bounds }) => fence && overlapsRectangle(bounds, fence.bounds),
   );
-  const distanceLabel =
-    fence && fitDistanceLabel(view, fence, unit, fencePart?.part.code);
-  const uncoveredCodes = drawCodes(
+  const currentCodes = drawCodes(
     createPartScene(view, current),
     unit,
     palette.partText,
-  ).filter(
+  );
+  const distanceLabel =
+    fence &&
+    fitDistanceLabel(
+      view,
+      fence,
+      unit,
+      fencePart?.part.code,
+      currentCodes.map(getCodeBox),
+    );
+  const uncoveredCodes = currentCodes.filter(
     (code) =>
-      code.kind !== "text" ||
-      !distanceLabel ||
-      !overlapsRectangle(getCodeBox(code), distanceLabel.box),
+      !distanceLabel || !overlapsDistanceLabel(getCodeBox(code), distanceLabel),
   );
   const unlabeledFreedInstances = freed.filter(
     (instance) => instance !== fencePart || !distanceLabel,

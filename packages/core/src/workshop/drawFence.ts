@@ -1,4 +1,5 @@
 import type { Rectangle } from "@sheetwright/solver/model/layout";
+import { minBy } from "es-toolkit/array/minBy";
 import { getDiagramColors } from "../diagram/diagramColors";
 import { formatDoubleArrow, formatRectangle } from "../diagram/paths";
 import type { Primitive } from "../diagram/primitives";
@@ -8,6 +9,7 @@ import {
   insetRectangle,
   intersectRectangles,
   moveInside,
+  overlapsRectangle,
 } from "../diagram/rectangles";
 import type { DiagramView } from "../diagram/scene";
 import {
@@ -31,6 +33,10 @@ const CODE_FONT_SIZE = 19;
 const DISTANCE_FONT_SIZE = 15;
 const LABEL_PADDING = 5;
 const ARROW_INSET = 7;
+/** The width of the strip around the arrow in which no part's code is drawn. */
+const ARROW_CLEARANCE = 10;
+/** Sideways offsets of the arrow from the middle of the piece, in order of preference. */
+const ARROW_OFFSETS = [0, 8, -8, 16, -16, 24, -24, 32, -32, 44, -44];
 
 function isMeasuredVertically(
   { transform }: DiagramView,
@@ -85,15 +91,29 @@ export function drawFenceTab(view: DiagramView, fence: Fence): Primitive[] {
 interface DistanceLabel {
   block: TextBlock;
   box: Rectangle;
+  arrowBox: Rectangle;
   hasPartCode: boolean;
 }
 
-/** Returns the label with the distance and `partCode`, or null where it does not fit between the fence and the blade. */
+export function overlapsDistanceLabel(
+  box: Rectangle,
+  label: DistanceLabel,
+): boolean {
+  return (
+    overlapsRectangle(box, label.box) || overlapsRectangle(box, label.arrowBox)
+  );
+}
+
+/**
+ * Returns the label with the distance and `partCode` at the offset where it overlaps the fewest
+ * `codeBoxes`, or null where it does not fit between the fence and the blade.
+ */
 export function fitDistanceLabel(
   view: DiagramView,
   fence: Fence,
   unit: LengthUnit,
   partCode: string | undefined,
+  codeBoxes: readonly Rectangle[],
 ): DistanceLabel | null {
   const box = transformRectangle(view.transform, fence.bounds);
   const center = getCenter(box);
@@ -113,7 +133,35 @@ export function fitDistanceLabel(
     getBlockHeight(block) + 2 * LABEL_PADDING,
   );
   if (label.w > box.w || label.h > box.h) return null;
-  return { block, box: label, hasPartCode: partCode !== undefined };
+
+  const isVertical = isMeasuredVertically(view, fence);
+  const candidates = ARROW_OFFSETS.map((offset) => {
+    const labelBox = moveInside(
+      isVertical
+        ? { ...label, x: label.x + offset }
+        : { ...label, y: label.y + offset },
+      box,
+    );
+    const arrowBox = centerRectangle(
+      getCenter(labelBox),
+      isVertical ? ARROW_CLEARANCE : box.w,
+      isVertical ? box.h : ARROW_CLEARANCE,
+    );
+    return {
+      block,
+      box: labelBox,
+      arrowBox,
+      hasPartCode: partCode !== undefined,
+    };
+  });
+  return (
+    minBy(
+      candidates,
+      (candidate) =>
+        codeBoxes.filter((codeBox) => overlapsDistanceLabel(codeBox, candidate))
+          .length,
+    ) ?? null
+  );
 }
 
 /** Draws an arrow from the fence to the blade, under `label`. */
@@ -123,10 +171,10 @@ export function drawFenceDistance(
   label: DistanceLabel,
 ): Primitive[] {
   const { fill, stroke } = getDiagramColors(view.palette).freedPart;
-  const box = transformRectangle(view.transform, fence.bounds);
-  const center = getCenter(box);
+  const { arrowBox } = label;
+  const center = getCenter(arrowBox);
   const isVertical = isMeasuredVertically(view, fence);
-  const arrowLength = (isVertical ? box.h : box.w) - 2 * ARROW_INSET;
+  const arrowLength = (isVertical ? arrowBox.h : arrowBox.w) - 2 * ARROW_INSET;
   return [
     {
       kind: "path",
