@@ -30,7 +30,7 @@ export function IconAction({
       disabled={disabled}
       accessibilityHint={disabledReason}
       onPress={() => (disabledReason ? showToast(disabledReason) : onPress())}
-      className="active:bg-gray-3 web:hover:bg-gray-3 min-h-[52px] min-w-11 items-center justify-center gap-1 rounded-xl"
+      className="active:bg-gray-3 web:hover:bg-gray-3 min-h-[52px] min-w-11 items-center justify-center gap-1 rounded-xl px-[5px]"
     >
       <Icon size={22} color={isDimmed ? gray[7] : gray[12]} />
       <Text

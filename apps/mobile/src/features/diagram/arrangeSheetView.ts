@@ -7,13 +7,26 @@ const FIGURE_COLUMN_WIDTH = 106;
 /** From this width on, figures beside the sheet get two columns. */
 const TWO_COLUMN_MIN_WIDTH = 640;
 const FIGURES_BESIDE_MIN_HEIGHT = 490;
+const COLUMN_MIN_HEIGHT = 440;
+const TABLE_MIN_HEIGHT = 340;
+const TABLE_MIN_WIDTH = 130;
+const TABLE_MAX_WIDTH = 170;
 const FIGURES_BELOW_HEIGHT = 126;
+/** In less width, the buttons below a sheet wrap to a line of their own. */
+const UNWRAPPED_ROW_MIN_WIDTH = 330;
+const WRAPPED_BUTTONS_HEIGHT = 48;
 const MAX_FONT_SCALE = 1.5;
 /** In less room the diagram is clipped, not shrunk. */
 const MIN_DIAGRAM_SIDE = 80;
 
+/**
+ * A `row` is below the sheet and the others are beside it. A `table` has one line for each
+ * figure, and a `shortTable` also omits the legend.
+ */
+export type FigureFormat = "row" | "column" | "table" | "shortTable";
+
 interface SheetViewArrangement {
-  figurePosition: "beside" | "below";
+  figureFormat: FigureFormat;
   diagram: Size;
   figures: Size;
 }
@@ -27,28 +40,62 @@ function getFrame(width: number, height: number): Rectangle {
   };
 }
 
-/** Divides `available` between a sheet's diagram and its figures, in the way that draws the sheet larger. */
-export function arrangeSheetView(
-  sheetBounds: Rectangle,
+function selectBesideFormat(
   { width, height }: Size,
   fontScale: number,
+): FigureFormat {
+  const unscaledHeight = height / fontScale;
+  if (width >= TWO_COLUMN_MIN_WIDTH || unscaledHeight >= COLUMN_MIN_HEIGHT)
+    return "column";
+  return unscaledHeight >= TABLE_MIN_HEIGHT ? "table" : "shortTable";
+}
+
+/** A table also takes the width that a sheet of the full height leaves unused. */
+function computeBesideWidth(
+  sheetBounds: Rectangle,
+  size: Size,
+  fontScale: number,
+): number {
+  if (selectBesideFormat(size, fontScale) === "column") {
+    const columnCount = size.width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
+    return columnCount * FIGURE_COLUMN_WIDTH * fontScale;
+  }
+  const largestFrame = getFrame(
+    size.width - TABLE_MIN_WIDTH * fontScale,
+    size.height,
+  );
+  const diagramWidth = measureDiagram(sheetBounds, largestFrame).width;
+  return Math.min(
+    size.width - Math.ceil(diagramWidth),
+    TABLE_MAX_WIDTH * fontScale,
+  );
+}
+
+/** Divides `size` between a sheet's diagram and its figures, in the way that draws the sheet larger. */
+export function arrangeSheetView(
+  sheetBounds: Rectangle,
+  size: Size,
+  fontScale: number,
 ): SheetViewArrangement {
+  const { width, height } = size;
   const clampedFontScale = clamp(fontScale, 1, MAX_FONT_SCALE);
-  const columnCount = width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
+  const isRowWrapped = width / clampedFontScale < UNWRAPPED_ROW_MIN_WIDTH;
   const besideFrame = getFrame(
-    width - columnCount * FIGURE_COLUMN_WIDTH * clampedFontScale,
+    width - computeBesideWidth(sheetBounds, size, clampedFontScale),
     height,
   );
   const belowFrame = getFrame(
     width,
-    height - FIGURES_BELOW_HEIGHT * clampedFontScale,
+    height -
+      FIGURES_BELOW_HEIGHT * clampedFontScale -
+      (isRowWrapped ? WRAPPED_BUTTONS_HEIGHT : 0),
   );
   const beside = measureDiagram(sheetBounds, besideFrame);
   const below = measureDiagram(sheetBounds, belowFrame);
 
   if (below.width * below.height > beside.width * beside.height) {
     return {
-      figurePosition: "below",
+      figureFormat: "row",
       diagram: { width: belowFrame.w, height: belowFrame.h },
       figures: { width, height: height - belowFrame.h },
     };
@@ -61,7 +108,7 @@ export function arrangeSheetView(
     ),
   );
   return {
-    figurePosition: "beside",
+    figureFormat: selectBesideFormat(size, clampedFontScale),
     diagram: { width: besideFrame.w, height: rowHeight },
     figures: { width: width - besideFrame.w, height: rowHeight },
   };

@@ -57,7 +57,7 @@ export function CalculationBody({
             preview={progress.preview}
             iterationCount={progress.iterationCount}
             unit={project.unit}
-            isBeside
+            format="column"
           />
         )
       }

@@ -9,6 +9,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Badge } from "@/components/Badge";
 import { Text } from "@/components/Text";
+import type { FigureFormat } from "@/features/diagram/arrangeSheetView";
 import { FigureGrid } from "@/features/diagram/components/FigureGrid";
 import type { Improvement, Preview } from "../calculationState";
 
@@ -60,14 +61,14 @@ interface PreviewFiguresProps {
   preview: Preview;
   iterationCount: number;
   unit: LengthUnit;
-  isBeside: boolean;
+  format: FigureFormat;
 }
 
 export function PreviewFigures({
   preview: { figures, improvements },
   iterationCount,
   unit,
-  isBeside,
+  format,
 }: PreviewFiguresProps): ReactElement {
   return (
     <>
@@ -79,7 +80,7 @@ export function PreviewFigures({
           label="Best so far"
         />
         <FigureGrid
-          isBeside={isBeside}
+          format={format}
           valuesByLabel={{
             "Total yield": getYieldMeasure(figures.yieldPct),
             Sheets: figures.sheetsUsed,
@@ -88,7 +89,10 @@ export function PreviewFigures({
           }}
         />
       </View>
-      <ImprovementHistory improvements={improvements} hasDivider={isBeside} />
+      <ImprovementHistory
+        improvements={improvements}
+        hasDivider={format !== "row"}
+      />
     </>
   );
 }

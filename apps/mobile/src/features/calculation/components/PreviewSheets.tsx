@@ -53,8 +53,8 @@ export function PreviewSheets(props: PreviewSheetsProps): ReactElement | null {
             </CrossFade>
           </View>
         )}
-        renderFigures={(isBeside) => (
-          <PreviewFigures {...props} isBeside={isBeside} />
+        renderFigures={(format) => (
+          <PreviewFigures {...props} format={format} />
         )}
       />
     </>

@@ -4,12 +4,19 @@ import type { ReactElement, ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { MeasuredView, type Size } from "@/components/MeasuredView";
 import { useWindowLayout } from "@/lib/windowLayout";
-import { arrangeSheetView } from "../arrangeSheetView";
+import { arrangeSheetView, type FigureFormat } from "../arrangeSheetView";
+
+const FIGURE_PADDING_CLASSES = {
+  row: "pt-2.5",
+  column: "pt-3.5",
+  table: "pt-3.5",
+  shortTable: "pt-0",
+};
 
 interface SheetViewProps {
   sheetBounds: Rectangle;
   renderDiagram: (size: Size) => ReactNode;
-  renderFigures: (isBeside: boolean) => ReactNode;
+  renderFigures: (format: FigureFormat) => ReactNode;
 }
 
 function ArrangedSheet({
@@ -19,12 +26,12 @@ function ArrangedSheet({
   renderFigures,
 }: SheetViewProps & { size: Size }): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const { figurePosition, diagram, figures } = arrangeSheetView(
+  const { figureFormat, diagram, figures } = arrangeSheetView(
     sheetBounds,
     size,
     fontScale,
   );
-  const isBeside = figurePosition === "beside";
+  const isBeside = figureFormat !== "row";
 
   return (
     <View
@@ -36,13 +43,13 @@ function ArrangedSheet({
       <View style={diagram}>{renderDiagram(diagram)}</View>
       <View
         style={figures}
-        className={clsx("pl-2.5", isBeside ? "pt-3.5" : "pt-2.5")}
+        className={clsx("pl-2.5", FIGURE_PADDING_CLASSES[figureFormat])}
       >
         <ScrollView
           alwaysBounceVertical={false}
           contentContainerClassName="grow justify-between gap-2.5"
         >
-          {renderFigures(isBeside)}
+          {renderFigures(figureFormat)}
         </ScrollView>
       </View>
     </View>

@@ -38,9 +38,11 @@ export function ResultActions({
 }: ResultActionsProps): ReactElement {
   const { project, run } = result;
   const { isLarge, isShort, hasFigureColumn } = useWindowLayout();
-  const { width } = usePaneDimensions();
+  const { width, fontScale } = usePaneDimensions();
+  const unscaledWidth = width / fontScale;
   // Export opens the same sheet as Share.
-  const isCondensed = !isLarge && (hasFigureColumn || width < SHARE_MIN_WIDTH);
+  const isCondensed =
+    !isLarge && (hasFigureColumn || unscaledWidth < SHARE_MIN_WIDTH);
   const isWholeProject = !isPartialRun(run);
 
   return (
@@ -67,7 +69,7 @@ export function ResultActions({
       <ExportAction result={result} section="files" />
       {!isCondensed && <ExportAction result={result} section="link" />}
       {isWholeProject && (
-        <View className="mr-2">
+        <View className="mr-1">
           <IconAction
             label="Compare"
             icon={ColumnsIcon}
@@ -78,14 +80,14 @@ export function ResultActions({
       <Button
         label="Workshop"
         icon={
-          !isCondensed && width >= WORKSHOP_ICON_MIN_WIDTH
+          !isCondensed && unscaledWidth >= WORKSHOP_ICON_MIN_WIDTH
             ? PlayIcon
             : undefined
         }
         iconWeight="fill"
         disabled={run.sheetsUsed === 0}
         onPress={() => router.navigate(getWorkshopRoute(project.id, run.id))}
-        className="grow gap-1.5 px-2.5"
+        className="grow gap-1.5 px-2"
       />
     </View>
   );

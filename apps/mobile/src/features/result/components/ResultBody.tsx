@@ -75,7 +75,7 @@ function LoadedResult({
             layout={layout}
             cuttingRun={cuttingRun}
             unit={project.unit}
-            isBeside
+            format="column"
           />
         )
       }

@@ -76,12 +76,12 @@ export function ResultSheets({
             onSelect={selectTarget}
           />
         )}
-        renderFigures={(isBeside) => (
+        renderFigures={(format) => (
           <SheetDetails
             layout={layout}
             cuttingRun={cuttingRun}
             unit={unit}
-            isBeside={isBeside}
+            format={format}
           />
         )}
       />

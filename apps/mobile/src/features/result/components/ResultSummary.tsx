@@ -38,9 +38,10 @@ function getCostTotal(
 
 function RunTotals({ result }: { result: RunResult }): ReactElement {
   const { project, content, figures } = result;
-  const { width } = usePaneDimensions();
+  const { width, fontScale } = usePaneDimensions();
   const hasSidePanel = useHasSidePanel();
-  const size = width < REGULAR_TOTALS_MIN_WIDTH ? "compact" : "regular";
+  const size =
+    width / fontScale < REGULAR_TOTALS_MIN_WIDTH ? "compact" : "regular";
   const className = clsx(hasSidePanel && "min-w-[30%]");
   const metricProps = { size, className } as const;
 
@@ -62,7 +63,7 @@ function RunTotals({ result }: { result: RunResult }): ReactElement {
         {...metricProps}
       />
       <Metric
-        label="Total yield"
+        label={size === "compact" ? "Yield" : "Total yield"}
         {...getYieldMeasure(figures.yieldPct)}
         {...metricProps}
       />

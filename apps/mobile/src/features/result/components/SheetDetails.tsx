@@ -6,6 +6,7 @@ import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { type ReactElement, useState } from "react";
 import { Badge } from "@/components/Badge";
 import { BottomSheet } from "@/components/BottomSheet";
+import type { FigureFormat } from "@/features/diagram/arrangeSheetView";
 import { LayoutOffcuts } from "@/features/remnants/components/LayoutOffcuts";
 import { PartCountList } from "./PartCountList";
 import { SheetFigures } from "./SheetFigures";
@@ -14,7 +15,7 @@ interface SheetDetailsProps {
   layout: ResolvedLayout;
   cuttingRun: CuttingRun | undefined;
   unit: LengthUnit;
-  isBeside: boolean;
+  format: FigureFormat;
 }
 
 /** One sheet's figures, with the part list and the offcut list that they open. */
@@ -22,7 +23,7 @@ export function SheetDetails({
   layout,
   cuttingRun,
   unit,
-  isBeside,
+  format,
 }: SheetDetailsProps): ReactElement {
   const [isPartListOpen, setIsPartListOpen] = useState(false);
   const [isOffcutListOpen, setIsOffcutListOpen] = useState(false);
@@ -32,7 +33,7 @@ export function SheetDetails({
       <SheetFigures
         layout={layout}
         unit={unit}
-        isBeside={isBeside}
+        format={format}
         remnantLocation={
           cuttingRun?.remnantsById.get(layout.remnantId ?? "")?.location
         }

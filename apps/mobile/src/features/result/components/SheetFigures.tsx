@@ -16,13 +16,16 @@ import { View } from "react-native";
 import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
+import type { FigureFormat } from "@/features/diagram/arrangeSheetView";
 import { FigureGrid } from "@/features/diagram/components/FigureGrid";
 import { DiagramLegend } from "./DiagramLegend";
+
+const MATERIAL_LINE_COUNTS = { row: 1, column: 3, table: 2, shortTable: 1 };
 
 interface SheetFiguresProps {
   layout: ResolvedLayout;
   unit: LengthUnit;
-  isBeside: boolean;
+  format: FigureFormat;
   remnantLocation?: string;
   onOpenPartList: () => void;
   onOpenOffcutList: () => void;
@@ -31,9 +34,11 @@ interface SheetFiguresProps {
 function StockHeading({
   layout,
   unit,
-  isBeside,
+  format,
   remnantLocation,
 }: SheetFiguresProps): ReactElement {
+  const isBeside = format !== "row";
+
   return (
     <View
       className={isBeside ? "gap-1.5" : "min-w-[45%] flex-1 flex-row gap-2"}
@@ -42,7 +47,7 @@ function StockHeading({
         <Text
           variant="footnote"
           weight="semibold"
-          numberOfLines={isBeside ? 3 : 1}
+          numberOfLines={MATERIAL_LINE_COUNTS[format]}
         >
           {formatMaterialName(layout.stock)}
         </Text>
@@ -73,7 +78,8 @@ function StockHeading({
 
 /** The material, the figures and the legend of one physical sheet. */
 export function SheetFigures(props: SheetFiguresProps): ReactElement {
-  const { layout, unit, isBeside, onOpenPartList, onOpenOffcutList } = props;
+  const { layout, unit, format, onOpenPartList, onOpenOffcutList } = props;
+  const isBeside = format !== "row";
   const figures = useMemo(() => computeSheetFigures(layout), [layout]);
   const buttonProps = {
     variant: "secondary",
@@ -95,7 +101,7 @@ export function SheetFigures(props: SheetFiguresProps): ReactElement {
 
   return (
     <>
-      <View className="gap-3">
+      <View className={format === "shortTable" ? "gap-2" : "gap-3"}>
         <View
           className={
             isBeside ? "flex-col" : "flex-row flex-wrap items-center gap-3"
@@ -105,7 +111,7 @@ export function SheetFigures(props: SheetFiguresProps): ReactElement {
           {!isBeside && buttons}
         </View>
         <FigureGrid
-          isBeside={isBeside}
+          format={format}
           valuesByLabel={{
             "Sheet yield": getYieldMeasure(figures.yieldPct),
             Parts: figures.partCount,
@@ -116,7 +122,9 @@ export function SheetFigures(props: SheetFiguresProps): ReactElement {
         />
         {isBeside && buttons}
       </View>
-      <DiagramLegend layout={layout} unit={unit} isBeside={isBeside} />
+      {format !== "shortTable" && (
+        <DiagramLegend layout={layout} unit={unit} isBeside={isBeside} />
+      )}
     </>
   );
 }
