@@ -28,7 +28,7 @@ function loadRunContent(
   });
 }
 
-function getRunContentOptions(
+export function getRunContentOptions(
   store: RecordStore,
   engine: SyncEngine | null,
   runId: string | undefined,

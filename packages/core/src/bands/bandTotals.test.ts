@@ -20,8 +20,8 @@ describe("a run's band lines", () => {
     expect(orderLengthMm - netLengthMm).toBe(8 * 50);
   });
 
-  it("price the length to order", () => {
-    expect(listBandLines()[0].cost).toBe(6.58);
+  it("price the length to order as it is shown, 4.39 m", () => {
+    expect(listBandLines()[0].cost).toBe(6.59);
   });
 
   it("total each band separately", () => {

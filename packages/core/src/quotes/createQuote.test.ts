@@ -34,14 +34,36 @@ describe("createQuote", () => {
     });
   });
 
-  it("has the cost that Result shows", () => {
-    const source = createQuoteSource(
-      createBandedInputs({ part: { lengthMm: 600 } }),
-    );
+  it.each([
+    ["4.4 m of band", { part: { lengthMm: 600 } }, 56.6],
+    ["4.388 m of band", {}, 56.59],
+    ["a band at 0.125 a metre", { band: { pricePerM: 0.125 } }, 50.55],
+    [
+      "two sheets at 49.995",
+      { sheet: { pricePerSheet: 49.995, lengthMm: 700, widthMm: 500 } },
+      106.59,
+    ],
+  ])("has the cost that Result shows for %s", (_, spec, expectedCost) => {
+    const source = createQuoteSource(createBandedInputs(spec));
 
     const { costMinor } = computeQuoteTotals(createUsdQuote(source));
 
-    expect(costMinor / 100).toBe(source.figures.totalCost);
+    expect([costMinor / 100, source.figures.totalCost]).toEqual([
+      expectedCost,
+      expectedCost,
+    ]);
+  });
+
+  it("charges a band whose price has a fraction of a cent as one item", () => {
+    const source = createQuoteSource(
+      createBandedInputs({ band: { pricePerM: 0.125 } }),
+    );
+
+    expect(createUsdQuote(source).lines[1]).toMatchObject({
+      detail: "4.39 m",
+      qty: 1,
+      unitCostMinor: 55,
+    });
   });
 
   it("charges a remnant pro rata by area", () => {

@@ -1,11 +1,10 @@
-import { listBandTotals } from "../bands/bandTotals";
 import { formatBand } from "../bands/formatBand";
 import type { QuoteContent, QuoteLine } from "../records/quote";
-import { MM_PER_METRE } from "../runs/runCosts";
+import { type BandLine, listBandLines, MM_PER_METRE } from "../runs/runCosts";
 import { getShortCode } from "../text/shortCode";
-import { convertToMinorUnits } from "../units/money";
+import { convertToMinorUnits, roundMoney, roundQuantity } from "../units/money";
 import { buildMaterialLines } from "./materialLines";
-import { roundQuantity } from "./quantities";
+import { formatQuantity } from "./quantities";
 import { type QuoteSource, sumFigure } from "./quoteSource";
 
 const DEFAULT_VALIDITY_DAY_COUNT = 30;
@@ -28,25 +27,35 @@ export function getLabourQuantity(
     : roundQuantity(sumFigure(layouts, "cutLengthMm") / MM_PER_METRE);
 }
 
+/** A line's unit cost is in whole minor units, so a band with a finer price is charged as one item. */
+function priceBand(
+  { band: { pricePerM }, orderLengthM }: BandLine,
+  currency: string,
+): Omit<QuoteLine, "id" | "kind" | "label"> {
+  const length = { qty: orderLengthM, unit: "metre" } as const;
+  if (pricePerM === null || roundMoney(pricePerM, currency) === pricePerM) {
+    const unitCostMinor = pricePerM && convertToMinorUnits(pricePerM, currency);
+    return { ...length, detail: "", unitCostMinor };
+  }
+  return {
+    qty: 1,
+    unit: "item",
+    detail: formatQuantity(length),
+    unitCostMinor: convertToMinorUnits(orderLengthM * pricePerM, currency),
+  };
+}
+
 function buildBandLines(
   { project, snapshot }: QuoteSource,
   currency: string,
 ): QuoteLine[] {
   const partCounts = snapshot.parts.map((part) => ({ part, count: part.qty }));
-  return listBandTotals(snapshot, partCounts).map(
-    ({ band, orderLengthMm }) => ({
-      id: `band-${band.id}`,
-      kind: "band",
-      label: formatBand(band, project.unit),
-      detail: "",
-      qty: roundQuantity(orderLengthMm / MM_PER_METRE),
-      unit: "metre",
-      unitCostMinor:
-        band.pricePerM === null
-          ? null
-          : convertToMinorUnits(band.pricePerM, currency),
-    }),
-  );
+  return listBandLines(snapshot, partCounts).map((bandLine) => ({
+    id: `band-${bandLine.band.id}`,
+    kind: "band",
+    label: formatBand(bandLine.band, project.unit),
+    ...priceBand(bandLine, currency),
+  }));
 }
 
 function buildLabourLine(

@@ -6,9 +6,12 @@ import type { ResolvedLayout } from "../runs/resolveLayouts";
 import { formatSize } from "../units/formatLength";
 import { formatMaterial } from "../units/formatMaterial";
 import { formatCount } from "../units/formatQuantities";
-import { convertToMinorUnits, roundHalfUp } from "../units/money";
+import {
+  convertToMinorUnits,
+  roundHalfUp,
+  roundQuantity,
+} from "../units/money";
 import { getAreaMm2 } from "../units/panelArea";
-import { roundQuantity } from "./quantities";
 import { type PricedLayout, type QuoteSource, sumFigure } from "./quoteSource";
 
 interface MaterialCharge {

@@ -1,5 +1,4 @@
 import type { QuoteLine } from "../records/quote";
-import { roundHalfUp } from "../units/money";
 
 interface UnitNames {
   singular: string;
@@ -17,11 +16,6 @@ export const UNIT_NAMES: Record<QuoteLine["unit"], UnitNames> = {
   hour: { singular: "h", plural: "h", rate: "hour" },
   cut: { singular: "cut", plural: "cuts", rate: "cut" },
 };
-
-/** Rounds to the two decimals that a quote prints. A positive `qty` stays positive. */
-export function roundQuantity(qty: number): number {
-  return Math.max(Math.sign(qty), roundHalfUp(qty * 100)) / 100;
-}
 
 /** Formats a quantity with its unit: `3 sheets`, `26.16 m`. */
 export function formatQuantity({

@@ -28,7 +28,7 @@ export const runValuesSchema = deletableSchema.extend({
   wasteAreaMm2: figureSchema,
   cutLengthMm: figureSchema,
   bandLengthMm: figureSchema,
-  /** Sheets plus band; null when nothing has a price. */
+  /** Sheets plus unrounded band lengths, for the REST API; null when nothing has a price. Screens use `computeRunCosts`. */
   totalCost: figureSchema.nullable(),
   /** The currency of `totalCost` and `unitPrices`. */
   currency: currencySchema,

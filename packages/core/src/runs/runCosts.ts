@@ -2,10 +2,11 @@ import { sumBy } from "@sheetwright/solver/collections";
 import type { JobSheet } from "@sheetwright/solver/model/job";
 import type { Pattern } from "@sheetwright/solver/model/layout";
 import { sum } from "es-toolkit/math/sum";
+import { weakMapMemoize } from "reselect";
 import { type BandTotal, listBandTotals } from "../bands/bandTotals";
 import type { RunContent, RunSnapshot } from "../records/runContent";
-import { convertToMajorUnits, convertToMinorUnits } from "../units/money";
-import { countPlacedParts } from "./partCounts";
+import { roundMoney, roundQuantity } from "../units/money";
+import { countPlacedParts, type PartCount } from "./partCounts";
 
 export const MM_PER_METRE = 1000;
 
@@ -19,7 +20,9 @@ export interface SheetLine {
 
 /** The length to buy of one band. */
 export interface BandLine extends BandTotal {
-  /** Of `orderLengthMm`; null when the band has no price. */
+  /** `orderLengthMm` as it is shown, so that a reader can verify `cost`. */
+  orderLengthM: number;
+  /** Null when the band has no price. */
   cost: number | null;
 }
 
@@ -31,11 +34,6 @@ export interface RunCosts {
   totalCost: number | null;
   /** True when `totalCost` leaves out a sheet or a band. */
   hasMissingPrices: boolean;
-}
-
-/** Rounds `amount` half up to the minor unit of the ISO 4217 `currency`. */
-function roundMoney(amount: number, currency: string): number {
-  return convertToMajorUnits(convertToMinorUnits(amount, currency), currency);
 }
 
 function computeLineCost(
@@ -56,42 +54,53 @@ export function listSheetLines(
       pattern.stockSheetId === sheet.id ? pattern.count : 0,
     );
     if (count === 0) return [];
+    const unitPrice =
+      sheet.pricePerSheet && roundMoney(sheet.pricePerSheet, currency);
+    return { sheet, count, cost: computeLineCost(count, unitPrice, currency) };
+  });
+}
+
+/** Returns one line for each band that `partCounts` use. */
+export function listBandLines(
+  snapshot: RunSnapshot,
+  partCounts: readonly PartCount[],
+): BandLine[] {
+  return listBandTotals(snapshot, partCounts).map((total) => {
+    const orderLengthM = roundQuantity(total.orderLengthMm / MM_PER_METRE);
     return {
-      sheet,
-      count,
-      cost: computeLineCost(count, sheet.pricePerSheet, currency),
+      ...total,
+      orderLengthM,
+      cost: computeLineCost(
+        orderLengthM,
+        total.band.pricePerM,
+        snapshot.currency,
+      ),
     };
   });
 }
 
-function listBandLines(content: RunContent): BandLine[] {
-  const { snapshot } = content;
-  return listBandTotals(snapshot, countPlacedParts(content)).map((total) => ({
-    ...total,
-    cost: computeLineCost(
-      total.orderLengthMm / MM_PER_METRE,
-      total.band.pricePerM,
-      snapshot.currency,
-    ),
-  }));
-}
+/** Returns the costs that Result and Compare show. A new quote's sheet and band lines add up to the same. */
+export const computeRunCosts = weakMapMemoize(
+  (content: RunContent): RunCosts => {
+    const { currency } = content.snapshot;
+    const sheetLines = listSheetLines(content.snapshot, content.layouts);
+    const bandLines = listBandLines(
+      content.snapshot,
+      countPlacedParts(content),
+    );
+    const lineCosts = [...sheetLines, ...bandLines].map(({ cost }) => cost);
+    const knownCosts = lineCosts.filter((cost) => cost !== null);
+    const hasMissingPrices = knownCosts.length < lineCosts.length;
+    const knownTotal = sum(knownCosts);
 
-export function computeRunCosts(content: RunContent): RunCosts {
-  const { currency } = content.snapshot;
-  const sheetLines = listSheetLines(content.snapshot, content.layouts);
-  const bandLines = listBandLines(content);
-  const lineCosts = [...sheetLines, ...bandLines].map(({ cost }) => cost);
-  const knownCosts = lineCosts.filter((cost) => cost !== null);
-  const hasMissingPrices = knownCosts.length < lineCosts.length;
-  const knownTotal = sum(knownCosts);
-
-  return {
-    sheetLines,
-    bandLines,
-    totalCost:
-      hasMissingPrices && knownCosts.length === 0
-        ? null
-        : roundMoney(knownTotal, currency),
-    hasMissingPrices,
-  };
-}
+    return {
+      sheetLines,
+      bandLines,
+      totalCost:
+        hasMissingPrices && knownCosts.length === 0
+          ? null
+          : roundMoney(knownTotal, currency),
+      hasMissingPrices,
+    };
+  },
+);

@@ -1,5 +1,6 @@
 import type { UnsavedRun } from "@sheetwright/core/runs/saveRun";
 import { createAccount } from "@sheetwright/core/test/accountFactories";
+import { createBandedInputs } from "@sheetwright/core/test/bandFactories";
 import {
   createPart,
   createProjectInputs,
@@ -54,6 +55,14 @@ it("reads out best marks and differences", async () => {
   expect(
     screen.getByLabelText(/^Run 2, Sheets 2 \(\+1\), Yield 60.5% \(best\)/),
   ).toBeOnTheScreen();
+});
+
+it("shows the cost that Result and the quote show", async () => {
+  const { project } = PROJECT_INPUTS;
+
+  await renderCompare([createUnsavedRun({ ...createBandedInputs(), project })]);
+
+  expect(await screen.findByLabelText(/Cost \$56\.59/)).toBeOnTheScreen();
 });
 
 it("labels a run with unplaced parts", async () => {

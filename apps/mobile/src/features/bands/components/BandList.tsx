@@ -1,8 +1,8 @@
 import { getBandUnit } from "@sheetwright/core/bands/formatBand";
 import type { Band } from "@sheetwright/core/records/band";
 import { formatLength } from "@sheetwright/core/units/formatLength";
-import { formatMoney } from "@sheetwright/core/units/formatQuantities";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { formatBandPrice } from "@sheetwright/core/units/money";
 import type { ReactElement } from "react";
 import { useState } from "react";
 import { View } from "react-native";
@@ -55,7 +55,7 @@ export function BandList({
                 <Text variant="footnote" tabular className="text-gray-11">
                   {band.pricePerM === null
                     ? "No price"
-                    : `${formatMoney(band.pricePerM, currency)}/m`}
+                    : `${formatBandPrice(band.pricePerM, currency)}/m`}
                 </Text>
               }
               className="py-3"

@@ -16,6 +16,7 @@ import { ProjectFallbackScreen } from "@/features/sync/components/ProjectFallbac
 import { playHaptic } from "@/lib/haptics";
 import { getResultRoute } from "@/lib/projectRoutes";
 import { useProjectDetails } from "@/records/useProjectDetails";
+import { usePricedRuns } from "../hooks/usePricedRuns";
 import { CompareBody } from "./CompareBody";
 import {
   type CompareOptions,
@@ -43,14 +44,16 @@ function RunComparison({
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const [selectedRunId, setSelectedRunId] = useState<string | null>(null);
 
-  const comparedRuns = sortRuns(runs).filter(
+  const pricedRuns = usePricedRuns(runs);
+  const comparedRuns = sortRuns(pricedRuns).filter(
     (run) =>
       !options.requiresSameInputs || run.inputsHash === sourceRun.inputsHash,
   );
   const ranking = rankRuns(comparedRuns, metrics);
-  const defaultRun = ranking.bestRuns.includes(sourceRun)
-    ? sourceRun
-    : (ranking.bestRuns.at(0) ?? sourceRun);
+  const defaultRun =
+    ranking.bestRuns.find(({ id }) => id === sourceRun.id) ??
+    ranking.bestRuns.at(0) ??
+    sourceRun;
   const selectedRun =
     comparedRuns.find(({ id }) => id === selectedRunId) ?? defaultRun;
 

@@ -10,6 +10,7 @@ import {
   formatCount,
   formatMoney,
 } from "@sheetwright/core/units/formatQuantities";
+import { formatBandPrice } from "@sheetwright/core/units/money";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Banner } from "@/components/Banner";
@@ -102,7 +103,7 @@ export function ShoppingListSheet({
       band.overhangMm > 0 &&
         `${formatMeasure(getBandLengthMeasure(netLengthMm))} net, plus overhang`,
       band.pricePerM !== null &&
-        `${formatMoney(band.pricePerM, currency)} a metre`,
+        `${formatBandPrice(band.pricePerM, currency)} a metre`,
     ];
     return (
       <PurchaseRow

@@ -3,6 +3,7 @@ import type { Project } from "@sheetwright/core/records/project";
 import { CUT_TYPE_NAMES } from "@sheetwright/core/runs/cutTypeNames";
 import { FIRST_CUT_NAMES } from "@sheetwright/core/runs/sawSettings";
 import { formatMoney } from "@sheetwright/core/units/formatQuantities";
+import { formatBandPrice } from "@sheetwright/core/units/money";
 import { CUT_TYPES, FIRST_CUTS } from "@sheetwright/solver/model/job";
 import type { ReactElement } from "react";
 import { ListRow } from "@/components/ListRow";
@@ -58,10 +59,11 @@ export function SettingsTab({
   function formatRate(
     rate: number | null,
     basis: Project["labourBasis"],
+    formatPrice = formatMoney,
   ): string {
     return rate === null
       ? "Not set"
-      : `${formatMoney(rate, currency)} ${RATE_SUFFIXES[basis]}`;
+      : `${formatPrice(rate, currency)} ${RATE_SUFFIXES[basis]}`;
   }
 
   return (
@@ -100,7 +102,7 @@ export function SettingsTab({
       <ListSection title="Prices">
         <ListRow
           title="Edge band"
-          value={formatRate(project.bandPricePerM, "metre")}
+          value={formatRate(project.bandPricePerM, "metre", formatBandPrice)}
           chevron
           onPress={() => onEditPrices("bandPricePerM")}
         />
