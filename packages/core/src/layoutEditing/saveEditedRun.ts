@@ -2,6 +2,8 @@ import type { CutType } from "@sheetwright/solver/model/job";
 import type { RecordStore } from "../records/recordStore";
 import type { Run } from "../records/run";
 import type { RunContent } from "../records/runContent";
+import { isPartialRun } from "../recuts/linkedRuns";
+import { replaceRun } from "../recuts/replaceRun";
 import { buildRunContent } from "../runs/buildRunContent";
 import { saveRun } from "../runs/saveRun";
 import { type DraftSheet, mergeSheets } from "./draftSheet";
@@ -16,30 +18,52 @@ interface EditedRun {
   cutType: CutType;
 }
 
-/**
- * Stores `sheets` as a new run with its parent's snapshot and rebuilt cuts and offcuts.
- * Rejects with a RangeError when `sheets` is not a valid layout for `cutType`.
- */
-export async function saveEditedRun(
-  store: RecordStore,
-  { id, projectId, parentRun, parentContent, sheets, cutType }: EditedRun,
-): Promise<void> {
-  const { snapshot, unplacedParts } = parentContent;
-  const usesNewSheet = sheets
-    .slice(parentRun.sheetsUsed)
-    .some(({ groups }) => groups.length > 0);
-  await saveRun(store, {
-    id,
-    projectId,
-    content: buildRunContent(
+function buildEditedContent({
+  parentContent,
+  sheets,
+  cutType,
+}: EditedRun): RunContent {
+  const { snapshot, unplacedParts, recut } = parentContent;
+  const content = {
+    ...parentContent,
+    ...buildRunContent(
       { ...snapshot, cutType },
       { patterns: mergeSheets(sheets), unplacedParts },
     ),
+  };
+  const isOnNewSheet = content.snapshot.remnants.length === 0;
+  return recut && isOnNewSheet
+    ? { ...content, recut: { ...recut, offcut: null } }
+    : content;
+}
+
+/**
+ * Stores `sheets` as a new run with its parent's snapshot and rebuilt cuts and offcuts. The edit of a
+ * partial run replaces it. Rejects with a RangeError when `sheets` is not a valid layout for `cutType`.
+ */
+export async function saveEditedRun(
+  store: RecordStore,
+  editedRun: EditedRun,
+): Promise<void> {
+  const { id, projectId, parentRun, sheets } = editedRun;
+  const usesNewSheet = sheets
+    .slice(parentRun.sheetsUsed)
+    .some(({ groups }) => groups.length > 0);
+  const values = {
+    id,
+    projectId,
+    content: buildEditedContent(editedRun),
+    isSheetCountMinimal: parentRun.isSheetCountMinimal && !usesNewSheet,
+  };
+  if (isPartialRun(parentRun))
+    return replaceRun(store, { ...values, replacedRun: parentRun });
+
+  await saveRun(store, {
+    ...values,
     kind: "edited",
     parentRunId: parentRun.id,
     plan: parentRun.plan,
     inputsHash: parentRun.inputsHash,
     stopReason: parentRun.stopReason,
-    isSheetCountMinimal: parentRun.isSheetCountMinimal && !usesNewSheet,
   });
 }

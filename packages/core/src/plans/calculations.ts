@@ -26,8 +26,12 @@ const EXHAUSTED_STATUSES = {
 } as const;
 
 /** Edited runs, recuts and runs of the unedited sample kitchen are free. */
-export function isChargedRun({ kind, inputsHash }: FieldValues): boolean {
-  if (kind === "continuation") return true;
+export function isChargedRun({
+  kind,
+  originalRunId,
+  inputsHash,
+}: FieldValues): boolean {
+  if (kind === "continuation") return !originalRunId;
   return kind === "computed" && inputsHash !== SAMPLE_KITCHEN_INPUTS_HASH;
 }
 

@@ -6,6 +6,35 @@ export function isPartialRun({ kind }: Pick<Run, "kind">): boolean {
   return kind === "recut" || kind === "continuation";
 }
 
+export function isEditedRun({ kind, originalRunId }: Run): boolean {
+  return kind === "edited" || Boolean(originalRunId);
+}
+
+/** Returns the ID that a partial run shares with its edits. */
+export function getOriginalRunId({ id, originalRunId }: Run): string {
+  return originalRunId ?? id;
+}
+
+/** Returns the original of the partial run `run` and its edits, oldest first. */
+export function listVersions(runs: readonly Run[], run: Run): Run[] {
+  return sortRuns(runs).filter(
+    (other) => getOriginalRunId(other) === getOriginalRunId(run),
+  );
+}
+
+/** Returns the live run that is cut instead of the partial run `run`: its newest edit, or another device's continuation. */
+export function findReplacement(
+  liveRuns: readonly Run[],
+  run: Run,
+): Run | undefined {
+  if (!isPartialRun(run) || !run.parentRunId) return undefined;
+  const newestRun =
+    run.kind === "recut"
+      ? listVersions(liveRuns, run).at(-1)
+      : findContinuation(liveRuns, run.parentRunId);
+  return newestRun?.id === run.id ? undefined : newestRun;
+}
+
 /** Oldest first. */
 export function listRecuts(runs: readonly Run[], runId: string): Run[] {
   return sortRuns(runs).filter(
@@ -49,7 +78,7 @@ export function listLinkedRuns(runs: readonly Run[], run: Run): Run[] {
   ].flatMap((linkedRun) => [linkedRun, ...listRecuts(runs, linkedRun.id)]);
 }
 
-/** Returns whether `run` needs recalculating for `inputsHash`. A recut or a run with a continuation never does. */
+/** Returns whether `run` needs recalculating for `inputsHash`. A recut, a replaced run or a run with a continuation never does. */
 export function isRunOutOfDate(
   run: Run,
   { runs, inputsHash }: { runs: readonly Run[]; inputsHash: string },
@@ -57,6 +86,7 @@ export function isRunOutOfDate(
   return (
     run.inputsHash !== inputsHash &&
     run.kind !== "recut" &&
-    !findContinuation(runs, run.id)
+    !findContinuation(runs, run.id) &&
+    !findReplacement(runs, run)
   );
 }

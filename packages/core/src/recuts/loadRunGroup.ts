@@ -11,7 +11,7 @@ import type { RunContent } from "../records/runContent";
 import { ignoreCorruption } from "../storage/storageError";
 import { applyContinuation, buildCutSheets } from "../workshop/cutSheets";
 import type { CuttingRun } from "../workshop/cuttingRun";
-import { findContinuation, listLinkedRuns } from "./linkedRuns";
+import { findContinuation, listLinkedRuns, listVersions } from "./linkedRuns";
 
 export interface StoredRun extends CuttingRun {
   summary: Run;
@@ -23,6 +23,8 @@ export interface RunGroup {
   run: StoredRun;
   /** Includes `run`. */
   linkedRuns: StoredRun[];
+  /** The number of `run` or, if it is an edit of a partial run, of its original. */
+  originalNumber: number;
   /** False when `linkedRuns` lacks a run whose content is not on this device. */
   isComplete: boolean;
 }
@@ -95,7 +97,13 @@ export async function loadRunGroup(
   );
   const linkedRuns = storedRuns.filter((storedRun) => storedRun !== null);
   const run = linkedRuns.find((linkedRun) => linkedRun.runId === runId);
+  const originalNumber = listVersions(runs, summary)[0].number;
   return run
-    ? { run, linkedRuns, isComplete: !storedRuns.includes(null) }
+    ? {
+        run,
+        linkedRuns,
+        originalNumber,
+        isComplete: !storedRuns.includes(null),
+      }
     : null;
 }

@@ -6,10 +6,9 @@ import type { RecordChange } from "../records/operation";
 import type { Remnant } from "../records/remnant";
 import type { Run } from "../records/run";
 import type { Continuation } from "../records/runContent";
-import { listSheetOffcuts } from "../remnants/keptOffcuts";
 import { canUseRemnant, NO_CLAIM } from "../remnants/remnantStatus";
 import { listReleasableRemnants } from "../remnants/runRemnants";
-import { countCuts, indexDoneCuts } from "../workshop/cutProgress";
+import { countCuts } from "../workshop/cutProgress";
 import {
   type CutSheet,
   isActiveSheet,
@@ -19,6 +18,7 @@ import type { CuttingRun } from "../workshop/cuttingRun";
 import type { RunGroup } from "./loadRunGroup";
 import { matchKeptParts } from "./matchKeptParts";
 import { getRemainingQty } from "./remainingStock";
+import { listStartedSheets } from "./startedSheets";
 
 /** What is left to calculate of a project after the started sheets of `parentRun`. */
 export interface Remainder {
@@ -36,16 +36,6 @@ export interface Remainder {
   continuation: Continuation;
   /** Commit these with the new run. They release the replaced sheets. */
   changes: RecordChange[];
-}
-
-/** A sheet without marks also stays when the library or a recut relies on one of its offcuts. */
-function listStartedSheets(run: CuttingRun): CutSheet[] {
-  const doneCuts = indexDoneCuts(run.marks);
-  return run.sheets.filter(
-    ({ sheetIndex }) =>
-      doneCuts.has(sheetIndex) ||
-      listSheetOffcuts(run, sheetIndex).some(({ isKept }) => isKept),
-  );
 }
 
 /** Makes `run` complete when `startedSheets` are cut. */

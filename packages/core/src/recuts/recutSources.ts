@@ -91,10 +91,14 @@ function listRemnantSources(run: StoredRun): RemnantSource[] {
     }));
 }
 
-function listSheetSources({ run, linkedRuns }: RunGroup): SheetSource[] {
+function listSheetSources({
+  run,
+  linkedRuns,
+  originalNumber,
+}: RunGroup): SheetSource[] {
   // A continuation's snapshot already excludes the sheets of the runs before it.
   const consumingRuns = linkedRuns.filter(
-    ({ summary }) => summary.number >= run.summary.number,
+    ({ summary }) => summary.number >= originalNumber,
   );
   return run.content.snapshot.sheets.map((sheet) => ({
     kind: "sheet",

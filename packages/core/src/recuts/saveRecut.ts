@@ -74,7 +74,23 @@ export async function saveRecut(
   return runId;
 }
 
-/** Deletes the recut `run` and releases its piece unless that has a mark. */
+/** Deletes the progress of the recut `run`, then releases its piece unless that has a mark. */
+export function buildRecutCancelChanges(
+  run: CuttingRun,
+  now: Date,
+): RecordChange[] {
+  const { projectId, progress, recut } = run;
+  const releases = listReleasableRemnants(run).flatMap(({ remnant }) =>
+    buildUnclaimChanges(remnant, recut, now),
+  );
+  if (!progress) return releases;
+  return [
+    buildDeleteChange(getRunProgressCollection(projectId), progress, now),
+    ...releases,
+  ];
+}
+
+/** Deletes the recut `run` and releases its piece. */
 export async function cancelRecut(
   store: RecordStore,
   run: CuttingRun,
@@ -84,17 +100,7 @@ export async function cancelRecut(
   const summary = (await store.loadRecords(runCollection)).find(
     ({ id }) => id === run.runId,
   );
-  const changes = listReleasableRemnants(run).flatMap(({ remnant }) =>
-    buildUnclaimChanges(remnant, run.recut, now),
-  );
-  if (run.progress)
-    changes.push(
-      buildDeleteChange(
-        getRunProgressCollection(run.projectId),
-        run.progress,
-        now,
-      ),
-    );
+  const changes = buildRecutCancelChanges(run, now);
   if (summary) changes.push(buildDeleteChange(runCollection, summary, now));
   await store.commitChanges(changes);
 }

@@ -14,6 +14,7 @@ export interface UnsavedRun
     | "id"
     | "kind"
     | "parentRunId"
+    | "originalRunId"
     | "plan"
     | "inputsHash"
     | "stopReason"

@@ -1,3 +1,9 @@
+import type { CutType } from "@sheetwright/solver/model/job";
+import {
+  createDraftSheets,
+  type DraftSheet,
+} from "../layoutEditing/draftSheet";
+import { saveEditedRun } from "../layoutEditing/saveEditedRun";
 import type { ProjectInputs } from "../projects/projectInputs";
 import { buildCreateChange } from "../records/changes";
 import { PROJECTS, REMNANTS } from "../records/collections";
@@ -90,6 +96,24 @@ export class RunDriver {
       this.projectId,
       await saveRecut(this.store, await this.loadRun(), option),
     );
+  }
+
+  /** Saves the result of `editSheets` from the layout editor. */
+  async saveEdit(
+    editSheets = (sheets: DraftSheet[]) => sheets,
+    cutType: CutType = "guillotine",
+  ) {
+    const { summary, content } = await this.loadRun();
+    const id = this.store.createId();
+    await saveEditedRun(this.store, {
+      id,
+      projectId: this.projectId,
+      parentRun: summary,
+      parentContent: content,
+      sheets: editSheets(createDraftSheets(content)),
+      cutType,
+    });
+    return new RunDriver(this.store, this.projectId, id);
   }
 
   async planRemainder(inputs: ProjectInputs) {

@@ -1,3 +1,6 @@
+import { randomUUID } from "node:crypto";
+import { getRunCollection } from "@sheetwright/core/records/collections";
+import { findContinuation } from "@sheetwright/core/recuts/linkedRuns";
 import { buildRecutContent } from "@sheetwright/core/recuts/recutContent";
 import { cancelRecut } from "@sheetwright/core/recuts/saveRecut";
 import { listRunRemnants } from "@sheetwright/core/remnants/runRemnants";
@@ -130,6 +133,45 @@ describe("uploading a linked run", () => {
   });
 });
 
+describe("uploading an edited continuation", () => {
+  async function createEdit(user) {
+    const original = createContinuation(await uploadParent(user));
+    await user.uploadRun(original);
+    return { ...original, id: randomUUID(), originalRunId: original.id };
+  }
+
+  it("charges nothing", async () => {
+    const user = await server.signIn();
+
+    expect(await user.uploadRun(await createEdit(user))).toMatchObject({
+      result: { status: "applied" },
+      entitlement: { monthlyCalcCount: 2 },
+    });
+  });
+
+  it.each([
+    [
+      "other parts",
+      () => ({ content: createShelfRun(createShelfInputs()).content }),
+    ],
+    ["another parent", (edit) => ({ parentRunId: edit.originalRunId })],
+    [
+      "a whole run as its original",
+      (edit) => ({ originalRunId: edit.parentRunId }),
+    ],
+  ])("rejects one with %s", async (_, buildOverrides) => {
+    const user = await server.signIn();
+    const edit = await createEdit(user);
+
+    const { result } = await user.uploadRun({
+      ...edit,
+      ...buildOverrides(edit),
+    });
+
+    expect(result).toMatchObject({ error: { code: "invalid_layout" } });
+  });
+});
+
 describe("the stored plan of a run", () => {
   it("is Free when a Free user states Pro", async () => {
     const user = await server.signIn();
@@ -208,6 +250,36 @@ describe("syncing linked runs", () => {
       { usedByRunId: null, deletedAt: expect.any(String) },
     ]);
     expect(await user.pullRecords("syncConflict")).toEqual([]);
+  });
+
+  it("moves an offcut to a recut's nested edit without a conflict", async () => {
+    const { user, maya } = await createTeam();
+    const recut = await maya.driver.saveRecut();
+    await maya.syncChanges();
+    const edit = await recut.saveEdit(undefined, "nested");
+
+    await maya.syncChanges();
+
+    expect(maya.store.state.getState().failures).toEqual([]);
+    expect(await user.pullRecords("remnant")).toMatchObject([
+      { usedByRunId: edit.runId, deletedAt: null },
+    ]);
+    expect(await user.pullRecords("syncConflict")).toEqual([]);
+  });
+
+  it("continues a teammate's job with an edited continuation", async () => {
+    const { inputs, maya, tom } = await createTeam();
+    await maya.driver.markFirstCut();
+    const continuation = await maya.driver.saveContinuation(inputs);
+    const edit = await continuation.saveEdit();
+
+    await syncInOrder(maya, tom);
+
+    const runs = await tom.store.loadRecords(getRunCollection(edit.projectId));
+    expect(findContinuation(runs, tom.driver.runId)).toMatchObject({
+      id: edit.runId,
+      originalRunId: continuation.runId,
+    });
   });
 
   it("completes a continued run on a teammate's device", async () => {

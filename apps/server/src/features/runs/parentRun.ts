@@ -1,8 +1,9 @@
 import { isDeepStrictEqual } from "node:util";
 import type { ErrorDetails } from "@sheetwright/core/api/errors";
 import type { RunUploadRequest } from "@sheetwright/core/api/runs";
-import type { Plan } from "@sheetwright/core/plans/products";
 import { idSchema } from "@sheetwright/core/records/fields";
+import type { FieldValues } from "@sheetwright/core/records/operation";
+import type { Run } from "@sheetwright/core/records/run";
 import type {
   RunContent,
   RunSnapshot,
@@ -13,9 +14,8 @@ import type { Transaction } from "../../database/database";
 import { IS_RUN_CONTENT } from "./joinConditions";
 import { runContents, runs } from "./tables";
 
-export interface ParentRun {
-  id: string;
-  plan: Plan;
+export interface ParentRun
+  extends Pick<Run, "id" | "kind" | "parentRunId" | "plan"> {
   content: RunContent;
 }
 
@@ -38,18 +38,38 @@ const INVALID_RECUT: ErrorDetails = {
   field: "content.snapshot",
 };
 
-/** Finds the run that the upload names as its parent, in the same project. */
+function isEditedContinuation({ kind, originalRunId }: FieldValues): boolean {
+  return kind === "continuation" && Boolean(originalRunId);
+}
+
+/** Returns whether a run with `values` takes its inputs from another run instead of a calculation. */
+export function isDerivedRun(values: FieldValues): boolean {
+  return (
+    values.kind === "edited" ||
+    values.kind === "recut" ||
+    isEditedContinuation(values)
+  );
+}
+
+/** Finds the run that the upload is based on, in the same project. For an edited continuation that is its original. */
 export async function findParentRun(
   transaction: Transaction,
   { workspaceId, operation }: RunUploadRequest,
 ): Promise<ParentRun | undefined> {
+  const values = operation.changedValues;
   const parentRunId = idSchema.safeParse(
-    operation.changedValues.parentRunId,
+    isEditedContinuation(values) ? values.originalRunId : values.parentRunId,
   ).data;
   if (!parentRunId) return undefined;
 
   const [parent] = await transaction
-    .select({ id: runs.id, plan: runs.plan, content: runContents.content })
+    .select({
+      id: runs.id,
+      kind: runs.kind,
+      parentRunId: runs.parentRunId,
+      plan: runs.plan,
+      content: runContents.content,
+    })
     .from(runs)
     .innerJoin(runContents, IS_RUN_CONTENT)
     .where(
@@ -76,18 +96,38 @@ function hasParentInputs(snapshot: RunSnapshot, parent: RunSnapshot): boolean {
   );
 }
 
-/** Edited runs and recuts use no quota, so their inputs must come from `parent`. */
-export function findParentError(
+/** Returns whether the upload continues the same sheets of the same run as `original`. */
+function hasSameContinuation(
   { operation, content }: RunUploadRequest,
+  original: ParentRun,
+): boolean {
+  return (
+    original.kind === "continuation" &&
+    original.parentRunId === operation.changedValues.parentRunId &&
+    isDeepStrictEqual(content.continuation, original.content.continuation)
+  );
+}
+
+/** A derived run uses no quota, so its inputs must come from `parent`. */
+export function findParentError(
+  request: RunUploadRequest,
   parent: ParentRun | undefined,
 ): ErrorDetails | null {
-  const { kind, parentRunId } = operation.changedValues;
+  const { operation, content } = request;
+  const { kind, parentRunId, originalRunId } = operation.changedValues;
   if (kind === "computed" && !parentRunId) return null;
   if (!parent) return MISSING_PARENT_RUN;
-  if (kind === "continuation") return null;
+  if (kind === "continuation" && !originalRunId) return null;
 
   const { snapshot } = parent.content;
-  if (kind === "recut")
-    return isRecutOf(content, parent.id, snapshot) ? null : INVALID_RECUT;
+  if (kind === "recut") {
+    // An edit can be saved as nested.
+    const { cutType } = originalRunId ? content.snapshot : snapshot;
+    return isRecutOf(content, parent.id, { ...snapshot, cutType })
+      ? null
+      : INVALID_RECUT;
+  }
+  if (kind === "continuation" && !hasSameContinuation(request, parent))
+    return CHANGED_INPUTS;
   return hasParentInputs(content.snapshot, snapshot) ? null : CHANGED_INPUTS;
 }

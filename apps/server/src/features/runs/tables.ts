@@ -35,6 +35,7 @@ export const runs = pgTable(
     number: integer().notNull(),
     kind: runKind().notNull(),
     parentRunId: uuid(),
+    originalRunId: uuid(),
     plan: runPlan().notNull(),
     inputsHash: text().notNull(),
     cutType: cutType().notNull(),

@@ -21,7 +21,12 @@ import { buildResult } from "../sync/operationResults";
 import { applyOperations } from "../sync/push";
 import { lockWorkspace, requireMember } from "../workspaces/access";
 import { isValidContent } from "./isValidContent";
-import { findParentError, findParentRun, type ParentRun } from "./parentRun";
+import {
+  findParentError,
+  findParentRun,
+  isDerivedRun,
+  type ParentRun,
+} from "./parentRun";
 import { runContents, runs } from "./tables";
 
 const INVALID_LAYOUT: ErrorDetails = {
@@ -42,8 +47,7 @@ async function chargeRun(
 ): Promise<void> {
   const { operation, userId, calculatedAt, entitlementIssuedAt, now } = upload;
   const isFree =
-    operation.changedValues.kind === "edited" ||
-    operation.changedValues.kind === "recut" ||
+    isDerivedRun(operation.changedValues) ||
     isSampleSnapshot(upload.content.snapshot);
   if (isFree) return;
 
@@ -61,7 +65,7 @@ async function getRunPlan(
   parent: ParentRun | undefined,
 ): Promise<Plan> {
   const { operation, userId, calculatedAt, entitlementIssuedAt, now } = upload;
-  const { kind, plan: statedPlan } = operation.changedValues;
+  const { plan: statedPlan } = operation.changedValues;
   const purchases = await listPurchases(transaction, userId);
   const entitledPlans = [
     getOfflinePlan(purchases, now),
@@ -70,8 +74,8 @@ async function getRunPlan(
       clampCalculationTime(calculatedAt, entitlementIssuedAt, now),
     ),
   ];
-  // A continuation is a calculation of new inputs, so it inherits nothing.
-  if (parent && kind !== "continuation") entitledPlans.push(parent.plan);
+  if (parent && isDerivedRun(operation.changedValues))
+    entitledPlans.push(parent.plan);
 
   const [maxPlan] = entitledPlans.sort(comparePlans).reverse();
   return (

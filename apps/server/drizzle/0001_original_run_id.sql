@@ -1,0 +1,1 @@
+ALTER TABLE "runs" ADD COLUMN "original_run_id" uuid;
