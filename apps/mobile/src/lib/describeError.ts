@@ -1,5 +1,6 @@
 import { ApiError } from "@sheetwright/core/client/apiError";
 import { BillingError } from "@sheetwright/core/plans/billing";
+import { ReplacementError } from "@sheetwright/core/recuts/replacementError";
 import { StorageError } from "@sheetwright/core/storage/storageError";
 
 const STORAGE_MESSAGES: Record<StorageError["failure"], string> = {
@@ -15,7 +16,11 @@ const STORAGE_MESSAGES: Record<StorageError["failure"], string> = {
 /** Returns the message that users see for `error`. */
 export function describeError(error: unknown): string {
   if (error instanceof StorageError) return STORAGE_MESSAGES[error.failure];
-  if (error instanceof ApiError || error instanceof BillingError)
+  if (
+    error instanceof ApiError ||
+    error instanceof BillingError ||
+    error instanceof ReplacementError
+  )
     return error.message;
   return "Something went wrong. Please try again.";
 }

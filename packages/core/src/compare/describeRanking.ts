@@ -1,3 +1,4 @@
+import { isPartialRun } from "../recuts/linkedRuns";
 import { formatCount } from "../units/formatQuantities";
 import type { CostMismatch } from "./findCostMismatch";
 import { formatGap, type Metrics } from "./metrics";
@@ -73,8 +74,9 @@ export function describeRanking(
     return {
       tone: "info",
       title: "Only one run so far",
-      message:
-        "Edit this layout, or change the project and calculate again, to compare.",
+      message: isPartialRun(runs[0])
+        ? "This run holds only part of the job. Edit it to compare its layouts."
+        : "Edit this layout, or change the project and calculate again, to compare.",
     };
   }
   if (bestRuns.length === 0) {

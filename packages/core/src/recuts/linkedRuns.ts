@@ -78,7 +78,12 @@ export function listLinkedRuns(runs: readonly Run[], run: Run): Run[] {
   ].flatMap((linkedRun) => [linkedRun, ...listRecuts(runs, linkedRun.id)]);
 }
 
-/** Returns whether `run` needs recalculating for `inputsHash`. A recut, a replaced run or a run with a continuation never does. */
+/** Returns whether a later run continues or replaces `run`. */
+export function hasSuccessor(runs: readonly Run[], run: Run): boolean {
+  return Boolean(findContinuation(runs, run.id) ?? findReplacement(runs, run));
+}
+
+/** Returns whether `run` needs recalculating for `inputsHash`. A recut or a run with a successor never does. */
 export function isRunOutOfDate(
   run: Run,
   { runs, inputsHash }: { runs: readonly Run[]; inputsHash: string },
@@ -86,7 +91,6 @@ export function isRunOutOfDate(
   return (
     run.inputsHash !== inputsHash &&
     run.kind !== "recut" &&
-    !findContinuation(runs, run.id) &&
-    !findReplacement(runs, run)
+    !hasSuccessor(runs, run)
   );
 }

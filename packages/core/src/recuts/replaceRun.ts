@@ -24,11 +24,9 @@ import {
   listRecuts,
 } from "./linkedRuns";
 import { loadRunGroup, type StoredRun } from "./loadRunGroup";
+import { ReplacementError } from "./replacementError";
 import { buildRecutCancelChanges } from "./saveRecut";
 import { listStartedSheets } from "./startedSheets";
-
-/** Its message is written for users. */
-export class ReplacementError extends Error {}
 
 /** A new layout for a partial run. */
 interface Replacement

@@ -1,21 +1,25 @@
 import { describeRanking } from "@sheetwright/core/compare/describeRanking";
 import { createMetrics } from "@sheetwright/core/compare/metrics";
 import { rankRuns } from "@sheetwright/core/compare/rankRuns";
+import { getRunCollection } from "@sheetwright/core/records/collections";
 import type { Project } from "@sheetwright/core/records/project";
 import type { Run } from "@sheetwright/core/records/run";
-import { isPartialRun } from "@sheetwright/core/recuts/linkedRuns";
+import {
+  isPartialRun,
+  listVersions,
+} from "@sheetwright/core/recuts/linkedRuns";
 import { sortRuns } from "@sheetwright/core/runs/findLatestRun";
-import { Redirect, router } from "expo-router";
+import { Redirect } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { BackButton } from "@/components/BackButton";
 import { Banner } from "@/components/Banner";
-import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ProjectFallbackScreen } from "@/features/sync/components/ProjectFallbackScreen";
 import { playHaptic } from "@/lib/haptics";
 import { getResultRoute } from "@/lib/projectRoutes";
 import { useProjectDetails } from "@/records/useProjectDetails";
+import { useAllRecords } from "@/records/useRecords";
 import { usePricedRuns } from "../hooks/usePricedRuns";
 import { CompareBody } from "./CompareBody";
 import {
@@ -23,6 +27,7 @@ import {
   CompareOptionsButton,
 } from "./CompareOptionsButton";
 import { RunTable } from "./RunTable";
+import { SelectedRunButton } from "./SelectedRunButton";
 
 const DEFAULT_OPTIONS: CompareOptions = {
   isBestFirst: false,
@@ -82,14 +87,7 @@ function RunComparison({
       />
       <CompareBody
         banner={<Banner {...describeRanking(ranking, metrics)} />}
-        action={
-          <Button
-            label={`Open run ${selectedRun.number}`}
-            onPress={() =>
-              router.dismissTo(getResultRoute(project.id, selectedRun.id))
-            }
-          />
-        }
+        action={<SelectedRunButton projectId={project.id} run={selectedRun} />}
       >
         <RunTable
           // A scroll position belongs to one list of columns.
@@ -109,7 +107,7 @@ function RunComparison({
   );
 }
 
-/** Compares the runs that cover a whole project. `runId` is the run whose Result opened the screen. */
+/** Compares the runs that cover a whole project, or the versions of a partial run. `runId` is the run whose Result opened the screen. */
 export function CompareScreen({
   projectId,
   runId,
@@ -118,12 +116,16 @@ export function CompareScreen({
   runId: string;
 }): ReactElement {
   const query = useProjectDetails(projectId);
+  const { data: allRuns = [] } = useAllRecords(getRunCollection(projectId));
   if (!query.data) return <ProjectFallbackScreen query={query} />;
 
-  const runs = query.data.runs.filter((run) => !isPartialRun(run));
-  const sourceRun = runs.find(({ id }) => id === runId);
-  // Result explains a run that is missing or partial.
+  const sourceRun = allRuns.find(({ id }) => id === runId);
+  // Result explains a run that is missing.
   if (!sourceRun) return <Redirect href={getResultRoute(projectId, runId)} />;
+
+  const runs = isPartialRun(sourceRun)
+    ? listVersions(allRuns, sourceRun)
+    : query.data.runs.filter((run) => !isPartialRun(run));
   return (
     <RunComparison
       project={query.data.project}

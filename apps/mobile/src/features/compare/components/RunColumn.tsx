@@ -1,5 +1,6 @@
 import type { ComparedFigure } from "@sheetwright/core/compare/compareFigures";
 import type { Run } from "@sheetwright/core/records/run";
+import { isEditedRun } from "@sheetwright/core/recuts/linkedRuns";
 import { CUT_TYPE_NAMES } from "@sheetwright/core/runs/cutTypeNames";
 import { formatDay } from "@sheetwright/core/text/formatDate";
 import {
@@ -13,6 +14,7 @@ import { View } from "react-native";
 import { Badge } from "@/components/Badge";
 import { Touchable } from "@/components/Touchable";
 import { RunStatusBadge } from "@/features/runs/components/RunStatusBadge";
+import { useReplacement } from "@/features/runs/hooks/useReplacement";
 import { useIsRunProvisional } from "@/features/sync/hooks/useIsRunProvisional";
 import { useCurrentTime } from "@/lib/useCurrentTime";
 import type { TableLayout } from "../hooks/useTableLayout";
@@ -37,7 +39,7 @@ function describeColumn(
 ): string {
   return [
     `Run ${run.number}`,
-    run.kind === "edited" && "edited",
+    isEditedRun(run) && "edited",
     isProvisional && "not synced",
     run.unplacedCount > 0 &&
       `${formatCount(run.unplacedCount, "part")} left out`,
@@ -69,6 +71,7 @@ export function RunColumn({
 }: RunColumnProps): ReactElement {
   const now = useCurrentTime();
   const isProvisional = useIsRunProvisional(run.id);
+  const isReplaced = useReplacement(projectId, run.id) !== undefined;
 
   return (
     <Touchable
@@ -88,7 +91,7 @@ export function RunColumn({
       >
         <CellText weight="semibold">{`Run ${run.number}`}</CellText>
         <View className="min-h-5 justify-center">
-          {run.kind === "edited" ? (
+          {isEditedRun(run) ? (
             <Badge tone="info" icon={PencilSimpleIcon} label="Edited" />
           ) : (
             <CellText variant="caption" className="text-gray-10">
@@ -131,7 +134,11 @@ export function RunColumn({
           {CUT_TYPE_NAMES[run.cutType]}
         </CellText>
         <View className="max-w-full">
-          <RunStatusBadge projectId={projectId} runId={run.id} />
+          {isReplaced ? (
+            <Badge label="Replaced" />
+          ) : (
+            <RunStatusBadge projectId={projectId} runId={run.id} />
+          )}
         </View>
       </View>
       {isSelected && (

@@ -13,6 +13,7 @@ import { useRunReference } from "@/features/runs/hooks/useRunReference";
 import type { RunResult } from "@/features/runs/runResult";
 import { getResultRoute } from "@/lib/projectRoutes";
 import { RecutList } from "./RecutList";
+import { ReplacementNotice } from "./ReplacementNotice";
 
 function ParentNotice({
   project,
@@ -110,7 +111,7 @@ function RecutsNotice({ project, run }: RunResult): ReactElement | null {
   );
 }
 
-/** Result's links to a run's parent, continuation and recuts. */
+/** Result's links to a run's replacement, parent, continuation and recuts. */
 export function LinkedRunNotices({
   result,
 }: {
@@ -118,6 +119,13 @@ export function LinkedRunNotices({
 }): ReactElement {
   return (
     <>
+      {result.run.kind === "continuation" && (
+        <ReplacementNotice
+          projectId={result.project.id}
+          runId={result.run.id}
+          getRoute={getResultRoute}
+        />
+      )}
       <ParentNotice {...result} />
       <ContinuationNotice {...result} />
       <RecutsNotice {...result} />

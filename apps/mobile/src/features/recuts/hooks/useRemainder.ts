@@ -1,5 +1,5 @@
 import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
-import { findContinuation } from "@sheetwright/core/recuts/linkedRuns";
+import { hasSuccessor } from "@sheetwright/core/recuts/linkedRuns";
 import {
   planRemainder,
   type Remainder,
@@ -18,7 +18,7 @@ export function useRemainder(
 ): Remainder | null | undefined {
   const { project, runs, latestRun } = details;
   const run =
-    runs.find(({ id }) => id === runId && !findContinuation(runs, id)) ??
+    runs.find((other) => other.id === runId && !hasSuccessor(runs, other)) ??
     latestRun;
   const statuses = useRunStatuses(project.id, run ? [run.id] : []);
   // A run that nobody has started is not read. Decided once, so that a teammate's first cut does not restart the search.

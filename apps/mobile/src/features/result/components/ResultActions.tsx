@@ -1,5 +1,4 @@
 import { isQuotable } from "@sheetwright/core/quotes/quoteSource";
-import { isPartialRun } from "@sheetwright/core/recuts/linkedRuns";
 import { clsx } from "clsx";
 import { router } from "expo-router";
 import { ColumnsIcon } from "phosphor-react-native/src/icons/Columns";
@@ -43,7 +42,6 @@ export function ResultActions({
   // Export opens the same sheet as Share.
   const isCondensed =
     !isLarge && (hasFigureColumn || unscaledWidth < SHARE_MIN_WIDTH);
-  const isWholeProject = !isPartialRun(run);
 
   return (
     <View
@@ -53,30 +51,24 @@ export function ResultActions({
         isLarge && !hasFigureColumn && "gap-x-2.5",
       )}
     >
-      {isWholeProject && (
-        <IconAction
-          label="Edit"
-          icon={PencilSimpleIcon}
-          disabled={run.sheetsUsed === 0}
-          onPress={() =>
-            router.navigate(
-              getLayoutEditorRoute(project.id, run.id, sheetIndex),
-            )
-          }
-        />
-      )}
+      <IconAction
+        label="Edit"
+        icon={PencilSimpleIcon}
+        disabled={run.sheetsUsed === 0}
+        onPress={() =>
+          router.navigate(getLayoutEditorRoute(project.id, run.id, sheetIndex))
+        }
+      />
       {isQuotable(result.content) && <QuoteAction result={result} />}
       <ExportAction result={result} section="files" />
       {!isCondensed && <ExportAction result={result} section="link" />}
-      {isWholeProject && (
-        <View className="mr-1">
-          <IconAction
-            label="Compare"
-            icon={ColumnsIcon}
-            onPress={() => router.navigate(getCompareRoute(project.id, run.id))}
-          />
-        </View>
-      )}
+      <View className="mr-1">
+        <IconAction
+          label="Compare"
+          icon={ColumnsIcon}
+          onPress={() => router.navigate(getCompareRoute(project.id, run.id))}
+        />
+      </View>
       <Button
         label="Workshop"
         icon={

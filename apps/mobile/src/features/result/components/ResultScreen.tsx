@@ -1,13 +1,9 @@
-import { router } from "expo-router";
-import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import type { ReactElement } from "react";
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
 import { Screen } from "@/components/Screen";
 import { ProjectFallbackScreen } from "@/features/sync/components/ProjectFallbackScreen";
 import { useIsRunProvisional } from "@/features/sync/hooks/useIsRunProvisional";
-import { getEditorRoute } from "@/lib/projectRoutes";
 import { useProjectDetails } from "@/records/useProjectDetails";
+import { MissingRunState } from "./MissingRunState";
 import { ResultBody } from "./ResultBody";
 import { ResultHeader } from "./ResultHeader";
 
@@ -24,7 +20,6 @@ export function ResultScreen({
   if (!details) return <ProjectFallbackScreen query={query} />;
 
   const run = details.runs.find(({ id }) => id === runId);
-  const editorRoute = getEditorRoute(projectId);
 
   return (
     <Screen>
@@ -32,17 +27,7 @@ export function ResultScreen({
       {run ? (
         <ResultBody key={run.id} details={details} run={run} />
       ) : (
-        <EmptyState
-          icon={MagnifyingGlassIcon}
-          tone="neutral"
-          title="Run not found"
-          message="This project has no such run. The link may be incomplete."
-        >
-          <Button
-            label="Open the project"
-            onPress={() => router.dismissTo(editorRoute)}
-          />
-        </EmptyState>
+        <MissingRunState projectId={projectId} runId={runId} />
       )}
     </Screen>
   );

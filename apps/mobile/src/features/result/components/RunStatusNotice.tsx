@@ -1,3 +1,4 @@
+import { isEditedRun } from "@sheetwright/core/recuts/linkedRuns";
 import { DEFAULT_TIME_LIMIT_MS } from "@sheetwright/solver/model/solution";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { StopCircleIcon } from "phosphor-react-native/src/icons/StopCircle";
@@ -24,7 +25,7 @@ function getNoticeProps({
       },
     };
   }
-  if (run.kind === "edited") {
+  if (isEditedRun(run)) {
     return { icon: PencilSimpleIcon, title: "Edited by hand" };
   }
   if (run.stopReason === "timeout") {

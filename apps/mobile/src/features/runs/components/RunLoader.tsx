@@ -1,9 +1,11 @@
+import { getRunCollection } from "@sheetwright/core/records/collections";
 import { Redirect } from "expo-router";
 import { Fragment, type ReactElement, type ReactNode } from "react";
 import { z } from "zod";
 import { ProjectFallbackScreen } from "@/features/sync/components/ProjectFallbackScreen";
 import { getResultRoute } from "@/lib/projectRoutes";
 import { useProjectDetails } from "@/records/useProjectDetails";
+import { useAllRecords } from "@/records/useRecords";
 import { useRunContent } from "@/records/useRunContent";
 import type { RunResult } from "../runResult";
 
@@ -30,9 +32,11 @@ export function RunLoader({
 }): ReactElement {
   const detailsQuery = useProjectDetails(projectId);
   const contentQuery = useRunContent(runId);
+  // Saving the edit of a recut deletes that recut while its editor is still open.
+  const { data: runs = [] } = useAllRecords(getRunCollection(projectId));
   if (!detailsQuery.data) return <ProjectFallbackScreen query={detailsQuery} />;
 
-  const { project, runs } = detailsQuery.data;
+  const { project } = detailsQuery.data;
   const run = runs.find(({ id }) => id === runId);
   const content = contentQuery.data;
   // Result explains a run that is missing, not downloaded or empty.

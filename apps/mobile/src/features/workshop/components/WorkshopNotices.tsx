@@ -6,8 +6,10 @@ import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
+import { ReplacementNotice } from "@/features/recuts/components/ReplacementNotice";
 import { RemnantProblemNotice } from "@/features/remnants/components/RemnantProblemNotice";
 import { useRecalculate } from "@/features/runs/hooks/useRecalculate";
+import { getWorkshopRoute } from "@/lib/projectRoutes";
 
 interface WorkshopNoticesProps {
   run: CuttingRun;
@@ -24,6 +26,13 @@ export function WorkshopNotices({
 
   return (
     <>
+      {summary.kind === "continuation" && (
+        <ReplacementNotice
+          projectId={run.projectId}
+          runId={run.runId}
+          getRoute={getWorkshopRoute}
+        />
+      )}
       <RemnantProblemNotice run={run} />
       {summary.unplacedCount > 0 && (
         <Banner
