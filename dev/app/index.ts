@@ -3,10 +3,12 @@ import { createDeviceDependencies } from "@/platform/createDeviceDependencies";
 import { registerApp } from "@/registerApp";
 import { createFakeStore } from "../billing/fakeStore";
 import { getDevServerUrl } from "./devServerUrl";
+import { reportEmulatedFontScale } from "./reportEmulatedFontScale";
 import { showStoreDialog } from "./showStoreDialog";
 
 const dependencies = createDeviceDependencies(getDevServerUrl());
 
+reportEmulatedFontScale();
 registerApp({
   ...dependencies,
   termsUrl: "https://example.com/terms",

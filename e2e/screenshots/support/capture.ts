@@ -1,12 +1,11 @@
 import { expect, type Page } from "@playwright/test";
+import { runWithFontScale } from "./fontScale";
 
 const OUTPUT_DIRECTORY = "screenshots";
 /** Longer than the longest transition, a bottom sheet's 260 ms. */
 const TRANSITION_DURATION_MS = 350;
 const MAX_FRAME_COUNT = 8;
-/** Approximates a phone's enlarged system text, which a browser does not report to the app. */
-const LARGE_TEXT_STYLE =
-  "html, body { text-size-adjust: 130% !important } svg, .text-readout { text-size-adjust: 100% }";
+const FONT_SCALES = [1.3, 2];
 
 const DEVICES = {
   phone: { width: 390, height: 844, insets: { top: 52, bottom: 34 } },
@@ -73,9 +72,11 @@ export async function captureMainScreen(
   expectedText?: string | RegExp,
 ): Promise<void> {
   await captureState(page, stateName, expectedText);
-  const styleTag = await page.addStyleTag({ content: LARGE_TEXT_STYLE });
-  await saveScreenshot(page, `large-text/${stateName}`);
-  await styleTag.evaluate((element) => element.remove());
+  for (const fontScale of FONT_SCALES) {
+    await runWithFontScale(page, fontScale, () =>
+      saveScreenshot(page, `text-${fontScale}x/${stateName}`),
+    );
+  }
   for (const deviceName of ["small", "landscape", "tablet"] as const) {
     await emulateDevice(page, deviceName);
     await saveScreenshot(page, `${deviceName}/${stateName}`);
