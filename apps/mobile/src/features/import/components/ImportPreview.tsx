@@ -1,9 +1,10 @@
 import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { type ReactElement, useMemo, useState } from "react";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { DiscardChangesDialog } from "@/components/DiscardChangesDialog";
 import { RecyclingList } from "@/components/RecyclingList";
+import { useWindowLayout } from "@/lib/windowLayout";
 import type { LoadedPartList } from "../actions/loadPartList";
 import { useImportDraft } from "../hooks/useImportDraft";
 import type { PartListLoader } from "../hooks/usePartListLoader";
@@ -29,6 +30,7 @@ export function ImportPreview({
   projectUnit,
 }: ImportPreviewProps): ReactElement {
   const draft = useImportDraft(partList, inputs?.sheets, projectUnit);
+  const { isPhoneLandscape } = useWindowLayout();
   const [openSheet, setOpenSheet] = useState<PreviewSheet | null>(null);
   const [pendingRestart, setPendingRestart] = useState<{
     restart: () => void;
@@ -46,36 +48,52 @@ export function ImportPreview({
     else restart();
   }
 
+  const sourceCard = (
+    <SourceCard
+      draft={draft}
+      sheetUnit={sheetUnit}
+      existingParts={inputs?.parts ?? []}
+      onOpenSheet={setOpenSheet}
+    />
+  );
+  const notices = <ImportNotices draft={draft} onOpenSheet={setOpenSheet} />;
+
   return (
     <>
-      <View className="w-full max-w-[640px] flex-1 self-center">
-        <RecyclingList
-          // The key returns the list to its top when the filter changes.
-          key={String(showsSkippedOnly)}
-          data={showsSkippedOnly ? skippedRows : draft.rows}
-          keyExtractor={(row) => String(row.rowNumber)}
-          getItemType={(row) => (row.issue ? "skipped" : "ready")}
-          renderItem={({ item }) => (
-            <PreviewRow
-              row={item}
-              unit={draft.unit}
-              onPress={() => setOpenSheet({ type: "row", row: item })}
-            />
-          )}
-          ListHeaderComponent={
-            <View className="border-gray-5 gap-3 border-b px-4 pt-3 pb-2">
-              <SourceCard
-                draft={draft}
-                sheetUnit={sheetUnit}
-                existingParts={inputs?.parts ?? []}
-                onOpenSheet={setOpenSheet}
+      <View className="flex-1 flex-row justify-center">
+        {isPhoneLandscape && (
+          <ScrollView
+            className="flex-1"
+            contentContainerClassName="gap-3 py-3 pl-4 pr-2"
+          >
+            {notices}
+            {sourceCard}
+          </ScrollView>
+        )}
+        <View className="max-w-[640px] flex-1">
+          <RecyclingList
+            // The key returns the list to its top when the filter changes.
+            key={String(showsSkippedOnly)}
+            data={showsSkippedOnly ? skippedRows : draft.rows}
+            keyExtractor={(row) => String(row.rowNumber)}
+            getItemType={(row) => (row.issue ? "skipped" : "ready")}
+            renderItem={({ item }) => (
+              <PreviewRow
+                row={item}
+                unit={draft.unit}
+                onPress={() => setOpenSheet({ type: "row", row: item })}
               />
-              <ImportNotices draft={draft} onOpenSheet={setOpenSheet} />
-              <ColumnHeader draft={draft} onOpenSheet={setOpenSheet} />
-            </View>
-          }
-          ListFooterComponent={<View className="h-5" />}
-        />
+            )}
+            ListHeaderComponent={
+              <View className="border-gray-5 gap-3 border-b px-4 pt-3 pb-2">
+                {!isPhoneLandscape && sourceCard}
+                {!isPhoneLandscape && notices}
+                <ColumnHeader draft={draft} onOpenSheet={setOpenSheet} />
+              </View>
+            }
+            ListFooterComponent={<View className="h-5" />}
+          />
+        </View>
       </View>
       <ConfirmBar
         draft={draft}

@@ -1,4 +1,5 @@
 import { useWindowDimensions } from "react-native";
+import { useWindowLayout } from "@/lib/windowLayout";
 
 /** Below this width, at the default text size, the grain column is left out. */
 const GRAIN_COLUMN_MIN_WIDTH = 370;
@@ -20,7 +21,9 @@ const COLUMNS: PreviewColumn[] = [
 
 export function usePreviewColumns(): PreviewColumn[] {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale >= GRAIN_COLUMN_MIN_WIDTH
+  // In landscape the import settings take the other half.
+  const listWidth = useWindowLayout().isPhoneLandscape ? width / 2 : width;
+  return listWidth / fontScale >= GRAIN_COLUMN_MIN_WIDTH
     ? COLUMNS
     : COLUMNS.filter(({ field }) => field !== "grain");
 }
