@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode, Ref } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { twMerge } from "tailwind-merge";
+import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
 import { useWindowSizeClass } from "@/lib/useWindowSizeClass";
 import { Button } from "./Button";
 import { Overlay } from "./overlay/Overlay";
@@ -58,6 +59,7 @@ export function BottomSheet({
         <Text
           role="heading"
           variant="headline"
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
           numberOfLines={2}
           className="max-w-full shrink-0"
         >

@@ -37,7 +37,7 @@ export function Metric({
       <Text
         variant="caption"
         maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
-        className="text-gray-10"
+        className="text-gray-10 mr-auto"
       >
         {label}
       </Text>

@@ -2,20 +2,20 @@ import { measureDiagram } from "@sheetwright/core/diagram/buildDiagram";
 import type { Rectangle } from "@sheetwright/solver/model/layout";
 import { clamp } from "es-toolkit/math/clamp";
 import type { Size } from "@/components/MeasuredView";
+import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
 
-const FIGURE_COLUMN_WIDTH = 106;
+const COLUMN_WIDTH = 106;
 /** From this width on, figures beside the sheet get two columns. */
 const TWO_COLUMN_MIN_WIDTH = 640;
-const FIGURES_BESIDE_MIN_HEIGHT = 490;
+const COLUMN_PREFERRED_HEIGHT = 490;
 const COLUMN_MIN_HEIGHT = 440;
 const TABLE_MIN_HEIGHT = 340;
 const TABLE_MIN_WIDTH = 130;
 const TABLE_MAX_WIDTH = 170;
 const FIGURES_BELOW_HEIGHT = 126;
-/** In less width, the buttons below a sheet wrap to a line of their own. */
+/** In less width, the buttons or the figures below a sheet wrap to a second line. */
 const UNWRAPPED_ROW_MIN_WIDTH = 330;
-const WRAPPED_BUTTONS_HEIGHT = 48;
-const MAX_FONT_SCALE = 1.5;
+const WRAPPED_LINE_HEIGHT = 48;
 /** In less room the diagram is clipped, not shrunk. */
 const MIN_DIAGRAM_SIDE = 80;
 
@@ -58,7 +58,7 @@ function computeBesideWidth(
 ): number {
   if (selectBesideFormat(size, fontScale) === "column") {
     const columnCount = size.width >= TWO_COLUMN_MIN_WIDTH ? 2 : 1;
-    return columnCount * FIGURE_COLUMN_WIDTH * fontScale;
+    return columnCount * COLUMN_WIDTH * fontScale;
   }
   const largestFrame = getFrame(
     size.width - TABLE_MIN_WIDTH * fontScale,
@@ -78,7 +78,7 @@ export function arrangeSheetView(
   fontScale: number,
 ): SheetViewArrangement {
   const { width, height } = size;
-  const clampedFontScale = clamp(fontScale, 1, MAX_FONT_SCALE);
+  const clampedFontScale = clamp(fontScale, 1, CONTROL_MAX_FONT_SCALE);
   const isRowWrapped = width / clampedFontScale < UNWRAPPED_ROW_MIN_WIDTH;
   const besideFrame = getFrame(
     width - computeBesideWidth(sheetBounds, size, clampedFontScale),
@@ -87,8 +87,8 @@ export function arrangeSheetView(
   const belowFrame = getFrame(
     width,
     height -
-      FIGURES_BELOW_HEIGHT * clampedFontScale -
-      (isRowWrapped ? WRAPPED_BUTTONS_HEIGHT : 0),
+      (FIGURES_BELOW_HEIGHT + (isRowWrapped ? WRAPPED_LINE_HEIGHT : 0)) *
+        clampedFontScale,
   );
   const beside = measureDiagram(sheetBounds, besideFrame);
   const below = measureDiagram(sheetBounds, belowFrame);
@@ -101,14 +101,15 @@ export function arrangeSheetView(
     };
   }
   // The legend ends level with the sheet unless the figures need more height.
+  const figureFormat = selectBesideFormat(size, clampedFontScale);
+  const figureHeight =
+    figureFormat === "column" ? COLUMN_PREFERRED_HEIGHT : TABLE_MIN_HEIGHT;
   const rowHeight = Math.min(
     besideFrame.h,
-    Math.ceil(
-      Math.max(beside.height, FIGURES_BESIDE_MIN_HEIGHT * clampedFontScale),
-    ),
+    Math.ceil(Math.max(beside.height, figureHeight * clampedFontScale)),
   );
   return {
-    figureFormat: selectBesideFormat(size, clampedFontScale),
+    figureFormat,
     diagram: { width: besideFrame.w, height: rowHeight },
     figures: { width: width - besideFrame.w, height: rowHeight },
   };

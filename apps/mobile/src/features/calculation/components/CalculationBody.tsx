@@ -51,13 +51,13 @@ export function CalculationBody({
   return (
     <DiagramScreenBody
       panel={<CalculationPanel {...calculation} />}
-      figures={
+      renderFigures={(format) =>
         progress.preview && (
           <PreviewFigures
             preview={progress.preview}
             iterationCount={progress.iterationCount}
             unit={project.unit}
-            format="column"
+            format={format}
           />
         )
       }

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWindowLayout } from "@/lib/windowLayout";
+import type { FigureFormat } from "../arrangeSheetView";
 
 export interface FigureColumnProps {
   /** The content of the panel that describes the whole job. */
@@ -10,7 +11,7 @@ export interface FigureColumnProps {
   /** Shown at the top of the panel. */
   panelBadge?: ReactNode;
   /** The visible sheet's figures. In a window without the column, SheetView shows them. */
-  figures: ReactNode;
+  renderFigures: (format: FigureFormat) => ReactNode;
   /** Pinned at the bottom of the panel. */
   actions: ReactNode;
 }
@@ -18,11 +19,12 @@ export interface FigureColumnProps {
 export function FigureColumn({
   panel,
   panelBadge,
-  figures,
+  renderFigures,
   actions,
 }: FigureColumnProps): ReactElement {
   const { isLarge } = useWindowLayout();
   const insets = useSafeAreaInsets();
+  const figures = renderFigures(isLarge ? "column" : "row");
 
   return (
     <View
@@ -36,14 +38,14 @@ export function FigureColumn({
     >
       <ScrollView
         alwaysBounceVertical={false}
-        contentContainerClassName="grow gap-4 px-4 pt-4 pb-3"
+        contentContainerClassName="grow gap-3 px-4 pt-3 pb-3"
       >
         {panelBadge ? (
           <View className="-mb-1 items-start">{panelBadge}</View>
         ) : null}
         {panel}
         {figures ? (
-          <View className="border-gray-4 grow justify-between gap-4 border-t pt-4">
+          <View className="border-gray-4 grow justify-between gap-3 border-t pt-3">
             {figures}
           </View>
         ) : null}

@@ -14,7 +14,7 @@ interface FigureGridProps {
 
 const TABLE_STYLE = {
   className: "flex-col",
-  figureClassName: "flex-row flex-wrap items-baseline justify-between gap-x-1",
+  figureClassName: "flex-row flex-wrap items-baseline justify-end gap-x-1",
   mainSize: "regular",
   size: "compact",
 } as const;

@@ -69,13 +69,13 @@ function LoadedResult({
   return (
     <DiagramScreenBody
       panel={<ResultSummary result={result} />}
-      figures={
+      renderFigures={(format) =>
         layout && (
           <SheetDetails
             layout={layout}
             cuttingRun={cuttingRun}
             unit={project.unit}
-            format="column"
+            format={format}
           />
         )
       }

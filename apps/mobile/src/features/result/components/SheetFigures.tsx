@@ -18,6 +18,7 @@ import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
 import type { FigureFormat } from "@/features/diagram/arrangeSheetView";
 import { FigureGrid } from "@/features/diagram/components/FigureGrid";
+import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
 import { DiagramLegend } from "./DiagramLegend";
 
 const MATERIAL_LINE_COUNTS = { row: 1, column: 3, table: 2, shortTable: 1 };
@@ -40,38 +41,42 @@ function StockHeading({
   const isBeside = format !== "row";
 
   return (
-    <View
-      className={isBeside ? "gap-1.5" : "min-w-[45%] flex-1 flex-row gap-2"}
-    >
-      <View accessible className="shrink">
+    <View className={isBeside ? "w-full" : "min-w-[32%] flex-1"}>
+      <Text
+        variant="footnote"
+        weight="semibold"
+        numberOfLines={MATERIAL_LINE_COUNTS[format]}
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+      >
+        {formatMaterialName(layout.stock)}
+      </Text>
+      <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
         <Text
-          variant="footnote"
-          weight="semibold"
-          numberOfLines={MATERIAL_LINE_COUNTS[format]}
+          variant="caption"
+          numberOfLines={3}
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+          className="text-gray-10 max-w-full"
         >
-          {formatMaterialName(layout.stock)}
-        </Text>
-        <Text variant="caption" numberOfLines={3} className="text-gray-10">
           {[describeThicknessAndKerf(layout.stock, unit), remnantLocation]
             .filter(Boolean)
             .join(isBeside ? "\n" : " · ")}
         </Text>
+        {layout.isReplaced && <Badge tone="warning" label="Don’t cut" />}
+        {layout.remnantId !== null && !layout.isJobOffcut && (
+          <Badge
+            tone="success"
+            icon={RecycleIcon}
+            label={getShortCode(layout.remnantId)}
+          />
+        )}
+        {layout.count > 1 && !layout.isReplaced && (
+          <Badge
+            tone="accent"
+            icon={StackIcon}
+            label={`Cut ×${formatInteger(layout.count)}`}
+          />
+        )}
       </View>
-      {layout.isReplaced && <Badge tone="warning" label="Don’t cut" />}
-      {layout.remnantId !== null && !layout.isJobOffcut && (
-        <Badge
-          tone="success"
-          icon={RecycleIcon}
-          label={getShortCode(layout.remnantId)}
-        />
-      )}
-      {layout.count > 1 && !layout.isReplaced && (
-        <Badge
-          tone="accent"
-          icon={StackIcon}
-          label={`Cut ×${formatInteger(layout.count)}`}
-        />
-      )}
     </View>
   );
 }
@@ -104,7 +109,7 @@ export function SheetFigures(props: SheetFiguresProps): ReactElement {
       <View className={format === "shortTable" ? "gap-2" : "gap-3"}>
         <View
           className={
-            isBeside ? "flex-col" : "flex-row flex-wrap items-center gap-3"
+            isBeside ? "flex-col" : "flex-row flex-wrap items-center gap-2"
           }
         >
           <StockHeading {...props} />

@@ -10,6 +10,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Text } from "@/components/Text";
 import { useThemeColors } from "@/lib/theme";
+import { FACT_MAX_FONT_SCALE } from "../hooks/useWorkshopLayout";
 import { formatFactSize, StepFact } from "./StepFact";
 import type { StepProps } from "./types";
 
@@ -22,7 +23,11 @@ function PartCodeChip({ code }: { code: string }): ReactElement {
       className="min-h-7 min-w-7 items-center justify-center rounded-lg px-1"
       style={{ backgroundColor: fill }}
     >
-      <Text weight="bold" className="text-part-text">
+      <Text
+        weight="bold"
+        maxFontSizeMultiplier={FACT_MAX_FONT_SCALE}
+        className="text-part-text"
+      >
         {code}
       </Text>
     </View>
