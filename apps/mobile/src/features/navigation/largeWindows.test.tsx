@@ -4,6 +4,7 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
+import { createManualSolverHost } from "@/test/createManualSolverHost";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import { pressButton, selectTab } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
@@ -18,11 +19,12 @@ const TABLET_PORTRAIT = { width: 834, height: 1194 };
 const SPLIT_VIEW = { width: 507, height: 834 };
 const TABLET_LANDSCAPE = { width: 1194, height: 834 };
 
-async function renderUncalculatedProject() {
+async function renderUncalculatedProject(dependencies = {}) {
   const inputs = createProjectInputs();
   return renderApp({
     storage: await createProjectStorage([inputs]),
     initialUrl: `/projects/${inputs.project.id}`,
+    dependencies,
   });
 }
 
@@ -92,6 +94,16 @@ describe("a tablet in portrait", () => {
     await waitForResult();
 
     expect(screen.getByRole("tab", { name: "Sheets" })).toBeSelected();
+  });
+
+  it("disables Calculate while a calculation runs", async () => {
+    const { solverHost } = createManualSolverHost();
+    const { user } = await renderUncalculatedProject({ solverHost });
+
+    await pressButton(user, "Calculate");
+    await screen.findByRole("button", { name: "Stop and use this" });
+
+    expect(screen.getByRole("button", { name: "Calculate" })).toBeDisabled();
   });
 
   it("keeps the editor's tab in split view", async () => {

@@ -16,9 +16,11 @@ export const SECTION_ROUTE_NAMES = [
   "account",
 ];
 
+const CALCULATING_ROUTE_NAME = "projects/[projectId]/calculating";
+
 const EDITOR_PANE_ROUTE_NAMES = [
   "projects/[projectId]/index",
-  "projects/[projectId]/calculating",
+  CALCULATING_ROUTE_NAME,
   "projects/[projectId]/runs/[runId]/index",
 ];
 
@@ -39,6 +41,10 @@ export function isTopLevelRoute({ name, params }: WorkspaceRoute): boolean {
 
 export function isFullWindowRoute({ name }: WorkspaceRoute): boolean {
   return FULL_WINDOW_ROUTE_NAMES.includes(name);
+}
+
+export function isCalculatingRoute({ name }: WorkspaceRoute): boolean {
+  return name === CALCULATING_ROUTE_NAME;
 }
 
 /** Returns the ID of the project whose editor a large window shows beside `route`. */

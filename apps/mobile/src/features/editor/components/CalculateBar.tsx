@@ -16,12 +16,14 @@ import { CalculateStatus } from "./CalculateStatus";
 interface CalculateBarProps {
   details: ProjectDetails;
   check: ProjectCheck;
+  isCalculating: boolean;
   onShowBlocker: () => void;
 }
 
 export function CalculateBar({
   details,
   check,
+  isCalculating,
   onShowBlocker,
 }: CalculateBarProps): ReactElement {
   const { project, latestRun, inputsHash } = details;
@@ -57,7 +59,7 @@ export function CalculateBar({
         variant={isSecondaryAction ? "secondary" : "primary"}
         icon={LightningIcon}
         iconWeight="fill"
-        disabled={check.blocker !== null}
+        disabled={isCalculating || check.blocker !== null}
         onPress={() => requireCalculation(continueCalculation)}
       />
       {isConfirmingConflicts && (

@@ -7,12 +7,14 @@ import { ProjectEditor } from "./ProjectEditor";
 interface EditorPaneProps {
   projectId: string;
   width: number;
+  isCalculating: boolean;
 }
 
 /** The editor in a large window. The screen beside it reports a project that is unreadable or deleted. */
 export function EditorPane({
   projectId,
   width,
+  isCalculating,
 }: EditorPaneProps): ReactElement | null {
   const { data: details } = useProjectDetails(projectId);
   if (!details) return null;
@@ -25,7 +27,7 @@ export function EditorPane({
       style={{ width }}
     >
       <PaneWidthContext value={width}>
-        <ProjectEditor details={details} />
+        <ProjectEditor details={details} isCalculating={isCalculating} />
       </PaneWidthContext>
     </View>
   );

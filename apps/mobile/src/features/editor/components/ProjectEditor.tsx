@@ -18,8 +18,11 @@ import { SheetsTab } from "./sheets/SheetsTab";
 
 export function ProjectEditor({
   details: latestDetails,
+  isCalculating = false,
 }: {
   details: ProjectDetails;
+  /** True while a large window shows Calculating beside the editor. */
+  isCalculating?: boolean;
 }): ReactElement {
   // The form that saves a change responds before the lists behind it follow.
   const details = useDeferredValue(latestDetails);
@@ -103,6 +106,7 @@ export function ProjectEditor({
         <CalculateBar
           details={details}
           check={check}
+          isCalculating={isCalculating}
           onShowBlocker={showBlocker}
         />
       )}

@@ -8,6 +8,7 @@ import { PaneWidthContext } from "@/lib/paneDimensions";
 import { useWindowLayout } from "@/lib/windowLayout";
 import {
   getEditorPaneProjectId,
+  isCalculatingRoute,
   isFullWindowRoute,
   isTopLevelRoute,
   type WorkspaceRoute,
@@ -60,6 +61,7 @@ export function WorkspaceFrame({
             key={projectId}
             projectId={projectId}
             width={editorWidth}
+            isCalculating={isCalculatingRoute(route)}
           />
         ) : null}
         <View className="flex-1 overflow-hidden">
