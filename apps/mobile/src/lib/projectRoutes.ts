@@ -18,12 +18,15 @@ export function getWorkshopRoute(projectId: string, runId: string): Href {
   return `/projects/${projectId}/runs/${runId}/workshop`;
 }
 
+/** With the scope `unstarted`, the editor leaves out the sheets that are being cut. */
 export function getLayoutEditorRoute(
   projectId: string,
   runId: string,
   sheetIndex: number,
+  scope?: "unstarted",
 ): Href {
-  return `/projects/${projectId}/runs/${runId}/edit?sheetIndex=${sheetIndex}`;
+  const query = `?sheetIndex=${sheetIndex}${scope ? `&scope=${scope}` : ""}`;
+  return `/projects/${projectId}/runs/${runId}/edit${query}`;
 }
 
 export function getCompareRoute(projectId: string, runId: string): Href {

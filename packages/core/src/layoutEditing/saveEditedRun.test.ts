@@ -2,14 +2,19 @@ import type { CutType } from "@sheetwright/solver/model/job";
 import { describe, expect, it } from "vitest";
 import { listPendingCalculations } from "../plans/calculations";
 import { getRunCollection } from "../records/collections";
+import { listRunRemnants } from "../remnants/runRemnants";
 import {
   createDraft,
   movePart,
   PINWHEEL_GAP,
   PINWHEEL_PARTS,
 } from "../test/draftFactories";
-import { openRecordStore } from "../test/factories";
+import { createProjectInputs, openRecordStore } from "../test/factories";
+import { createRunDriver } from "../test/recutFactories";
+import { createUnsavedRun } from "../test/runFactories";
 import { createRun } from "../test/runSummaryFactories";
+import { createRemnant, createRemnantContent } from "../test/workshopFactories";
+import { buildStartChanges } from "../workshop/workshopChanges";
 import type { DraftSheet } from "./draftSheet";
 import { saveEditedRun } from "./saveEditedRun";
 import { transferGroup } from "./sheetEdits";
@@ -84,6 +89,23 @@ describe("saveEditedRun", () => {
     const { store } = await saveSheets(EDITED_SHEETS);
 
     expect(listPendingCalculations(store.state.getState().outbox)).toEqual([]);
+  });
+
+  it("frees the remnant of a parent that was started but not cut", async () => {
+    const inputs = createProjectInputs();
+    const remnant = createRemnant();
+    const driver = await createRunDriver({
+      inputs,
+      run: createUnsavedRun(inputs, { content: createRemnantContent(remnant) }),
+      remnants: [remnant],
+    });
+    await driver.store.commitChanges(buildStartChanges(await driver.loadRun()));
+
+    const edit = await driver.saveEdit();
+
+    expect(listRunRemnants(await edit.loadRun())).toMatchObject([
+      { problem: null },
+    ]);
   });
 
   it("rejects a layout that cannot be sawn", async () => {

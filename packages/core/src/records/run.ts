@@ -14,7 +14,10 @@ export const runValuesSchema = deletableSchema.extend({
   /** A recut replaces one spoiled instance of its parent. A continuation replaces its parent's unstarted sheets. */
   kind: z.enum(["computed", "edited", "recut", "continuation"]),
   parentRunId: idSchema.nullable(),
-  /** An edit of a recut or a continuation keeps its `kind` and `parentRunId`. This names the unedited run. */
+  /**
+   * An edit of a recut or a continuation keeps its `kind` and `parentRunId`, and this names the unedited
+   * run. A continuation that `splitRun` made without a calculation names itself.
+   */
   originalRunId: idSchema.nullish(),
   /** The plan of the user who calculated it. An edited run or a recut has its parent's. */
   plan: z.enum(PLANS),

@@ -1,5 +1,10 @@
+import { sumBy } from "@sheetwright/solver/collections";
 import type { SheetLayout } from "@sheetwright/solver/model/layout";
-import type { Continuation, RunContent } from "../records/runContent";
+import type {
+  Continuation,
+  RunContent,
+  RunSnapshot,
+} from "../records/runContent";
 import { type ResolvedLayout, resolveLayouts } from "../runs/resolveLayouts";
 import {
   applyContinuation,
@@ -74,23 +79,74 @@ export function listKeptSheets(run: ContinuedRun): CutSheet[] {
   ).filter(isActiveSheet);
 }
 
-/** Returns only the kept sheets and the parts on them, for totals. It numbers the sheets differently. */
-export function getKeptContent(run: ContinuedRun): RunContent {
-  if (!run.continuation) return run.content;
-  const content = annotateContent(run);
-  const layouts = listKeptLayouts(run);
-  const partCounts = new Map<string, number>();
+/** Returns `snapshot` with only the instances that are on `layouts` or in `unplacedParts`. */
+function restrictParts(
+  snapshot: RunSnapshot,
+  { layouts, unplacedParts }: Pick<RunContent, "layouts" | "unplacedParts">,
+): RunSnapshot {
+  const partCounts = new Map(
+    unplacedParts.map(({ partId, qty }) => [partId, qty]),
+  );
   for (const { placements, count } of layouts) {
     for (const { partId } of placements)
       partCounts.set(partId, (partCounts.get(partId) ?? 0) + count);
   }
-  const parts = content.snapshot.parts
+  const parts = snapshot.parts
     .map((part) => ({ ...part, qty: partCounts.get(part.id) ?? 0 }))
     .filter(({ qty }) => qty > 0);
+  return { ...snapshot, parts };
+}
+
+/** Returns only the kept sheets and the parts on them, for totals. It numbers the sheets differently. */
+export function getKeptContent(run: ContinuedRun): RunContent {
+  if (!run.continuation) return run.content;
+  const content = annotateContent(run);
+  const solution = { layouts: listKeptLayouts(run), unplacedParts: [] };
   return {
     ...content,
-    snapshot: { ...content.snapshot, parts },
+    ...solution,
+    snapshot: restrictParts(content.snapshot, solution),
+  };
+}
+
+/** Returns the continuation that holds the sheets outside `keptSheetIndices` unchanged. */
+export function getRemainingContent(
+  content: RunContent,
+  keptSheetIndices: number[],
+): RunContent {
+  const { snapshot, unplacedParts, projectSnapshot = snapshot } = content;
+  const keptPatterns = resolveLayouts(content).map(
+    ({ stockSheetId, firstSheetIndex, count }) => ({
+      stockSheetId,
+      count: keptSheetIndices.filter(
+        (index) => index >= firstSheetIndex && index < firstSheetIndex + count,
+      ).length,
+    }),
+  );
+  const layouts = content.layouts
+    .map((layout, index) => ({
+      ...layout,
+      count: layout.count - keptPatterns[index].count,
+    }))
+    .filter(({ count }) => count > 0);
+  const sheets = snapshot.sheets.map((sheet) => {
+    const keptCount = sumBy(keptPatterns, ({ stockSheetId, count }) =>
+      stockSheetId === sheet.id ? count : 0,
+    );
+    return { ...sheet, qty: sheet.qty && sheet.qty - keptCount };
+  });
+  const remnants = snapshot.remnants.filter(({ id }) =>
+    layouts.some(({ remnantId }) => remnantId === id),
+  );
+
+  return {
+    ...content,
+    snapshot: restrictParts(
+      { ...snapshot, sheets, remnants },
+      { layouts, unplacedParts },
+    ),
     layouts,
-    unplacedParts: [],
+    continuation: { keptSheetIndices, outdatedPartIds: [] },
+    projectSnapshot,
   };
 }

@@ -6,8 +6,8 @@ export function isPartialRun({ kind }: Pick<Run, "kind">): boolean {
   return kind === "recut" || kind === "continuation";
 }
 
-export function isEditedRun({ kind, originalRunId }: Run): boolean {
-  return kind === "edited" || Boolean(originalRunId);
+export function isEditedRun(run: Run): boolean {
+  return run.kind === "edited" || getOriginalRunId(run) !== run.id;
 }
 
 /** Returns the ID that a partial run shares with its edits. */

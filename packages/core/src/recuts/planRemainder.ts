@@ -1,24 +1,24 @@
 import { countInstances } from "../projects/countInstances";
 import type { ProjectInputs } from "../projects/projectInputs";
-import { buildDeleteChange, buildUpdateChange } from "../records/changes";
-import { getRunProgressCollection, REMNANTS } from "../records/collections";
 import type { RecordChange } from "../records/operation";
 import type { Remnant } from "../records/remnant";
 import type { Run } from "../records/run";
 import type { Continuation } from "../records/runContent";
 import { canUseRemnant, NO_CLAIM } from "../remnants/remnantStatus";
-import { listReleasableRemnants } from "../remnants/runRemnants";
-import { countCuts } from "../workshop/cutProgress";
 import {
   type CutSheet,
   isActiveSheet,
   type PartInstance,
 } from "../workshop/cutSheets";
-import type { CuttingRun } from "../workshop/cuttingRun";
 import type { RunGroup } from "./loadRunGroup";
 import { matchKeptParts } from "./matchKeptParts";
 import { getRemainingQty } from "./remainingStock";
-import { listStartedSheets } from "./startedSheets";
+import {
+  buildContinuationChanges,
+  hasCuttingStarted,
+  listStartedSheets,
+  listUnstartedRemnants,
+} from "./startedSheets";
 
 /** What is left to calculate of a project after the started sheets of `parentRun`. */
 export interface Remainder {
@@ -36,22 +36,6 @@ export interface Remainder {
   continuation: Continuation;
   /** Commit these with the new run. They release the replaced sheets. */
   changes: RecordChange[];
-}
-
-/** Makes `run` complete when `startedSheets` are cut. */
-function buildCutCountChanges(
-  { projectId, progress }: CuttingRun,
-  startedSheets: CutSheet[],
-  now: Date,
-): RecordChange[] {
-  if (!progress) return [];
-  const collection = getRunProgressCollection(projectId);
-  const cutCount = countCuts(startedSheets);
-  return [
-    cutCount > 0
-      ? buildUpdateChange(collection, progress, { cutCount })
-      : buildDeleteChange(collection, progress, now),
-  ];
 }
 
 /** Compares snapshot objects, because an earlier run can have a part of the same ID in another size. */
@@ -73,8 +57,7 @@ export function planRemainder(
   now: Date,
 ): Remainder | null {
   const hasStarted =
-    run.summary.kind === "continuation" ||
-    (run.progress !== undefined && run.marks.length > 0);
+    run.summary.kind === "continuation" || hasCuttingStarted(run);
   if (!hasStarted || !isComplete) return null;
 
   const startedSheets = listStartedSheets(run);
@@ -89,9 +72,7 @@ export function planRemainder(
     inputs,
     keptSheets,
   );
-  const releasedRemnants = listReleasableRemnants(run)
-    .filter(({ sheetIndex }) => !keptSheetIndices.includes(sheetIndex))
-    .map(({ remnant }) => remnant);
+  const releasedRemnants = listUnstartedRemnants(run, startedSheets);
 
   return {
     parentRun: run.summary,
@@ -118,11 +99,6 @@ export function planRemainder(
       keptSheetIndices,
       outdatedPartIds: listOutdatedPartIds(startedSheets, matchedInstances),
     },
-    changes: [
-      ...buildCutCountChanges(run, startedSheets, now),
-      ...releasedRemnants.map((remnant) =>
-        buildUpdateChange(REMNANTS, remnant, NO_CLAIM),
-      ),
-    ],
+    changes: buildContinuationChanges(run, startedSheets, now),
   };
 }

@@ -55,7 +55,7 @@ export function findReplacementBlocker(
   if (!isStarted) return undefined;
   return run.kind === "recut"
     ? "This recut is already being cut, or its leftover is in use."
-    : `Run ${run.number} is already being cut. Recalculate the rest to change its other sheets.`;
+    : `Run ${run.number} is already being cut.`;
 }
 
 /** Claims the remnant of `content` for the recut `runId`, which takes over from `replacedRecut`. */

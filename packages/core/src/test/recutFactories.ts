@@ -13,6 +13,7 @@ import { loadRunGroup } from "../recuts/loadRunGroup";
 import { planRecut } from "../recuts/planRecut";
 import { planRemainder } from "../recuts/planRemainder";
 import { saveRecut } from "../recuts/saveRecut";
+import { splitRun } from "../recuts/splitRun";
 import { buildRunContent } from "../runs/buildRunContent";
 import { buildSnapshot } from "../runs/buildSnapshot";
 import { saveRun, type UnsavedRun } from "../runs/saveRun";
@@ -114,6 +115,13 @@ export class RunDriver {
       cutType,
     });
     return new RunDriver(this.store, this.projectId, id);
+  }
+
+  async splitRun(keptSheetIndices = [0], id = this.store.createId()) {
+    const { store, projectId } = this;
+    const { summary } = await this.loadRun();
+    await splitRun(store, { id, projectId, run: summary, keptSheetIndices });
+    return new RunDriver(store, projectId, id);
   }
 
   async planRemainder(inputs: ProjectInputs) {

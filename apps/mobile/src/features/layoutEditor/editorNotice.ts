@@ -31,7 +31,7 @@ const VALID_NOTICE: Notice = {
   tone: "success",
   icon: CheckCircleIcon,
   title: "Ready to save",
-  message: "Saving adds a run and keeps this one.",
+  message: "The original stays in Compare.",
 };
 
 function getProblemNotice(

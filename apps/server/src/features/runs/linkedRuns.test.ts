@@ -121,6 +121,16 @@ describe("uploading a linked run", () => {
     });
   });
 
+  it("rejects a split that holds more than its parent's other sheets", async () => {
+    const user = await server.signIn();
+    const run = createContinuation(await uploadParent(user));
+    run.content.continuation = { keptSheetIndices: [0], outdatedPartIds: [] };
+
+    const { result } = await user.uploadRun({ ...run, originalRunId: run.id });
+
+    expect(result).toMatchObject({ error: { field: "content.snapshot" } });
+  });
+
   it("rejects a recut without a parent", async () => {
     const user = await server.signIn();
 
@@ -280,6 +290,17 @@ describe("syncing linked runs", () => {
       id: edit.runId,
       originalRunId: continuation.runId,
     });
+  });
+
+  it("charges nothing for an edit of a started run's other sheets", async () => {
+    const { user, maya } = await createTeam();
+    await maya.driver.markFirstCut();
+    await (await maya.driver.splitRun()).saveEdit();
+
+    await maya.syncChanges();
+
+    expect(await user.pullRecords("run")).toHaveLength(3);
+    expect((await user.getAccount()).entitlement.monthlyCalcCount).toBe(1);
   });
 
   it("completes a continued run on a teammate's device", async () => {

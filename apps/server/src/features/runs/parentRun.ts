@@ -2,12 +2,16 @@ import { isDeepStrictEqual } from "node:util";
 import type { ErrorDetails } from "@sheetwright/core/api/errors";
 import type { RunUploadRequest } from "@sheetwright/core/api/runs";
 import { idSchema } from "@sheetwright/core/records/fields";
-import type { FieldValues } from "@sheetwright/core/records/operation";
+import type {
+  FieldValues,
+  SyncOperation,
+} from "@sheetwright/core/records/operation";
 import type { Run } from "@sheetwright/core/records/run";
 import type {
   RunContent,
   RunSnapshot,
 } from "@sheetwright/core/records/runContent";
+import { getRemainingContent } from "@sheetwright/core/recuts/continuedRun";
 import { isRecutOf } from "@sheetwright/core/recuts/recutContent";
 import { and, eq } from "drizzle-orm";
 import type { Transaction } from "../../database/database";
@@ -38,17 +42,17 @@ const INVALID_RECUT: ErrorDetails = {
   field: "content.snapshot",
 };
 
-function isEditedContinuation({ kind, originalRunId }: FieldValues): boolean {
-  return kind === "continuation" && Boolean(originalRunId);
+function isEditedContinuation({
+  entityId,
+  changedValues,
+}: SyncOperation): boolean {
+  const { kind, originalRunId } = changedValues;
+  return kind === "continuation" && (originalRunId ?? entityId) !== entityId;
 }
 
-/** Returns whether a run with `values` takes its inputs from another run instead of a calculation. */
-export function isDerivedRun(values: FieldValues): boolean {
-  return (
-    values.kind === "edited" ||
-    values.kind === "recut" ||
-    isEditedContinuation(values)
-  );
+/** Returns whether a run takes its inputs from another run instead of a calculation. */
+export function isDerivedRun({ kind, originalRunId }: FieldValues): boolean {
+  return kind === "continuation" ? Boolean(originalRunId) : kind !== "computed";
 }
 
 /** Finds the run that the upload is based on, in the same project. For an edited continuation that is its original. */
@@ -58,7 +62,7 @@ export async function findParentRun(
 ): Promise<ParentRun | undefined> {
   const values = operation.changedValues;
   const parentRunId = idSchema.safeParse(
-    isEditedContinuation(values) ? values.originalRunId : values.parentRunId,
+    isEditedContinuation(operation) ? values.originalRunId : values.parentRunId,
   ).data;
   if (!parentRunId) return undefined;
 
@@ -108,6 +112,25 @@ function hasSameContinuation(
   );
 }
 
+/** Returns the inputs that an edit of `parent`, or a split of it, must have; null when the upload is neither. */
+function getExpectedSnapshot(
+  request: RunUploadRequest,
+  parent: ParentRun,
+): RunSnapshot | null {
+  const { operation, content } = request;
+  if (operation.changedValues.kind !== "continuation")
+    return parent.content.snapshot;
+  if (isEditedContinuation(operation))
+    return hasSameContinuation(request, parent)
+      ? parent.content.snapshot
+      : null;
+
+  const keptSheetIndices = content.continuation?.keptSheetIndices;
+  return keptSheetIndices
+    ? getRemainingContent(parent.content, keptSheetIndices).snapshot
+    : null;
+}
+
 /** A derived run uses no quota, so its inputs must come from `parent`. */
 export function findParentError(
   request: RunUploadRequest,
@@ -127,7 +150,8 @@ export function findParentError(
       ? null
       : INVALID_RECUT;
   }
-  if (kind === "continuation" && !hasSameContinuation(request, parent))
-    return CHANGED_INPUTS;
-  return hasParentInputs(content.snapshot, snapshot) ? null : CHANGED_INPUTS;
+  const expectedSnapshot = getExpectedSnapshot(request, parent);
+  return expectedSnapshot && hasParentInputs(content.snapshot, expectedSnapshot)
+    ? null
+    : CHANGED_INPUTS;
 }

@@ -27,7 +27,6 @@ export function SelectedRunButton({
   }
 
   const restoration = useMutation({
-    networkMode: "always",
     async mutationFn() {
       if (!currentRun || !content) return;
       const id = store.createId();

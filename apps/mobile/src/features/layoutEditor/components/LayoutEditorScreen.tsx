@@ -6,10 +6,9 @@ import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
-import type { LoadedRun } from "@/features/runs/components/RunLoader";
 import { getResultRoute } from "@/lib/projectRoutes";
 import { useLayoutEditor } from "../hooks/useLayoutEditor";
-import { useSaveLayout } from "../hooks/useSaveLayout";
+import { type EditorSource, useSaveLayout } from "../hooks/useSaveLayout";
 import { DraftSheetTabs } from "./DraftSheetTabs";
 import { DrawingSurface } from "./DrawingSurface";
 import { EditorBody } from "./EditorBody";
@@ -22,12 +21,12 @@ import { SawingOptionsSheet } from "./SawingOptionsSheet";
 /** The back swipe of iOS would compete with a drag to the right. */
 const SCREEN_OPTIONS = { gestureEnabled: false };
 
-export function LayoutEditorScreen(loadedRun: LoadedRun): ReactElement {
-  const { project, run, content, initialSheetIndex } = loadedRun;
+export function LayoutEditorScreen(source: EditorSource): ReactElement {
+  const { project, run, content, initialSheetIndex } = source;
   const editor = useLayoutEditor(content, project.unit, initialSheetIndex ?? 0);
   const { draft, mode, draftProblems, hasChanges } = editor;
   const { isSaving, discardDialog, saveLayout, saveAsNested } = useSaveLayout(
-    loadedRun,
+    source,
     draft.sheets,
     hasChanges,
   );
@@ -40,7 +39,7 @@ export function LayoutEditorScreen(loadedRun: LoadedRun): ReactElement {
     <Screen>
       <Stack.Screen options={SCREEN_OPTIONS} />
       <ScreenHeader
-        title="Edit layout"
+        title={source.keptSheetIndices ? "Edit uncut sheets" : "Edit layout"}
         subtitle={`Sheet ${formatInteger(draft.sheetIndex + 1)} of ${formatInteger(draft.sheets.length)}`}
         left={
           <Touchable

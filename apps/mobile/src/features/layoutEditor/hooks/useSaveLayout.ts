@@ -1,6 +1,7 @@
 import type { DraftSheet } from "@sheetwright/core/layoutEditing/draftSheet";
 import { saveEditedRun } from "@sheetwright/core/layoutEditing/saveEditedRun";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
+import { splitRun } from "@sheetwright/core/recuts/splitRun";
 import type { CutType } from "@sheetwright/solver/model/job";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
@@ -10,6 +11,11 @@ import type { LoadedRun } from "@/features/runs/components/RunLoader";
 import { playHaptic } from "@/lib/haptics";
 import { getResultRoute } from "@/lib/projectRoutes";
 import { useRecordStore } from "@/records/recordStoreContext";
+
+export interface EditorSource extends LoadedRun {
+  /** The started sheets of `run`, if `content` leaves them out. */
+  keptSheetIndices?: number[];
+}
 
 interface LayoutSaving {
   isSaving: boolean;
@@ -21,7 +27,7 @@ interface LayoutSaving {
 
 /** Saving opens the edited run's Result. Leaving with unsaved changes asks first. */
 export function useSaveLayout(
-  { project, run, content }: LoadedRun,
+  { project, run, content, keptSheetIndices }: EditorSource,
   sheets: readonly DraftSheet[],
   hasChanges: boolean,
 ): LayoutSaving {
@@ -31,13 +37,22 @@ export function useSaveLayout(
     useDiscardGuard(hasChanges);
   // A retry overwrites what a failed save has written.
   const [id] = useState(() => currentStore.createId());
+  const [continuationId] = useState(() => currentStore.createId());
 
   function saveSheets(store: RecordStore, cutType: CutType): Promise<void> {
     return submitChanges(async () => {
+      const parentRun = keptSheetIndices
+        ? await splitRun(store, {
+            id: continuationId,
+            projectId: project.id,
+            run,
+            keptSheetIndices,
+          })
+        : run;
       await saveEditedRun(store, {
         id,
         projectId: project.id,
-        parentRun: run,
+        parentRun,
         parentContent: content,
         sheets,
         cutType,

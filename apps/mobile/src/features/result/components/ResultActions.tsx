@@ -12,12 +12,10 @@ import { ExportAction } from "@/features/export/components/ExportAction";
 import { QuoteAction } from "@/features/quotes/components/QuoteAction";
 import type { RunResult } from "@/features/runs/runResult";
 import { usePaneDimensions } from "@/lib/paneDimensions";
-import {
-  getCompareRoute,
-  getLayoutEditorRoute,
-  getWorkshopRoute,
-} from "@/lib/projectRoutes";
+import { getCompareRoute, getWorkshopRoute } from "@/lib/projectRoutes";
 import { useWindowLayout } from "@/lib/windowLayout";
+import { useRecordStore } from "@/records/recordStoreContext";
+import { openLayoutEditor } from "../actions/openLayoutEditor";
 
 /** In a narrower window, Workshop shares the row only without its icon. */
 const WORKSHOP_ICON_MIN_WIDTH = 390;
@@ -36,6 +34,7 @@ export function ResultActions({
   sheetIndex,
 }: ResultActionsProps): ReactElement {
   const { project, run } = result;
+  const store = useRecordStore();
   const { isLarge, isShort, hasFigureColumn } = useWindowLayout();
   const { width, fontScale } = usePaneDimensions();
   const unscaledWidth = width / fontScale;
@@ -55,9 +54,7 @@ export function ResultActions({
         label="Edit"
         icon={PencilSimpleIcon}
         disabled={run.sheetsUsed === 0}
-        onPress={() =>
-          router.navigate(getLayoutEditorRoute(project.id, run.id, sheetIndex))
-        }
+        onPress={() => openLayoutEditor(store, result, sheetIndex)}
       />
       {isQuotable(result.content) && <QuoteAction result={result} />}
       <ExportAction result={result} section="files" />

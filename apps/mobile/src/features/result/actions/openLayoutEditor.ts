@@ -1,0 +1,36 @@
+import { getRunCollection } from "@sheetwright/core/records/collections";
+import { selectLiveRecords } from "@sheetwright/core/records/recordState";
+import type { RecordStore } from "@sheetwright/core/records/recordStore";
+import {
+  hasSuccessor,
+  isPartialRun,
+} from "@sheetwright/core/recuts/linkedRuns";
+import { findReplacementBlocker } from "@sheetwright/core/recuts/replaceRun";
+import { findKeptSheetIndices } from "@sheetwright/core/recuts/splitRun";
+import { router } from "expo-router";
+import { showToast } from "@/components/showToast";
+import type { RunResult } from "@/features/runs/runResult";
+import { getLayoutEditorRoute } from "@/lib/projectRoutes";
+
+/** Opens the editor on the sheets that can still change, or says why there are none. */
+export function openLayoutEditor(
+  store: RecordStore,
+  { project, run, cuttingRun }: RunResult,
+  sheetIndex: number,
+): void {
+  const runs =
+    selectLiveRecords(store.state.getState(), getRunCollection(project.id)) ??
+    [];
+  if (cuttingRun && findKeptSheetIndices(runs, run, cuttingRun)) {
+    router.navigate(
+      getLayoutEditorRoute(project.id, run.id, sheetIndex, "unstarted"),
+    );
+    return;
+  }
+
+  const isLinked = isPartialRun(run) || hasSuccessor(runs, run);
+  const blocker =
+    isLinked && cuttingRun && findReplacementBlocker(runs, run, cuttingRun);
+  if (blocker) showToast(blocker);
+  else router.navigate(getLayoutEditorRoute(project.id, run.id, sheetIndex));
+}
