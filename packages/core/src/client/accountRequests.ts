@@ -4,6 +4,8 @@ import {
   type DeleteAccountRequest,
   type UpdateAccountRequest,
 } from "../api/account";
+import { entitlementResponseSchema } from "../api/plans";
+import type { Entitlement } from "../plans/entitlement";
 import { type ApiClient, noContentSchema } from "./apiClient";
 
 export function fetchAccount(client: ApiClient): Promise<Account> {
@@ -36,4 +38,20 @@ export function deleteAccount(
     body,
     responseSchema: noContentSchema,
   });
+}
+
+/** Counts the calculation of `runId` for the user or, with `guestToken`, as that guest's trial. */
+export async function consumeQuota(
+  client: ApiClient,
+  runId: string,
+  guestToken?: string,
+): Promise<Entitlement> {
+  const { entitlement } = await client.sendRequest({
+    method: "post",
+    path: "/quota/consume",
+    body: { runId },
+    token: guestToken,
+    responseSchema: entitlementResponseSchema,
+  });
+  return entitlement;
 }

@@ -1,4 +1,3 @@
-import { entitlementResponseSchema } from "../api/plans";
 import { type RunUploadRequest, runUploadResponseSchema } from "../api/runs";
 import {
   type FeedPage,
@@ -10,6 +9,7 @@ import {
   pushResponseSchema,
   RUN_UPLOAD_PATH,
 } from "../api/sync";
+import { consumeQuota } from "../client/accountRequests";
 import type { ApiClient } from "../client/apiClient";
 import { fetchTeam } from "../client/teamRequests";
 import type { Entitlement } from "../plans/entitlement";
@@ -65,13 +65,7 @@ export class SyncApi {
   }
 
   async consumeTrial(runId: string, guestToken: string): Promise<void> {
-    await this.client.sendRequest({
-      method: "post",
-      path: "/quota/consume",
-      body: { runId },
-      token: guestToken,
-      responseSchema: entitlementResponseSchema,
-    });
+    await consumeQuota(this.client, runId, guestToken);
   }
 
   async fetchProjectList(): Promise<FeedRecord[]> {

@@ -28,6 +28,8 @@ export type CalculationStatus =
   /** Stopping or saving. */
   | { phase: "finishing" }
   | { phase: "saved"; runId: string }
+  /** Another device has used the quota that this one had cached. */
+  | { phase: "quotaExceeded" }
   | { phase: "searchFailed" }
   | { phase: "saveFailed"; error: unknown };
 

@@ -69,6 +69,41 @@ describe("without quota", () => {
   });
 });
 
+describe("when another device has used the quota", () => {
+  async function calculateWithStaleQuota() {
+    const app = await renderProject(editorUrl, {
+      account: createFreeAccount(2),
+    });
+    await screen.findByText("1 of 3 left this month");
+    const { account } = app.server;
+    app.server.account = {
+      ...account,
+      entitlement: { ...account.entitlement, monthlyCalcCount: 3 },
+    };
+    await pressButton(app.user, "Calculate");
+    await screen.findByText(QUOTA_REASON);
+    return app;
+  }
+
+  it("Calculate saves no run", async () => {
+    const { server } = await calculateWithStaleQuota();
+
+    await advanceTime(3000);
+
+    expect(server.listRequests("POST /runs")).toEqual([]);
+  });
+
+  it("a purchase restarts the calculation", async () => {
+    const { user, getPathname } = await calculateWithStaleQuota();
+
+    await pressButton(user, "See plans");
+    await pressButton(user, BUY_BUTTON);
+
+    await waitForResult();
+    expect(getPathname()).toContain("/runs/");
+  });
+});
+
 it("counts an offline calculation once, before and after its upload", async () => {
   const app = await renderProject(calculatingUrl, { isOnline: false });
   await waitForResult();

@@ -1,9 +1,12 @@
+import type { QuotaCheck } from "@sheetwright/core/plans/quotaCheck";
 import { saveRun, type UnsavedRun } from "@sheetwright/core/runs/saveRun";
 import { logger } from "@/lib/logger";
 import type { CalculationStatus } from "../calculationState";
 import { type SolveRequest, solveProject } from "./solveProject";
 
 interface CalculationRequest extends SolveRequest {
+  /** Null when the cached quota decides alone. */
+  quotaCheck: QuotaCheck | null;
   onStatusChange: (status: CalculationStatus) => void;
 }
 
@@ -18,6 +21,7 @@ export interface CalculationControls {
 
 /** Starts to solve a project and to save the result as its next run. */
 export function calculateRun({
+  quotaCheck,
   onStatusChange,
   ...request
 }: CalculationRequest): CalculationControls {
@@ -34,6 +38,8 @@ export function calculateRun({
       if (isCancelled) return;
 
       onStatusChange({ phase: "finishing" });
+      if (quotaCheck && !(await quotaCheck.chargeRun(run.id)))
+        return onStatusChange({ phase: "quotaExceeded" });
       await saveRun(request.store, run, request.remainder?.changes);
       onStatusChange({ phase: "saved", runId: run.id });
     } catch (error) {
@@ -41,22 +47,30 @@ export function calculateRun({
         `Calculating project ${request.details.project.id} failed`,
         error,
       );
+      if (isCancelled) return;
       onStatusChange(
         run ? { phase: "saveFailed", error } : { phase: "searchFailed" },
       );
     }
   }
 
+  function cancel(): void {
+    isCancelled = true;
+    abortController.abort();
+  }
+
+  void quotaCheck?.isExceeded.then((isExceeded) => {
+    if (!isExceeded || run) return;
+    cancel();
+    onStatusChange({ phase: "quotaExceeded" });
+  });
   void solveAndSave();
   return {
     stop() {
       onStatusChange({ phase: "finishing" });
       abortController.abort();
     },
-    cancel() {
-      isCancelled = true;
-      abortController.abort();
-    },
+    cancel,
     retry() {
       abortController = new AbortController();
       void solveAndSave();

@@ -68,6 +68,7 @@ function ProjectCalculation({
   const { id, name } = details.project;
   const remainder = useRemainder(details, sourceRunId);
   const [scope, setScope] = useState<CalculationScope | null>(null);
+  const [restartCount, setRestartCount] = useState(0);
   const isChoosingScope = remainder && !scope;
   const selectedRemainder =
     remainder && scope === "remainder" ? remainder : null;
@@ -94,7 +95,12 @@ function ProjectCalculation({
           {isChoosingScope ? (
             <RemainderChoice remainder={remainder} onSelect={setScope} />
           ) : (
-            <CalculationBody details={details} remainder={selectedRemainder} />
+            <CalculationBody
+              key={restartCount}
+              details={details}
+              remainder={selectedRemainder}
+              onRestart={() => setRestartCount(restartCount + 1)}
+            />
           )}
         </CalculationGuard>
       )}

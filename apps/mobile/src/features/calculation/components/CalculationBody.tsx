@@ -4,6 +4,7 @@ import { router, useIsFocused } from "expo-router";
 import { type ReactElement, useEffect } from "react";
 import { ErrorState } from "@/components/ErrorState";
 import { DiagramScreenBody } from "@/features/diagram/components/DiagramScreenBody";
+import { PlanRequiredState } from "@/features/plans/components/PlanRequiredState";
 import { playHaptic } from "@/lib/haptics";
 import { getResultRoute } from "@/lib/projectRoutes";
 import { useRunContent } from "@/records/useRunContent";
@@ -17,9 +18,12 @@ import { PreviewSkeleton } from "./PreviewSkeleton";
 export function CalculationBody({
   details,
   remainder,
+  onRestart,
 }: {
   details: ProjectDetails;
   remainder: Remainder | null;
+  /** Must mount this component anew, so that it reads the current plan. */
+  onRestart: () => void;
 }): ReactElement | null {
   const { project, sheets } = details;
   const calculation = useCalculation(details, remainder);
@@ -38,6 +42,10 @@ export function CalculationBody({
     router.replace(getResultRoute(project.id, runId));
   }, [project.id, runId, canShowResult]);
 
+  if (status.phase === "quotaExceeded")
+    return (
+      <PlanRequiredState feature="unlimitedCalculations" onUnlock={onRestart} />
+    );
   if (status.phase === "searchFailed") {
     return (
       <ErrorState

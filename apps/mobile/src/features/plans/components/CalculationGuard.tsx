@@ -1,15 +1,14 @@
 import { FREE_MONTHLY_CALCULATION_LIMIT } from "@sheetwright/core/plans/quota";
 import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
-import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
 import { UserCircleIcon } from "phosphor-react-native/src/icons/UserCircle";
 import { type ReactElement, use, useState } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { SessionRecordsContext } from "@/records/useSyncEngine";
-import { describeReason } from "../describeReason";
 import { useCalculationGate } from "../hooks/useCalculationGate";
 import { FairUseWait } from "./FairUseWait";
+import { PlanRequiredState } from "./PlanRequiredState";
 import { UnknownQuotaState } from "./UnknownQuotaState";
 
 interface CalculationGuardProps {
@@ -53,11 +52,7 @@ export function CalculationGuard({
         decision.status === "planRequired"
           ? decision.missingFeatures[0]
           : "unlimitedCalculations";
-      return (
-        <EmptyState icon={LockSimpleIcon} {...describeReason(feature)}>
-          <Button label="See plans" onPress={requireCalculation} />
-        </EmptyState>
-      );
+      return <PlanRequiredState feature={feature} />;
     }
   }
 }
