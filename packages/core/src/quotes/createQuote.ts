@@ -45,7 +45,7 @@ function priceBand(
   };
 }
 
-function buildBandLines(
+export function buildBandLines(
   { project, snapshot }: QuoteSource,
   currency: string,
 ): QuoteLine[] {

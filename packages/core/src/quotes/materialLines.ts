@@ -20,7 +20,7 @@ interface MaterialCharge {
   sheetsPerUnit: number;
 }
 
-type PricingOptions = Pick<QuoteContent, "materialBasis" | "currency">;
+export type PricingOptions = Pick<QuoteContent, "materialBasis" | "currency">;
 
 function countSheets(layouts: ResolvedLayout[]): number {
   return sumBy(layouts, ({ count }) => count);

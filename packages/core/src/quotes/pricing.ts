@@ -25,13 +25,18 @@ function computePercentage(amountMinor: number, ratePct: number): number {
   return roundHalfUp((amountMinor * ratePct) / 100);
 }
 
+/** In minor units. A missing cost counts as 0. */
+export function computeLineCost({ qty, unitCostMinor }: QuoteLine): number {
+  return roundHalfUp(qty * (unitCostMinor ?? 0));
+}
+
 function priceLine(line: QuoteLine, marginPct: number): PricedLine {
   const unitCostMinor = line.unitCostMinor ?? 0;
   const unitPriceMinor =
     unitCostMinor + computePercentage(unitCostMinor, marginPct);
   return {
     ...line,
-    costMinor: roundHalfUp(line.qty * unitCostMinor),
+    costMinor: computeLineCost(line),
     unitPriceMinor,
     amountMinor: roundHalfUp(line.qty * unitPriceMinor),
   };

@@ -5,7 +5,7 @@ import type { Stock } from "@sheetwright/solver/model/stock";
 import { isSameSheet } from "../materials/library";
 import type { Project } from "../records/project";
 import type { RunContent, RunSnapshot } from "../records/runContent";
-import type { RunGroup } from "../recuts/loadRunGroup";
+import type { RunGroup, StoredRun } from "../recuts/loadRunGroup";
 import { type ResolvedLayout, resolveLayouts } from "../runs/resolveLayouts";
 import { computeSheetFigures, type SheetFigures } from "../runs/runFigures";
 import { isActiveSheet } from "../workshop/cutSheets";
@@ -22,6 +22,8 @@ export interface QuoteSource {
   /** Has all of the job's parts. */
   snapshot: RunSnapshot;
   layouts: PricedLayout[];
+  /** They are not in `layouts`, because a quote charges them only on request. */
+  recuts: StoredRun[];
 }
 
 /** A remnant takes the first priced sheet of its material. */
@@ -62,7 +64,7 @@ export function isQuotable({
   return !recut && (!continuation || projectSnapshot !== undefined);
 }
 
-/** A continuation needs its `group`. */
+/** A continuation, and a run with recuts, needs its `group`. */
 export function buildQuoteSource(
   project: Project,
   runId: string,
@@ -81,6 +83,7 @@ export function buildQuoteSource(
         pricingSheet: findPricingSheet(snapshot, layout.stock),
       })),
     ],
+    recuts: group?.linkedRuns.filter(({ recut }) => recut) ?? [],
   };
 }
 

@@ -5,6 +5,7 @@ import {
   taxTextSchema,
   validityTextSchema,
 } from "@sheetwright/core/quotes/quoteForms";
+import { repriceRecutLines } from "@sheetwright/core/quotes/recutLines";
 import {
   type MaterialBasis,
   quoteContentSchema,
@@ -55,7 +56,13 @@ export function DetailsSection({
         options={MATERIAL_BASIS_OPTIONS}
         value={quote.materialBasis}
         onChange={(basis) =>
-          updateQuote(changeMaterialBasis(quote, source, basis))
+          updateQuote(
+            repriceRecutLines(
+              changeMaterialBasis(quote, source, basis),
+              source,
+              quote,
+            ),
+          )
         }
       />
       <PromptRow

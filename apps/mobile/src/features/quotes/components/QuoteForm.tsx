@@ -8,6 +8,7 @@ import type { QuoteEditor } from "../hooks/useQuoteEditor";
 import { DetailsSection } from "./DetailsSection";
 import { LinesSection } from "./LinesSection";
 import { MarginSection } from "./MarginSection";
+import { RecutsSection } from "./RecutsSection";
 
 export function QuoteForm({ editor }: { editor: QuoteEditor }): ReactElement {
   const { quote, draftError, updateQuote } = editor;
@@ -38,6 +39,7 @@ export function QuoteForm({ editor }: { editor: QuoteEditor }): ReactElement {
         {...getFieldProps("customer")}
       />
       <LinesSection editor={editor} />
+      <RecutsSection editor={editor} />
       <MarginSection editor={editor} />
       <DetailsSection editor={editor} />
       <TextField

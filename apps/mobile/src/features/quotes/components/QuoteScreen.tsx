@@ -16,6 +16,7 @@ import {
   RunLoader,
   type RunParams,
 } from "@/features/runs/components/RunLoader";
+import { useChildRuns } from "@/features/runs/hooks/useChildRuns";
 import { ProjectFallbackScreen } from "@/features/sync/components/ProjectFallbackScreen";
 import { getResultRoute } from "@/lib/projectRoutes";
 import { useRecordStore } from "@/records/recordStoreContext";
@@ -42,7 +43,12 @@ function QuoteLoader({
     unsavedDraftsSchema,
     "Unsaved changes to this quote couldn’t be read. Saved quotes are intact.",
   );
-  const groupQuery = useRunGroup(project.id, content.continuation && run.id);
+  const { recuts } = useChildRuns(project.id, run.id);
+  const hasLinkedRuns = content.continuation !== undefined || recuts.length > 0;
+  const groupQuery = useRunGroup(
+    project.id,
+    hasLinkedRuns ? run.id : undefined,
+  );
 
   if (run.unplacedCount > 0 || !isQuotable(content))
     return <Redirect href={getResultRoute(project.id, run.id)} />;
@@ -51,7 +57,7 @@ function QuoteLoader({
     settingsQuery,
     quotesQuery,
     draftsQuery,
-    ...(content.continuation ? [groupQuery] : []),
+    ...(hasLinkedRuns ? [groupQuery] : []),
   ].find(({ data }) => data === undefined);
   if (pendingQuery) return <ProjectFallbackScreen query={pendingQuery} />;
   if (content.continuation && !groupQuery.data?.isComplete)

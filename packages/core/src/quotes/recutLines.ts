@@ -1,0 +1,76 @@
+import { sumBy } from "@sheetwright/solver/collections";
+import { formatPartTitle } from "../editor/describePart";
+import type { QuoteContent, QuoteLine } from "../records/quote";
+import { getOriginalRunId } from "../recuts/linkedRuns";
+import type { StoredRun } from "../recuts/loadRunGroup";
+import { formatSize } from "../units/formatLength";
+import { buildBandLines } from "./createQuote";
+import { buildMaterialLines, type PricingOptions } from "./materialLines";
+import { computeLineCost, isPriceMissing } from "./pricing";
+import { buildQuoteSource, type QuoteSource } from "./quoteSource";
+
+/** Charges the material and the band of one recut as a line that the user can edit and remove. */
+function buildRecutLine(
+  { runId, summary, content }: StoredRun,
+  { project }: QuoteSource,
+  options: PricingOptions,
+): QuoteLine {
+  const source = buildQuoteSource(project, runId, content);
+  // A customer who pays for whole sheets has paid for their offcuts.
+  const isMaterialCharged =
+    options.materialBasis === "sheets" && Boolean(content.recut?.offcut);
+  const lines = [
+    ...(isMaterialCharged ? [] : buildMaterialLines(source, options)),
+    ...buildBandLines(source, options.currency),
+  ];
+  const [part] = content.snapshot.parts;
+  const { lengthMm, widthMm } = part.finishedSize;
+  return {
+    id: `recut-${getOriginalRunId(summary)}`,
+    kind: "extra",
+    label: `Recut of ${formatPartTitle(part)}`,
+    detail: formatSize(lengthMm, widthMm, project.unit),
+    qty: 1,
+    unit: "item",
+    unitCostMinor: lines.some(isPriceMissing)
+      ? null
+      : sumBy(lines, computeLineCost),
+  };
+}
+
+function buildRecutLines(
+  source: QuoteSource,
+  options: PricingOptions,
+): QuoteLine[] {
+  return source.recuts.map((recut) => buildRecutLine(recut, source, options));
+}
+
+/** Returns a line for each recut of the job that `quote` does not charge. */
+export function listUnchargedRecutLines(
+  quote: QuoteContent,
+  source: QuoteSource,
+): QuoteLine[] {
+  return buildRecutLines(source, quote).filter(
+    ({ id }) => !quote.lines.some((line) => line.id === id),
+  );
+}
+
+/** Recomputes the recut lines of `quote`, which were priced with `oldOptions`. An edited cost stays. */
+export function repriceRecutLines(
+  quote: QuoteContent,
+  source: QuoteSource,
+  oldOptions: PricingOptions,
+): QuoteContent {
+  const oldLines = buildRecutLines(source, oldOptions);
+  const newLines = buildRecutLines(source, quote);
+  const lines = quote.lines.map((line) => {
+    const index = oldLines.findIndex(
+      ({ id, unitCostMinor }) =>
+        id === line.id && unitCostMinor === line.unitCostMinor,
+    );
+    return index === -1
+      ? line
+      : { ...line, unitCostMinor: newLines[index].unitCostMinor };
+  });
+  return { ...quote, lines };
+}
