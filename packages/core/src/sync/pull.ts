@@ -5,7 +5,7 @@ import type { EntityType } from "../records/entities";
 import { isLiveRecord } from "../records/recordMetadata";
 import type { FeedState, RecordStorage } from "../records/recordStorage";
 import { listOperations } from "./outboxOperations";
-import { mergeServerRecords, removePurgedProjects } from "./serverRecords";
+import { applyFeedPages, mergeServerRecords } from "./serverRecords";
 import type { SyncContext } from "./syncContext";
 
 const INITIAL_FEED_STATE: FeedState = {
@@ -85,27 +85,59 @@ export async function restartFeed({ store, api }: SyncContext): Promise<void> {
   });
 }
 
-/** Stores the next page's records, then its cursor. Resolves to whether the device has caught up. */
-export async function pullPage(context: SyncContext): Promise<boolean> {
-  const { store, api, acknowledgedIds, batchSize } = context;
+export function hasUnsentOperations({
+  store,
+  acknowledgedIds,
+}: SyncContext): boolean {
+  return listOperations(store.state.getState().outbox).some(
+    ({ operationId }) => !acknowledgedIds.has(operationId),
+  );
+}
+
+async function fetchFeedPages(
+  { api, batchSize }: SyncContext,
+  cursor: number,
+  maxPageCount: number,
+): Promise<FeedPage[]> {
+  let page = await api.fetchFeedPage(cursor, batchSize);
+  const pages = [page];
+  while (page.hasMore && pages.length < maxPageCount) {
+    page = await api.fetchFeedPage(page.cursor, batchSize);
+    pages.push(page);
+  }
+  return pages;
+}
+
+function concatenatePages(pages: FeedPage[]): FeedPage {
+  return {
+    ...pages[pages.length - 1],
+    records: pages.flatMap((page) => page.records),
+    purgedProjectIds: pages.flatMap((page) => page.purgedProjectIds),
+  };
+}
+
+/** Stores the records of up to `maxPageCount` pages, then their cursor. Resolves to whether the device has caught up. */
+export async function pullPages(
+  context: SyncContext,
+  maxPageCount: number,
+): Promise<boolean> {
+  const { store } = context;
   const oldFeed = store.state.getState().feed ?? INITIAL_FEED_STATE;
-  const page = await api.fetchFeedPage(oldFeed.cursor, batchSize);
+  const pages = await fetchFeedPages(context, oldFeed.cursor, maxPageCount);
+  const page = concatenatePages(pages);
   const newFeed = await advanceFeedState(context, oldFeed, page);
   if (dequal(newFeed, oldFeed)) return true;
 
-  return store.updateStorage(async (storage, { feed, outbox }) => {
+  return store.updateStorage(async (storage, { feed }) => {
     // Another tab has removed the workspace during the request, as signing out does.
     if (!feed)
       throw new Error(`Namespace "${store.namespace}" has no feed state`);
 
     // An edit made during the request is pushed first: its failure needs a copy of the purged project.
-    const hasUnsentOperations = listOperations(outbox).some(
-      ({ operationId }) => !acknowledgedIds.has(operationId),
-    );
-    if (hasUnsentOperations && page.purgedProjectIds.length > 0) return false;
+    if (page.purgedProjectIds.length > 0 && hasUnsentOperations(context))
+      return false;
 
-    await mergeServerRecords(storage, page.records);
-    await removePurgedProjects(storage, page.purgedProjectIds);
+    await applyFeedPages(storage, pages);
     const missingRunIds = await listMissingRunIds(storage, [
       ...feed.missingRunIds,
       ...listLiveIds(page, "run"),

@@ -1,5 +1,5 @@
 import { groupBy } from "@sheetwright/solver/collections";
-import type { FeedRecord } from "../api/sync";
+import type { FeedPage, FeedRecord } from "../api/sync";
 import { PROJECTS, SYNC_CONFLICTS } from "../records/collections";
 import { type EntityType, getCollectionKey } from "../records/entities";
 import { listChildCollections } from "../records/hierarchy";
@@ -42,12 +42,10 @@ async function removeDescendants(
 }
 
 /** Removes the projects with their records, run contents and conflicts. */
-export async function removePurgedProjects(
+async function removePurgedProjects(
   storage: RecordStorage,
   projectIds: string[],
 ): Promise<void> {
-  if (projectIds.length === 0) return;
-
   for (const id of projectIds) await removeDescendants(storage, "project", id);
   await storage.removeOrphanedQuoteDrafts();
 
@@ -62,4 +60,24 @@ export async function removePurgedProjects(
     PROJECTS,
     projects.filter(({ id }) => !purgedIds.has(id)),
   );
+}
+
+/**
+ * Applies consecutive `pages`. A page's purges precede its records, because a copy of
+ * a purged project reuses its run IDs, and with them the keys of the runs' cut marks.
+ */
+export async function applyFeedPages(
+  storage: RecordStorage,
+  pages: FeedPage[],
+): Promise<void> {
+  let pendingRecords: FeedRecord[] = [];
+  for (const { purgedProjectIds, records } of pages) {
+    if (purgedProjectIds.length > 0) {
+      await mergeServerRecords(storage, pendingRecords);
+      await removePurgedProjects(storage, purgedProjectIds);
+      pendingRecords = [];
+    }
+    pendingRecords.push(...records);
+  }
+  await mergeServerRecords(storage, pendingRecords);
 }

@@ -1,20 +1,34 @@
 import { isCorruptionError } from "../storage/storageError";
 import { removeOperations } from "./outboxOperations";
-import { pullPage, restartFeed } from "./pull";
+import { hasUnsentOperations, pullPages, restartFeed } from "./pull";
 import { pushOutbox } from "./push";
 import type { SyncContext } from "./syncContext";
+
+/** Bounds the fetched records that are not stored yet, at about 0.5 MB per page. */
+const MAX_BUFFERED_PAGE_COUNT = 16;
+
+/**
+ * A write replaces whole collections, so one write per page would take quadratic time. The number
+ * of pages per write therefore doubles, except while the user's edits are waiting for a push.
+ */
+async function pushAndPullChanges(context: SyncContext): Promise<void> {
+  let pageCount = 1;
+  let isCaughtUp = false;
+  while (!isCaughtUp) {
+    await pushOutbox(context);
+    isCaughtUp = await pullPages(context, pageCount);
+    pageCount = hasUnsentOperations(context)
+      ? 1
+      : Math.min(2 * pageCount, MAX_BUFFERED_PAGE_COUNT);
+  }
+}
 
 async function exchangeChanges(context: SyncContext): Promise<void> {
   const { store, acknowledgedIds } = context;
   const { feed, corruptCollections } = store.state.getState();
   if (!feed || corruptCollections.length > 0) await restartFeed(context);
 
-  let isCaughtUp = false;
-  while (!isCaughtUp) {
-    await pushOutbox(context);
-    isCaughtUp = await pullPage(context);
-  }
-
+  await pushAndPullChanges(context);
   await removeOperations(store, ({ operationId }) =>
     acknowledgedIds.has(operationId),
   );

@@ -10,12 +10,19 @@ const PURGED_ERROR = {
   message: "This project was deleted and can no longer be restored.",
 };
 
+function isFeedRecord(
+  change: FeedRecord | string | null,
+): change is FeedRecord {
+  return change !== null && typeof change !== "string";
+}
+
 /** One workspace of the stand-in. It applies every operation without validation and detects no conflicts. */
 class FakeWorkspace {
   readonly runContents = new Map<string, RunContent>();
   private readonly recordsByKey = new Map<string, FeedRecord>();
-  /** In revision order. A string is the ID of a purged project. */
-  private readonly changes: (FeedRecord | string)[] = [];
+  private readonly purgedProjectIds = new Set<string>();
+  /** In revision order. A string is the ID of a purged project, and null was one of its records. */
+  private changes: (FeedRecord | string | null)[] = [];
 
   listRecords(): FeedRecord[] {
     return [...this.recordsByKey.values()];
@@ -27,13 +34,28 @@ class FakeWorkspace {
     this.changes.push(item);
   }
 
+  /** Deletes the project with its records and conflicts. */
   purgeProject(projectId: string): void {
+    const childIds = this.listRecords()
+      .filter(({ parentId }) => parentId === projectId)
+      .map(({ record }) => record.id);
+    const ownerIds = new Set([projectId, ...childIds]);
+    const isPurged = ({ parentId, record }: FeedRecord): boolean =>
+      ownerIds.has(parentId ?? record.id) ||
+      ("projectId" in record && record.projectId === projectId);
+
+    for (const [key, item] of this.recordsByKey)
+      if (isPurged(item)) this.recordsByKey.delete(key);
+    this.changes = this.changes.map((change) =>
+      isFeedRecord(change) && isPurged(change) ? null : change,
+    );
     this.changes.push(projectId);
+    this.purgedProjectIds.add(projectId);
   }
 
   applyOperation(operation: SyncOperation) {
     const { operationId, entityType, entityId, parentId } = operation;
-    if (this.changes.includes(parentId ?? entityId)) {
+    if (this.purgedProjectIds.has(parentId ?? entityId)) {
       return { operationId, status: "rejected", error: PURGED_ERROR };
     }
 
@@ -54,7 +76,7 @@ class FakeWorkspace {
   getFeedPage(cursor: number, limit: number) {
     const changes = this.changes.slice(cursor, cursor + limit);
     return {
-      records: changes.filter((change) => typeof change !== "string"),
+      records: changes.filter(isFeedRecord),
       purgedProjectIds: changes.filter((change) => typeof change === "string"),
       cursor: cursor + changes.length,
       hasMore: cursor + limit < this.changes.length,
