@@ -5,6 +5,7 @@ import {
 } from "expo-router/react-navigation";
 import { type ReactElement, useRef, useState } from "react";
 import { runUserAction } from "@/lib/runUserAction";
+import { useUnloadGuard } from "@/platform/useUnloadGuard";
 import { DiscardChangesDialog } from "./DiscardChangesDialog";
 
 interface DiscardGuard {
@@ -14,7 +15,7 @@ interface DiscardGuard {
   submitChanges: (action: () => Promise<unknown>) => Promise<void>;
 }
 
-/** Asks before any navigation, Android's back action included, removes a screen that `hasChanges`. */
+/** Asks before any navigation, Android's back action and a reload included, removes a screen that `hasChanges`. */
 export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
   const navigation = useNavigation();
   // A ref, because a second tap can arrive before the button renders as disabled.
@@ -24,6 +25,7 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
     null,
   );
 
+  useUnloadGuard(() => hasChanges);
   usePreventRemove(hasChanges, ({ data }) => {
     if (isSubmitted.current) navigation.dispatch(data.action);
     else setPendingAction(data.action);

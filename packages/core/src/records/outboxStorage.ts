@@ -54,7 +54,7 @@ export class OutboxStorage {
 
   async writeEntry(entry: OutboxEntry): Promise<void> {
     const key = this.getEntryKey(entry);
-    await this.documents.writeDocument(key, entry);
+    await this.documents.createDocument(key, entry);
     this.entriesByKey.set(key, entry);
   }
 

@@ -1,10 +1,12 @@
 import { weakMapMemoize } from "reselect";
+import { applyOutbox } from "./applyOutbox";
 import {
   type Collection,
   type EntityRecord,
   type EntityType,
   getCollectionKey,
 } from "./entities";
+import type { OutboxEntry } from "./operation";
 import type { OutboxContents } from "./outboxStorage";
 import { isLiveRecord, type RecordMetadata } from "./recordMetadata";
 import type { FeedState } from "./recordStorage";
@@ -74,4 +76,37 @@ export function selectReadError(
     .filter((collection) => !selectRecords(state, collection))
     .map((collection) => state.readErrors[getCollectionKey(collection)])
     .find((error) => error !== undefined);
+}
+
+export function mergeCollections(
+  state: RecordState,
+  updatedCollections: LoadedCollection[],
+): RecordState {
+  if (updatedCollections.length === 0) return state;
+  const entries = updatedCollections.map((loaded) => [
+    getCollectionKey(loaded.collection),
+    loaded,
+  ]);
+  return {
+    ...state,
+    loadedCollections: {
+      ...state.loadedCollections,
+      ...Object.fromEntries(entries),
+    },
+  };
+}
+
+/** Adds `entries` to the outbox and applies them to the loaded collections. */
+export function appendEntries(
+  state: RecordState,
+  entries: OutboxEntry[],
+  userId: string | null,
+): RecordState {
+  return mergeCollections(
+    { ...state, outbox: [...state.outbox, ...entries] },
+    Object.values(state.loadedCollections).map((loaded) => ({
+      ...loaded,
+      records: applyOutbox(loaded.collection, loaded.records, entries, userId),
+    })),
+  );
 }

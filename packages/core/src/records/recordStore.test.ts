@@ -129,6 +129,49 @@ describe("RecordStore", () => {
   });
 });
 
+describe("a commit behind other work", () => {
+  it("survives a kill before that work has finished", async () => {
+    const { storage, store } = await openStoreWithProject();
+    vi.spyOn(storage, "setItem").mockReturnValueOnce(
+      new Promise(() => undefined),
+    );
+
+    void store.commitChanges([buildRename("Stalled")]);
+    void store.commitChanges([buildRename("Queued")]);
+
+    const restartedStore = await openRecordStore(storage);
+    expect(await restartedStore.loadRecords(PROJECTS)).toMatchObject([
+      { name: "Queued" },
+    ]);
+  });
+
+  it("is in the expected records at once", async () => {
+    const { store } = await openStoreWithProject();
+    void store.commitChanges([buildRename("Renamed")]);
+    expect(store.getExpectedRecords(PROJECTS)).toMatchObject([
+      { name: "Renamed" },
+    ]);
+  });
+
+  it("enters the outbox once when a reload finds it first", async () => {
+    const { store } = await openStoreWithProject();
+    await Promise.all([
+      store.reloadState(),
+      store.commitChanges([buildRename("Renamed")]),
+    ]);
+    expect(store.state.getState().outbox).toHaveLength(2);
+  });
+
+  it("leaves nothing in a storage that was destroyed", async () => {
+    const { storage, store } = await openStoreWithProject();
+    await store.destroyStorage();
+    await expect(store.commitChanges([buildRename("Renamed")])).rejects.toThrow(
+      "destroyed",
+    );
+    expect(storage.values.size).toBe(0);
+  });
+});
+
 describe("preloadCollections", () => {
   it("batches the calls of one tick into one change of state", async () => {
     const store = await openRecordStore();

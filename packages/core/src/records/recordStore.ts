@@ -13,10 +13,13 @@ import {
   type EntityType,
   getCollectionKey,
 } from "./entities";
+import { loadCollections } from "./loadCollections";
 import type { OutboxEntry, RecordChange } from "./operation";
 import {
+  appendEntries,
   INITIAL_RECORD_STATE,
   type LoadedCollection,
+  mergeCollections,
   type RecordState,
   selectReadError,
   selectRecords,
@@ -55,6 +58,8 @@ export class RecordStore {
   private readonly getEntitlementIssuedAt?: () => string;
   /** The collections that `nextRead` will load, by collection key. */
   private readonly requestedCollections = new Map<string, Collection>();
+  /** The commits that `state` does not show yet, oldest first. */
+  private readonly pendingEntries = new Set<OutboxEntry>();
   private nextRead: Promise<void> | null = null;
   private isDestroyed = false;
 
@@ -96,38 +101,40 @@ export class RecordStore {
     });
   }
 
-  /** Stores `changes` as one outbox entry: all of them or, on a `StorageError`, none. */
-  commitChanges(changes: RecordChange[]): Promise<void> {
-    const operations = changes
-      .filter((change) => Object.keys(change.changedValues).length > 0)
-      .map((change) => ({ ...change, operationId: this.createId() }));
+  /** Returns the records of `collection` as they will be after the pending commits; undefined until it is loaded. */
+  getExpectedRecords<T extends EntityType>(
+    collection: Collection<T>,
+  ): readonly EntityRecord<T>[] | undefined {
+    const entries = [...this.pendingEntries];
+    const state = appendEntries(this.state.getState(), entries, this.userId);
+    return selectRecords(state, collection);
+  }
 
-    return this.runWrite(async () => {
-      if (operations.length === 0) return;
+  hasPendingCommits(): boolean {
+    return this.pendingEntries.size > 0;
+  }
 
-      const { outbox, loadedCollections } = this.state.getState();
-      const entry: OutboxEntry = {
-        id: this.createId(),
-        sequence: (outbox.at(-1)?.sequence ?? 0) + 1,
-        createdAt: new Date().toISOString(),
-        entitlementIssuedAt: this.getEntitlementIssuedAt?.() ?? null,
-        operations,
-      };
-      await this.storage.outbox.writeEntry(entry);
+  /**
+   * Stores `changes` as one outbox entry: all of them or, on a `StorageError`, none.
+   * The write starts in the same tick. Only the change of `state` waits for earlier work.
+   */
+  async commitChanges(changes: RecordChange[]): Promise<void> {
+    const entry = this.createEntry(changes);
+    if (entry.operations.length === 0) return;
 
-      const updatedCollections = Object.values(loadedCollections).map(
-        (loaded) => ({
-          ...loaded,
-          records: applyOutbox(
-            loaded.collection,
-            loaded.records,
-            [entry],
-            this.userId,
-          ),
-        }),
-      );
-      this.publishState({ outbox: [...outbox, entry] }, updatedCollections);
-    });
+    this.pendingEntries.add(entry);
+    const write = Promise.allSettled([this.storage.outbox.writeEntry(entry)]);
+    try {
+      await this.runWrite(async () => {
+        const [outcome] = await write;
+        if (outcome.status === "rejected") throw outcome.reason;
+        await this.publishEntry(entry);
+      });
+    } finally {
+      this.pendingEntries.delete(entry);
+      if (this.isDestroyed)
+        await write.then(() => this.storage.outbox.removeEntry(entry));
+    }
   }
 
   /** Reads what other tabs have stored. Unchanged values keep their identity. */
@@ -155,6 +162,28 @@ export class RecordStore {
       await this.storage.removeAllDocuments();
       this.isDestroyed = true;
     });
+  }
+
+  private createEntry(changes: RecordChange[]): OutboxEntry {
+    const lastEntry =
+      [...this.pendingEntries].at(-1) ?? this.state.getState().outbox.at(-1);
+    return {
+      id: this.createId(),
+      sequence: (lastEntry?.sequence ?? 0) + 1,
+      createdAt: new Date().toISOString(),
+      entitlementIssuedAt: this.getEntitlementIssuedAt?.() ?? null,
+      operations: changes
+        .filter((change) => Object.keys(change.changedValues).length > 0)
+        .map((change) => ({ ...change, operationId: this.createId() })),
+    };
+  }
+
+  private async publishEntry(entry: OutboxEntry): Promise<void> {
+    const state = this.state.getState();
+    // A read since the write began can have found this entry or a later one.
+    if ((state.outbox.at(-1)?.sequence ?? 0) >= entry.sequence)
+      await this.readState();
+    else this.state.setState(appendEntries(state, [entry], this.userId));
   }
 
   private async runWrite<T>(write: () => Promise<T>): Promise<T> {
@@ -191,30 +220,14 @@ export class RecordStore {
     if (missingCollections.length === 0) return;
 
     const { outbox, readErrors, corruptCollections } = this.state.getState();
-    const outcomes = await Promise.allSettled(
-      missingCollections.map(async (collection) => {
-        const serverRecords = await this.storage.cacheServerRecords(collection);
-        const records = applyOutbox(
-          collection,
-          serverRecords,
-          outbox,
-          this.userId,
-        );
-        return { collection, serverRecords, records };
-      }),
+    const { loadedCollections, errors } = await loadCollections(
+      this,
+      missingCollections,
+      outbox,
     );
-
-    const loadedCollections: LoadedCollection[] = [];
-    const newReadErrors = { ...readErrors };
-    for (const [index, outcome] of outcomes.entries()) {
-      if (outcome.status === "fulfilled") loadedCollections.push(outcome.value);
-      else
-        newReadErrors[getCollectionKey(missingCollections[index])] =
-          outcome.reason;
-    }
     this.publishState(
       {
-        readErrors: newReadErrors,
+        readErrors: { ...readErrors, ...errors },
         corruptCollections: reuseArray(
           corruptCollections,
           this.storage.listCorruptCollections(),
@@ -273,17 +286,10 @@ export class RecordStore {
     updatedCollections: LoadedCollection[] = [],
   ): void {
     const oldState = this.state.getState();
-    const newState = { ...oldState, ...values };
-    if (updatedCollections.length > 0) {
-      const entries = updatedCollections.map((loaded) => [
-        getCollectionKey(loaded.collection),
-        loaded,
-      ]);
-      newState.loadedCollections = {
-        ...oldState.loadedCollections,
-        ...Object.fromEntries(entries),
-      };
-    }
+    const newState = {
+      ...mergeCollections(oldState, updatedCollections),
+      ...values,
+    };
     if (!shallow(oldState, newState)) this.state.setState(newState);
   }
 }

@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { describe, expect, it, vi } from "vitest";
 import { createMemoryKeyValueStore } from "../test/memoryKeyValueStore";
 import { addKeyIndex } from "./addKeyIndex";
@@ -40,6 +41,15 @@ describe("addKeyIndex", () => {
     const { store } = await createIndexedStore(["a", "c"]);
     await store.setItem(key, "value");
     expect(await store.listKeys(ALL_KEYS)).toEqual(expectedKeys);
+  });
+
+  it("lists a key that is written while the index is read", async () => {
+    const store = addKeyIndex({
+      ...createMemoryKeyValueStore(),
+      listAllKeys: () => setImmediate([]),
+    });
+    await Promise.all([store.listKeys(ALL_KEYS), store.setItem("a", "value")]);
+    expect(await store.listKeys(ALL_KEYS)).toEqual(["a"]);
   });
 
   it("omits exactly the removed keys", async () => {

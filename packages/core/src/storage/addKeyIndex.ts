@@ -8,22 +8,26 @@ interface UnindexedStore extends Omit<KeyValueStore, "listKeys"> {
 
 /**
  * Answers `listKeys` from a sorted index in memory, which is read once. Every write must go
- * through the returned store, and none may overlap a listing; `DocumentStore` ensures the latter.
+ * through the returned store.
  */
 export function addKeyIndex(storage: UnindexedStore): KeyValueStore {
-  let sortedKeys: string[] | null = null;
+  let keyIndex: Promise<string[]> | null = null;
 
-  function indexKey(key: string, exists: boolean): void {
+  /** Waits for a listing in progress, which can predate the write. */
+  async function updateIndex(keys: string[], exist: boolean): Promise<void> {
+    const sortedKeys = await keyIndex?.catch(() => null);
     if (!sortedKeys) return;
-    const index = sortedIndex(sortedKeys, key);
-    const isIndexed = sortedKeys[index] === key;
-    if (exists && !isIndexed) sortedKeys.splice(index, 0, key);
-    if (!exists && isIndexed) sortedKeys.splice(index, 1);
+    for (const key of keys) {
+      const index = sortedIndex(sortedKeys, key);
+      const isIndexed = sortedKeys[index] === key;
+      if (exist && !isIndexed) sortedKeys.splice(index, 0, key);
+      if (!exist && isIndexed) sortedKeys.splice(index, 1);
+    }
   }
 
   /** A rejected write can still have taken effect. */
   function invalidateIndex(error: unknown): never {
-    sortedKeys = null;
+    keyIndex = null;
     throw error;
   }
 
@@ -31,14 +35,17 @@ export function addKeyIndex(storage: UnindexedStore): KeyValueStore {
     getItem: (key) => storage.getItem(key),
     async setItem(key, value) {
       await storage.setItem(key, value).catch(invalidateIndex);
-      indexKey(key, true);
+      await updateIndex([key], true);
     },
     async removeItems(keys) {
       await storage.removeItems(keys).catch(invalidateIndex);
-      for (const key of keys) indexKey(key, false);
+      await updateIndex(keys, false);
     },
     async listKeys({ start, end, limit = Number.POSITIVE_INFINITY }) {
-      sortedKeys ??= [...(await storage.listAllKeys())].sort();
+      keyIndex ??= storage
+        .listAllKeys()
+        .then((keys) => [...keys].sort(), invalidateIndex);
+      const sortedKeys = await keyIndex;
       const startIndex = sortedIndex(sortedKeys, start);
       const endIndex = sortedIndex(sortedKeys, end);
       return sortedKeys.slice(

@@ -52,7 +52,8 @@ function listChunkKeys(
 /**
  * Stores versioned JSON documents of any size. A write is atomic: a large
  * document's chunks go to new keys, and one header write then switches to them.
- * Calls start in order and reject with a `StorageError`. Reads overlap each other, but never a write.
+ * Calls start in order and reject with a `StorageError`. Reads overlap each other, and only
+ * `createDocument` overlaps anything else.
  */
 export class DocumentStore {
   private readonly storage: KeyValueStore;
@@ -94,15 +95,19 @@ export class DocumentStore {
   writeDocument(key: string, value: unknown): Promise<void> {
     return this.runWithLock("write", key, async () => {
       const oldChunks = await this.readChunkAddress(key);
-      const json = JSON.stringify(value);
-      if (json.length <= MAX_CHUNK_LENGTH) {
-        await this.writeHeader(key, "value", json);
-      } else {
-        await this.writeChunks(key, json, (oldChunks?.generation ?? 0) + 1);
-      }
+      await this.writeValue(key, value, (oldChunks?.generation ?? 0) + 1);
       if (oldChunks)
         await this.storage.removeItems(listChunkKeys(key, oldChunks));
     });
+  }
+
+  /** Writes a `key` that has never been used. It waits for no other call, so the storage receives it in the same tick. */
+  async createDocument(key: string, value: unknown): Promise<void> {
+    try {
+      await this.writeValue(key, value, 1);
+    } catch (error) {
+      throw new StorageError("write", key, error);
+    }
   }
 
   removeDocument(key: string): Promise<void> {
@@ -185,6 +190,17 @@ export class DocumentStore {
     key: string,
   ): Promise<DocumentHeader["chunks"]> {
     return (await this.readHeader(key).catch(ignoreCorruption))?.chunks;
+  }
+
+  private writeValue(
+    key: string,
+    value: unknown,
+    generation: number,
+  ): Promise<void> {
+    const json = JSON.stringify(value);
+    return json.length <= MAX_CHUNK_LENGTH
+      ? this.writeHeader(key, "value", json)
+      : this.writeChunks(key, json, generation);
   }
 
   private writeHeader(

@@ -18,6 +18,7 @@ import { randomUUID } from "expo-crypto";
 import { type ReactElement, type ReactNode, useCallback, useMemo } from "react";
 import { useDependencies } from "@/dependencies";
 import { logger } from "@/lib/logger";
+import { useUnloadGuard } from "@/platform/useUnloadGuard";
 import { useResource } from "@/records/useResource";
 import { SessionRecordsContext } from "@/records/useSyncEngine";
 import { useSyncTriggers } from "@/records/useSyncTriggers";
@@ -85,6 +86,7 @@ export function SessionRecordsProvider({
   const store = useResource(openStore);
 
   useSyncTriggers(engine, store);
+  useUnloadGuard(() => store?.hasPendingCommits() ?? false);
   const records = useMemo(() => ({ engine, store }), [engine, store]);
   return (
     <SessionRecordsContext value={records}>{children}</SessionRecordsContext>

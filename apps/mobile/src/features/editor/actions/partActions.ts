@@ -10,23 +10,22 @@ import type { RecordChange } from "@sheetwright/core/records/operation";
 import type { Part } from "@sheetwright/core/records/part";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import type { MaterialSpec } from "@sheetwright/solver/model/job";
-import { limitAsync } from "es-toolkit/promise/limitAsync";
 import { showToast } from "@/components/showToast";
 import { runUserAction } from "@/lib/runUserAction";
 import { deleteWithUndo } from "@/records/deleteWithUndo";
 
-/** Calls run one at a time, because a new part's code follows from the stored `parts`. */
-const commitNewPart = limitAsync(
-  async (
-    store: RecordStore,
-    projectId: string,
-    buildChange: (parts: readonly Part[]) => RecordChange,
-  ): Promise<void> => {
-    const parts = await store.loadRecords(getPartCollection(projectId));
-    await store.commitChanges([buildChange(parts)]);
-  },
-  1,
-);
+/** A new part's code follows from `parts`, which include those that are still being written. */
+async function commitNewPart(
+  store: RecordStore,
+  projectId: string,
+  buildChange: (parts: readonly Part[]) => RecordChange,
+): Promise<void> {
+  const collection = getPartCollection(projectId);
+  const parts =
+    store.getExpectedRecords(collection) ??
+    (await store.loadRecords(collection));
+  await store.commitChanges([buildChange(parts)]);
+}
 
 // Each action shows its own failure and resolves to whether it was saved.
 
