@@ -9,8 +9,10 @@ export function getCenter(locator: Locator): Promise<Point> {
 }
 
 export async function swipeLeft(row: Locator): Promise<void> {
+  const sourcePosition = { x: 350, y: 20 };
+  await row.hover({ position: sourcePosition });
   await row.dragTo(row, {
-    sourcePosition: { x: 350, y: 20 },
+    sourcePosition,
     targetPosition: { x: 150, y: 20 },
     steps: 10,
     force: true,

@@ -3,7 +3,7 @@ import { addPart, addSheet, tapButton } from "./editorSteps";
 import { createProject } from "./projectSteps";
 import { calculateLayout } from "./resultSteps";
 
-/** Workshop ignores a press for this long after it opens, and after each press. */
+/** Workshop ignores a press for this long after each press. */
 export const MIN_PRESS_INTERVAL_MS = 400;
 
 /** Starts on Projects and ends on Result. */
@@ -21,8 +21,6 @@ export function getProgress(page: Page, doneCutCount: number): Locator {
 }
 
 export async function markCut(page: Page): Promise<void> {
-  await page.getByRole("button", { name: "Cut", exact: true }).waitFor();
-  await page.waitForTimeout(MIN_PRESS_INTERVAL_MS);
   await tapButton(page, "Cut");
   await page.waitForTimeout(MIN_PRESS_INTERVAL_MS);
 }

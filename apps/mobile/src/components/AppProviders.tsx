@@ -8,6 +8,7 @@ import { FONT_FAMILIES } from "@/lib/designTokens";
 import { FONT_ASSETS } from "@/lib/fontAssets";
 import type { Appearance } from "@/lib/theme";
 import { OverlayHost } from "./overlay/OverlayHost";
+import { TapShieldHost } from "./TapShieldHost";
 import { ThemeProvider } from "./ThemeProvider";
 import { ToastHost } from "./ToastHost";
 
@@ -44,8 +45,12 @@ export function AppProviders({
       <SafeAreaProvider>
         <KeyboardProvider>
           <ThemeProvider appearance={appearance}>
-            <OverlayHost hidesOverlays={hidesOverlays}>{children}</OverlayHost>
-            <ToastHost prefersTop={showsToastsAtTop} />
+            <TapShieldHost>
+              <OverlayHost hidesOverlays={hidesOverlays}>
+                {children}
+              </OverlayHost>
+              <ToastHost prefersTop={showsToastsAtTop} />
+            </TapShieldHost>
           </ThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

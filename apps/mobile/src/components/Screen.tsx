@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { twMerge } from "tailwind-merge";
+import { useTapShield } from "./tapShieldStore";
 
 /**
  * A route's root view. It applies the side insets; ScreenHeader applies the top inset,
@@ -9,6 +10,7 @@ import { twMerge } from "tailwind-merge";
  */
 export function Screen({ className, ...viewProps }: ViewProps): ReactElement {
   const insets = useSafeAreaInsets();
+  useTapShield();
 
   return (
     <View

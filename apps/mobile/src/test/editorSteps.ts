@@ -4,11 +4,29 @@ import {
   type PartEntry,
   type SheetEntry,
 } from "@sheetwright/core/test/editorEntries";
-import { screen, waitFor, within } from "@testing-library/react-native";
+import {
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from "@testing-library/react-native";
 import type { User } from "./screenSteps";
 
 export async function pressButton(user: User, name: string | RegExp) {
   await user.press(await screen.findByRole("button", { name }));
+}
+
+/** Like `pressButton`, with the touch's position and the capture phase, which `user.press` leaves out. */
+export async function tapButtonAt(
+  user: User,
+  name: string | RegExp,
+  pageY = 780,
+) {
+  const button = await screen.findByRole("button", { name });
+  const isCaptured = fireEvent(button, "startShouldSetResponderCapture", {
+    nativeEvent: { pageX: 200, pageY },
+  });
+  if (!isCaptured) await user.press(button);
 }
 
 export async function selectTab(

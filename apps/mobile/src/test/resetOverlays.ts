@@ -1,8 +1,10 @@
 import { toast } from "sonner-native";
 import { useOverlayStore } from "@/components/overlay/overlayStore";
+import { resetTapShield } from "@/components/tapShieldStore";
 
-/** Clears the sheets and toasts of an earlier render, which are module state. */
+/** Clears the sheets, toasts and tap shield of an earlier render, which are module state. */
 export function resetOverlays() {
   useOverlayStore.setState({ entries: [] });
   toast.dismiss();
+  resetTapShield();
 }

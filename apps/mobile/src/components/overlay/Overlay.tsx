@@ -1,5 +1,6 @@
 import { type ReactNode, useId, useLayoutEffect, useState } from "react";
 import { Keyboard } from "react-native";
+import { useTapShield } from "../tapShieldStore";
 import { closeOverlay, createStackIndex, upsertOverlay } from "./overlayStore";
 import { useBridgedContent } from "./useBridgedContent";
 
@@ -20,6 +21,7 @@ export function Overlay({ onClose, children }: OverlayProps): null {
   const id = useId();
   const [stackIndex] = useState(createStackIndex);
   const content = useBridgedContent(children);
+  useTapShield();
 
   useLayoutEffect(() => {
     Keyboard.dismiss();

@@ -1,5 +1,4 @@
-import { Fragment, type ReactElement, type ReactNode } from "react";
-import { View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
 import { ObscurableView } from "./ObscurableView";
 import { OverlayLayer } from "./OverlayLayer";
 import { useOverlayStore } from "./overlayStore";
@@ -23,17 +22,12 @@ export function OverlayHost({
         {children}
       </ObscurableView>
       {entries.map((entry) => (
-        <Fragment key={entry.id}>
-          <OverlayLayer
-            entry={entry}
-            isTop={entry === topEntry}
-            isHidden={hidesOverlays}
-          />
-          {/* Without it, a double tap that closes an overlay presses the button below. */}
-          {!entry.isOpen && (
-            <View collapsable={false} className="absolute inset-0" />
-          )}
-        </Fragment>
+        <OverlayLayer
+          key={entry.id}
+          entry={entry}
+          isTop={entry === topEntry}
+          isHidden={hidesOverlays}
+        />
       ))}
     </>
   );

@@ -9,10 +9,10 @@ import { screen } from "@testing-library/react-native";
 import { markCuts } from "@/features/workshop/test/workshopSteps";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import { layOutStepDiagram, pinchTopEdge } from "@/test/diagramSteps";
-import { pressButton } from "@/test/editorSteps";
+import { pressButton, tapButtonAt } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { waitForResult } from "@/test/resultSteps";
-import { advanceTime } from "@/test/screenSteps";
+import { advanceTime, selectOption } from "@/test/screenSteps";
 
 /** Stores a run of three sheets with one part each, of which the first is cut. `partChanges` apply after the run. */
 async function createStartedRun(partChanges = {}) {
@@ -48,13 +48,13 @@ async function startRecut(user) {
   await pressButton(user, "Recut");
   await pressButton(user, /^A Shelf · 1 of 3/);
   await screen.findByText("Already cut");
-  await pressButton(user, "Start recut");
+  await tapButtonAt(user, "Start recut");
 }
 
 async function finishRecut(user) {
   await screen.findByText("Recut of A");
   await markCuts(user, 1);
-  await pressButton(user, "Back to job");
+  await tapButtonAt(user, "Back to job");
 }
 
 describe("Recut", () => {
@@ -63,9 +63,18 @@ describe("Recut", () => {
     await startRecut(user);
     await screen.findByText("Recut of A");
 
-    await pressButton(user, "Cut");
+    await tapButtonAt(user, "Cut");
 
     expect(screen.getByLabelText("0 of 1 cuts done")).toBeOnTheScreen();
+  });
+
+  it("accepts a tap elsewhere as soon as it opens", async () => {
+    const { user } = await renderWorkshop();
+    await startRecut(user);
+
+    await tapButtonAt(user, /^Recut of A/, 60);
+
+    expect(await screen.findByText("Cancel recut")).toBeOnTheScreen();
   });
 
   it("returns to the same cut, even after a double tap", async () => {
@@ -73,7 +82,7 @@ describe("Recut", () => {
     await startRecut(user);
 
     await finishRecut(user);
-    await pressButton(user, "Cut");
+    await tapButtonAt(user, "Cut");
 
     expect(screen.getByText("Sheet 2 of 3")).toBeOnTheScreen();
     expect(screen.getByLabelText("0 of 1 cuts done")).toBeOnTheScreen();
@@ -133,6 +142,21 @@ describe("Recut", () => {
     expect(screen.getByRole("button", { name: "Export" })).toBeEnabled();
   });
 
+  it("is charged on the job's quote on request", async () => {
+    const { storage, driver, resultUrl } = await createStartedRun();
+    await driver.saveRecut();
+    const { user } = await renderApp({
+      storage,
+      initialUrl: `${resultUrl}/quote`,
+    });
+
+    await pressButton(user, "Charge");
+
+    expect(
+      screen.getByRole("button", { name: /^Recut of A Shelf/ }),
+    ).toBeOnTheScreen();
+  });
+
   it("is left out of Compare", async () => {
     const { storage, driver, resultUrl } = await createStartedRun();
     await driver.saveRecut();
@@ -169,13 +193,98 @@ describe("a job whose sheets are cut and whose recut is open", () => {
       storage,
       initialUrl: `${resultUrl}/workshop`,
     });
-    await screen.findByRole("button", { name: "Start recut" });
-    await advanceTime(400);
 
     await pressButton(user, "Start recut");
     await finishRecut(user);
 
     expect(await screen.findByText("Job finished")).toBeOnTheScreen();
+  });
+});
+
+describe("editing in the middle of a job", () => {
+  async function openResult({ projectId, runId }, storage) {
+    const app = await renderApp({
+      storage,
+      initialUrl: `/projects/${projectId}/runs/${runId}`,
+    });
+    await waitForResult();
+    return app;
+  }
+
+  async function saveMovedPart(user) {
+    await pressButton(user, "Edit");
+    await pressButton(user, "Move");
+    await pressButton(user, /^A Shelf/);
+    await user.press(screen.getAllByRole("button", { name: /^Increase/ })[0]);
+    await pressButton(user, "Done");
+    await pressButton(user, "Save");
+    await screen.findByText("Edited by hand");
+  }
+
+  it("keeps the started sheet in its run", async () => {
+    const { storage, driver } = await createStartedRun();
+    const { user } = await openResult(driver, storage);
+
+    await saveMovedPart(user);
+    await pressButton(user, "Open run 1");
+
+    expect(
+      await screen.findByText("1 started sheet kept here"),
+    ).toBeOnTheScreen();
+  });
+
+  it("compares an edited recut with its original", async () => {
+    const { storage, driver } = await createStartedRun();
+    const { user } = await openResult(await driver.saveRecut(), storage);
+
+    await saveMovedPart(user);
+    await pressButton(user, "Compare");
+
+    expect(
+      await screen.findByText("Run 2 is the best of these"),
+    ).toBeOnTheScreen();
+  });
+
+  it("brings a replaced layout back from Compare", async () => {
+    const { storage, driver } = await createStartedRun();
+    const edit = await (await driver.saveRecut()).saveEdit();
+    const { user } = await openResult(edit, storage);
+    await pressButton(user, "Compare");
+
+    await selectOption(user, /^Run 2/);
+    await pressButton(user, "Use the layout of run 2");
+
+    expect(await screen.findByText(/^Run 4 · /)).toBeOnTheScreen();
+  });
+
+  it("says why a started recut cannot be edited", async () => {
+    const { storage, driver } = await createStartedRun();
+    const recut = await driver.saveRecut();
+    await recut.markFirstCut();
+    const { user } = await openResult(recut, storage);
+
+    await pressButton(user, "Edit");
+
+    expect(
+      await screen.findByText(/^This recut is already being cut/),
+    ).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["recut", (driver) => driver.saveRecut()],
+    ["continuation", (driver) => driver.splitRun()],
+  ])("leads from a replaced %s to its edit", async (_, addRun) => {
+    const { storage, driver } = await createStartedRun();
+    const original = await addRun(driver);
+    const edit = await original.saveEdit();
+    const { user, getPathname } = await renderApp({
+      storage,
+      initialUrl: `/projects/${driver.projectId}/runs/${original.runId}/workshop`,
+    });
+
+    await pressButton(user, "Open run 3");
+
+    expect(getPathname()).toContain(edit.runId);
   });
 });
 

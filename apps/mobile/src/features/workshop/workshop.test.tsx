@@ -22,7 +22,6 @@ import {
   markCuts,
   openWorkshopFromProjects,
   renderWorkshop,
-  waitUntilCutIsReady,
 } from "./test/workshopSteps";
 
 jest.mock("expo-haptics", () => ({
@@ -108,7 +107,6 @@ describe("Cut", () => {
 
   it("ignores a second press within 400 ms", async () => {
     const { user } = await renderWorkshop();
-    await waitUntilCutIsReady();
 
     await pressButton(user, "Cut");
     await pressButton(user, "Cut");
@@ -131,7 +129,6 @@ describe("Cut", () => {
 
   it("is pressed once by a held Space key", async () => {
     await renderWorkshop();
-    await waitUntilCutIsReady();
     const input = await screen.findByTestId("space-key-listener", {
       includeHiddenElements: true,
     });

@@ -4,11 +4,12 @@ import {
   buildMarkChanges,
   buildUnmarkChanges,
 } from "@sheetwright/core/workshop/workshopChanges";
-import { router, useFocusEffect } from "expo-router";
+import { router } from "expo-router";
 import { ArrowLeftIcon } from "phosphor-react-native/src/icons/ArrowLeft";
 import { ArrowRightIcon } from "phosphor-react-native/src/icons/ArrowRight";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
-import { useCallback, useRef } from "react";
+import { useRef } from "react";
+import { DOUBLE_TAP_INTERVAL_MS } from "@/components/tapShieldStore";
 import type { IconComponent } from "@/components/types";
 import {
   openRecutWorkshop,
@@ -21,9 +22,6 @@ import { useRecordStore } from "@/records/recordStoreContext";
 import { closeWorkshop } from "../closeWorkshop";
 import { useNextRun } from "./useNextRun";
 import type { Workshop } from "./useWorkshop";
-
-/** A gloved tap often registers twice. */
-const MIN_PRESS_INTERVAL_MS = 400;
 
 interface PrimaryAction {
   label: string;
@@ -45,13 +43,6 @@ export function useWorkshopActions(workshop: Workshop): WorkshopActions {
   const lastPressTimeRef = useRef(Number.NEGATIVE_INFINITY);
   const returnToParent = useReturnToParent(run);
   const nextRun = useNextRun(run);
-
-  // A double tap on the button that opens this screen ends on its Cut.
-  useFocusEffect(
-    useCallback(() => {
-      lastPressTimeRef.current = performance.now();
-    }, []),
-  );
 
   async function saveStep(
     address: StepAddress,
@@ -126,8 +117,9 @@ export function useWorkshopActions(workshop: Workshop): WorkshopActions {
   }
 
   const action = getPrimaryAction();
+  // A gloved tap, or a foot switch that sends Space, often registers twice.
   function handleThrottledPress(): void {
-    if (performance.now() - lastPressTimeRef.current < MIN_PRESS_INTERVAL_MS)
+    if (performance.now() - lastPressTimeRef.current < DOUBLE_TAP_INTERVAL_MS)
       return;
     lastPressTimeRef.current = performance.now();
     action.onPress();

@@ -20,14 +20,7 @@ import { renderApp } from "@/test/renderApp";
 import { createStoredRun } from "@/test/resultSteps";
 import { advanceTime } from "@/test/screenSteps";
 
-/** Workshop ignores Cut for 400 ms after it opens. */
-export async function waitUntilCutIsReady() {
-  await screen.findByRole("button", { name: "Cut" });
-  await advanceTime(400);
-}
-
 export async function markCuts(user, cutCount) {
-  await waitUntilCutIsReady();
   for (let index = 0; index < cutCount; index++) {
     await pressButton(user, "Cut");
     await advanceTime(400);

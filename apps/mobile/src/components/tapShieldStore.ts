@@ -1,0 +1,51 @@
+import type { Point } from "@sheetwright/core/shapes/outline";
+import { useLayoutEffect } from "react";
+import type { GestureResponderEvent } from "react-native";
+import { create } from "zustand";
+
+/** Longer than the platforms' 300 ms, for a gloved hand. */
+export const DOUBLE_TAP_INTERVAL_MS = 400;
+/** The largest distance, on each axis, between the two touches of a double tap. */
+export const DOUBLE_TAP_SLOP = 40;
+
+interface TapShieldState {
+  lastTouch: Point | null;
+  /** Each activation sets a new object, which restarts the shield's timer. */
+  center: Point | null;
+}
+
+export const useTapShieldStore = create<TapShieldState>(() => ({
+  lastTouch: null,
+  center: null,
+}));
+
+function activateTapShield(): void {
+  useTapShieldStore.setState(({ lastTouch }) => ({
+    center: lastTouch && { ...lastTouch },
+  }));
+}
+
+export function resetTapShield(): void {
+  useTapShieldStore.setState({ lastTouch: null, center: null });
+}
+
+/** Returns whether the touch is shielded. Any other one ends the double tap and is recorded. */
+export function captureTouch({
+  nativeEvent: { pageX: x, pageY: y },
+}: GestureResponderEvent): boolean {
+  const { center } = useTapShieldStore.getState();
+  const isShielded =
+    center !== null &&
+    Math.max(Math.abs(x - center.x), Math.abs(y - center.y)) <= DOUBLE_TAP_SLOP;
+  if (!isShielded)
+    useTapShieldStore.setState({ lastTouch: { x, y }, center: null });
+  return isShielded;
+}
+
+/** Ignores the second tap of a double tap whose first one mounts or unmounts the calling component. */
+export function useTapShield(): void {
+  useLayoutEffect(() => {
+    activateTapShield();
+    return activateTapShield;
+  }, []);
+}
