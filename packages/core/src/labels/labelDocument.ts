@@ -17,11 +17,9 @@ import {
   listLabelBoxes,
   POINTS_PER_MM,
 } from "./labelStocks";
-import type { Label } from "./listLabels";
+import { LABEL_BATCH_SIZE, type Label } from "./listLabels";
 import { drawQrCode } from "./qrCode";
 
-/** The most labels in one document. It fills whole pages of every stock, so all batches start at the same position. */
-export const LABEL_BATCH_SIZE = 840;
 export const TEST_FRAME_INSET_MM = 3;
 const CROSSHAIR_SIZE = 14;
 

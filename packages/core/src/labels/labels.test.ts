@@ -5,19 +5,18 @@ import { runToCompletion } from "../documents/resumable";
 import { NO_BAND_EDGES } from "../records/part";
 import {
   createExportSource,
+  createGridContent,
   createLabelFormat,
+  createPartialSource,
   listTexts,
 } from "../test/exportFactories";
 import { createPart } from "../test/factories";
 import { createRunContent } from "../test/runFactories";
 import { createStripContent } from "../test/workshopFactories";
 import { getShortCode } from "../text/shortCode";
+import { buildCutSheets } from "../workshop/cutSheets";
 import { drawLabel } from "./drawLabel";
-import {
-  buildLabelDocument,
-  buildLabelTestPage,
-  LABEL_BATCH_SIZE,
-} from "./labelDocument";
+import { buildLabelDocument, buildLabelTestPage } from "./labelDocument";
 import { arrangeLabel } from "./labelLayout";
 import { parseLabelUrl } from "./labelLink";
 import {
@@ -27,7 +26,12 @@ import {
   listLabelBoxes,
   POINTS_PER_MM,
 } from "./labelStocks";
-import { findPartInstance, listLabels } from "./listLabels";
+import {
+  countLabels,
+  findPartInstance,
+  LABEL_BATCH_SIZE,
+  listLabels,
+} from "./listLabels";
 
 const SERVER_URL = "https://sheetwright.example";
 const source = createExportSource({
@@ -56,6 +60,41 @@ describe("listLabels", () => {
 
   it("keeps the run's numbering for one sheet", () => {
     expect(listLabels(source, SERVER_URL, 1)).toEqual(labels.slice(2));
+  });
+
+  it("continues a batch that ends within a sheet in the next one", () => {
+    const content = createGridContent(9, 10, 10);
+    const gridSource = createExportSource({ content });
+
+    const batches = [0, 1].map((batchIndex) =>
+      listLabels(gridSource, SERVER_URL, null, batchIndex),
+    );
+
+    expect(batches.flat().map(({ partInstance }) => partInstance)).toEqual(
+      buildCutSheets(content).flatMap(({ instances }) => instances),
+    );
+  });
+});
+
+describe("countLabels", () => {
+  it.each([
+    ["all sheets", source, null, 4],
+    ["one sheet", source, 1, 2],
+    ["a part and the notice of unplaced ones", createPartialSource(), null, 2],
+  ])("counts %s", (_description, labelSource, sheetIndex, expectedCount) => {
+    expect(countLabels(labelSource, sheetIndex)).toBe(expectedCount);
+  });
+
+  it("leaves out the parts that a continuation has planned again", () => {
+    const content = createGridContent(1, 2, 2);
+    const continuation = {
+      keptSheetIndices: [0],
+      outdatedPartIds: [content.snapshot.parts[0].id],
+    };
+
+    expect(
+      countLabels(createExportSource({ content, continuation }), null),
+    ).toBe(3);
   });
 });
 

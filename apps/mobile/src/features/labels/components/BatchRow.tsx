@@ -1,4 +1,4 @@
-import { LABEL_BATCH_SIZE } from "@sheetwright/core/labels/labelDocument";
+import { LABEL_BATCH_SIZE } from "@sheetwright/core/labels/listLabels";
 import { formatInteger } from "@sheetwright/core/units/formatQuantities";
 import type { ReactElement } from "react";
 import { SelectRow } from "@/components/SelectRow";

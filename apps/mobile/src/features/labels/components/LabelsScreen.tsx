@@ -1,14 +1,17 @@
 import {
   buildLabelDocument,
   countLabelPages,
-  LABEL_BATCH_SIZE,
 } from "@sheetwright/core/labels/labelDocument";
 import {
   describeLabelStock,
   LABEL_STOCK_IDS,
   LABEL_STOCKS,
 } from "@sheetwright/core/labels/labelStocks";
-import { listLabels } from "@sheetwright/core/labels/listLabels";
+import {
+  countLabels,
+  LABEL_BATCH_SIZE,
+  listLabels,
+} from "@sheetwright/core/labels/listLabels";
 import { hasFeature } from "@sheetwright/core/plans/features";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { type ReactElement, useMemo, useState } from "react";
@@ -54,13 +57,13 @@ export function LabelsScreen({
     sheetIndex: initialSheetIndex,
     batchIndex: 0,
   });
-  const allLabels = useMemo(
-    () => listLabels(source, serverUrl, sheetIndex),
-    [source, serverUrl, sheetIndex],
+  const labelCount = useMemo(
+    () => countLabels(source, sheetIndex),
+    [source, sheetIndex],
   );
-  const labels = allLabels.slice(
-    batchIndex * LABEL_BATCH_SIZE,
-    (batchIndex + 1) * LABEL_BATCH_SIZE,
+  const labels = useMemo(
+    () => listLabels(source, serverUrl, sheetIndex, batchIndex),
+    [source, serverUrl, sheetIndex, batchIndex],
   );
   const isRoll = format.stock.paperSize === null;
   const medium = isRoll
@@ -78,9 +81,9 @@ export function LabelsScreen({
         />
         {!isRoll && <StartLabelRow format={format} />}
         <AlignmentRow format={format} />
-        {allLabels.length > LABEL_BATCH_SIZE && (
+        {labelCount > LABEL_BATCH_SIZE && (
           <BatchRow
-            labelCount={allLabels.length}
+            labelCount={labelCount}
             batchIndex={batchIndex}
             onChange={(index) =>
               setSelection({ sheetIndex, batchIndex: index })
