@@ -1,4 +1,5 @@
 import { readFileSync, statSync } from "node:fs";
+import { runToCompletion } from "@sheetwright/core/documents/resumable";
 import { describeRowIssue } from "@sheetwright/core/import/describeRow";
 import { detectSettings } from "@sheetwright/core/import/detectSettings";
 import {
@@ -50,7 +51,9 @@ function printParts(filePath: string, options: ImportOptions): void {
   if (!stats?.isFile()) command.error(`${filePath} is not a file.`);
   assertFileSize(stats.size);
 
-  const workbook = readWorkbook(readFileSync(filePath), options.encoding);
+  const workbook = runToCompletion(
+    readWorkbook(readFileSync(filePath), options.encoding),
+  );
   const settings = detectSettings(workbook, options.unit);
   settings.decimalSeparator =
     options.decimalSeparator ?? settings.decimalSeparator;

@@ -61,19 +61,26 @@ export function runToCompletion<Result>(resumable: Resumable<Result>): Result {
   return step.value;
 }
 
-/** Returns to the event loop before each slice. Resolves to null when `signal` aborts. */
+/** Returns to the event loop before each slice. Resolves to null when the `signal` of `control` aborts. */
+export function runInSlices<Result>(
+  resumable: Resumable<Result>,
+): Promise<Result>;
+export function runInSlices<Result>(
+  resumable: Resumable<Result>,
+  control: SliceControl,
+): Promise<Result | null>;
 export async function runInSlices<Result>(
   resumable: Resumable<Result>,
-  { signal, onProgress }: SliceControl,
+  control?: SliceControl,
 ): Promise<Result | null> {
   while (true) {
     await delay(0);
-    if (signal.aborted) return null;
+    if (control?.signal.aborted) return null;
 
     const endTimeMs = Date.now() + SLICE_MS;
     let step = resumable.next();
     while (!step.done && Date.now() < endTimeMs) step = resumable.next();
     if (step.done) return step.value;
-    onProgress?.(step.value);
+    control?.onProgress?.(step.value);
   }
 }

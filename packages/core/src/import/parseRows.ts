@@ -7,10 +7,10 @@ import {
   type SizeKind,
 } from "./importSettings";
 import {
+  createNumbersParser,
   createParsedNumber,
   findNumberIssue,
   type NumberIssue,
-  parseNumbers,
   type RowNumbers,
 } from "./rows/parseNumbers";
 import { createOptionsParser, type RowOptions } from "./rows/parseOptions";
@@ -101,6 +101,7 @@ export function parseRows(
 ): ImportRow[] {
   const { columns, sizeKind } = settings;
   const headerRow = getHeaderRow(workbook, settings);
+  const parseNumbers = createNumbersParser(settings);
   const parseOptions = createOptionsParser(columns);
   const parseSet = createSetParser();
   // In text, a cell beyond the header means that an unquoted delimiter shifted the columns.
@@ -125,14 +126,12 @@ export function parseRows(
       isInOtherTable = isStockTitle(dataRows[index - 1]);
       continue;
     }
-    const numbers = parseNumbers(row, settings);
+    const numbers = parseNumbers(row);
     const options = parseOptions(row);
     isInOtherTable ||=
       rows.length > 0 && headerRow !== null && startsOtherTable(row, numbers);
     const problem = findRowProblem(row, options);
     rows.push({
-      ...options,
-      ...parseSet(formatCell(getCell(row, columns.grainSet))),
       rowNumber: row.rowNumber,
       name: parseName(getCell(row, columns.name)),
       groupName: parseName(getCell(row, columns.group)),
@@ -140,6 +139,8 @@ export function parseRows(
       numbers,
       sizeKind,
       issue: problem ? { field: null, problem } : findNumberIssue(numbers),
+      ...options,
+      ...parseSet(formatCell(getCell(row, columns.grainSet))),
     });
   }
   return rows.map(applyShapeSize);

@@ -1,6 +1,7 @@
 import { strToU8, unzipSync, zipSync } from "fflate";
 import { describe, expect, it } from "vitest";
 import XLSX from "xlsx/dist/xlsx.mini.min";
+import { runToCompletion } from "../documents/resumable";
 import { MAX_ARCHIVE_BYTES, MAX_FILE_BYTES, MAX_ROW_COUNT } from "./limits";
 import { readWorkbook } from "./readWorkbook";
 import { createXlsx, importContent } from "./test/importSteps";
@@ -128,7 +129,9 @@ describe("readWorkbook", () => {
     (encoding) => {
       const text = `${"Seite;720;560;2\n".repeat(750)}Rückwand;720;600;1`;
 
-      const { worksheets } = readWorkbook(Buffer.from(text, encoding));
+      const { worksheets } = runToCompletion(
+        readWorkbook(Buffer.from(text, encoding)),
+      );
 
       expect(worksheets[0].rows[750].cells[0]).toBe("Rückwand");
     },
@@ -138,7 +141,8 @@ describe("readWorkbook", () => {
     const bytes = new Uint8Array([0x50, 0xf3, 0xb3, 0x6b, 0x61]);
 
     expect(
-      readWorkbook(bytes, "windows-1250").worksheets[0].rows[0].cells,
+      runToCompletion(readWorkbook(bytes, "windows-1250")).worksheets[0].rows[0]
+        .cells,
     ).toEqual(["Półka"]);
   });
 });

@@ -1,3 +1,4 @@
+import type { Resumable } from "../documents/resumable";
 import { assertFileSize, ImportError } from "./importError";
 import { decodeText, detectEncoding } from "./reading/decodeText";
 import { readDelimitedText } from "./reading/readDelimitedText";
@@ -19,11 +20,12 @@ function readText(text: string, encoding: string | null): Workbook {
   };
 }
 
-function readBytes(bytes: Uint8Array, encoding?: string): Workbook {
+function* readBytes(bytes: Uint8Array, encoding?: string): Resumable<Workbook> {
   if (hasSignature(bytes, COMPOUND_FILE_SIGNATURE))
     throw createCompoundFileError(bytes);
   if (hasSignature(bytes, ZIP_SIGNATURE)) {
-    return { format: "xlsx", encoding: null, worksheets: readXlsx(bytes) };
+    const worksheets = yield* readXlsx(bytes);
+    return { format: "xlsx", encoding: null, worksheets };
   }
   const textEncoding = encoding ?? detectEncoding(bytes);
   return readText(decodeText(bytes, textEncoding), textEncoding);
@@ -33,15 +35,16 @@ function readBytes(bytes: Uint8Array, encoding?: string): Workbook {
  * Reads a file's bytes or pasted text, or throws an `ImportError`. `encoding` overrides the detected one.
  * This module is the only entry to the parsing libraries, so that the app can load them on demand.
  */
-export function readWorkbook(
+export function* readWorkbook(
   content: Uint8Array | string,
   encoding?: string,
-): Workbook {
+): Resumable<Workbook> {
   assertFileSize(content.length);
   const workbook =
     typeof content === "string"
       ? readText(content, null)
-      : readBytes(content, encoding);
+      : yield* readBytes(content, encoding);
+  yield 1;
   const worksheets = workbook.worksheets.filter(({ rows }) => rows.length > 0);
   if (worksheets.length === 0) throw new ImportError("empty");
   return { ...workbook, worksheets };

@@ -1,4 +1,5 @@
 import { Unzip, UnzipInflate, unzipSync } from "fflate";
+import type { Resumable } from "../../documents/resumable";
 import { ImportError } from "../importError";
 import { MAX_ARCHIVE_BYTES } from "../limits";
 
@@ -26,7 +27,7 @@ function checkDirectory(bytes: Uint8Array): void {
 }
 
 /** Inflates the entries without keeping them, since the directory can understate their size. */
-function checkEntries(bytes: Uint8Array): void {
+function* checkEntries(bytes: Uint8Array): Resumable<void> {
   let inflatedByteCount = 0;
   const archive = new Unzip((entry) => {
     entry.ondata = (error, chunk) => {
@@ -41,11 +42,12 @@ function checkEntries(bytes: Uint8Array): void {
     const end = start + CHUNK_BYTE_COUNT;
     archive.push(bytes.subarray(start, end), end >= bytes.length);
     assertArchiveSize(inflatedByteCount);
+    yield start / bytes.length;
   }
 }
 
 /** Throws unless `bytes` is an intact ZIP archive within the size limit that holds a workbook. */
-export function checkArchive(bytes: Uint8Array): void {
+export function* checkArchive(bytes: Uint8Array): Resumable<void> {
   checkDirectory(bytes);
-  checkEntries(bytes);
+  yield* checkEntries(bytes);
 }

@@ -1,6 +1,7 @@
 import type { CellObject, WorkSheet } from "xlsx";
 // The mini build omits the legacy formats and their code pages: 280 KB instead of 1 MB.
 import XLSX from "xlsx/dist/xlsx.mini.min";
+import { type Resumable, scaleProgress } from "../../documents/resumable";
 import { ImportError } from "../importError";
 import {
   HEADER_SEARCH_ROW_COUNT,
@@ -19,6 +20,8 @@ import { checkArchive } from "./checkArchive";
 
 /** Enough to see that a worksheet is over the row limit without parsing all of it. */
 const FIRST_PASS_ROW_COUNT = MAX_ROW_COUNT + 4 * HEADER_SEARCH_ROW_COUNT;
+/** The share of the reading time that checking the archive takes. */
+const CHECK_PROGRESS = 0.2;
 
 /** Takes a number's stored value: a fraction format displays 12.4375 as `12 4/9`. */
 function convertCell(cell: CellObject | undefined): Cell {
@@ -70,9 +73,10 @@ function parseWorksheets(
   }));
 }
 
-export function readXlsx(bytes: Uint8Array): Worksheet[] {
+/** `XLSX.read` cannot pause, so parsing the worksheets is one step. */
+export function* readXlsx(bytes: Uint8Array): Resumable<Worksheet[]> {
   try {
-    checkArchive(bytes);
+    yield* scaleProgress(checkArchive(bytes), 0, CHECK_PROGRESS);
     const worksheets = parseWorksheets(bytes, FIRST_PASS_ROW_COUNT);
     // Blank rows can push a list that is within the limit past the first pass.
     const isIncomplete = worksheets.some(

@@ -1,10 +1,12 @@
 import { sortDescending } from "@sheetwright/solver/collections";
+import { weakMapMemoize } from "reselect";
 import { formatNumberText } from "../../editor/fieldText";
 import { partValuesSchema } from "../../records/part";
 import {
   type ImportSettings,
   SIZE_FIELDS,
   type SizeField,
+  type SourceUnit,
 } from "../importSettings";
 import { UNITS_BY_WORD } from "../vocabulary/qualifierWords";
 import { type Cell, formatCell, getCell, type WorksheetRow } from "../workbook";
@@ -119,40 +121,41 @@ function orientBox(
   };
 }
 
-/** Without a quantity column, each row is one part. */
-export function parseNumbers(
-  row: WorksheetRow,
+/** Returns a parser of a row's numbers, memoized by cell because a long list repeats its sizes. */
+export function createNumbersParser(
   settings: ImportSettings,
-): RowNumbers {
+): (row: WorksheetRow) => RowNumbers {
   const { columns, units, decimalSeparator } = settings;
-  const listedCells = getSizeCells(row, settings);
-  const sizeCells =
-    settings.hasBoxSizes && units.thickness === units.length
-      ? orientBox(listedCells, settings)
-      : listedCells;
-  const qtyCell = columns.qty === undefined ? 1 : getCell(row, columns.qty);
-  const rowUnit = UNITS_BY_WORD.get(
-    formatCell(getCell(row, columns.unit)).toLowerCase(),
+  const parseSize = weakMapMemoize(
+    (field: SizeField, unit: SourceUnit, cell: Cell): ParsedNumber =>
+      validateNumber(field, cell, parseSizeCell(cell, unit, decimalSeparator)),
   );
-  const parseSize = (field: SizeField, unit = units[field]): ParsedNumber =>
-    validateNumber(
-      field,
-      sizeCells[field],
-      parseSizeCell(sizeCells[field], unit, decimalSeparator),
-    );
+  const parseQty = weakMapMemoize(
+    (cell: Cell): ParsedNumber =>
+      validateNumber("qty", cell, parseQtyCell(cell, decimalSeparator)),
+  );
 
-  return {
-    length: parseSize("length", rowUnit),
-    width: parseSize("width", rowUnit),
-    qty: validateNumber(
-      "qty",
-      qtyCell,
-      parseQtyCell(qtyCell, decimalSeparator),
-    ),
+  return (row) => {
+    const listedCells = getSizeCells(row, settings);
+    const { length, width, thickness } =
+      settings.hasBoxSizes && units.thickness === units.length
+        ? orientBox(listedCells, settings)
+        : listedCells;
+    const rowUnit = UNITS_BY_WORD.get(
+      formatCell(getCell(row, columns.unit)).toLowerCase(),
+    );
     // A metric list gives its thickness in mm whatever the unit of its sides.
-    thickness: NO_THICKNESS_PATTERN.test(formatCell(sizeCells.thickness))
-      ? createParsedNumber(null)
-      : parseSize("thickness", rowUnit === "in" ? rowUnit : undefined),
+    const thicknessUnit = rowUnit === "in" ? rowUnit : units.thickness;
+
+    return {
+      length: parseSize("length", rowUnit ?? units.length, length),
+      width: parseSize("width", rowUnit ?? units.width, width),
+      // Without a quantity column, each row is one part.
+      qty: parseQty(columns.qty === undefined ? 1 : getCell(row, columns.qty)),
+      thickness: NO_THICKNESS_PATTERN.test(formatCell(thickness))
+        ? createParsedNumber(null)
+        : parseSize("thickness", thicknessUnit, thickness),
+    };
   };
 }
 

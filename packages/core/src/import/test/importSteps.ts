@@ -1,5 +1,6 @@
 import { readFileSync } from "node:fs";
 import * as XLSX from "xlsx";
+import { runToCompletion } from "../../documents/resumable";
 import type { LengthUnit } from "../../units/lengthUnit";
 import { describeRowIssue } from "../describeRow";
 import { detectSettings } from "../detectSettings";
@@ -21,7 +22,7 @@ export function importContent(
   projectUnit: LengthUnit = "mm",
   overrides: Partial<ImportSettings> = {},
 ) {
-  const workbook = readWorkbook(content);
+  const workbook = runToCompletion(readWorkbook(content));
   const settings = { ...detectSettings(workbook, projectUnit), ...overrides };
   const rows = parseRows(workbook, settings);
   const parts = listImportedParts(rows);

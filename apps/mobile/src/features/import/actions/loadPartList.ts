@@ -1,3 +1,4 @@
+import { runInSlices } from "@sheetwright/core/documents/resumable";
 import { detectSettings } from "@sheetwright/core/import/detectSettings";
 import type { ImportSettings } from "@sheetwright/core/import/importSettings";
 import type { Workbook } from "@sheetwright/core/import/workbook";
@@ -26,7 +27,7 @@ export async function loadPartList(
 ): Promise<LoadedPartList> {
   const content = await source.readContent();
   const readWorkbook = await loadWorkbookReader();
-  const workbook = readWorkbook(content, source.encoding);
+  const workbook = await runInSlices(readWorkbook(content, source.encoding));
   return {
     fileName: source.fileName,
     content,
