@@ -220,7 +220,7 @@ describe("buildDxfFile", () => {
     );
 
     const storedFiles = unzipSync(bytes, {
-      filter: ({ compression }) => compression === 0,
+      filter: ({ size, originalSize }) => size >= originalSize,
     });
 
     expect(Object.keys(storedFiles)).toEqual([

@@ -1,8 +1,13 @@
-import { strToU8, zipSync } from "fflate";
+import { strToU8 } from "fflate";
 import { buildCutOutline } from "../../bands/cutOutline";
 import { getCenter, getShortSide } from "../../diagram/rectangles";
+import { buildZip } from "../../documents/buildZip";
 import { type ExportFile, formatFileName } from "../../documents/exportFile";
-import { mapResumably, type Resumable } from "../../documents/resumable";
+import {
+  mapResumably,
+  type Resumable,
+  scaleProgress,
+} from "../../documents/resumable";
 import { TEXT_STYLES, truncateText } from "../../documents/text";
 import { WATERMARK_TEXT } from "../../documents/watermark";
 import { describeMemberships } from "../../grainSets/describeSet";
@@ -24,6 +29,8 @@ const TEXT_HEIGHT_MM = 20;
 const NOTE_PITCH_MM = 40;
 /** Keeps a text of digits and letters within the 255 characters that a TEXT entity holds. */
 const MAX_TEXT_WIDTH = 900;
+/** The share of the time that passes before the files are added to the ZIP. */
+const DRAWING_PROGRESS = 0.6;
 
 /** What the files of all layouts share. */
 interface DxfContext {
@@ -145,8 +152,12 @@ export function* buildDxfFile(source: ExportSource): Resumable<ExportFile> {
     setLabelsByPartId: describeMemberships(source.content.snapshot.parts),
     unplacedNote: limitTextLength(describeUnplacedParts(source) ?? ""),
   };
-  const files = yield* mapResumably(listKeptLayouts(source), (layout) =>
-    buildLayoutFile(context, layout),
+  const files = yield* scaleProgress(
+    mapResumably(listKeptLayouts(source), (layout) =>
+      buildLayoutFile(context, layout),
+    ),
+    0,
+    DRAWING_PROGRESS,
   );
   if (files.length === 1) return files[0];
 
@@ -156,10 +167,6 @@ export function* buildDxfFile(source: ExportSource): Resumable<ExportFile> {
       "zip",
     ),
     format: "zip",
-    // Level 0 stores the files, because deflate is slow without a JIT.
-    bytes: zipSync(
-      Object.fromEntries(files.map(({ name, bytes }) => [name, bytes])),
-      { level: 0 },
-    ),
+    bytes: yield* scaleProgress(buildZip(files), DRAWING_PROGRESS, 1),
   };
 }

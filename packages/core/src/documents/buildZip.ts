@@ -1,0 +1,32 @@
+import { sumBy } from "@sheetwright/solver/collections";
+import { Zip, ZipDeflate } from "fflate";
+import type { ExportFile } from "./exportFile";
+import type { Resumable } from "./resumable";
+
+function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
+  const bytes = new Uint8Array(sumBy(chunks, ({ length }) => length));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/** Returns a ZIP archive of `files`. It is not compressed, because that is slow without a JIT. */
+export function* buildZip(files: readonly ExportFile[]): Resumable<Uint8Array> {
+  const chunks: Uint8Array[] = [];
+  const archive = new Zip((error, chunk) => {
+    if (error) throw error;
+    chunks.push(chunk);
+  });
+  for (const [index, { name, bytes }] of files.entries()) {
+    // Not `ZipPassThrough`: its header has no size, which streaming readers need for a stored entry.
+    const entry = new ZipDeflate(name, { level: 0 });
+    archive.add(entry);
+    entry.push(bytes, true);
+    yield (index + 1) / files.length;
+  }
+  archive.end();
+  return concatenateBytes(chunks);
+}
