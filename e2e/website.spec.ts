@@ -1,5 +1,6 @@
-import { expect, test } from "@playwright/test";
+import { expect, type Page, test } from "@playwright/test";
 import { listScreenPaths } from "../scripts/listScreenPaths";
+import { tapButton } from "./support/editorSteps";
 import { createProject, startAsGuest } from "./support/projectSteps";
 
 test("no server route shadows a screen's address", async ({ request }) => {
@@ -55,6 +56,42 @@ test.describe("with the service worker", () => {
     await page.reload();
 
     await expect(page.getByRole("heading", { name: "Kitchen" })).toBeVisible();
+  });
+
+  /** Another script URL installs as a new version. */
+  async function installUpdate(page: Page) {
+    await page.evaluate(async () => {
+      await navigator.serviceWorker.register("/service-worker.js?version=2");
+    });
+  }
+
+  async function acceptUpdate(page: Page) {
+    await Promise.all([page.waitForEvent("load"), tapButton(page, "Reload")]);
+  }
+
+  test("Reload switches to a new version", async ({ page }) => {
+    await installUpdate(page);
+
+    await acceptUpdate(page);
+
+    expect(
+      await page.evaluate("navigator.serviceWorker.controller.scriptURL"),
+    ).toContain("version=2");
+  });
+
+  test("another tab reloads only when it accepts the update too", async ({
+    page,
+    context,
+  }) => {
+    const otherPage = await context.newPage();
+    await otherPage.goto("/");
+    await tapButton(otherPage, "New project");
+    await installUpdate(page);
+
+    await acceptUpdate(page);
+
+    await expect(otherPage.getByRole("dialog")).toBeVisible();
+    await acceptUpdate(otherPage);
   });
 
   test("the server's own pages bypass the cache", async ({ page }) => {

@@ -1,4 +1,5 @@
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
+import { XIcon } from "phosphor-react-native/src/icons/X";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { SHADOWS } from "@/lib/designTokens";
@@ -16,7 +17,8 @@ export function Toast({
   message,
   variant,
   action,
-}: ToastOptions & { message: string }): ReactElement {
+  onClose,
+}: ToastOptions & { message: string; onClose?: () => void }): ReactElement {
   const colors = useThemeColors();
 
   return (
@@ -50,6 +52,15 @@ export function Toast({
             <Text variant="label" weight="bold" className="text-accent-5">
               {action.label}
             </Text>
+          </Touchable>
+        )}
+        {onClose && (
+          <Touchable
+            aria-label="Not now"
+            onPress={onClose}
+            className="-mr-4 h-11 w-11 items-center justify-center rounded-full"
+          >
+            <XIcon size={16} weight="bold" color={colors.gray[1]} />
           </Touchable>
         )}
       </View>

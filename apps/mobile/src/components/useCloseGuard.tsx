@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from "react";
+import { useUnloadGuard } from "@/platform/useUnloadGuard";
 import { DiscardChangesDialog } from "./DiscardChangesDialog";
 
 interface CloseGuard {
@@ -6,12 +7,13 @@ interface CloseGuard {
   discardDialog: ReactElement;
 }
 
-/** Asks before an overlay that `hasUnsavedChanges` closes. Screens use `useDiscardGuard`. */
+/** Asks before an overlay that `hasUnsavedChanges` closes or its page unloads. Screens use `useDiscardGuard`. */
 export function useCloseGuard(
   hasUnsavedChanges: boolean,
   onClose: () => void,
 ): CloseGuard {
   const [isConfirming, setIsConfirming] = useState(false);
+  useUnloadGuard(() => hasUnsavedChanges);
   return {
     requestClose: hasUnsavedChanges ? () => setIsConfirming(true) : onClose,
     discardDialog: (

@@ -8,6 +8,7 @@ import { useSessionRefresh } from "@/features/auth/hooks/useSessionRefresh";
 import { useProjectSort } from "@/features/projects/hooks/useProjectSort";
 import { STACK_OPTIONS } from "@/lib/stackOptions";
 import { PageTitle } from "@/platform/PageTitle";
+import { UpdatePrompt } from "./UpdatePrompt";
 
 export function RootNavigator(): ReactElement | null {
   const { solverHost } = useDependencies();
@@ -30,6 +31,7 @@ export function RootNavigator(): ReactElement | null {
       showsToastsAtTop={isInWorkshop}
     >
       <PageTitle />
+      <UpdatePrompt />
       <Stack screenOptions={{ ...STACK_OPTIONS, animation: "fade" }}>
         {/* The first screen is the one that opens after a render error. */}
         <Stack.Screen name="(workspace)" />
