@@ -97,7 +97,9 @@ function RunComparison({
           metrics={metrics}
           ranking={ranking}
           initialIndex={
-            options.isBestFirst ? 0 : comparedRuns.indexOf(sourceRun)
+            options.isBestFirst
+              ? 0
+              : comparedRuns.findIndex(({ id }) => id === sourceRun.id)
           }
           selectedRun={selectedRun}
           onSelect={selectRun}
