@@ -40,7 +40,7 @@ test("a double tap on Save does not press Calculate below the sheet", async ({
   const saveKey = page.getByRole("button", { name: "Save" });
   await saveKey.tap({ trial: true });
   const { x, y } = await getCenter(saveKey);
-  // The paused clock holds the sheet in its exit animation.
+  // The paused clock keeps the second tap within the double-tap interval.
   await page.clock.pauseAt(Date.now() + 60_000);
 
   await page.touchscreen.tap(x, y);

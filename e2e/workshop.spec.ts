@@ -9,6 +9,7 @@ import { tapButton, tapKeys } from "./support/editorSteps";
 import { test } from "./support/fixtures";
 import { openDrawerEntry, startAsGuest } from "./support/projectSteps";
 import { getDiagram } from "./support/resultSteps";
+import { getCenter } from "./support/touchSteps";
 import {
   calculateShelves,
   getProgress,
@@ -81,4 +82,22 @@ test("Space marks a cut even while Undo has the focus", async ({ page }) => {
   await page.getByRole("button", { name: "Undo" }).press("Space");
 
   await expect(getProgress(page, 2)).toBeVisible();
+});
+
+test("a double tap on Workshop marks no cut", async ({ page }) => {
+  await page.clock.install();
+  await startAsGuest(page);
+  await calculateShelves(page);
+  const workshopButton = page.getByRole("button", { name: "Workshop" });
+  await workshopButton.tap({ trial: true });
+  const { x, y } = await getCenter(workshopButton);
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await page.touchscreen.tap(x, y);
+  await expect(getProgress(page, 0)).toBeVisible();
+  await page.touchscreen.tap(x, y);
+  await page.clock.resume();
+  await markCut(page);
+
+  await expect(getProgress(page, 1)).toBeVisible();
 });

@@ -214,8 +214,8 @@ describe("editing in the middle of a job", () => {
   async function saveMovedPart(user) {
     await pressButton(user, "Edit");
     await pressButton(user, "Move");
-    await pressButton(user, /^A Shelf/);
-    await user.press(screen.getAllByRole("button", { name: /^Increase/ })[0]);
+    await pressButton(user, /Shelf/);
+    await pressButton(user, "Move further along the sheet");
     await pressButton(user, "Done");
     await pressButton(user, "Save");
     await screen.findByText("Edited by hand");
@@ -241,7 +241,7 @@ describe("editing in the middle of a job", () => {
     await pressButton(user, "Compare");
 
     expect(
-      await screen.findByText("Run 2 is the best of these"),
+      await screen.findByText("Runs 2 and 3 tie for best"),
     ).toBeOnTheScreen();
   });
 
