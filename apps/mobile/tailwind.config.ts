@@ -17,10 +17,22 @@ export default {
   darkMode: "class",
   // On a touch screen, `:hover` would stay on the last element tapped.
   future: { hoverOnlyWhenSupported: true },
-  // By default every element gets about 50 custom properties, which slows style recalculation.
-  experimental: { optimizeUniversalDefaults: true },
-  // Each weight of Inter is a font family, so `font-medium` selects a family.
-  corePlugins: { fontWeight: false },
+  corePlugins: {
+    // Each weight of Inter is a font family, so `font-medium` selects a family.
+    fontWeight: false,
+    // These are unused, and would give every element about 50 custom properties, which slows style recalculation.
+    backdropFilter: false,
+    borderSpacing: false,
+    boxShadow: false,
+    contain: false,
+    filter: false,
+    fontVariantNumeric: false,
+    gradientColorStops: false,
+    ringWidth: false,
+    scrollSnapType: false,
+    touchAction: false,
+    transform: false,
+  },
   theme: {
     colors: {
       ...tokenColors,
