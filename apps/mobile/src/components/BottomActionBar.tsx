@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FontScaleLimit } from "./FontScaleLimit";
 
 interface BottomActionBarProps {
   /** Shown on the left. Without it, the button takes the full width. */
@@ -28,10 +29,12 @@ export function BottomActionBar({
       }}
     >
       <View className="w-full max-w-[640px] flex-row items-center gap-3 self-center px-4">
-        {status ? <View className="flex-1">{status}</View> : null}
-        <View className={status ? "w-[188px] max-w-[56%]" : "flex-1 gap-2"}>
-          {children}
-        </View>
+        <FontScaleLimit>
+          {status ? <View className="flex-1">{status}</View> : null}
+          <View className={status ? "w-[188px] max-w-[56%]" : "flex-1 gap-2"}>
+            {children}
+          </View>
+        </FontScaleLimit>
       </View>
     </View>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
 import { playHaptic } from "@/lib/haptics";
 import { useThemeColors } from "@/lib/theme";
 import { CompactPill } from "./CompactPill";
@@ -47,6 +48,7 @@ export function Chip({
         variant="footnote"
         weight="medium"
         numberOfLines={1}
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         className="shrink"
         style={{ color }}
       >

@@ -6,6 +6,8 @@ import { type Tone, useToneColors } from "./useToneColors";
 
 /** In a shorter window, such as a phone in landscape, the drawing would push the buttons out of view. */
 const ILLUSTRATION_MIN_WINDOW_HEIGHT = 480;
+/** At the default text size. */
+const MESSAGE_MAX_WIDTH = 280;
 
 interface EmptyStateProps {
   illustration?: ReactNode;
@@ -27,7 +29,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps): ReactElement {
   const { color, backgroundColor } = useToneColors(tone);
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
 
   return (
     <ScrollView
@@ -52,7 +54,10 @@ export function EmptyState({
       <Text role="heading" variant="title" className="text-center">
         {title}
       </Text>
-      <Text className="text-gray-11 mt-2 max-w-[280px] text-center">
+      <Text
+        className="text-gray-11 mt-2 text-center"
+        style={{ maxWidth: MESSAGE_MAX_WIDTH * fontScale }}
+      >
         {message}
       </Text>
       {children ? (

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 import { Pressable, type PressableProps, View } from "react-native";
 import { twMerge } from "tailwind-merge";
 import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
+import { FontScaleLimit } from "./FontScaleLimit";
 import { InlineError } from "./InlineError";
 import { Text } from "./Text";
 
@@ -56,7 +57,7 @@ export function FieldFrame({
           {label}
         </Text>
         <View className="min-h-7 flex-row items-center gap-1.5">
-          {children}
+          <FontScaleLimit>{children}</FontScaleLimit>
         </View>
       </Pressable>
       {error ? <InlineError message={error} /> : null}

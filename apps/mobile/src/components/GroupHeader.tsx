@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
 import { useThemeColors } from "@/lib/theme";
 import { Text } from "./Text";
 import type { IconComponent } from "./types";
@@ -27,13 +28,18 @@ export function GroupHeader({
       <Text
         role="heading"
         variant="caption"
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         weight="medium"
         numberOfLines={1}
         className="text-gray-11 flex-1"
       >
         {title}
       </Text>
-      <Text variant="caption" className="text-gray-10">
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+        className="text-gray-10"
+      >
         {detail}
       </Text>
       {trailing}

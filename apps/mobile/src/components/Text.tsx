@@ -7,6 +7,7 @@ import {
   type TextStyle,
 } from "react-native";
 import { twMerge } from "tailwind-merge";
+import { MaxFontScaleContext } from "./FontScaleLimit";
 
 const WEIGHT_CLASSES = {
   regular: "font-normal",
@@ -58,6 +59,7 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const isNested = use(IsNestedTextContext);
+  const maxFontScale = use(MaxFontScaleContext);
   const typeStyle =
     isNested && !variant ? undefined : VARIANTS[variant ?? "body"];
   const fontWeight = weight ?? typeStyle?.weight;
@@ -68,7 +70,9 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={typeStyle?.maxScale}
+      maxFontSizeMultiplier={
+        typeStyle && Math.min(typeStyle.maxScale, maxFontScale)
+      }
       className={clsx(
         typeStyle?.className,
         twMerge(

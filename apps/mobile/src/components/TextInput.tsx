@@ -5,6 +5,7 @@ import {
   type TextInputProps as NativeTextInputProps,
 } from "react-native";
 import { twMerge } from "tailwind-merge";
+import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
 import { useThemeColors } from "@/lib/theme";
 
 export interface TextInputProps extends NativeTextInputProps {
@@ -39,7 +40,7 @@ export function TextInput({
       placeholderTextColor={colors.gray[9]}
       cursorColor={colors.accent[9]}
       selectionColor={colors.accent[7]}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
       // `text-body` is not used because a line height shifts a single-line input's text on iOS.
       className={clsx(
         "web:outline-none",

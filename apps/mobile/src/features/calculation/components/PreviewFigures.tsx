@@ -11,7 +11,6 @@ import { Badge } from "@/components/Badge";
 import { Text } from "@/components/Text";
 import type { FigureFormat } from "@/features/diagram/arrangeSheetView";
 import { FigureGrid } from "@/features/diagram/components/FigureGrid";
-import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
 import type { Improvement, Preview } from "../calculationState";
 
 const MAX_HISTORY_LENGTH = 3;
@@ -43,12 +42,10 @@ function ImprovementHistory({
           >
             <Text
               variant="micro"
-              maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
               className="text-gray-10"
             >{`At ${(Math.ceil(elapsedMs / 100) / 10).toFixed(1)} s`}</Text>
             <Text
               variant="footnote"
-              maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
               weight={index === 0 ? "semibold" : "regular"}
               className={index === 0 ? "text-success" : "text-gray-10"}
             >

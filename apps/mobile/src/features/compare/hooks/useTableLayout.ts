@@ -4,8 +4,8 @@ import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useWindowLayout } from "@/lib/windowLayout";
 
-/** Rows have fixed heights, so that the labels stay level with the columns that scroll beside them. */
-export const MAX_FONT_SCALE = 1.5;
+/** Rows have fixed heights, so that the labels stay level with the columns that scroll beside them. At a larger scale a phone shows only one run. */
+export const MAX_FONT_SCALE = 1.3;
 
 export const SIDE_PANEL_WIDTH = 204;
 

@@ -30,7 +30,7 @@ export function ImportPreview({
   projectUnit,
 }: ImportPreviewProps): ReactElement {
   const draft = useImportDraft(partList, inputs?.sheets, projectUnit);
-  const { isPhoneLandscape } = useWindowLayout();
+  const { isPhoneLandscape, isShort } = useWindowLayout();
   const [openSheet, setOpenSheet] = useState<PreviewSheet | null>(null);
   const [pendingRestart, setPendingRestart] = useState<{
     restart: () => void;
@@ -48,15 +48,20 @@ export function ImportPreview({
     else restart();
   }
 
-  const sourceCard = (
-    <SourceCard
-      draft={draft}
-      sheetUnit={sheetUnit}
-      existingParts={inputs?.parts ?? []}
-      onOpenSheet={setOpenSheet}
-    />
-  );
   const notices = <ImportNotices draft={draft} onOpenSheet={setOpenSheet} />;
+  // In a short window, a notice below the card would be out of view.
+  const settings = (
+    <>
+      {isShort && notices}
+      <SourceCard
+        draft={draft}
+        sheetUnit={sheetUnit}
+        existingParts={inputs?.parts ?? []}
+        onOpenSheet={setOpenSheet}
+      />
+      {!isShort && notices}
+    </>
+  );
 
   return (
     <>
@@ -66,8 +71,7 @@ export function ImportPreview({
             className="flex-1"
             contentContainerClassName="gap-3 py-3 pl-4 pr-2"
           >
-            {notices}
-            {sourceCard}
+            {settings}
           </ScrollView>
         )}
         <View className="max-w-[640px] flex-1">
@@ -86,8 +90,7 @@ export function ImportPreview({
             )}
             ListHeaderComponent={
               <View className="border-gray-5 gap-3 border-b px-4 pt-3 pb-2">
-                {!isPhoneLandscape && sourceCard}
-                {!isPhoneLandscape && notices}
+                {!isPhoneLandscape && settings}
                 <ColumnHeader draft={draft} onOpenSheet={setOpenSheet} />
               </View>
             }

@@ -167,7 +167,7 @@ export function SourceCard({
         onPress={() => onOpenSheet({ type: "bands" })}
       />
       {existingParts.length > 0 && (
-        <View className="min-h-12 flex-row items-center gap-3 px-4">
+        <View className="min-h-12 flex-row items-center gap-3 px-4 py-0.5">
           <Text variant="footnote" className="text-gray-11 flex-1">
             {replaceLabel}
           </Text>

@@ -2,14 +2,15 @@ import { clamp } from "es-toolkit/math/clamp";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FontScaleLimit } from "@/components/FontScaleLimit";
 import { useHasSidePanel } from "@/features/diagram/hooks/useHasSidePanel";
+import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
 
 /** Three lines of text. The height is fixed, so that the sheet does not move under the finger when the notice changes. */
 const NOTICE_HEIGHT = 62;
 /** In a narrower window a notice needs a fourth line. */
 const THREE_LINE_MIN_WIDTH = 375;
 const LINE_HEIGHT = 18;
-const MAX_FONT_SCALE = 2;
 
 interface EditorBodyProps {
   tabs: ReactNode;
@@ -29,9 +30,11 @@ export function EditorBody({
   const { width, fontScale } = useWindowDimensions();
   const hasSidePanel = useHasSidePanel();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, 12);
+  const noticeFontScale = clamp(fontScale, 1, CONTROL_MAX_FONT_SCALE);
   const noticeHeight =
-    (NOTICE_HEIGHT + (width < THREE_LINE_MIN_WIDTH ? LINE_HEIGHT : 0)) *
-    clamp(fontScale, 1, MAX_FONT_SCALE);
+    (NOTICE_HEIGHT +
+      (width / noticeFontScale < THREE_LINE_MIN_WIDTH ? LINE_HEIGHT : 0)) *
+    noticeFontScale;
 
   return (
     <View
@@ -53,7 +56,7 @@ export function EditorBody({
             alwaysBounceVertical={false}
             contentContainerClassName="grow justify-end px-4"
           >
-            {notice}
+            <FontScaleLimit>{notice}</FontScaleLimit>
           </ScrollView>
         </View>
         <View className="px-4">{toolbar}</View>

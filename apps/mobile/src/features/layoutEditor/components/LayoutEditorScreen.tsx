@@ -6,6 +6,7 @@ import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
+import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
 import { getResultRoute } from "@/lib/projectRoutes";
 import { useLayoutEditor } from "../hooks/useLayoutEditor";
 import { type EditorSource, useSaveLayout } from "../hooks/useSaveLayout";
@@ -46,7 +47,12 @@ export function LayoutEditorScreen(source: EditorSource): ReactElement {
             className="min-h-11 justify-center px-2 active:opacity-60"
             onPress={() => router.dismissTo(getResultRoute(project.id, run.id))}
           >
-            <Text weight="medium">Cancel</Text>
+            <Text
+              weight="medium"
+              maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+            >
+              Cancel
+            </Text>
           </Touchable>
         }
         right={

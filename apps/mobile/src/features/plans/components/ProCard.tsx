@@ -47,7 +47,7 @@ export function ProCard(props: PlanOptionsProps): ReactElement {
     >
       <Touchable
         onPress={() => onSelect(isSelected ? selectedOption : "pro_yearly")}
-        className="min-h-11 flex-row items-center gap-3"
+        className="min-h-11 flex-row items-center gap-3 py-1.5"
       >
         <RadioMark isSelected={isSelected} />
         <Text variant="headline">Pro</Text>

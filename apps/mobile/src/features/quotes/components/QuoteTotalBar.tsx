@@ -3,6 +3,7 @@ import { clsx } from "clsx";
 import type { ReactElement, ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { FontScaleLimit } from "@/components/FontScaleLimit";
 import { Text } from "@/components/Text";
 import { SHADOWS } from "@/lib/designTokens";
 import type { QuoteEditor } from "../hooks/useQuoteEditor";
@@ -22,7 +23,7 @@ export function QuoteTotalBar({
   children,
 }: QuoteTotalBarProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isStacked = height >= STACKED_MIN_WINDOW_HEIGHT;
   const total = formatMinorUnits(totals.totalMinor, quote.currency);
   const status = isSaved ? "saved" : "draft";
@@ -45,18 +46,22 @@ export function QuoteTotalBar({
           className="shrink grow flex-row flex-wrap content-center items-center justify-between gap-x-2 px-1"
         >
           <View className="min-w-24 flex-1">
-            <Text weight="semibold">Quote total</Text>
-            <Text
-              variant="caption"
-              numberOfLines={1}
-              ellipsizeMode="head"
-              className="text-gray-10"
-            >
-              {`${quote.number} · ${status}`}
-            </Text>
+            <FontScaleLimit>
+              <Text weight="semibold">Quote total</Text>
+              <Text
+                variant="caption"
+                numberOfLines={1}
+                ellipsizeMode="head"
+                className="text-gray-10"
+              >
+                {`${quote.number} · ${status}`}
+              </Text>
+            </FontScaleLimit>
           </View>
           <Text
-            variant={width >= DISPLAY_TOTAL_MIN_WIDTH ? "display" : "title"}
+            variant={
+              width / fontScale >= DISPLAY_TOTAL_MIN_WIDTH ? "display" : "title"
+            }
             tabular
             numberOfLines={1}
             adjustsFontSizeToFit

@@ -10,7 +10,6 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { Drawing } from "@/components/Drawing";
 import { Text } from "@/components/Text";
-import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
 import { useThemeColors } from "@/lib/theme";
 
 const HATCHED_BOX = { x: 0, y: 0, w: 16, h: 10 };
@@ -25,11 +24,7 @@ function LegendEntry({
   return (
     <View className="max-w-full flex-row items-center gap-1.5">
       <View className="w-[18px]">{children}</View>
-      <Text
-        variant="micro"
-        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
-        className="text-gray-10 shrink"
-      >
+      <Text variant="micro" className="text-gray-10 shrink">
         {label}
       </Text>
     </View>

@@ -18,7 +18,6 @@ import { Button } from "@/components/Button";
 import { Text } from "@/components/Text";
 import type { FigureFormat } from "@/features/diagram/arrangeSheetView";
 import { FigureGrid } from "@/features/diagram/components/FigureGrid";
-import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
 import { DiagramLegend } from "./DiagramLegend";
 
 const MATERIAL_LINE_COUNTS = { row: 1, column: 3, table: 2, shortTable: 1 };
@@ -46,7 +45,6 @@ function StockHeading({
         variant="footnote"
         weight="semibold"
         numberOfLines={MATERIAL_LINE_COUNTS[format]}
-        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
       >
         {formatMaterialName(layout.stock)}
       </Text>
@@ -54,7 +52,6 @@ function StockHeading({
         <Text
           variant="caption"
           numberOfLines={3}
-          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
           className="text-gray-10 max-w-full"
         >
           {[describeThicknessAndKerf(layout.stock, unit), remnantLocation]

@@ -9,6 +9,7 @@ import { Switch } from "@/components/Switch";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
 import { ShapePicker } from "@/features/shapes/components/ShapePicker";
+import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
 import { useThemeColors } from "@/lib/theme";
 import type { PartForm } from "../../hooks/usePartForm";
 import { BandEdgePicker } from "./BandEdgePicker";
@@ -55,7 +56,11 @@ export function PartOptionsCard({
           value={values.bandEdges}
           onToggle={toggleEdge}
         />
-        <Text variant="caption" className="text-gray-10 text-center">
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+          className="text-gray-10 px-1 text-center"
+        >
           Tap an edge to band it
         </Text>
       </View>
@@ -65,7 +70,12 @@ export function PartOptionsCard({
             key={name}
             className="border-gray-4 min-h-11 flex-row items-center gap-1 border-b px-3"
           >
-            <Text variant="label" weight="medium" className="flex-1">
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+              weight="medium"
+              className="flex-1"
+            >
               {label}
             </Text>
             <Switch
@@ -80,7 +90,12 @@ export function PartOptionsCard({
           onPress={() => setIsPickingShape(true)}
           className="web:-outline-offset-2 active:bg-gray-3 min-h-11 grow flex-row items-center gap-1 px-3"
         >
-          <Text variant="label" weight="medium" className="flex-1">
+          <Text
+            variant="label"
+            maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+            weight="medium"
+            className="flex-1"
+          >
             {shapeName}
           </Text>
           <CaretRightIcon size={14} weight="bold" color={gray[10]} />

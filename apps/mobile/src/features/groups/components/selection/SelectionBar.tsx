@@ -39,7 +39,7 @@ export function SelectionBar({
       <View
         role="toolbar"
         aria-label="Selected parts"
-        className="flex-row justify-around"
+        className="-mx-3 flex-row flex-wrap justify-around"
       >
         <MaterialAction {...actionProps} />
         <BandingAction {...actionProps} />

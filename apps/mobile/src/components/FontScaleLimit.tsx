@@ -1,0 +1,17 @@
+import { createContext, type ReactElement, type ReactNode } from "react";
+import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
+
+export const MaxFontScaleContext = createContext(Number.POSITIVE_INFINITY);
+
+/** Limits each Text inside to the scale of controls. For a region that does not scroll with the screen's content. */
+export function FontScaleLimit({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <MaxFontScaleContext value={CONTROL_MAX_FONT_SCALE}>
+      {children}
+    </MaxFontScaleContext>
+  );
+}
