@@ -54,7 +54,7 @@ export function Stepper({
 
   return (
     <View className="-mx-1 flex-row items-center">
-      <View className="bg-gray-4 absolute inset-1 rounded-full" />
+      <View className="bg-gray-3 absolute inset-1 rounded-full" />
       {decreaseButton}
       <Text
         variant="label"

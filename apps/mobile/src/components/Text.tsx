@@ -76,7 +76,7 @@ export function Text({
       className={clsx(
         typeStyle?.className,
         twMerge(
-          !isNested && "web:min-w-0 text-gray-12",
+          !isNested && "text-gray-12 min-w-0",
           fontWeight && WEIGHT_CLASSES[fontWeight],
           className,
         ),

@@ -59,7 +59,7 @@ export function Panel({
           role={role}
           aria-label={label}
           className={twMerge(
-            "border-gray-4 shrink overflow-hidden",
+            "border-gray-6 shrink overflow-hidden",
             isCentered ? "rounded-3xl border pt-3" : "rounded-t-3xl border-t",
             className,
           )}

@@ -98,7 +98,8 @@ export function PartRow({
       onPress={onPress}
       {...hoverProps}
       className={clsx(
-        "web:-outline-offset-2 active:bg-gray-3 min-h-[47px] flex-row items-center gap-2.5 px-4 py-1 active:opacity-100",
+        "web:-outline-offset-2 active:bg-gray-3 min-h-[47px] flex-row items-center gap-2.5 px-4 active:opacity-100",
+        hasSizeColumn ? "py-1" : "py-2",
         problem ? "bg-error-surface" : "bg-card web:hover:bg-gray-3",
         isSelected && "bg-accent-2 web:hover:bg-accent-2",
       )}
