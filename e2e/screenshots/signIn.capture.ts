@@ -70,6 +70,6 @@ test("session expired", async ({ page }) => {
   await captureState(
     page,
     "sign-in-session-expired",
-    /Your session\shas ended/,
+    /You’ve been\ssigned out/,
   );
 });

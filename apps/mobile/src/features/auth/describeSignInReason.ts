@@ -50,7 +50,7 @@ export function describeSignInReason(
 ): SignInText {
   if (session?.kind === "expired") {
     return {
-      title: "Your session\nhas ended.",
+      title: "You’ve been\nsigned out.",
       message: `Sign in again as ${session.account.user.email}. Work that hasn’t synced is safe on this device.`,
     };
   }

@@ -28,7 +28,7 @@ describe("a session that expires", () => {
     await setOnline(false);
     server.setError("GET /me", "unauthorized");
     await setOnline(true);
-    await findHeading(/Your session\shas ended/);
+    await findHeading(/You’ve been\ssigned out/);
     server.setHandler("GET /me", () => ({ body: server.account }));
     return app;
   }

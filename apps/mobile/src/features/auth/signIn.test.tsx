@@ -272,7 +272,7 @@ describe("after sign-in", () => {
     await pressButton(user, "Create project");
     server.setError("PUT /settings", "unauthorized");
     await setOnline(true);
-    await findHeading(/Your session\shas ended/);
+    await findHeading(/You’ve been\ssigned out/);
     server.setError("PUT /settings", "rate_limited");
 
     await submitEmail(user);

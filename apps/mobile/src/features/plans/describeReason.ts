@@ -25,11 +25,11 @@ const FEATURE_TEXTS: Record<Feature, ReasonText> = {
   },
   nested: {
     title: "Nest parts with Pro",
-    message: "Nested cutting needs Pro.",
+    message: "Parts are placed freely, for a CNC or a laser.",
   },
   multistage: {
     title: "Simpler cuts with Pro",
-    message: "Multi-stage cutting needs Pro.",
+    message: "Each sheet is sawn in at most 3 stages.",
   },
   shapes: {
     title: "Cut shapes with Pro",

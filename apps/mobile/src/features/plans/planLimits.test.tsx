@@ -206,7 +206,7 @@ describe("a locked option", () => {
     const { user } = await renderProject(editorUrl);
     await selectTab(user, "Settings");
     await user.press(screen.getByText("Nested"));
-    await screen.findByText("Nested cutting needs Pro.");
+    await screen.findByText("Parts are placed freely, for a CNC or a laser.");
 
     await pressButton(user, BUY_BUTTON);
 
@@ -277,7 +277,7 @@ describe("after a downgrade", () => {
     await pressButton(user, "Calculate");
 
     expect(
-      await screen.findByText("Nested cutting needs Pro."),
+      await screen.findByText("Parts are placed freely, for a CNC or a laser."),
     ).toBeOnTheScreen();
   });
 });

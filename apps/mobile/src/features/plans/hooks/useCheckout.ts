@@ -26,6 +26,7 @@ type StoreRequest = "purchase" | "restore";
 interface CheckoutNotice {
   tone: "neutral" | "error";
   title: string;
+  message?: string;
 }
 
 export interface Checkout {
@@ -94,7 +95,8 @@ export function useCheckout(onActivate: () => void): Checkout {
         if (status === "cancelled")
           setNotice({
             tone: "neutral",
-            title: "Purchase cancelled. You haven’t been charged.",
+            title: "Purchase cancelled",
+            message: "You haven’t been charged.",
           });
         else if (status === "verified")
           reportPlanStatus("is active", "That purchase has already ended.");

@@ -80,7 +80,7 @@ export function LineForm({
       <FormTextField
         control={control}
         name="detail"
-        label="Second line"
+        label="Details"
         placeholder="Optional"
       />
       {line.kind === "labour" && (
