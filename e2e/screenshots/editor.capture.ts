@@ -108,6 +108,7 @@ test.describe("the plan's limits", () => {
   test("an unverified quota", async ({ page }) => {
     await signIn(page);
     await openKitchen(page, { calcMonth: "2020-01" });
+    await suspendRequests(page, "/quota/consume");
     await suspendRequests(page, "/runs");
     await calculateLayout(page);
     await navigateBack(page);
