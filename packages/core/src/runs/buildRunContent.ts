@@ -4,7 +4,8 @@ import type {
   PlannedSolution,
   Solution,
 } from "@sheetwright/solver/model/solution";
-import { validateLayout } from "@sheetwright/solver/validation/validateLayout";
+import { validateLayoutInSteps } from "@sheetwright/solver/validation/validateLayout";
+import { type Resumable, runToCompletion } from "../documents/resumable";
 import type { RunContent, RunSnapshot } from "../records/runContent";
 import { buildJob } from "./buildJob";
 
@@ -14,15 +15,19 @@ const SOLVER_VERSION = 1;
 type LayoutKey = "patterns" | "unplacedParts";
 
 /** Throws a RangeError when `solution` is not a valid layout of `job`. */
-export function assertValidLayout(
+export function* assertValidLayoutInSteps(
   job: CuttingJob,
   solution: Pick<Solution, LayoutKey>,
-): void {
-  const [violation] = validateLayout(job, solution);
-  if (violation) {
-    throw new RangeError(
-      `solution is not a valid layout of job: ${JSON.stringify(violation)}`,
-    );
+): Resumable<void> {
+  let stepCount = 0;
+  for (const [violation] of validateLayoutInSteps(job, solution)) {
+    if (violation) {
+      throw new RangeError(
+        `solution is not a valid layout of job: ${JSON.stringify(violation)}`,
+      );
+    }
+    stepCount += 1;
+    yield stepCount / (solution.patterns.length + 1);
   }
 }
 
@@ -49,7 +54,7 @@ export function buildRunContent(
   solution: Pick<Solution, LayoutKey>,
 ): RunContent {
   const job = buildJob(snapshot);
-  assertValidLayout(job, solution);
+  runToCompletion(assertValidLayoutInSteps(job, solution));
   return assembleRunContent(snapshot, {
     patterns: buildCutPlan(job, solution.patterns),
     unplacedParts: solution.unplacedParts,

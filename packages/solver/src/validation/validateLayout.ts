@@ -22,6 +22,7 @@ interface Layout {
 
 interface ResolvedJob {
   settings: SawSettings;
+  stockList: Stock[];
   partsById: ReadonlyMap<string, JobPart>;
   /** The keys of the sheet materials that each part matches. */
   materialKeysByPart: ReadonlyMap<JobPart, string[]>;
@@ -33,6 +34,7 @@ function resolveJob(job: CuttingJob): ResolvedJob {
   const matchMaterial = createMaterialMatcher(sheets);
   return {
     settings: job,
+    stockList: listStock(job),
     partsById: new Map(parts.map((part) => [part.id, part])),
     materialKeysByPart: new Map(
       parts.map((part) => [part, matchMaterial(part)]),
@@ -82,29 +84,38 @@ function validatePlacements(
   );
 }
 
-/** Returns the reasons why the layout is not a solution of `job`; empty when it is valid. */
-export function validateLayout(
+function validatePattern(
+  pattern: Pattern,
+  patternIndex: number,
+  resolvedJob: ResolvedJob,
+): LayoutViolation[] {
+  const stock = findStock(resolvedJob.stockList, pattern);
+  if (!stock) return [{ kind: "unknownStock", patternIndex }];
+  if (pattern.placements.length === 0)
+    return [{ kind: "emptySheet", patternIndex }];
+  return validatePlacements(pattern.placements, stock, resolvedJob).map(
+    (violation) => ({ ...violation, patternIndex }),
+  );
+}
+
+/** Yields the violations of each pattern, and then those of the part and stock counts. */
+export function* validateLayoutInSteps(
   job: CuttingJob,
   { patterns, unplacedParts }: Layout,
-): LayoutViolation[] {
-  const stockList = listStock(job);
+): Generator<LayoutViolation[], void, void> {
   const resolvedJob = resolveJob(job);
-
-  const patternViolations = patterns.flatMap(
-    (pattern, patternIndex): LayoutViolation[] => {
-      const stock = findStock(stockList, pattern);
-      if (!stock) return [{ kind: "unknownStock", patternIndex }];
-      if (pattern.placements.length === 0)
-        return [{ kind: "emptySheet", patternIndex }];
-      return validatePlacements(pattern.placements, stock, resolvedJob).map(
-        (violation) => ({ ...violation, patternIndex }),
-      );
-    },
-  );
-
-  return [
-    ...patternViolations,
+  for (const [patternIndex, pattern] of patterns.entries())
+    yield validatePattern(pattern, patternIndex, resolvedJob);
+  yield [
     ...validatePartCounts(resolvedJob.partsById, patterns, unplacedParts),
-    ...validateStockCounts(stockList, patterns),
+    ...validateStockCounts(resolvedJob.stockList, patterns),
   ];
+}
+
+/** Returns the reasons why `layout` is not a solution of `job`; empty when it is valid. */
+export function validateLayout(
+  job: CuttingJob,
+  layout: Layout,
+): LayoutViolation[] {
+  return [...validateLayoutInSteps(job, layout)].flat();
 }

@@ -1,3 +1,4 @@
+import { runInSlices } from "@sheetwright/core/documents/resumable";
 import type { Plan } from "@sheetwright/core/plans/products";
 import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import {
@@ -15,7 +16,7 @@ import { canUseRemnant } from "@sheetwright/core/remnants/remnantStatus";
 import { buildJob } from "@sheetwright/core/runs/buildJob";
 import {
   assembleRunContent,
-  assertValidLayout,
+  assertValidLayoutInSteps,
 } from "@sheetwright/core/runs/buildRunContent";
 import { buildSnapshot } from "@sheetwright/core/runs/buildSnapshot";
 import { getInitialPatterns } from "@sheetwright/core/runs/getInitialPatterns";
@@ -89,7 +90,7 @@ export async function solveProject(
         onProgress(trackProgress(progress, improvedSolution)),
     },
   );
-  assertValidLayout(job, result);
+  await runInSlices(assertValidLayoutInSteps(job, result));
 
   return {
     id: store.createId(),
