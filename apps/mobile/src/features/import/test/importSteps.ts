@@ -8,7 +8,7 @@ import { screen } from "@testing-library/react-native";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
-import type { User } from "@/test/screenSteps";
+import { advanceTime, type User } from "@/test/screenSteps";
 
 export const FIXTURES_DIRECTORY = path.join(
   path.dirname(require.resolve("@sheetwright/core/import/readWorkbook")),
@@ -49,6 +49,8 @@ export async function renderPreview(content?: string | Buffer) {
   const app = await renderProject(content);
   await pressButton(app.user, "Import");
   await pressButton(app.user, "Choose a file");
+  // Runs the timers of the reader's slices and of the list's first layout.
+  await advanceTime(100);
   return app;
 }
 
