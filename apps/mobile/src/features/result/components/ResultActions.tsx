@@ -58,7 +58,10 @@ export function ResultActions({
       />
       {isQuotable(result.content) && <QuoteAction result={result} />}
       <ExportAction result={result} section="files" />
-      {!isCondensed && <ExportAction result={result} section="link" />}
+      {/* Share stays mounted, so that a rotation does not close its sheet. */}
+      <View style={{ display: isCondensed ? "none" : "flex" }}>
+        <ExportAction result={result} section="link" />
+      </View>
       <View className="mr-1">
         <IconAction
           label="Compare"
