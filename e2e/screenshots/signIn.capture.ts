@@ -32,7 +32,7 @@ test("the code", async ({ page }) => {
   await page.goto("/sign-in/email");
   await getField(page, "E-mail address").fill(createEmail());
   await tapButton(page, "Send code");
-  await captureState(page, "sign-in-code", "Check your e-mail");
+  await captureState(page, "sign-in-code", "Check your e\u2011mail");
   const submitWrongCode = () =>
     Promise.all([
       page.waitForResponse("/auth/verify"),

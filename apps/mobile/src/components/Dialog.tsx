@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
+import { FontScaleLimit } from "./FontScaleLimit";
 import { Overlay } from "./overlay/Overlay";
 import { Panel } from "./overlay/Panel";
 import { Text } from "./Text";
@@ -34,19 +35,21 @@ export function Dialog({
         onClose={onClose}
         className="bg-card"
       >
-        <ScrollView
-          contentContainerClassName="gap-2 p-5 pt-3"
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-        >
-          <Text role="heading" variant="headline" className="text-center">
-            {title}
-          </Text>
-          {message ? (
-            <Text className="text-gray-11 text-center">{message}</Text>
-          ) : null}
-          <View className="mt-3 gap-2">{children}</View>
-        </ScrollView>
+        <FontScaleLimit>
+          <ScrollView
+            contentContainerClassName="gap-2 p-5 pt-3"
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+          >
+            <Text role="heading" variant="headline" className="text-center">
+              {title}
+            </Text>
+            {message ? (
+              <Text className="text-gray-11 text-center">{message}</Text>
+            ) : null}
+            <View className="mt-3 gap-2">{children}</View>
+          </ScrollView>
+        </FontScaleLimit>
       </Panel>
     </Overlay>
   );

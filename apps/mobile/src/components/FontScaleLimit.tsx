@@ -3,7 +3,7 @@ import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
 
 export const MaxFontScaleContext = createContext(Number.POSITIVE_INFINITY);
 
-/** Limits each Text inside to the scale of controls. For a region that does not scroll with the screen's content. */
+/** Limits each Text inside to the scale of controls. For a region that is pinned or has a fixed width. */
 export function FontScaleLimit({
   children,
 }: {

@@ -2,7 +2,7 @@ import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { SHADOWS } from "@/lib/designTokens";
+import { CONTROL_MAX_FONT_SCALE, SHADOWS } from "@/lib/designTokens";
 import { useThemeColors } from "@/lib/theme";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -39,6 +39,7 @@ export function Toast({
         )}
         <Text
           variant="label"
+          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
           weight="medium"
           className="text-gray-1 shrink py-2.5"
         >
@@ -49,7 +50,12 @@ export function Toast({
             onPress={action.onPress}
             className="-mr-3 min-h-11 justify-center rounded-full px-3"
           >
-            <Text variant="label" weight="bold" className="text-accent-5">
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+              weight="bold"
+              className="text-accent-5"
+            >
               {action.label}
             </Text>
           </Touchable>

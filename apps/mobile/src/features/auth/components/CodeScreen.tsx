@@ -33,15 +33,15 @@ function CodeDescription({ email, linkToken }: CodeScreenProps): ReactElement {
           ? "You already have an account. To link this sign-in to it, enter the six-digit code we sent to"
           : "Enter the six-digit code we sent to"}
       </Text>
-      <View className="flex-row items-center">
-        <Text weight="semibold" className="shrink">
+      <View className="flex-row flex-wrap items-center">
+        <Text weight="semibold" className="mr-2 shrink">
           {email}
         </Text>
         {!linkToken && (
           <Button
             label="Change"
             variant="text"
-            className="-my-3"
+            className="-my-3 -ml-2"
             onPress={() =>
               router.dismissTo({ pathname: "/sign-in/email", params })
             }
@@ -91,7 +91,7 @@ export function CodeScreen({
   return (
     <SignInStep
       icon={EnvelopeOpenIcon}
-      title="Check your e-mail"
+      title={"Check your e\u2011mail"}
       description={<CodeDescription email={email} linkToken={linkToken} />}
       submitButton={
         <Button

@@ -47,7 +47,7 @@ export function EmailScreen(): ReactElement {
     <FormProvider {...form}>
       <SignInStep
         icon={EnvelopeSimpleIcon}
-        title="Enter your e-mail"
+        title={"Enter your e\u2011mail"}
         description={
           <Text className="text-gray-11">
             We’ll send you a six-digit code. If you’re new, it also creates your

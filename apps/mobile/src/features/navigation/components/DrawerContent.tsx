@@ -3,6 +3,7 @@ import { UserCircleIcon } from "phosphor-react-native/src/icons/UserCircle";
 import type { ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { Card } from "@/components/Card";
+import { FontScaleLimit } from "@/components/FontScaleLimit";
 import { Wordmark } from "@/components/Wordmark";
 import { useAccount } from "@/features/auth/hooks/useSession";
 import { DrawerLink } from "@/features/navigation/components/DrawerLink";
@@ -42,36 +43,38 @@ export function DrawerContent({
   }
 
   return (
-    <ScrollView
-      contentContainerClassName="grow px-3 pt-1"
-      alwaysBounceVertical={false}
-    >
-      <View className="px-2 py-3">
-        <Wordmark logoSize={28} />
-      </View>
-      <WorkspaceCard onNavigate={onNavigate} />
-      <View role="navigation" className="grow pb-3">
-        {entries.map(({ path, ...entry }) => (
-          <DrawerLink
-            key={path}
-            {...entry}
-            isActive={path === sectionPath}
-            onPress={() => openSection(path)}
-          />
-        ))}
-        <ContinueCutting onNavigate={onNavigate} />
-      </View>
-      <Card className="mb-2">
-        <PlanSummary onNavigate={onNavigate} />
-      </Card>
-      <DrawerLink
-        label="Account"
-        icon={UserCircleIcon}
-        detail={account?.user.displayName}
-        isActive={sectionPath === "/account"}
-        onPress={() => openSection("/account")}
-      />
-      <DrawerSyncLine />
-    </ScrollView>
+    <FontScaleLimit>
+      <ScrollView
+        contentContainerClassName="grow px-3 pt-1"
+        alwaysBounceVertical={false}
+      >
+        <View className="px-2 py-3">
+          <Wordmark logoSize={28} />
+        </View>
+        <WorkspaceCard onNavigate={onNavigate} />
+        <View role="navigation" className="grow pb-3">
+          {entries.map(({ path, ...entry }) => (
+            <DrawerLink
+              key={path}
+              {...entry}
+              isActive={path === sectionPath}
+              onPress={() => openSection(path)}
+            />
+          ))}
+          <ContinueCutting onNavigate={onNavigate} />
+        </View>
+        <Card className="mb-2">
+          <PlanSummary onNavigate={onNavigate} />
+        </Card>
+        <DrawerLink
+          label="Account"
+          icon={UserCircleIcon}
+          detail={account?.user.displayName}
+          isActive={sectionPath === "/account"}
+          onPress={() => openSection("/account")}
+        />
+        <DrawerSyncLine />
+      </ScrollView>
+    </FontScaleLimit>
   );
 }

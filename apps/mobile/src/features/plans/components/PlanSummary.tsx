@@ -49,7 +49,7 @@ export function PlanSummary({ onNavigate }: PlanSummaryProps): ReactElement {
           label="See plans"
           variant="soft"
           size="compact"
-          className="max-w-[45%]"
+          className="max-w-[50%]"
           onPress={handleOpenPlans}
         />
       </View>

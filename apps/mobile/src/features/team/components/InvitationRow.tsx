@@ -101,7 +101,7 @@ export function InvitationRow({
   return (
     <ListRow
       title={invitation.email}
-      numberOfLines={1}
+      numberOfLines={2}
       subtitle={invitation.role === "admin" ? `${status} · admin` : status}
       leading={
         <View className="border-gray-8 h-9 w-9 items-center justify-center rounded-full border border-dashed">

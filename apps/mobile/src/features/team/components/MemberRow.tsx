@@ -27,7 +27,7 @@ export function MemberRow({
     <ListRow
       title={isCurrentUser ? `${member.displayName} (you)` : member.displayName}
       subtitle={member.email}
-      numberOfLines={1}
+      numberOfLines={2}
       leading={<Avatar name={member.displayName} />}
       trailing={
         canManage && !isLastAdmin ? (
