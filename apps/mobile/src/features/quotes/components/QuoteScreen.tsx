@@ -43,8 +43,9 @@ function QuoteLoader({
     unsavedDraftsSchema,
     "Unsaved changes to this quote couldn’t be read. Saved quotes are intact.",
   );
-  const { recuts } = useChildRuns(project.id, run.id);
-  const hasLinkedRuns = content.continuation !== undefined || recuts.length > 0;
+  const { recuts, continuation } = useChildRuns(project.id, run.id);
+  const hasLinkedRuns =
+    Boolean(content.continuation ?? continuation) || recuts.length > 0;
   const groupQuery = useRunGroup(
     project.id,
     hasLinkedRuns ? run.id : undefined,

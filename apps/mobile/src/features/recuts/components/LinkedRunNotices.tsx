@@ -12,8 +12,8 @@ import { useChildRuns } from "@/features/runs/hooks/useChildRuns";
 import { useRunReference } from "@/features/runs/hooks/useRunReference";
 import type { RunResult } from "@/features/runs/runResult";
 import { getResultRoute } from "@/lib/projectRoutes";
+import { DuplicateCutNotice } from "./DuplicateCutNotice";
 import { RecutList } from "./RecutList";
-import { ReplacementNotice } from "./ReplacementNotice";
 
 function ParentNotice({
   project,
@@ -120,9 +120,9 @@ export function LinkedRunNotices({
   return (
     <>
       {result.run.kind === "continuation" && (
-        <ReplacementNotice
+        <DuplicateCutNotice
           projectId={result.project.id}
-          runId={result.run.id}
+          continuation={result.run}
           getRoute={getResultRoute}
         />
       )}

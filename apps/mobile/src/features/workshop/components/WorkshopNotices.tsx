@@ -6,7 +6,7 @@ import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
-import { ReplacementNotice } from "@/features/recuts/components/ReplacementNotice";
+import { DuplicateCutNotice } from "@/features/recuts/components/DuplicateCutNotice";
 import { RemnantProblemNotice } from "@/features/remnants/components/RemnantProblemNotice";
 import { useRecalculate } from "@/features/runs/hooks/useRecalculate";
 import { getWorkshopRoute } from "@/lib/projectRoutes";
@@ -27,9 +27,9 @@ export function WorkshopNotices({
   return (
     <>
       {summary.kind === "continuation" && (
-        <ReplacementNotice
+        <DuplicateCutNotice
           projectId={run.projectId}
-          runId={run.runId}
+          continuation={summary}
           getRoute={getWorkshopRoute}
         />
       )}
