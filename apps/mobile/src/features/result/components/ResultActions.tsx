@@ -58,10 +58,7 @@ export function ResultActions({
       />
       {isQuotable(result.content) && <QuoteAction result={result} />}
       <ExportAction result={result} section="files" />
-      {/* Share stays mounted, so that a rotation does not close its sheet. */}
-      <View style={{ display: isCondensed ? "none" : "flex" }}>
-        <ExportAction result={result} section="link" />
-      </View>
+      {!isCondensed && <ExportAction result={result} section="link" />}
       <View className="mr-1">
         <IconAction
           label="Compare"
