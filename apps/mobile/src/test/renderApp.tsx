@@ -83,7 +83,8 @@ export async function renderApp(options: RenderAppOptions = {}) {
   return {
     storage,
     server,
-    user: userEvent.setup(),
+    // Timers that fire during an interaction update the app, so they run inside `act`.
+    user: userEvent.setup({ advanceTimers: advanceTime }),
     getPathname: view.getPathname,
     /** Connects or disconnects the device. The state outlasts `restartApp`. */
     setOnline(isOnline: boolean) {
