@@ -4,6 +4,7 @@ import { clamp } from "es-toolkit/math/clamp";
 import { type ReactElement, useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { FieldFrame } from "./FieldFrame";
+import { getCursorSelection } from "./keypadCursor";
 import { FRACTION_SCALE, MixedNumber } from "./MixedNumber";
 import { Text } from "./Text";
 import { TextInput, type TextInputProps } from "./TextInput";
@@ -87,12 +88,18 @@ export function DimensionField<Name extends string>({
   const field = keypad.fields[name];
   const text = useKeypadSelector(keypad, ({ getText }) => getText(name));
   const error = useKeypadSelector(keypad, ({ getError }) => getError(name));
+  const cursor = useKeypadSelector(
+    keypad,
+    ({ getActiveName, isTextFieldFocused, getCursor }) =>
+      getActiveName() === name && !isTextFieldFocused() ? getCursor() : null,
+  );
+  const areKeysHidden = useKeypadSelector(keypad, keypad.areKeysHidden);
   const suffix = getSuffix(field);
-  const isActive = keypad.activeName === name && !keypad.isTextFieldFocused;
-  const selection = isActive ? keypad.getSelection(text) : undefined;
+  const isActive = cursor !== null;
+  const selection = cursor ? getCursorSelection(cursor, text) : undefined;
   const { whole, fraction } = splitMixedNumber(text);
   // A hardware keyboard can put the caret anywhere, which only the input itself shows.
-  const hasHardwareCaret = isActive && (keypad.areKeysHidden || !selection);
+  const hasHardwareCaret = isActive && (areKeysHidden || !selection);
   const hasOverlay = fraction !== "" && !hasHardwareCaret;
   const fontSize = getFontSize(
     whole.length + fraction.length * (hasOverlay ? FRACTION_SCALE : 1),

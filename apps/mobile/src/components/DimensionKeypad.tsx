@@ -48,10 +48,20 @@ export function DimensionKeypad({
     useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 44 : 48;
   const enteredFraction = useKeypadSelector(
     keypad,
-    ({ getText, activeName }) => getText(activeName).match(/\d+\/\d+$/)?.[0],
+    ({ getText, getActiveName }) =>
+      getText(getActiveName()).match(/\d+\/\d+$/)?.[0],
   );
-  if (keypad.isTextFieldFocused && isKeyboardVisible) return null;
-  if (keypad.areKeysHidden) {
+  const activeFormat = useKeypadSelector(
+    keypad,
+    ({ fields, getActiveName }) => fields[getActiveName()].format,
+  );
+  const isTextFieldFocused = useKeypadSelector(
+    keypad,
+    keypad.isTextFieldFocused,
+  );
+  const areKeysHidden = useKeypadSelector(keypad, keypad.areKeysHidden);
+  if (isTextFieldFocused && isKeyboardVisible) return null;
+  if (areKeysHidden) {
     return (
       <KeyboardBar
         submitAction={{
@@ -77,7 +87,7 @@ export function DimensionKeypad({
         key={key}
         label={key}
         variant={key === enteredFraction ? "selected" : variant}
-        disabled={!isKeyEnabled(key, keypad.fields[keypad.activeName].format)}
+        disabled={!isKeyEnabled(key, activeFormat)}
         onPress={() => keypad.pressKey(key)}
       />
     );

@@ -26,8 +26,10 @@ export function KeypadSheet({
   closeLabel = "Cancel",
   hasUnsavedChanges,
   onClose,
+  keypad,
+  submitLabel,
+  submitIcon,
   children,
-  ...keypadProps
 }: KeypadSheetProps): ReactElement {
   const { requestClose, discardDialog } = useCloseGuard(
     hasUnsavedChanges,
@@ -35,6 +37,7 @@ export function KeypadSheet({
   );
   const { width, height } = useWindowDimensions();
   const isSideBySide = height < STACKED_MIN_HEIGHT && width > height;
+  const keypadProps = { keypad, submitLabel, submitIcon };
 
   return (
     <>

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from "react";
+import useLatestCallback from "use-latest-callback";
 import { useUnloadGuard } from "@/platform/useUnloadGuard";
 import { DiscardChangesDialog } from "./DiscardChangesDialog";
 
@@ -14,8 +15,12 @@ export function useCloseGuard(
 ): CloseGuard {
   const [isConfirming, setIsConfirming] = useState(false);
   useUnloadGuard(() => hasUnsavedChanges);
+  // A new function would render the whole overlay on the first key.
+  const requestClose = useLatestCallback(() =>
+    hasUnsavedChanges ? setIsConfirming(true) : onClose(),
+  );
   return {
-    requestClose: hasUnsavedChanges ? () => setIsConfirming(true) : onClose,
+    requestClose,
     discardDialog: (
       <DiscardChangesDialog
         visible={isConfirming}

@@ -15,14 +15,10 @@ import {
 import { Platform, type TextInput, type TextInputProps } from "react-native";
 import { KeyboardController } from "react-native-keyboard-controller";
 import useLatestCallback from "use-latest-callback";
+import { createStore } from "zustand";
 import { getWindowLayout } from "@/lib/windowLayout";
 import { hasMousePointer } from "@/platform/pointer";
-import {
-  type Cursor,
-  getCursorSelection,
-  hasSelectedText,
-  isSameCursor,
-} from "./keypadCursor";
+import { type Cursor, hasSelectedText, isSameCursor } from "./keypadCursor";
 
 export interface KeypadField {
   label: string;
@@ -37,18 +33,24 @@ export interface KeypadField {
   isHidden?: boolean;
 }
 
+interface KeypadState<Name extends string> {
+  cursor: Cursor<Name>;
+  isTextFieldFocused: boolean;
+  areKeysHidden: boolean;
+}
+
+/** A component calls the getters through `useKeypadSelector`. */
 export interface KeypadController<Name extends string = string> {
   fields: Record<Name, KeypadField>;
   /** The field that receives the keys. */
-  activeName: Name;
-  /** Returns the selection in the active field's `text`; undefined leaves it to a hardware keyboard. */
-  getSelection(text: string): TextInputProps["selection"];
-  isTextFieldFocused: boolean;
+  getActiveName(): Name;
+  /** The last cursor that was set. Its selection applies to the active field. */
+  getCursor(): Cursor<Name>;
+  isTextFieldFocused(): boolean;
   /** True while a hardware keyboard replaces the keys. */
-  areKeysHidden: boolean;
+  areKeysHidden(): boolean;
   /** Spread on the form's TextFields, so that the keypad is hidden while the system keyboard is open. */
   textFieldProps: TextInputProps;
-  /** A component reads texts and errors through `useKeypadSelector`. */
   getText(name: Name): string;
   getError(name: Name): string | undefined;
   subscribe(onChange: () => void): () => void;
@@ -65,7 +67,7 @@ export interface KeypadController<Name extends string = string> {
   submitForm(): void;
 }
 
-/** Subscribes to a text or an error of `keypad`, so that a key renders only what it changes. */
+/** Subscribes to one value of `keypad`, so that a key renders only what it changes. */
 export function useKeypadSelector<Name extends string, Value>(
   keypad: KeypadController<Name>,
   select: (keypad: KeypadController<Name>) => Value,
@@ -98,22 +100,39 @@ export function useDimensionKeypad<
     name,
     selection: { start: 0, end: getText(name).length },
   });
-  const [cursor, setCursor] = useState(() =>
-    selectText(initialName ?? names[0]),
+  const [store] = useState(() =>
+    createStore<KeypadState<Name>>(() => ({
+      cursor: selectText(initialName ?? names[0]),
+      isTextFieldFocused: false,
+      // No platform reports a hardware keyboard. A mouse implies one, and so does typing on a tablet.
+      areKeysHidden: hasMousePointer(),
+    })),
   );
-  const [isTextFieldFocused, setIsTextFieldFocused] = useState(false);
-  // No platform reports a hardware keyboard. A mouse implies one, and so does typing on a tablet.
-  const [areKeysHidden, setAreKeysHidden] = useState(hasMousePointer);
   const isSubmitting = useRef(false);
   // A new `onSubmit` must not replace the controller, which would render every field and key.
   const submitOutput = useLatestCallback(onSubmit);
 
-  const activeName = names.includes(cursor.name) ? cursor.name : names[0];
+  const getCursor = (): Cursor<Name> => store.getState().cursor;
 
-  function updateCursor(nextCursor: Cursor<Name>): void {
-    setCursor((current) =>
-      isSameCursor(current, nextCursor) ? current : nextCursor,
-    );
+  function getActiveName(): Name {
+    const { name } = getCursor();
+    return names.includes(name) ? name : names[0];
+  }
+
+  function updateCursor(cursor: Cursor<Name>): void {
+    if (!isSameCursor(getCursor(), cursor)) store.setState({ cursor });
+  }
+
+  function subscribe(callback: () => void): () => void {
+    const unsubscribeFromStore = store.subscribe(callback);
+    const unsubscribeFromForm = form.subscribe({
+      formState: { values: true, errors: true },
+      callback,
+    });
+    return () => {
+      unsubscribeFromStore();
+      unsubscribeFromForm();
+    };
   }
 
   function moveCursor(nextCursor: Cursor<Name>): void {
@@ -126,7 +145,7 @@ export function useDimensionKeypad<
     // Android leaves its keyboard open when the focus moves to an input that has none.
     if (Platform.OS === "android")
       void KeyboardController.dismiss({ keepFocus: true });
-    setIsTextFieldFocused(false);
+    store.setState({ isTextFieldFocused: false });
     updateCursor(nextCursor);
   }
 
@@ -142,42 +161,41 @@ export function useDimensionKeypad<
 
   return {
     fields,
-    activeName,
-    getSelection: (text) => getCursorSelection(cursor, text),
-    isTextFieldFocused,
-    areKeysHidden,
+    getActiveName,
+    getCursor,
+    isTextFieldFocused: () => store.getState().isTextFieldFocused,
+    areKeysHidden: () => store.getState().areKeysHidden,
     textFieldProps: {
       enterKeyHint: "next",
       submitBehavior: "submit",
-      onFocus: () => setIsTextFieldFocused(true),
-      onBlur: () => setIsTextFieldFocused(false),
-      onSubmitEditing: () => moveCursor(selectText(activeName)),
+      onFocus: () => store.setState({ isTextFieldFocused: true }),
+      onBlur: () => store.setState({ isTextFieldFocused: false }),
+      onSubmitEditing: () => moveCursor(selectText(getActiveName())),
     },
     getText,
     getError: (name) => form.getFieldState(name).error?.message,
-    subscribe: (callback) =>
-      form.subscribe({ formState: { values: true, errors: true }, callback }),
+    subscribe,
     registerInput: (name, input) => void inputs.current.set(name, input),
     focusField: (name) => moveCursor(selectText(name)),
     focusNextField() {
-      moveCursor(
-        selectText(names[(names.indexOf(activeName) + 1) % names.length]),
-      );
+      const nextIndex = (names.indexOf(getActiveName()) + 1) % names.length;
+      moveCursor(selectText(names[nextIndex]));
     },
     consumeFocusRequest: (name) => pendingFocusNames.current.delete(name),
     changeText(name, text) {
       setText(name, text);
       updateCursor({ name, selection: "uncontrolled" });
-      if (getWindowLayout().isLarge) setAreKeysHidden(true);
+      if (getWindowLayout().isLarge) store.setState({ areKeysHidden: true });
     },
     pressKey(key) {
-      const text = hasSelectedText(cursor) ? "" : getText(activeName);
-      setText(activeName, applyKey(text, key));
-      moveCursor({ name: activeName, selection: "end" });
+      const name = getActiveName();
+      const text = hasSelectedText(getCursor()) ? "" : getText(name);
+      setText(name, applyKey(text, key));
+      moveCursor({ name, selection: "end" });
     },
     showKeys() {
-      setAreKeysHidden(false);
-      moveCursor({ name: activeName, selection: "end" });
+      store.setState({ areKeysHidden: false });
+      moveCursor({ name: getActiveName(), selection: "end" });
     },
     submitForm() {
       if (isSubmitting.current) return;

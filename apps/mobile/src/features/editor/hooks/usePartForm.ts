@@ -4,14 +4,11 @@ import {
   createPartFormSchema,
   type PartDraft,
   type PartFormValues,
-  parseDraftGeometry,
 } from "@sheetwright/core/editor/partForm";
 import type { PartGeometry, PartSize } from "@sheetwright/core/shapes/shape";
-import type { DraftGeometry } from "@sheetwright/core/shapes/shapeForm";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
-import { identity } from "es-toolkit/function/identity";
-import { useDeferredValue, useMemo, useState } from "react";
-import { type UseFormReturn, useForm, useWatch } from "react-hook-form";
+import { useMemo, useState } from "react";
+import { type UseFormReturn, useForm } from "react-hook-form";
 import {
   type KeypadController,
   useDimensionKeypad,
@@ -28,9 +25,8 @@ interface PartFormOptions {
 export interface PartForm {
   form: UseFormReturn<PartFormValues, unknown, PartDraft>;
   keypad: KeypadController<"lengthMm" | "widthMm" | "qty">;
-  /** Deferred, so that a field shows a key before the rest of the form follows it. */
-  values: PartFormValues;
-  geometry: DraftGeometry;
+  /** The size whose rounded text the form was given. */
+  exactSize: PartSize | undefined;
   updateValues: (values: Partial<PartFormValues>) => void;
   updateGeometry: (geometry: PartGeometry) => void;
 }
@@ -56,9 +52,6 @@ export function usePartForm({
     },
     onSubmit,
   );
-  const values = useDeferredValue(
-    useWatch({ control: form.control, compute: identity }),
-  );
 
   function updateValues(changedValues: Partial<PartFormValues>): void {
     form.reset(
@@ -82,12 +75,5 @@ export function usePartForm({
     });
   }
 
-  return {
-    form,
-    keypad,
-    values,
-    geometry: parseDraftGeometry(values, unit, exactSize),
-    updateValues,
-    updateGeometry,
-  };
+  return { form, keypad, exactSize, updateValues, updateGeometry };
 }

@@ -8,6 +8,7 @@ import { View } from "react-native";
 import { Card } from "@/components/Card";
 import { DotGrid } from "@/components/DotGrid";
 import { Text } from "@/components/Text";
+import { useKeypadSelector } from "@/components/useDimensionKeypad";
 import { useThemeColors } from "@/lib/theme";
 import type { ShapeForm } from "../hooks/useShapeForm";
 import { ShapeDrawing } from "./ShapeDrawing";
@@ -58,6 +59,7 @@ export function ShapePreview({
   className,
 }: ShapePreviewProps): ReactElement {
   const { shape, unit, previewGeometry, keypad } = form;
+  const activeName = useKeypadSelector(keypad, keypad.getActiveName);
   const colors = useThemeColors();
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const tint = previewGeometry
@@ -88,7 +90,7 @@ export function ShapePreview({
               width={viewport.width}
               height={viewport.height}
               tint={tint}
-              focusedFieldKey={keypad.activeName}
+              focusedFieldKey={activeName}
             />
             <PartName name={partName} outline={drawing.outline} />
           </View>

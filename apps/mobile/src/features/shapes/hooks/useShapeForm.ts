@@ -83,12 +83,13 @@ export function useShapeForm(
     onSubmit,
   );
 
-  const activeName = isKeypadVisible ? keypad.activeName : "";
+  const getActiveName = (): string =>
+    isKeypadVisible ? keypad.getActiveName() : "";
 
   /** An empty parameter shows its default, which follows the part's size. */
   function getText(name: string): string {
     const text = keypad.getText(name);
-    return text === "" && name !== activeName
+    return text === "" && name !== getActiveName()
       ? (defaultTexts[name] ?? "")
       : text;
   }
@@ -131,7 +132,7 @@ export function useShapeForm(
       lastValidGeometry?.shapeId === shape.id ? lastValidGeometry : null,
     keypad: {
       ...keypad,
-      activeName,
+      getActiveName,
       getText,
       getError: (name) =>
         visibleIssue?.fieldKey === name

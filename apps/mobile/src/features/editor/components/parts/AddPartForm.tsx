@@ -49,8 +49,11 @@ export function AddPartForm({
     control: partForm.form.control,
     compute: hasPartText,
   });
-  const { name, lengthMm, widthMm, qty } = partForm.values;
-  usePastedRows(project.id, [name, lengthMm, widthMm, qty], onClose);
+  const fieldTexts = useWatch({
+    control: partForm.form.control,
+    name: ["name", "lengthMm", "widthMm", "qty"],
+  });
+  usePastedRows(project.id, fieldTexts, onClose);
 
   async function savePart(draft: PartDraft): Promise<void> {
     // Clearing before the write keeps the digits that a fast typist enters during it.

@@ -2,12 +2,14 @@ import {
   findRecentBandId,
   listBandIds,
 } from "@sheetwright/core/bands/bandEdits";
+import { parseDraftGeometry } from "@sheetwright/core/editor/partForm";
 import { resolveMaterial } from "@sheetwright/core/editor/projectMaterials";
 import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
 import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
+import { identity } from "es-toolkit/function/identity";
 import type { ReactElement } from "react";
-import { useMemo } from "react";
-import { useFormState } from "react-hook-form";
+import { useDeferredValue, useMemo } from "react";
+import { useFormState, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { DimensionFieldRow } from "@/components/DimensionFieldRow";
 import { FormTextField } from "@/components/FormTextField";
@@ -32,10 +34,15 @@ export function PartFields({
   tintIndex,
 }: PartFieldsProps): ReactElement {
   const { project, sheets, parts, bands } = inputs;
-  const { form, keypad, values, updateValues } = partForm;
+  const { form, keypad, exactSize, updateValues } = partForm;
+  // A field shows a key before the rest of the form follows it.
+  const values = useDeferredValue(
+    useWatch({ control: form.control, compute: identity }),
+  );
   const { errors } = useFormState({ control: form.control, name: "shapeId" });
-  const material = resolveMaterial(values, sheets);
   const recentBandId = useMemo(() => findRecentBandId(inputs), [inputs]);
+  const material = resolveMaterial(values, sheets);
+  const geometry = parseDraftGeometry(values, project.unit, exactSize);
 
   return (
     <>
@@ -66,13 +73,15 @@ export function PartFields({
       ) : null}
       <PartOptionsCard
         partForm={partForm}
+        values={values}
+        geometry={geometry}
         unit={project.unit}
         tintIndex={tintIndex}
         newBandId={listBandIds([values.bandEdges]).at(0) ?? recentBandId}
       />
       <SizeSummary
         values={values}
-        geometry={partForm.geometry}
+        geometry={geometry}
         inputs={inputs}
         onChangeIsCutSize={(isCutSize) => updateValues({ isCutSize })}
       />

@@ -1,4 +1,6 @@
+import type { PartFormValues } from "@sheetwright/core/editor/partForm";
 import { getShapeName } from "@sheetwright/core/shapes/catalog";
+import type { DraftGeometry } from "@sheetwright/core/shapes/shapeForm";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { Edge } from "@sheetwright/solver/model/job";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
@@ -21,6 +23,8 @@ const SWITCHES = [
 
 interface PartOptionsCardProps {
   partForm: PartForm;
+  values: PartFormValues;
+  geometry: DraftGeometry;
   unit: LengthUnit;
   tintIndex: number;
   /** The band that a tap puts on an edge. */
@@ -30,11 +34,13 @@ interface PartOptionsCardProps {
 /** Banding, grain, rotation and shape. */
 export function PartOptionsCard({
   partForm,
+  values,
+  geometry,
   unit,
   tintIndex,
   newBandId,
 }: PartOptionsCardProps): ReactElement {
-  const { form, values, geometry, updateValues, updateGeometry } = partForm;
+  const { form, updateValues, updateGeometry } = partForm;
   const { gray } = useThemeColors();
   const [isPickingShape, setIsPickingShape] = useState(false);
   const shapeName = getShapeName(values.shapeId);
