@@ -6,7 +6,10 @@ import { SignInRedirect } from "@/features/auth/components/SignInRedirect";
 import { useScreenStore } from "@/features/auth/hooks/useScreenStore";
 import { useSession } from "@/features/auth/hooks/useSession";
 import { WorkspaceFrame } from "@/features/navigation/components/WorkspaceFrame";
-import { SECTION_ROUTE_NAMES } from "@/features/navigation/workspacePanes";
+import {
+  allowsBackSwipe,
+  SECTION_ROUTE_NAMES,
+} from "@/features/navigation/workspacePanes";
 import { RemovedWorkspaceDialog } from "@/features/sync/components/RemovedWorkspaceDialog";
 import { STACK_OPTIONS } from "@/lib/stackOptions";
 import { useWindowLayout } from "@/lib/windowLayout";
@@ -25,10 +28,11 @@ export default function WorkspaceLayout(): ReactElement | null {
   return (
     <RecordStoreContext key={screenStore.key} value={screenStore.store}>
       <Stack
-        screenOptions={{
+        screenOptions={({ route }) => ({
           ...STACK_OPTIONS,
           animation: isLarge ? "fade" : "default",
-        }}
+          gestureEnabled: allowsBackSwipe(route),
+        })}
         screenLayout={({ children }) => (
           <ScreenActivity>{children}</ScreenActivity>
         )}

@@ -17,6 +17,7 @@ export const SECTION_ROUTE_NAMES = [
 ];
 
 const CALCULATING_ROUTE_NAME = "projects/[projectId]/calculating";
+const LAYOUT_EDITOR_ROUTE_NAME = "projects/[projectId]/runs/[runId]/edit";
 
 const EDITOR_PANE_ROUTE_NAMES = [
   "projects/[projectId]/index",
@@ -26,7 +27,7 @@ const EDITOR_PANE_ROUTE_NAMES = [
 
 const FULL_WINDOW_ROUTE_NAMES = [
   "projects/[projectId]/runs/[runId]/workshop",
-  "projects/[projectId]/runs/[runId]/edit",
+  LAYOUT_EDITOR_ROUTE_NAME,
 ];
 
 const paramsSchema = z
@@ -37,6 +38,11 @@ const paramsSchema = z
 /** A project opens Remnants with its `unit`, and that screen has Back instead of the drawer. */
 export function isTopLevelRoute({ name, params }: WorkspaceRoute): boolean {
   return SECTION_ROUTE_NAMES.includes(name) && !paramsSchema.parse(params).unit;
+}
+
+/** The back swipe of iOS would compete with the drawer's edge swipe, and with dragging a part to the right. */
+export function allowsBackSwipe(route: WorkspaceRoute): boolean {
+  return !isTopLevelRoute(route) && route.name !== LAYOUT_EDITOR_ROUTE_NAME;
 }
 
 export function isFullWindowRoute({ name }: WorkspaceRoute): boolean {

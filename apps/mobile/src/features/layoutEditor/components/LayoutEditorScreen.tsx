@@ -1,5 +1,5 @@
 import { formatInteger } from "@sheetwright/core/units/formatQuantities";
-import { router, Stack } from "expo-router";
+import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/Button";
 import { Screen } from "@/components/Screen";
@@ -19,9 +19,6 @@ import { EditorToolbar } from "./EditorToolbar";
 import { MoveSheet } from "./MoveSheet";
 import { SawingOptionsSheet } from "./SawingOptionsSheet";
 
-/** The back swipe of iOS would compete with a drag to the right. */
-const SCREEN_OPTIONS = { gestureEnabled: false };
-
 export function LayoutEditorScreen(source: EditorSource): ReactElement {
   const { project, run, content, initialSheetIndex } = source;
   const editor = useLayoutEditor(content, project.unit, initialSheetIndex ?? 0);
@@ -38,7 +35,6 @@ export function LayoutEditorScreen(source: EditorSource): ReactElement {
 
   return (
     <Screen>
-      <Stack.Screen options={SCREEN_OPTIONS} />
       <ScreenHeader
         title={source.keptSheetIndices ? "Edit uncut sheets" : "Edit layout"}
         subtitle={`Sheet ${formatInteger(draft.sheetIndex + 1)} of ${formatInteger(draft.sheets.length)}`}
