@@ -1,31 +1,51 @@
-import { clsx } from "clsx";
-import { memo, type ReactElement } from "react";
+import {
+  formatRelativeRectangle,
+  mergePaths,
+} from "@sheetwright/core/diagram/paths";
+import type { PathPrimitive } from "@sheetwright/core/diagram/primitives";
+import { formatMove } from "@sheetwright/core/shapes/svgPath";
+import type { ReactElement } from "react";
 import { View } from "react-native";
+import { Drawing } from "@/components/Drawing";
+import { MeasuredView, type Size } from "@/components/MeasuredView";
+import { useThemeColors } from "@/lib/theme";
 import type { Workshop } from "../hooks/useWorkshop";
 
 const MAX_SEGMENT_COUNT = 40;
+const SEGMENT_GAP = 3;
+const SEGMENT_RADIUS = 3;
 
-const StepSegment = memo(function StepSegment({
-  className,
-}: {
-  className: string;
-}): ReactElement {
-  return <View className={clsx("flex-1 rounded-[3px]", className)} />;
-});
+function drawSegments(
+  fills: string[],
+  { width, height }: Size,
+): PathPrimitive[] {
+  const pitch = (width + SEGMENT_GAP) / fills.length;
+  const segmentPath = formatRelativeRectangle(
+    { x: 0, y: 0, w: pitch - SEGMENT_GAP, h: height },
+    SEGMENT_RADIUS,
+  );
+  return mergePaths(
+    fills.map((fill, index) => ({
+      kind: "path",
+      fill,
+      data: formatMove({ x: index * pitch, y: 0 }) + segmentPath,
+    })),
+  );
+}
 
 /** One segment for each step of the sheet, or a continuous bar when they are too many. */
 export function StepProgress({
-  workshop,
+  workshop: { doneFlags, stepIndex },
 }: {
   workshop: Workshop;
 }): ReactElement {
-  const { sheet, doneFlags, stepIndex } = workshop;
+  const { accent, gray } = useThemeColors();
   const stepCount = doneFlags.length;
   const doneCount = doneFlags.filter(Boolean).length;
 
-  function getSegmentClassName(index: number): string {
-    if (index === stepIndex) return "bg-accent-9";
-    return doneFlags[index] ? "bg-gray-12" : "bg-gray-5";
+  function getFill(isDone: boolean, index: number): string {
+    if (index === stepIndex) return accent[9];
+    return isDone ? gray[12] : gray[5];
   }
 
   return (
@@ -36,7 +56,7 @@ export function StepProgress({
       aria-valuemin={0}
       aria-valuemax={stepCount}
       aria-valuenow={doneCount}
-      className="h-2 flex-row gap-[3px]"
+      className="h-2"
     >
       {stepCount > MAX_SEGMENT_COUNT ? (
         <View className="bg-gray-5 flex-1 overflow-hidden rounded-full">
@@ -46,12 +66,14 @@ export function StepProgress({
           />
         </View>
       ) : (
-        sheet.steps.map(({ cutOrders }, index) => (
-          <StepSegment
-            key={cutOrders[0]}
-            className={getSegmentClassName(index)}
-          />
-        ))
+        <MeasuredView className="absolute inset-0">
+          {(size) => (
+            <Drawing
+              primitives={drawSegments(doneFlags.map(getFill), size)}
+              {...size}
+            />
+          )}
+        </MeasuredView>
       )}
     </View>
   );
