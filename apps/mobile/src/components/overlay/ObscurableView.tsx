@@ -1,4 +1,5 @@
 import type { ReactElement, Ref } from "react";
+import { useDeferredValue } from "react";
 import { View, type ViewProps } from "react-native";
 
 interface ObscurableViewProps extends ViewProps {
@@ -13,14 +14,17 @@ export function ObscurableView({
   isHidden,
   ...viewProps
 }: ObscurableViewProps): ReactElement {
+  // A browser restyles every descendant for these, so they follow the first frame of the overlay above.
+  const isInert = useDeferredValue(isObscured) && isObscured;
+
   return (
     <View
       aria-hidden={isObscured}
-      inert={isObscured}
+      inert={isInert}
       collapsable={false}
       className="absolute inset-0"
       style={{
-        pointerEvents: isObscured ? "none" : "auto",
+        pointerEvents: isInert ? "none" : "auto",
         opacity: isHidden ? 0 : 1,
       }}
       {...viewProps}
