@@ -7,14 +7,9 @@ import type { ResolvedLayout } from "@sheetwright/core/runs/resolveLayouts";
 import { formatInteger } from "@sheetwright/core/units/formatQuantities";
 import { clsx } from "clsx";
 import { clamp } from "es-toolkit/math/clamp";
-import {
-  type ReactElement,
-  useDeferredValue,
-  useEffect,
-  useRef,
-  useState,
-} from "react";
+import { type ReactElement, useEffect, useRef, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
+import { DeferredMount } from "@/components/DeferredMount";
 import { SheetThumbnail } from "@/components/LayoutThumbnail";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
@@ -70,8 +65,6 @@ const SheetTab = memoWithHandler(
     const hasHighlightedPart = useHighlightStore(({ partId }) =>
       layout.placedParts.some(({ part }) => part.id === partId),
     );
-    // The thumbnail follows the screen's first frame.
-    const hasThumbnail = useDeferredValue(true, false);
     const nameClassName = isSelected ? "text-gray-1" : "text-gray-12";
 
     return (
@@ -97,9 +90,7 @@ const SheetTab = memoWithHandler(
           />
         )}
         <View style={THUMBNAIL_SIZE}>
-          {hasThumbnail && (
-            <SheetThumbnail layout={layout} {...THUMBNAIL_SIZE} />
-          )}
+          <SheetThumbnail layout={layout} {...THUMBNAIL_SIZE} />
         </View>
         <View>
           <Text
@@ -137,8 +128,7 @@ interface SheetTabsProps {
   onSelect: (layoutIndex: number) => void;
 }
 
-/** One tab for each distinct layout. */
-export function SheetTabs({
+function SheetTabList({
   layouts,
   selectedIndex,
   onSelect,
@@ -175,32 +165,41 @@ export function SheetTabs({
   }
 
   return (
+    <FlatList
+      ref={listRef}
+      horizontal
+      data={layouts}
+      initialScrollIndex={initialIndex}
+      initialNumToRender={visibleCount}
+      windowSize={3}
+      getItemLayout={(_, index) => ({
+        index,
+        length: tabWidth,
+        offset: LIST_PADDING + index * tabWidth,
+      })}
+      onContentSizeChange={correctInitialScroll}
+      extraData={selectedIndex}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+      renderItem={({ item, index }) => (
+        <SheetTab
+          layout={item}
+          width={tabWidth}
+          isSelected={index === selectedIndex}
+          onPress={() => selectTab(index)}
+        />
+      )}
+    />
+  );
+}
+
+/** One tab for each distinct layout. */
+export function SheetTabs(props: SheetTabsProps): ReactElement {
+  return (
     <View role="tablist" aria-label="Sheets" className="mt-2 h-11">
-      <FlatList
-        ref={listRef}
-        horizontal
-        data={layouts}
-        initialScrollIndex={initialIndex}
-        initialNumToRender={visibleCount}
-        windowSize={3}
-        getItemLayout={(_, index) => ({
-          index,
-          length: tabWidth,
-          offset: LIST_PADDING + index * tabWidth,
-        })}
-        onContentSizeChange={correctInitialScroll}
-        extraData={selectedIndex}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.content}
-        renderItem={({ item, index }) => (
-          <SheetTab
-            layout={item}
-            width={tabWidth}
-            isSelected={index === selectedIndex}
-            onPress={() => selectTab(index)}
-          />
-        )}
-      />
+      <DeferredMount>
+        <SheetTabList {...props} />
+      </DeferredMount>
     </View>
   );
 }
