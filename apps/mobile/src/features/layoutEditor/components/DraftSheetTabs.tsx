@@ -1,14 +1,11 @@
 import { convertSheetToLayout } from "@sheetwright/core/layoutEditing/draftSheet";
 import { type ReactElement, useDeferredValue } from "react";
 import { SheetTabs } from "@/features/diagram/components/SheetTabs";
-import type { LayoutEditor } from "../hooks/useLayoutEditor";
+import { useEditorContext } from "../layoutEditorContext";
 
 /** One tab for each physical sheet. */
-export function DraftSheetTabs({
-  editor: { draft, dispatch },
-}: {
-  editor: LayoutEditor;
-}): ReactElement | null {
+export function DraftSheetTabs(): ReactElement | null {
+  const { draft, dispatch } = useEditorContext();
   // A thumbnail follows the diagram after an edit.
   const sheets = useDeferredValue(draft.sheets);
   const layouts = sheets.map((sheet, index) =>

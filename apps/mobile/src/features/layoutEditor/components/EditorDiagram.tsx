@@ -16,15 +16,14 @@ import { createZoomGesture } from "@/features/diagram/createZoomGesture";
 import { useZoom } from "@/features/diagram/hooks/useZoom";
 import { useThemeColors } from "@/lib/theme";
 import { useDragGesture } from "../hooks/useDragGesture";
-import type { LayoutEditor } from "../hooks/useLayoutEditor";
 import { usePressGestures } from "../hooks/usePressGestures";
+import { useEditorContext } from "../layoutEditorContext";
 import { DraggedGroup } from "./DraggedGroup";
 
 /** One finger drags. */
 const MIN_PAN_POINTER_COUNT = 2;
 
 interface EditorDiagramProps {
-  editor: LayoutEditor;
   size: Size;
   isSnapEnabled: boolean;
   /** Replaces a screen reader's double tap, which would rotate the part at the center. */
@@ -33,11 +32,11 @@ interface EditorDiagramProps {
 
 /** Three layers: the diagram, which a drag leaves untouched, the editor's marks and the dragged group. */
 export function EditorDiagram({
-  editor,
   size,
   isSnapEnabled,
   onActivate,
 }: EditorDiagramProps): ReactElement {
+  const editor = useEditorContext();
   const { sheet, unit, feedback, draftProblems } = editor;
   const { sheetIndex, selectedGroup } = editor.draft;
   const palette = useThemeColors();

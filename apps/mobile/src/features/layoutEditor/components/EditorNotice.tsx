@@ -4,18 +4,17 @@ import { Banner } from "@/components/Banner";
 import { playHaptic } from "@/lib/haptics";
 import { useLiveRegion } from "@/lib/useLiveRegion";
 import { getEditorNotice } from "../editorNotice";
-import type { LayoutEditor } from "../hooks/useLayoutEditor";
+import { useEditorContext } from "../layoutEditorContext";
 
 interface EditorNoticeProps {
-  editor: LayoutEditor;
   onShowSawingOptions: () => void;
 }
 
 /** Shows the editor's state, speaks it and plays the warning haptic when a problem starts. */
 export function EditorNotice({
-  editor,
   onShowSawingOptions,
 }: EditorNoticeProps): ReactElement {
+  const editor = useEditorContext();
   const { mode, feedback, draftProblems } = editor;
   const notice = getEditorNotice(editor);
   const hasProblem = feedback.problems.length > 0;

@@ -9,22 +9,21 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { SHADOWS } from "@/lib/designTokens";
 import { playHaptic } from "@/lib/haptics";
-import type { LayoutEditor } from "../hooks/useLayoutEditor";
+import { useEditorContext } from "../layoutEditorContext";
 import { ToolbarButton } from "./ToolbarButton";
 
 interface EditorToolbarProps {
-  editor: LayoutEditor;
   isSnapEnabled: boolean;
   onToggleSnap: () => void;
   onMove: () => void;
 }
 
 export function EditorToolbar({
-  editor,
   isSnapEnabled,
   onToggleSnap,
   onMove,
 }: EditorToolbarProps): ReactElement {
+  const editor = useEditorContext();
   const { sheet, mode, undoStack, redoStack, dispatch } = editor;
   const group = editor.draft.selectedGroup;
   const isSwapping = mode.kind === "swapping";

@@ -10,6 +10,7 @@ import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
 import { getResultRoute } from "@/lib/projectRoutes";
 import { useLayoutEditor } from "../hooks/useLayoutEditor";
 import { type EditorSource, useSaveLayout } from "../hooks/useSaveLayout";
+import { LayoutEditorContext } from "../layoutEditorContext";
 import { DraftSheetTabs } from "./DraftSheetTabs";
 import { DrawingSurface } from "./DrawingSurface";
 import { EditorBody } from "./EditorBody";
@@ -34,74 +35,75 @@ export function LayoutEditorScreen(source: EditorSource): ReactElement {
     hasChanges && draftProblems.length === 0 && mode.kind !== "dragging";
 
   return (
-    <Screen>
-      <ScreenHeader
-        title={source.keptSheetIndices ? "Edit uncut sheets" : "Edit layout"}
-        subtitle={`Sheet ${formatInteger(draft.sheetIndex + 1)} of ${formatInteger(draft.sheets.length)}`}
-        left={
-          <Touchable
-            className="min-h-11 justify-center px-2 active:opacity-60"
-            onPress={() => router.dismissTo(getResultRoute(project.id, run.id))}
-          >
-            <Text
-              weight="medium"
-              maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+    <LayoutEditorContext value={editor}>
+      <Screen>
+        <ScreenHeader
+          title={source.keptSheetIndices ? "Edit uncut sheets" : "Edit layout"}
+          subtitle={`Sheet ${formatInteger(draft.sheetIndex + 1)} of ${formatInteger(draft.sheets.length)}`}
+          left={
+            <Touchable
+              className="min-h-11 justify-center px-2 active:opacity-60"
+              onPress={() =>
+                router.dismissTo(getResultRoute(project.id, run.id))
+              }
             >
-              Cancel
-            </Text>
-          </Touchable>
-        }
-        right={
-          <Button
-            label="Save"
-            size="compact"
-            className="mr-2 px-4"
-            disabled={!canSave}
-            loading={isSaving}
-            onPress={saveLayout}
-          />
-        }
-        fade={false}
-      />
-      <EditorBody
-        tabs={<DraftSheetTabs editor={editor} />}
-        notice={
-          <EditorNotice
-            editor={editor}
-            onShowSawingOptions={() => setOverlay("sawingOptions")}
-          />
-        }
-        toolbar={
-          <EditorToolbar
-            editor={editor}
-            isSnapEnabled={isSnapEnabled}
-            onToggleSnap={() => setIsSnapEnabled(!isSnapEnabled)}
-            onMove={() => setOverlay("move")}
-          />
-        }
-      >
-        <DrawingSurface>
-          {(size) => (
-            <EditorDiagram
-              editor={editor}
-              size={size}
-              isSnapEnabled={isSnapEnabled}
-              onActivate={() => setOverlay("move")}
+              <Text
+                weight="medium"
+                maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+              >
+                Cancel
+              </Text>
+            </Touchable>
+          }
+          right={
+            <Button
+              label="Save"
+              size="compact"
+              className="mr-2 px-4"
+              disabled={!canSave}
+              loading={isSaving}
+              onPress={saveLayout}
             />
-          )}
-        </DrawingSurface>
-      </EditorBody>
-      {overlay === "move" && (
-        <MoveSheet editor={editor} onClose={() => setOverlay(null)} />
-      )}
-      {overlay === "sawingOptions" && (
-        <SawingOptionsSheet
-          editor={editor}
-          onSaveAsNested={saveAsNested}
-          onClose={() => setOverlay(null)}
+          }
+          fade={false}
         />
-      )}
-      {discardDialog}
-    </Screen>
+        <EditorBody
+          tabs={<DraftSheetTabs />}
+          notice={
+            <EditorNotice
+              onShowSawingOptions={() => setOverlay("sawingOptions")}
+            />
+          }
+          toolbar={
+            <EditorToolbar
+              isSnapEnabled={isSnapEnabled}
+              onToggleSnap={() => setIsSnapEnabled(!isSnapEnabled)}
+              onMove={() => setOverlay("move")}
+            />
+          }
+        >
+          <DrawingSurface>
+            {(size) => (
+              <EditorDiagram
+                size={size}
+                isSnapEnabled={isSnapEnabled}
+                onActivate={() => setOverlay("move")}
+              />
+            )}
+          </DrawingSurface>
+        </EditorBody>
+        {overlay === "move" && (
+          <MoveSheet editor={editor} onClose={() => setOverlay(null)} />
+        )}
+        {overlay === "sawingOptions" && (
+          <SawingOptionsSheet
+            editor={editor}
+            onSaveAsNested={saveAsNested}
+            onClose={() => setOverlay(null)}
+          />
+        )}
+        {discardDialog}
+      </Screen>
+    </LayoutEditorContext>
   );
 }

@@ -8,6 +8,7 @@ import {
   type LongPressGesture,
   type TapGesture,
 } from "react-native-gesture-handler";
+import useLatestCallback from "use-latest-callback";
 import type { ZoomControls } from "@/features/diagram/hooks/useZoom";
 import { playHaptic } from "@/lib/haptics";
 import { MIN_DRAG_DISTANCE } from "./useDragGesture";
@@ -41,16 +42,16 @@ export function usePressGestures(
       : { type: "deselect" };
   }
 
-  function handleTap(point: Point): void {
-    dispatch(getTapAction(point));
-  }
-
-  function handleLongPress(point: Point): void {
+  // New callbacks would reconfigure every gesture handler in the middle of a drag.
+  const handleTap = useLatestCallback((point: Point): void =>
+    dispatch(getTapAction(point)),
+  );
+  const handleLongPress = useLatestCallback((point: Point): void => {
     const group = findGroup(point);
     if (!group) return;
     playHaptic("selection");
     dispatch({ type: "swap", group });
-  }
+  });
 
   return {
     tap: Gesture.Tap()

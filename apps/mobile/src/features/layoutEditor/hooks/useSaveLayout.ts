@@ -5,6 +5,7 @@ import { splitRun } from "@sheetwright/core/recuts/splitRun";
 import type { CutType } from "@sheetwright/solver/model/job";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
+import useLatestCallback from "use-latest-callback";
 import { useDiscardGuard } from "@/components/useDiscardGuard";
 import { useRequireFeature } from "@/features/plans/hooks/useFeature";
 import type { LoadedRun } from "@/features/runs/components/RunLoader";
@@ -62,10 +63,13 @@ export function useSaveLayout(
     });
   }
 
+  const saveLayout = useLatestCallback(() =>
+    saveSheets(currentStore, run.cutType),
+  );
   return {
     isSaving,
     discardDialog,
-    saveLayout: () => saveSheets(currentStore, run.cutType),
+    saveLayout,
     saveAsNested: () =>
       requireFeature("nested", (store) => saveSheets(store, "nested")),
   };
