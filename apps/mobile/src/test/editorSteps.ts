@@ -10,10 +10,19 @@ import {
   waitFor,
   within,
 } from "@testing-library/react-native";
-import type { User } from "./screenSteps";
+import { selectOption, type User } from "./screenSteps";
 
 export async function pressButton(user: User, name: string | RegExp) {
   await user.press(await screen.findByRole("button", { name }));
+}
+
+export async function selectRowOption(
+  user: User,
+  rowName: string | RegExp,
+  optionName: string | RegExp,
+) {
+  await pressButton(user, rowName);
+  await selectOption(user, optionName);
 }
 
 /** Like `pressButton`, with the touch's position and the capture phase, which `user.press` leaves out. */

@@ -1,5 +1,6 @@
 import { sumBy } from "@sheetwright/solver/collections";
 import type { MaterialSpec } from "@sheetwright/solver/model/job";
+import type { BatchRange } from "../documents/batch";
 import {
   describeUnplacedParts,
   type ExportSource,
@@ -81,6 +82,16 @@ export function countLabels(
   const sheets = listLabeledSheets(source, sheetIndex);
   const noticeCount = describeUnplacedParts(source) === null ? 0 : 1;
   return sumBy(sheets, ({ labelCount }) => labelCount) + noticeCount;
+}
+
+export function listLabelBatches(labelCount: number): BatchRange[] {
+  return Array.from(
+    { length: Math.ceil(labelCount / LABEL_BATCH_SIZE) },
+    (_, index) => ({
+      firstNumber: index * LABEL_BATCH_SIZE + 1,
+      lastNumber: Math.min(labelCount, (index + 1) * LABEL_BATCH_SIZE),
+    }),
+  );
 }
 
 /**

@@ -1,5 +1,6 @@
 import { buildDxfFile } from "@sheetwright/core/exports/dxf/dxfFile";
 import { createAccount } from "@sheetwright/core/test/accountFactories";
+import { createGridContent } from "@sheetwright/core/test/exportFactories";
 import { createPart, createSheet } from "@sheetwright/core/test/factories";
 import { screen, waitFor } from "@testing-library/react-native";
 import { printAsync, printToFileAsync } from "expo-print";
@@ -8,7 +9,7 @@ import {
   readSharedFile,
   setUpDeviceExporter,
 } from "@/test/deviceExporterSteps";
-import { pressButton } from "@/test/editorSteps";
+import { pressButton, selectRowOption } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { createStoredRun } from "@/test/resultSteps";
 import {
@@ -80,6 +81,13 @@ describe("the cutting report", () => {
     });
   });
 
+  it("offers no volumes for a short job", async () => {
+    await openExportSheet();
+
+    await screen.findByRole("button", { name: /^Cutting report/ });
+    expect(screen.queryByText("Report sheets")).not.toBeOnTheScreen();
+  });
+
   it("prints on the paper that Account selects", async () => {
     const { storage, initialUrl } = await createStoredRun();
     const app = await renderApp({
@@ -110,6 +118,35 @@ describe("the cutting report", () => {
     await waitFor(() => expect(printAsync).toHaveBeenCalled());
     await screen.findByRole("button", { name: "Print report" });
     expect(screen.queryByRole("alert")).not.toBeOnTheScreen();
+  });
+});
+
+describe("a cutting report in two volumes", () => {
+  async function selectSecondVolume() {
+    const content = createGridContent(17, 15, 10);
+    const app = await openExportSheet(await createStoredRun({}, { content }));
+    await selectRowOption(app.user, /^Report sheets/, "15–17 of 17");
+    return app;
+  }
+
+  it("shares the selected volume", async () => {
+    const { user } = await selectSecondVolume();
+
+    await pressButton(user, /^Cutting report/);
+
+    expect(await readSharedFile()).toMatchObject({
+      name: expect.stringMatching(/cutting report 2 of 2\.pdf$/),
+      text: expect.stringContaining("Sheet 17 of 17"),
+    });
+  });
+
+  it("prints the selected volume", async () => {
+    const { user } = await selectSecondVolume();
+
+    await pressButton(user, "Print report");
+
+    await waitFor(() => expect(printAsync).toHaveBeenCalled());
+    expect(printAsync.mock.lastCall[0].html).toContain("Volume 2 of 2");
   });
 });
 

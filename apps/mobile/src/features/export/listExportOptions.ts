@@ -7,6 +7,10 @@ import { buildCsvFile } from "@sheetwright/core/exports/csv/csvFile";
 import { buildDxfFile } from "@sheetwright/core/exports/dxf/dxfFile";
 import type { ExportSource } from "@sheetwright/core/exports/exportSource";
 import { buildCuttingReport } from "@sheetwright/core/exports/report/cuttingReport";
+import {
+  formatVolumeNumber,
+  type ReportVolume,
+} from "@sheetwright/core/exports/report/reportVolumes";
 import { getKeptContent } from "@sheetwright/core/recuts/continuedRun";
 import type { RunFigures } from "@sheetwright/core/runs/runFigures";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
@@ -23,19 +27,31 @@ export type ExportOption = ExportTask & {
   icon: IconComponent;
 };
 
+function describeReport(volume: ReportVolume, paperSize: PaperSize): string {
+  const contents =
+    volume.volumeCount > 1
+      ? `volume ${formatVolumeNumber(volume)}`
+      : formatCount(volume.layoutCount, "layout");
+  return `PDF · ${contents} on ${PAPER_SIZE_NAMES[paperSize]}`;
+}
+
 export function listExportOptions(
   source: ExportSource,
   figures: RunFigures,
   paperSize: PaperSize,
+  volume: ReportVolume,
 ): ExportOption[] {
   const layoutCount = getKeptContent(source).layouts.length;
   return [
     {
       name: "Cutting report",
-      description: `PDF · ${formatCount(layoutCount, "layout")} on ${PAPER_SIZE_NAMES[paperSize]}`,
+      description: describeReport(volume, paperSize),
       icon: FilePdfIcon,
       method: "sharePdf",
-      build: () => renderDocument(buildCuttingReport(source, paperSize)),
+      build: () =>
+        renderDocument(
+          buildCuttingReport(source, paperSize, volume.volumeIndex),
+        ),
     },
     {
       name: "CNC drawing",

@@ -12,10 +12,9 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { useCameraPermissions } from "expo-camera";
 import QRCode from "react-native-qrcode-svg";
 import { createTestExporter } from "@/test/createTestExporter";
-import { pressButton } from "@/test/editorSteps";
+import { pressButton, selectRowOption } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { createStoredRun } from "@/test/resultSteps";
-import { selectOption } from "@/test/screenSteps";
 
 jest.mock("expo-camera", () => ({
   CameraView: "CameraView",
@@ -44,11 +43,6 @@ async function printLabels({ user, exporter }) {
   return exporter.printDocument.mock.lastCall[0].pages.map((page) =>
     [...page.matchAll(/>([^<]*)<\/text>/g)].map(([, text]) => text),
   );
-}
-
-async function selectRowOption(user, rowName, optionName) {
-  await pressButton(user, rowName);
-  await selectOption(user, optionName);
 }
 
 function scanCode(data) {

@@ -17,7 +17,12 @@ import { computeRunFigures, type RunFigures } from "../../runs/runFigures";
 import { formatCount } from "../../units/formatQuantities";
 import { type ExportSource, formatExportTitle } from "../exportSource";
 import { buildLayoutPages } from "./layoutPages";
-import { buildSummaryPages } from "./summaryPages";
+import {
+  formatVolumeNumber,
+  listReportVolumes,
+  type ReportVolume,
+} from "./reportVolumes";
+import { buildContentsPages, buildSummaryPages } from "./summaryPages";
 
 /** The summary draws a thumbnail of each layout, which takes this share of the time. */
 const SUMMARY_PROGRESS = 0.15;
@@ -42,19 +47,45 @@ function describeJob(
     : `${workspaceName} · ${scope.toLowerCase()}: ${totals}`;
 }
 
-/** Builds a summary and the pages of each distinct layout. */
+function describeVolume(
+  source: ExportSource,
+  figures: RunFigures,
+  volume: ReportVolume,
+): { title: string; footerText: string } {
+  const title = formatExportTitle(source, "cutting report");
+  const footerText = describeJob(figures, source);
+  if (volume.volumeCount === 1) return { title, footerText };
+
+  const volumeNumber = formatVolumeNumber(volume);
+  return {
+    title: `${title} ${volumeNumber}`,
+    footerText: `Volume ${volumeNumber} · ${footerText}`,
+  };
+}
+
+/** Builds one of `listReportVolumes`: a summary and the pages of each distinct layout. */
 export function* buildCuttingReport(
   source: ExportSource,
   paperSize: PaperSize,
+  volumeIndex = 0,
 ): Resumable<PrintDocument> {
+  const volume = listReportVolumes(source)[volumeIndex];
+  if (!volume)
+    throw new RangeError(`volumeIndex ${volumeIndex} is out of range`);
+
   const context = { source, contentBox: getContentBox(paperSize) };
   const figures = computeRunFigures(getKeptContent(source));
   const sheetCount = sumBy(source.content.layouts, ({ count }) => count);
   const distinctSheets = listKeptSheets(source).filter(
-    ({ sheetIndex, layout }) => sheetIndex === layout.firstSheetIndex,
+    ({ sheetIndex, layout }) =>
+      sheetIndex === layout.firstSheetIndex &&
+      sheetIndex + 1 >= volume.firstNumber &&
+      sheetIndex + 1 <= volume.lastNumber,
   );
   const summaryPages = yield* scaleProgress(
-    buildSummaryPages(context, figures, distinctSheets),
+    volumeIndex === 0
+      ? buildSummaryPages(context, volume, distinctSheets, figures)
+      : buildContentsPages(context, volume, distinctSheets, sheetCount),
     0,
     SUMMARY_PROGRESS,
   );
@@ -68,9 +99,8 @@ export function* buildCuttingReport(
     1,
   );
   return buildFramedDocument([...summaryPages, ...layoutPages.flat()], {
-    title: formatExportTitle(source, "cutting report"),
+    ...describeVolume(source, figures, volume),
     paperSize,
-    footerText: describeJob(figures, source),
     hasLogo: true,
     hasWatermark: source.hasWatermark,
   });

@@ -3,6 +3,7 @@ import { formatBand } from "../../bands/formatBand";
 import { buildThumbnail } from "../../diagram/buildThumbnail";
 import type { Primitive } from "../../diagram/primitives";
 import { centerRectangle, getCenter } from "../../diagram/rectangles";
+import { formatBatchRange } from "../../documents/batch";
 import { drawBox } from "../../documents/graphics";
 import { type Block, paginateBlocks } from "../../documents/pageFlow";
 import type { Resumable } from "../../documents/resumable";
@@ -39,6 +40,7 @@ import {
   type ReportContext,
 } from "./pageHeader";
 import { createPartTable } from "./partTables";
+import { formatVolumeNumber, type ReportVolume } from "./reportVolumes";
 
 const LIST_DENSITY: TableDensity = {
   fontSize: 9.5,
@@ -90,9 +92,10 @@ function drawThumbnail(
 function createLayoutTable(
   sheets: readonly CutSheet[],
   { content, unit }: ExportSource,
+  { volumeCount }: ReportVolume,
 ): Table {
   return {
-    title: "Layouts",
+    title: volumeCount > 1 ? "Layouts in this volume" : "Layouts",
     columns: [
       { heading: "", width: THUMBNAIL.w },
       { heading: "Sheet", isBold: true },
@@ -144,19 +147,21 @@ function createUnplacedNotice(unplacedCount: number): Block {
   };
 }
 
-/** `sheets` has one physical sheet of each layout. */
+/** Opens the first volume with the whole job's figures. `sheets` has one physical sheet of each layout in `volume`. */
 export function buildSummaryPages(
   context: ReportContext,
-  figures: RunFigures,
+  volume: ReportVolume,
   sheets: readonly CutSheet[],
+  figures: RunFigures,
 ): Resumable<Primitive[][]> {
   const { source } = context;
   const { unit } = source;
   const { w } = context.contentBox;
+  const content = getKeptContent(source);
   const header = drawHeader(
     context,
     "Summary",
-    `${formatCount(sheets.length, "layout")} on ${formatCount(figures.sheetsUsed, "sheet")}`,
+    `${formatCount(content.layouts.length, "layout")} on ${formatCount(figures.sheetsUsed, "sheet")}`,
   );
   const totals = drawFigures(context, {
     Yield: formatYield(figures.yieldPct),
@@ -172,16 +177,16 @@ export function buildSummaryPages(
         ? [createUnplacedNotice(figures.unplacedCount)]
         : []),
       ...buildTableBlocks(
-        createPartTable(
-          "Not placed",
-          countUnplacedParts(getKeptContent(source)),
-          unit,
-        ),
+        createPartTable("Not placed", countUnplacedParts(content), unit),
         w,
         LIST_DENSITY,
       ),
       ...buildTableBlocks(createShoppingTable(figures, unit), w, LIST_DENSITY),
-      ...buildTableBlocks(createLayoutTable(sheets, source), w, LAYOUT_DENSITY),
+      ...buildTableBlocks(
+        createLayoutTable(sheets, source, volume),
+        w,
+        LAYOUT_DENSITY,
+      ),
     ],
     {
       primitives: [...header, ...totals],
@@ -189,4 +194,27 @@ export function buildSummaryPages(
     },
     { primitives: header, frames: [getBodyBox(context, "header")] },
   );
+}
+
+/** Opens a later volume with its rows of the summary's layout table. */
+export function buildContentsPages(
+  context: ReportContext,
+  volume: ReportVolume,
+  sheets: readonly CutSheet[],
+  sheetCount: number,
+): Resumable<Primitive[][]> {
+  const template = {
+    primitives: drawHeader(
+      context,
+      `Volume ${formatVolumeNumber(volume)}`,
+      `Sheets: ${formatBatchRange(volume, sheetCount)}`,
+    ),
+    frames: [getBodyBox(context, "header")],
+  };
+  const blocks = buildTableBlocks(
+    createLayoutTable(sheets, context.source, volume),
+    context.contentBox.w,
+    LAYOUT_DENSITY,
+  );
+  return paginateBlocks(blocks, template, template);
 }

@@ -1,5 +1,6 @@
 import { renderDocument } from "@sheetwright/core/documents/printDocument";
 import { buildCuttingReport } from "@sheetwright/core/exports/report/cuttingReport";
+import { listReportVolumes } from "@sheetwright/core/exports/report/reportVolumes";
 import { getKeptContent } from "@sheetwright/core/recuts/continuedRun";
 import { computeRunFigures } from "@sheetwright/core/runs/runFigures";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
@@ -7,7 +8,7 @@ import { router } from "expo-router";
 import { DownloadSimpleIcon } from "phosphor-react-native/src/icons/DownloadSimple";
 import { PrinterIcon } from "phosphor-react-native/src/icons/Printer";
 import { QrCodeIcon } from "phosphor-react-native/src/icons/QrCode";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { ActivityIndicator } from "react-native";
 import { Banner } from "@/components/Banner";
 import { BottomSheet } from "@/components/BottomSheet";
@@ -23,6 +24,7 @@ import { usePaperSize } from "@/records/usePaperSize";
 import { useExportSource } from "../hooks/useExportSource";
 import { type ExportTaskRunner, useExportTask } from "../hooks/useExportTask";
 import { type ExportOption, listExportOptions } from "../listExportOptions";
+import { BatchRow } from "./BatchRow";
 import { ExportErrorBanner } from "./ExportErrorBanner";
 import { WatermarkBanner } from "./WatermarkBanner";
 
@@ -79,14 +81,21 @@ export function ExportSheet({
     () => computeRunFigures(getKeptContent(source)),
     [source],
   );
+  const volumes = useMemo(() => listReportVolumes(source), [source]);
+  const [selectedVolumeIndex, setSelectedVolumeIndex] = useState(0);
   const runner = useExportTask();
   const openSignIn = useOpenSignIn();
+  // A continuation that syncs while this is open can remove the selected volume.
+  const volume = volumes[selectedVolumeIndex] ?? volumes[0];
 
   function printReport(): void {
     runner.startTask({
       name: PRINT_TASK_NAME,
       method: "printDocument",
-      build: () => renderDocument(buildCuttingReport(source, paperSize)),
+      build: () =>
+        renderDocument(
+          buildCuttingReport(source, paperSize, volume.volumeIndex),
+        ),
     });
   }
 
@@ -124,6 +133,19 @@ export function ExportSheet({
         />
       )}
       {source.hasWatermark && <WatermarkBanner />}
+      {volumes.length > 1 && (
+        <ListSection
+          footer={`This cutting report is too long for one PDF, so it comes in ${volumes.length} volumes. Choose each in turn.`}
+        >
+          <BatchRow
+            title="Report sheets"
+            batches={volumes}
+            itemCount={run.sheetsUsed}
+            batchIndex={volume.volumeIndex}
+            onChange={setSelectedVolumeIndex}
+          />
+        </ListSection>
+      )}
       <ListSection
         title="Files"
         action={{
@@ -135,7 +157,7 @@ export function ExportSheet({
           onPress: printReport,
         }}
       >
-        {listExportOptions(source, figures, paperSize).map((option) => (
+        {listExportOptions(source, figures, paperSize, volume).map((option) => (
           <ExportRow key={option.name} option={option} runner={runner} />
         ))}
         <ListRow

@@ -10,6 +10,7 @@ import {
 import {
   countLabels,
   LABEL_BATCH_SIZE,
+  listLabelBatches,
   listLabels,
 } from "@sheetwright/core/labels/listLabels";
 import { hasFeature } from "@sheetwright/core/plans/features";
@@ -23,6 +24,7 @@ import { ScreenHeader } from "@/components/ScreenHeader";
 import { SelectRow } from "@/components/SelectRow";
 import { Text } from "@/components/Text";
 import { useDependencies } from "@/dependencies";
+import { BatchRow } from "@/features/export/components/BatchRow";
 import { WatermarkBanner } from "@/features/export/components/WatermarkBanner";
 import { useExportSource } from "@/features/export/hooks/useExportSource";
 import { useHasFeature } from "@/features/plans/hooks/useFeature";
@@ -30,7 +32,6 @@ import type { LoadedRun } from "@/features/runs/components/RunLoader";
 import { getResultRoute } from "@/lib/projectRoutes";
 import { useLabelFormat } from "../hooks/useLabelFormat";
 import { AlignmentRow } from "./AlignmentRow";
-import { BatchRow } from "./BatchRow";
 import { LabelActions } from "./LabelActions";
 import { LabelGrid } from "./LabelGrid";
 import { SheetFilter } from "./SheetFilter";
@@ -83,7 +84,9 @@ export function LabelsScreen({
         <AlignmentRow format={format} />
         {labelCount > LABEL_BATCH_SIZE && (
           <BatchRow
-            labelCount={labelCount}
+            title="Batch"
+            batches={listLabelBatches(labelCount)}
+            itemCount={labelCount}
             batchIndex={batchIndex}
             onChange={(index) =>
               setSelection({ sheetIndex, batchIndex: index })
