@@ -12,11 +12,11 @@ interface PreviewColumn {
 }
 
 const COLUMNS: PreviewColumn[] = [
-  { field: "name", label: "Name", flex: 94 },
+  { field: "name", label: "Name", flex: 90 },
   { field: "length", label: "Length", flex: 72 },
   { field: "width", label: "Width", flex: 66 },
   { field: "qty", label: "Qty", flex: 50 },
-  { field: "grain", label: "Grain", flex: 60 },
+  { field: "grain", label: "Grain", flex: 64 },
 ];
 
 export function usePreviewColumns(): PreviewColumn[] {
