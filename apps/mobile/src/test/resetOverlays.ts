@@ -1,10 +1,10 @@
 import { toast } from "sonner-native";
-import { useOverlayStore } from "@/components/overlay/overlayStore";
+import { removeAllOverlays } from "@/components/overlay/overlayStore";
 import { resetTapShield } from "@/components/tapShieldStore";
 
 /** Clears the sheets, toasts and tap shield of an earlier render, which are module state. */
 export function resetOverlays() {
-  useOverlayStore.setState({ entries: [] });
+  removeAllOverlays();
   toast.dismiss();
   resetTapShield();
 }

@@ -41,6 +41,10 @@ export function closeOverlay(id: string): void {
   }));
 }
 
+export function removeAllOverlays(): void {
+  useOverlayStore.setState({ entries: [] });
+}
+
 export function removeOverlay(id: string): void {
   useOverlayStore.setState(({ entries }) => ({
     entries: entries.filter((entry) => entry.id !== id),

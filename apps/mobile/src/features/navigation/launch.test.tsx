@@ -4,11 +4,16 @@ import {
 } from "@sheetwright/core/test/factories";
 import { createMemoryKeyValueStore } from "@sheetwright/core/test/memoryKeyValueStore";
 import { createUnsavedRun } from "@sheetwright/core/test/runFactories";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { upsertOverlay } from "@/components/overlay/overlayStore";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { suppressNextWarning } from "@/test/screenSteps";
+
+function FailingContent(): never {
+  throw new Error("Render failed");
+}
 
 describe("Welcome", () => {
   it.each(["/", "/deleted"])(
@@ -66,6 +71,23 @@ describe("recovery", () => {
     await pressButton(user, "Try again");
 
     expect(await screen.findByText("Kitchen")).toBeOnTheScreen();
+  });
+
+  it("shows the recovery screen after an overlay fails to render", async () => {
+    await renderApp();
+    await screen.findByRole("button", { name: "Open menu" });
+
+    act(() =>
+      upsertOverlay({
+        id: "failing",
+        stackIndex: 1,
+        content: <FailingContent />,
+        onClose: jest.fn(),
+        isOpen: true,
+      }),
+    );
+
+    expect(await screen.findByText("Something went wrong")).toBeOnTheScreen();
   });
 
   it("returns to the intact project list after a run fails to render", async () => {

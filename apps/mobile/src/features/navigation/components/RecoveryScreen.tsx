@@ -1,8 +1,12 @@
 import { StorageError } from "@sheetwright/core/storage/storageError";
 import type { ErrorBoundaryProps } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { AppProviders } from "@/components/AppProviders";
 import { ErrorState } from "@/components/ErrorState";
+import {
+  removeAllOverlays,
+  useOverlayStore,
+} from "@/components/overlay/overlayStore";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { describeError } from "@/lib/describeError";
@@ -11,7 +15,12 @@ import { describeError } from "@/lib/describeError";
 export function RecoveryScreen({
   error,
   retry,
-}: ErrorBoundaryProps): ReactElement {
+}: ErrorBoundaryProps): ReactElement | null {
+  // An overlay of the failed tree would render here too, and throw outside every boundary.
+  const hasOverlays = useOverlayStore(({ entries }) => entries.length > 0);
+  useEffect(() => removeAllOverlays(), []);
+  if (hasOverlays) return null;
+
   const text =
     error instanceof StorageError
       ? { title: "Couldn’t open your work", message: describeError(error) }
