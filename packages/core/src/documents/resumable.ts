@@ -30,11 +30,11 @@ export function* scaleProgress<Result>(
 /** Like `Array.map`, with a pause after each item. */
 export function* mapResumably<Item, Result>(
   items: readonly Item[],
-  convertItem: (item: Item) => Result,
+  convertItem: (item: Item, index: number) => Result,
 ): Resumable<Result[]> {
   const results: Result[] = [];
   for (const item of items) {
-    results.push(convertItem(item));
+    results.push(convertItem(item, results.length));
     yield results.length / items.length;
   }
   return results;

@@ -78,13 +78,20 @@ export const convertSheetToLayout = weakMapMemoize(
   },
 );
 
-/** Equal for sheets with the same stock and the same placements in any order. */
-function getSheetKey(sheet: DraftSheet): string {
-  const { stockSheetId, remnantId, placements } = convertSheetToPattern(sheet);
-  const placementKeys = placements.map((placement) =>
-    JSON.stringify(placement),
+/** Equal for patterns with the same stock and the same placements in any order. */
+export function getPatternKey({
+  stockSheetId,
+  remnantId,
+  placements,
+}: Pattern): string {
+  const placementKeys = placements.map(
+    ({ partId, x, y, rotated }) => `${partId} ${x} ${y} ${rotated}`,
   );
   return [stockSheetId, remnantId, ...placementKeys.sort()].join();
+}
+
+function getSheetKey(sheet: DraftSheet): string {
+  return getPatternKey(convertSheetToPattern(sheet));
 }
 
 /** Drops empty sheets and merges equal ones into one pattern, at the index of the first. */

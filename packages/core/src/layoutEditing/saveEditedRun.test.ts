@@ -1,5 +1,6 @@
 import type { CutType } from "@sheetwright/solver/model/job";
 import { describe, expect, it } from "vitest";
+import { runToCompletion } from "../documents/resumable";
 import { listPendingCalculations } from "../plans/calculations";
 import { getRunCollection } from "../records/collections";
 import { listRunRemnants } from "../remnants/runRemnants";
@@ -15,6 +16,7 @@ import { createUnsavedRun } from "../test/runFactories";
 import { createRun } from "../test/runSummaryFactories";
 import { createRemnant, createRemnantContent } from "../test/workshopFactories";
 import { buildStartChanges } from "../workshop/workshopChanges";
+import { buildEditedContent } from "./buildEditedContent";
 import type { DraftSheet } from "./draftSheet";
 import { saveEditedRun } from "./saveEditedRun";
 import { transferGroup } from "./sheetEdits";
@@ -40,9 +42,10 @@ async function saveSheets(
     id,
     projectId,
     parentRun: PARENT_RUN,
-    parentContent: PARENT_CONTENT,
     sheets,
-    cutType,
+    content: runToCompletion(
+      buildEditedContent(PARENT_CONTENT, sheets, cutType),
+    ),
   });
   const [run] = await store.loadRecords(getRunCollection(projectId));
   return { store, run, content: await store.storage.readRunContent(id) };

@@ -1,4 +1,3 @@
-import type { CutType } from "@sheetwright/solver/model/job";
 import { getRunProgressCollection } from "../records/collections";
 import type { RecordChange } from "../records/operation";
 import type { RecordStore } from "../records/recordStore";
@@ -7,38 +6,17 @@ import type { RunContent } from "../records/runContent";
 import { isPartialRun } from "../recuts/linkedRuns";
 import { loadRunGroup } from "../recuts/loadRunGroup";
 import { replaceRun } from "../recuts/replaceRun";
-import { buildRunContent } from "../runs/buildRunContent";
 import { saveRun } from "../runs/saveRun";
 import { buildCancelChanges } from "../workshop/workshopChanges";
-import { type DraftSheet, mergeSheets } from "./draftSheet";
+import type { DraftSheet } from "./draftSheet";
 
 interface EditedRun {
   id: string;
   projectId: string;
   parentRun: Run;
-  parentContent: RunContent;
   sheets: readonly DraftSheet[];
-  /** The parent's, or `nested` for a layout that cannot be sawn. */
-  cutType: CutType;
-}
-
-function buildEditedContent({
-  parentContent,
-  sheets,
-  cutType,
-}: EditedRun): RunContent {
-  const { snapshot, unplacedParts, recut } = parentContent;
-  const content = {
-    ...parentContent,
-    ...buildRunContent(
-      { ...snapshot, cutType },
-      { patterns: mergeSheets(sheets), unplacedParts },
-    ),
-  };
-  const isOnNewSheet = content.snapshot.remnants.length === 0;
-  return recut && isOnNewSheet
-    ? { ...content, recut: { ...recut, offcut: null } }
-    : content;
+  /** The result of `buildEditedContent` for `sheets`. */
+  content: RunContent;
 }
 
 /** Returns a run that was started but never cut to draft, so that its edit can claim its remnants. */
@@ -58,22 +36,18 @@ async function loadCancelChanges(
     : [];
 }
 
-/**
- * Stores `sheets` as a new run with its parent's snapshot and rebuilt cuts and offcuts. The edit of a
- * partial run replaces it. Rejects with a RangeError when `sheets` is not a valid layout for `cutType`.
- */
+/** Stores an edit as a new run. The edit of a partial run replaces it. */
 export async function saveEditedRun(
   store: RecordStore,
-  editedRun: EditedRun,
+  { id, projectId, parentRun, sheets, content }: EditedRun,
 ): Promise<void> {
-  const { id, projectId, parentRun, sheets } = editedRun;
   const usesNewSheet = sheets
     .slice(parentRun.sheetsUsed)
     .some(({ groups }) => groups.length > 0);
   const values = {
     id,
     projectId,
-    content: buildEditedContent(editedRun),
+    content,
     isSheetCountMinimal: parentRun.isSheetCountMinimal && !usesNewSheet,
   };
   if (isPartialRun(parentRun))

@@ -10,7 +10,7 @@ import type { RunContent, RunSnapshot } from "../records/runContent";
 import { buildJob } from "./buildJob";
 
 /** Increase when the same placements would get different cuts or offcuts. */
-const SOLVER_VERSION = 1;
+export const SOLVER_VERSION = 1;
 
 type LayoutKey = "patterns" | "unplacedParts";
 

@@ -1,4 +1,6 @@
 import type { CutType } from "@sheetwright/solver/model/job";
+import { runToCompletion } from "../documents/resumable";
+import { buildEditedContent } from "../layoutEditing/buildEditedContent";
 import {
   createDraftSheets,
   type DraftSheet,
@@ -106,13 +108,13 @@ export class RunDriver {
   ) {
     const { summary, content } = await this.loadRun();
     const id = this.store.createId();
+    const sheets = editSheets(createDraftSheets(content));
     await saveEditedRun(this.store, {
       id,
       projectId: this.projectId,
       parentRun: summary,
-      parentContent: content,
-      sheets: editSheets(createDraftSheets(content)),
-      cutType,
+      sheets,
+      content: runToCompletion(buildEditedContent(content, sheets, cutType)),
     });
     return new RunDriver(this.store, this.projectId, id);
   }

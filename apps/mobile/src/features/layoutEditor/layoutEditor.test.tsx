@@ -225,6 +225,17 @@ describe("saving", () => {
     expect(await screen.findByText("Restore purchases")).toBeOnTheScreen();
   });
 
+  it("accepts no edit until it has finished", async () => {
+    const { user, storage } = await renderLayoutEditor();
+    await dragPart(DOOR, FREE_POSITION);
+    jest.spyOn(storage, "setItem").mockReturnValue(new Promise(() => {}));
+    await pressButton(user, "Save");
+
+    await pressButton(user, "Undo");
+
+    expect(screen.getByRole("button", { name: "Redo" })).toBeDisabled();
+  });
+
   it("keeps the edits when the write fails", async () => {
     const { user, storage } = await renderLayoutEditor();
     await dragPart(DOOR, FREE_POSITION);

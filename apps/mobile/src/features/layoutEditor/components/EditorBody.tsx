@@ -16,6 +16,8 @@ interface EditorBodyProps {
   tabs: ReactNode;
   notice: ReactNode;
   toolbar: ReactNode;
+  /** Blocks touches, because an edit during a save would be lost. */
+  isSaving: boolean;
   /** The diagram. */
   children: ReactNode;
 }
@@ -25,6 +27,7 @@ export function EditorBody({
   tabs,
   notice,
   toolbar,
+  isSaving,
   children,
 }: EditorBodyProps): ReactElement {
   const { width, fontScale } = useWindowDimensions();
@@ -39,7 +42,7 @@ export function EditorBody({
   return (
     <View
       className={hasSidePanel ? "flex-1 flex-row" : "flex-1 flex-col"}
-      style={{ paddingBottom }}
+      style={{ paddingBottom, pointerEvents: isSaving ? "none" : undefined }}
     >
       {!hasSidePanel && tabs}
       {children}

@@ -43,6 +43,7 @@ export function LayoutEditorScreen(source: EditorSource): ReactElement {
           left={
             <Touchable
               className="min-h-11 justify-center px-2 active:opacity-60"
+              disabled={isSaving}
               onPress={() =>
                 router.dismissTo(getResultRoute(project.id, run.id))
               }
@@ -68,6 +69,7 @@ export function LayoutEditorScreen(source: EditorSource): ReactElement {
           fade={false}
         />
         <EditorBody
+          isSaving={isSaving}
           tabs={<DraftSheetTabs />}
           notice={
             <EditorNotice

@@ -1,3 +1,5 @@
+import { runInSlices } from "@sheetwright/core/documents/resumable";
+import { buildEditedContent } from "@sheetwright/core/layoutEditing/buildEditedContent";
 import type { DraftSheet } from "@sheetwright/core/layoutEditing/draftSheet";
 import { saveEditedRun } from "@sheetwright/core/layoutEditing/saveEditedRun";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
@@ -42,6 +44,9 @@ export function useSaveLayout(
 
   function saveSheets(store: RecordStore, cutType: CutType): Promise<void> {
     return submitChanges(async () => {
+      const editedContent = await runInSlices(
+        buildEditedContent(content, sheets, cutType),
+      );
       const parentRun = keptSheetIndices
         ? await splitRun(store, {
             id: continuationId,
@@ -54,9 +59,8 @@ export function useSaveLayout(
         id,
         projectId: project.id,
         parentRun,
-        parentContent: content,
         sheets,
-        cutType,
+        content: editedContent,
       });
       playHaptic("success");
       router.dismissTo(getResultRoute(project.id, id));
