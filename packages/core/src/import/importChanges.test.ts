@@ -1,4 +1,5 @@
 import { describe, expect, it } from "vitest";
+import { runToCompletion } from "../documents/resumable";
 import { loadProjectInputs } from "../projects/loadProjectInputs";
 import { buildProjectChanges } from "../projects/projectChanges";
 import { buildUndoChanges } from "../records/changes";
@@ -36,12 +37,8 @@ async function importOakParts(replacesParts = false) {
     bands: matchBands(parts, []),
     replacesParts,
   };
-  const changes = buildImportChanges(
-    project.id,
-    plan,
-    before,
-    store.createId,
-    new Date(),
+  const changes = runToCompletion(
+    buildImportChanges(project.id, plan, before, store.createId, new Date()),
   );
   await store.commitChanges(changes);
   return { store, changes, before, after: await loadInputs(), loadInputs };

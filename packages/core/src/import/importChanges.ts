@@ -1,6 +1,11 @@
 import { mapDistinct } from "@sheetwright/solver/collections";
 import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
 import { mapEdges } from "../bands/mapEdges";
+import {
+  mapResumably,
+  type Resumable,
+  scaleProgress,
+} from "../documents/resumable";
 import { pickMaterial } from "../editor/projectMaterials";
 import { isSameSheet } from "../materials/library";
 import { formatPartCode, getNextPartCodeIndex } from "../projects/partCode";
@@ -17,6 +22,9 @@ import type { StockSheet, StockSheetValues } from "../records/stockSheet";
 import type { ImportedPart } from "./importedParts";
 import type { BandMatch } from "./matchBands";
 import type { MaterialMatch } from "./matchMaterials";
+
+/** The share of the time that passes before the values become changes. */
+const VALUES_PROGRESS = 0.5;
 
 /** What the user confirmed in the preview. */
 export interface ImportPlan {
@@ -58,11 +66,11 @@ function listNewSheets(
 }
 
 /** Returns the sheets and parts that `plan` adds after the `existing` ones. */
-export function buildImportValues(
+export function* buildImportValues(
   plan: ImportPlan,
   createId: () => string,
   existing: ExistingRecords = { sheets: [], parts: [] },
-): Omit<ProjectInputValues, "project"> {
+): Resumable<Omit<ProjectInputValues, "project">> {
   const targets = new Map(
     plan.materials.map(({ materialKey, target }) => [materialKey, target]),
   );
@@ -79,12 +87,11 @@ export function buildImportValues(
   );
   return {
     sheets: listNewSheets(plan.materials, existing.sheets),
-    parts: plan.parts.map((part, index) => ({
+    parts: yield* mapResumably(plan.parts, (part, index) => ({
       ...part,
       ...pickMaterial(targets.get(getMaterialKey(part))?.material ?? part),
       code: formatPartCode(firstCodeIndex + index),
       isCutSize: part.sizeKind === "cut",
-
       grainSet: part.setCell && {
         id: setIds[index],
         direction: part.setCell.direction,
@@ -97,15 +104,26 @@ export function buildImportValues(
   };
 }
 
-export function buildImportChanges(
+export function* buildImportChanges(
   projectId: string,
   plan: ImportPlan,
   existing: ExistingRecords,
   createId: () => string,
   now: Date,
-): RecordChange[] {
-  const { sheets, parts } = buildImportValues(plan, createId, existing);
+): Resumable<RecordChange[]> {
+  const { sheets, parts } = yield* scaleProgress(
+    buildImportValues(plan, createId, existing),
+    0,
+    VALUES_PROGRESS,
+  );
   const partCollection = getPartCollection(projectId);
+  const partChanges = yield* scaleProgress(
+    mapResumably(parts, (part) =>
+      buildCreateChange(partCollection, createId(), part),
+    ),
+    VALUES_PROGRESS,
+    1,
+  );
   const replacedParts = plan.replacesParts
     ? existing.parts.filter(isLiveRecord)
     : [];
@@ -116,6 +134,6 @@ export function buildImportChanges(
     ...sheets.map((sheet) =>
       buildCreateChange(getSheetCollection(projectId), createId(), sheet),
     ),
-    ...parts.map((part) => buildCreateChange(partCollection, createId(), part)),
+    ...partChanges,
   ];
 }

@@ -14,7 +14,7 @@ import { importContent } from "./test/importSteps";
 function importParts(content) {
   const { parts } = importContent(content);
   const plan = { parts, materials: [], bands: [], replacesParts: false };
-  return buildImportValues(plan, randomUUID).parts;
+  return runToCompletion(buildImportValues(plan, randomUUID)).parts;
 }
 
 function describeSets(parts) {

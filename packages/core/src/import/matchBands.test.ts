@@ -20,15 +20,13 @@ const BANDS = [
 
 function importFirstPart(content, bands) {
   const { parts } = importContent(content);
-  const [part] = buildImportValues(
-    {
-      parts,
-      materials: [],
-      bands: matchBands(parts, bands),
-      replacesParts: false,
-    },
-    randomUUID,
-  ).parts;
+  const plan = {
+    parts,
+    materials: [],
+    bands: matchBands(parts, bands),
+    replacesParts: false,
+  };
+  const [part] = runToCompletion(buildImportValues(plan, randomUUID)).parts;
   return { ...part, ...createSizeResolver({ sheets: [], bands })(part) };
 }
 

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import Papa from "papaparse";
 import { describe, expect, it } from "vitest";
+import { runToCompletion } from "../documents/resumable";
 import { partValuesSchema } from "../records/part";
 import { LENGTH_UNITS } from "../units/lengthUnit";
 import { buildImportValues } from "./importChanges";
@@ -93,7 +94,9 @@ describe("a table of random cells", () => {
           bands: [],
         };
 
-        for (const part of buildImportValues(plan, randomUUID).parts)
+        const values = runToCompletion(buildImportValues(plan, randomUUID));
+
+        for (const part of values.parts)
           expect(partValuesSchema.safeParse(part).error).toBeUndefined();
       }),
       PARAMETERS,

@@ -69,7 +69,7 @@ export function applyOutbox(
       }
 
       const parent = operation.parentId && recordsById.get(operation.parentId);
-      if (parent)
+      if (parent && parent.updatedAt !== createdAt)
         recordsById.set(parent.id, { ...parent, updatedAt: createdAt });
     }
   }

@@ -1,12 +1,15 @@
+import { runInSlices } from "@sheetwright/core/documents/resumable";
 import { formatInstanceCount } from "@sheetwright/core/editor/describePart";
 import {
   buildImportChanges,
-  buildImportValues,
   type ImportPlan,
 } from "@sheetwright/core/import/importChanges";
 import { buildProjectValues } from "@sheetwright/core/projects/projectDefaults";
 import { suggestProjectName } from "@sheetwright/core/projects/projectNames";
-import { buildUndoChanges } from "@sheetwright/core/records/changes";
+import {
+  buildCreateChange,
+  buildUndoChanges,
+} from "@sheetwright/core/records/changes";
 import {
   getPartCollection,
   getSheetCollection,
@@ -18,7 +21,7 @@ import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { router } from "expo-router";
 import { showUndoToast } from "@/components/showUndoToast";
-import { insertProject } from "@/features/projects/actions/createProject";
+import { commitNewProject } from "@/features/projects/actions/createProject";
 import { deleteProject } from "@/features/projects/actions/updateProject";
 import { playHaptic } from "@/lib/haptics";
 import { getEditorRoute } from "@/lib/projectRoutes";
@@ -41,12 +44,8 @@ export async function importIntoProject(
     sheets: await store.loadRecords(getSheetCollection(projectId)),
     parts: await store.loadRecords(getPartCollection(projectId)),
   };
-  const changes = buildImportChanges(
-    projectId,
-    plan,
-    existing,
-    store.createId,
-    new Date(),
+  const changes = await runInSlices(
+    buildImportChanges(projectId, plan, existing, store.createId, new Date()),
   );
   await store.commitChanges(changes);
 
@@ -67,10 +66,19 @@ export async function importAsProject(
   const name =
     nameSchema.safeParse(fileName?.replace(/\.\w+$/, "")).data ??
     suggestProjectName(projects.filter(isLiveRecord));
-  const projectId = await insertProject(store, {
-    project: buildProjectValues(name, unit, projects),
-    ...buildImportValues(plan, store.createId),
-  });
+  const projectId = store.createId();
+  const existing = { sheets: [], parts: [] };
+  const changes = await runInSlices(
+    buildImportChanges(projectId, plan, existing, store.createId, new Date()),
+  );
+  await commitNewProject(store, projectId, [
+    buildCreateChange(
+      PROJECTS,
+      projectId,
+      buildProjectValues(name, unit, projects),
+    ),
+    ...changes,
+  ]);
 
   router.replace(getEditorRoute(projectId));
   showImportToast(plan, async () => {

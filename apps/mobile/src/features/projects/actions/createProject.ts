@@ -6,24 +6,38 @@ import type { ProjectInputValues } from "@sheetwright/core/projects/projectInput
 import { suggestCopyName } from "@sheetwright/core/projects/projectNames";
 import { SAMPLE_KITCHEN } from "@sheetwright/core/projects/sampleKitchen";
 import { PROJECTS } from "@sheetwright/core/records/collections";
+import type { RecordChange } from "@sheetwright/core/records/operation";
 import type { Project } from "@sheetwright/core/records/project";
 import { isLiveRecord } from "@sheetwright/core/records/recordMetadata";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { buildMissingSettingsChanges } from "@/records/workspaceSettings";
 
-/** Stores `inputs` as a new project and returns its ID. The first one fixes the workspace's currency. */
-export async function insertProject(
+/** Commits the `changes` that create the project `projectId`. The first project fixes the workspace's currency. */
+export async function commitNewProject(
+  store: RecordStore,
+  projectId: string,
+  changes: readonly RecordChange[],
+): Promise<void> {
+  await store.commitChanges([
+    ...(await buildMissingSettingsChanges(store)),
+    ...changes,
+  ]);
+  // The editor then opens without a loading state.
+  await store.preloadCollections(listDetailCollections(projectId));
+}
+
+/** Stores `inputs` as a new project and returns its ID. */
+async function insertProject(
   store: RecordStore,
   inputs: ProjectInputValues,
 ): Promise<string> {
   const projectId = store.createId();
-  await store.commitChanges([
-    ...(await buildMissingSettingsChanges(store)),
-    ...buildProjectChanges(projectId, inputs, store.createId),
-  ]);
-  // The editor then opens without a loading state.
-  await store.preloadCollections(listDetailCollections(projectId));
+  await commitNewProject(
+    store,
+    projectId,
+    buildProjectChanges(projectId, inputs, store.createId),
+  );
   return projectId;
 }
 
