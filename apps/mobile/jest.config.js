@@ -54,6 +54,8 @@ module.exports = {
   // With an empty cache, the first test of a file also transforms React Native and the routes.
   testTimeout: 180_000,
   maxWorkers: Math.min(4, availableParallelism()),
-  // Each file leaves a copy of the app in its worker's heap.
+  // With --expose-gc, this collects each file's copy of the app. Otherwise a heap grows to 2 GB,
+  // and its worker misses Jest's 500 ms exit timeout.
+  logHeapUsage: true,
   workerIdleMemoryLimit: "2GB",
 };
