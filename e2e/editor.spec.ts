@@ -94,3 +94,31 @@ test("a newly selected tab has the selected text color", async ({ page }) => {
     page.getByRole("tab", { name: "Settings" }).getByText("Settings"),
   ).toHaveCSS("color", "rgb(245, 244, 239)");
 });
+
+test("parts that are entered while the workspace is locked survive a reload", async ({
+  page,
+}) => {
+  await tapButton(page, "Add part");
+  await page.evaluate(() => {
+    void navigator.locks.request("guest", () => new Promise(() => undefined));
+  });
+  for (const length of "78") await tapKeys(page, [length, "Next", "5", "Add"]);
+
+  await page.reload();
+
+  await selectTab(page, "Parts");
+  await expect(getPartRow(page, "B")).toBeVisible();
+});
+
+test("the browser asks before a reload discards a typed size", async ({
+  page,
+}) => {
+  await tapButton(page, "Add part");
+  await tapKeys(page, "720");
+  const dialogPromise = page.waitForEvent("dialog");
+
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await dialogPromise).dismiss();
+
+  await expect(getField(page, "Length")).toHaveValue("720");
+});
