@@ -1,0 +1,93 @@
+import { screen } from "@testing-library/react-native";
+import { pressButton } from "@/test/editorSteps";
+import { renderApp } from "@/test/renderApp";
+import { waitForResult } from "@/test/resultSteps";
+import { selectOption } from "@/test/screenSteps";
+import { createStartedRun } from "./test/createStartedRun";
+
+describe("editing in the middle of a job", () => {
+  async function openResult({ projectId, runId }, storage) {
+    const app = await renderApp({
+      storage,
+      initialUrl: `/projects/${projectId}/runs/${runId}`,
+    });
+    await waitForResult();
+    return app;
+  }
+
+  async function saveMovedPart(user) {
+    await pressButton(user, "Edit");
+    await pressButton(user, "Move");
+    await pressButton(user, /Shelf/);
+    await pressButton(user, "Move further along the sheet");
+    await pressButton(user, "Done");
+    await pressButton(user, "Save");
+    await screen.findByText("Edited by hand");
+  }
+
+  it("keeps the started sheet in its run", async () => {
+    const { storage, driver } = await createStartedRun();
+    const { user } = await openResult(driver, storage);
+
+    await saveMovedPart(user);
+    await pressButton(user, "Open run 1");
+
+    expect(
+      await screen.findByText("1 started sheet kept here"),
+    ).toBeOnTheScreen();
+  });
+
+  it("compares an edited recut with its original", async () => {
+    const { storage, driver } = await createStartedRun();
+    const { user } = await openResult(await driver.saveRecut(), storage);
+
+    await saveMovedPart(user);
+    await pressButton(user, "Compare");
+
+    expect(
+      await screen.findByText("Runs 2 and 3 tie for best"),
+    ).toBeOnTheScreen();
+  });
+
+  it("brings a replaced layout back from Compare", async () => {
+    const { storage, driver } = await createStartedRun();
+    const edit = await (await driver.saveRecut()).saveEdit();
+    const { user } = await openResult(edit, storage);
+    await pressButton(user, "Compare");
+
+    await selectOption(user, /^Run 2/);
+    await pressButton(user, "Use the layout of run 2");
+
+    expect(await screen.findByText(/^Run 4 · /)).toBeOnTheScreen();
+  });
+
+  it("says why a started recut cannot be edited", async () => {
+    const { storage, driver } = await createStartedRun();
+    const recut = await driver.saveRecut();
+    await recut.markFirstCut();
+    const { user } = await openResult(recut, storage);
+
+    await pressButton(user, "Edit");
+
+    expect(
+      await screen.findByText(/^This recut is already being cut/),
+    ).toBeOnTheScreen();
+  });
+
+  it.each([
+    ["recut", (driver) => driver.saveRecut()],
+    ["continuation", (driver) => driver.splitRun()],
+  ])("leads from a replaced %s to its edit", async (_, addRun) => {
+    const { storage, driver } = await createStartedRun();
+    const original = await addRun(driver);
+    const edit = await original.saveEdit();
+    const { user, getPathname } = await renderApp({
+      storage,
+      initialUrl: `/projects/${driver.projectId}/runs/${original.runId}/workshop`,
+    });
+
+    await pressButton(user, "Open run 3");
+
+    expect(getPathname()).toContain(edit.runId);
+  });
+});
