@@ -1,8 +1,15 @@
+import { ignoreCorruption } from "../storage/storageError";
 import { applyOutbox } from "./applyOutbox";
 import { type Collection, getCollectionKey } from "./entities";
 import type { OutboxEntry } from "./operation";
-import type { LoadedCollection } from "./recordState";
+import type { LoadedCollection, RecordState } from "./recordState";
 import type { RecordStorage } from "./recordStorage";
+import { reuseRecords } from "./structuralSharing";
+
+interface RecordSource {
+  storage: RecordStorage;
+  userId: string | null;
+}
 
 interface LoadResult {
   loadedCollections: LoadedCollection[];
@@ -12,7 +19,7 @@ interface LoadResult {
 
 /** Reads `collections` concurrently and applies `outbox` to each. One that fails does not stop the others. */
 export async function loadCollections(
-  { storage, userId }: { storage: RecordStorage; userId: string | null },
+  { storage, userId }: RecordSource,
   collections: Collection[],
   outbox: readonly OutboxEntry[],
 ): Promise<LoadResult> {
@@ -31,4 +38,27 @@ export async function loadCollections(
     else result.errors[getCollectionKey(collections[index])] = outcome.reason;
   }
   return result;
+}
+
+/** Resolves to the collections of `oldState` that stored records or `outbox` can have changed. A corrupt one keeps its server records. */
+export async function reloadCollections(
+  { storage, userId }: RecordSource,
+  oldState: RecordState,
+  outbox: readonly OutboxEntry[],
+): Promise<LoadedCollection[]> {
+  const updatedCollections: LoadedCollection[] = [];
+  for (const loaded of Object.values(oldState.loadedCollections)) {
+    const { collection } = loaded;
+    const serverRecords =
+      (await storage.cacheServerRecords(collection).catch(ignoreCorruption)) ??
+      loaded.serverRecords;
+    if (serverRecords === loaded.serverRecords && outbox === oldState.outbox)
+      continue;
+    const records = reuseRecords(
+      loaded.records,
+      applyOutbox(collection, serverRecords, outbox, userId),
+    );
+    updatedCollections.push({ collection, serverRecords, records });
+  }
+  return updatedCollections;
 }

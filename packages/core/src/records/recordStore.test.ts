@@ -162,6 +162,34 @@ describe("a commit behind other work", () => {
     expect(store.state.getState().outbox).toHaveLength(2);
   });
 
+  it("enters the outbox after an earlier commit with a slower write", async () => {
+    const { storage, store } = await openStoreWithProject();
+    vi.spyOn(storage, "setItem").mockReturnValueOnce(
+      new Promise(() => undefined),
+    );
+
+    const reload = store.reloadState();
+    void store.commitChanges([buildRename("Stalled")]);
+    void store.commitChanges([buildRename("Queued")]);
+    await reload;
+
+    expect(store.state.getState().outbox).toHaveLength(1);
+  });
+
+  it("follows another tab's entries that a reload has shown", async () => {
+    const { storage, store } = await openStoreWithProject();
+    const otherTab = await openRecordStore(storage);
+    for (const name of ["First", "Second", "Third"])
+      await otherTab.commitChanges([buildRename(name)]);
+
+    const reload = store.reloadState();
+    void store.commitChanges([buildRename("Pending")]);
+    await reload;
+    await store.commitChanges([buildRename("Last")]);
+
+    expect(await store.loadRecords(PROJECTS)).toMatchObject([{ name: "Last" }]);
+  });
+
   it("leaves nothing in a storage that was destroyed", async () => {
     const { storage, store } = await openStoreWithProject();
     await store.destroyStorage();

@@ -1,19 +1,17 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 import type { DocumentStore } from "../storage/documentStore";
-import { ignoreCorruption } from "../storage/storageError";
 import {
   createSingleTabCoordinator,
   type TabCoordinator,
 } from "../storage/tabCoordinator";
-import { applyOutbox } from "./applyOutbox";
 import {
   type Collection,
   type EntityRecord,
   type EntityType,
   getCollectionKey,
 } from "./entities";
-import { loadCollections } from "./loadCollections";
+import { loadCollections, reloadCollections } from "./loadCollections";
 import type { OutboxEntry, RecordChange } from "./operation";
 import {
   appendEntries,
@@ -25,7 +23,7 @@ import {
   selectRecords,
 } from "./recordState";
 import { RecordStorage } from "./recordStorage";
-import { reuseArray, reuseRecords } from "./structuralSharing";
+import { reuseArray } from "./structuralSharing";
 
 export interface RecordStoreOptions {
   documents: DocumentStore;
@@ -37,6 +35,10 @@ export interface RecordStoreOptions {
   /** Required when another store can use `namespace` at the same time. */
   tabs?: TabCoordinator;
   getEntitlementIssuedAt?: () => string;
+}
+
+function getLastSequence(entries: readonly OutboxEntry[]): number {
+  return entries.at(-1)?.sequence ?? 0;
 }
 
 /**
@@ -130,10 +132,11 @@ export class RecordStore {
         if (outcome.status === "rejected") throw outcome.reason;
         await this.publishEntry(entry);
       });
-    } finally {
+    } catch (error) {
       this.pendingEntries.delete(entry);
       if (this.isDestroyed)
         await write.then(() => this.storage.outbox.removeEntry(entry));
+      throw error;
     }
   }
 
@@ -165,11 +168,13 @@ export class RecordStore {
   }
 
   private createEntry(changes: RecordChange[]): OutboxEntry {
-    const lastEntry =
-      [...this.pendingEntries].at(-1) ?? this.state.getState().outbox.at(-1);
+    const lastSequence = Math.max(
+      getLastSequence(this.state.getState().outbox),
+      getLastSequence([...this.pendingEntries]),
+    );
     return {
       id: this.createId(),
-      sequence: (lastEntry?.sequence ?? 0) + 1,
+      sequence: lastSequence + 1,
       createdAt: new Date().toISOString(),
       entitlementIssuedAt: this.getEntitlementIssuedAt?.() ?? null,
       operations: changes
@@ -180,10 +185,11 @@ export class RecordStore {
 
   private async publishEntry(entry: OutboxEntry): Promise<void> {
     const state = this.state.getState();
-    // A read since the write began can have found this entry or a later one.
-    if ((state.outbox.at(-1)?.sequence ?? 0) >= entry.sequence)
-      await this.readState();
+    // A read since the write began can have found later entries of another tab.
+    if (getLastSequence(state.outbox) >= entry.sequence)
+      await this.readState(entry);
     else this.state.setState(appendEntries(state, [entry], this.userId));
+    this.pendingEntries.delete(entry);
   }
 
   private async runWrite<T>(write: () => Promise<T>): Promise<T> {
@@ -237,30 +243,22 @@ export class RecordStore {
     );
   }
 
-  private async readState(): Promise<void> {
+  private async readState(committedEntry?: OutboxEntry): Promise<void> {
     const oldState = this.state.getState();
     const [feed, trialRunId, contents] = await Promise.all([
       this.storage.readFeedState(),
       this.storage.readTrialRunId(),
       this.storage.outbox.readContents(),
     ]);
-    const outbox = reuseArray(oldState.outbox, contents.outbox);
-
-    const updatedCollections: LoadedCollection[] = [];
-    for (const loaded of Object.values(oldState.loadedCollections)) {
-      const { collection } = loaded;
-      const serverRecords =
-        (await this.storage
-          .cacheServerRecords(collection)
-          .catch(ignoreCorruption)) ?? loaded.serverRecords;
-      if (serverRecords === loaded.serverRecords && outbox === oldState.outbox)
-        continue;
-      const records = reuseRecords(
-        loaded.records,
-        applyOutbox(collection, serverRecords, outbox, this.userId),
-      );
-      updatedCollections.push({ collection, serverRecords, records });
-    }
+    // Writes can finish out of order, so only its own commit publishes a pending entry.
+    const pendingIds = [...this.pendingEntries]
+      .filter((entry) => entry !== committedEntry)
+      .map(({ id }) => id);
+    const outbox = reuseArray(
+      oldState.outbox,
+      contents.outbox.filter(({ id }) => !pendingIds.includes(id)),
+    );
+    const updatedCollections = await reloadCollections(this, oldState, outbox);
 
     this.publishState(
       {

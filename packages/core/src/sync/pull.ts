@@ -89,8 +89,11 @@ export function hasUnsentOperations({
   store,
   acknowledgedIds,
 }: SyncContext): boolean {
-  return listOperations(store.state.getState().outbox).some(
-    ({ operationId }) => !acknowledgedIds.has(operationId),
+  return (
+    store.hasPendingCommits() ||
+    listOperations(store.state.getState().outbox).some(
+      ({ operationId }) => !acknowledgedIds.has(operationId),
+    )
   );
 }
 
