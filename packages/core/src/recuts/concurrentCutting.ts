@@ -1,33 +1,40 @@
 import type { CutMark } from "../records/cutMark";
+import { isLiveRecord } from "../records/recordMetadata";
 import type { Run } from "../records/run";
+import type { Continuation } from "../records/runContent";
 import type { RunProgress } from "../records/runProgress";
 import { findReplacement } from "./linkedRuns";
 
-/** All records are live. */
-interface JobRecords {
-  runs: readonly Run[];
-  progressRecords: readonly RunProgress[];
-  /** Of the run that the continuation continues. */
-  parentMarks: readonly CutMark[];
-  keptSheetIndices: readonly number[];
+/** Returns the index of a sheet that `continuation` has replaced and that has one of the live `parentMarks`. */
+export function findMarkedReplacedSheet(
+  { keptSheetIndices }: Continuation,
+  parentMarks: readonly CutMark[],
+): number | undefined {
+  return parentMarks.find(
+    ({ sheetIndex }) => !keptSheetIndices.includes(sheetIndex),
+  )?.sheetIndex;
 }
 
-/** Names a sheet or a run that `continuation` has replaced, and that another device started before it knew. */
-export function describeConcurrentCutting(
-  continuation: Run,
-  { runs, progressRecords, parentMarks, keptSheetIndices }: JobRecords,
-): string | undefined {
-  const parent = runs.find(({ id }) => id === continuation.parentRunId);
-  const mark = parentMarks.find(
-    ({ sheetIndex }) => !keptSheetIndices.includes(sheetIndex),
+/** A recut has live progress from the start. Deleted progress still counts the marks that arrive. */
+function isStarted({ kind }: Run, progress: RunProgress | undefined): boolean {
+  if (!progress) return false;
+  return (
+    progress.doneCutCount > 0 || (kind !== "recut" && isLiveRecord(progress))
   );
-  if (parent && mark)
-    return `Sheet ${mark.sheetIndex + 1} of run ${parent.number}`;
+}
 
-  const replacedRun = runs.find(
+/** Returns a run that `currentRun` has replaced and that a device has started. Both lists must include deleted records. */
+export function findStartedReplacedRun(
+  currentRun: Run,
+  runs: readonly Run[],
+  progressRecords: readonly RunProgress[],
+): Run | undefined {
+  const liveRuns = runs.filter(isLiveRecord);
+  return runs.find(
     (run) =>
-      progressRecords.some(({ id }) => id === run.id) &&
-      findReplacement(runs, run)?.id === continuation.id,
+      isStarted(
+        run,
+        progressRecords.find(({ id }) => id === run.id),
+      ) && findReplacement(liveRuns, run)?.id === currentRun.id,
   );
-  return replacedRun && `Run ${replacedRun.number}`;
 }

@@ -1,5 +1,6 @@
 import { sumBy } from "@sheetwright/solver/collections";
 import type { SheetLayout } from "@sheetwright/solver/model/layout";
+import { range } from "es-toolkit/math/range";
 import type {
   Continuation,
   RunContent,
@@ -114,12 +115,13 @@ export function getRemainingContent(
   content: RunContent,
   keptSheetIndices: number[],
 ): RunContent {
-  const { snapshot, unplacedParts, projectSnapshot = snapshot } = content;
+  const { snapshot, unplacedParts } = content;
+  const keptIndices = new Set(keptSheetIndices);
   const keptPatterns = resolveLayouts(content).map(
     ({ stockSheetId, firstSheetIndex, count }) => ({
       stockSheetId,
-      count: keptSheetIndices.filter(
-        (index) => index >= firstSheetIndex && index < firstSheetIndex + count,
+      count: range(firstSheetIndex, firstSheetIndex + count).filter((index) =>
+        keptIndices.has(index),
       ).length,
     }),
   );
@@ -147,6 +149,7 @@ export function getRemainingContent(
     ),
     layouts,
     continuation: { keptSheetIndices, outdatedPartIds: [] },
-    projectSnapshot,
+    // The `snapshot` of a continuation lacks the parts of the runs before it.
+    projectSnapshot: content.continuation ? content.projectSnapshot : snapshot,
   };
 }

@@ -22,24 +22,36 @@ export function listVersions(runs: readonly Run[], run: Run): Run[] {
   );
 }
 
-/** Returns the live run that is cut instead of the partial run `run`: its newest edit, or another device's continuation. */
+/** Returns the run from whose calculation `run` derives through splits and edits of partial runs. */
+export function findCalculatedRun(liveRuns: readonly Run[], run: Run): Run {
+  const [original] = listVersions(liveRuns, run);
+  const isSplit = original.originalRunId === original.id;
+  const parent = liveRuns.find(({ id }) => id === original.parentRunId);
+  return isSplit && parent ? findCalculatedRun(liveRuns, parent) : original;
+}
+
+/**
+ * Returns the live run that is cut instead of the partial run `run`. A recut has several live versions
+ * only when two devices have each edited it. The first to arrive is cut, because it holds the claim.
+ */
 export function findReplacement(
   liveRuns: readonly Run[],
   run: Run,
 ): Run | undefined {
   if (!isPartialRun(run) || !run.parentRunId) return undefined;
-  const newestRun =
+  const currentRun =
     run.kind === "recut"
-      ? listVersions(liveRuns, run).at(-1)
+      ? listVersions(liveRuns, run).at(0)
       : findContinuation(liveRuns, run.parentRunId);
-  return newestRun?.id === run.id ? undefined : newestRun;
+  return currentRun?.id === run.id ? undefined : currentRun;
 }
 
-/** Oldest first. */
-export function listRecuts(runs: readonly Run[], runId: string): Run[] {
-  return sortRuns(runs).filter(
+/** Returns the current version of each recut of `runId`, oldest first. */
+export function listRecuts(liveRuns: readonly Run[], runId: string): Run[] {
+  const recuts = sortRuns(liveRuns).filter(
     ({ kind, parentRunId }) => kind === "recut" && parentRunId === runId,
   );
+  return recuts.filter((recut) => !findReplacement(recuts, recut));
 }
 
 /** Returns the newest one when two devices have each continued `runId`. */

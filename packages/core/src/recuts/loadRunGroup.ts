@@ -11,7 +11,11 @@ import type { RunContent } from "../records/runContent";
 import { ignoreCorruption } from "../storage/storageError";
 import { applyContinuation, buildCutSheets } from "../workshop/cutSheets";
 import type { CuttingRun } from "../workshop/cuttingRun";
-import { findContinuation, listLinkedRuns, listVersions } from "./linkedRuns";
+import {
+  findCalculatedRun,
+  findContinuation,
+  listLinkedRuns,
+} from "./linkedRuns";
 
 export interface StoredRun extends CuttingRun {
   summary: Run;
@@ -23,8 +27,8 @@ export interface RunGroup {
   run: StoredRun;
   /** Includes `run`. */
   linkedRuns: StoredRun[];
-  /** The number of `run` or, if it is an edit of a partial run, of its original. */
-  originalNumber: number;
+  /** The result of `findCalculatedRun` for `run`. */
+  calculatedRun: Run;
   /** False when `linkedRuns` lacks a run whose content is not on this device. */
   isComplete: boolean;
 }
@@ -97,12 +101,11 @@ export async function loadRunGroup(
   );
   const linkedRuns = storedRuns.filter((storedRun) => storedRun !== null);
   const run = linkedRuns.find((linkedRun) => linkedRun.runId === runId);
-  const originalNumber = listVersions(runs, summary)[0].number;
   return run
     ? {
         run,
         linkedRuns,
-        originalNumber,
+        calculatedRun: findCalculatedRun(runs, summary),
         isComplete: !storedRuns.includes(null),
       }
     : null;

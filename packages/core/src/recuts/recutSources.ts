@@ -94,11 +94,12 @@ function listRemnantSources(run: StoredRun): RemnantSource[] {
 function listSheetSources({
   run,
   linkedRuns,
-  originalNumber,
+  calculatedRun,
 }: RunGroup): SheetSource[] {
-  // A continuation's snapshot already excludes the sheets of the runs before it.
+  // A continuation's snapshot already excludes the sheets of the runs that it continues, and of the recuts before its calculation.
   const consumingRuns = linkedRuns.filter(
-    ({ summary }) => summary.number >= originalNumber,
+    ({ summary, recut }) =>
+      summary.number >= (recut ? calculatedRun : run.summary).number,
   );
   return run.content.snapshot.sheets.map((sheet) => ({
     kind: "sheet",

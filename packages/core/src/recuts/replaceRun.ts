@@ -1,8 +1,4 @@
-import {
-  buildDeleteChange,
-  buildRestoreChange,
-  buildUpdateChange,
-} from "../records/changes";
+import { buildRestoreChange, buildUpdateChange } from "../records/changes";
 import { getRunCollection, REMNANTS } from "../records/collections";
 import type { RecordChange } from "../records/operation";
 import { isLiveRecord } from "../records/recordMetadata";
@@ -25,7 +21,7 @@ import {
 } from "./linkedRuns";
 import { loadRunGroup, type StoredRun } from "./loadRunGroup";
 import { ReplacementError } from "./replacementError";
-import { buildRecutCancelChanges } from "./saveRecut";
+import { loadRecutDeleteChanges } from "./saveRecut";
 import { listStartedSheets } from "./startedSheets";
 
 /** A new layout for a partial run. */
@@ -83,16 +79,26 @@ function buildClaimTransferChanges(
   return isLiveRecord(remnant) ? [claim] : [];
 }
 
+function isDeletionOf(change: RecordChange, entityId: string | null): boolean {
+  return (
+    change.entityId === entityId && Boolean(change.changedValues.deletedAt)
+  );
+}
+
 /**
  * Every live recut is work to do, so a replaced one is deleted and its successor starts at once.
  * Of a run's continuations only the newest is cut, so a replaced one stays, with its quotes and links.
  */
-function buildReplacementChanges(
+async function loadReplacementChanges(
+  store: RecordStore,
   replacedRun: StoredRun,
   { id, projectId, content }: Replacement,
   now: Date,
-): RecordChange[] {
+): Promise<RecordChange[]> {
   if (!replacedRun.recut) return buildCancelChanges(replacedRun, now);
+
+  const deleteChanges = await loadRecutDeleteChanges(store, replacedRun, now);
+  const [{ remnantId }] = content.layouts;
   return [
     ...buildProgressChanges({
       projectId,
@@ -100,8 +106,8 @@ function buildReplacementChanges(
       sheets: buildCutSheets(content),
       progress: undefined,
     }),
-    buildDeleteChange(getRunCollection(projectId), replacedRun.summary, now),
-    ...buildRecutCancelChanges(replacedRun, now),
+    // Deleting an offcut that stays in use would conflict with another device's claim on it.
+    ...deleteChanges.filter((change) => !isDeletionOf(change, remnantId)),
     ...buildClaimTransferChanges(replacedRun, id, content),
   ];
 }
@@ -138,6 +144,6 @@ export async function replaceRun(
       inputsHash,
       stopReason,
     },
-    buildReplacementChanges(group.run, replacement, new Date()),
+    await loadReplacementChanges(store, group.run, replacement, new Date()),
   );
 }

@@ -5,6 +5,7 @@ import {
   REMNANTS,
 } from "../records/collections";
 import type { RecordChange } from "../records/operation";
+import { isLiveRecord } from "../records/recordMetadata";
 import type { RecordStore } from "../records/recordStore";
 import { buildKeepChanges } from "../remnants/keptOffcuts";
 import { buildUnclaimChanges } from "../remnants/releaseRemnants";
@@ -14,7 +15,8 @@ import { saveRun } from "../runs/saveRun";
 import { buildCutSheets } from "../workshop/cutSheets";
 import type { CuttingRun } from "../workshop/cuttingRun";
 import { buildProgressChanges } from "../workshop/workshopChanges";
-import type { StoredRun } from "./loadRunGroup";
+import { findReplacement } from "./linkedRuns";
+import { loadRunGroup, type StoredRun } from "./loadRunGroup";
 import type { RecutOption } from "./planRecut";
 import type { RecutSource } from "./recutSources";
 
@@ -75,10 +77,7 @@ export async function saveRecut(
 }
 
 /** Deletes the progress of the recut `run`, then releases its piece unless that has a mark. */
-export function buildRecutCancelChanges(
-  run: CuttingRun,
-  now: Date,
-): RecordChange[] {
+function buildRecutCancelChanges(run: CuttingRun, now: Date): RecordChange[] {
   const { projectId, progress, recut } = run;
   const releases = listReleasableRemnants(run).flatMap(({ remnant }) =>
     buildUnclaimChanges(remnant, recut, now),
@@ -90,17 +89,32 @@ export function buildRecutCancelChanges(
   ];
 }
 
+/** Resolves to the changes that delete a recut and the live versions that it replaces, and release their pieces. */
+export async function loadRecutDeleteChanges(
+  store: RecordStore,
+  { projectId, runId }: CuttingRun,
+  now: Date,
+): Promise<RecordChange[]> {
+  const collection = getRunCollection(projectId);
+  const runs = (await store.loadRecords(collection)).filter(isLiveRecord);
+  const versions = runs.filter(
+    (run) => run.id === runId || findReplacement(runs, run)?.id === runId,
+  );
+
+  const changes: RecordChange[] = [];
+  for (const version of versions) {
+    const group = await loadRunGroup(store, projectId, version.id);
+    if (group) changes.push(...buildRecutCancelChanges(group.run, now));
+    changes.push(buildDeleteChange(collection, version, now));
+  }
+  return changes;
+}
+
 /** Deletes the recut `run` and releases its piece. */
 export async function cancelRecut(
   store: RecordStore,
   run: CuttingRun,
   now: Date,
 ): Promise<void> {
-  const runCollection = getRunCollection(run.projectId);
-  const summary = (await store.loadRecords(runCollection)).find(
-    ({ id }) => id === run.runId,
-  );
-  const changes = buildRecutCancelChanges(run, now);
-  if (summary) changes.push(buildDeleteChange(runCollection, summary, now));
-  await store.commitChanges(changes);
+  await store.commitChanges(await loadRecutDeleteChanges(store, run, now));
 }

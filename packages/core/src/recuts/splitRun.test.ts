@@ -1,14 +1,20 @@
 import { describe, expect, it } from "vitest";
 import { listPendingCalculations } from "../plans/calculations";
-import { createRunDriver, createShelfInputs } from "../test/recutFactories";
+import { isQuotable } from "../quotes/quoteSource";
+import {
+  createRunDriver,
+  createShelfInputs,
+  createShelfRun,
+} from "../test/recutFactories";
+import { getRemainingContent } from "./continuedRun";
 import { isEditedRun } from "./linkedRuns";
 import { ReplacementError } from "./replacementError";
 import { findKeptSheetIndices } from "./splitRun";
 
 /** Three of five sheets in stock hold one part each. */
-async function startJob(startedIndices = [0]) {
+async function startJob(startedIndices = [0], sheet = {}) {
   const driver = await createRunDriver({
-    inputs: createShelfInputs({ qty: 3 }, { qty: 5 }),
+    inputs: createShelfInputs({ qty: 3 }, { qty: 5, ...sheet }),
   });
   for (const sheetIndex of startedIndices)
     await driver.markFirstCut(sheetIndex);
@@ -29,6 +35,15 @@ describe("findKeptSheetIndices", () => {
   });
 });
 
+describe("getRemainingContent", () => {
+  it("is not quotable for a continuation without the project's snapshot", () => {
+    const { content } = createShelfRun(createShelfInputs());
+    content.continuation = { keptSheetIndices: [0], outdatedPartIds: [] };
+
+    expect(isQuotable(getRemainingContent(content, [0]))).toBe(false);
+  });
+});
+
 describe("splitRun", () => {
   it("moves the unstarted sheets, their parts and the remaining stock", async () => {
     const rest = await (await startJob([1])).splitRun([1]);
@@ -46,6 +61,15 @@ describe("splitRun", () => {
     await driver.splitRun();
 
     expect((await driver.loadRun()).progress).toMatchObject({ cutCount: 1 });
+  });
+
+  it("leaves a sheet that a recut has taken out of stock", async () => {
+    const driver = await startJob([0], { qty: 4, lengthMm: 700 });
+    await driver.saveRecut();
+
+    const [{ source }] = await (await driver.splitRun()).planRecut();
+
+    expect(source).toMatchObject({ kind: "sheet", isInStock: false });
   });
 
   it("uses no quota", async () => {

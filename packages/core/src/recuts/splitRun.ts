@@ -82,10 +82,12 @@ export async function splitRun(
   store: RecordStore,
   split: RunSplit,
 ): Promise<Run> {
-  const runs = await store.loadRecords(getRunCollection(split.projectId));
-  const continuation = runs.find(({ id }) => id === split.id);
-  if (continuation) return continuation;
+  const collection = getRunCollection(split.projectId);
+  const oldRuns = await store.loadRecords(collection);
+  if (!oldRuns.some(({ id }) => id === split.id))
+    await saveRemainingSheets(store, split, oldRuns.filter(isLiveRecord));
 
-  await saveRemainingSheets(store, split, runs.filter(isLiveRecord));
-  return splitRun(store, split);
+  const runs = await store.loadRecords(collection);
+  const [continuation] = runs.filter(({ id }) => id === split.id);
+  return continuation;
 }

@@ -1,3 +1,4 @@
+import { buildMarkChanges } from "@sheetwright/core/workshop/workshopChanges";
 import { screen } from "@testing-library/react-native";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
@@ -71,6 +72,26 @@ describe("editing in the middle of a job", () => {
 
     expect(
       await screen.findByText(/^This recut is already being cut/),
+    ).toBeOnTheScreen();
+  });
+
+  it("warns on an edit when a replaced sheet gets a mark", async () => {
+    const { storage, driver } = await createStartedRun();
+    const staleRun = await driver.loadRun();
+    const edit = await (await driver.splitRun()).saveEdit();
+    const { store } = driver;
+    await store.commitChanges(
+      buildMarkChanges(
+        staleRun,
+        { sheetIndex: 2, stepIndex: 0 },
+        store.createId,
+      ),
+    );
+
+    await openResult(edit, storage);
+
+    expect(
+      await screen.findByText("Sheet 3 of run 1 was started too"),
     ).toBeOnTheScreen();
   });
 

@@ -1,4 +1,8 @@
-import { getRunCollection } from "@sheetwright/core/records/collections";
+import {
+  getRunCollection,
+  getRunProgressCollection,
+} from "@sheetwright/core/records/collections";
+import { findStartedReplacedRun } from "@sheetwright/core/recuts/concurrentCutting";
 import { findContinuation } from "@sheetwright/core/recuts/linkedRuns";
 import { cancelRecut } from "@sheetwright/core/recuts/saveRecut";
 import { listRunRemnants } from "@sheetwright/core/remnants/runRemnants";
@@ -12,11 +16,15 @@ import { uploadParent } from "../../test/uploadParent";
 const server = setUpTestServer();
 
 describe("syncing linked runs", () => {
+  function waitForContent({ store }, runId) {
+    return expect
+      .poll(() => store.storage.readRunContent(runId))
+      .not.toBeNull();
+  }
+
   async function openRunDevice(user, { projectId, id }) {
     const device = await openDevice(server, user);
-    await expect
-      .poll(() => device.store.storage.readRunContent(id))
-      .not.toBeNull();
+    await waitForContent(device, id);
     return { ...device, driver: new RunDriver(device.store, projectId, id) };
   }
 
@@ -66,6 +74,96 @@ describe("syncing linked runs", () => {
       { usedByRunId: edit.runId, deletedAt: null },
     ]);
     expect(await user.pullRecords("syncConflict")).toEqual([]);
+  });
+
+  describe("a recut that both devices have", () => {
+    async function shareRecut() {
+      const team = await createTeam();
+      const { maya, tom } = team;
+      const mayaRecut = await maya.driver.saveRecut();
+      await syncInOrder(maya, tom);
+      await waitForContent(tom, mayaRecut.runId);
+      const { projectId, runId } = mayaRecut;
+      const tomRecut = new RunDriver(tom.store, projectId, runId);
+      return { ...team, mayaRecut, tomRecut };
+    }
+
+    async function editOnBothDevices() {
+      const { user, maya, tom, mayaRecut, tomRecut } = await shareRecut();
+      const mayaEdit = await mayaRecut.saveEdit();
+      const tomEdit = await tomRecut.saveEdit();
+      await syncInOrder(maya, tom, maya);
+      await waitForContent(maya, tomEdit.runId);
+      return { user, maya, mayaEdit };
+    }
+
+    async function listRecutIds({ driver }) {
+      const { linkedRuns } = await driver.loadGroup();
+      return linkedRuns.filter(({ recut }) => recut).map(({ runId }) => runId);
+    }
+
+    it("is cut once after two offline edits", async () => {
+      const { maya, mayaEdit } = await editOnBothDevices();
+
+      expect(await listRecutIds(maya)).toEqual([mayaEdit.runId]);
+    });
+
+    it("keeps its offcut after two offline edits", async () => {
+      const { mayaEdit } = await editOnBothDevices();
+
+      expect(listRunRemnants(await mayaEdit.loadRun())).toMatchObject([
+        { problem: null },
+      ]);
+    });
+
+    it("raises no conflict after two offline edits", async () => {
+      const { user } = await editOnBothDevices();
+
+      expect(await user.pullRecords("syncConflict")).toEqual([]);
+    });
+
+    it("is replaced by the edit that follows two offline ones", async () => {
+      const { maya, mayaEdit } = await editOnBothDevices();
+
+      const lastEdit = await mayaEdit.saveEdit();
+
+      expect(await listRecutIds(maya)).toEqual([lastEdit.runId]);
+    });
+
+    it("is cancelled with both offline edits", async () => {
+      const { maya, mayaEdit } = await editOnBothDevices();
+
+      await cancelRecut(
+        maya.store,
+        await mayaEdit.loadRun(),
+        server.currentTime,
+      );
+
+      expect(await listRecutIds(maya)).toEqual([]);
+    });
+
+    it.each([
+      ["before", ({ maya, tom }) => syncInOrder(tom, maya)],
+      ["after", ({ maya, tom }) => syncInOrder(maya, tom, maya)],
+    ])(
+      "is named on its edit when a cut arrives %s that",
+      async (_, syncDevices) => {
+        const team = await shareRecut();
+        const edit = await team.mayaRecut.saveEdit();
+        await team.tomRecut.markFirstCut();
+
+        await syncDevices(team);
+
+        const { store, projectId } = edit;
+        expect(
+          findStartedReplacedRun(
+            (await edit.loadRun()).summary,
+            await store.loadRecords(getRunCollection(projectId)),
+            await store.loadRecords(getRunProgressCollection(projectId)),
+          ),
+        ).toMatchObject({ id: team.tomRecut.runId });
+      },
+    );
   });
 
   it("continues a teammate's job with an edited continuation", async () => {

@@ -1,43 +1,27 @@
-import {
-  getCutMarkCollection,
-  getRunCollection,
-  getRunProgressCollection,
-} from "@sheetwright/core/records/collections";
 import type { Run } from "@sheetwright/core/records/run";
-import { describeConcurrentCutting } from "@sheetwright/core/recuts/concurrentCutting";
-import { findReplacement } from "@sheetwright/core/recuts/linkedRuns";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
+import { useReplacement } from "@/features/runs/hooks/useReplacement";
 import type { getResultRoute } from "@/lib/projectRoutes";
-import { useRecords } from "@/records/useRecords";
-import { useRunContent } from "@/records/useRunContent";
+import { useConcurrentCutting } from "../hooks/useConcurrentCutting";
 
 interface DuplicateCutNoticeProps {
   projectId: string;
-  continuation: Run;
+  run: Run;
   /** Builds the route on which a replacement opens. */
   getRoute: typeof getResultRoute;
 }
 
-/** Warns when another run cuts the same parts as `continuation`. */
+/** Warns when another run cuts the same parts as the partial run `run`. */
 export function DuplicateCutNotice({
   projectId,
-  continuation,
+  run,
   getRoute,
 }: DuplicateCutNoticeProps): ReactElement | null {
-  const { id, parentRunId } = continuation;
-  const { data: runs = [] } = useRecords(getRunCollection(projectId));
-  const { data: progressRecords = [] } = useRecords(
-    getRunProgressCollection(projectId),
-  );
-  const { data: parentMarks = [] } = useRecords(
-    getCutMarkCollection(parentRunId ?? id),
-  );
-  const keptSheetIndices =
-    useRunContent(id).data?.continuation?.keptSheetIndices;
+  const replacement = useReplacement(projectId, run.id);
+  const subject = useConcurrentCutting(projectId, run);
 
-  const replacement = findReplacement(runs, continuation);
   if (replacement) {
     return (
       <Banner
@@ -52,14 +36,6 @@ export function DuplicateCutNotice({
     );
   }
 
-  const subject =
-    keptSheetIndices &&
-    describeConcurrentCutting(continuation, {
-      runs,
-      progressRecords,
-      parentMarks,
-      keptSheetIndices,
-    });
   if (!subject) return null;
   return (
     <Banner

@@ -119,10 +119,10 @@ export function LinkedRunNotices({
 }): ReactElement {
   return (
     <>
-      {result.run.kind === "continuation" && (
+      {isPartialRun(result.run) && (
         <DuplicateCutNotice
           projectId={result.project.id}
-          continuation={result.run}
+          run={result.run}
           getRoute={getResultRoute}
         />
       )}

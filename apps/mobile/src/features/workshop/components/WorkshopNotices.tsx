@@ -1,6 +1,9 @@
 import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import type { Run } from "@sheetwright/core/records/run";
-import { isRunOutOfDate } from "@sheetwright/core/recuts/linkedRuns";
+import {
+  isPartialRun,
+  isRunOutOfDate,
+} from "@sheetwright/core/recuts/linkedRuns";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
@@ -26,10 +29,10 @@ export function WorkshopNotices({
 
   return (
     <>
-      {summary.kind === "continuation" && (
+      {isPartialRun(summary) && (
         <DuplicateCutNotice
           projectId={run.projectId}
-          continuation={summary}
+          run={summary}
           getRoute={getWorkshopRoute}
         />
       )}
