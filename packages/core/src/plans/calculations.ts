@@ -25,14 +25,17 @@ const EXHAUSTED_STATUSES = {
   unknown: "quotaUnknown",
 } as const;
 
-/** Edited runs, recuts and runs of the unedited sample kitchen are free. */
-export function isChargedRun({
-  kind,
-  originalRunId,
-  inputsHash,
-}: FieldValues): boolean {
-  if (kind === "continuation") return !originalRunId;
-  return kind === "computed" && inputsHash !== SAMPLE_KITCHEN_INPUTS_HASH;
+/** Returns whether a run takes its inputs from another run instead of a calculation: an edit, a recut or a split. */
+export function isDerivedRun({ kind, originalRunId }: FieldValues): boolean {
+  return kind === "continuation" ? Boolean(originalRunId) : kind !== "computed";
+}
+
+/** Derived runs and runs of the unedited sample kitchen are free. */
+export function isChargedRun(values: FieldValues): boolean {
+  const isSample =
+    values.kind === "computed" &&
+    values.inputsHash === SAMPLE_KITCHEN_INPUTS_HASH;
+  return !isSample && !isDerivedRun(values);
 }
 
 /** Compares the inputs themselves, because a client can send any `inputsHash` or find a collision of it. */

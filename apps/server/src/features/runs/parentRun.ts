@@ -2,10 +2,7 @@ import { isDeepStrictEqual } from "node:util";
 import type { ErrorDetails } from "@sheetwright/core/api/errors";
 import type { RunUploadRequest } from "@sheetwright/core/api/runs";
 import { idSchema } from "@sheetwright/core/records/fields";
-import type {
-  FieldValues,
-  SyncOperation,
-} from "@sheetwright/core/records/operation";
+import type { SyncOperation } from "@sheetwright/core/records/operation";
 import type { Run } from "@sheetwright/core/records/run";
 import type {
   RunContent,
@@ -48,11 +45,6 @@ function isEditedContinuation({
 }: SyncOperation): boolean {
   const { kind, originalRunId } = changedValues;
   return kind === "continuation" && (originalRunId ?? entityId) !== entityId;
-}
-
-/** Returns whether a run takes its inputs from another run instead of a calculation. */
-export function isDerivedRun({ kind, originalRunId }: FieldValues): boolean {
-  return kind === "continuation" ? Boolean(originalRunId) : kind !== "computed";
 }
 
 /** Finds the run that the upload is based on, in the same project. For an edited continuation that is its original. */

@@ -3,6 +3,7 @@ import type { RunUploadRequest } from "@sheetwright/core/api/runs";
 import type { OperationResult } from "@sheetwright/core/api/sync";
 import {
   clampCalculationTime,
+  isDerivedRun,
   isSampleSnapshot,
 } from "@sheetwright/core/plans/calculations";
 import { getOfflinePlan } from "@sheetwright/core/plans/entitlement";
@@ -21,12 +22,7 @@ import { buildResult } from "../sync/operationResults";
 import { applyOperations } from "../sync/push";
 import { lockWorkspace, requireMember } from "../workspaces/access";
 import { isValidContent } from "./isValidContent";
-import {
-  findParentError,
-  findParentRun,
-  isDerivedRun,
-  type ParentRun,
-} from "./parentRun";
+import { findParentError, findParentRun, type ParentRun } from "./parentRun";
 import { runContents, runs } from "./tables";
 
 const INVALID_LAYOUT: ErrorDetails = {
