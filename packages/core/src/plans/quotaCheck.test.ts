@@ -32,16 +32,20 @@ async function openStaleDevice(monthlyCalcCount) {
   return { server, sessionStore };
 }
 
+function suspendAccountRequests(server) {
+  server.setHandler("GET /me", () => new Promise(() => undefined));
+}
+
 describe("startQuotaCheck", () => {
   it.each([
-    [2, true],
-    [3, false],
+    [2, false],
+    [3, true],
   ])(
-    "after %i calculations elsewhere, resolves chargeRun to %s",
+    "after %i calculations elsewhere, resolves isExceeded to %s",
     async (count, expected) => {
       const { sessionStore } = await openStaleDevice(count);
 
-      expect(await startQuotaCheck(sessionStore, []).chargeRun(RUN_ID)).toBe(
+      expect(await startQuotaCheck(sessionStore, () => []).isExceeded).toBe(
         expected,
       );
     },
@@ -49,43 +53,62 @@ describe("startQuotaCheck", () => {
 
   it("adds the device's unsent calculations to the server's count", async () => {
     const { sessionStore } = await openStaleDevice(2);
-    const pendingCalculation = {
-      runId: randomUUID(),
-      calculatedAt: new Date(),
-    };
+    const pendingCalculation = { runId: RUN_ID, calculatedAt: new Date() };
 
     expect(
-      await startQuotaCheck(sessionStore, [pendingCalculation]).isExceeded,
+      await startQuotaCheck(sessionStore, () => [pendingCalculation])
+        .isExceeded,
     ).toBe(true);
   });
 
-  it("refuses a run when the quota is used up during its search", async () => {
+  it("finds a quota that is used up during the search", async () => {
     const { server, sessionStore } = await openStaleDevice(2);
-    server.setError("POST /quota/consume", "quota_exceeded");
+    const check = startQuotaCheck(sessionStore, () => []);
+    await check.isExceeded;
 
-    expect(await startQuotaCheck(sessionStore, []).chargeRun(RUN_ID)).toBe(
-      false,
-    );
+    server.account.entitlement.monthlyCalcCount = 3;
+
+    expect(await check.refetchIsExceeded()).toBe(true);
   });
 
-  it("charges nothing before the run is finished", async () => {
+  it("charges the run that chargeRun names", async () => {
     const { server, sessionStore } = await openStaleDevice(0);
 
-    await startQuotaCheck(sessionStore, []).isExceeded;
+    await startQuotaCheck(sessionStore, () => []).chargeRun(RUN_ID);
 
-    expect(server.listRequests("POST /quota/consume")).toEqual([]);
+    expect(server.listRequests("POST /quota/consume")).toMatchObject([
+      { body: { runId: RUN_ID } },
+    ]);
   });
 
-  it.each(["GET /me", "POST /quota/consume"])(
-    "allows the run when %s times out",
-    async (route) => {
-      const { server, sessionStore } = await openStaleDevice(2);
-      server.setHandler(route, () => new Promise(() => undefined));
+  it("allows the run when the first request times out", async () => {
+    const { server, sessionStore } = await openStaleDevice(3);
+    suspendAccountRequests(server);
 
-      const isAllowed = startQuotaCheck(sessionStore, []).chargeRun(RUN_ID);
+    const isExceeded = startQuotaCheck(
+      sessionStore,
+      () => [],
+    ).refetchIsExceeded();
+    await vi.advanceTimersByTimeAsync(QUOTA_CHECK_TIMEOUT_MS);
+
+    expect(await isExceeded).toBe(false);
+  });
+
+  it.each([
+    [2, false],
+    [3, true],
+  ])(
+    "keeps the first count of %i when the second request times out",
+    async (count, expected) => {
+      const { server, sessionStore } = await openStaleDevice(count);
+      const check = startQuotaCheck(sessionStore, () => []);
+      await check.isExceeded;
+      suspendAccountRequests(server);
+
+      const isExceeded = check.refetchIsExceeded();
       await vi.advanceTimersByTimeAsync(QUOTA_CHECK_TIMEOUT_MS);
 
-      expect(await isAllowed).toBe(true);
+      expect(await isExceeded).toBe(expected);
     },
   );
 });

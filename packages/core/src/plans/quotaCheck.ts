@@ -1,6 +1,5 @@
 import { withTimeout } from "es-toolkit/promise/withTimeout";
 import { consumeQuota } from "../client/accountRequests";
-import { hasErrorCode } from "../client/apiError";
 import type { SessionStore } from "../session/sessionStore";
 import { checkQuota } from "./calculations";
 import { getQuota, type PendingCalculation } from "./quota";
@@ -8,58 +7,53 @@ import { getQuota, type PendingCalculation } from "./quota";
 /** A server that takes longer counts as unreachable, and the cached quota applies. */
 export const QUOTA_CHECK_TIMEOUT_MS = 700;
 
-/** The server's part in one calculation. Neither promise rejects. */
+/** The server's part in one calculation. None of its promises rejects. */
 export interface QuotaCheck {
-  /** Whether the server's current figures leave no quota; false when it is unreachable. */
+  /** Whether the server's figures at the start leave no quota; false when it is unreachable. */
   isExceeded: Promise<boolean>;
-  /** Charges a finished run before it is saved. Resolves to false when there is no quota for it. */
-  chargeRun: (runId: string) => Promise<boolean>;
-}
-
-async function fetchIsExceeded(
-  sessionStore: SessionStore,
-  pendingCalculations: PendingCalculation[],
-): Promise<boolean> {
-  await sessionStore.refreshAccount();
-  const quota = getQuota({
-    isGuest: false,
-    entitlement: sessionStore.getAccount()?.entitlement ?? null,
-    pendingCalculations,
-    deviceTime: new Date(),
-  });
-  return checkQuota(quota).status === "quotaExceeded";
+  /** Like `isExceeded`, with new figures: another device can use the quota during the search. */
+  refetchIsExceeded: () => Promise<boolean>;
+  /** Charges a saved run ahead of its upload, which charges it otherwise. */
+  chargeRun: (runId: string) => Promise<void>;
 }
 
 /** Requests the account's current quota. The search runs meanwhile. */
 export function startQuotaCheck(
   sessionStore: SessionStore,
-  pendingCalculations: PendingCalculation[],
+  listPendingCalculations: () => PendingCalculation[],
 ): QuotaCheck {
-  const response = fetchIsExceeded(sessionStore, pendingCalculations);
-  const timelyResponse = withTimeout(
-    () => response,
-    QUOTA_CHECK_TIMEOUT_MS,
-  ).catch(() => null);
-
-  async function chargeRun(runId: string): Promise<boolean> {
-    const isExceeded = await timelyResponse;
-    if (isExceeded === null) return true;
-    if (isExceeded) return false;
-
-    // Another device can have taken the last calculation during the search.
-    try {
-      const entitlement = await withTimeout(
-        () => consumeQuota(sessionStore.apiClient, runId),
-        QUOTA_CHECK_TIMEOUT_MS,
-      );
-      await sessionStore.saveEntitlement(entitlement);
-      return true;
-    } catch (error) {
-      if (!hasErrorCode(error, "quota_exceeded")) return true;
-      sessionStore.refreshAccount().catch(() => undefined);
-      return false;
-    }
+  async function fetchIsExceeded(): Promise<boolean> {
+    await sessionStore.refreshAccount();
+    const quota = getQuota({
+      isGuest: false,
+      entitlement: sessionStore.getAccount()?.entitlement ?? null,
+      pendingCalculations: listPendingCalculations(),
+      deviceTime: new Date(),
+    });
+    return checkQuota(quota).status === "quotaExceeded";
   }
 
-  return { isExceeded: response.catch(() => false), chargeRun };
+  const firstResponse = fetchIsExceeded();
+  const isReachable = withTimeout(
+    () => firstResponse,
+    QUOTA_CHECK_TIMEOUT_MS,
+  ).then(
+    () => true,
+    () => false,
+  );
+
+  return {
+    isExceeded: firstResponse.catch(() => false),
+    async refetchIsExceeded() {
+      if (!(await isReachable)) return false;
+      // Without a new response in time, the first one stands.
+      return withTimeout(fetchIsExceeded, QUOTA_CHECK_TIMEOUT_MS).catch(
+        () => firstResponse,
+      );
+    },
+    chargeRun: (runId) =>
+      consumeQuota(sessionStore.apiClient, runId)
+        .then((entitlement) => sessionStore.saveEntitlement(entitlement))
+        .catch(() => undefined),
+  };
 }

@@ -11,7 +11,7 @@ import { screen } from "@testing-library/react-native";
 import { addDays } from "date-fns/addDays";
 import { pressButton, selectTab } from "@/test/editorSteps";
 import { waitForResult } from "@/test/resultSteps";
-import { advanceTime } from "@/test/screenSteps";
+import { advanceTime, suppressNextWarning } from "@/test/screenSteps";
 import { createExpiringAccount, renderWithPlan } from "./test/renderWithPlan";
 
 const BUY_BUTTON = /^Get Pro for/;
@@ -102,6 +102,22 @@ describe("when another device has used the quota", () => {
     await waitForResult();
     expect(getPathname()).toContain("/runs/");
   });
+});
+
+it("does not charge a calculation that fails to save", async () => {
+  suppressNextWarning();
+  const { user, storage, server } = await renderProject(editorUrl);
+  await advanceTime(3000);
+  const { setItem } = storage;
+  storage.setItem = (key, value) =>
+    key.includes("/runs/")
+      ? Promise.reject(new Error("Full"))
+      : setItem(key, value);
+
+  await pressButton(user, "Calculate");
+  await screen.findByText("Couldn’t save this layout");
+
+  expect(server.listRequests("POST /quota/consume")).toEqual([]);
 });
 
 it("counts an offline calculation once, before and after its upload", async () => {

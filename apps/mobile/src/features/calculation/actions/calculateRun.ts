@@ -38,9 +38,12 @@ export function calculateRun({
       if (isCancelled) return;
 
       onStatusChange({ phase: "finishing" });
-      if (quotaCheck && !(await quotaCheck.chargeRun(run.id)))
-        return onStatusChange({ phase: "quotaExceeded" });
+      const isQuotaExceeded = await quotaCheck?.refetchIsExceeded();
+      if (isCancelled) return;
+      if (isQuotaExceeded) return onStatusChange({ phase: "quotaExceeded" });
+
       await saveRun(request.store, run, request.remainder?.changes);
+      void quotaCheck?.chargeRun(run.id);
       onStatusChange({ phase: "saved", runId: run.id });
     } catch (error) {
       logger.warn(

@@ -56,8 +56,7 @@ export function useCalculation(
         inputsHash: details.inputsHash,
       });
     return isLimited && engine && onlineManager.isOnline()
-      ? startQuotaCheck(
-          sessionStore,
+      ? startQuotaCheck(sessionStore, () =>
           listPendingCalculations(engine.listOutboxEntries()),
         )
       : null;
