@@ -18,6 +18,7 @@ export const CSS_FONT_WEIGHTS: Record<FontWeight, number> = {
 };
 
 // The elements are plain strings, because the `html` tag is slow without a JIT.
+// Attributes with SVG's initial value are omitted.
 // Only the `text` of a primitive can contain user input.
 
 function renderPath(path: PathPrimitive): string {
@@ -30,9 +31,8 @@ function renderPath(path: PathPrimitive): string {
     strokeOpacity = 1,
     dashLength,
   } = path;
-  const strokeAttributes = stroke
-    ? ` stroke="${stroke}" stroke-width="${strokeWidth}"`
-    : "";
+  const width = strokeWidth === 1 ? "" : ` stroke-width="${strokeWidth}"`;
+  const strokeAttributes = stroke ? ` stroke="${stroke}"${width}` : "";
   const dashes =
     dashLength === undefined ? "" : ` stroke-dasharray="${dashLength}"`;
   const opacities =
@@ -46,6 +46,11 @@ function renderText(primitive: TextPrimitive): string {
   const { text, fontSize, fontWeight, fill, anchor = "middle" } = primitive;
   const x = Math.round(primitive.x * 100) / 100;
   const y = Math.round(primitive.y * 100) / 100;
+  const weight =
+    fontWeight === "regular"
+      ? ""
+      : ` font-weight="${CSS_FONT_WEIGHTS[fontWeight]}"`;
+  const alignment = anchor === "start" ? "" : ` text-anchor="${anchor}"`;
   const rotation = primitive.isUpward
     ? ` transform="rotate(-90 ${x} ${y})"`
     : "";
@@ -53,7 +58,7 @@ function renderText(primitive: TextPrimitive): string {
   const style = primitive.hasWideSpaces
     ? ` style="word-spacing:${EXTRA_SPACE_WIDTH_EM}em"`
     : "";
-  return `<text x="${x}" y="${y}" font-size="${fontSize}" font-weight="${CSS_FONT_WEIGHTS[fontWeight]}" fill="${fill}" text-anchor="${anchor}"${rotation}${style}>${escapeHtml(text)}</text>`;
+  return `<text x="${x}" y="${y}" font-size="${fontSize}" fill="${fill}"${weight}${alignment}${rotation}${style}>${escapeHtml(text)}</text>`;
 }
 
 /** Renders an SVG element that scales to its container. `foreground` is drawn above `primitives`. */
