@@ -55,6 +55,17 @@ describe("a phone", () => {
     expect(screen.queryByRole("button", { name: "Share" })).toBeNull();
   });
 
+  it("keeps Share's sheet open on rotation", async () => {
+    const { user } = await renderResult();
+    await pressButton(user, "Share");
+
+    act(() => setWindowSize({ width: 844, height: 390 }));
+
+    expect(
+      screen.getByRole("heading", { name: "Export and share" }),
+    ).toBeOnTheScreen();
+  });
+
   it("opens the drawer on an edge swipe", async () => {
     await renderApp();
     await screen.findByRole("button", { name: "Open menu" });

@@ -8,7 +8,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { IconAction } from "@/components/IconAction";
-import { ExportAction } from "@/features/export/components/ExportAction";
+import { ExportActions } from "@/features/export/components/ExportActions";
 import { QuoteAction } from "@/features/quotes/components/QuoteAction";
 import type { RunResult } from "@/features/runs/runResult";
 import { usePaneDimensions } from "@/lib/paneDimensions";
@@ -57,8 +57,7 @@ export function ResultActions({
         onPress={() => openLayoutEditor(store, result, sheetIndex)}
       />
       {isQuotable(result.content) && <QuoteAction result={result} />}
-      <ExportAction result={result} section="files" />
-      {!isCondensed && <ExportAction result={result} section="link" />}
+      <ExportActions result={result} hasShareButton={!isCondensed} />
       <View className="mr-1">
         <IconAction
           label="Compare"
