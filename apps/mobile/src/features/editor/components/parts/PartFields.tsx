@@ -11,6 +11,7 @@ import type { ReactElement } from "react";
 import { useDeferredValue, useMemo } from "react";
 import { useFormState, useWatch } from "react-hook-form";
 import { View } from "react-native";
+import { DeferredMount } from "@/components/DeferredMount";
 import { DimensionFieldRow } from "@/components/DimensionFieldRow";
 import { FormTextField } from "@/components/FormTextField";
 import { InlineError } from "@/components/InlineError";
@@ -71,14 +72,18 @@ export function PartFields({
       {errors.shapeId?.message ? (
         <InlineError message={errors.shapeId.message} />
       ) : null}
-      <PartOptionsCard
-        partForm={partForm}
-        values={values}
-        geometry={geometry}
-        unit={project.unit}
-        tintIndex={tintIndex}
-        newBandId={listBandIds([values.bandEdges]).at(0) ?? recentBandId}
-      />
+      <View className="min-h-[134px]">
+        <DeferredMount>
+          <PartOptionsCard
+            partForm={partForm}
+            values={values}
+            geometry={geometry}
+            unit={project.unit}
+            tintIndex={tintIndex}
+            newBandId={listBandIds([values.bandEdges]).at(0) ?? recentBandId}
+          />
+        </DeferredMount>
+      </View>
       <SizeSummary
         values={values}
         geometry={geometry}
