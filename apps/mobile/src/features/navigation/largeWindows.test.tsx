@@ -55,15 +55,17 @@ describe("a phone", () => {
     expect(screen.queryByRole("button", { name: "Share" })).toBeNull();
   });
 
-  it("keeps Share's sheet open on rotation", async () => {
+  it.each([
+    ["Share", "Export and share"],
+    ["Shopping list", "Shopping list"],
+    ["Part list", "Parts on this sheet"],
+  ])("keeps the sheet of %s open on rotation", async (buttonName, title) => {
     const { user } = await renderResult();
-    await pressButton(user, "Share");
+    await pressButton(user, buttonName);
 
     act(() => setWindowSize({ width: 844, height: 390 }));
 
-    expect(
-      screen.getByRole("heading", { name: "Export and share" }),
-    ).toBeOnTheScreen();
+    expect(screen.getByRole("heading", { name: title })).toBeOnTheScreen();
   });
 
   it("opens the drawer on an edge swipe", async () => {

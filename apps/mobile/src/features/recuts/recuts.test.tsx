@@ -1,11 +1,12 @@
 import { createAccount } from "@sheetwright/core/test/accountFactories";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { markCuts } from "@/features/workshop/test/workshopSteps";
 import { layOutStepDiagram, pinchTopEdge } from "@/test/diagramSteps";
 import { pressButton, tapButtonAt } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { waitForResult } from "@/test/resultSteps";
 import { advanceTime } from "@/test/screenSteps";
+import { setWindowSize } from "@/test/setWindowSize";
 import { createStartedRun } from "./test/createStartedRun";
 
 async function renderWorkshop(partChanges = {}, options = {}) {
@@ -31,6 +32,17 @@ async function finishRecut(user) {
 }
 
 describe("Recut", () => {
+  it("keeps the list of parts open on rotation", async () => {
+    const { user } = await renderWorkshop();
+    await pressButton(user, "Recut");
+
+    act(() => setWindowSize({ width: 844, height: 390 }));
+
+    expect(
+      screen.getByRole("button", { name: /^A Shelf · 1 of 3/ }),
+    ).toBeOnTheScreen();
+  });
+
   it("marks no cut after a double tap on Start recut", async () => {
     const { user } = await renderWorkshop();
     await startRecut(user);

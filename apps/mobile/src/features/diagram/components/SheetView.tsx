@@ -56,7 +56,7 @@ function ArrangedSheet({
   );
 }
 
-/** Fills its parent with one sheet's diagram and, unless FigureColumn shows them, the figures beside or below it. */
+/** Fills its parent with one sheet's diagram and, unless JobPanel shows them, the figures beside or below it. */
 export function SheetView(props: SheetViewProps): ReactElement {
   const { hasFigureColumn } = useWindowLayout();
 

@@ -3,6 +3,7 @@ import type { Run } from "@sheetwright/core/records/run";
 import type { RunContent } from "@sheetwright/core/records/runContent";
 import { resolveContinuedLayouts } from "@sheetwright/core/recuts/continuedRun";
 import { isRunOutOfDate } from "@sheetwright/core/recuts/linkedRuns";
+import type { ResolvedLayout } from "@sheetwright/core/runs/resolveLayouts";
 import { findLayoutIndex } from "@sheetwright/core/runs/resolveLayouts";
 import { computeRunFigures } from "@sheetwright/core/runs/runFigures";
 import { FileDashedIcon } from "phosphor-react-native/src/icons/FileDashed";
@@ -12,6 +13,7 @@ import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
 import { SkeletonRows } from "@/components/SkeletonRows";
 import { useAccount } from "@/features/auth/hooks/useSession";
+import type { FigureFormat } from "@/features/diagram/arrangeSheetView";
 import { DiagramScreenBody } from "@/features/diagram/components/DiagramScreenBody";
 import { useLinkedInstance } from "@/features/labels/hooks/useLinkedInstance";
 import { useContinuation } from "@/features/runs/hooks/useContinuation";
@@ -21,10 +23,11 @@ import { useRecalculate } from "@/features/runs/hooks/useRecalculate";
 import { describeError } from "@/lib/describeError";
 import { useRunContent } from "@/records/useRunContent";
 import { FewestSheetsBadge } from "./FewestSheetsBadge";
+import { type LayoutListKind, LayoutListSheet } from "./LayoutListSheet";
 import { ResultActions } from "./ResultActions";
 import { ResultSheets } from "./ResultSheets";
 import { ResultSummary } from "./ResultSummary";
-import { SheetDetails } from "./SheetDetails";
+import { SheetFigures } from "./SheetFigures";
 
 interface ResultBodyProps {
   details: ProjectDetails;
@@ -51,6 +54,7 @@ function LoadedResult({
   const cuttingRun = useCuttingRun(project.id, run.id).data ?? undefined;
   const linkedInstance = useLinkedInstance(content);
   const [sheetIndex, setSheetIndex] = useState(linkedInstance?.sheetIndex ?? 0);
+  const [openList, setOpenList] = useState<LayoutListKind | null>(null);
   const layout = layouts.at(findLayoutIndex(layouts, sheetIndex));
   const isOutOfDate = isRunOutOfDate(run, details);
   const result = {
@@ -66,19 +70,28 @@ function LoadedResult({
   const isProvenMinimal =
     run.isSheetCountMinimal && figures.unplacedCount === 0;
 
+  function renderFigures(
+    shownLayout: ResolvedLayout,
+    format: FigureFormat,
+  ): ReactElement {
+    return (
+      <SheetFigures
+        layout={shownLayout}
+        unit={project.unit}
+        format={format}
+        remnantLocation={
+          cuttingRun?.remnantsById.get(shownLayout.remnantId ?? "")?.location
+        }
+        onOpenOffcutList={() => setOpenList("offcuts")}
+        onOpenPartList={() => setOpenList("parts")}
+      />
+    );
+  }
+
   return (
     <DiagramScreenBody
       panel={<ResultSummary result={result} />}
-      renderFigures={(format) =>
-        layout && (
-          <SheetDetails
-            layout={layout}
-            cuttingRun={cuttingRun}
-            unit={project.unit}
-            format={format}
-          />
-        )
-      }
+      renderFigures={(format) => layout && renderFigures(layout, format)}
       actions={<ResultActions result={result} sheetIndex={sheetIndex} />}
       panelBadge={isProvenMinimal && <FewestSheetsBadge />}
     >
@@ -88,8 +101,18 @@ function LoadedResult({
         unit={project.unit}
         sheetIndex={sheetIndex}
         initialTarget={linkedInstance ?? null}
+        renderFigures={renderFigures}
         onSelectSheet={setSheetIndex}
       />
+      {openList && layout && (
+        <LayoutListSheet
+          kind={openList}
+          layout={layout}
+          cuttingRun={cuttingRun}
+          unit={project.unit}
+          onClose={() => setOpenList(null)}
+        />
+      )}
     </DiagramScreenBody>
   );
 }

@@ -8,12 +8,12 @@ import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { PartInstance } from "@sheetwright/core/workshop/cutSheets";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { type ReactElement, useDeferredValue, useState } from "react";
+import type { FigureFormat } from "@/features/diagram/arrangeSheetView";
 import { SheetTabs } from "@/features/diagram/components/SheetTabs";
 import { SheetView } from "@/features/diagram/components/SheetView";
 import { ZoomableDiagram } from "@/features/diagram/components/ZoomableDiagram";
 import { RecutSheet } from "@/features/recuts/components/RecutSheet";
 import { playHaptic } from "@/lib/haptics";
-import { SheetDetails } from "./SheetDetails";
 import { TargetDetailsSheet } from "./TargetDetailsSheet";
 
 /** The sheet tabs and the selected sheet, with its figures and its part and offcut details. */
@@ -23,6 +23,7 @@ export function ResultSheets({
   unit,
   sheetIndex,
   initialTarget,
+  renderFigures,
   onSelectSheet,
 }: {
   layouts: ResolvedLayout[];
@@ -30,6 +31,7 @@ export function ResultSheets({
   unit: LengthUnit;
   sheetIndex: number;
   initialTarget: DiagramTarget | null;
+  renderFigures: (layout: ResolvedLayout, format: FigureFormat) => ReactElement;
   onSelectSheet: (sheetIndex: number) => void;
 }): ReactElement | null {
   const layoutIndex = findLayoutIndex(layouts, sheetIndex);
@@ -76,14 +78,7 @@ export function ResultSheets({
             onSelect={selectTarget}
           />
         )}
-        renderFigures={(format) => (
-          <SheetDetails
-            layout={layout}
-            cuttingRun={cuttingRun}
-            unit={unit}
-            format={format}
-          />
-        )}
+        renderFigures={(format) => renderFigures(layout, format)}
       />
       {target && (
         <TargetDetailsSheet

@@ -57,7 +57,8 @@ function describeFinishedRun(
 export function FinishedSheet({
   workshop: { run, sheet, doneCuts },
   unit,
-}: WorkshopProps): ReactElement {
+  onRecut,
+}: WorkshopProps & { onRecut: () => void }): ReactElement {
   const { card } = useThemeColors();
   const { size } = useWorkshopLayout();
   const { recuts } = useChildRuns(run.projectId, run.runId);
@@ -124,8 +125,8 @@ export function FinishedSheet({
       />
       <RecutButton
         run={run}
-        unit={unit}
         label="Recut a spoiled part"
+        onPress={onRecut}
         className="min-h-14"
       />
     </ScrollView>

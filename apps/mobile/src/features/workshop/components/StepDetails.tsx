@@ -54,7 +54,10 @@ function FactList({ children }: { children: ReactNode }): ReactElement {
 }
 
 /** The step's number, the piece to take, what comes free and the next step. Recut stays in view when they scroll. */
-export function StepDetails(props: StepProps): ReactElement {
+export function StepDetails({
+  onRecut,
+  ...props
+}: StepProps & { onRecut: () => void }): ReactElement {
   const { workshop, stepIndex, unit } = props;
   const { steps } = workshop.sheet;
   const { kind, piece } = steps[stepIndex];
@@ -97,8 +100,8 @@ export function StepDetails(props: StepProps): ReactElement {
   const recutButton = (
     <RecutButton
       run={workshop.run}
-      unit={unit}
       label="Recut"
+      onPress={onRecut}
       size="compact"
       radiusClassName="rounded-2xl"
       className={clsx(

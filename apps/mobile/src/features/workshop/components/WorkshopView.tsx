@@ -4,10 +4,11 @@ import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import { clsx } from "clsx";
 import { useKeepAwake } from "expo-keep-awake";
-import { type ReactElement, useDeferredValue } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Screen } from "@/components/Screen";
+import { SpoiledPartSheet } from "@/features/recuts/components/SpoiledPartSheet";
 import { useFastSync } from "@/features/sync/hooks/useFastSync";
 import { SHADOWS } from "@/lib/designTokens";
 import { useWorkshop, type Workshop } from "../hooks/useWorkshop";
@@ -46,6 +47,8 @@ export function WorkshopView({
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useFastSync();
   const workshop = useWorkshop(run);
+  const [isRecutOpen, setIsRecutOpen] = useState(false);
+  const openRecut = (): void => setIsRecutOpen(true);
   const { isLandscape } = useWorkshopLayout();
   const insets = useSafeAreaInsets();
   const bottomSpace = { paddingBottom: Math.max(insets.bottom, 12) };
@@ -77,10 +80,16 @@ export function WorkshopView({
           {deferredStepProps ? (
             <View className="flex-1 flex-row">
               <StepDiagram {...deferredStepProps} />
-              {!isLandscape && <StepDetails {...deferredStepProps} />}
+              {!isLandscape && (
+                <StepDetails {...deferredStepProps} onRecut={openRecut} />
+              )}
             </View>
           ) : (
-            <FinishedSheet workshop={deferredWorkshop} unit={unit} />
+            <FinishedSheet
+              workshop={deferredWorkshop}
+              unit={unit}
+              onRecut={openRecut}
+            />
           )}
         </View>
         <View
@@ -93,7 +102,9 @@ export function WorkshopView({
           )}
           style={!isLandscape && { ...SHADOWS.sheet, ...bottomSpace }}
         >
-          {stepProps && isLandscape && <StepDetails {...stepProps} />}
+          {stepProps && isLandscape && (
+            <StepDetails {...stepProps} onRecut={openRecut} />
+          )}
           {stepProps ? (
             <FenceReadout {...stepProps} />
           ) : (
@@ -105,6 +116,13 @@ export function WorkshopView({
           </View>
         </View>
       </View>
+      {isRecutOpen && (
+        <SpoiledPartSheet
+          run={run}
+          unit={unit}
+          onClose={() => setIsRecutOpen(false)}
+        />
+      )}
       <StartCuttingDialog run={run} unit={unit} />
     </Screen>
   );
