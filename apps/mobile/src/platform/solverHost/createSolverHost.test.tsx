@@ -146,6 +146,16 @@ describe("a job in the WebView", () => {
     });
   });
 
+  it("returns its best solution without another report when it is aborted", async () => {
+    const { abortController, result } = await startJobInWebView();
+    await sendReport(SOLUTION);
+    abortController.abort();
+    expect(await result).toMatchObject({
+      ...SOLUTION,
+      stopReason: "cancelled",
+    });
+  });
+
   it("releases its solver when it ends", async () => {
     const { requests } = await startJobInWebView();
     await sendReport(SOLUTION, "optimal");

@@ -59,10 +59,18 @@ export async function runSearch(
   let advanceSearch = remoteSearch.advance;
   let progress = INITIAL_PROGRESS;
   let bestSolution: PlannedSolution | null = null;
+  // An abort does not wait for the running slice.
+  const abortReport = new Promise<SearchReport>((resolve) =>
+    control.signal.addEventListener("abort", () =>
+      resolve({ progress, improvedSolution: null }),
+    ),
+  );
   try {
     while (true) {
       await control.waitUntilRunnable?.();
-      const report = await advanceSearch();
+      const report: SearchReport | null = await (bestSolution
+        ? Promise.race([advanceSearch(), abortReport])
+        : advanceSearch());
       if (!report) {
         advanceSearch = resumeLocally(job, options, progress, bestSolution);
         continue;
