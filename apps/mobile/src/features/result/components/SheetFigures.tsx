@@ -15,7 +15,6 @@ import { type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
-import { DeferredMount } from "@/components/DeferredMount";
 import { Text } from "@/components/Text";
 import type { FigureFormat } from "@/features/diagram/arrangeSheetView";
 import { FigureGrid } from "@/features/diagram/components/FigureGrid";
@@ -126,9 +125,7 @@ export function SheetFigures(props: SheetFiguresProps): ReactElement {
         {isBeside && buttons}
       </View>
       {format !== "shortTable" && (
-        <DeferredMount>
-          <DiagramLegend layout={layout} unit={unit} isBeside={isBeside} />
-        </DeferredMount>
+        <DiagramLegend layout={layout} unit={unit} isBeside={isBeside} />
       )}
     </>
   );
