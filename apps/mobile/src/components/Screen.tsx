@@ -10,7 +10,7 @@ import { useTapShield } from "./tapShieldStore";
  */
 export function Screen({ className, ...viewProps }: ViewProps): ReactElement {
   const insets = useSafeAreaInsets();
-  useTapShield();
+  useTapShield("screen");
 
   return (
     <View

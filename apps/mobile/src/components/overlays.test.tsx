@@ -6,12 +6,15 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from "react-native-gesture-handler/jest-utils";
+import { tapButtonAt } from "@/test/editorSteps";
 import { renderComponent } from "@/test/renderComponent";
 import { advanceTime } from "@/test/screenSteps";
 import { setWindowSize } from "@/test/setWindowSize";
 import { ActionSheet } from "./ActionSheet";
 import { BottomSheet } from "./BottomSheet";
+import { Button } from "./Button";
 import { ConfirmDialog } from "./ConfirmDialog";
+import { Screen } from "./Screen";
 import { SelectField } from "./SelectField";
 import { SideDrawer } from "./SideDrawer";
 import { showToast } from "./showToast";
@@ -45,6 +48,19 @@ function PartSheet() {
         title="Add part"
       >
         <MaterialField />
+      </BottomSheet>
+    </>
+  );
+}
+
+/** Each tap replaces the screen behind the sheet. */
+function CounterSheet() {
+  const [tapCount, setTapCount] = useState(0);
+  return (
+    <>
+      <Screen key={tapCount} />
+      <BottomSheet visible onClose={jest.fn()} title={`${tapCount} taps`}>
+        <Button label="0" onPress={() => setTapCount(tapCount + 1)} />
       </BottomSheet>
     </>
   );
@@ -249,4 +265,13 @@ describe("showToast", () => {
     await advanceTime(1000);
     expect(screen.queryByText("Deleted Door")).toBeNull();
   });
+});
+
+it("accepts a second tap in a sheet when the screen behind it changes", async () => {
+  const { user } = renderComponent(<CounterSheet />);
+
+  await tapButtonAt(user, "0");
+  await tapButtonAt(user, "0");
+
+  expect(screen.getByText("2 taps")).toBeOnTheScreen();
 });

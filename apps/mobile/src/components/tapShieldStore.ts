@@ -2,6 +2,7 @@ import type { Point } from "@sheetwright/core/shapes/outline";
 import { useLayoutEffect } from "react";
 import type { GestureResponderEvent } from "react-native";
 import { create } from "zustand";
+import { useOverlayStore } from "./overlay/overlayStore";
 
 /** Longer than the platforms' 300 ms, for a gloved hand. */
 export const DOUBLE_TAP_INTERVAL_MS = 400;
@@ -42,10 +43,18 @@ export function captureTouch({
   return isShielded;
 }
 
+/** A screen can change behind an open overlay, in which the user is typing. */
+function activateTapShieldIfUncovered(): void {
+  const { entries } = useOverlayStore.getState();
+  if (!entries.some(({ isOpen }) => isOpen)) activateTapShield();
+}
+
 /** Ignores the second tap of a double tap whose first one mounts or unmounts the calling component. */
-export function useTapShield(): void {
+export function useTapShield(layer: "screen" | "overlay"): void {
   useLayoutEffect(() => {
-    activateTapShield();
-    return activateTapShield;
-  }, []);
+    const activateShield =
+      layer === "screen" ? activateTapShieldIfUncovered : activateTapShield;
+    activateShield();
+    return activateShield;
+  }, [layer]);
 }

@@ -21,7 +21,7 @@ export function Overlay({ onClose, children }: OverlayProps): null {
   const id = useId();
   const [stackIndex] = useState(createStackIndex);
   const content = useBridgedContent(children);
-  useTapShield();
+  useTapShield("overlay");
 
   useLayoutEffect(() => {
     Keyboard.dismiss();
