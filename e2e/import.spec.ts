@@ -41,6 +41,21 @@ test("Paste rows previews the clipboard", async ({ page }) => {
   await expect(page.getByRole("button", { name: "Add 9 parts" })).toBeEnabled();
 });
 
+test("Reload recovers from a missing reader bundle", async ({ page }) => {
+  const bundlePattern = "**/readWorkbook-*.js";
+  await page.route(bundlePattern, (route) => route.fulfill({ status: 404 }));
+  await copyRows(page);
+  await tapButton(page, "Import a part list");
+  await tapButton(page, "Paste rows");
+  await page.getByText("Reload to import").waitFor();
+  await page.unroute(bundlePattern);
+
+  await Promise.all([page.waitForEvent("load"), tapButton(page, "Reload")]);
+  await tapButton(page, "Paste rows");
+
+  await expect(page.getByRole("button", { name: "Add 9 parts" })).toBeEnabled();
+});
+
 test("rows pasted into the part form open Import", async ({ page }) => {
   await copyRows(page);
   await createProject(page);

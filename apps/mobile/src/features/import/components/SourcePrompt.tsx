@@ -2,6 +2,8 @@ import {
   IMPORT_FAILURES,
   ImportError,
 } from "@sheetwright/core/import/importError";
+import { reloadAppAsync } from "expo";
+import { ArrowsClockwiseIcon } from "phosphor-react-native/src/icons/ArrowsClockwise";
 import { ClipboardTextIcon } from "phosphor-react-native/src/icons/ClipboardText";
 import { FileArrowDownIcon } from "phosphor-react-native/src/icons/FileArrowDown";
 import { FileXIcon } from "phosphor-react-native/src/icons/FileX";
@@ -11,6 +13,7 @@ import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { useThemeColors } from "@/lib/theme";
 import type { PartListLoader } from "../hooks/usePartListLoader";
+import { ReaderLoadError } from "../readerLoadError";
 import { ImportIllustration } from "./ImportIllustration";
 
 /** The screen's body until a list is loaded: the invitation, the wait or the refusal. */
@@ -29,6 +32,19 @@ export function SourcePrompt({
         title="Reading your list"
         message="You will see every row before anything is added."
       />
+    );
+  }
+
+  if (error instanceof ReaderLoadError) {
+    return (
+      <EmptyState
+        icon={ArrowsClockwiseIcon}
+        tone="neutral"
+        title="Reload to import"
+        message="Sheetwright has been updated or didn’t load completely. Your work is saved, and nothing was imported."
+      >
+        <Button label="Reload" onPress={() => reloadAppAsync()} />
+      </EmptyState>
     );
   }
 

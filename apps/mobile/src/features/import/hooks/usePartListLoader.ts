@@ -70,10 +70,10 @@ export function usePartListLoader(projectUnit: LengthUnit): PartListLoader {
     requestedAtMs: submittedAt,
     chooseFile: () =>
       runUserAction(async () => {
-        // The reader loads while the user chooses the file.
         const [file] = await Promise.all([
           filePicker.pickFile(),
-          loadWorkbookReader(),
+          // The reader loads while the user chooses the file. `loadSource` reports its failure.
+          loadWorkbookReader().catch(() => undefined),
         ]);
         if (file) loadSource(createFileSource(file));
       }),
