@@ -6,6 +6,10 @@ import { saveRun } from "@sheetwright/core/runs/saveRun";
 import { STORAGE_FORMAT_VERSION } from "@sheetwright/core/storage/documentStore";
 import { recordRejections } from "@sheetwright/core/sync/failures";
 import { openGuestStore } from "@sheetwright/core/sync/guestWork";
+import {
+  createRunDriver,
+  createShelfInputs,
+} from "@sheetwright/core/test/recutFactories";
 import { createUnsavedRun } from "@sheetwright/core/test/runFactories";
 import { editFirstPart } from "@sheetwright/core/test/syncFactories";
 import { grantPlan } from "@sheetwright/server/features/billing/grantPlan";
@@ -41,6 +45,22 @@ async function writeGuestDevice(): Promise<void> {
   await fillWorkspace(store, device.documents);
   await commitLargeProject(store);
   writeJsonFixture("guest.json", Object.fromEntries(device.storage.values));
+}
+
+/** Stores a started run with an edited recut and an edit of its unstarted sheets. */
+async function writeEditedJobDevice(): Promise<void> {
+  const device = await openStoredDevice(server.url);
+  await device.sessionStore.saveGuestSession("mm");
+  const driver = await createRunDriver({
+    inputs: createShelfInputs({ qty: 3 }),
+    store: await openGuestStore(device),
+  });
+  await driver.markFirstCut();
+  const recut = await driver.saveRecut();
+  await recut.saveEdit();
+  const continuation = await driver.splitRun();
+  await continuation.saveEdit();
+  writeJsonFixture("editedJob.json", Object.fromEntries(device.storage.values));
 }
 
 /** Resolves to the ID of the synced run. */
@@ -103,6 +123,7 @@ async function writeDatabase(user: TestUser, runId: string): Promise<void> {
 await server.start();
 try {
   const user = await server.signIn("maya@oakline.example");
+  await writeEditedJobDevice();
   await writeGuestDevice();
   await writeDatabase(user, await writeUserDevice(user));
 } finally {

@@ -6,6 +6,10 @@ import { findStartedReplacedRun } from "@sheetwright/core/recuts/concurrentCutti
 import { findContinuation } from "@sheetwright/core/recuts/linkedRuns";
 import { cancelRecut } from "@sheetwright/core/recuts/saveRecut";
 import { listRunRemnants } from "@sheetwright/core/remnants/runRemnants";
+import {
+  insertProjectCopies,
+  loadLocalCopy,
+} from "@sheetwright/core/sync/localCopies";
 import { RunDriver } from "@sheetwright/core/test/recutFactories";
 import { getRunStatus } from "@sheetwright/core/workshop/runStatus";
 import { describe, expect, it } from "vitest";
@@ -190,6 +194,23 @@ describe("syncing linked runs", () => {
 
     expect(await user.pullRecords("run")).toHaveLength(3);
     expect((await user.getAccount()).entitlement.monthlyCalcCount).toBe(1);
+  });
+
+  it("uploads a copy of a job with edited partial runs to another workspace", async () => {
+    const { maya } = await createTeam();
+    await maya.driver.markFirstCut();
+    await (await maya.driver.saveRecut()).saveEdit();
+    await (await maya.driver.splitRun()).saveEdit();
+    const localCopy = await loadLocalCopy(maya.store, maya.driver.projectId);
+    const otherUser = await server.signIn();
+    const otherDevice = await openDevice(server, otherUser);
+
+    await insertProjectCopies(otherDevice.store, [localCopy]);
+    await otherDevice.syncChanges();
+
+    expect(
+      (await otherUser.pullRecords("run")).map(({ kind }) => kind),
+    ).toEqual(["computed", "recut", "continuation", "continuation"]);
   });
 
   it("completes a continued run on a teammate's device", async () => {
