@@ -1,5 +1,6 @@
 import {
   getCutMarkCollection,
+  getRunCollection,
   getRunProgressCollection,
 } from "../records/collections";
 import type { CutMark } from "../records/cutMark";
@@ -9,6 +10,7 @@ import { isLiveRecord } from "../records/recordMetadata";
 import { type RecordState, selectRecords } from "../records/recordState";
 import type { RecordStore } from "../records/recordStore";
 import type { RunProgress } from "../records/runProgress";
+import { findReplacement } from "../recuts/linkedRuns";
 import { countDoneCuts, indexDoneCuts } from "./cutProgress";
 
 export type RunStatus = "draft" | "in_workshop" | "completed";
@@ -68,7 +70,17 @@ export function getJobStatus([
     : status;
 }
 
-/** Resolves to the runs of `projects` that are started and not completed. */
+async function isRunReplaced(
+  store: RecordStore,
+  projectId: string,
+  runId: string,
+): Promise<boolean> {
+  const runs = await store.loadRecords(getRunCollection(projectId));
+  const run = runs.find(({ id }) => id === runId);
+  return Boolean(run && findReplacement(runs.filter(isLiveRecord), run));
+}
+
+/** Resolves to the runs of `projects` that are started, and neither completed nor replaced. */
 export async function loadRunsInWorkshop(
   store: RecordStore,
   projects: readonly Project[],
@@ -81,7 +93,8 @@ export async function loadRunsInWorkshop(
       const marks = hasUnsentMarks(store.state.getState().outbox, progress.id)
         ? await store.loadRecords(getCutMarkCollection(progress.id))
         : undefined;
-      if (getRunStatus(progress, marks) === "in_workshop")
+      if (getRunStatus(progress, marks) !== "in_workshop") continue;
+      if (!(await isRunReplaced(store, project.id, progress.id)))
         runs.push({ project, runId: progress.id });
     }
   }

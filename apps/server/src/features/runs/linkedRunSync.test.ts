@@ -11,7 +11,10 @@ import {
   loadLocalCopy,
 } from "@sheetwright/core/sync/localCopies";
 import { RunDriver } from "@sheetwright/core/test/recutFactories";
-import { getRunStatus } from "@sheetwright/core/workshop/runStatus";
+import {
+  getRunStatus,
+  loadRunsInWorkshop,
+} from "@sheetwright/core/workshop/runStatus";
 import { describe, expect, it } from "vitest";
 import { openDevice, syncInOrder } from "../../test/cuttingDevices";
 import { setUpTestServer } from "../../test/testServer";
@@ -110,6 +113,15 @@ describe("syncing linked runs", () => {
       const { maya, mayaEdit } = await editOnBothDevices();
 
       expect(await listRecutIds(maya)).toEqual([mayaEdit.runId]);
+    });
+
+    it("is in the workshop once after two offline edits", async () => {
+      const { mayaEdit } = await editOnBothDevices();
+      const { store, projectId, runId } = mayaEdit;
+
+      expect(
+        await loadRunsInWorkshop(store, [{ id: projectId }]),
+      ).toMatchObject([{ runId }]);
     });
 
     it("keeps its offcut after two offline edits", async () => {
