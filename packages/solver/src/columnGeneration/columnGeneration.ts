@@ -1,18 +1,15 @@
 import { sortDescending, sumBy } from "../collections";
 import { PartialPlan } from "../plan/partialPlan";
+import { getRelativeCost } from "../plan/planScore";
 import { listSheetTypes } from "../problem/problem";
 import { reduceCost } from "../ruinRecreate/reduceCost";
 import { StockMixSelector } from "../ruinRecreate/stockMix";
 import { SEARCH_CONFIG } from "../search/config";
 import type { SearchContext } from "../search/searchContext";
 import type { Steps } from "../search/steps";
-import { type DiveNode, diveToPlan } from "./dive";
+import { type DiveNode, diveToPlan, estimateNodeCost } from "./dive";
 import { DiveTree } from "./diveTree";
-import {
-  generateColumns,
-  getWarmStart,
-  type WarmStart,
-} from "./generateColumns";
+import { generateColumns, type WarmStart } from "./generateColumns";
 import type { MasterProblem } from "./masterProblem";
 
 const CONFIG = SEARCH_CONFIG.columnGeneration;
@@ -41,7 +38,7 @@ export function createWarmStart({
       : 0,
   );
   return {
-    packings: [],
+    columns: [],
     duals: new Float64Array([...partDuals, ...stockDuals]),
   };
 }
@@ -74,8 +71,8 @@ export class ColumnGeneration {
         effort,
       );
       const costEstimate = master.estimateCost();
-      this.warmStart = getWarmStart(master);
-      yield* this.roundSolution(plan, master, effort);
+      this.warmStart = master;
+      yield* this.roundSolution({ plan, master, depth: 0 }, effort);
       for (let count = 0; count < effort * partialDiveCount; count++)
         yield* this.replaceWorstSheets(
           costEstimate,
@@ -90,28 +87,24 @@ export class ColumnGeneration {
     roundCount: number,
     effort: number,
   ): Steps<MasterProblem> {
-    const packings = [
-      ...new Set(this.context.incumbent.packings),
-      ...this.warmStart.packings,
-    ];
+    const { columns, duals } = this.warmStart;
+    const incumbentColumns = [...new Set(this.context.incumbent.packings)].map(
+      (packing) => ({ packing, bias: 0 }),
+    );
     return generateColumns(
       this.context,
       plan,
-      { packings, duals: this.warmStart.duals },
+      { columns: [...columns, ...incumbentColumns], duals },
       roundCount,
       effort,
     );
   }
 
-  /** Dives from the solution of `master`, and again from the best nodes while their estimates allow a saving. */
-  private *roundSolution(
-    plan: PartialPlan,
-    master: MasterProblem,
-    effort: number,
-  ): Steps {
+  /** Dives from `root`, and again from the best nodes while their estimates allow a saving. */
+  private *roundSolution(root: DiveNode, effort: number): Steps {
     const { context } = this;
     const tree = new DiveTree(context);
-    let start: DiveNode | null = { plan, master, depth: 0 };
+    let start: DiveNode | null = root;
     tree.addNodes([start]);
     for (
       let restartCount = 0;
@@ -163,6 +156,8 @@ export class ColumnGeneration {
       CONFIG.partialRoundCount,
       effort,
     );
-    yield* this.roundSolution(plan, master, effort);
+    const root = { plan, master, depth: 0 };
+    if (estimateNodeCost(root) < getRelativeCost(incumbent.packings))
+      yield* this.roundSolution(root, effort);
   }
 }

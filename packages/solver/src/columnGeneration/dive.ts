@@ -2,12 +2,13 @@ import { sortDescending, sumBy } from "../collections";
 import type { Packing } from "../packing/packing";
 import { completePlan } from "../patterns/packSequentially";
 import type { PartialPlan } from "../plan/partialPlan";
+import { getRelativeCost } from "../plan/planScore";
 import { getMaxStockArea } from "../problem/problem";
 import { SEARCH_CONFIG } from "../search/config";
 import type { Random } from "../search/random";
 import type { SearchContext } from "../search/searchContext";
 import type { Steps } from "../search/steps";
-import { generateColumns, getWarmStart } from "./generateColumns";
+import { generateColumns } from "./generateColumns";
 import type { MasterProblem } from "./masterProblem";
 import type { PatternColumn } from "./patternColumn";
 
@@ -50,6 +51,11 @@ export interface DiveNode {
   readonly depth: number;
 }
 
+/** Returns the relative cost of the fixed sheets plus that of the relaxation. */
+export function estimateNodeCost({ plan, master }: DiveNode): number {
+  return getRelativeCost(plan.packings) + master.estimateCost();
+}
+
 interface DiveResult {
   packings: Packing[];
   /** The nodes below the start from which another dive could differ. */
@@ -83,7 +89,7 @@ export function* diveToPlan(
     master = yield* generateColumns(
       context,
       plan,
-      getWarmStart(master),
+      master,
       CONFIG.roundsPerLevel,
       effort,
     );

@@ -1,8 +1,7 @@
 import { sortDescending } from "../collections";
-import { getRelativeCost } from "../plan/planScore";
 import { SEARCH_CONFIG } from "../search/config";
 import { getTargetCost, type SearchContext } from "../search/searchContext";
-import type { DiveNode } from "./dive";
+import { type DiveNode, estimateNodeCost } from "./dive";
 
 const CONFIG = SEARCH_CONFIG.dive;
 
@@ -21,8 +20,7 @@ export class DiveTree {
 
   addNodes(nodes: readonly DiveNode[]): void {
     for (const node of nodes) {
-      const costEstimate =
-        getRelativeCost(node.plan.packings) + node.master.estimateCost();
+      const costEstimate = estimateNodeCost(node);
       this.rankedNodes.push({ node, costEstimate, restartCount: 0 });
     }
   }

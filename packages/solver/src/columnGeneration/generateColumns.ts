@@ -1,5 +1,4 @@
 import { convertToNested } from "../packing/convertPacking";
-import type { Packing } from "../packing/packing";
 import { generatePacking } from "../patterns/generatePacking";
 import { improvePacking } from "../patterns/improvePacking";
 import { Knapsack } from "../patterns/knapsack";
@@ -10,18 +9,15 @@ import { SEARCH_CONFIG } from "../search/config";
 import type { SearchContext } from "../search/searchContext";
 import type { Steps } from "../search/steps";
 import { MasterProblem } from "./masterProblem";
+import type { PatternColumn } from "./patternColumn";
 import { recombineColumns } from "./recombineColumns";
 
 const CONFIG = SEARCH_CONFIG.pricing;
 
-/** The columns and duals from which a master problem starts. */
+/** The columns and duals from which a master problem starts, usually those of another. */
 export interface WarmStart {
-  packings: readonly Packing[];
+  columns: readonly Pick<PatternColumn, "packing" | "bias">[];
   duals: Float64Array;
-}
-
-export function getWarmStart({ columns, duals }: MasterProblem): WarmStart {
-  return { packings: columns.map(({ packing }) => packing), duals };
 }
 
 /** Offers every packing that short local searches visit. Most start from a column in use. */
@@ -82,8 +78,8 @@ export function* generateColumns(
     (temperaturePerWaste * context.incumbent.wasteShare) /
     effort ** coolingExponent;
   const master = new MasterProblem(plan, warmStart.duals.slice(), temperature);
-  for (const packing of warmStart.packings) {
-    master.addPacking(packing);
+  for (const { packing, bias } of warmStart.columns) {
+    master.addPacking(packing, bias);
     yield;
   }
   yield* master.improveSolution();

@@ -54,21 +54,21 @@ export class MasterProblem {
   }
 
   /** Adds `packing` without the parts that exceed the open demand. */
-  addPacking(packing: Packing): void {
+  addPacking(packing: Packing, bias = 0): void {
     const { stockType, partHash } = packing;
     const hash = hashColumn(stockType, partHash);
     if (this.hashes.has(hash) || this.limits[getStockRow(stockType)] === 0)
       return;
 
-    const column = createColumn(packing, hash, this.limits);
+    const column = createColumn(packing, hash, bias, this.limits);
     if (column.maxCopyCount < 1) {
       const draft = packing.createDraft();
       const openCounts = column.rows.map((row) => this.limits[row]);
       draft.removeParts(
-        ({ index }) => --openCounts[column.rows.indexOf(index)] < 0,
+        ({ partType }) => --openCounts[column.rows.indexOf(partType.index)] < 0,
       );
       this.addPacking(draft);
-    } else if (column.rows[0] < this.partRowCount) {
+    } else if (packing.listParts().length > 0) {
       this.hashes.add(hash);
       this.columns.push(column);
     }

@@ -28,6 +28,7 @@ export function hashColumn(stockType: StockType, partHash: number): number {
 export function createColumn(
   packing: Packing,
   hash: number,
+  bias: number,
   limits: Float64Array,
 ): PatternColumn {
   const rows: number[] = [];
@@ -60,7 +61,7 @@ export function createColumn(
     coefficients,
     maxCopyCount,
     level: 0,
-    bias: 0,
+    bias,
   };
 }
 

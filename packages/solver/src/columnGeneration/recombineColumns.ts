@@ -8,6 +8,7 @@ import {
   type Block,
   convertToBlock,
   convertToPacking,
+  createPartBlock,
   joinBlocks,
   MIN_GAIN,
 } from "../patterns/block";
@@ -23,8 +24,24 @@ import type { Steps } from "../search/steps";
 import { BlockSweep, NO_BLOCK, sortByBreadth } from "./blockSweep";
 import { collectHoles, fillHole, type Hole } from "./hole";
 import type { MasterProblem } from "./masterProblem";
+import { dropCheapParts, rotateBlock } from "./transformBlock";
 
 const CONFIG = SEARCH_CONFIG.recombination;
+
+/** Omits parts of little value, which would only shrink holes and exhaust demand. */
+function createParentLayout(
+  { tree, stockType }: TreePacking,
+  knapsack: Knapsack,
+): Block {
+  const { partTypes } = stockType.footprints;
+  const layout = convertToBlock(tree, tree.root, partTypes, knapsack);
+  const valueShare =
+    CONFIG.maxDroppedValueShare * knapsack.random.sampleFloat();
+  return (
+    dropCheapParts(layout, (valueShare * layout.value) / stockType.area) ??
+    layout
+  );
+}
 
 /** Returns the holes of random columns, preferring high levels. Blocks only move between stock of equal kerf and grain. */
 function* sampleHoles(
@@ -48,14 +65,8 @@ function* sampleHoles(
       stockType.footprints !== footprints
     )
       continue;
-    const { tree } = packing;
-    if (holes.length + tree.getNodeCount() > maxHoleCount) break;
-    const parentLayout = convertToBlock(
-      tree,
-      tree.root,
-      footprints.partTypes,
-      knapsack,
-    );
+    if (holes.length + packing.tree.getNodeCount() > maxHoleCount) break;
+    const parentLayout = createParentLayout(packing, knapsack);
     const minGain = master.getAdmissionValue(stockType) - parentLayout.value;
     collectHoles({ stockType, parentLayout, minGain, layout: null }, holes);
     yield;
@@ -63,16 +74,26 @@ function* sampleHoles(
   return holes;
 }
 
-/** Omits whole layouts of several parts, which fit no other hole. */
-function listDistinctBlocks(holes: readonly Hole[]): Block[] {
-  const hashes = new Set<number>();
+/** Returns the open parts and the distinct pairs in `holes`, in each orientation. A whole layout fits no other hole. */
+function listBlocks(
+  holes: readonly Hole[],
+  { partTypes, values }: Knapsack,
+  footprints: FootprintTable,
+): Block[] {
   const blocks: Block[] = [];
+  for (const { index } of partTypes) {
+    for (const footprint of footprints.byPartType[index])
+      blocks.push(createPartBlock(footprint, values));
+  }
+  const hashes = new Set<number>();
   for (const { block, outerHole } of holes) {
+    if (outerHole === null || block.partType !== null) continue;
     const hash = block.partHash ^ hashInteger(block.width) ^ block.height;
-    if ((outerHole === null && block.partType === null) || hashes.has(hash))
-      continue;
+    if (hashes.has(hash)) continue;
     hashes.add(hash);
     blocks.push(block);
+    const rotatedBlock = rotateBlock(block, footprints, values);
+    if (rotatedBlock) blocks.push(rotatedBlock);
   }
   return blocks;
 }
@@ -143,7 +164,7 @@ export function* recombineColumns(
 ): Steps {
   const { footprints } = knapsack.random.sampleItem(stockTypes);
   const holes = yield* sampleHoles(master, knapsack, footprints);
-  const blocks = listDistinctBlocks(holes);
+  const blocks = listBlocks(holes, knapsack, footprints);
   // The local search already replaces single parts.
   const largeHoles = holes.filter(
     ({ block, outerHole }) => block.partType === null || outerHole === null,

@@ -5,7 +5,7 @@ import {
 } from "../problem/problem";
 import { SEARCH_CONFIG } from "../search/config";
 import type { Random } from "../search/random";
-import { canFitSlot, type Packing, type Slot } from "./packing";
+import { canFitSlot, getFreeArea, type Packing, type Slot } from "./packing";
 
 const CONFIG = SEARCH_CONFIG.bestFit;
 
@@ -41,12 +41,13 @@ export function findBestFit(
   getPenalty: FitPenalty,
   random: Random,
 ): Insertion | null {
-  const { shortSide, longSide } = partType;
+  const { shortSide, longSide, area } = partType;
   let bestInsertion: Insertion | null = null;
   let bestPenalty = Infinity;
 
   for (let sheetIndex = 0; sheetIndex < packings.length; sheetIndex++) {
     const packing = packings[sheetIndex];
+    if (getFreeArea(packing) < area) continue;
     const slots = packing.getSlots();
     if (shortSide > slots.maxShortSide || longSide > slots.maxLongSide)
       continue;

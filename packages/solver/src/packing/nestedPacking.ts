@@ -134,9 +134,9 @@ export class NestedPacking implements DraftPacking {
     this.setPlacedParts(keptParts);
   }
 
-  removeParts(shouldRemove: (partType: PartType) => boolean): void {
+  removeParts(shouldRemove: (footprint: Footprint) => boolean): void {
     this.setPlacedParts(
-      this.placedParts.filter(({ partType }) => !shouldRemove(partType)),
+      this.placedParts.filter((placedPart) => !shouldRemove(placedPart)),
     );
   }
 

@@ -31,7 +31,7 @@ export interface Packing {
   getSlots(): SlotList;
   /** Returns whether the saw settings allow `footprint`, which must fit `slot`, to go there. */
   canInsertPart(slot: Slot, footprint: Footprint): boolean;
-  listParts(): PartType[];
+  listParts(): readonly PartType[];
   listPlacedParts(): readonly PlacedPart[];
   /** Returns a copy, on `stockType` if given. The parts must fit it. */
   createDraft(stockType?: StockType): DraftPacking;
@@ -46,7 +46,7 @@ export interface DraftPacking extends Packing {
   /** Removes a few adjacent parts and appends them to `removedParts`. */
   removeRandomParts(random: Random, removedParts: PartType[]): void;
   /** Calls `shouldRemove` once per part instance. */
-  removeParts(shouldRemove: (partType: PartType) => boolean): void;
+  removeParts(shouldRemove: (footprint: Footprint) => boolean): void;
 }
 
 /** Mixes the bits of `integer`, so that sums of hashes rarely collide. */

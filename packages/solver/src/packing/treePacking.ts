@@ -2,11 +2,16 @@ import { isAllowedFootprint } from "../problem/allowedFootprints";
 import type { Footprint, PartType, StockType } from "../problem/problem";
 import { SEARCH_CONFIG } from "../search/config";
 import type { Random } from "../search/random";
-import { CutTree, HORIZONTAL, NO_NODE } from "./cutTree";
+import { type CutTree, HORIZONTAL, NO_NODE } from "./cutTree";
 import { findInfeasibleNode } from "./findInfeasibleNode";
 import { type DraftPacking, hashInteger, type PlacedPart } from "./packing";
 import { insertIntoSlot, type TreeSlot, TreeSlotList } from "./treeSlot";
-import { collectParts, countLeaves, placeLeaves } from "./treeTraversal";
+import {
+  collectParts,
+  countLeaves,
+  getLeafFootprint,
+  placeLeaves,
+} from "./treeTraversal";
 
 /** Adds the slots of a non-empty tree. It defines which layouts the search can reach. */
 export type SlotRule = (
@@ -15,13 +20,11 @@ export type SlotRule = (
   stockType: StockType,
 ) => void;
 
-/** The buffer in which an insertion is checked before it is made. */
-const trialTree = new CutTree();
-
 /** A packing that edge-to-edge cuts can produce. It always meets the constraints of its stock type. */
 export class TreePacking implements DraftPacking {
   private readonly slots: TreeSlotList;
   private areSlotsCurrent = false;
+  private cachedParts: readonly PartType[] | null = null;
 
   private constructor(
     public stockType: StockType,
@@ -44,7 +47,9 @@ export class TreePacking implements DraftPacking {
       packing.updateTotals(partType, 1);
     if (stockType.constraints) {
       tree.setMinPieceSize(stockType.constraints.minPieceSize);
-      packing.removeInfeasibleNodes([]);
+      packing.removeParts(
+        (footprint) => !isAllowedFootprint(stockType, footprint),
+      );
     }
     return packing;
   }
@@ -70,16 +75,18 @@ export class TreePacking implements DraftPacking {
     const { stockType } = this;
     if (stockType.constraints === null) return true;
     if (!isAllowedFootprint(stockType, footprint)) return false;
-    trialTree.copyFrom(this.tree);
+    const trialTree = this.tree.clone();
     insertIntoSlot(trialTree, slot, footprint);
     return findInfeasibleNode(trialTree, stockType) === NO_NODE;
   }
 
-  listParts(): PartType[] {
+  listParts(): readonly PartType[] {
+    if (this.cachedParts) return this.cachedParts;
     const { tree, stockType } = this;
     const parts: PartType[] = [];
     if (tree.root !== NO_NODE)
       collectParts(tree, tree.root, stockType.footprints.partTypes, parts);
+    this.cachedParts = parts;
     return parts;
   }
 
@@ -102,13 +109,13 @@ export class TreePacking implements DraftPacking {
     this.partArea = source.partArea;
     this.partHash = source.partHash;
     this.tree.copyFrom(source.tree);
-    this.areSlotsCurrent = false;
+    this.invalidateCaches();
   }
 
   insertPart(slot: TreeSlot, footprint: Footprint): void {
     insertIntoSlot(this.tree, slot, footprint);
     this.updateTotals(footprint.partType, 1);
-    this.areSlotsCurrent = false;
+    this.invalidateCaches();
   }
 
   removeRandomParts(random: Random, removedParts: PartType[]): void {
@@ -125,7 +132,7 @@ export class TreePacking implements DraftPacking {
     this.removeInfeasibleNodes(removedParts);
   }
 
-  removeParts(shouldRemove: (partType: PartType) => boolean): void {
+  removeParts(shouldRemove: (footprint: Footprint) => boolean): void {
     const { tree } = this;
     const { partTypes } = this.stockType.footprints;
     for (let index = 0; index < tree.getNodeCount(); index++) {
@@ -133,11 +140,16 @@ export class TreePacking implements DraftPacking {
       if (
         node !== NO_NODE &&
         tree.isLeaf(node) &&
-        shouldRemove(partTypes[tree.getPartTypeIndex(node)])
+        shouldRemove(getLeafFootprint(tree, node, partTypes))
       )
         this.removeSubtree(node, []);
     }
     this.removeInfeasibleNodes([]);
+  }
+
+  private invalidateCaches(): void {
+    this.areSlotsCurrent = false;
+    this.cachedParts = null;
   }
 
   private updateTotals({ area, index }: PartType, countChange: number): void {
@@ -168,6 +180,6 @@ export class TreePacking implements DraftPacking {
     for (let index = firstIndex; index < removedParts.length; index++)
       this.updateTotals(removedParts[index], -1);
     this.tree.removeNode(node);
-    this.areSlotsCurrent = false;
+    this.invalidateCaches();
   }
 }

@@ -1,5 +1,5 @@
 import { groupBy, sortDescending, sumBy } from "../collections";
-import type { PartType } from "../problem/problem";
+import type { Footprint, PartType } from "../problem/problem";
 import {
   type CutTree,
   getCrossDimension,
@@ -15,6 +15,18 @@ export function listChildren(tree: CutTree, node: number): number[] {
   for (; child !== NO_NODE; child = tree.getNextSibling(child))
     children.push(child);
   return children;
+}
+
+export function getLeafFootprint(
+  tree: CutTree,
+  leaf: number,
+  partTypes: readonly PartType[],
+): Footprint {
+  return {
+    width: tree.getSize(leaf, HORIZONTAL),
+    height: tree.getSize(leaf, VERTICAL),
+    partType: partTypes[tree.getPartTypeIndex(leaf)],
+  };
 }
 
 function getLeafArea(tree: CutTree, node: number): number {
@@ -69,14 +81,12 @@ export function placeLeaves(
   const placedParts: PlacedPart[] = [];
   function placeNode(node: number, x: number, y: number): void {
     if (tree.isLeaf(node)) {
-      const partType = partTypes[tree.getPartTypeIndex(node)];
-      placedParts.push({
-        x,
-        y,
-        width: tree.getSize(node, HORIZONTAL),
-        height: tree.getSize(node, VERTICAL),
-        partType,
-      });
+      const { width, height, partType } = getLeafFootprint(
+        tree,
+        node,
+        partTypes,
+      );
+      placedParts.push({ x, y, width, height, partType });
       return;
     }
     const dimension = tree.getDimension(node);

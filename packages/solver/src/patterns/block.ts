@@ -4,9 +4,9 @@ import {
   type Dimension,
   HORIZONTAL,
   NO_NODE,
-  VERTICAL,
 } from "../packing/cutTree";
 import { hashInteger, type Packing } from "../packing/packing";
+import { getLeafFootprint } from "../packing/treeTraversal";
 import {
   type Footprint,
   getBreadth,
@@ -101,14 +101,11 @@ export function convertToBlock(
   partTypes: readonly PartType[],
   knapsack: Knapsack,
 ): Block {
-  if (tree.isLeaf(node)) {
-    const footprint = {
-      width: tree.getSize(node, HORIZONTAL),
-      height: tree.getSize(node, VERTICAL),
-      partType: partTypes[tree.getPartTypeIndex(node)],
-    };
-    return createPartBlock(footprint, knapsack.values);
-  }
+  if (tree.isLeaf(node))
+    return createPartBlock(
+      getLeafFootprint(tree, node, partTypes),
+      knapsack.values,
+    );
 
   const dimension = tree.getDimension(node);
   let child = tree.getFirstChild(node);

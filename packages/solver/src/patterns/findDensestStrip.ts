@@ -46,13 +46,20 @@ function listCandidates(
   width: number,
   height: number,
 ): Footprint[] {
+  const { partTypes, shortSideIndex, availableCounts } = knapsack;
   const candidates: Footprint[] = [];
   const shortSide = Math.min(width, height);
-  for (const partType of knapsack.partTypes) {
-    if (
-      partType.shortSide > shortSide ||
-      knapsack.availableCounts[partType.index] === 0
-    )
+  const longSide = Math.max(width, height);
+  for (
+    let position = shortSideIndex.findNarrowPosition(
+      partTypes.length - 1,
+      shortSide,
+    );
+    position >= 0 && candidates.length < CONFIG.maxCandidateCount;
+    position = shortSideIndex.findNarrowPosition(position - 1, shortSide)
+  ) {
+    const partType = partTypes[position];
+    if (partType.longSide > longSide || availableCounts[partType.index] === 0)
       continue;
     for (const footprint of getFootprints(stockType, partType)) {
       if (
@@ -64,7 +71,6 @@ function listCandidates(
       )
         candidates.push(footprint);
     }
-    if (candidates.length >= CONFIG.maxCandidateCount) break;
   }
   return candidates;
 }

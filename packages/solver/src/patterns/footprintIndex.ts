@@ -1,13 +1,12 @@
 import { type Dimension, HORIZONTAL } from "../packing/cutTree";
 import type { Footprint } from "../problem/problem";
+import { BreadthIndex } from "./breadthIndex";
 
 /** Footprints in ascending order of their length in one dimension, as flat arrays for fast scans. */
 export class FootprintIndex {
   readonly lengths: number[];
-  readonly breadths: number[];
+  readonly breadthIndex: BreadthIndex;
   readonly partTypeIndices: number[];
-  /** Per position, the nearest earlier one of smaller breadth, or -1. */
-  private readonly narrowerPositions: number[] = [];
 
   constructor(
     readonly footprints: readonly Footprint[],
@@ -16,20 +15,10 @@ export class FootprintIndex {
     const widths = footprints.map(({ width }) => width);
     const heights = footprints.map(({ height }) => height);
     this.lengths = dimension === HORIZONTAL ? widths : heights;
-    this.breadths = dimension === HORIZONTAL ? heights : widths;
+    this.breadthIndex = new BreadthIndex(
+      dimension === HORIZONTAL ? heights : widths,
+    );
     this.partTypeIndices = footprints.map(({ partType }) => partType.index);
-    for (const [position, breadth] of this.breadths.entries())
-      this.narrowerPositions.push(
-        this.findNarrowPosition(position - 1, breadth - 1),
-      );
-  }
-
-  /** Returns the last position up to `lastPosition` whose breadth is at most `maxBreadth`, or -1. */
-  findNarrowPosition(lastPosition: number, maxBreadth: number): number {
-    let position = lastPosition;
-    while (position >= 0 && this.breadths[position] > maxBreadth)
-      position = this.narrowerPositions[position];
-    return position;
   }
 
   /** Returns the last position whose length is at most `maxLength`, or -1. */

@@ -3,6 +3,7 @@ import { HORIZONTAL, VERTICAL } from "../packing/cutTree";
 import type { FootprintTable, PartType, StockType } from "../problem/problem";
 import type { Random } from "../search/random";
 import type { SearchContext } from "../search/searchContext";
+import { BreadthIndex } from "./breadthIndex";
 import { FootprintIndex } from "./footprintIndex";
 
 /**
@@ -14,8 +15,10 @@ export class Knapsack {
   readonly wasteShare: number;
   readonly cutType: CutType;
   readonly random: Random;
-  /** The part types in demand, in descending order of their initial value. */
+  /** The part types in demand, in ascending order of their initial value. */
   readonly partTypes: readonly PartType[];
+  /** The short sides of `partTypes`. */
+  readonly shortSideIndex: BreadthIndex;
   /** The demand that the packing in progress has not used. */
   readonly availableCounts: Int32Array;
   private readonly indexCache = new Map<FootprintTable, FootprintIndex[]>();
@@ -30,7 +33,10 @@ export class Knapsack {
     this.random = random;
     this.partTypes = problem.partTypes
       .filter(({ index }) => demands[index] > 0)
-      .sort((first, second) => values[second.index] - values[first.index]);
+      .sort((first, second) => values[first.index] - values[second.index]);
+    this.shortSideIndex = new BreadthIndex(
+      this.partTypes.map(({ shortSide }) => shortSide),
+    );
     this.availableCounts = demands.slice();
   }
 

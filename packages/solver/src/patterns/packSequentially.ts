@@ -77,30 +77,39 @@ function listNextStockTypes(
   return remnants.length > 0 ? [remnants[0]] : stockTypes;
 }
 
-/**
- * Completes `plan` sheet by sheet: takes the packing with the best value per cost
- * and repeats it as demand allows. An `effort` of 0 is one greedy pass per sheet.
- */
+/** Returns the packing with the best value per cost, or null when no open part fits the remaining stock. */
+function* packNextSheet(
+  plan: PartialPlan,
+  knapsack: Knapsack,
+  effort: number,
+): Steps<Packing | null> {
+  let bestPacking: Packing | null = null;
+  let bestRatio = 0;
+  for (const stockType of listNextStockTypes(plan, knapsack)) {
+    const { packing, value } = yield* packSheet(knapsack, stockType, effort);
+    const ratio = value / stockType.relativeCost;
+    if (ratio > bestRatio) {
+      bestPacking = packing;
+      bestRatio = ratio;
+    }
+  }
+  return bestPacking;
+}
+
+/** Completes `plan` sheet by sheet, and repeats each as demand allows. An `effort` of 0 is one greedy pass per sheet. */
 export function* packSequentially(
   context: SearchContext,
   plan: PartialPlan,
   values: Float64Array,
   effort: number,
 ): Steps {
-  const knapsack = new Knapsack(context, values, plan.demands);
   for (;;) {
-    let bestPacking: Packing | null = null;
-    let bestRatio = 0;
-    for (const stockType of listNextStockTypes(plan, knapsack)) {
-      const { packing, value } = yield* packSheet(knapsack, stockType, effort);
-      const ratio = value / stockType.relativeCost;
-      if (ratio > bestRatio) {
-        bestPacking = packing;
-        bestRatio = ratio;
-      }
+    const knapsack = new Knapsack(context, values, plan.demands);
+    for (let count = 0; count < CONFIG.patternsPerKnapsack; count++) {
+      const packing = yield* packNextSheet(plan, knapsack, effort);
+      if (packing === null) return;
+      plan.addCopies(packing, Infinity);
     }
-    if (bestPacking === null) return;
-    plan.addCopies(bestPacking, Infinity);
   }
 }
 

@@ -31,19 +31,20 @@ function scanSlot(
   choice: Choice,
 ): void {
   const { random, values, availableCounts } = knapsack;
-  const { lengths, breadths, partTypeIndices } = index;
+  const { lengths, breadthIndex, partTypeIndices } = index;
+  const { breadths } = breadthIndex;
   const { areaPrice, remainderShare, noise } = weights;
   const maxLength = index.dimension === HORIZONTAL ? slot.width : slot.height;
   const maxBreadth = index.dimension === HORIZONTAL ? slot.height : slot.width;
   let openCount = CONFIG.candidateCount;
 
   for (
-    let position = index.findNarrowPosition(
+    let position = breadthIndex.findNarrowPosition(
       index.findLastPosition(maxLength),
       maxBreadth,
     );
     position >= 0 && openCount > 0;
-    position = index.findNarrowPosition(position - 1, maxBreadth)
+    position = breadthIndex.findNarrowPosition(position - 1, maxBreadth)
   ) {
     if (availableCounts[partTypeIndices[position]] === 0) continue;
     openCount--;

@@ -16,11 +16,18 @@ interface OpenPart {
   openCount: number;
 }
 
-function getPackingKey(packing: Packing): string {
-  const partKeys = packing
-    .listPlacedParts()
-    .map(({ x, y, width, partType }) => `${partType.index},${width},${x},${y}`);
-  return `${packing.stockType.index}:${partKeys.sort().join(";")}`;
+/** A packing with its coordinates, and the number of sheets that use it. */
+interface PlacedPacking {
+  stockType: StockType;
+  placedParts: readonly PlacedPart[];
+  count: number;
+}
+
+function getPackingKey({ stockType, placedParts }: PlacedPacking): string {
+  const partKeys = placedParts.map(
+    ({ x, y, width, partType }) => `${partType.index},${width},${x},${y}`,
+  );
+  return `${stockType.index}:${partKeys.sort().join(";")}`;
 }
 
 /** Returns the placement of `part`, or those of all members when it represents a set. */
@@ -62,12 +69,12 @@ function createPlacements(
 
 /** Assigns parts from `openPartsByType` to as many of `maxCount` copies of `packing` as can be identical. */
 function takePattern(
-  packing: Packing,
+  packing: PlacedPacking,
   maxCount: number,
   openPartsByType: OpenPart[][],
 ): Pattern {
   const usedCounts = new Map<OpenPart, number>();
-  const placements = packing.listPlacedParts().flatMap((placedPart) => {
+  const placements = packing.placedParts.flatMap((placedPart) => {
     const openParts = openPartsByType[placedPart.partType.index];
     while (openParts[0].openCount === 0) openParts.shift();
     const [openPart] = openParts;
@@ -94,15 +101,18 @@ export function exportPatterns(
   const openPartsByType = problem.partTypes.map(({ parts }) =>
     parts.map((part) => ({ part, openCount: part.qty })),
   );
-  const sortedCounts = sortDescending(
+  const placedPackings = sortDescending(
     [...countItems(packings)],
     ([packing]) => packing.partArea / packing.stockType.area,
-  );
-  const groups = groupBy(sortedCounts, ([packing]) => getPackingKey(packing));
+  ).map(([packing, count]) => ({
+    stockType: packing.stockType,
+    placedParts: packing.listPlacedParts(),
+    count,
+  }));
   const patterns: Pattern[] = [];
-  for (const group of groups.values()) {
-    const [[packing]] = group;
-    let openCount = sumBy(group, ([, count]) => count);
+  for (const group of groupBy(placedPackings, getPackingKey).values()) {
+    const [packing] = group;
+    let openCount = sumBy(group, ({ count }) => count);
     while (openCount > 0) {
       const pattern = takePattern(packing, openCount, openPartsByType);
       patterns.push(pattern);

@@ -94,6 +94,8 @@ export const SEARCH_CONFIG = {
   sequentialPacking: {
     areaExponent: 1.07,
     movesPerEffort: 15,
+    /** Exhausted part types slow every scan, so the knapsack is rebuilt after this many patterns. */
+    patternsPerKnapsack: 200,
     maxRemovalCount: 2,
   },
   valueCorrection: {
@@ -134,7 +136,7 @@ export const SEARCH_CONFIG = {
     /** A level is at most this multiple of the copies that demand allows. */
     maxLevelFactor: 2,
     /** Gradient steps per round. */
-    stepCount: 24,
+    stepCount: 10,
     stepSize: 1,
     momentum: 0.5,
     /** The share of a column's log weight that it keeps for the next round. The minimum lets an unused column return. */
@@ -144,16 +146,16 @@ export const SEARCH_CONFIG = {
     maxShortfall: 1.5,
     /** A column enters when its reduced cost is below this many temperatures. */
     admissionTemperatures: 1,
-    minColumnCount: 50,
+    minColumnCount: 100,
     columnsPerRow: 2,
     pruningFactor: 1.3,
   },
   pricing: {
     minAttemptCount: 4,
     attemptsPerPartType: 0.05,
-    movesPerAttempt: 14,
+    movesPerAttempt: 12,
     maxRemovalCount: 3,
-    newPackingProbability: 0.1,
+    newPackingProbability: 0.05,
     minStartLevel: 0.04,
     /** Rounds between runs of the dynamic program. */
     tabulationInterval: 8,
@@ -163,8 +165,10 @@ export const SEARCH_CONFIG = {
   recombination: {
     /** Holes sampled per round. Each also contributes its block. */
     minHoleCount: 300,
-    holesPerPartType: 10,
-    maxHoleCount: 4000,
+    holesPerPartType: 12,
+    maxHoleCount: 6000,
+    /** A column loses the parts whose value per area is below a random share of its own, up to this one. */
+    maxDroppedValueShare: 0.8,
     /** Per hole and dimension. */
     scannedBlockCount: 16,
     /** Of the table that finds the best block for a length. */
@@ -187,9 +191,9 @@ export const SEARCH_CONFIG = {
     levelsPerRestart: 2,
     /** By how many sheets, over the waste share, the estimate of a restart node may exceed the target. */
     tolerancePerWaste: 0.5,
-    /** The last sheets are packed sequentially. */
-    greedySheetCount: 1,
-    completionEffort: 4,
+    /** Open parts of less than this many sheets are packed sequentially. */
+    greedySheetCount: 0.4,
+    completionEffort: 12,
   },
 
   ruinRecreate: {
