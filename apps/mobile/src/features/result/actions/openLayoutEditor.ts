@@ -5,6 +5,7 @@ import {
   hasSuccessor,
   isPartialRun,
 } from "@sheetwright/core/recuts/linkedRuns";
+import { loadRunGroup } from "@sheetwright/core/recuts/loadRunGroup";
 import { findReplacementBlocker } from "@sheetwright/core/recuts/replaceRun";
 import { findKeptSheetIndices } from "@sheetwright/core/recuts/splitRun";
 import { router } from "expo-router";
@@ -13,11 +14,15 @@ import type { RunResult } from "@/features/runs/runResult";
 import { getLayoutEditorRoute } from "@/lib/projectRoutes";
 
 /** Opens the editor on the sheets that can still change, or says why there are none. */
-export function openLayoutEditor(
+export async function openLayoutEditor(
   store: RecordStore,
-  { project, run, cuttingRun }: RunResult,
+  result: RunResult,
   sheetIndex: number,
-): void {
+): Promise<void> {
+  const { project, run } = result;
+  // Edit can be pressed before Result has loaded the marks.
+  const cuttingRun =
+    result.cuttingRun ?? (await loadRunGroup(store, project.id, run.id))?.run;
   const runs =
     selectLiveRecords(store.state.getState(), getRunCollection(project.id)) ??
     [];

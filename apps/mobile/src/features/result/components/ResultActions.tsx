@@ -13,6 +13,7 @@ import { QuoteAction } from "@/features/quotes/components/QuoteAction";
 import type { RunResult } from "@/features/runs/runResult";
 import { usePaneDimensions } from "@/lib/paneDimensions";
 import { getCompareRoute, getWorkshopRoute } from "@/lib/projectRoutes";
+import { runUserAction } from "@/lib/runUserAction";
 import { useWindowLayout } from "@/lib/windowLayout";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { openLayoutEditor } from "../actions/openLayoutEditor";
@@ -54,7 +55,9 @@ export function ResultActions({
         label="Edit"
         icon={PencilSimpleIcon}
         disabled={run.sheetsUsed === 0}
-        onPress={() => openLayoutEditor(store, result, sheetIndex)}
+        onPress={() =>
+          runUserAction(() => openLayoutEditor(store, result, sheetIndex))
+        }
       />
       {isQuotable(result.content) && <QuoteAction result={result} />}
       <ExportActions result={result} hasShareButton={!isCondensed} />
