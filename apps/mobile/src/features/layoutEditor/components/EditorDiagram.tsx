@@ -5,7 +5,7 @@ import {
   removeGroups,
 } from "@sheetwright/core/layoutEditing/draftSheet";
 import { drawEditorMarks } from "@sheetwright/core/layoutEditing/drawEditorMarks";
-import { type ReactElement, useMemo } from "react";
+import { type ReactElement, useDeferredValue, useMemo } from "react";
 import { View } from "react-native";
 import { Gesture } from "react-native-gesture-handler";
 import { Drawing } from "@/components/Drawing";
@@ -16,6 +16,7 @@ import { createZoomGesture } from "@/features/diagram/createZoomGesture";
 import { useZoom } from "@/features/diagram/hooks/useZoom";
 import { useThemeColors } from "@/lib/theme";
 import { useDragGesture } from "../hooks/useDragGesture";
+import type { LayoutEditor } from "../hooks/useLayoutEditor";
 import { usePressGestures } from "../hooks/usePressGestures";
 import { useEditorContext } from "../layoutEditorContext";
 import { DraggedGroup } from "./DraggedGroup";
@@ -30,6 +31,13 @@ interface EditorDiagramProps {
   onActivate: () => void;
 }
 
+/** The dragged group already shows where it was dropped, so the redraw follows the notice and the toolbar. */
+function useDeferredDrop(editor: LayoutEditor): LayoutEditor {
+  const deferredEditor = useDeferredValue(editor);
+  const isDropping = deferredEditor.feedback.drag && !editor.feedback.drag;
+  return isDropping ? deferredEditor : editor;
+}
+
 /** Three layers: the diagram, which a drag leaves untouched, the editor's marks and the dragged group. */
 export function EditorDiagram({
   size,
@@ -37,8 +45,9 @@ export function EditorDiagram({
   onActivate,
 }: EditorDiagramProps): ReactElement {
   const editor = useEditorContext();
-  const { sheet, unit, feedback, draftProblems } = editor;
-  const { sheetIndex, selectedGroup } = editor.draft;
+  const { sheet, unit, feedback, draft, draftProblems } =
+    useDeferredDrop(editor);
+  const { sheetIndex, selectedGroup } = draft;
   const palette = useThemeColors();
   const controls = useZoom(sheet.stock.bounds, size, sheetIndex);
   const drag = useDragGesture(editor, controls, isSnapEnabled);
