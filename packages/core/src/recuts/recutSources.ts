@@ -7,7 +7,7 @@ import { getDoneFlags, indexDoneCuts } from "../workshop/cutProgress";
 import type { CutSheet } from "../workshop/cutSheets";
 import type { RunGroup, StoredRun } from "./loadRunGroup";
 import type { RecutStock } from "./recutContent";
-import { getRemainingQty } from "./remainingStock";
+import { getRemainingQty, listConsumingRuns } from "./remainingStock";
 
 interface SizedStock extends RecutStock {
   areaMm2: number;
@@ -91,17 +91,9 @@ function listRemnantSources(run: StoredRun): RemnantSource[] {
     }));
 }
 
-function listSheetSources({
-  run,
-  linkedRuns,
-  calculatedRun,
-}: RunGroup): SheetSource[] {
-  // A continuation's snapshot already excludes the sheets of the runs that it continues, and of the recuts before its calculation.
-  const consumingRuns = linkedRuns.filter(
-    ({ summary, recut }) =>
-      summary.number >= (recut ? calculatedRun : run.summary).number,
-  );
-  return run.content.snapshot.sheets.map((sheet) => ({
+function listSheetSources(group: RunGroup): SheetSource[] {
+  const consumingRuns = listConsumingRuns(group);
+  return group.run.content.snapshot.sheets.map((sheet) => ({
     kind: "sheet",
     remnant: null,
     stockSheetId: sheet.id,

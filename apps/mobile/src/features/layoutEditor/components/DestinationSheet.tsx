@@ -6,6 +6,7 @@ import {
 } from "@sheetwright/core/layoutEditing/destinations";
 import { convertSheetToLayout } from "@sheetwright/core/layoutEditing/draftSheet";
 import type { PlacementGroup } from "@sheetwright/core/layoutEditing/placementGroup";
+import { deductRecutSheets } from "@sheetwright/core/recuts/remainingStock";
 import { formatSheetName } from "@sheetwright/core/runs/formatFigures";
 import { formatSize } from "@sheetwright/core/units/formatLength";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
@@ -18,6 +19,8 @@ import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
 import { SheetThumbnail } from "@/components/LayoutThumbnail";
 import { ListRow } from "@/components/ListRow";
+import { useRunGroup } from "@/features/recuts/hooks/useRunGroup";
+import type { LoadedRun } from "@/features/runs/components/RunLoader";
 import type { LayoutEditor } from "../hooks/useLayoutEditor";
 
 interface DestinationSheetProps {
@@ -59,13 +62,20 @@ function DestinationRow({
   );
 }
 
-export function DestinationSheet(props: DestinationSheetProps): ReactElement {
+export function DestinationSheet({
+  source: { project, run },
+  ...props
+}: DestinationSheetProps & { source: LoadedRun }): ReactElement {
   const {
     editor: { job, draft },
     group,
     onClose,
   } = props;
-  const destinations = listDestinations(job, draft.sheets, {
+  const { data: runGroup } = useRunGroup(project.id, run.id);
+  const sheets = runGroup
+    ? deductRecutSheets(job.sheets, runGroup)
+    : job.sheets;
+  const destinations = listDestinations({ ...job, sheets }, draft.sheets, {
     sheetIndex: draft.sheetIndex,
     group,
   });

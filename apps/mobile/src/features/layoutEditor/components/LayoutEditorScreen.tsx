@@ -95,7 +95,11 @@ export function LayoutEditorScreen(source: EditorSource): ReactElement {
           </DrawingSurface>
         </EditorBody>
         {overlay === "move" && (
-          <MoveSheet editor={editor} onClose={() => setOverlay(null)} />
+          <MoveSheet
+            editor={editor}
+            source={source}
+            onClose={() => setOverlay(null)}
+          />
         )}
         {overlay === "sawingOptions" && (
           <SawingOptionsSheet

@@ -6,6 +6,7 @@ import { Banner } from "@/components/Banner";
 import { BottomSheet } from "@/components/BottomSheet";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
+import type { LoadedRun } from "@/features/runs/components/RunLoader";
 import { getEditorNotice } from "../editorNotice";
 import type { LayoutEditor } from "../hooks/useLayoutEditor";
 import { DestinationSheet } from "./DestinationSheet";
@@ -16,9 +17,11 @@ import { PositionRow } from "./PositionRow";
 /** Moves a group without dragging, on its sheet or to another one. */
 export function MoveSheet({
   editor,
+  source,
   onClose,
 }: {
   editor: LayoutEditor;
+  source: LoadedRun;
   onClose: () => void;
 }): ReactElement {
   const { draft, mode, dispatch } = editor;
@@ -42,7 +45,14 @@ export function MoveSheet({
       />
     );
   if (page === "destinations")
-    return <DestinationSheet editor={editor} group={group} onClose={onClose} />;
+    return (
+      <DestinationSheet
+        editor={editor}
+        source={source}
+        group={group}
+        onClose={onClose}
+      />
+    );
 
   return (
     <BottomSheet
