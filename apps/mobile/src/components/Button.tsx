@@ -86,13 +86,14 @@ export function Button({
       aria-busy={loading}
       disabled={disabled || loading}
       onPress={() => onPress()}
+      opacityClassName={fillClassName ? undefined : "active:opacity-60"}
       className={twMerge(
         "web:hover:opacity-90 items-center justify-center py-1",
         radiusClassName,
         iconPosition === "start" ? "flex-row" : "flex-row-reverse",
         sizeStyle.className,
         fillClassName && (isCompact ? "-my-1 py-2" : fillClassName),
-        !fillClassName && "min-h-11 min-w-11 px-2 active:opacity-60",
+        !fillClassName && "min-h-11 min-w-11 px-2",
         className,
       )}
       {...pressableProps}

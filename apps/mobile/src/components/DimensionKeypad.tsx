@@ -3,11 +3,11 @@ import {
   isKeyEnabled,
   type KeypadKey,
 } from "@sheetwright/core/editor/keypadKeys";
+import { clsx } from "clsx";
 import { BackspaceIcon } from "phosphor-react-native/src/icons/Backspace";
 import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
-import { twMerge } from "tailwind-merge";
 import { DimensionKey } from "./DimensionKey";
 import { KeyboardBar } from "./KeyboardBar";
 import type { IconComponent } from "./types";
@@ -99,7 +99,7 @@ export function DimensionKeypad({
       aria-label="Keypad"
       // Stops a browser from moving the focus from the field to the pressed key.
       onPointerDown={(event) => event.preventDefault()}
-      className={twMerge("bg-gray-3 gap-1.5 p-2", className)}
+      className={clsx("bg-gray-3 gap-1.5 p-2", className)}
     >
       {hasInchKeys && (
         <View className="h-11 flex-row gap-1.5">

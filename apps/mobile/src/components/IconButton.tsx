@@ -14,6 +14,7 @@ interface IconButtonProps {
   iconSize?: number;
   weight?: "regular" | "bold" | "fill";
   className?: string;
+  opacityClassName?: string;
 }
 
 export function IconButton({
@@ -25,6 +26,7 @@ export function IconButton({
   iconSize = 22,
   weight = "regular",
   className,
+  opacityClassName,
 }: IconButtonProps): ReactElement {
   const { gray } = useThemeColors();
 
@@ -33,6 +35,7 @@ export function IconButton({
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
+      opacityClassName={opacityClassName}
       className={twMerge(
         "active:bg-gray-4 web:hover:bg-gray-4 h-11 w-11 items-center justify-center rounded-full",
         className,

@@ -48,7 +48,8 @@ export function Stepper({
         playHaptic("selection");
         onChange(nextValue);
       }}
-      className="active:bg-transparent active:opacity-50"
+      className="active:bg-transparent"
+      opacityClassName="active:opacity-50"
     />
   ));
 

@@ -1,9 +1,9 @@
+import { clsx } from "clsx";
 import type { ReactElement, ReactNode } from "react";
 import { View, type ViewStyle } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { twMerge } from "tailwind-merge";
 import { SHADOWS } from "@/lib/designTokens";
 import { KeyboardAvoidingLayer } from "./KeyboardAvoidingLayer";
 import { usePanelMotion } from "./usePanelMotion";
@@ -58,7 +58,7 @@ export function Panel({
         <View
           role={role}
           aria-label={label}
-          className={twMerge(
+          className={clsx(
             "border-gray-6 shrink overflow-hidden",
             isCentered ? "rounded-3xl border pt-3" : "rounded-t-3xl border-t",
             className,

@@ -50,7 +50,8 @@ export function RowLabels({
         aria-label="Show the next sheet"
         disabled={sheetCount <= 1}
         onPress={onNextSheet}
-        className="justify-center gap-1 pl-3 active:opacity-60"
+        className="justify-center gap-1 pl-3"
+        opacityClassName="active:opacity-60"
         style={{ height: table.layoutHeight }}
       >
         <CellText variant="caption" className="text-gray-10">

@@ -42,7 +42,8 @@ export function LayoutEditorScreen(source: EditorSource): ReactElement {
           subtitle={`Sheet ${formatInteger(draft.sheetIndex + 1)} of ${formatInteger(draft.sheets.length)}`}
           left={
             <Touchable
-              className="min-h-11 justify-center px-2 active:opacity-60"
+              className="min-h-11 justify-center px-2"
+              opacityClassName="active:opacity-60"
               disabled={isSaving}
               onPress={() =>
                 router.dismissTo(getResultRoute(project.id, run.id))

@@ -23,6 +23,9 @@ import { getMaterialSelectProps } from "@/features/materials/materialSelectProps
 import type { PartForm } from "../../hooks/usePartForm";
 import { PartOptionsCard } from "./PartOptionsCard";
 
+/** Three rows of 44 points, and the border. */
+const OPTIONS_CARD_HEIGHT = 134;
+
 interface PartFieldsProps {
   partForm: PartForm;
   inputs: ProjectInputs;
@@ -72,7 +75,7 @@ export function PartFields({
       {errors.shapeId?.message ? (
         <InlineError message={errors.shapeId.message} />
       ) : null}
-      <View className="min-h-[134px]">
+      <View style={{ minHeight: OPTIONS_CARD_HEIGHT }}>
         <DeferredMount>
           <PartOptionsCard
             partForm={partForm}

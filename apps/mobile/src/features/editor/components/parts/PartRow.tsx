@@ -97,10 +97,12 @@ export function PartRow({
       onLongPress={onLongPress}
       onPress={onPress}
       {...hoverProps}
+      opacityClassName="active:opacity-100"
       className={clsx(
-        "web:-outline-offset-2 active:bg-gray-3 min-h-[47px] flex-row items-center gap-2.5 px-4 active:opacity-100",
+        "web:-outline-offset-2 active:bg-gray-3 min-h-[47px] flex-row items-center gap-2.5 px-4",
         hasSizeColumn ? "py-1" : "py-2",
-        problem ? "bg-error-surface" : "bg-card web:hover:bg-gray-3",
+        !isSelected &&
+          (problem ? "bg-error-surface" : "bg-card web:hover:bg-gray-3"),
         isSelected && "bg-accent-2 web:hover:bg-accent-2",
       )}
     >
