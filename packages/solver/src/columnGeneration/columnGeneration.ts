@@ -1,4 +1,5 @@
 import { sortDescending, sumBy } from "../collections";
+import type { Packing } from "../packing/packing";
 import { PartialPlan } from "../plan/partialPlan";
 import { getRelativeCost } from "../plan/planScore";
 import { listSheetTypes } from "../problem/problem";
@@ -7,8 +8,7 @@ import { StockMixSelector } from "../ruinRecreate/stockMix";
 import { SEARCH_CONFIG } from "../search/config";
 import type { SearchContext } from "../search/searchContext";
 import type { Steps } from "../search/steps";
-import { type DiveNode, diveToPlan, estimateNodeCost } from "./dive";
-import { DiveTree } from "./diveTree";
+import { diveToPlan } from "./dive";
 import { generateColumns, type WarmStart } from "./generateColumns";
 import type { MasterProblem } from "./masterProblem";
 
@@ -57,8 +57,6 @@ export class ColumnGeneration {
 
   /** Never ends. */
   *runDives(): Steps {
-    const hasMixedStock = listSheetTypes(this.context.problem).length > 1;
-    const partialDiveCount = hasMixedStock ? CONFIG.partialDiveCount : 0;
     for (
       let effort: number = CONFIG.firstEffort;
       ;
@@ -72,8 +70,8 @@ export class ColumnGeneration {
       );
       const costEstimate = master.estimateCost();
       this.warmStart = master;
-      yield* this.roundSolution({ plan, master, depth: 0 }, effort);
-      for (let count = 0; count < effort * partialDiveCount; count++)
+      yield* this.roundSolution(plan, master, effort);
+      for (let count = 0; count < effort * CONFIG.partialDiveCount; count++)
         yield* this.replaceWorstSheets(
           costEstimate,
           CONFIG.partialEffortShare * effort,
@@ -100,64 +98,62 @@ export class ColumnGeneration {
     );
   }
 
-  /** Dives from `root`, and again from the best nodes while their estimates allow a saving. */
-  private *roundSolution(root: DiveNode, effort: number): Steps {
+  /** Dives from `master`, the relaxation of `plan`, and repairs the result by ruin and recreate. */
+  private *roundSolution(
+    plan: PartialPlan,
+    master: MasterProblem,
+    effort: number,
+  ): Steps {
     const { context } = this;
-    const tree = new DiveTree(context);
-    let start: DiveNode | null = root;
-    tree.addNodes([start]);
-    for (
-      let restartCount = 0;
-      start && restartCount <= effort * CONFIG.maxRestartCount;
-      restartCount++
-    ) {
-      const { priorityNoise, restartNoise } = SEARCH_CONFIG.dive;
-      const { packings, nodes } = yield* diveToPlan(
-        context,
-        start,
-        effort,
-        restartCount === 0 ? priorityNoise : restartNoise,
-      );
-      context.incumbent.offerPlan(packings);
-      yield* reduceCost(context, this.mixSelector, packings, {
-        moveCount: effort * CONFIG.repairMoveCount,
-        maxSheetCount: CONFIG.repairSheetCount,
-      });
-      tree.addNodes(nodes);
-      start = tree.selectRestartNode();
-    }
+    const packings = yield* diveToPlan(context, plan, master, effort);
+    context.incumbent.offerPlan(packings);
+    yield* reduceCost(context, this.mixSelector, packings, {
+      moveCount: effort * CONFIG.repairMoveCount,
+      maxSheetCount: CONFIG.repairSheetCount,
+    });
   }
 
-  /** Keeps the incumbent's sheets of lowest reduced cost and dives for the rest, within a cheaper stock mix. */
+  /** Returns the incumbent's sheets without a random number of those with the highest reduced cost. */
+  private selectKeptSheets(): Packing[] {
+    const { incumbent, random } = this.context;
+    const { duals } = this.warmStart;
+    const sortedPackings = sortDescending(
+      incumbent.packings,
+      (packing) =>
+        sumBy(packing.listParts(), ({ index }) => duals[index]) *
+          random.sampleNoise(CONFIG.replacementNoise) -
+        packing.stockType.relativeCost,
+    );
+    const replacedCount =
+      CONFIG.minReplacedSheetCount +
+      random.sampleIndex(
+        CONFIG.maxReplacedSheetCount - CONFIG.minReplacedSheetCount + 1,
+      );
+    return sortedPackings.slice(0, -replacedCount);
+  }
+
+  /** A partial dive within a cheaper stock mix. It ends early when a relaxation rules that mix out. */
   private *replaceWorstSheets(costEstimate: number, effort: number): Steps {
-    const { problem, incumbent, random } = this.context;
+    const { problem, incumbent } = this.context;
+    const tolerance = CONFIG.tolerancePerWaste * incumbent.wasteShare;
     const mix = this.mixSelector.selectCheaperMix(
       incumbent.packings,
-      costEstimate - CONFIG.estimateTolerance,
+      costEstimate - tolerance,
     );
+    yield;
     if (!mix) return;
 
-    const sortedPackings = sortDescending(incumbent.packings, (packing) => {
-      const value = sumBy(
-        packing.listParts(),
-        ({ index }) => this.warmStart.duals[index],
-      );
-      return (
-        value * random.sampleNoise(CONFIG.replacementNoise) -
-        packing.stockType.relativeCost
-      );
-    });
     const plan = new PartialPlan(problem);
-    plan.supplies.set(mix);
-    for (const packing of sortedPackings.slice(0, -CONFIG.replacedSheetCount))
-      plan.addCopies(packing, 1);
+    // With one sheet size the relaxation already minimizes the sheet count.
+    if (listSheetTypes(problem).length > 1) plan.supplies.set(mix);
+    for (const packing of this.selectKeptSheets()) plan.addCopies(packing, 1);
     const master = yield* this.solveRelaxation(
       plan,
       CONFIG.partialRoundCount,
       effort,
     );
-    const root = { plan, master, depth: 0 };
-    if (estimateNodeCost(root) < getRelativeCost(incumbent.packings))
-      yield* this.roundSolution(root, effort);
+    const planEstimate = getRelativeCost(plan.packings) + master.estimateCost();
+    if (planEstimate - tolerance <= this.mixSelector.getMixCost(mix))
+      yield* this.roundSolution(plan, master, effort);
   }
 }

@@ -40,9 +40,7 @@ describe("generateColumns", () => {
 describe("diveToPlan", () => {
   it("rounds the relaxation to the optimal plan", () => {
     const { context, plan, master } = solveRelaxation(STRIPS);
-    const { packings } = runSteps(
-      diveToPlan(context, { plan, master, depth: 0 }, 1, 0),
-    );
+    const packings = runSteps(diveToPlan(context, plan, master, 1));
     expect(packings).toHaveLength(9);
   });
 });

@@ -96,7 +96,11 @@ export function* generateColumns(
       round % CONFIG.tabulationInterval === 0 &&
       canTabulate(knapsack, stockType)
     ) {
-      for (const packing of yield* tabulatePackings(knapsack, stockType))
+      for (const packing of yield* tabulatePackings(
+        knapsack,
+        stockType,
+        effort,
+      ))
         master.addPacking(packing);
     }
     yield* recombineColumns(master, knapsack, stockTypes);

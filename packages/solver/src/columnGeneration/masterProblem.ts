@@ -78,13 +78,9 @@ export class MasterProblem {
     return this.hashes.has(hashColumn(stockType, partHash));
   }
 
-  /** Returns the sum of part duals above which a packing of `stockType` is a candidate for the solution. */
+  /** Returns the sum of part duals above which a packing of `stockType` has a negative reduced cost. */
   getAdmissionValue(stockType: StockType): number {
-    return (
-      stockType.relativeCost -
-      this.duals[getStockRow(stockType)] -
-      CONFIG.admissionTemperatures * this.temperature
-    );
+    return stockType.relativeCost - this.duals[getStockRow(stockType)];
   }
 
   /** Moves the solution towards the optimum, and drops the least used columns when there are too many. */

@@ -11,14 +11,14 @@ import {
 import { MasterProblem } from "./masterProblem";
 import { recombineColumns } from "./recombineColumns";
 
-/** Starts from one column per part type and duals by area, and returns the added packings. */
+/** Starts from one column per part type and duals that price a sheet at 90% of its area, and returns the added packings. */
 function recombineSingleParts(parts) {
   const context = createSearchContext(createSquareJob(parts));
   const { partTypes, stockTypes } = context.problem;
   const [stockType] = stockTypes;
   const plan = new PartialPlan(context.problem);
   const duals = Float64Array.of(
-    ...partTypes.map(({ area }) => area / stockType.area),
+    ...partTypes.map(({ area }) => area / (0.9 * stockType.area)),
     0,
   );
   const master = new MasterProblem(plan, duals, 0.01);

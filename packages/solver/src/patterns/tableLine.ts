@@ -21,34 +21,37 @@ export class TableLine {
 
   constructor(
     private readonly dimension: Dimension,
-    private readonly cellSize: number,
     cellCount: number,
   ) {
     this.lengths = new Int32Array(cellCount + 1);
     this.values = new Float64Array(cellCount + 1);
   }
 
-  /** Returns the best pair of blocks that is at most `maxLength` long, or the last block if that is as good. */
+  /** Returns the best pair of blocks for the next cell, which ends at `maxLength`, or the last block if that is as good. */
   findBestBlock(maxLength: number): Block | null {
     const { lengths, values } = this;
-    const lastBlock = this.blocks[this.blocks.length - 1];
-    let bestValue = values[this.blocks.length - 1];
+    const nextCell = this.blocks.length;
+    let bestValue = values[nextCell - 1];
     let bestCell = 0;
     for (const cell of this.indivisibleCells) {
       if (2 * lengths[cell] > maxLength) break;
       const value =
-        values[cell] + values[this.findCell(maxLength - lengths[cell])];
+        values[cell] + values[this.findPartnerCell(cell, nextCell, maxLength)];
       if (value > bestValue + MIN_GAIN) {
         bestValue = value;
         bestCell = cell;
       }
     }
-    return bestCell === 0 ? lastBlock : this.createPair(bestCell, maxLength);
+    return bestCell === 0
+      ? this.blocks[nextCell - 1]
+      : this.createPair(bestCell, nextCell, maxLength);
   }
 
+  /** Returns the pairs for the last cell, which ends at `maxLength`. */
   listPairs(maxLength: number): Block[] {
+    const lastCell = this.blocks.length - 1;
     return this.indivisibleCells.flatMap(
-      (cell) => this.createPair(cell, maxLength) ?? [],
+      (cell) => this.createPair(cell, lastCell, maxLength) ?? [],
     );
   }
 
@@ -60,18 +63,25 @@ export class TableLine {
     if (isIndivisible) this.indivisibleCells.push(cell);
   }
 
-  /** Returns the last cell whose block is at most `maxLength` long. */
-  private findCell(maxLength: number): number {
-    const cell = Math.min(
-      this.blocks.length - 1,
-      Math.ceil(maxLength / this.cellSize),
-    );
-    return cell - Number(this.lengths[cell] > maxLength);
+  /** Returns the last cell whose block fits behind that of `cell` within `pairCell`, which ends at `maxLength`. */
+  private findPartnerCell(
+    cell: number,
+    pairCell: number,
+    maxLength: number,
+  ): number {
+    // The block of `pairCell - cell` always fits. The next one may, because blocks end before their cells do.
+    const candidateCell = Math.min(this.blocks.length - 1, pairCell - cell + 1);
+    const pairLength = this.lengths[cell] + this.lengths[candidateCell];
+    return candidateCell - Number(pairLength > maxLength);
   }
 
-  private createPair(cell: number, maxLength: number): Block | null {
+  private createPair(
+    cell: number,
+    pairCell: number,
+    maxLength: number,
+  ): Block | null {
     const first = this.blocks[cell];
-    const second = this.blocks[this.findCell(maxLength - this.lengths[cell])];
+    const second = this.blocks[this.findPartnerCell(cell, pairCell, maxLength)];
     return first && second ? joinBlocks(this.dimension, first, second) : first;
   }
 }

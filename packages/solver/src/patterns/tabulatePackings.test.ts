@@ -23,7 +23,7 @@ describe("tabulatePackings", () => {
       new PartialPlan(context.problem).demands,
     );
     const [bestPacking] = runSteps(
-      tabulatePackings(knapsack, context.problem.stockTypes[0]),
+      tabulatePackings(knapsack, context.problem.stockTypes[0], 0.4),
     );
     expect(bestPacking.listParts()).toHaveLength(expected);
   });

@@ -18,11 +18,7 @@ function fillRow(
   sheetWidth: number,
   maxHeight: number,
 ): TableLine {
-  const row = new TableLine(
-    HORIZONTAL,
-    sheetWidth / columns.length,
-    columns.length,
-  );
+  const row = new TableLine(HORIZONTAL, columns.length);
   for (let index = 0; index < columns.length; index++) {
     const maxWidth = Math.floor(((index + 1) * sheetWidth) / columns.length);
     const rowBlock = row.findBestBlock(maxWidth);
@@ -57,15 +53,20 @@ export function canTabulate(
 /**
  * Returns the most valuable guillotine packings that the dynamic program of Gilmore
  * and Gomory finds on a grid. Blocks keep their exact size, so no rounding error
- * accumulates, and the grid varies between calls.
+ * accumulates, and the grid varies between calls. It is finer for a higher `effort`.
  */
 export function* tabulatePackings(
   knapsack: Knapsack,
   stockType: StockType,
+  effort: number,
 ): Steps<Packing[]> {
   const { width, height } = stockType;
+  const minCellCount = Math.min(
+    CONFIG.maxCellCount,
+    CONFIG.cellsPerEffort * effort,
+  );
   const cellCount = Math.round(
-    CONFIG.minCellCount * knapsack.random.sampleNoise(CONFIG.cellCountNoise),
+    minCellCount * knapsack.random.sampleNoise(CONFIG.cellCountNoise),
   );
   const partBlocks = knapsack.partTypes
     .flatMap((partType) => getFootprints(stockType, partType))
@@ -73,7 +74,7 @@ export function* tabulatePackings(
     .map((footprint) => createPartBlock(footprint, knapsack.values));
   const columns = Array.from(
     { length: cellCount },
-    () => new TableLine(VERTICAL, height / cellCount, cellCount),
+    () => new TableLine(VERTICAL, cellCount),
   );
   const rows: TableLine[] = [];
   for (let index = 0; index < cellCount; index++) {

@@ -25,12 +25,6 @@ export class PartialPlan {
       this.addCopies(packing, count);
   }
 
-  clone(): PartialPlan {
-    const plan = new PartialPlan(this.problem, this.packings);
-    plan.supplies.set(this.supplies);
-    return plan;
-  }
-
   listOpenPartTypes(): PartType[] {
     return this.problem.partTypes.filter(
       ({ index }) => this.demands[index] > 0,

@@ -30,6 +30,14 @@ export class StockMixSelector {
     return mix;
   }
 
+  /** Returns the relative cost of the new sheets in `mix`. */
+  getMixCost(mix: StockMix): number {
+    return sumBy(
+      this.sheetTypes,
+      ({ index, relativeCost }) => mix[index] * relativeCost,
+    );
+  }
+
   /** Returns a cheaper mix near that of `packings` with much spare area, or null when no sample has spare area. */
   selectCheaperMix(
     packings: readonly Packing[],
@@ -42,11 +50,7 @@ export class StockMixSelector {
     let bestPriority = 0;
     for (let sample = 0; sample < sampleCount; sample++) {
       const mix = this.sampleCheaperMix(currentMix);
-      const relativeCost = sumBy(
-        this.sheetTypes,
-        (stockType) => mix[stockType.index] * stockType.relativeCost,
-      );
-      if (relativeCost < minRelativeCost) continue;
+      if (this.getMixCost(mix) < minRelativeCost) continue;
       const area = sumBy(
         this.context.problem.stockTypes,
         (stockType) => mix[stockType.index] * stockType.area,

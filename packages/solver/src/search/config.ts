@@ -62,7 +62,7 @@ export const SEARCH_CONFIG = {
     /** For the first plan, which must be fast. */
     greedySampleCount: 3,
     /** Footprints considered per rectangle. */
-    maxCandidateCount: 300,
+    maxCandidateCount: 120,
     /** A higher exponent favours more valuable leading parts. */
     leaderBias: 3,
   },
@@ -82,9 +82,10 @@ export const SEARCH_CONFIG = {
     maxInsertionCount: 48,
   },
   tabulation: {
-    /** Grid cells per side of the sheet. */
-    minCellCount: 90,
-    cellCountNoise: 0.8,
+    /** Grid cells per side of the sheet, before the noise. */
+    cellsPerEffort: 300,
+    maxCellCount: 280,
+    cellCountNoise: 0.5,
     packingCount: 20,
     minSheetsPerPartType: 1,
     /** The most copies of the smallest part that a sheet may hold. */
@@ -92,7 +93,7 @@ export const SEARCH_CONFIG = {
   },
 
   sequentialPacking: {
-    areaExponent: 1.07,
+    areaExponent: 1.05,
     movesPerEffort: 15,
     /** Exhausted part types slow every scan, so the knapsack is rebuilt after this many patterns. */
     patternsPerKnapsack: 200,
@@ -107,23 +108,22 @@ export const SEARCH_CONFIG = {
   columnGeneration: {
     /** Effort grows with each relaxation and multiplies round, move and dive counts. */
     firstEffort: 0.4,
-    effortIncrement: 0.7,
+    effortIncrement: 0.4,
     maxEffort: 8,
-    rootRoundCount: 30,
+    rootRoundCount: 36,
     /** Of scarce stock, for its first dual. */
     expectedFillRatio: 0.85,
     /** Ruin and recreate on the emptiest sheets after a dive. */
     repairMoveCount: 2000,
     repairSheetCount: 10,
-    /** Further dives from the nodes of the first, per relaxation. */
-    maxRestartCount: 4,
-    /** With several sheet sizes: dives that replace only the worst sheets of the incumbent, each in another mix, per full dive. */
-    partialDiveCount: 8,
-    /** They are skipped for a mix that costs this many sheets less than the relaxation. */
-    estimateTolerance: 0.02,
-    partialEffortShare: 0.3,
+    /** Dives that replace only the worst sheets of the incumbent, per full dive. */
+    partialDiveCount: 12,
+    /** By how many sheets, over the waste share, a relaxation may exceed the cost of a partial dive's mix. */
+    tolerancePerWaste: 0.4,
+    partialEffortShare: 0.4,
     partialRoundCount: 12,
-    replacedSheetCount: 14,
+    minReplacedSheetCount: 4,
+    maxReplacedSheetCount: 12,
     replacementNoise: 0.01,
   },
   masterProblem: {
@@ -136,16 +136,14 @@ export const SEARCH_CONFIG = {
     /** A level is at most this multiple of the copies that demand allows. */
     maxLevelFactor: 2,
     /** Gradient steps per round. */
-    stepCount: 10,
+    stepCount: 14,
     stepSize: 1,
     momentum: 0.5,
     /** The share of a column's log weight that it keeps for the next round. The minimum lets an unused column return. */
-    biasShare: 0.95,
+    biasShare: 0.98,
     minLogWeight: -2,
     /** Caps the logarithm of demand over coverage in one step. */
     maxShortfall: 1.5,
-    /** A column enters when its reduced cost is below this many temperatures. */
-    admissionTemperatures: 1,
     minColumnCount: 100,
     columnsPerRow: 2,
     pruningFactor: 1.3,
@@ -158,14 +156,14 @@ export const SEARCH_CONFIG = {
     newPackingProbability: 0.05,
     minStartLevel: 0.04,
     /** Rounds between runs of the dynamic program. */
-    tabulationInterval: 8,
+    tabulationInterval: 10,
     /** Replaces `stripGeneration.sampleCount` for a new packing. */
     stripSampleCount: 4,
   },
   recombination: {
     /** Holes sampled per round. Each also contributes its block. */
     minHoleCount: 300,
-    holesPerPartType: 12,
+    holesPerPartType: 16,
     maxHoleCount: 6000,
     /** A column loses the parts whose value per area is below a random share of its own, up to this one. */
     maxDroppedValueShare: 0.8,
@@ -179,18 +177,8 @@ export const SEARCH_CONFIG = {
     /** Of the open sheets, per level. */
     fixedShare: 0.2,
     roundsPerLevel: 7,
-    largePartBias: 1.5,
-    /** The largest logarithm of a random factor on a fixing priority; `restartNoise` on the first level of a restart. */
+    largePartBias: 0.7,
     priorityNoise: 0.2,
-    restartNoise: 2,
-    /** A restart needs this many levels below its node. */
-    minRestartLevelCount: 2,
-    /** The expected rise of the estimate per level, in sheets, over the square root of the waste share. */
-    levelLossFactor: 0.08,
-    /** Each restart from a node ranks it as this many levels shallower. */
-    levelsPerRestart: 2,
-    /** By how many sheets, over the waste share, the estimate of a restart node may exceed the target. */
-    tolerancePerWaste: 0.5,
     /** Open parts of less than this many sheets are packed sequentially. */
     greedySheetCount: 0.4,
     completionEffort: 12,

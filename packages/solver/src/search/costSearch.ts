@@ -1,15 +1,15 @@
 import type { LowerBounds } from "../bounds/lowerBounds";
 import { ColumnGeneration } from "../columnGeneration/columnGeneration";
 import { runValueCorrection } from "../patterns/valueCorrection";
-import { compareTotals, type PlanScore } from "../plan/planScore";
-import { countInstances } from "../problem/problem";
+import {
+  compareTotals,
+  getRelativeCost,
+  type PlanScore,
+} from "../plan/planScore";
+import { countInstances, listSheetTypes } from "../problem/problem";
 import { runRuinRecreate } from "../ruinRecreate/reduceCost";
 import { SEARCH_CONFIG } from "./config";
-import {
-  getMoveScale,
-  getTargetCost,
-  type SearchContext,
-} from "./searchContext";
+import { getMoveScale, type SearchContext } from "./searchContext";
 import type { Steps } from "./steps";
 
 const CONFIG = SEARCH_CONFIG.schedule;
@@ -19,6 +19,13 @@ export function isCostOptimal(
   bounds: LowerBounds,
 ): boolean {
   return unplacedArea === 0 && compareTotals(cost, bounds.cost) <= 0;
+}
+
+/** Returns the relative cost of a plan with one sheet less, or null when a smaller saving is possible. */
+function getTargetCost({ problem, incumbent }: SearchContext): number | null {
+  const sheetTypes = listSheetTypes(problem);
+  if (sheetTypes.length !== 1 || incumbent.score.unplacedArea > 0) return null;
+  return getRelativeCost(incumbent.packings) - sheetTypes[0].relativeCost;
 }
 
 /** Returns whether the relaxation costs more than a plan with one sheet less, by a margin that falls with each dive. */
@@ -78,7 +85,9 @@ export class CostSearch {
       stalledCount < maxStalledCount &&
       !isSavingUnlikely(context, costEstimates.slice(firstDiveIndex))
     ) {
-      for (const { steps, iterationCount } of this.takeTurns(ruinRecreate)) {
+      for (const { steps, iterationCount } of this.planNextTurns(
+        ruinRecreate,
+      )) {
         for (let openCount = iterationCount; openCount > 0; openCount--) {
           if (isCostOptimal(incumbent.score, this.bounds)) return;
           const { materialRevision } = incumbent;
@@ -94,7 +103,7 @@ export class CostSearch {
     }
   }
 
-  private takeTurns(ruinRecreate: Steps): Turn[] {
+  private planNextTurns(ruinRecreate: Steps): Turn[] {
     const hasDived = this.columnGeneration.costEstimates.length > 0;
     const valueCorrectionTurn =
       this.leadIterationCount + (hasDived ? 0 : CONFIG.valueCorrectionTurn);

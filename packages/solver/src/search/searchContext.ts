@@ -1,10 +1,5 @@
 import type { Incumbent } from "../plan/incumbent";
-import { getRelativeCost } from "../plan/planScore";
-import {
-  countInstances,
-  listSheetTypes,
-  type Problem,
-} from "../problem/problem";
+import { countInstances, type Problem } from "../problem/problem";
 import { SEARCH_CONFIG } from "./config";
 import type { Random } from "./random";
 
@@ -15,16 +10,6 @@ export interface SearchContext {
   readonly incumbent: Incumbent;
   /** True once the local searches may leave the guillotine layouts. */
   isNestingEnabled: boolean;
-}
-
-/** Returns the relative cost of a plan with one sheet less, or null when a smaller saving is possible. */
-export function getTargetCost({
-  problem,
-  incumbent,
-}: SearchContext): number | null {
-  const sheetTypes = listSheetTypes(problem);
-  if (sheetTypes.length !== 1 || incumbent.score.unplacedArea > 0) return null;
-  return getRelativeCost(incumbent.packings) - sheetTypes[0].relativeCost;
 }
 
 /** Returns a factor of at most 1 for move counts: a job with few instances needs few moves, and many parts per sheet make them slow. */
