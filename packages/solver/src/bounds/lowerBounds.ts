@@ -74,12 +74,17 @@ function findCheapestCover(
   return bestCost;
 }
 
-export function* computeLowerBounds(problem: Problem): Steps<LowerBounds> {
+/** A higher `evaluationCount` tries more dual feasible functions. */
+export function* computeLowerBounds(
+  problem: Problem,
+  evaluationCount: number = SEARCH_CONFIG.bounds.evaluationCount,
+): Steps<LowerBounds> {
   const { partTypes, stockTypes } = problem;
   const partArea = SAFETY_FACTOR * getTotalPartArea(problem);
   const areaBound = partArea / getMaxStockArea(problem);
   const shareBound =
-    SAFETY_FACTOR * (yield* computeShareBound(partTypes, stockTypes, () => 1));
+    SAFETY_FACTOR *
+    (yield* computeShareBound(partTypes, stockTypes, () => 1, evaluationCount));
   const sheetCount = Math.ceil(Math.max(areaBound, shareBound));
   if (stockTypes.length === 1)
     return { sheetCount, cost: sheetCount * stockTypes[0].cost };
@@ -91,6 +96,7 @@ export function* computeLowerBounds(problem: Problem): Steps<LowerBounds> {
     ),
     stockTypes.filter(({ isRemnant }) => !isRemnant),
     ({ cost }) => cost,
+    evaluationCount,
   );
   return {
     sheetCount,

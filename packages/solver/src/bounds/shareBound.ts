@@ -41,9 +41,10 @@ function listThresholds(
 function tabulateShares(
   options: readonly Option[],
   side: keyof Size,
+  evaluationCount: number,
 ): Float64Array[] {
   const thresholdCount = Math.floor(
-    Math.sqrt(CONFIG.maxEvaluationCount / options.length) / 2,
+    Math.sqrt(evaluationCount / options.length) / 2,
   );
   return listDualFeasibleFunctions(
     listThresholds(options, side, thresholdCount),
@@ -81,11 +82,13 @@ function sumCheapestOptions(
 /**
  * Returns a lower bound on the total weight of the sheets that hold `partTypes`.
  * The product of two dual feasible shares sums to at most 1 on any sheet.
+ * It evaluates about `evaluationCount` such products.
  */
 export function* computeShareBound(
   partTypes: readonly PartType[],
   stockTypes: readonly StockType[],
   getWeight: (stockType: StockType) => number,
+  evaluationCount: number,
 ): Steps<number> {
   const options: Option[] = [];
   const optionEnds: number[] = [];
@@ -106,10 +109,10 @@ export function* computeShareBound(
         getWeight(stockType) * footprint.partType.demand,
     ),
   );
-  const heightTable = tabulateShares(options, "height");
+  const heightTable = tabulateShares(options, "height", evaluationCount);
   yield;
   let bound = 0;
-  for (const widthShares of tabulateShares(options, "width")) {
+  for (const widthShares of tabulateShares(options, "width", evaluationCount)) {
     for (const heightShares of heightTable)
       bound = Math.max(
         bound,

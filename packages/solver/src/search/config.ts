@@ -28,8 +28,9 @@ export const SEARCH_CONFIG = {
   },
 
   bounds: {
-    /** Products of two shares per bound. */
-    maxEvaluationCount: 1_000_000,
+    /** Products of two shares per bound. The first bounds use fewer, so that the search starts sooner. */
+    evaluationCount: 1_000_000,
+    firstEvaluationCount: 30_000,
     /** Above this many combinations of footprint and stock, only area bounds apply. */
     maxOptionCount: 4000,
     maxCoverNodeCount: 5000,
@@ -107,7 +108,7 @@ export const SEARCH_CONFIG = {
 
   columnGeneration: {
     /** Effort grows with each relaxation and multiplies round, move and dive counts. */
-    firstEffort: 0.4,
+    firstEffort: 0.35,
     effortIncrement: 0.4,
     maxEffort: 8,
     rootRoundCount: 36,

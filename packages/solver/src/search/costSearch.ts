@@ -1,11 +1,7 @@
-import type { LowerBounds } from "../bounds/lowerBounds";
+import { computeLowerBounds } from "../bounds/lowerBounds";
 import { ColumnGeneration } from "../columnGeneration/columnGeneration";
 import { runValueCorrection } from "../patterns/valueCorrection";
-import {
-  compareTotals,
-  getRelativeCost,
-  type PlanScore,
-} from "../plan/planScore";
+import { compareTotals, getRelativeCost } from "../plan/planScore";
 import { countInstances, listSheetTypes } from "../problem/problem";
 import { runRuinRecreate } from "../ruinRecreate/reduceCost";
 import { SEARCH_CONFIG } from "./config";
@@ -14,11 +10,17 @@ import type { Steps } from "./steps";
 
 const CONFIG = SEARCH_CONFIG.schedule;
 
-export function isCostOptimal(
-  { unplacedArea, cost }: PlanScore,
-  bounds: LowerBounds,
-): boolean {
+export function isCostOptimal({ incumbent, bounds }: SearchContext): boolean {
+  const { unplacedArea, cost } = incumbent.score;
   return unplacedArea === 0 && compareTotals(cost, bounds.cost) <= 0;
+}
+
+function* tightenBounds(context: SearchContext): Steps {
+  const { cost, sheetCount } = yield* computeLowerBounds(context.problem);
+  context.bounds = {
+    cost: Math.max(cost, context.bounds.cost),
+    sheetCount: Math.max(sheetCount, context.bounds.sheetCount),
+  };
 }
 
 /** Returns the relative cost of a plan with one sheet less, or null when a smaller saving is possible. */
@@ -53,17 +55,12 @@ export class CostSearch {
   private readonly columnGeneration: ColumnGeneration;
   private readonly dives: Steps;
   private readonly valueCorrection: Steps;
-  private leadIterationCount: number;
+  private isFirstCycle = true;
 
-  constructor(
-    private readonly context: SearchContext,
-    private readonly bounds: LowerBounds,
-  ) {
+  constructor(private readonly context: SearchContext) {
     this.columnGeneration = new ColumnGeneration(context);
     this.dives = this.columnGeneration.runDives();
     this.valueCorrection = runValueCorrection(context);
-    this.leadIterationCount =
-      CONFIG.valueCorrectionLead * getMoveScale(context);
   }
 
   /** Ends when the cost reaches its lower bound or stagnates. */
@@ -89,7 +86,7 @@ export class CostSearch {
         ruinRecreate,
       )) {
         for (let openCount = iterationCount; openCount > 0; openCount--) {
-          if (isCostOptimal(incumbent.score, this.bounds)) return;
+          if (isCostOptimal(context)) return;
           const { materialRevision } = incumbent;
           steps.next();
           stalledCount++;
@@ -100,14 +97,18 @@ export class CostSearch {
           yield;
         }
       }
+      if (this.isFirstCycle) yield* tightenBounds(context);
+      this.isFirstCycle = false;
     }
   }
 
   private planNextTurns(ruinRecreate: Steps): Turn[] {
     const hasDived = this.columnGeneration.costEstimates.length > 0;
+    const lead = this.isFirstCycle
+      ? CONFIG.valueCorrectionLead * getMoveScale(this.context)
+      : 0;
     const valueCorrectionTurn =
-      this.leadIterationCount + (hasDived ? 0 : CONFIG.valueCorrectionTurn);
-    this.leadIterationCount = 0;
+      lead + (hasDived ? 0 : CONFIG.valueCorrectionTurn);
     const reach = Math.min(
       1,
       CONFIG.ruinRecreateSheetCount / this.context.incumbent.packings.length,

@@ -1,4 +1,4 @@
-import { computeLowerBounds, type LowerBounds } from "../bounds/lowerBounds";
+import { computeLowerBounds } from "../bounds/lowerBounds";
 import { mapDistinct } from "../collections";
 import { compareCutPlans } from "../finishing/compareCutPlans";
 import { fillRemnants } from "../finishing/fillRemnants";
@@ -33,7 +33,6 @@ interface Baseline {
 export class MaterialSearch {
   private readonly incumbent: Incumbent;
   private readonly context: SearchContext;
-  private bounds: LowerBounds = { cost: 0, sheetCount: 1 };
   private baseline: Baseline | null = null;
   private hasConverged = false;
 
@@ -48,6 +47,7 @@ export class MaterialSearch {
       problem,
       random: new Random(seed),
       incumbent: this.incumbent,
+      bounds: { cost: 0, sheetCount: 1 },
       isNestingEnabled: false,
     };
   }
@@ -73,8 +73,11 @@ export class MaterialSearch {
   }
 
   *improvePlan(): Steps {
-    this.bounds = yield* computeLowerBounds(this.problem);
-    const costSearch = new CostSearch(this.context, this.bounds);
+    this.context.bounds = yield* computeLowerBounds(
+      this.problem,
+      SEARCH_CONFIG.bounds.firstEvaluationCount,
+    );
+    const costSearch = new CostSearch(this.context);
     const canNest = this.canNest();
     if (
       this.incumbent.packings.every((packing) => packing instanceof TreePacking)
@@ -107,12 +110,12 @@ export class MaterialSearch {
   }
 
   getStopReason(): StopReason {
-    if (isCostOptimal(this.incumbent.score, this.bounds)) return "optimal";
+    if (isCostOptimal(this.context)) return "optimal";
     return this.hasConverged ? "converged" : "timeout";
   }
 
   isSheetCountMinimal(): boolean {
-    return this.incumbent.packings.length <= this.bounds.sheetCount;
+    return this.incumbent.packings.length <= this.context.bounds.sheetCount;
   }
 
   private getBaselinePatterns(): Pattern[] | null {
@@ -153,7 +156,7 @@ export class MaterialSearch {
   private *searchNestedLayouts(costSearch: CostSearch): Steps {
     const { incumbent } = this;
     const { packings, materialRevision } = incumbent;
-    if (isCostOptimal(incumbent.score, this.bounds)) return;
+    if (isCostOptimal(this.context)) return;
 
     this.context.isNestingEnabled = true;
     yield* this.minimizeMaterial(costSearch, CONFIG.costShare);

@@ -1,3 +1,4 @@
+import type { LowerBounds } from "../bounds/lowerBounds";
 import type { Incumbent } from "../plan/incumbent";
 import { countInstances, type Problem } from "../problem/problem";
 import { SEARCH_CONFIG } from "./config";
@@ -8,6 +9,8 @@ export interface SearchContext {
   readonly problem: Problem;
   readonly random: Random;
   readonly incumbent: Incumbent;
+  /** The highest that are proven so far. */
+  bounds: LowerBounds;
   /** True once the local searches may leave the guillotine layouts. */
   isNestingEnabled: boolean;
 }

@@ -61,6 +61,7 @@ export function createSearchContext(job: CuttingJob): SearchContext {
     problem,
     random: new Random(1),
     incumbent: new Incumbent(problem),
+    bounds: { cost: 0, sheetCount: 1 },
     isNestingEnabled: false,
   };
 }
