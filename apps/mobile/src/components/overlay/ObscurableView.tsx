@@ -1,22 +1,21 @@
 import type { ReactElement, Ref } from "react";
-import { useDeferredValue } from "react";
 import { View, type ViewProps } from "react-native";
 
 interface ObscurableViewProps extends ViewProps {
   ref?: Ref<View>;
   isObscured: boolean;
+  /** Blocks touches and keyboard focus; `isObscured` by default. */
+  isInert?: boolean;
   isHidden?: boolean;
 }
 
-/** Fills its parent. While `isObscured`, touches, keyboard focus and screen readers skip it. */
+/** Fills its parent. While `isObscured`, screen readers skip it. */
 export function ObscurableView({
   isObscured,
+  isInert = isObscured,
   isHidden,
   ...viewProps
 }: ObscurableViewProps): ReactElement {
-  // A browser restyles every descendant for these, so they follow the first frame of the overlay above.
-  const isInert = useDeferredValue(isObscured) && isObscured;
-
   return (
     <View
       aria-hidden={isObscured}

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
+import { useDeferredValue } from "react";
 import { ObscurableView } from "./ObscurableView";
 import { OverlayLayer } from "./OverlayLayer";
 import { useOverlayStore } from "./overlayStore";
@@ -15,10 +16,13 @@ export function OverlayHost({
   const topEntry = hidesOverlays
     ? undefined
     : entries.filter((entry) => entry.isOpen).at(-1);
+  const isObscured = topEntry !== undefined;
+  // A browser restyles every descendant of an inert view, so that follows the overlay's first frame.
+  const isInert = useDeferredValue(isObscured) && isObscured;
 
   return (
     <>
-      <ObscurableView isObscured={topEntry !== undefined}>
+      <ObscurableView isObscured={isObscured} isInert={isInert}>
         {children}
       </ObscurableView>
       {entries.map((entry) => (
