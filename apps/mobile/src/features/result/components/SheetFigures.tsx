@@ -15,6 +15,7 @@ import { type ReactElement, useMemo } from "react";
 import { View } from "react-native";
 import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
+import { DeferredMount } from "@/components/DeferredMount";
 import { Text } from "@/components/Text";
 import type { FigureFormat } from "@/features/diagram/arrangeSheetView";
 import { FigureGrid } from "@/features/diagram/components/FigureGrid";
@@ -125,7 +126,9 @@ export function SheetFigures(props: SheetFiguresProps): ReactElement {
         {isBeside && buttons}
       </View>
       {format !== "shortTable" && (
-        <DiagramLegend layout={layout} unit={unit} isBeside={isBeside} />
+        <DeferredMount>
+          <DiagramLegend layout={layout} unit={unit} isBeside={isBeside} />
+        </DeferredMount>
       )}
     </>
   );
