@@ -45,13 +45,21 @@ async function disconnectDevice(page: Page): Promise<void> {
   await page.waitForFunction("!navigator.onLine");
 }
 
-/** Resolves when the device has pushed its changes and the server has answered its pull. */
-async function reconnectDevice(page: Page): Promise<void> {
+/** Resolves when the server has answered a request to `urlPattern`, by default a pull. */
+async function reconnectDevice(
+  page: Page,
+  urlPattern = /\/changes\?/,
+): Promise<void> {
   await disconnectDevice(page);
   await Promise.all([
-    page.waitForResponse(/\/changes\?/),
+    page.waitForResponse(urlPattern),
     page.context().setOffline(false),
   ]);
+}
+
+/** Waits for the push itself, because the first answered pull can have started before the edit. */
+function pushOfflineEdit(page: Page): Promise<void> {
+  return reconnectDevice(page, /\/projects$/);
 }
 
 /** Ends with Maya on `page` and Tom on `secondPage`, both offline in the same project. */
@@ -103,7 +111,8 @@ test("teammates' edits to different parts both survive", async ({
   await changeLength(page, "A", "701");
   await changeLength(secondPage, "B", "702");
 
-  for (const device of [page, secondPage, page]) await reconnectDevice(device);
+  for (const device of [page, secondPage]) await pushOfflineEdit(device);
+  await reconnectDevice(page);
 
   for (const device of [page, secondPage]) {
     await expect(getPartRow(device, "A")).toContainText("701");
@@ -118,7 +127,7 @@ test("a conflict on one field shows both values and can be restored", async ({
   await shareKitchen(page, secondPage);
   await changeLength(page, "A", "701");
   await changeLength(secondPage, "A", "702");
-  for (const device of [page, secondPage]) await reconnectDevice(device);
+  for (const device of [page, secondPage]) await pushOfflineEdit(device);
 
   await tapButton(secondPage, "Review");
   await expect(
