@@ -33,6 +33,10 @@ const VALID_NOTICE: Notice = {
   title: "Ready to save",
   message: "The original stays in Compare.",
 };
+const KEPT_SHEETS_NOTICE: Notice = {
+  ...VALID_NOTICE,
+  message: "Started sheets keep their marks.",
+};
 
 function getProblemNotice(
   { sheet, unit, feedback: { drag, freeBounds }, dispatch }: LayoutEditor,
@@ -47,14 +51,10 @@ function getProblemNotice(
   return { tone: "error", title, message, action: { label: "Fix", onPress } };
 }
 
-function getDraftNotice({
-  sheet,
-  draft,
-  unit,
-  draftProblems,
-  hasChanges,
-  dispatch,
-}: LayoutEditor): Notice {
+function getDraftNotice(
+  { sheet, draft, unit, draftProblems, hasChanges, dispatch }: LayoutEditor,
+  validNotice: Notice,
+): Notice {
   const problem = draftProblems.at(0);
   if (problem) {
     const { sheetIndex } = problem;
@@ -70,11 +70,14 @@ function getDraftNotice({
     };
   }
   if (sheet.groups.length === 0) return EMPTY_SHEET_NOTICE;
-  return hasChanges ? VALID_NOTICE : UNCHANGED_NOTICE;
+  return hasChanges ? validNotice : UNCHANGED_NOTICE;
 }
 
 /** Returns the most immediate state: the last gesture's, then the visible sheet's, then the whole draft's. */
-export function getEditorNotice(editor: LayoutEditor): Notice {
+export function getEditorNotice(
+  editor: LayoutEditor,
+  hasKeptSheets: boolean,
+): Notice {
   const { sheet, mode, feedback, dispatch } = editor;
   if (mode.kind === "rotationBlocked")
     return {
@@ -99,5 +102,8 @@ export function getEditorNotice(editor: LayoutEditor): Notice {
       message: "Let go to put it here.",
     };
   }
-  return getDraftNotice(editor);
+  return getDraftNotice(
+    editor,
+    hasKeptSheets ? KEPT_SHEETS_NOTICE : VALID_NOTICE,
+  );
 }

@@ -38,6 +38,42 @@ describe("editing in the middle of a job", () => {
     ).toBeOnTheScreen();
   });
 
+  describe("with every sheet started", () => {
+    async function pressEdit() {
+      const { storage, driver } = await createStartedRun();
+      await driver.markFirstCut(1);
+      await driver.markFirstCut(2);
+      const app = await openResult(driver, storage);
+      await pressButton(app.user, "Edit");
+      return app;
+    }
+
+    it("says that an edit starts without marks", async () => {
+      await pressEdit();
+
+      expect(
+        await screen.findByText(/starts with no cuts marked/),
+      ).toBeOnTheScreen();
+    });
+
+    it("opens every sheet for the copy", async () => {
+      const { user } = await pressEdit();
+
+      await pressButton(user, "Edit a copy");
+
+      expect(await screen.findByText("Sheet 1 of 3")).toBeOnTheScreen();
+    });
+  });
+
+  it("opens only the unstarted sheets", async () => {
+    const { storage, driver } = await createStartedRun();
+    const { user } = await openResult(driver, storage);
+
+    await pressButton(user, "Edit");
+
+    expect(await screen.findByText("Uncut sheet 1 of 2")).toBeOnTheScreen();
+  });
+
   it("compares an edited recut with its original", async () => {
     const { storage, driver } = await createStartedRun();
     const { user } = await openResult(await driver.saveRecut(), storage);

@@ -7,16 +7,19 @@ import { getEditorNotice } from "../editorNotice";
 import { useEditorContext } from "../layoutEditorContext";
 
 interface EditorNoticeProps {
+  /** True when the editor leaves out the run's started sheets. */
+  hasKeptSheets: boolean;
   onShowSawingOptions: () => void;
 }
 
 /** Shows the editor's state, speaks it and plays the warning haptic when a problem starts. */
 export function EditorNotice({
+  hasKeptSheets,
   onShowSawingOptions,
 }: EditorNoticeProps): ReactElement {
   const editor = useEditorContext();
   const { mode, feedback, draftProblems } = editor;
-  const notice = getEditorNotice(editor);
+  const notice = getEditorNotice(editor, hasKeptSheets);
   const hasProblem = feedback.problems.length > 0;
   const canSaveAsNested =
     hasProblem && mode.kind === "idle" && draftProblems.every(isSawingProblem);

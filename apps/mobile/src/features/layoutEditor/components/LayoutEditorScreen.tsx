@@ -31,6 +31,7 @@ export function LayoutEditorScreen(source: EditorSource): ReactElement {
   );
   const [isSnapEnabled, setIsSnapEnabled] = useState(true);
   const [overlay, setOverlay] = useState<"move" | "sawingOptions" | null>(null);
+  const hasKeptSheets = source.keptSheetIndices !== undefined;
   const canSave =
     hasChanges && draftProblems.length === 0 && mode.kind !== "dragging";
 
@@ -38,8 +39,8 @@ export function LayoutEditorScreen(source: EditorSource): ReactElement {
     <LayoutEditorContext value={editor}>
       <Screen>
         <ScreenHeader
-          title={source.keptSheetIndices ? "Edit uncut sheets" : "Edit layout"}
-          subtitle={`Sheet ${formatInteger(draft.sheetIndex + 1)} of ${formatInteger(draft.sheets.length)}`}
+          title="Edit layout"
+          subtitle={`${hasKeptSheets ? "Uncut sheet" : "Sheet"} ${formatInteger(draft.sheetIndex + 1)} of ${formatInteger(draft.sheets.length)}`}
           left={
             <Touchable
               className="min-h-11 justify-center px-2"
@@ -74,6 +75,7 @@ export function LayoutEditorScreen(source: EditorSource): ReactElement {
           tabs={<DraftSheetTabs />}
           notice={
             <EditorNotice
+              hasKeptSheets={hasKeptSheets}
               onShowSawingOptions={() => setOverlay("sawingOptions")}
             />
           }

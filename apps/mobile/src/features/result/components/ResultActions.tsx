@@ -2,7 +2,6 @@ import { isQuotable } from "@sheetwright/core/quotes/quoteSource";
 import { clsx } from "clsx";
 import { router } from "expo-router";
 import { ColumnsIcon } from "phosphor-react-native/src/icons/Columns";
-import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { PlayIcon } from "phosphor-react-native/src/icons/Play";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -13,10 +12,8 @@ import { QuoteAction } from "@/features/quotes/components/QuoteAction";
 import type { RunResult } from "@/features/runs/runResult";
 import { usePaneDimensions } from "@/lib/paneDimensions";
 import { getCompareRoute, getWorkshopRoute } from "@/lib/projectRoutes";
-import { runUserAction } from "@/lib/runUserAction";
 import { useWindowLayout } from "@/lib/windowLayout";
-import { useRecordStore } from "@/records/recordStoreContext";
-import { openLayoutEditor } from "../actions/openLayoutEditor";
+import { EditAction } from "./EditAction";
 
 /** In a narrower window, Workshop shares the row only without its icon. */
 const WORKSHOP_ICON_MIN_WIDTH = 390;
@@ -35,7 +32,6 @@ export function ResultActions({
   sheetIndex,
 }: ResultActionsProps): ReactElement {
   const { project, run } = result;
-  const store = useRecordStore();
   const { isLarge, isShort, hasFigureColumn } = useWindowLayout();
   const { width, fontScale } = usePaneDimensions();
   const unscaledWidth = width / fontScale;
@@ -51,14 +47,7 @@ export function ResultActions({
         isLarge && !hasFigureColumn && "gap-x-2.5",
       )}
     >
-      <IconAction
-        label="Edit"
-        icon={PencilSimpleIcon}
-        disabled={run.sheetsUsed === 0}
-        onPress={() =>
-          runUserAction(() => openLayoutEditor(store, result, sheetIndex))
-        }
-      />
+      <EditAction result={result} sheetIndex={sheetIndex} />
       {isQuotable(result.content) && <QuoteAction result={result} />}
       <ExportActions result={result} hasShareButton={!isCondensed} />
       <View className="mr-1">
