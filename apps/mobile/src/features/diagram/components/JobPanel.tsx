@@ -46,6 +46,8 @@ export function JobPanel({
   const spacingClassName = isShort
     ? "min-h-[120px] gap-2 pt-3"
     : "min-h-[138px] gap-3 pt-4";
+  const columnClassName = isLarge ? "grow gap-3 py-3" : "grow gap-2 py-2";
+  const isBadgeInside = position === "largeColumn";
 
   return (
     <View
@@ -68,22 +70,28 @@ export function JobPanel({
           alwaysBounceVertical={false}
           contentContainerClassName={clsx(
             "px-4",
-            hasFigureColumn && "grow gap-3 py-3",
+            hasFigureColumn &&
+              (isLarge ? "grow gap-3 pt-3" : "grow gap-2 pt-3"),
           )}
         >
-          {hasFigureColumn && panelBadge ? (
+          {isBadgeInside && panelBadge ? (
             <View className="-mb-1 items-start">{panelBadge}</View>
           ) : null}
           {panel}
           {figures ? (
-            <View className="border-gray-4 grow justify-between gap-3 border-t pt-3">
+            <View
+              className={clsx(
+                "border-gray-4 justify-between border-t",
+                columnClassName,
+              )}
+            >
               {figures}
             </View>
           ) : null}
         </ScrollView>
         <View className="px-4">{actions}</View>
       </View>
-      {!hasFigureColumn && panelBadge ? (
+      {!isBadgeInside && panelBadge ? (
         <View className="pointer-events-none absolute inset-x-0 -top-[13px] items-center">
           {panelBadge}
         </View>

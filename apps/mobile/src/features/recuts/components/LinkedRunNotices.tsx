@@ -1,4 +1,4 @@
-import { isPartialRun } from "@sheetwright/core/recuts/linkedRuns";
+import { isEditedRun, isPartialRun } from "@sheetwright/core/recuts/linkedRuns";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { isActiveSheet } from "@sheetwright/core/workshop/cutSheets";
 import { describeSheetStock } from "@sheetwright/core/workshop/describeStep";
@@ -12,6 +12,7 @@ import { useChildRuns } from "@/features/runs/hooks/useChildRuns";
 import { useRunReference } from "@/features/runs/hooks/useRunReference";
 import type { RunResult } from "@/features/runs/runResult";
 import { getResultRoute } from "@/lib/projectRoutes";
+import { useWindowLayout } from "@/lib/windowLayout";
 import { DuplicateCutNotice } from "./DuplicateCutNotice";
 import { RecutList } from "./RecutList";
 
@@ -22,9 +23,11 @@ function ParentNotice({
 }: RunResult): ReactElement | null {
   const { parentRunId } = run;
   const { runNumber } = useRunReference(project.id, parentRunId);
+  const { isShort } = useWindowLayout();
   if (!parentRunId || runNumber === undefined || !isPartialRun(run))
     return null;
 
+  const explanation = isShort ? undefined : "Started sheets stay there.";
   const noticeProps =
     run.kind === "recut"
       ? {
@@ -37,7 +40,7 @@ function ParentNotice({
       : {
           icon: ArrowBendDownRightIcon,
           title: `The rest of run ${runNumber}`,
-          message: "Started sheets stay there.",
+          message: isEditedRun(run) ? "Edited by hand" : explanation,
         };
   return (
     <Banner
@@ -57,6 +60,7 @@ function ContinuationNotice({
   cuttingRun,
 }: RunResult): ReactElement | null {
   const { continuation } = useChildRuns(project.id, run.id);
+  const { isShort } = useWindowLayout();
   if (!continuation) return null;
 
   return (
@@ -64,11 +68,12 @@ function ContinuationNotice({
       icon={ArrowBendDownRightIcon}
       title={`Continues in run ${continuation.number}`}
       message={
-        cuttingRun &&
-        `${formatCount(cuttingRun.sheets.filter(isActiveSheet).length, "started sheet")} kept here`
+        cuttingRun && !isShort
+          ? `${formatCount(cuttingRun.sheets.filter(isActiveSheet).length, "started sheet")} kept here`
+          : undefined
       }
       action={{
-        label: `Open run ${continuation.number}`,
+        label: "Open",
         onPress: () =>
           router.replace(getResultRoute(project.id, continuation.id)),
       }}

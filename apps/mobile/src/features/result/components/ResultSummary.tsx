@@ -18,6 +18,7 @@ import { LinkedRunNotices } from "@/features/recuts/components/LinkedRunNotices"
 import { RemnantProblemNotice } from "@/features/remnants/components/RemnantProblemNotice";
 import type { RunResult } from "@/features/runs/runResult";
 import { usePaneDimensions } from "@/lib/paneDimensions";
+import { useWindowLayout } from "@/lib/windowLayout";
 import { PurchaseTotal } from "./PurchaseTotal";
 import { RunStatusNotice } from "./RunStatusNotice";
 import { UnplacedPartsNotice } from "./UnplacedPartsNotice";
@@ -40,9 +41,13 @@ function RunTotals({ result }: { result: RunResult }): ReactElement {
   const { project, content, figures } = result;
   const { width, fontScale } = usePaneDimensions();
   const hasSidePanel = useHasSidePanel();
+  const { isPhoneLandscape } = useWindowLayout();
+  const isGrid = hasSidePanel && !isPhoneLandscape;
   const size =
-    width / fontScale < REGULAR_TOTALS_MIN_WIDTH ? "compact" : "regular";
-  const className = clsx(hasSidePanel && "min-w-[30%]");
+    isPhoneLandscape || width / fontScale < REGULAR_TOTALS_MIN_WIDTH
+      ? "compact"
+      : "regular";
+  const className = clsx(isGrid && "min-w-[30%]");
   const metricProps = { size, className } as const;
 
   return (
@@ -51,7 +56,7 @@ function RunTotals({ result }: { result: RunResult }): ReactElement {
       aria-label="Totals"
       className={clsx(
         "flex-row flex-wrap gap-x-1.5 gap-y-2 pt-1",
-        !hasSidePanel && "justify-between",
+        !isGrid && "justify-between",
       )}
     >
       <PurchaseTotal

@@ -26,6 +26,8 @@ function getNoticeProps({
     };
   }
   if (isEditedRun(run)) {
+    // LinkedRunNotices says it in the link to the continuation's parent.
+    if (run.kind === "continuation") return null;
     return { icon: PencilSimpleIcon, title: "Edited by hand" };
   }
   if (run.stopReason === "timeout") {
