@@ -25,7 +25,7 @@ import { onTestFinished } from "vitest";
 import type { TestUser } from "./testClient";
 import type { setUpTestServer } from "./testServer";
 
-type TestServer = ReturnType<typeof setUpTestServer>;
+export type TestServer = ReturnType<typeof setUpTestServer>;
 
 const FIRST_STEP = { sheetIndex: 0, stepIndex: 0 };
 

@@ -1,10 +1,23 @@
-import { and, countDistinct, eq, inArray, isNull, sql } from "drizzle-orm";
+import { listKeptSheets } from "@sheetwright/core/recuts/continuedRun";
+import { countCuts } from "@sheetwright/core/workshop/cutProgress";
+import type { CutSheet } from "@sheetwright/core/workshop/cutSheets";
+import { sumBy } from "@sheetwright/solver/collections";
+import { and, countDistinct, eq, inArray, isNull } from "drizzle-orm";
 import type { Transaction } from "../../database/database";
+import { findContinuations } from "../runs/findContinuations";
+import { runContents } from "../runs/tables";
 import { readRecords, writeRecords } from "../sync/recordQueries";
 import type { StoredRecord } from "../sync/storedRecord";
 import { cutMarks } from "./tables";
 
-function listAffectedRunIds(changedRecords: StoredRecord[]): string[] {
+interface SheetProgress {
+  runId: string;
+  sheetIndex: number;
+  doneCutCount: number;
+}
+
+/** Returns the runs whose progress depends on `changedRecords`. */
+export function listAffectedRunIds(changedRecords: StoredRecord[]): string[] {
   const runIds = new Set<string>();
   for (const { entityType, id, parentId } of changedRecords) {
     if (entityType === "runProgress") runIds.add(id);
@@ -14,17 +27,16 @@ function listAffectedRunIds(changedRecords: StoredRecord[]): string[] {
 }
 
 /** A cut that several members marked counts once. */
-async function countDoneCuts(
+function listSheetProgress(
   transaction: Transaction,
   workspaceId: string,
   runIds: string[],
-): Promise<Map<string, number>> {
-  const rows = await transaction
+): Promise<SheetProgress[]> {
+  return transaction
     .select({
       runId: cutMarks.parentId,
-      cutCount: countDistinct(
-        sql`(${cutMarks.sheetIndex}, ${cutMarks.cutOrder})`,
-      ),
+      sheetIndex: cutMarks.sheetIndex,
+      doneCutCount: countDistinct(cutMarks.cutOrder),
     })
     .from(cutMarks)
     .where(
@@ -34,20 +46,75 @@ async function countDoneCuts(
         isNull(cutMarks.deletedAt),
       ),
     )
-    .groupBy(cutMarks.parentId);
-  return new Map(rows.map(({ runId, cutCount }) => [runId, cutCount]));
+    .groupBy(cutMarks.parentId, cutMarks.sheetIndex);
 }
 
-/** Derives `doneCutCount` again for each run that the written `changedRecords` affect. */
+/** Resolves to the kept sheets of each continued run among `runIds`, by run ID. */
+async function findKeptSheets(
+  transaction: Transaction,
+  workspaceId: string,
+  runIds: string[],
+): Promise<Map<string, CutSheet[]>> {
+  const continuations = await findContinuations(
+    transaction,
+    workspaceId,
+    runIds,
+  );
+  if (continuations.size === 0) return new Map();
+
+  const rows = await transaction
+    .select()
+    .from(runContents)
+    .where(
+      and(
+        eq(runContents.workspaceId, workspaceId),
+        inArray(runContents.runId, [...continuations.keys()]),
+      ),
+    );
+  return new Map(
+    rows.map(({ runId, content }) => [
+      runId,
+      listKeptSheets({ content, continuation: continuations.get(runId) }),
+    ]),
+  );
+}
+
+/** Without `keptSheets`, every mark counts and the `cutCount` from the start of the run stays. */
+function computeCutCounts(
+  markedSheets: SheetProgress[],
+  keptSheets: CutSheet[] = [],
+): { cutCount?: number; doneCutCount: number } {
+  const sumDoneCuts = (sheets: SheetProgress[]): number =>
+    sumBy(sheets, ({ doneCutCount }) => doneCutCount);
+  if (keptSheets.length === 0)
+    return { doneCutCount: sumDoneCuts(markedSheets) };
+
+  const keptIndices = new Set(keptSheets.map(({ sheetIndex }) => sheetIndex));
+  return {
+    cutCount: countCuts(keptSheets),
+    doneCutCount: sumDoneCuts(
+      markedSheets.filter(({ sheetIndex }) => keptIndices.has(sheetIndex)),
+    ),
+  };
+}
+
+/**
+ * Derives the counts in the progress of `runIds` again. A device cannot, because
+ * it can start, mark or continue a run that another has continued meanwhile.
+ */
 export async function updateRunProgress(
   transaction: Transaction,
   workspaceId: string,
-  changedRecords: StoredRecord[],
+  runIds: string[],
 ): Promise<void> {
-  const runIds = listAffectedRunIds(changedRecords);
   if (runIds.length === 0) return;
 
-  const doneCutCounts = await countDoneCuts(transaction, workspaceId, runIds);
+  const markedSheets = await listSheetProgress(
+    transaction,
+    workspaceId,
+    runIds,
+  );
+  const keptSheets = await findKeptSheets(transaction, workspaceId, runIds);
   const progressRecords = await readRecords(
     transaction,
     workspaceId,
@@ -60,7 +127,10 @@ export async function updateRunProgress(
       ...record,
       values: {
         ...record.values,
-        doneCutCount: doneCutCounts.get(record.id) ?? 0,
+        ...computeCutCounts(
+          markedSheets.filter(({ runId }) => runId === record.id),
+          keptSheets.get(record.id),
+        ),
       },
     })),
   );

@@ -11,40 +11,17 @@ import {
   loadLocalCopy,
 } from "@sheetwright/core/sync/localCopies";
 import { RunDriver } from "@sheetwright/core/test/recutFactories";
-import {
-  getRunStatus,
-  loadRunsInWorkshop,
-} from "@sheetwright/core/workshop/runStatus";
+import { loadRunsInWorkshop } from "@sheetwright/core/workshop/runStatus";
 import { describe, expect, it } from "vitest";
 import { openDevice, syncInOrder } from "../../test/cuttingDevices";
+import { createRunTeam, waitForContent } from "../../test/runDevices";
 import { setUpTestServer } from "../../test/testServer";
-import { uploadParent } from "../../test/uploadParent";
 
 const server = setUpTestServer();
 
 describe("syncing linked runs", () => {
-  function waitForContent({ store }, runId) {
-    return expect
-      .poll(() => store.storage.readRunContent(runId))
-      .not.toBeNull();
-  }
-
-  async function openRunDevice(user, { projectId, id }) {
-    const device = await openDevice(server, user);
-    await waitForContent(device, id);
-    return { ...device, driver: new RunDriver(device.store, projectId, id) };
-  }
-
-  async function createTeam() {
-    const user = await server.signIn();
-    const { inputs, parent } = await uploadParent(user);
-    const maya = await openRunDevice(user, parent);
-    const tom = await openRunDevice(await server.addMember(user), parent);
-    return { user, inputs, maya, tom };
-  }
-
   it("warns the later of two offline recuts that took the same offcut", async () => {
-    const { maya, tom } = await createTeam();
+    const { maya, tom } = await createRunTeam(server);
     const mayaRecut = await maya.driver.saveRecut();
     const tomRecut = await tom.driver.saveRecut();
 
@@ -56,7 +33,7 @@ describe("syncing linked runs", () => {
   });
 
   it("frees a cancelled recut's offcut without a conflict", async () => {
-    const { user, maya } = await createTeam();
+    const { user, maya } = await createRunTeam(server);
     const recut = await maya.driver.saveRecut();
     await cancelRecut(maya.store, await recut.loadRun(), server.currentTime);
 
@@ -69,7 +46,7 @@ describe("syncing linked runs", () => {
   });
 
   it("moves an offcut to a recut's nested edit without a conflict", async () => {
-    const { user, maya } = await createTeam();
+    const { user, maya } = await createRunTeam(server);
     const recut = await maya.driver.saveRecut();
     await maya.syncChanges();
     const edit = await recut.saveEdit(undefined, "nested");
@@ -85,7 +62,7 @@ describe("syncing linked runs", () => {
 
   describe("a recut that both devices have", () => {
     async function shareRecut() {
-      const team = await createTeam();
+      const team = await createRunTeam(server);
       const { maya, tom } = team;
       const mayaRecut = await maya.driver.saveRecut();
       await syncInOrder(maya, tom);
@@ -183,7 +160,7 @@ describe("syncing linked runs", () => {
   });
 
   it("continues a teammate's job with an edited continuation", async () => {
-    const { inputs, maya, tom } = await createTeam();
+    const { inputs, maya, tom } = await createRunTeam(server);
     await maya.driver.markFirstCut();
     const continuation = await maya.driver.saveContinuation(inputs);
     const edit = await continuation.saveEdit();
@@ -198,7 +175,7 @@ describe("syncing linked runs", () => {
   });
 
   it("charges nothing for an edit of a started run's other sheets", async () => {
-    const { user, maya } = await createTeam();
+    const { user, maya } = await createRunTeam(server);
     await maya.driver.markFirstCut();
     await (await maya.driver.splitRun()).saveEdit();
 
@@ -209,7 +186,7 @@ describe("syncing linked runs", () => {
   });
 
   it("uploads a copy of a job with edited partial runs to another workspace", async () => {
-    const { maya } = await createTeam();
+    const { maya } = await createRunTeam(server);
     await maya.driver.markFirstCut();
     await (await maya.driver.saveRecut()).saveEdit();
     await (await maya.driver.splitRun()).saveEdit();
@@ -223,17 +200,5 @@ describe("syncing linked runs", () => {
     expect(
       (await otherUser.pullRecords("run")).map(({ kind }) => kind),
     ).toEqual(["computed", "recut", "continuation", "continuation"]);
-  });
-
-  it("completes a continued run on a teammate's device", async () => {
-    const { inputs, maya, tom } = await createTeam();
-    await maya.driver.markFirstCut();
-    await maya.driver.saveContinuation(inputs);
-
-    await syncInOrder(maya, tom);
-
-    expect(getRunStatus((await tom.driver.loadRun()).progress)).toBe(
-      "completed",
-    );
   });
 });

@@ -17,6 +17,7 @@ import { and, eq, max } from "drizzle-orm";
 import type { Transaction } from "../../database/database";
 import type { ServerDependencies } from "../../dependencies";
 import { listPurchases } from "../billing/listPurchases";
+import { updateRunProgress } from "../cutMarks/updateRunProgress";
 import { recordCalculation } from "../plans/quota";
 import { buildResult } from "../sync/operationResults";
 import { applyOperations } from "../sync/push";
@@ -117,6 +118,8 @@ async function insertRun(
       .insert(runContents)
       .values({ workspaceId, runId: operation.entityId, content });
     await chargeRun(transaction, upload);
+    if (parent && content.continuation)
+      await updateRunProgress(transaction, workspaceId, [parent.id]);
   }
   return results[0];
 }

@@ -1,41 +1,17 @@
-import type { Continuation } from "@sheetwright/core/records/runContent";
 import {
   buildSharedContent,
   type SharedRun,
 } from "@sheetwright/core/share/sharedRun";
-import { and, desc, eq, isNull, sql } from "drizzle-orm";
+import { and, eq, isNull } from "drizzle-orm";
 import type { Database } from "../../database/database";
 import { projects } from "../projects/tables";
+import { findContinuations } from "../runs/findContinuations";
 import { IS_LIVE_RUN_PROJECT, IS_RUN_CONTENT } from "../runs/joinConditions";
 import { runContents, runs } from "../runs/tables";
 import { IS_LINKED_RUN } from "./service";
 import { shareLinks } from "./tables";
 
 const TOKEN_PATTERN = /^[\da-f]+$/;
-
-/** Reads it from the newest live run that continues `runId`. */
-async function findContinuation(
-  database: Database,
-  { workspaceId, runId }: Record<"workspaceId" | "runId", string>,
-): Promise<Continuation | undefined> {
-  const rows = await database
-    .select({
-      continuation: sql<Continuation | null>`${runContents.content} -> 'continuation'`,
-    })
-    .from(runs)
-    .innerJoin(runContents, IS_RUN_CONTENT)
-    .where(
-      and(
-        eq(runs.workspaceId, workspaceId),
-        eq(runs.parentRunId, runId),
-        eq(runs.kind, "continuation"),
-        isNull(runs.deletedAt),
-      ),
-    )
-    .orderBy(desc(runs.number))
-    .limit(1);
-  return rows.at(0)?.continuation ?? undefined;
-}
 
 /** Resolves to null when `token` is unknown or revoked, and when its run or project is deleted. */
 export async function findSharedRun(
@@ -50,7 +26,8 @@ export async function findSharedRun(
       unit: projects.unit,
       runNumber: runs.number,
       content: runContents.content,
-      runKey: { workspaceId: runs.workspaceId, runId: runs.id },
+      workspaceId: runs.workspaceId,
+      runId: runs.id,
     })
     .from(shareLinks)
     .innerJoin(runs, IS_LINKED_RUN)
@@ -59,10 +36,11 @@ export async function findSharedRun(
     .where(and(eq(shareLinks.token, token), isNull(shareLinks.revokedAt)));
   if (!row) return null;
 
-  const { runKey, content, ...run } = row;
+  const { workspaceId, runId, content, ...run } = row;
+  const continuations = await findContinuations(database, workspaceId, [runId]);
   return {
     ...run,
     content: buildSharedContent(content),
-    continuation: await findContinuation(database, runKey),
+    continuation: continuations.get(runId),
   };
 }

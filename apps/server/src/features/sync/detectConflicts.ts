@@ -111,5 +111,7 @@ function detectDeletionConflicts({
 }
 
 export function detectConflicts(patch: AppliedPatch): Conflict[] {
+  // The server derives the counts of a run's progress, so a user has nothing to resolve.
+  if (patch.after.entityType === "runProgress") return [];
   return [...detectFieldConflicts(patch), ...detectDeletionConflicts(patch)];
 }

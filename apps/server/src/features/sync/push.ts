@@ -3,7 +3,10 @@ import type { SyncOperation } from "@sheetwright/core/records/operation";
 import type { Transaction } from "../../database/database";
 import type { ServerDependencies } from "../../dependencies";
 import { ApiError } from "../../http/apiError";
-import { updateRunProgress } from "../cutMarks/updateRunProgress";
+import {
+  listAffectedRunIds,
+  updateRunProgress,
+} from "../cutMarks/updateRunProgress";
 import { findCutRemnantIds, omitLostClaim } from "../remnants/claims";
 import { lockWorkspace, requireMember } from "../workspaces/access";
 import { applyOperation, type PushContext } from "./applyOperation";
@@ -84,7 +87,11 @@ export async function applyOperations(
     )),
   ];
   await writeRecords(transaction, workspaceId, changedRecords);
-  await updateRunProgress(transaction, workspaceId, changedRecords);
+  await updateRunProgress(
+    transaction,
+    workspaceId,
+    listAffectedRunIds(changedRecords),
+  );
   await writeResults(transaction, workspaceId, newResults);
   return {
     results: operationIds.flatMap((id) => resultsById.get(id) ?? []),
