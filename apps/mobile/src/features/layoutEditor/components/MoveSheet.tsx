@@ -61,7 +61,11 @@ export function MoveSheet({
       title="Move part"
       accessory={<Badge label={`Sheet ${draft.sheetIndex + 1}`} />}
     >
-      {editor.hasChanges && <Banner {...getEditorNotice(editor)} />}
+      {editor.hasChanges && (
+        <Banner
+          {...getEditorNotice(editor, source.keptSheetIndices !== undefined)}
+        />
+      )}
       <ListSection footer="Each step stops at the trim or at the edge of another part.">
         <GroupRow
           group={group}
