@@ -6,9 +6,9 @@ import { Banner } from "@/components/Banner";
 import { BottomSheet } from "@/components/BottomSheet";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
-import type { LoadedRun } from "@/features/runs/components/RunLoader";
 import { getEditorNotice } from "../editorNotice";
 import type { LayoutEditor } from "../hooks/useLayoutEditor";
+import type { EditorSource } from "../hooks/useSaveLayout";
 import { DestinationSheet } from "./DestinationSheet";
 import { GroupListSheet } from "./GroupListSheet";
 import { GroupRow } from "./GroupRow";
@@ -21,7 +21,7 @@ export function MoveSheet({
   onClose,
 }: {
   editor: LayoutEditor;
-  source: LoadedRun;
+  source: EditorSource;
   onClose: () => void;
 }): ReactElement {
   const { draft, mode, dispatch } = editor;
