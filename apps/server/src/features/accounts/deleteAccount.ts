@@ -7,6 +7,7 @@ import { and, eq, inArray } from "drizzle-orm";
 import type { Database, Transaction } from "../../database/database";
 import { ApiError } from "../../http/apiError";
 import { lockUserWorkspaces } from "../workspaces/access";
+import { cancelSentInvitations } from "../workspaces/members";
 import { listWorkspaces } from "../workspaces/service";
 import { memberships, workspaces } from "../workspaces/tables";
 import { users } from "./tables";
@@ -49,6 +50,10 @@ export function deleteAccount(
   return database.transaction(async (transaction) => {
     await lockUserWorkspaces(transaction, userId);
     for (const workspace of await listWorkspaces(transaction, userId)) {
+      await cancelSentInvitations(transaction, {
+        workspaceId: workspace.id,
+        userId,
+      });
       if (workspace.memberCount === 1) {
         await transaction
           .delete(workspaces)

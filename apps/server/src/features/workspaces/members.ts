@@ -76,8 +76,8 @@ async function replaceOwnWorkspace(
     await createOwnWorkspace(transaction, { id: userId, displayName }, now);
 }
 
-/** A removed or demoted admin could otherwise regain the role through an invitation sent to a second address. */
-async function cancelSentInvitations(
+/** A former admin could otherwise regain the role through an invitation sent to a second address. */
+export async function cancelSentInvitations(
   transaction: Transaction,
   { workspaceId, userId }: MemberKey,
 ): Promise<void> {
@@ -87,6 +87,22 @@ async function cancelSentInvitations(
       and(
         eq(invitations.workspaceId, workspaceId),
         eq(invitations.invitedBy, userId),
+      ),
+    );
+}
+
+/** A member who joined through another invitation could otherwise return through the one to their own address. */
+async function cancelReceivedInvitation(
+  transaction: Transaction,
+  workspaceId: string,
+  { email }: Member,
+): Promise<void> {
+  await transaction
+    .delete(invitations)
+    .where(
+      and(
+        eq(invitations.workspaceId, workspaceId),
+        eq(invitations.email, email),
       ),
     );
 }
@@ -131,6 +147,7 @@ export function removeMember(
       .where(matchOwner(memberships, target));
     await requireRemainingAdmin(transaction, workspaceId);
     await cancelSentInvitations(transaction, target);
+    await cancelReceivedInvitation(transaction, workspaceId, member);
     await replaceOwnWorkspace(
       transaction,
       workspaceId,

@@ -136,6 +136,33 @@ describe("a team", () => {
     expect((await admin.getTeam()).invitations).toEqual([]);
   });
 
+  it("cancels the invitations of an admin who deletes their account", async () => {
+    const { admin, member } = await createTeam("admin");
+    await server.sendInvitation(member, "admin");
+
+    await member.post("/me/delete", { successors: [] });
+
+    expect((await admin.getTeam()).invitations).toEqual([]);
+  });
+
+  it("cancels an unused invitation to a removed member's address", async () => {
+    const admin = await server.signIn();
+    const member = await server.signIn();
+    const { workspaceId } = admin;
+    const { user } = await member.getAccount();
+    await admin.post("/invites", {
+      workspaceId,
+      email: user.email,
+      role: "member",
+    });
+    const { token } = await server.sendInvitation(admin);
+    await member.post("/invites/accept", { token });
+
+    await admin.delete(`/workspaces/${workspaceId}/members/${user.id}`);
+
+    expect((await admin.getTeam()).invitations).toEqual([]);
+  });
+
   it("gives a new workspace to a user who leaves their own", async () => {
     const { admin, workspaceId } = await createTeam("admin");
 
