@@ -4,10 +4,26 @@ import type { Part } from "../records/part";
 import { mapEdges } from "./mapEdges";
 import { listUsedBands } from "./usedBands";
 
-/**
- * Points the parts of a project from any workspace at bands of `library` with the same name
- * and thickness, so that their cut sizes stay the same. Returns the bands that `library` lacks.
- */
+/** Returns `band` itself or an equal band. Either has the same thickness, so that cut sizes stay the same. */
+function findLibraryBand(
+  library: readonly Band[],
+  band: Band,
+): Band | undefined {
+  const candidates = library.filter(
+    ({ thicknessMm }) => thicknessMm === band.thicknessMm,
+  );
+  return (
+    candidates.find(({ id }) => id === band.id) ??
+    candidates.find(
+      ({ name, overhangMm, pricePerM }) =>
+        name === band.name &&
+        overhangMm === band.overhangMm &&
+        pricePerM === band.pricePerM,
+    )
+  );
+}
+
+/** Points the parts of a project from any workspace at bands of `library`. Returns the bands that `library` lacks. */
 export function relinkBands(
   { parts, bands }: ProjectInputs,
   library: readonly Band[],
@@ -16,10 +32,7 @@ export function relinkBands(
   const newBands: Band[] = [];
   const libraryIds = new Map<string | null, string>();
   for (const band of listUsedBands(bands, parts)) {
-    const match = library.find(
-      ({ name, thicknessMm }) =>
-        name === band.name && thicknessMm === band.thicknessMm,
-    );
+    const match = findLibraryBand(library, band);
     const libraryBand = match ?? { ...band, id: createId() };
     if (!match) newBands.push(libraryBand);
     libraryIds.set(band.id, libraryBand.id);
