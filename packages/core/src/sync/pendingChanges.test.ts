@@ -7,6 +7,7 @@ import {
 import {
   getPartCollection,
   getRunCollection,
+  getRunProgressCollection,
   PROJECTS,
   WORKSPACE_SETTINGS,
 } from "../records/collections";
@@ -50,6 +51,17 @@ describe("listPendingChanges", () => {
       "calls a new run a calculation",
       [buildCreateChange(getRunCollection(project.id), "run-id", {})],
       ["1 calculation"],
+    ],
+    [
+      "omits the cut count of a continued run",
+      [
+        buildUpdateChange(
+          getRunProgressCollection(project.id),
+          { id: "run-id", cutCount: 9 },
+          { cutCount: 3 },
+        ),
+      ],
+      [],
     ],
     [
       "omits the creation of the settings",

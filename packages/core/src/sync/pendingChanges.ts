@@ -77,6 +77,8 @@ export function listPendingChanges(
       if (action === "changed" && addedIds.has(entityId)) continue;
       // Starting a run sends a create and a restore.
       if (action === "added" && entityType === "runProgress") continue;
+      // Only a continuation changes it, and that is listed as a run.
+      if (action === "changed" && entityType === "runProgress") continue;
       if (action === "added") addedIds.add(entityId);
 
       const key = `${entityType}/${entityType === "project" ? entityId : parentId}/${action}`;
