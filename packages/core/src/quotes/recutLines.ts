@@ -17,10 +17,10 @@ function buildRecutLine(
 ): QuoteLine {
   const source = buildQuoteSource(project, runId, content);
   // A customer who pays for whole sheets has paid for their offcuts.
-  const isMaterialCharged =
+  const isMaterialAlreadyCharged =
     options.materialBasis === "sheets" && Boolean(content.recut?.offcut);
   const lines = [
-    ...(isMaterialCharged ? [] : buildMaterialLines(source, options)),
+    ...(isMaterialAlreadyCharged ? [] : buildMaterialLines(source, options)),
     ...buildBandLines(source, options.currency),
   ];
   const [part] = content.snapshot.parts;

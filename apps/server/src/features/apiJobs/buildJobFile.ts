@@ -14,7 +14,10 @@ import {
   type ExportSource,
   formatExportTitle,
 } from "@sheetwright/core/exports/exportSource";
-import { resolveLayouts } from "@sheetwright/core/runs/resolveLayouts";
+import {
+  findLayoutIndex,
+  resolveLayouts,
+} from "@sheetwright/core/runs/resolveLayouts";
 import { LIGHT_PALETTE } from "@sheetwright/core/theme/palette";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { CompletedJob } from "./queries";
@@ -28,9 +31,8 @@ export type FileOptions = { unit: LengthUnit } & (
 );
 
 function buildSvgFile(source: ExportSource, sheetIndex: number): ExportFile {
-  const layout = resolveLayouts(source.content).find(
-    ({ firstSheetIndex, count }) => sheetIndex < firstSheetIndex + count,
-  );
+  const layouts = resolveLayouts(source.content);
+  const layout = layouts[findLayoutIndex(layouts, sheetIndex)];
   if (!layout) throw new RangeError(`sheetIndex ${sheetIndex} has no layout`);
 
   const { primitives, size } = buildFittedDiagram(
