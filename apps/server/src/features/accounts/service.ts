@@ -21,8 +21,11 @@ export interface ResolvedUser {
   isNewAccount: boolean;
 }
 
+/** `anna.holt+shop@example.com` gives "Anna Holt". */
 function getDefaultDisplayName(email: string): string {
-  return upperFirst(email.split("@")[0]).slice(0, MAX_NAME_LENGTH);
+  const [localPart] = email.split("@");
+  const words = localPart.split("+")[0].match(/[^._]+/g) ?? [localPart];
+  return words.map(upperFirst).join(" ").slice(0, MAX_NAME_LENGTH).trimEnd();
 }
 
 /** A new account gets the values of `profile` and a workspace. An existing one is left unchanged. */

@@ -32,6 +32,16 @@ describe("e-mail codes", () => {
     });
   });
 
+  it.each([
+    ["anna.holt@oakline.example", "Anna Holt"],
+    ["anna_holt+shop@oakline.example", "Anna Holt"],
+    ["+shop@oakline.example", "+shop"],
+  ])("names the account of %s %s", async (email, displayName) => {
+    const { body } = await verifyCode(await createCodeRequest(email));
+
+    expect(body.account.user.displayName).toBe(displayName);
+  });
+
   it("finds the same account whatever the address's case", async () => {
     const { email, userId } = await server.signIn();
     const code = await server.requestCode(email);
