@@ -3,7 +3,11 @@ import { createEmail, inviteMember, signIn } from "../support/accountSteps";
 import { tapButton } from "../support/editorSteps";
 import { test } from "../support/fixtures";
 import { openDrawerEntry } from "../support/projectSteps";
-import { captureMainScreen, captureState } from "./support/capture";
+import {
+  captureMainScreen,
+  captureState,
+  captureWithLargeText,
+} from "./support/capture";
 
 test("alone", async ({ page }) => {
   await signIn(page);
@@ -25,6 +29,16 @@ test("the last admin", async ({ page, context }) => {
   await context.setOffline(false);
   await page.goto(invitationUrl);
   await captureState(page, "team-invitation", "Oakline Joinery");
+});
+
+test("long e-mail addresses", async ({ page }) => {
+  await signIn(page, "christopher.montgomery@harbourside-joinery.example");
+  await inviteMember(page, "alexandra.richardson@harbourside-joinery.example");
+  await captureWithLargeText(page, "team-long-addresses");
+  await openDrawerEntry(page, "Account");
+  await captureWithLargeText(page, "account-long-address", "Defaults");
+  await tapButton(page, "Delete account");
+  await captureWithLargeText(page, "account-long-address-deletion");
 });
 
 test("a member", async ({ page }) => {

@@ -141,7 +141,7 @@ describe("an admin", () => {
 
   it("has no team actions offline", async () => {
     const { setOnline } = await renderTeam();
-    await screen.findByText(JONAS.email);
+    await screen.findByText(JONAS.displayName);
 
     await setOnline(false);
 
@@ -154,7 +154,7 @@ describe("an admin", () => {
 describe("a member", () => {
   it("has no admin actions", async () => {
     await renderTeam(createTeamServer("member"));
-    await screen.findByText(JONAS.email);
+    await screen.findByText(JONAS.displayName);
 
     expect(
       screen.queryByRole("button", { name: /Invite|Role of|Resend|Rename/ }),

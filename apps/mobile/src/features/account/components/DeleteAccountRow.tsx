@@ -1,5 +1,6 @@
 import { type Account, needsSuccessor } from "@sheetwright/core/api/account";
 import type { SyncEngine } from "@sheetwright/core/sync/syncEngine";
+import { addEmailBreaks } from "@sheetwright/core/text/addEmailBreaks";
 import { useMutation } from "@tanstack/react-query";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { type ReactElement, useState } from "react";
@@ -32,7 +33,7 @@ function describeDeletion({ user, workspaces }: Account): string {
     deletedNames.length < workspaces.length
       ? " Shared projects stay with your team."
       : "";
-  return `This permanently deletes ${user.email}${projectsText}.${teamText}`;
+  return `This permanently deletes ${addEmailBreaks(user.email)}${projectsText}.${teamText}`;
 }
 
 function DeleteAccountDialog({

@@ -1,4 +1,5 @@
 import type { WorkspaceSummary } from "@sheetwright/core/api/account";
+import { addEmailBreaks } from "@sheetwright/core/text/addEmailBreaks";
 import type { ReactElement } from "react";
 import { SelectField } from "@/components/SelectField";
 import { useTeam } from "@/features/team/hooks/useTeam";
@@ -27,7 +28,7 @@ export function SuccessorField({
       options={candidates.map(({ userId, displayName, email }) => ({
         value: userId,
         label: displayName,
-        description: email,
+        description: addEmailBreaks(email),
       }))}
       value={successorId}
       disabled={!team}

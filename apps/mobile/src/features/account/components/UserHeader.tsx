@@ -1,5 +1,6 @@
 import type { User } from "@sheetwright/core/api/account";
 import { nameSchema } from "@sheetwright/core/records/fields";
+import { addEmailBreaks } from "@sheetwright/core/text/addEmailBreaks";
 import { type ReactElement, useState } from "react";
 import { ProfileHeader } from "@/components/ProfileHeader";
 import { TextPromptSheet } from "@/components/TextPromptSheet";
@@ -14,7 +15,7 @@ export function UserHeader({ user }: { user: User }): ReactElement {
     <>
       <ProfileHeader
         name={user.displayName}
-        subtitle={user.email}
+        subtitle={addEmailBreaks(user.email)}
         editAction={{
           label: "Edit your name",
           onPress: () => setIsEditing(true),

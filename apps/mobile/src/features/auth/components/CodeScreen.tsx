@@ -1,6 +1,7 @@
 import { EMAIL_CODE_LENGTH } from "@sheetwright/core/api/auth";
 import { hasErrorCode } from "@sheetwright/core/client/apiError";
 import { verifyEmailCode } from "@sheetwright/core/client/authRequests";
+import { addEmailBreaks } from "@sheetwright/core/text/addEmailBreaks";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import { EnvelopeOpenIcon } from "phosphor-react-native/src/icons/EnvelopeOpen";
@@ -35,7 +36,7 @@ function CodeDescription({ email, linkToken }: CodeScreenProps): ReactElement {
       </Text>
       <View className="flex-row flex-wrap items-center">
         <Text weight="semibold" className="mr-2 shrink">
-          {email}
+          {addEmailBreaks(email)}
         </Text>
         {!linkToken && (
           <Button

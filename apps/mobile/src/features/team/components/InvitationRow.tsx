@@ -3,6 +3,7 @@ import {
   cancelInvitation,
   resendInvitation,
 } from "@sheetwright/core/client/teamRequests";
+import { addEmailBreaks } from "@sheetwright/core/text/addEmailBreaks";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { EnvelopeSimpleIcon } from "phosphor-react-native/src/icons/EnvelopeSimple";
 import { XIcon } from "phosphor-react-native/src/icons/X";
@@ -11,8 +12,8 @@ import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { ConfirmDialog } from "@/components/ConfirmDialog";
 import { IconButton } from "@/components/IconButton";
-import { ListRow } from "@/components/ListRow";
 import { showToast } from "@/components/showToast";
+import { PersonRow } from "@/features/team/components/PersonRow";
 import { useTeamMutation } from "@/features/team/hooks/useTeam";
 import { runUserAction } from "@/lib/runUserAction";
 import { useThemeColors } from "@/lib/theme";
@@ -75,7 +76,7 @@ function InvitationActions({
         visible={isConfirming}
         onClose={() => setIsConfirming(false)}
         title="Cancel this invitation?"
-        message={`The link sent to ${email} stops working.`}
+        message={`The link sent to ${addEmailBreaks(email)} stops working.`}
         confirmLabel="Cancel invitation"
         cancelLabel="Keep it"
         destructive
@@ -99,16 +100,15 @@ export function InvitationRow({
   const status = describeInvitation(invitation, useCurrentTime());
 
   return (
-    <ListRow
-      title={invitation.email}
-      numberOfLines={2}
+    <PersonRow
+      title={addEmailBreaks(invitation.email)}
       subtitle={invitation.role === "admin" ? `${status} · admin` : status}
-      leading={
+      avatar={
         <View className="border-gray-8 h-9 w-9 items-center justify-center rounded-full border border-dashed">
           <EnvelopeSimpleIcon size={18} color={gray[10]} />
         </View>
       }
-      trailing={canManage && <InvitationActions invitation={invitation} />}
+      controls={canManage && <InvitationActions invitation={invitation} />}
     />
   );
 }

@@ -1,10 +1,11 @@
 import type { WorkspaceSummary } from "@sheetwright/core/api/account";
 import type { Member } from "@sheetwright/core/api/teams";
+import { addEmailBreaks } from "@sheetwright/core/text/addEmailBreaks";
 import type { ReactElement } from "react";
 import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
-import { ListRow } from "@/components/ListRow";
 import { useAccount } from "@/features/auth/hooks/useSession";
+import { PersonRow } from "@/features/team/components/PersonRow";
 import { RoleMenu } from "@/features/team/components/RoleMenu";
 import { ROLE_LABELS } from "@/features/team/roles";
 
@@ -24,12 +25,11 @@ export function MemberRow({
   const isLastAdmin = isAdmin && workspace.adminCount === 1;
 
   return (
-    <ListRow
+    <PersonRow
       title={isCurrentUser ? `${member.displayName} (you)` : member.displayName}
-      subtitle={member.email}
-      numberOfLines={2}
-      leading={<Avatar name={member.displayName} />}
-      trailing={
+      subtitle={addEmailBreaks(member.email)}
+      avatar={<Avatar name={member.displayName} />}
+      controls={
         canManage && !isLastAdmin ? (
           <RoleMenu
             member={member}

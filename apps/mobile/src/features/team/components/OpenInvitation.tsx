@@ -1,5 +1,6 @@
 import type { InvitationPreview } from "@sheetwright/core/api/teams";
 import { acceptInvitation } from "@sheetwright/core/client/teamRequests";
+import { addEmailBreaks } from "@sheetwright/core/text/addEmailBreaks";
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
@@ -50,7 +51,7 @@ export function OpenInvitation({
             onPress={() => runUserAction(join.mutateAsync)}
           />
           <Text variant="caption" className="text-gray-10 text-center">
-            Signed in as {account.user.email}
+            Signed in as {addEmailBreaks(account.user.email)}
           </Text>
         </>
       ) : (
