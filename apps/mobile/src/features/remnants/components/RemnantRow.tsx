@@ -4,7 +4,7 @@ import {
   type RemnantStatus,
 } from "@sheetwright/core/remnants/remnantStatus";
 import { getShortCode } from "@sheetwright/core/text/shortCode";
-import { formatLengthValue } from "@sheetwright/core/units/formatLength";
+import { formatSizeValue } from "@sheetwright/core/units/formatLength";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
@@ -57,7 +57,7 @@ export function RemnantRow({
         <View className="flex-row items-center gap-2">
           <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
             <Text weight="semibold">
-              {`${formatLengthValue(remnant.lengthMm, unit)} × ${formatLengthValue(remnant.widthMm, unit)}`}
+              {formatSizeValue(remnant.lengthMm, remnant.widthMm, unit)}
               <Text
                 variant="footnote"
                 className="text-gray-10"
