@@ -10,6 +10,7 @@ import { matchesQuery } from "../text/matchesQuery";
 import { formatSize } from "../units/formatLength";
 import { formatMaterial } from "../units/formatMaterial";
 import type { LengthUnit } from "../units/lengthUnit";
+import { getAreaMm2 } from "../units/panelArea";
 
 type SheetIdentity = Pick<
   SheetDraft,
@@ -35,13 +36,13 @@ export function convertToSheetDraft(material: Material): SheetDraft {
 
 /** Returns the price per square foot for inches, and per square metre otherwise. */
 export function getAreaPrice(
-  { pricePerSheet, lengthMm, widthMm }: SheetDraft,
+  sheet: SheetDraft,
   unit: LengthUnit,
 ): number | null {
   const unitAreaMm2 = TOTAL_UNITS[unit].lengthMm ** 2;
-  return pricePerSheet === null
+  return sheet.pricePerSheet === null
     ? null
-    : (pricePerSheet * unitAreaMm2) / (lengthMm * widthMm);
+    : (sheet.pricePerSheet * unitAreaMm2) / getAreaMm2(sheet);
 }
 
 /** Sorts by name, then thickness, then length. */

@@ -6,6 +6,7 @@ import {
 import { getShortCode } from "@sheetwright/core/text/shortCode";
 import { formatSize } from "@sheetwright/core/units/formatLength";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
+import { getAreaMm2 } from "@sheetwright/core/units/panelArea";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -94,7 +95,9 @@ export function OffcutList({
               key={offcut.remnantId}
               leading={<RemnantDrawing piece={offcut.values} scale={scale} />}
               title={size}
-              subtitle={formatMeasure(getAreaMeasure(lengthMm * widthMm, unit))}
+              subtitle={formatMeasure(
+                getAreaMeasure(getAreaMm2(offcut.values), unit),
+              )}
               className="px-3 py-2"
               trailing={
                 offcut.isKept ? (
