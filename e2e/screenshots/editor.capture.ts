@@ -24,6 +24,12 @@ import { overrideEntitlement, suspendRequests } from "./support/networkSteps";
 import { createLargeProject } from "./support/projects";
 import { getEditorUrl, openEditor, seedGuest } from "./support/seedSteps";
 
+test("imported parts without sheets", async ({ page }) => {
+  await openEditor(page, { ...createKitchen(), sheets: [] });
+  await selectTab(page, "Sheets");
+  await captureMainScreen(page, "editor-missing-sheets", "need a sheet");
+});
+
 test("the tabs and their forms", async ({ page }) => {
   await openEditor(page, createKitchen());
   await captureMainScreen(page, "editor-parts", "Base side");

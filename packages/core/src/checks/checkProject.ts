@@ -61,7 +61,7 @@ export interface MaterialGroup {
   missingSheetCount: number;
 }
 
-/** Why a project cannot be calculated. `count` is the number of sheets, parts or instances concerned. */
+/** Why a project cannot be calculated. `count` is the number of sheets, materials, parts or instances concerned. */
 export interface CalculationBlocker {
   kind:
     | "noSheets"
@@ -207,9 +207,13 @@ function findPartBlocker(
   if (problems.length === 0) return null;
 
   const { kind } = problems[0];
+  const countedProblems =
+    kind === "unmatchedMaterial"
+      ? groups.map((group) => group.materialProblem)
+      : problems;
   return {
     kind,
-    count: problems.filter((problem) => problem.kind === kind).length,
+    count: countedProblems.filter((problem) => problem?.kind === kind).length,
   };
 }
 

@@ -68,7 +68,7 @@ export function describeBlocker({ kind, count }: CalculationBlocker): {
       return { title: "Edge band not synced", hint: "Sync to calculate" };
     case "unmatchedMaterial":
       return {
-        title: `${formatCount(count, "part has", "parts have")} no sheet`,
+        title: `${formatCount(count, "material needs", "materials need")} a sheet`,
         hint,
       };
     case "ambiguousMaterial":

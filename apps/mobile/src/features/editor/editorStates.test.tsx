@@ -67,6 +67,22 @@ describe("a material without a sheet", () => {
     createPart({ code: "B", material: "Oak" }),
   ];
 
+  it("is counted once for all its parts", async () => {
+    await renderEditor({ parts });
+
+    expect(screen.getByText("1 material needs a sheet")).toBeOnTheScreen();
+  });
+
+  it("is offered on the Sheets tab of a project without sheets", async () => {
+    const { user } = await renderEditor({ parts, sheets: [] });
+    await pressButton(user, /No sheets yet/);
+
+    await pressButton(user, "Add a sheet of Oak · 18 mm");
+    await pressKeys(user, ["Add"]);
+
+    await waitFor(() => expect(getCalculateButton()).toBeEnabled());
+  });
+
   it("is fixed by adding its sheet", async () => {
     const { user } = await renderEditor({ parts });
 

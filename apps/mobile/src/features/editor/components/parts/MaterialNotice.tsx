@@ -3,6 +3,7 @@ import {
   describeMaterialProblem,
   describeShortage,
 } from "@sheetwright/core/checks/describeProblems";
+import { getGroupSheetValues } from "@sheetwright/core/editor/missingMaterials";
 import { findSheetOfMaterial } from "@sheetwright/core/editor/projectMaterials";
 import type { StockSheet } from "@sheetwright/core/records/stockSheet";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
@@ -54,7 +55,10 @@ export function MaterialNotice({
     fixes.unshift({
       label: "Add its sheet",
       onPress: () =>
-        onOpenForm({ type: "addSheet", initialValues: group.material }),
+        onOpenForm({
+          type: "addSheet",
+          initialValues: getGroupSheetValues(group),
+        }),
     });
   }
   return (

@@ -1,5 +1,6 @@
 import type { MaterialGroup } from "@sheetwright/core/checks/checkProject";
 import { findTrimError } from "@sheetwright/core/checks/findTrimError";
+import { listGroupsWithoutSheet } from "@sheetwright/core/editor/missingMaterials";
 import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
 import type { StockSheet } from "@sheetwright/core/records/stockSheet";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
@@ -17,6 +18,7 @@ import { SheetDrawing } from "@/features/materials/components/SheetDrawing";
 import { StockSheetCard } from "@/features/materials/components/StockSheetCard";
 import { ProjectRemnantsSection } from "@/features/remnants/components/ProjectRemnantsSection";
 import type { EditorForm } from "../../editorForm";
+import { MissingSheetsSection } from "./MissingSheetsSection";
 
 const ILLUSTRATED_SHEET = {
   lengthMm: 2440,
@@ -47,7 +49,8 @@ export function SheetsTab({
   onOpenForm,
   onContinue,
 }: SheetsTabProps): ReactElement {
-  if (sheets.length === 0) {
+  const groupsWithoutSheet = listGroupsWithoutSheet(groups, sheets);
+  if (sheets.length === 0 && groupsWithoutSheet.length === 0) {
     return (
       <EmptyState
         illustration={<SheetDrawing sheet={ILLUSTRATED_SHEET} scale={1.8} />}
@@ -71,6 +74,13 @@ export function SheetsTab({
 
   return (
     <ScreenScrollView contentClassName="gap-3">
+      {groupsWithoutSheet.length > 0 && (
+        <MissingSheetsSection
+          groups={groupsWithoutSheet}
+          unit={project.unit}
+          onOpenForm={onOpenForm}
+        />
+      )}
       {sheets.map((sheet) => {
         const trimError = findTrimError(sheet, project.unit);
         return (
@@ -85,7 +95,9 @@ export function SheetsTab({
           </View>
         );
       })}
-      <ProjectRemnantsSection project={project} sheets={sheets} />
+      {sheets.length > 0 && (
+        <ProjectRemnantsSection project={project} sheets={sheets} />
+      )}
       {parts.length === 0 && (
         <Button
           label="Continue to parts"
