@@ -31,7 +31,7 @@ export function PersonRow({
       {controls ? (
         <View
           className={clsx(
-            "flex-row items-center pr-4",
+            "items-start justify-center pr-4",
             !isInline && "pb-3 pl-4",
           )}
         >
