@@ -1,10 +1,11 @@
 import type { Box } from "../geometry/box";
 import { convertMmToUnits } from "../geometry/fixedPoint";
-import { findFreeBoxes, subtractObstacle } from "../geometry/freeBoxes";
+import { findFreeBoxes } from "../geometry/freeBoxes";
 import {
   convertBoxToRectangle,
   type SheetGeometry,
 } from "../geometry/sheetGeometry";
+import { subtractObstacle } from "../geometry/subtractObstacle";
 import type { Rectangle } from "../model/layout";
 
 /** An offcut can be kept as a remnant when both of its sides have this length. */

@@ -55,8 +55,14 @@ export function partitionBlocks(
   if (strips.length === blocks.length)
     return strips.map((strip) => strip.blocks);
   const groups = strips.map((): Block[] => []);
-  for (const block of blocks)
-    groups[findStripIndex(strips, block.box[axis].start)].push(block);
+  let index = 0;
+  for (const block of blocks) {
+    const { start } = block.box[axis];
+    // In a layout with many stages, one strip holds most of the blocks.
+    if (start < strips[index].start || start >= strips[index].end)
+      index = findStripIndex(strips, start);
+    groups[index].push(block);
+  }
   return groups;
 }
 

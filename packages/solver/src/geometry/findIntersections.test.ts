@@ -1,12 +1,8 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
+import { boxArbitrary } from "../test/boxArbitrary";
 import { intersectsBox } from "./box";
 import { findIntersections } from "./findIntersections";
-
-const intervalArbitrary = fc
-  .tuple(fc.nat(20), fc.integer({ min: 1, max: 8 }))
-  .map(([start, length]) => ({ start, end: start + length }));
-const boxArbitrary = fc.record({ x: intervalArbitrary, y: intervalArbitrary });
 
 function compareAllPairs(boxes) {
   return boxes.flatMap((box, index) =>

@@ -73,6 +73,18 @@ describe.each(CUT_TYPES)(
       ).toEqual(["thinStrip"]);
     });
 
+    it("finds a thin gap along an edge that a third part touches", () => {
+      const rectangles = [
+        [0, 0, 400, 900],
+        [400, 0, 400, 300],
+        [410, 500, 400, 300],
+      ];
+
+      expect(validateRectangles(rectangles, settings)).toMatchObject([
+        { kind: "thinStrip", placementIndices: [0, 2] },
+      ]);
+    });
+
     it.each([0, 20])("accepts a remainder of %d mm", (remainderMm) => {
       expect(
         listViolationKinds([[0, 0, 1000 - remainderMm, 400]], settings),

@@ -1,4 +1,3 @@
-import { groupBy } from "../collections";
 import {
   AXES,
   type Axis,
@@ -9,6 +8,11 @@ import {
 } from "../geometry/box";
 import { isThinStrip } from "../geometry/breakOff";
 import type { SheetGeometry } from "../geometry/sheetGeometry";
+import {
+  findSegmentRange,
+  raiseSkyline,
+  type Segment,
+} from "../geometry/skyline";
 import type { SheetViolation } from "./layoutViolation";
 
 function listMargins(inner: Interval, outer: Interval): number[] {
@@ -27,28 +31,32 @@ function hasThinSide(
   ]).some((size) => isThinStrip(size, minPieceSize));
 }
 
-/** Returns the index pairs of the parts that face each other on `axis` across a thin strip. */
+/** Returns the index pairs of the disjoint parts that face each other on `axis` across a thin strip. */
 function findThinGaps(
   partBoxes: readonly Box[],
   axis: Axis,
   minPieceSize: number,
 ): number[][] {
-  const crossAxis = getCrossAxis(axis);
-  const indexesByStart = [
-    ...groupBy([...partBoxes.keys()], (index) => partBoxes[index][axis].start),
+  const skyline: Segment[] = [
+    { start: -Infinity, end: Infinity, level: -Infinity },
   ];
-  return partBoxes.flatMap((box, index) =>
-    indexesByStart
-      .filter(([start]) => isThinStrip(start - box[axis].end, minPieceSize))
-      .flatMap(([, indices]) => indices)
-      .filter((otherIndex) => {
-        const { start, end } = partBoxes[otherIndex][crossAxis];
-        return start < box[crossAxis].end && box[crossAxis].start < end;
-      })
-      .map((otherIndex) =>
-        [index, otherIndex].sort((first, second) => first - second),
-      ),
+  const sortedIndices = [...partBoxes.keys()].sort(
+    (first, second) =>
+      partBoxes[first][axis].start - partBoxes[second][axis].start,
   );
+  return sortedIndices.flatMap((boxIndex) => {
+    const interval = partBoxes[boxIndex][axis];
+    const { start, end } = partBoxes[boxIndex][getCrossAxis(axis)];
+    const range = findSegmentRange(skyline, { start, end });
+    const facingIndices = skyline
+      .slice(range.start, range.end)
+      .filter(({ level }) => isThinStrip(interval.start - level, minPieceSize))
+      .flatMap((segment) => segment.boxIndex ?? []);
+    raiseSkyline(skyline, { start, end, level: interval.end, boxIndex });
+    return [...new Set(facingIndices)].map((facingIndex) =>
+      [facingIndex, boxIndex].sort((first, second) => first - second),
+    );
+  });
 }
 
 /** Finds the thin strips that the positions alone cause, whatever the cut type. */
