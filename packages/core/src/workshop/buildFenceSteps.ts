@@ -17,6 +17,9 @@ import type { ResolvedLayout } from "../runs/resolveLayouts";
 import { type CutPosition, getCutPosition } from "./cutPosition";
 import type { CutStep, Fence } from "./cutStep";
 
+/** Exceeds every fixed-point coordinate, and its square is a safe integer. */
+const CORNER_KEY_STRIDE = 90_000_000;
+
 interface Piece {
   box: Box;
   /** Null for a leaf. */
@@ -35,6 +38,13 @@ interface Split extends Record<Fence["edge"], Piece> {
   axis: Axis;
   position: number;
   piece: Piece;
+}
+
+interface PieceTree {
+  root: Piece;
+  /** In cut order. */
+  splits: Split[];
+  leavesByCorner: ReadonlyMap<number, Piece>;
 }
 
 function createPiece(box: Box): Piece {
@@ -58,10 +68,18 @@ function isDividedBy(
   );
 }
 
-/** Rebuilds the piece tree under `root` from the stored cuts, so that a newer cut planner never changes an old run's steps. */
-function replayCuts(root: Piece, cuts: readonly Cut[], kerf: number): Split[] {
+function getCornerKey({ x, y }: Box): number {
+  return x.start * CORNER_KEY_STRIDE + y.start;
+}
+
+/** Rebuilds the piece tree from the stored cuts, so that a newer cut planner never changes an old run's steps. */
+function replayCuts(
+  cuts: readonly Cut[],
+  { sheetBox, kerf }: SheetGeometry,
+): PieceTree {
+  const root = createPiece(sheetBox);
   const leaves = [root];
-  return cuts.map((cut) => {
+  const splits = cuts.map((cut) => {
     const cutPosition = getCutPosition(cut, kerf);
     const { axis, position } = cutPosition;
     // A cut usually divides the newest piece, so the search starts there.
@@ -77,14 +95,23 @@ function replayCuts(root: Piece, cuts: readonly Cut[], kerf: number): Split[] {
     piece.split = { cut, axis, position, piece, start, end };
     return piece.split;
   });
+  const leavesByCorner = new Map(
+    leaves.map((leaf) => [getCornerKey(leaf.box), leaf]),
+  );
+  return { root, splits, leavesByCorner };
 }
 
-/** Returns the leaf under `root` that contains the center of `rectangle`. */
-function findLeaf(root: Piece, rectangle: Rectangle, kerf: number): Piece {
-  const { x, y } = convertRectangleToBox(rectangle, kerf);
-  const centerX = (x.start + x.end) / 2;
-  const centerY = (y.start + y.end) / 2;
-  let piece = root;
+/** Returns the leaf that contains the center of `rectangle`. */
+function findLeaf(
+  { root, leavesByCorner }: PieceTree,
+  rectangle: Rectangle,
+  kerf: number,
+): Piece {
+  const box = convertRectangleToBox(rectangle, kerf);
+  const centerX = (box.x.start + box.x.end) / 2;
+  const centerY = (box.y.start + box.y.end) / 2;
+  // The corners differ only where the planner has left a gap under its tolerance uncut.
+  let piece = leavesByCorner.get(getCornerKey(box)) ?? root;
   while (piece.split) {
     const { axis, position, start, end } = piece.split;
     piece = (axis === "x" ? centerX : centerY) < position ? start : end;
@@ -95,22 +122,21 @@ function findLeaf(root: Piece, rectangle: Rectangle, kerf: number): Piece {
 /** Returns one split per cut, with the parts and offcuts of `layout` assigned to their pieces. */
 function listSplits(
   { cuts, placedParts, offcuts }: ResolvedLayout<unknown>,
-  { sheetBox, kerf }: SheetGeometry,
+  sheet: SheetGeometry,
 ): Split[] {
-  const root = createPiece(sheetBox);
-  const splits = replayCuts(root, cuts, kerf);
+  const tree = replayCuts(cuts, sheet);
   placedParts.forEach(({ bounds }, index) => {
-    const leaf = findLeaf(root, bounds, kerf);
+    const leaf = findLeaf(tree, bounds, sheet.kerf);
     leaf.placementIndices.push(index);
     leaf.partCount++;
   });
   offcuts.forEach((offcut, index) => {
-    findLeaf(root, offcut, kerf).offcutIndices.push(index);
+    findLeaf(tree, offcut, sheet.kerf).offcutIndices.push(index);
   });
   // A piece is divided before its halves are, so the reverse order counts bottom-up.
-  for (const { piece, start, end } of [...splits].reverse())
+  for (const { piece, start, end } of [...tree.splits].reverse())
     piece.partCount = start.partCount + end.partCount;
-  return splits;
+  return tree.splits;
 }
 
 /** The fence sizes a half that holds parts. Without any it takes the wider half, which the blade cannot consume. */

@@ -1,11 +1,7 @@
 import type { Rectangle } from "@sheetwright/solver/model/layout";
 import { getCutBounds } from "../../diagram/layers/cuts";
 import type { Primitive, TextPrimitive } from "../../diagram/primitives";
-import {
-  centerRectangle,
-  insetRectangle,
-  overlapsRectangle,
-} from "../../diagram/rectangles";
+import { centerRectangle } from "../../diagram/rectangles";
 import { CAP_HEIGHT_EM } from "../../diagram/textBlock";
 import {
   type SheetTransform,
@@ -16,6 +12,7 @@ import { measureText } from "../../documents/text";
 import { formatMove } from "../../shapes/svgPath";
 import { LIGHT_PALETTE } from "../../theme/palette";
 import type { CutSheet } from "../../workshop/cutSheets";
+import { ObstacleGrid } from "./obstacleGrid";
 
 const DISC_SIZE = 15;
 const SMALL_DISC_SIZE = 12;
@@ -36,12 +33,8 @@ function getTextBounds(primitive: TextPrimitive): Rectangle {
 function findFreeDisc(
   line: Rectangle,
   size: number,
-  obstacles: readonly Rectangle[],
+  obstacles: ObstacleGrid,
 ): Rectangle | undefined {
-  const reach = insetRectangle(line, -size / 2);
-  const nearObstacles = obstacles.filter((obstacle) =>
-    overlapsRectangle(obstacle, reach),
-  );
   const endFraction = Math.min(0.5, (0.75 * size) / (line.w + line.h));
   return POSITION_FRACTIONS.map((position) => {
     const fraction = endFraction + position * (1 - 2 * endFraction);
@@ -50,10 +43,7 @@ function findFreeDisc(
       size,
       size,
     );
-  }).find(
-    (disc) =>
-      !nearObstacles.some((obstacle) => overlapsRectangle(obstacle, disc)),
-  );
+  }).find((disc) => !obstacles.overlapsObstacle(disc));
 }
 
 function drawDisc(disc: Rectangle, stepNumber: number): Primitive[] {
@@ -87,9 +77,11 @@ export function drawCutNumbers(
   const size =
     steps.length > MAX_STEP_COUNT_FOR_LARGE_DISCS ? SMALL_DISC_SIZE : DISC_SIZE;
   const cutsByOrder = new Map(layout.cuts.map((cut) => [cut.order, cut]));
-  const obstacles = diagram
-    .filter((primitive) => primitive.kind === "text")
-    .map(getTextBounds);
+  const obstacles = new ObstacleGrid();
+  for (const primitive of diagram) {
+    if (primitive.kind === "text")
+      obstacles.addObstacle(getTextBounds(primitive));
+  }
 
   return steps.flatMap(({ kind, cutOrders }, stepIndex) => {
     const cut = cutsByOrder.get(cutOrders[0]);
@@ -100,7 +92,7 @@ export function drawCutNumbers(
       obstacles,
     );
     if (!disc) return [];
-    obstacles.push(disc);
+    obstacles.addObstacle(disc);
     return drawDisc(disc, stepIndex + 1);
   });
 }
