@@ -110,6 +110,11 @@ export class RecordStorage {
     return this.documents.readDocument(this.getKey(`runs/${runId}`));
   }
 
+  /** Like `readRunContent`, and also resolves to null when the content is corrupt. */
+  readIntactRunContent(runId: string): Promise<RunContent | null> {
+    return this.readRunContent(runId).catch(ignoreCorruption);
+  }
+
   async writeRunContent(runId: string, content: RunContent): Promise<void> {
     await this.documents.writeDocument(this.getKey(`runs/${runId}`), content);
     this.lastWrittenRun = { id: runId, content };

@@ -8,7 +8,6 @@ import { isLiveRecord } from "../records/recordMetadata";
 import type { RecordStore } from "../records/recordStore";
 import type { Run } from "../records/run";
 import type { RunContent } from "../records/runContent";
-import { ignoreCorruption } from "../storage/storageError";
 import { applyContinuation, buildCutSheets } from "../workshop/cutSheets";
 import type { CuttingRun } from "../workshop/cuttingRun";
 import {
@@ -31,15 +30,8 @@ export interface RunGroup {
   calculatedRun: Run;
   /** False when `linkedRuns` lacks a run whose content is not on this device. */
   isComplete: boolean;
-}
-
-async function readContent(
-  store: RecordStore,
-  runId: string,
-): Promise<RunContent | null> {
-  return (
-    (await store.storage.readRunContent(runId).catch(ignoreCorruption)) ?? null
-  );
+  /** The deleted remnants that a recut has returned to the job. A user has deleted the others. */
+  releasedOffcutIds: ReadonlySet<string>;
 }
 
 async function loadStoredRun(
@@ -49,11 +41,11 @@ async function loadStoredRun(
   continuation: Run | undefined,
 ): Promise<StoredRun | null> {
   const runId = summary.id;
-  const content = await readContent(store, runId);
+  const content = await store.storage.readIntactRunContent(runId);
   if (!content) return null;
 
   const nextContent =
-    continuation && (await readContent(store, continuation.id));
+    continuation && (await store.storage.readIntactRunContent(continuation.id));
   const marks = await store.loadRecords(getCutMarkCollection(runId));
   const progressRecords = await store.loadRecords(
     getRunProgressCollection(projectId),
@@ -77,15 +69,33 @@ async function loadStoredRun(
   };
 }
 
+/** A release precedes or accompanies the deletion of its recut, so a later deletion is a user's. */
+async function loadReleasedOffcutIds(
+  store: RecordStore,
+  runs: readonly Run[],
+  { remnantsById }: CuttingRun,
+): Promise<Set<string>> {
+  const offcutIds = new Set<string>();
+  for (const { id, kind, deletedAt } of runs) {
+    if (kind !== "recut" || deletedAt === null) continue;
+    const content = await store.storage.readIntactRunContent(id);
+    if (content?.recut?.offcut?.wasKept !== false) continue;
+
+    const offcut = remnantsById.get(content.layouts[0].remnantId ?? "");
+    if (offcut?.deletedAt && offcut.deletedAt <= deletedAt)
+      offcutIds.add(offcut.id);
+  }
+  return offcutIds;
+}
+
 /** Reads only from the device. Resolves to null when it lacks `runId` or its content. */
 export async function loadRunGroup(
   store: RecordStore,
   projectId: string,
   runId: string,
 ): Promise<RunGroup | null> {
-  const runs = (await store.loadRecords(getRunCollection(projectId))).filter(
-    isLiveRecord,
-  );
+  const allRuns = await store.loadRecords(getRunCollection(projectId));
+  const runs = allRuns.filter(isLiveRecord);
   const summary = runs.find(({ id }) => id === runId);
   if (!summary) return null;
 
@@ -107,6 +117,7 @@ export async function loadRunGroup(
         linkedRuns,
         calculatedRun: findCalculatedRun(runs, summary),
         isComplete: !storedRuns.includes(null),
+        releasedOffcutIds: await loadReleasedOffcutIds(store, allRuns, run),
       }
     : null;
 }

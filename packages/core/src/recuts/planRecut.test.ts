@@ -32,11 +32,11 @@ async function listSourceKinds(driver) {
   return (await driver.planRecut()).map(({ source }) => source.kind);
 }
 
-/** Returns a run of one sheet whose offcut is in the library with `values`. */
-async function createKeptOffcutDriver(values = {}) {
-  const driver = await createRunDriver({
-    inputs: createShelfInputs({ qty: 1 }),
-  });
+function createSingleSheetDriver() {
+  return createRunDriver({ inputs: createShelfInputs({ qty: 1 }) });
+}
+
+async function keepOffcut(driver, values) {
   const run = await driver.loadRun();
   await driver.store.commitChanges(
     buildKeepChanges(run, listKeepableOffcuts(run, 0)),
@@ -45,6 +45,19 @@ async function createKeptOffcutDriver(values = {}) {
   await driver.store.commitChanges([
     buildUpdateChange(REMNANTS, remnant, values),
   ]);
+}
+
+/** Returns a run of one sheet whose offcut is in the library with `values`. */
+async function createKeptOffcutDriver(values = {}) {
+  const driver = await createSingleSheetDriver();
+  await keepOffcut(driver, values);
+  return driver;
+}
+
+async function createCancelledRecutDriver() {
+  const driver = await createSingleSheetDriver();
+  const recut = await driver.saveRecut();
+  await cancelRecut(driver.store, await recut.loadRun(), new Date(0));
   return driver;
 }
 
@@ -109,6 +122,7 @@ describe("planRecut", () => {
   it.each([
     ["used", { usedByRunId: randomUUID() }],
     ["shortened", { lengthMm: 500 }],
+    ["deleted", { deletedAt: new Date().toISOString() }],
   ])("skips a kept offcut that was since %s", async (_, values) => {
     expect(await listSourceKinds(await createKeptOffcutDriver(values))).toEqual(
       ["sheet"],
@@ -120,6 +134,20 @@ describe("planRecut", () => {
     await driver.saveRecut();
 
     expect((await describeOptions(driver))[0].name).toBe("Offcut of sheet 2");
+  });
+
+  it("offers the offcut of a cancelled recut again", async () => {
+    const driver = await createCancelledRecutDriver();
+
+    expect(await listSourceKinds(driver)).toEqual(["offcut", "sheet"]);
+  });
+
+  it("skips the offcut of a cancelled recut that was since kept and deleted", async () => {
+    const driver = await createCancelledRecutDriver();
+
+    await keepOffcut(driver, { deletedAt: new Date().toISOString() });
+
+    expect(await listSourceKinds(driver)).toEqual(["sheet"]);
   });
 
   it("uses what an earlier recut left of its new sheet", async () => {

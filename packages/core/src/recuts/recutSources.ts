@@ -45,7 +45,17 @@ function findFreeingStepIndex(
   return stepIndex >= 0 ? stepIndex : steps.length - 1;
 }
 
-function listOffcutSources(run: StoredRun): OffcutSource[] {
+function canUseOffcut(
+  record: Remnant,
+  { run, releasedOffcutIds }: RunGroup,
+): boolean {
+  return canUseRemnant(
+    releasedOffcutIds.has(record.id) ? { ...record, deletedAt: null } : record,
+    run.projectId,
+  );
+}
+
+function listOffcutSources(run: StoredRun, group: RunGroup): OffcutSource[] {
   const doneCuts = indexDoneCuts(run.marks);
   return run.sheets.flatMap((sheet) => {
     const doneFlags = getDoneFlags(sheet, doneCuts);
@@ -53,11 +63,7 @@ function listOffcutSources(run: StoredRun): OffcutSource[] {
       (offcut): OffcutSource[] => {
         // The library's record, if there is one, has the piece's current size.
         const record = run.remnantsById.get(offcut.remnantId);
-        if (
-          record &&
-          !canUseRemnant({ ...record, deletedAt: null }, run.projectId)
-        )
-          return [];
+        if (record && !canUseOffcut(record, group)) return [];
 
         const remnant = pickJobRemnant(
           record ?? { ...offcut.values, id: offcut.remnantId },
@@ -117,7 +123,9 @@ function compareSources(first: RecutSource, second: RecutSource): number {
 
 /** Returns three lists: the group's offcuts, other remnants and new sheets. Each has ready pieces first, then small ones. */
 export function listRecutSources(group: RunGroup): RecutSource[][] {
-  const offcuts = group.linkedRuns.flatMap(listOffcutSources);
+  const offcuts = group.linkedRuns.flatMap((run) =>
+    listOffcutSources(run, group),
+  );
   const offcutIds = new Set(offcuts.map(({ offcut }) => offcut.remnantId));
   const remnants = listRemnantSources(group.run).filter(
     ({ record }) => !offcutIds.has(record.id),

@@ -5,7 +5,6 @@ import { isLiveRecord } from "../records/recordMetadata";
 import type { RecordStore } from "../records/recordStore";
 import type { Remnant } from "../records/remnant";
 import type { Recut } from "../records/runContent";
-import { ignoreCorruption } from "../storage/storageError";
 import { NO_CLAIM } from "./remnantStatus";
 
 /** Clears the claim on `remnant`. An offcut that only the claiming `recut` added to the library leaves it again. */
@@ -33,9 +32,7 @@ async function loadUnclaimChanges(
     (mark) => isLiveRecord(mark) && mark.sheetIndex === remnant.usedSheetIndex,
   );
   if (isCut) return [];
-  const content = await store.storage
-    .readRunContent(runId)
-    .catch(ignoreCorruption);
+  const content = await store.storage.readIntactRunContent(runId);
   return buildUnclaimChanges(remnant, content?.recut, now);
 }
 

@@ -14,7 +14,6 @@ import type { Run } from "../records/run";
 import type { RunContent } from "../records/runContent";
 import type { RunProgress } from "../records/runProgress";
 import { sortRuns } from "../runs/findLatestRun";
-import { ignoreCorruption } from "../storage/storageError";
 
 /** A run with the live records that belong to it. */
 export interface RunCopy {
@@ -38,9 +37,7 @@ export async function loadRunCopies(
 
   const runCopies: RunCopy[] = [];
   for (const run of sortRuns(runs.filter(isLiveRecord))) {
-    const content = await store.storage
-      .readRunContent(run.id)
-      .catch(ignoreCorruption);
+    const content = await store.storage.readIntactRunContent(run.id);
     if (!content) continue;
     const marks = await store.loadRecords(getCutMarkCollection(run.id));
     runCopies.push({

@@ -1,7 +1,6 @@
 import { hasErrorCode } from "../client/apiError";
 import type { RecordStore } from "../records/recordStore";
 import type { RunContent } from "../records/runContent";
-import { ignoreCorruption } from "../storage/storageError";
 import type { SyncApi } from "./syncApi";
 
 /** Brings the contents of other devices' runs to this device, so that they open offline. */
@@ -20,9 +19,7 @@ export class RunDownloader {
 
   /** Downloads the content unless it is stored and readable. Resolves to null when the server has no such run. */
   async loadContent(runId: string): Promise<RunContent | null> {
-    const content = await this.store.storage
-      .readRunContent(runId)
-      .catch(ignoreCorruption);
+    const content = await this.store.storage.readIntactRunContent(runId);
     return content ?? this.downloadOnce(runId);
   }
 

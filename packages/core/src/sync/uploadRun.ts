@@ -2,7 +2,6 @@ import type { ErrorDetails } from "../api/errors";
 import type { OperationResult } from "../api/sync";
 import { hasErrorCode } from "../client/apiError";
 import type { OutboxEntry, SyncOperation } from "../records/operation";
-import { ignoreCorruption } from "../storage/storageError";
 import type { SyncContext } from "./syncContext";
 
 const UNREADABLE_CONTENT: ErrorDetails = {
@@ -31,9 +30,7 @@ export async function uploadRun(
 ): Promise<OperationResult> {
   const { store, api, session } = context;
   const { operationId, entityId: runId } = operation;
-  const content = await store.storage
-    .readRunContent(runId)
-    .catch(ignoreCorruption);
+  const content = await store.storage.readIntactRunContent(runId);
   if (!content)
     return { operationId, status: "rejected", error: UNREADABLE_CONTENT };
 
