@@ -9,11 +9,15 @@ import type { Project } from "../records/project";
 import { isLiveRecord } from "../records/recordMetadata";
 import { type RecordState, selectRecords } from "../records/recordState";
 import type { RecordStore } from "../records/recordStore";
+import type { Run } from "../records/run";
 import type { RunProgress } from "../records/runProgress";
-import { findReplacement } from "../recuts/linkedRuns";
-import { countDoneCuts, indexDoneCuts } from "./cutProgress";
+import { listKeptSheets } from "../recuts/continuedRun";
+import { findContinuation, findReplacement } from "../recuts/linkedRuns";
+import { countDoneCuts, indexDoneCuts, isSheetFinished } from "./cutProgress";
+import type { CutSheet } from "./cutSheets";
 
-export type RunStatus = "draft" | "in_workshop" | "completed";
+export const RUN_STATUSES = ["draft", "in_workshop", "completed"] as const;
+export type RunStatus = (typeof RUN_STATUSES)[number];
 
 /** Returns whether the server's `doneCutCount` of `runId` lacks changes of this device. */
 export function hasUnsentMarks(
@@ -28,16 +32,39 @@ export function hasUnsentMarks(
   );
 }
 
-/** Counts `marks` if they are given, and otherwise relies on the server's count. */
+/** Resolves to the sheets that each of `continuations` keeps, by its parent's ID. It omits a parent without any on this device. */
+export async function loadKeptSheets(
+  store: RecordStore,
+  continuations: readonly Run[],
+): Promise<Map<string, CutSheet[]>> {
+  const sheetsByRunId = new Map<string, CutSheet[]>();
+  for (const { id, parentRunId } of continuations) {
+    const continuation = (await store.storage.readIntactRunContent(id))
+      ?.continuation;
+    if (!parentRunId || !continuation?.keptSheetIndices.length) continue;
+    const content = await store.storage.readIntactRunContent(parentRunId);
+    if (content)
+      sheetsByRunId.set(parentRunId, listKeptSheets({ content, continuation }));
+  }
+  return sheetsByRunId;
+}
+
+/** Counts `marks` if they are given, and otherwise relies on the server's count. Only the `keptSheets` of a continued run count. */
 export function getRunStatus(
   progress: RunProgress | undefined,
   marks?: readonly CutMark[],
+  keptSheets?: readonly CutSheet[],
 ): RunStatus {
   if (!progress || !isLiveRecord(progress)) return "draft";
-  const doneCutCount = marks
-    ? countDoneCuts(indexDoneCuts(marks.filter(isLiveRecord)))
+  const doneCuts = marks && indexDoneCuts(marks.filter(isLiveRecord));
+  const doneCutCount = doneCuts
+    ? countDoneCuts(doneCuts)
     : progress.doneCutCount;
-  return doneCutCount >= progress.cutCount ? "completed" : "in_workshop";
+  const isCompleted =
+    doneCuts && keptSheets
+      ? keptSheets.every((sheet) => isSheetFinished(sheet, doneCuts))
+      : doneCutCount >= progress.cutCount;
+  return isCompleted ? "completed" : "in_workshop";
 }
 
 /** Returns undefined until the project's progress is loaded. It counts a run's loaded marks when some are unsent. */
@@ -45,6 +72,7 @@ export function selectRunStatuses(
   state: RecordState,
   projectId: string,
   runIds: readonly string[],
+  keptSheetsByRunId?: ReadonlyMap<string, CutSheet[]>,
 ): RunStatus[] | undefined {
   const records = selectRecords(state, getRunProgressCollection(projectId));
   return (
@@ -55,6 +83,7 @@ export function selectRunStatuses(
         hasUnsentMarks(state.outbox, runId)
           ? selectRecords(state, getCutMarkCollection(runId))
           : undefined,
+        keptSheetsByRunId?.get(runId),
       ),
     )
   );
@@ -68,6 +97,23 @@ export function getJobStatus([
   return linkedStatuses.some((other) => other !== "draft" && other !== status)
     ? "in_workshop"
     : status;
+}
+
+async function loadRunStatus(
+  store: RecordStore,
+  projectId: string,
+  progress: RunProgress,
+): Promise<RunStatus> {
+  const runId = progress.id;
+  if (!hasUnsentMarks(store.state.getState().outbox, runId))
+    return getRunStatus(progress);
+
+  const marks = await store.loadRecords(getCutMarkCollection(runId));
+  const runs = await store.loadRecords(getRunCollection(projectId));
+  const continuation = findContinuation(runs.filter(isLiveRecord), runId);
+  const keptSheetsByRunId =
+    continuation && (await loadKeptSheets(store, [continuation]));
+  return getRunStatus(progress, marks, keptSheetsByRunId?.get(runId));
 }
 
 async function isRunReplaced(
@@ -90,10 +136,8 @@ export async function loadRunsInWorkshop(
     for (const progress of await store.loadRecords(
       getRunProgressCollection(project.id),
     )) {
-      const marks = hasUnsentMarks(store.state.getState().outbox, progress.id)
-        ? await store.loadRecords(getCutMarkCollection(progress.id))
-        : undefined;
-      if (getRunStatus(progress, marks) !== "in_workshop") continue;
+      const status = await loadRunStatus(store, project.id, progress);
+      if (status !== "in_workshop") continue;
       if (!(await isRunReplaced(store, project.id, progress.id)))
         runs.push({ project, runId: progress.id });
     }

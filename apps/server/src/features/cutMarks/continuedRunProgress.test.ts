@@ -1,5 +1,11 @@
-import { getRunStatus } from "@sheetwright/core/workshop/runStatus";
-import { buildCancelChanges } from "@sheetwright/core/workshop/workshopChanges";
+import {
+  getRunStatus,
+  loadRunsInWorkshop,
+} from "@sheetwright/core/workshop/runStatus";
+import {
+  buildCancelChanges,
+  buildUnmarkChanges,
+} from "@sheetwright/core/workshop/workshopChanges";
 import { describe, expect, it } from "vitest";
 import { syncInOrder } from "../../test/cuttingDevices";
 import { createRunTeam } from "../../test/runDevices";
@@ -20,6 +26,50 @@ async function stopCutting(driver) {
 async function loadStatus(driver) {
   return getRunStatus((await driver.loadRun()).progress);
 }
+
+async function isInWorkshop({ store, projectId, runId }) {
+  const runs = await loadRunsInWorkshop(store, [{ id: projectId }]);
+  return runs.some((run) => run.runId === runId);
+}
+
+/** Returns a run whose only kept sheet is cut, and whose progress counts a replaced sheet too. */
+async function resumeContinuedRun(driver) {
+  await markSheets(driver, [0]);
+  const rest = await driver.splitRun([0]);
+  await markSheets(rest, [0]);
+  await stopCutting(rest);
+  await rest.splitRun([0]);
+  await markSheets(rest, [0]);
+  return rest;
+}
+
+describe("a continued run with unsent marks", () => {
+  it("leaves the workshop when its kept sheets are cut", async () => {
+    const { maya } = await createRunTeam(server, 3);
+
+    const rest = await resumeContinuedRun(maya.driver);
+
+    expect(await isInWorkshop(rest)).toBe(false);
+  });
+
+  it("stays in the workshop while only a replaced sheet is cut", async () => {
+    const { maya, tom } = await createRunTeam(server);
+    await markSheets(maya.driver, [0]);
+    await maya.driver.splitRun([0]);
+    await markSheets(tom.driver, [1]);
+    await syncInOrder(tom, maya);
+
+    await maya.store.commitChanges(
+      buildUnmarkChanges(
+        await maya.driver.loadRun(),
+        { sheetIndex: 0, stepIndex: 0 },
+        new Date(),
+      ),
+    );
+
+    expect(await isInWorkshop(maya.driver)).toBe(true);
+  });
+});
 
 describe("the progress of a continued run", () => {
   it("is completed on a teammate's device when the kept sheets are cut", async () => {
@@ -69,12 +119,7 @@ describe("the progress of a continued run", () => {
 
   it("is completed when it was stopped before the continuation and resumed after it", async () => {
     const { maya } = await createRunTeam(server, 3);
-    await markSheets(maya.driver, [0]);
-    const rest = await maya.driver.splitRun([0]);
-    await markSheets(rest, [0]);
-    await stopCutting(rest);
-    await rest.splitRun([0]);
-    await markSheets(rest, [0]);
+    const rest = await resumeContinuedRun(maya.driver);
 
     await maya.syncChanges();
 

@@ -11,6 +11,7 @@ import { useEffect } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 import { useRecordStore } from "@/records/recordStoreContext";
+import { useKeptSheets } from "./useKeptSheets";
 
 /** Returns undefined while loading. It reads a run's marks only when some are unsent. */
 export function useRunStatuses(
@@ -24,6 +25,7 @@ export function useRunStatuses(
       runIds.filter((runId) => hasUnsentMarks(outbox, runId)),
     ),
   );
+  const keptSheetsByRunId = useKeptSheets(projectId, unsentRunIds);
   useEffect(() => {
     void store.preloadCollections([
       getRunProgressCollection(projectId),
@@ -33,6 +35,8 @@ export function useRunStatuses(
 
   return useStore(
     store.state,
-    useShallow((state) => selectRunStatuses(state, projectId, runIds)),
+    useShallow((state) =>
+      selectRunStatuses(state, projectId, runIds, keptSheetsByRunId),
+    ),
   );
 }
