@@ -1,7 +1,9 @@
 import { z } from "zod";
 import { entitlementSchema } from "../plans/entitlement";
 import { idSchema, timestampSchema } from "../records/fields";
+import { runValuesSchema } from "../records/run";
 import { runContentSchema } from "../records/runContent";
+import { RUN_STATUSES } from "../workshop/runStatus";
 import { workspaceScopeSchema } from "./fields";
 import { operationResultSchema, syncOperationSchema } from "./sync";
 
@@ -29,4 +31,13 @@ export const runUploadResponseSchema = z.object({
   entitlement: entitlementSchema,
 });
 
+/** The response of `GET /runs/{runId}?workspaceId=…`. */
+export const runResponseSchema = runValuesSchema.extend({
+  id: idSchema,
+  projectId: idSchema,
+  createdAt: timestampSchema,
+  status: z.enum(RUN_STATUSES),
+});
+
+export type RunResponse = z.infer<typeof runResponseSchema>;
 export type RunUploadRequest = z.infer<typeof runUploadRequestSchema>;

@@ -1,13 +1,44 @@
+import {
+  type RunResponse,
+  runResponseSchema,
+} from "@sheetwright/core/api/runs";
 import type { RunContent } from "@sheetwright/core/records/runContent";
+import { getRunStatus } from "@sheetwright/core/workshop/runStatus";
 import { and, eq } from "drizzle-orm";
 import type { Database } from "../../database/database";
 import { ApiError } from "../../http/apiError";
+import { runProgress } from "../cutMarks/tables";
 import { requireMember } from "../workspaces/access";
 import type { MemberKey } from "../workspaces/memberOwnership";
 import { memberships } from "../workspaces/tables";
-import { runContents } from "./tables";
+import { runContents, runs } from "./tables";
 
 const MISSING_RUN_MESSAGE = "This run is no longer available.";
+
+export async function getRun(
+  database: Database,
+  member: MemberKey,
+  runId: string,
+): Promise<RunResponse> {
+  await requireMember(database, member);
+  const [row] = await database
+    .select({ run: runs, progress: runProgress })
+    .from(runs)
+    .leftJoin(
+      runProgress,
+      and(
+        eq(runProgress.workspaceId, runs.workspaceId),
+        eq(runProgress.id, runs.id),
+      ),
+    )
+    .where(and(eq(runs.workspaceId, member.workspaceId), eq(runs.id, runId)));
+  if (!row) throw new ApiError("not_found", MISSING_RUN_MESSAGE);
+  return runResponseSchema.parse({
+    ...row.run,
+    projectId: row.run.parentId,
+    status: getRunStatus(row.progress ?? undefined),
+  });
+}
 
 export async function getRunContent(
   database: Database,

@@ -1,6 +1,7 @@
 import { createRoute } from "@hono/zod-openapi";
 import { workspaceScopeSchema } from "@sheetwright/core/api/fields";
 import {
+  runResponseSchema,
   runUploadRequestSchema,
   runUploadResponseSchema,
 } from "@sheetwright/core/api/runs";
@@ -15,7 +16,7 @@ import {
 } from "../../http/router";
 import { requireAccount } from "../auth/middleware";
 import { getEntitlement } from "../plans/entitlements";
-import { getRunContent, getRunWorkspaceId } from "./download";
+import { getRun, getRunContent, getRunWorkspaceId } from "./download";
 import { uploadRun } from "./upload";
 
 export const runRoutes = createRouter();
@@ -42,6 +43,25 @@ runRoutes.openapi(
       getCurrentTime(),
     );
     return context.json({ result, entitlement });
+  },
+);
+
+runRoutes.openapi(
+  createRoute({
+    method: "get",
+    path: "/runs/{runId}",
+    middleware: requireAccount,
+    request: {
+      params: z.object({ runId: idSchema }),
+      query: workspaceScopeSchema,
+    },
+    responses: describeJsonResponse(runResponseSchema),
+  }),
+  async (context) => {
+    const { dependencies, userId } = context.var;
+    const member = { ...context.req.valid("query"), userId };
+    const { runId } = context.req.valid("param");
+    return context.json(await getRun(dependencies.database, member, runId));
   },
 );
 

@@ -6,6 +6,7 @@ import { getRunCollection } from "@sheetwright/core/records/collections";
 import { createUnsavedRun } from "@sheetwright/core/test/runFactories";
 import { describe, expect, it } from "vitest";
 import { createRunUpload } from "../../test/factories";
+import { createRunTeam } from "../../test/runDevices";
 import { setUpTestServer } from "../../test/testServer";
 
 const server = setUpTestServer();
@@ -170,6 +171,49 @@ describe("a run in PUT /projects", () => {
       { deletedAt: expect.any(String) },
     ]);
     expect(await user.pullRecords("syncConflict")).toEqual([]);
+  });
+});
+
+describe("GET /runs/{runId}", () => {
+  it.each([
+    ["draft", []],
+    ["in_workshop", [0]],
+    ["completed", [0, 1]],
+  ])("returns the status %s", async (status, cutSheetIndices) => {
+    const { user, maya } = await createRunTeam(server);
+    for (const sheetIndex of cutSheetIndices)
+      await maya.driver.markFirstCut(sheetIndex);
+    await maya.syncChanges();
+
+    const { body } = await user.get(
+      `/runs/${maya.driver.runId}?workspaceId=${user.workspaceId}`,
+    );
+
+    expect(body).toMatchObject({ number: 1, status });
+  });
+
+  it("does not find the run of another workspace", async () => {
+    const { user, run } = await createWorkspace();
+    await user.uploadRun(run);
+    const otherUser = await server.signIn();
+
+    const { errorCode } = await otherUser.get(
+      `/runs/${run.id}?workspaceId=${otherUser.workspaceId}`,
+    );
+
+    expect(errorCode).toBe("not_found");
+  });
+
+  it("refuses a user who is not a member", async () => {
+    const { user, run } = await createWorkspace();
+    await user.uploadRun(run);
+    const otherUser = await server.signIn();
+
+    const { errorCode } = await otherUser.get(
+      `/runs/${run.id}?workspaceId=${user.workspaceId}`,
+    );
+
+    expect(errorCode).toBe("not_member");
   });
 });
 
