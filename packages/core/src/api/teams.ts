@@ -54,8 +54,7 @@ export const invitationTokenRequestSchema = z.object({ token: tokenSchema });
 
 export const invitationPreviewSchema = z.object({
   workspaceName: z.string(),
-  /** Null when the inviter's account was deleted. */
-  inviterName: z.string().nullable(),
+  inviterName: z.string(),
   email: z.string(),
   role: roleSchema,
 });

@@ -29,7 +29,7 @@ export async function getOpenInvitation(
     })
     .from(invitations)
     .innerJoin(workspaces, eq(workspaces.id, invitations.workspaceId))
-    .leftJoin(users, eq(users.id, invitations.invitedBy))
+    .innerJoin(users, eq(users.id, invitations.invitedBy))
     .where(
       and(
         eq(invitations.tokenHash, hashToken(token)),

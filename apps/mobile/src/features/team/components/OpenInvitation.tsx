@@ -41,7 +41,7 @@ export function OpenInvitation({
     <EmptyState
       illustration={<Avatar name={workspaceName} size={72} shape="square" />}
       title={`Join ${workspaceName}`}
-      message={`${inviterName ?? "The team"} invited you as ${role === "admin" ? "an admin" : "a member"}. Everyone in this workspace sees its projects, prices included.`}
+      message={`${inviterName} invited you as ${role === "admin" ? "an admin" : "a member"}. Everyone in this workspace sees its projects, prices included.`}
     >
       {account ? (
         <>
