@@ -1,5 +1,9 @@
 import type { Page } from "@playwright/test";
 import type { Entitlement } from "@sheetwright/core/plans/entitlement";
+import {
+  createPart,
+  createProjectInputs,
+} from "@sheetwright/core/test/factories";
 import { createUnsavedRun } from "@sheetwright/core/test/runFactories";
 import { createKitchen } from "../../dev/server/teamProjects";
 import { TEST_LOGINS } from "../../dev/server/testLogins";
@@ -28,6 +32,14 @@ test("imported parts without sheets", async ({ page }) => {
   await openEditor(page, { ...createKitchen(), sheets: [] });
   await selectTab(page, "Sheets");
   await captureMainScreen(page, "editor-missing-sheets", "need a sheet");
+});
+
+test("a grain lock on a sheet without grain", async ({ page }) => {
+  await openEditor(
+    page,
+    createProjectInputs({ parts: [createPart({ grainLocked: true })] }),
+  );
+  await captureMainScreen(page, "editor-no-grain", "has no grain");
 });
 
 test("the tabs and their forms", async ({ page }) => {

@@ -19,6 +19,27 @@ const LONG_REMNANT = {
 } as const;
 const UNSPECIFIED_MATERIAL = { material: "", thicknessMm: null };
 
+describe("hasIneffectiveGrainLock", () => {
+  it.each([
+    [true, "none", { grainLocked: true }],
+    [false, "length", { grainLocked: true }],
+    [false, "none", { grainLocked: false }],
+    [false, "none", { grainLocked: true, rotationAllowed: false }],
+  ] as const)(
+    "is %s for grain %s and the part %o",
+    (expected, grain, partValues) => {
+      const { groups } = checkProject(
+        createProjectInputs({
+          sheets: [createSheet({ grain })],
+          parts: [createPart(partValues)],
+        }),
+      );
+
+      expect(groups[0].hasIneffectiveGrainLock).toBe(expected);
+    },
+  );
+});
+
 describe("blocker", () => {
   it("is null for a project that can be calculated", () => {
     expect(checkProject(createProjectInputs()).blocker).toBeNull();

@@ -59,6 +59,8 @@ export interface MaterialGroup {
   partProblems: Map<string, PartProblem>;
   /** Above 0 when area alone proves that the stock runs out. It warns and does not block. */
   missingSheetCount: number;
+  /** True when a grain-locked part can be rotated because a sheet has no grain. It warns and does not block. */
+  hasIneffectiveGrainLock: boolean;
 }
 
 /** Why a project cannot be calculated. `count` is the number of sheets, materials, parts or instances concerned. */
@@ -145,6 +147,13 @@ const listUsableStock = weakMapMemoize(
     }),
 );
 
+function hasIneffectiveGrainLock(parts: Part[], stockList: Stock[]): boolean {
+  return (
+    stockList.some((stock) => stock.remnantId === null && !stock.hasGrain) &&
+    parts.some((part) => part.grainLocked && part.rotationAllowed)
+  );
+}
+
 function checkMaterialGroups(
   inputs: ProjectInputs,
   usableStock: Stock[],
@@ -180,6 +189,10 @@ function checkMaterialGroups(
       partProblems,
       missingSheetCount: countMissingSheets(
         checks.map((check) => check.cutPart),
+        checks[0].stockList,
+      ),
+      hasIneffectiveGrainLock: hasIneffectiveGrainLock(
+        groupParts,
         checks[0].stockList,
       ),
     };

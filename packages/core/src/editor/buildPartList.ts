@@ -13,7 +13,11 @@ function listGroupItems(group: MaterialGroup): PartListItem[] {
   const items: PartListItem[] = [
     { type: "header", key: `header/${materialKey}`, group },
   ];
-  if (group.materialProblem || group.missingSheetCount > 0) {
+  if (
+    group.materialProblem ||
+    group.missingSheetCount > 0 ||
+    group.hasIneffectiveGrainLock
+  ) {
     items.push({ type: "notice", key: `notice/${materialKey}`, group });
   }
   for (const part of sortDescending(parts, ({ id }) =>

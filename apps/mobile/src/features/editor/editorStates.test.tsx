@@ -102,6 +102,21 @@ describe("a material without a sheet", () => {
   });
 });
 
+it("gives a grain to the sheet of a grain-locked part from its warning", async () => {
+  const { user, readStoredInputs } = await renderEditor({
+    sheets: [createSheet({ grain: "none" })],
+    parts: [createPart({ grainLocked: true })],
+  });
+
+  await pressButton(user, "Set grain");
+  await pressKeys(user, ["Save"]);
+
+  await waitFor(() =>
+    expect(screen.queryByText("The sheet has no grain")).toBeNull(),
+  );
+  expect((await readStoredInputs()).sheets[0].grain).toBe("length");
+});
+
 describe("a swipe on a part's row", () => {
   async function swipeRow(editor, { partIndex = 0, distance = 100 } = {}) {
     const { id } = (await editor.readStoredInputs()).parts[partIndex];
