@@ -45,7 +45,7 @@ export function EditAction({
         <ConfirmDialog
           visible
           onClose={() => setIsConfirming(false)}
-          title="No uncut sheets are left"
+          title="Every sheet is started"
           message={`You can edit a copy, which starts with no cuts marked. Run ${run.number} keeps its marks and labels.`}
           confirmLabel="Edit a copy"
           onConfirm={editCopy}
