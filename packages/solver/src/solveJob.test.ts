@@ -156,6 +156,13 @@ describe("the nested cut type", () => {
     ).toHaveLength(1);
   });
 
+  it("searches nested layouts when the budget ends within the first guillotine turn", () => {
+    const job = createSquareJob(PINWHEEL_PARTS, { cutType: "nested" });
+    expect(
+      listSheetIds(solveWithLimit(job, { iterationLimit: 2000 })),
+    ).toHaveLength(1);
+  });
+
   it("needs no more sheets than guillotine", () => {
     const nestedSheets = listSheetIds(
       solveWithLimit(createCabinetJob({ cutType: "nested" })),
@@ -172,6 +179,24 @@ describe("the end of the search", () => {
       stopReason: "optimal",
       isSheetCountMinimal: true,
     });
+  });
+
+  it("proves the sheet count when the first bounds only prove the cost", () => {
+    // The strips add so many thresholds that the first bounds skip those from 261 to 320 mm.
+    const strips = Array.from({ length: 140 }, (_, index) => [
+      222 + 2 * index,
+      1,
+      1,
+    ]);
+    const remnants = ["r1", "r2", "r3"].map((id) =>
+      createJobRemnant({ id, lengthMm: 1000, widthMm: 1000 }),
+    );
+    const job = createSquareJob([[740, 740, 2], [320, 320, 1], ...strips], {
+      remnants,
+    });
+    expect(
+      solveWithLimit(job, { iterationLimit: 2000 }).isSheetCountMinimal,
+    ).toBe(true);
   });
 
   it("is converged when the search stagnates above the bound", () => {

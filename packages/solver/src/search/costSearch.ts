@@ -15,7 +15,7 @@ export function isCostOptimal({ incumbent, bounds }: SearchContext): boolean {
   return unplacedArea === 0 && compareTotals(cost, bounds.cost) <= 0;
 }
 
-function* tightenBounds(context: SearchContext): Steps {
+function* raiseBounds(context: SearchContext): Steps {
   const { cost, sheetCount } = yield* computeLowerBounds(context.problem);
   context.bounds = {
     cost: Math.max(cost, context.bounds.cost),
@@ -55,12 +55,22 @@ export class CostSearch {
   private readonly columnGeneration: ColumnGeneration;
   private readonly dives: Steps;
   private readonly valueCorrection: Steps;
-  private isFirstCycle = true;
+  private readonly boundTightening: Steps;
+  /** The extra iterations of value correction's first turn; 0 once that turn is planned. */
+  private leadIterationCount: number;
 
   constructor(private readonly context: SearchContext) {
     this.columnGeneration = new ColumnGeneration(context);
     this.dives = this.columnGeneration.runDives();
     this.valueCorrection = runValueCorrection(context);
+    this.boundTightening = raiseBounds(context);
+    this.leadIterationCount =
+      CONFIG.valueCorrectionLead * getMoveScale(context);
+  }
+
+  /** Computes the bounds from all dual feasible functions. A later call only does the work that remains. */
+  tightenBounds(): Steps {
+    return this.boundTightening;
   }
 
   /** Ends when the cost reaches its lower bound or stagnates. */
@@ -97,18 +107,15 @@ export class CostSearch {
           yield;
         }
       }
-      if (this.isFirstCycle) yield* tightenBounds(context);
-      this.isFirstCycle = false;
+      yield* this.tightenBounds();
     }
   }
 
   private planNextTurns(ruinRecreate: Steps): Turn[] {
     const hasDived = this.columnGeneration.costEstimates.length > 0;
-    const lead = this.isFirstCycle
-      ? CONFIG.valueCorrectionLead * getMoveScale(this.context)
-      : 0;
     const valueCorrectionTurn =
-      lead + (hasDived ? 0 : CONFIG.valueCorrectionTurn);
+      this.leadIterationCount + (hasDived ? 0 : CONFIG.valueCorrectionTurn);
+    this.leadIterationCount = 0;
     const reach = Math.min(
       1,
       CONFIG.ruinRecreateSheetCount / this.context.incumbent.packings.length,

@@ -88,6 +88,9 @@ export class MaterialSearch {
       );
     }
     if (canNest) yield* this.searchNestedLayouts(costSearch);
+    // The first bounds can prove the cost, which ends its search, without proving the sheet count.
+    if (isCostOptimal(this.context) && !this.isSheetCountMinimal())
+      yield* costSearch.tightenBounds();
     yield* finishPlan(this.context, this.budget);
 
     const baselinePatterns = this.getBaselinePatterns();
