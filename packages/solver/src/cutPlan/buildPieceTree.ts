@@ -27,10 +27,11 @@ interface SplitStrategy {
   mergesStrips: boolean;
 }
 
+/** Unless `hasMergedStrips`, the result does not depend on `mergesStrips`. */
 type PieceTreeResult =
-  | { root: Piece }
+  | { root: Piece; hasMergedStrips: boolean }
   /** `blocks` lie on one piece that the strategy cannot cut any further. */
-  | { root: null; blocks: readonly Block[] };
+  | { root: null; hasMergedStrips: boolean; blocks: readonly Block[] };
 
 /** A piece that holds `blocks` and whose next cuts divide `axis`. */
 interface PendingPiece {
@@ -87,11 +88,11 @@ function cutStrips(
 }
 
 function planStrips(
-  { piece, blocks, axis }: PendingPiece,
+  { piece, axis }: PendingPiece,
+  tightStrips: Strip[],
   { minPieceSize }: SheetGeometry,
   { mergesStrips }: SplitStrategy,
 ): Strip[] {
-  const tightStrips = findStrips(blocks, axis);
   const strips = mergesStrips
     ? mergeAlignedStrips(tightStrips, piece.box[getCrossAxis(axis)])
     : tightStrips;
@@ -127,6 +128,7 @@ export function buildPieceTree(
     },
   ];
 
+  let hasMergedStrips = false;
   for (let pending = stack.pop(); pending; pending = stack.pop()) {
     const { piece } = pending;
     if (pending.blocks.length === 1 && fillsPiece(pending.blocks[0], piece)) {
@@ -134,14 +136,14 @@ export function buildPieceTree(
       continue;
     }
 
-    const stripPieces = cutStrips(
-      pending,
-      planStrips(pending, sheet, strategy),
-    );
+    const tightStrips = findStrips(pending.blocks, pending.axis);
+    const strips = planStrips(pending, tightStrips, sheet, strategy);
+    hasMergedStrips ||= strips.length < tightStrips.length;
+    const stripPieces = cutStrips(pending, strips);
     if (!piece.split || pending.stage > strategy.maxStage) {
-      return { root: null, blocks: pending.blocks };
+      return { root: null, hasMergedStrips, blocks: pending.blocks };
     }
     for (const stripPiece of stripPieces) stack.push(stripPiece);
   }
-  return { root };
+  return { root, hasMergedStrips };
 }

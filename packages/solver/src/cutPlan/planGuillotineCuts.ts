@@ -1,11 +1,17 @@
 import {
+  type Axis,
   type Box,
   getCrossAxis,
   getLength,
   intersectsBox,
 } from "../geometry/box";
 import type { SheetGeometry } from "../geometry/sheetGeometry";
-import { type Block, createPartBlocks, sortBlocks } from "./blocks";
+import {
+  type Block,
+  createPartBlocks,
+  type SortedBlocks,
+  sortBlocks,
+} from "./blocks";
 import { buildPieceTree } from "./buildPieceTree";
 import { listPieces, type Piece } from "./pieceTree";
 import { getReusableBoxArea, listOffcutCandidates } from "./reusableOffcuts";
@@ -60,6 +66,29 @@ function compareTrees(first: RankedTree, second: RankedTree): number {
   );
 }
 
+/** Returns the tree without merged strips and, if it differs, the one with them. */
+function listPieceTrees(
+  sheet: SheetGeometry,
+  blocks: SortedBlocks,
+  firstAxis: Axis,
+  maxStage: number,
+): Piece[] {
+  const merged = buildPieceTree(sheet, blocks, {
+    firstAxis,
+    maxStage,
+    mergesStrips: true,
+  });
+  if (!merged.hasMergedStrips) return merged.root ? [merged.root] : [];
+  const unmerged = buildPieceTree(sheet, blocks, {
+    firstAxis,
+    maxStage,
+    mergesStrips: false,
+  });
+  // Merging never saves a stage, so it cannot succeed where not merging fails.
+  if (!unmerged.root) return [];
+  return merged.root ? [unmerged.root, merged.root] : [unmerged.root];
+}
+
 function findBestTree(
   sheet: SheetGeometry,
   blocks: readonly Block[],
@@ -68,14 +97,12 @@ function findBestTree(
   const sortedBlocks = sortBlocks(blocks);
   let bestTree: RankedTree | null = null;
   for (const firstAxis of firstAxes) {
-    for (const mergesStrips of [false, true]) {
-      const { root } = buildPieceTree(sheet, sortedBlocks, {
-        firstAxis,
-        maxStage,
-        mergesStrips,
-      });
-      // Merging never saves a stage, so it cannot succeed where not merging fails.
-      if (!root) break;
+    for (const root of listPieceTrees(
+      sheet,
+      sortedBlocks,
+      firstAxis,
+      maxStage,
+    )) {
       const tree = rankTree(root, sheet);
       if (!bestTree || compareTrees(tree, bestTree) < 0) bestTree = tree;
     }

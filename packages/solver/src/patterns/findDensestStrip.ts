@@ -41,11 +41,26 @@ export interface Generation {
   maxSampleCount: number;
 }
 
+/** Returns whether the saw settings allow `footprint` in a `width` × `height` rectangle. */
+function meetsConstraints(
+  { stockType, minPieceSize }: Generation,
+  footprint: Footprint,
+  width: number,
+  height: number,
+): boolean {
+  return (
+    !isThinStrip(width - footprint.width, minPieceSize) &&
+    !isThinStrip(height - footprint.height, minPieceSize) &&
+    isAllowedFootprint(stockType, footprint)
+  );
+}
+
 function listCandidates(
-  { knapsack, stockType, minPieceSize }: Generation,
+  generation: Generation,
   width: number,
   height: number,
 ): Footprint[] {
+  const { knapsack, stockType } = generation;
   const { partTypes, shortSideIndex, availableCounts } = knapsack;
   const candidates: Footprint[] = [];
   const shortSide = Math.min(width, height);
@@ -65,9 +80,8 @@ function listCandidates(
       if (
         footprint.width <= width &&
         footprint.height <= height &&
-        !isThinStrip(width - footprint.width, minPieceSize) &&
-        !isThinStrip(height - footprint.height, minPieceSize) &&
-        isAllowedFootprint(stockType, footprint)
+        (stockType.constraints === null ||
+          meetsConstraints(generation, footprint, width, height))
       )
         candidates.push(footprint);
     }
@@ -84,18 +98,20 @@ function findBestStack(
   breadth: number,
 ): Stack | null {
   const { values, availableCounts } = knapsack;
+  const maxWidth = dimension === HORIZONTAL ? length : breadth;
+  const maxHeight = dimension === HORIZONTAL ? breadth : length;
   let bestStack: Stack | null = null;
   let bestValuePerLength = -1;
-  for (const footprint of candidates) {
-    const partLength = getLength(footprint, dimension);
-    const partBreadth = getBreadth(footprint, dimension);
-    if (
-      partLength > length ||
-      partBreadth > breadth ||
-      isThinStrip(length - partLength, minPieceSize)
-    )
-      continue;
+  // Before the JIT optimizes this loop, for...of would allocate an object per candidate.
+  for (let position = 0; position < candidates.length; position++) {
+    const footprint = candidates[position];
+    if (footprint.width > maxWidth || footprint.height > maxHeight) continue;
     const { index } = footprint.partType;
+    const partLength = getLength(footprint, dimension);
+    const minValue = bestValuePerLength * partLength;
+    if (availableCounts[index] * values[index] <= minValue) continue;
+
+    const partBreadth = getBreadth(footprint, dimension);
     let copyCount = Math.min(
       availableCounts[index],
       Math.floor(breadth / partBreadth),
@@ -103,7 +119,11 @@ function findBestStack(
     if (isThinStrip(breadth - copyCount * partBreadth, minPieceSize))
       copyCount--;
     const value = copyCount * values[index];
-    if (copyCount > 0 && value > bestValuePerLength * partLength) {
+    if (
+      copyCount > 0 &&
+      value > minValue &&
+      !isThinStrip(length - partLength, minPieceSize)
+    ) {
       bestValuePerLength = value / partLength;
       bestStack = { footprint, copyCount };
     }
