@@ -63,7 +63,7 @@ export class TableLine {
     if (isIndivisible) this.indivisibleCells.push(cell);
   }
 
-  /** Returns the last cell whose block fits behind that of `cell` within `pairCell`, which ends at `maxLength`. */
+  /** Returns a cell whose block fits behind that of `cell` within `pairCell`, which ends at `maxLength`. */
   private findPartnerCell(
     cell: number,
     pairCell: number,

@@ -61,12 +61,12 @@ export function* tabulatePackings(
   effort: number,
 ): Steps<Packing[]> {
   const { width, height } = stockType;
-  const minCellCount = Math.min(
-    CONFIG.maxCellCount,
-    CONFIG.cellsPerEffort * effort,
+  const baseCellCount = Math.min(
+    CONFIG.maxBaseCellCount,
+    CONFIG.baseCellsPerEffort * effort,
   );
   const cellCount = Math.round(
-    minCellCount * knapsack.random.sampleNoise(CONFIG.cellCountNoise),
+    baseCellCount * knapsack.random.sampleNoise(CONFIG.cellCountNoise),
   );
   const partBlocks = knapsack.partTypes
     .flatMap((partType) => getFootprints(stockType, partType))

@@ -83,9 +83,9 @@ export const SEARCH_CONFIG = {
     maxInsertionCount: 48,
   },
   tabulation: {
-    /** Grid cells per side of the sheet, before the noise. */
-    cellsPerEffort: 300,
-    maxCellCount: 280,
+    /** The base count of grid cells per side of the sheet. Each run samples a count up to `cellCountNoise` above it. */
+    baseCellsPerEffort: 300,
+    maxBaseCellCount: 280,
     cellCountNoise: 0.5,
     packingCount: 20,
     minSheetsPerPartType: 1,
@@ -119,7 +119,7 @@ export const SEARCH_CONFIG = {
     repairSheetCount: 10,
     /** Dives that replace only the worst sheets of the incumbent, per full dive. */
     partialDiveCount: 12,
-    /** By how many sheets, over the waste share, a relaxation may exceed the cost of a partial dive's mix. */
+    /** Times the waste share: the sheets by which a relaxation may exceed the cost of a partial dive's mix. */
     tolerancePerWaste: 0.4,
     partialEffortShare: 0.4,
     partialRoundCount: 12,
