@@ -53,6 +53,12 @@ export class Knapsack {
     return value;
   }
 
+  /** Returns whether `demands` include all of `parts`. It resets `availableCounts`. */
+  isInDemand(parts: readonly PartType[]): boolean {
+    this.releaseAllParts();
+    return parts.every(({ index }) => this.availableCounts[index]-- > 0);
+  }
+
   takeParts(parts: readonly PartType[]): void {
     for (const { index } of parts) this.availableCounts[index]--;
   }

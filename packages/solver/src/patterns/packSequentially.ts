@@ -23,11 +23,12 @@ export function getInitialValues({ partTypes }: Problem): Float64Array {
   );
 }
 
-/** Improves the best of `effort` generated packings. */
+/** Improves the most valuable of `effort` generated packings and of the `knownPackings` whose parts are still in demand. */
 function* packSheet(
   knapsack: Knapsack,
   stockType: StockType,
   effort: number,
+  knownPackings: readonly Packing[],
 ): Steps<ValuedPacking> {
   const { sampleCount, greedySampleCount } = SEARCH_CONFIG.stripGeneration;
   const firstPacking = yield* generatePacking(
@@ -43,6 +44,12 @@ function* packSheet(
     const packing = yield* generatePacking(knapsack, stockType);
     const value = knapsack.sumValues(packing.listParts());
     if (value > best.value) best = { packing, value };
+  }
+  for (const packing of knownPackings) {
+    if (packing.stockType !== stockType) continue;
+    const value = knapsack.sumValues(packing.listParts());
+    if (value > best.value && knapsack.isInDemand(packing.listParts()))
+      best = { packing, value };
   }
   yield* improvePacking(
     knapsack,
@@ -82,11 +89,17 @@ function* packNextSheet(
   plan: PartialPlan,
   knapsack: Knapsack,
   effort: number,
+  knownPackings: readonly Packing[],
 ): Steps<Packing | null> {
   let bestPacking: Packing | null = null;
   let bestRatio = 0;
   for (const stockType of listNextStockTypes(plan, knapsack)) {
-    const { packing, value } = yield* packSheet(knapsack, stockType, effort);
+    const { packing, value } = yield* packSheet(
+      knapsack,
+      stockType,
+      effort,
+      knownPackings,
+    );
     const ratio = value / stockType.relativeCost;
     if (ratio > bestRatio) {
       bestPacking = packing;
@@ -102,11 +115,17 @@ export function* packSequentially(
   plan: PartialPlan,
   values: Float64Array,
   effort: number,
+  knownPackings: readonly Packing[] = [],
 ): Steps {
   for (;;) {
     const knapsack = new Knapsack(context, values, plan.demands);
     for (let count = 0; count < CONFIG.patternsPerKnapsack; count++) {
-      const packing = yield* packNextSheet(plan, knapsack, effort);
+      const packing = yield* packNextSheet(
+        plan,
+        knapsack,
+        effort,
+        knownPackings,
+      );
       if (packing === null) return;
       plan.addCopies(packing, Infinity);
     }

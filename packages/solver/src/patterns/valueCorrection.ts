@@ -1,5 +1,4 @@
 import { countItems } from "../collections";
-
 import type { Packing } from "../packing/packing";
 import { PartialPlan } from "../plan/partialPlan";
 import { SEARCH_CONFIG } from "../search/config";
@@ -27,10 +26,11 @@ function correctValues(
   }
 }
 
-/** Sequential value correction. Never ends. */
+/** Sequential value correction. Each pass may reuse the packings of earlier ones. Never ends. */
 export function* runValueCorrection(context: SearchContext): Steps {
   const initialValues = getInitialValues(context.problem);
   const values = initialValues.slice();
+  let knownPackings: Packing[] = [];
   for (let pass = 1; ; pass++) {
     const plan = new PartialPlan(context.problem);
     yield* packSequentially(
@@ -38,8 +38,13 @@ export function* runValueCorrection(context: SearchContext): Steps {
       plan,
       values,
       Math.min(pass, CONFIG.maxEffort),
+      knownPackings,
     );
     context.incumbent.offerPlan(plan.packings);
     correctValues(values, initialValues, plan.packings);
+    knownPackings = [...new Set([...plan.packings, ...knownPackings])].slice(
+      0,
+      CONFIG.maxKnownPackingCount,
+    );
   }
 }

@@ -103,7 +103,9 @@ export const SEARCH_CONFIG = {
   valueCorrection: {
     maxValueFactor: 2,
     learningRate: 0.15,
-    maxEffort: 8,
+    maxEffort: 2,
+    /** The most recent packings that a pass may reuse. */
+    maxKnownPackingCount: 200,
   },
 
   columnGeneration: {
