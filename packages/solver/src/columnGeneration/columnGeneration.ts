@@ -4,11 +4,13 @@ import { PartialPlan } from "../plan/partialPlan";
 import { getRelativeCost } from "../plan/planScore";
 import { listSheetTypes } from "../problem/problem";
 import { reduceCost } from "../ruinRecreate/reduceCost";
-import { StockMixSelector } from "../ruinRecreate/stockMix";
+import { type StockMix, StockMixSelector } from "../ruinRecreate/stockMix";
 import { SEARCH_CONFIG } from "../search/config";
 import type { SearchContext } from "../search/searchContext";
 import type { Steps } from "../search/steps";
+import { ColumnPool } from "./columnPool";
 import { diveToPlan } from "./dive";
+import { findCover, isCoverLikely } from "./findCover";
 import { generateColumns, type WarmStart } from "./generateColumns";
 import type { MasterProblem } from "./masterProblem";
 
@@ -45,14 +47,20 @@ export function createWarmStart({
 
 /** Solves the linear relaxation with growing effort and rounds each solution to a plan. */
 export class ColumnGeneration {
-  /** The relative cost of the relaxation, per completed dive. */
+  /** The relative cost of the relaxation, per full dive. It is added after the partial dives that follow. */
   readonly costEstimates: number[] = [];
   private readonly mixSelector: StockMixSelector;
+  private readonly pool: ColumnPool;
+  /** The last relaxation of the whole demand. */
   private warmStart: WarmStart;
 
   constructor(private readonly context: SearchContext) {
     this.warmStart = createWarmStart(context);
     this.mixSelector = new StockMixSelector(context);
+    this.pool = new ColumnPool(
+      CONFIG.minPoolSize +
+        CONFIG.poolSizePerPartType * context.problem.partTypes.length,
+    );
   }
 
   /** Never ends. */
@@ -72,10 +80,7 @@ export class ColumnGeneration {
       this.warmStart = master;
       yield* this.roundSolution(plan, master, effort);
       for (let count = 0; count < effort * CONFIG.partialDiveCount; count++)
-        yield* this.replaceWorstSheets(
-          costEstimate,
-          CONFIG.partialEffortShare * effort,
-        );
+        yield* this.tryCheaperMix(master, costEstimate, effort);
       this.costEstimates.push(costEstimate);
     }
   }
@@ -105,7 +110,13 @@ export class ColumnGeneration {
     effort: number,
   ): Steps {
     const { context } = this;
-    const packings = yield* diveToPlan(context, plan, master, effort);
+    const packings = yield* diveToPlan(
+      context,
+      plan,
+      master,
+      effort,
+      ({ columns }) => this.pool.addColumns(columns, this.warmStart.duals),
+    );
     context.incumbent.offerPlan(packings);
     yield* reduceCost(context, this.mixSelector, packings, {
       moveCount: effort * CONFIG.repairMoveCount,
@@ -132,17 +143,41 @@ export class ColumnGeneration {
     return sortedPackings.slice(0, -replacedCount);
   }
 
-  /** A partial dive within a cheaper stock mix. It ends early when a relaxation rules that mix out. */
-  private *replaceWorstSheets(costEstimate: number, effort: number): Steps {
-    const { problem, incumbent } = this.context;
-    const tolerance = CONFIG.tolerancePerWaste * incumbent.wasteShare;
+  /** Returns by how much the estimate of a relaxation may exceed the relative cost of a feasible plan. */
+  private getTolerance(): number {
+    return CONFIG.tolerancePerWaste * this.context.incumbent.wasteShare;
+  }
+
+  /** Selects a cheaper stock mix that `costEstimate` allows, and tries a cover and then a partial dive within it. */
+  private *tryCheaperMix(
+    rootMaster: MasterProblem,
+    costEstimate: number,
+    effort: number,
+  ): Steps {
+    const { context } = this;
     const mix = this.mixSelector.selectCheaperMix(
-      incumbent.packings,
-      costEstimate - tolerance,
+      context.incumbent.packings,
+      costEstimate - this.getTolerance(),
     );
     yield;
     if (!mix) return;
 
+    const packings = isCoverLikely(context)
+      ? yield* findCover(
+          context,
+          rootMaster,
+          this.pool.listBestColumns(rootMaster.duals),
+          mix,
+        )
+      : null;
+    if (packings) context.incumbent.offerPlan(packings);
+    else
+      yield* this.replaceWorstSheets(mix, CONFIG.partialEffortShare * effort);
+  }
+
+  /** A partial dive. It ends early when its relaxation costs more than `mix`. */
+  private *replaceWorstSheets(mix: StockMix, effort: number): Steps {
+    const { problem } = this.context;
     const plan = new PartialPlan(problem);
     // With one sheet size the relaxation already minimizes the sheet count.
     if (listSheetTypes(problem).length > 1) plan.supplies.set(mix);
@@ -153,7 +188,7 @@ export class ColumnGeneration {
       effort,
     );
     const planEstimate = getRelativeCost(plan.packings) + master.estimateCost();
-    if (planEstimate - tolerance <= this.mixSelector.getMixCost(mix))
+    if (planEstimate - this.getTolerance() <= this.mixSelector.getMixCost(mix))
       yield* this.roundSolution(plan, master, effort);
   }
 }

@@ -41,16 +41,21 @@ function fixColumns(
   }
 }
 
-/** Rounds `rootMaster`, the relaxation of `plan`, to a complete plan by fixing sheets in `plan` and solving for the rest. */
+/**
+ * Rounds `rootMaster`, the relaxation of `plan`, to a complete plan by fixing sheets
+ * in `plan` and solving for the rest. Visits the master problem of each level.
+ */
 export function* diveToPlan(
   context: SearchContext,
   plan: PartialPlan,
   rootMaster: MasterProblem,
   effort: number,
+  visitMaster: (master: MasterProblem) => void,
 ): Steps<Packing[]> {
   const sheetArea = getMaxStockArea(context.problem);
   let master = rootMaster;
   while (master.columns.length > 0) {
+    visitMaster(master);
     const fixedCount = Math.round(
       (CONFIG.fixedShare * plan.getOpenArea()) / sheetArea,
     );

@@ -1,4 +1,6 @@
 import { describe, expect, it } from "vitest";
+import { sumBy } from "../collections";
+import { getFreeArea } from "../packing/packing";
 import { completePlan } from "../patterns/packSequentially";
 import { PartialPlan } from "../plan/partialPlan";
 import {
@@ -8,6 +10,7 @@ import {
 } from "../test/searchFactories";
 import { createWarmStart } from "./columnGeneration";
 import { diveToPlan } from "./dive";
+import { findCover } from "./findCover";
 import { generateColumns } from "./generateColumns";
 
 /** Full-length strips that fill 9 sheets exactly. Packing the widest first takes 11. */
@@ -40,7 +43,29 @@ describe("generateColumns", () => {
 describe("diveToPlan", () => {
   it("rounds the relaxation to the optimal plan", () => {
     const { context, plan, master } = solveRelaxation(STRIPS);
-    const packings = runSteps(diveToPlan(context, plan, master, 1));
+    const packings = runSteps(diveToPlan(context, plan, master, 1, () => {}));
     expect(packings).toHaveLength(9);
+  });
+});
+
+describe("findCover", () => {
+  function coverWithSheets(parts, sheetCount) {
+    const { context, master } = solveRelaxation(parts);
+    return runSteps(findCover(context, master, master.columns, [sheetCount]));
+  }
+
+  it("finds the copies that meet the demand without waste", () => {
+    expect(coverWithSheets(STRIPS, 9).map(getFreeArea)).toEqual(
+      new Array(9).fill(0),
+    );
+  });
+
+  it("drops the parts that exceed the demand", () => {
+    const packings = coverWithSheets([[400, 400, 10]], 3);
+    expect(sumBy(packings, (packing) => packing.listParts().length)).toBe(10);
+  });
+
+  it("returns null for a mix that is too small", () => {
+    expect(coverWithSheets(STRIPS, 8)).toBeNull();
   });
 });

@@ -128,6 +128,9 @@ export const SEARCH_CONFIG = {
     minReplacedSheetCount: 4,
     maxReplacedSheetCount: 12,
     replacementNoise: 0.01,
+    /** Columns kept from all levels of all dives. */
+    minPoolSize: 30,
+    poolSizePerPartType: 4,
   },
   masterProblem: {
     /** The temperature is the reduced cost, in sheets, that divides a level by e. It falls with waste and effort. */
@@ -185,6 +188,15 @@ export const SEARCH_CONFIG = {
     /** Open parts of less than this many sheets are packed sequentially. */
     greedySheetCount: 0.4,
     completionEffort: 12,
+  },
+  coverSearch: {
+    maxPartTypeCount: 30,
+    moveCount: 400,
+    /** Of the demand's dual value that a cover lacks. An open part starts with its dual as its weight. */
+    openValueWeight: 400,
+    /** Per move in which a part is open. */
+    weightIncrementPerDual: 0.1,
+    minWeightIncrement: 0.002,
   },
 
   ruinRecreate: {
