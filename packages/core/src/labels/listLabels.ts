@@ -74,14 +74,23 @@ function listSheetLabels(
     });
 }
 
+export function countPartLabels(
+  source: ExportSource,
+  sheetIndex: number | null,
+): number {
+  return sumBy(
+    listLabeledSheets(source, sheetIndex),
+    ({ labelCount }) => labelCount,
+  );
+}
+
 /** Counts the labels in all batches of `listLabels`. */
 export function countLabels(
   source: ExportSource,
   sheetIndex: number | null,
 ): number {
-  const sheets = listLabeledSheets(source, sheetIndex);
   const noticeCount = describeUnplacedParts(source) === null ? 0 : 1;
-  return sumBy(sheets, ({ labelCount }) => labelCount) + noticeCount;
+  return countPartLabels(source, sheetIndex) + noticeCount;
 }
 
 export function listLabelBatches(labelCount: number): BatchRange[] {

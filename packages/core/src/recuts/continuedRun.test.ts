@@ -7,10 +7,13 @@ import { buildCsvFile } from "../exports/csv/csvFile";
 import { buildDxfFile } from "../exports/dxf/dxfFile";
 import { buildCuttingReport } from "../exports/report/cuttingReport";
 import { listLabels } from "../labels/listLabels";
+import { NO_BAND_EDGES, PROJECT_BAND_ID } from "../records/part";
 import { formatSheetName } from "../runs/formatFigures";
+import { computeRunFigures } from "../runs/runFigures";
 import { createExportSource, listTexts } from "../test/exportFactories";
+import { createShelfInputs, createShelfRun } from "../test/recutFactories";
 import { createStripContent } from "../test/workshopFactories";
-import { resolveContinuedLayouts } from "./continuedRun";
+import { getKeptContent, resolveContinuedLayouts } from "./continuedRun";
 
 const content = createStripContent({ sheetCount: 4, partCount: 1 });
 const continuation = { keptSheetIndices: [0, 3], outdatedPartIds: [] };
@@ -85,4 +88,20 @@ describe("a run of four identical sheets whose middle two were replaced", () => 
 
     expect(uniq(data.map((row) => row[heading]))).toEqual(expectedValues);
   });
+});
+
+it("needs no band for an outdated part", () => {
+  const inputs = createShelfInputs({
+    bandEdges: { ...NO_BAND_EDGES, top: PROJECT_BAND_ID },
+  });
+
+  const keptContent = getKeptContent({
+    content: createShelfRun(inputs).content,
+    continuation: {
+      keptSheetIndices: [0],
+      outdatedPartIds: [inputs.parts[0].id],
+    },
+  });
+
+  expect(computeRunFigures(keptContent).bandLengthMm).toBe(0);
 });

@@ -1,6 +1,7 @@
 import { sumBy } from "@sheetwright/solver/collections";
 import type { SheetLayout } from "@sheetwright/solver/model/layout";
 import { range } from "es-toolkit/math/range";
+import { NO_BAND_EDGES } from "../records/part";
 import type {
   Continuation,
   RunContent,
@@ -40,12 +41,14 @@ function splitLayouts(
   return splitList;
 }
 
-/** Returns the same physical sheets with split layouts, and with the outdated parts named as such. */
+/** Returns the same physical sheets with split layouts, and with the outdated parts named as such and without bands. */
 function annotateContent({ content, continuation }: ContinuedRun): RunContent {
   if (!continuation) return content;
   const outdatedIds = new Set(continuation.outdatedPartIds);
   const parts = content.snapshot.parts.map((part) =>
-    outdatedIds.has(part.id) ? { ...part, name: "No longer needed" } : part,
+    outdatedIds.has(part.id)
+      ? { ...part, name: "No longer needed", bandEdges: NO_BAND_EDGES }
+      : part,
   );
   return {
     ...content,

@@ -11,6 +11,8 @@ export interface RunResult {
   run: Run;
   content: RunContent;
   figures: RunFigures;
+  /** The run that has planned this one's unstarted sheets and unplaced parts again. */
+  nextRun: Run | undefined;
   missingSheets: MissingSheets | undefined;
   /** Undefined while its marks and remnants load. */
   cuttingRun: CuttingRun | undefined;

@@ -1,6 +1,7 @@
 import { renderDocument } from "@sheetwright/core/documents/printDocument";
 import { buildCuttingReport } from "@sheetwright/core/exports/report/cuttingReport";
 import { listReportVolumes } from "@sheetwright/core/exports/report/reportVolumes";
+import { countPartLabels } from "@sheetwright/core/labels/listLabels";
 import { getKeptContent } from "@sheetwright/core/recuts/continuedRun";
 import { computeRunFigures } from "@sheetwright/core/runs/runFigures";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
@@ -81,6 +82,7 @@ export function ExportSheet({
     () => computeRunFigures(getKeptContent(source)),
     [source],
   );
+  const labelCount = useMemo(() => countPartLabels(source, null), [source]);
   const volumes = useMemo(() => listReportVolumes(source), [source]);
   const [selectedVolumeIndex, setSelectedVolumeIndex] = useState(0);
   const runner = useExportTask();
@@ -163,7 +165,7 @@ export function ExportSheet({
         <ListRow
           icon={QrCodeIcon}
           title="Part labels"
-          subtitle={`PDF · ${formatCount(figures.partCount, "label")} with QR codes`}
+          subtitle={`PDF · ${formatCount(labelCount, "label")} with QR codes`}
           chevron
           onPress={openLabels}
         />

@@ -6,21 +6,21 @@ import { IconAction } from "@/components/IconAction";
 import type { RunResult } from "@/features/runs/runResult";
 import { getQuoteRoute } from "@/lib/projectRoutes";
 
-export function QuoteAction({
-  result: { project, run },
-}: {
-  result: RunResult;
-}): ReactElement {
-  const disabledReason =
-    run.unplacedCount > 0
-      ? `${formatCount(run.unplacedCount, "part is", "parts are")} not placed. Add sheets and recalculate to quote this job.`
-      : undefined;
+function getDisabledReason({ run, nextRun }: RunResult): string | undefined {
+  if (run.unplacedCount === 0) return undefined;
+  return nextRun
+    ? `This job continues in run ${nextRun.number}. Quote it there.`
+    : `${formatCount(run.unplacedCount, "part is", "parts are")} not placed. Add sheets and recalculate to quote this job.`;
+}
+
+export function QuoteAction({ result }: { result: RunResult }): ReactElement {
+  const { project, run } = result;
 
   return (
     <IconAction
       label="Quote"
       icon={ReceiptIcon}
-      disabledReason={disabledReason}
+      disabledReason={getDisabledReason(result)}
       onPress={() => router.navigate(getQuoteRoute(project.id, run.id))}
     />
   );

@@ -8,12 +8,13 @@ import { createProjectStorage } from "@/test/createProjectStorage";
 
 /** Stores a run of three sheets with one part each, of which the first is cut. `partChanges` apply after the run. */
 export async function createStartedRun(partChanges = {}) {
-  const inputs = createShelfInputs({ qty: 3 });
-  const run = createShelfRun(inputs);
-  const storage = await createProjectStorage(
-    [{ ...inputs, parts: [{ ...inputs.parts[0], ...partChanges }] }],
-    [run],
-  );
+  const runInputs = createShelfInputs({ qty: 3 });
+  const run = createShelfRun(runInputs);
+  const inputs = {
+    ...runInputs,
+    parts: [{ ...runInputs.parts[0], ...partChanges }],
+  };
+  const storage = await createProjectStorage([inputs], [run]);
   const driver = new RunDriver(
     await openRecordStore(storage),
     run.projectId,
@@ -23,6 +24,7 @@ export async function createStartedRun(partChanges = {}) {
   return {
     storage,
     driver,
+    inputs,
     resultUrl: `/projects/${run.projectId}/runs/${run.id}`,
   };
 }

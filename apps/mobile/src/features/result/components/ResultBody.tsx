@@ -2,7 +2,10 @@ import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import type { Run } from "@sheetwright/core/records/run";
 import type { RunContent } from "@sheetwright/core/records/runContent";
 import { resolveContinuedLayouts } from "@sheetwright/core/recuts/continuedRun";
-import { isRunOutOfDate } from "@sheetwright/core/recuts/linkedRuns";
+import {
+  findContinuation,
+  isRunOutOfDate,
+} from "@sheetwright/core/recuts/linkedRuns";
 import type { ResolvedLayout } from "@sheetwright/core/runs/resolveLayouts";
 import { findLayoutIndex } from "@sheetwright/core/runs/resolveLayouts";
 import { computeRunFigures } from "@sheetwright/core/runs/runFigures";
@@ -57,12 +60,14 @@ function LoadedResult({
   const [openList, setOpenList] = useState<LayoutListKind | null>(null);
   const layout = layouts.at(findLayoutIndex(layouts, sheetIndex));
   const isOutOfDate = isRunOutOfDate(run, details);
+  const nextRun = findContinuation(details.runs, run.id);
   const result = {
     project,
     run,
     content,
     figures,
-    missingSheets,
+    nextRun,
+    missingSheets: nextRun ? undefined : missingSheets,
     cuttingRun,
     isOutOfDate,
     onRecalculate,

@@ -107,7 +107,7 @@ export const ResultSummary = memo(function ResultSummary({
   return (
     <View className="gap-2">
       <RunTotals result={result} />
-      {result.figures.unplacedCount > 0 && (
+      {result.figures.unplacedCount > 0 && !result.nextRun && (
         <UnplacedPartsNotice result={result} />
       )}
       {result.cuttingRun && <RemnantProblemNotice run={result.cuttingRun} />}

@@ -211,8 +211,16 @@ export function TargetDetailsSheet({
   target,
   ...detailsProps
 }: DetailsProps & { target: DiagramTarget }): ReactElement {
+  // A scanned label names the part as it was cut, and the layout says whether it is still needed.
+  const layoutPart = detailsProps.layout.placedParts.find(
+    ({ part }) => part.id === target.part?.id,
+  )?.part;
   return target.part ? (
-    <PartDetailsSheet {...target} {...detailsProps} />
+    <PartDetailsSheet
+      {...target}
+      {...detailsProps}
+      part={layoutPart ?? target.part}
+    />
   ) : (
     <OffcutDetailsSheet bounds={target.bounds} {...detailsProps} />
   );

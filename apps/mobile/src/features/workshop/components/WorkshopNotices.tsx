@@ -1,6 +1,7 @@
 import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import type { Run } from "@sheetwright/core/records/run";
 import {
+  findContinuation,
   isPartialRun,
   isRunOutOfDate,
 } from "@sheetwright/core/recuts/linkedRuns";
@@ -37,13 +38,14 @@ export function WorkshopNotices({
         />
       )}
       <RemnantProblemNotice run={run} />
-      {summary.unplacedCount > 0 && (
-        <Banner
-          tone="warning"
-          title={`${formatCount(summary.unplacedCount, "part")} not placed`}
-          className="py-1.5"
-        />
-      )}
+      {summary.unplacedCount > 0 &&
+        !findContinuation(details.runs, run.runId) && (
+          <Banner
+            tone="warning"
+            title={`${formatCount(summary.unplacedCount, "part")} not placed`}
+            className="py-1.5"
+          />
+        )}
       {isRunOutOfDate(summary, details) && (
         <Banner
           tone="warning"
