@@ -2,7 +2,7 @@ import { upperFirst } from "es-toolkit/string/upperFirst";
 import { countInstances } from "../projects/countInstances";
 import { type PartValues, RECTANGLE_SHAPE_ID } from "../records/part";
 import { getShapeName } from "../shapes/catalog";
-import { getBandedEdges } from "../shapes/edgeLengths";
+import { getAppliedBandEdges, getBandedEdges } from "../shapes/edgeLengths";
 import { formatSize } from "../units/formatLength";
 import { formatCount } from "../units/formatQuantities";
 import type { LengthUnit } from "../units/lengthUnit";
@@ -18,7 +18,7 @@ function describeOrientation({
 
 /** Summarizes a part's shape, banding and orientation: `1 edge banded · grain`. */
 export function describePartOptions(part: PartDraft): string {
-  const bandedEdgeCount = getBandedEdges(part.bandEdges).length;
+  const bandedEdgeCount = getBandedEdges(getAppliedBandEdges(part)).length;
   const summary = [
     part.shapeId !== RECTANGLE_SHAPE_ID && getShapeName(part.shapeId),
     bandedEdgeCount > 0 && `${formatCount(bandedEdgeCount, "edge")} banded`,

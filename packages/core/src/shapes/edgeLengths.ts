@@ -1,5 +1,6 @@
 import { sumBy } from "@sheetwright/solver/collections";
 import { EDGES, type Edge } from "@sheetwright/solver/model/job";
+import { mapEdges } from "../bands/mapEdges";
 import { type BandEdges, RECTANGLE_SHAPE_ID } from "../records/part";
 import { buildOutline } from "./buildOutline";
 import { type ArcSegment, getDistance, type Segment } from "./outline";
@@ -49,6 +50,16 @@ export function getEdgeLengthsMm(geometry: PartGeometry): Record<Edge, number> {
 
 export function getBandedEdges(bandEdges: BandEdges): Edge[] {
   return EDGES.filter((edge) => bandEdges[edge] !== null);
+}
+
+/** Returns the bands of `part` without those on an edge that its shape lacks. */
+export function getAppliedBandEdges(
+  part: PartGeometry & { bandEdges: BandEdges },
+): BandEdges {
+  const lengthsMm = getEdgeLengthsMm(part);
+  return mapEdges((edge) =>
+    lengthsMm[edge] > 0 ? part.bandEdges[edge] : null,
+  );
 }
 
 /** Returns the band length of one instance of `part`. */

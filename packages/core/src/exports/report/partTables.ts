@@ -8,6 +8,7 @@ import { type BandEdges, RECTANGLE_SHAPE_ID } from "../../records/part";
 import type { SnapshotPart } from "../../records/runContent";
 import type { PartCount } from "../../runs/partCounts";
 import { getShapeName } from "../../shapes/catalog";
+import { getAppliedBandEdges } from "../../shapes/edgeLengths";
 import { getPartTint, LIGHT_PALETTE } from "../../theme/palette";
 import { formatSizeValue } from "../../units/formatLength";
 import type { LengthUnit } from "../../units/lengthUnit";
@@ -84,7 +85,7 @@ export function createPartTable(
       createCodeCell(part),
       createNameCell(part, memberships.get(part.id), unit),
       formatSizeValue(part.lengthMm, part.widthMm, unit),
-      describeBandEdges(part.bandEdges),
+      describeBandEdges(getAppliedBandEdges(part)),
       String(count),
     ]),
   };
