@@ -7,6 +7,7 @@ import { BottomSheet } from "@/components/BottomSheet";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
 import { SearchField } from "@/components/SearchField";
+import { closeAfterWrite } from "@/lib/closeAfterWrite";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { useCurrency } from "@/records/useCurrency";
@@ -23,13 +24,11 @@ function CurrencySheet({ onClose }: { onClose: () => void }): ReactElement {
     MAX_ROW_COUNT,
   );
 
-  async function selectCurrency(code: string): Promise<void> {
-    if (
-      await runUserAction(() =>
-        updateWorkspaceSettings(store, { currency: code }),
-      )
-    )
-      onClose();
+  function selectCurrency(code: string): Promise<void> {
+    return closeAfterWrite(
+      runUserAction(() => updateWorkspaceSettings(store, { currency: code })),
+      onClose,
+    );
   }
 
   // The minimum height keeps the search field still while the results change.

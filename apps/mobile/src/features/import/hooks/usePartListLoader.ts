@@ -48,7 +48,6 @@ export function usePartListLoader(projectUnit: LengthUnit): PartListLoader {
     mutate: loadSource,
   } = useMutation({
     mutationFn: (source: ImportSource) => loadPartList(source, projectUnit),
-    networkMode: "always",
     gcTime: 0,
     onError(loadError) {
       if (!(loadError instanceof ImportError))

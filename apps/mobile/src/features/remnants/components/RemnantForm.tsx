@@ -25,6 +25,7 @@ import { showToast } from "@/components/showToast";
 import { TextField } from "@/components/TextField";
 import { useDimensionKeypad } from "@/components/useDimensionKeypad";
 import { MaterialGrainRow } from "@/features/materials/components/MaterialGrainRow";
+import { closeAfterWrite } from "@/lib/closeAfterWrite";
 import { runUserAction } from "@/lib/runUserAction";
 import { deleteWithUndo } from "@/records/deleteWithUndo";
 import { useRecordStore } from "@/records/recordStoreContext";
@@ -75,9 +76,11 @@ export function RemnantForm({
     onAdded();
   }
 
-  async function deleteRemnant(record: Remnant): Promise<void> {
-    if (await deleteWithUndo(store, REMNANTS, record, "Remnant deleted"))
-      onClose();
+  function deleteRemnant(record: Remnant): Promise<void> {
+    return closeAfterWrite(
+      deleteWithUndo(store, REMNANTS, record, "Remnant deleted"),
+      onClose,
+    );
   }
 
   function selectMaterial(source: KnownMaterial): void {

@@ -1,6 +1,7 @@
 import type { ShareLink } from "@sheetwright/core/api/share";
 import type { ReactElement } from "react";
 import { ConfirmDialog } from "@/components/ConfirmDialog";
+import { closeAfterWrite } from "@/lib/closeAfterWrite";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRevokeLink } from "../hooks/useShareLinks";
 
@@ -13,8 +14,11 @@ export function RevokeLinkDialog({
 }): ReactElement {
   const revocation = useRevokeLink();
 
-  async function revokeLink(): Promise<void> {
-    if (await runUserAction(() => revocation.mutateAsync(link))) onClose();
+  function revokeLink(): Promise<void> {
+    return closeAfterWrite(
+      runUserAction(() => revocation.mutateAsync(link)),
+      onClose,
+    );
   }
 
   return (

@@ -13,6 +13,7 @@ import { DimensionFieldRow } from "@/components/DimensionFieldRow";
 import { KeypadSheet } from "@/components/KeypadSheet";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { useDimensionKeypad } from "@/components/useDimensionKeypad";
+import { closeAfterWrite } from "@/lib/closeAfterWrite";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { useCurrency } from "@/records/useCurrency";
 import { updateProjectSettings } from "../../actions/updateProjectSettings";
@@ -62,9 +63,11 @@ export function PricesForm({
         suffix: "%",
       },
     },
-    async (prices) => {
-      if (await updateProjectSettings(store, openedProject, prices)) onClose();
-    },
+    (prices) =>
+      closeAfterWrite(
+        updateProjectSettings(store, openedProject, prices),
+        onClose,
+      ),
     initialField,
   );
 
