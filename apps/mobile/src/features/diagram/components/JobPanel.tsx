@@ -10,7 +10,7 @@ import { useHasSidePanel } from "../hooks/useHasSidePanel";
 const PANEL_CLASSES = {
   bottom: "max-h-[54%] rounded-t-3xl border-t",
   side: "mt-3.5 mr-3 w-[300px] max-w-[42%] rounded-3xl border pb-4",
-  phoneColumn: "mt-2 mr-3 w-[320px] max-w-[48%] rounded-2xl border pb-3",
+  phoneColumn: "mt-3.5 mr-3 w-[320px] max-w-[48%] rounded-2xl border pb-3",
   largeColumn: "mt-2 mr-3 w-[280px] rounded-2xl border pb-3",
 };
 
@@ -71,7 +71,7 @@ export function JobPanel({
           contentContainerClassName={clsx(
             "px-4",
             hasFigureColumn &&
-              (isLarge ? "grow gap-3 pt-3" : "grow gap-2 pt-3"),
+              (isLarge ? "grow gap-3 pt-3" : "grow gap-2 pt-4"),
           )}
         >
           {isBadgeInside && panelBadge ? (
