@@ -1,7 +1,13 @@
 import { expect, type Page, test } from "@playwright/test";
 import { listScreenPaths } from "../scripts/listScreenPaths";
 import { tapButton } from "./support/editorSteps";
-import { createProject, startAsGuest } from "./support/projectSteps";
+import {
+  createProject,
+  navigateBack,
+  startAsGuest,
+} from "./support/projectSteps";
+import { getCenter } from "./support/touchSteps";
+import { installUpdate, waitForServiceWorker } from "./support/updateSteps";
 
 test("no server route shadows a screen's address", async ({ request }) => {
   const indexPage = await (await request.get("/")).text();
@@ -42,9 +48,7 @@ test.describe("with the service worker", () => {
 
   test.beforeEach(async ({ page }) => {
     await startAsGuest(page);
-    await expect
-      .poll(() => page.evaluate("navigator.serviceWorker.controller?.state"))
-      .toBe("activated");
+    await waitForServiceWorker(page);
   });
 
   test("a project's address loads offline", async ({ page, context }) => {
@@ -58,13 +62,6 @@ test.describe("with the service worker", () => {
     await expect(page.getByRole("heading", { name: "Kitchen" })).toBeVisible();
   });
 
-  /** Another script URL installs as a new version. */
-  async function installUpdate(page: Page) {
-    await page.evaluate(async () => {
-      await navigator.serviceWorker.register("/service-worker.js?version=2");
-    });
-  }
-
   async function acceptUpdate(page: Page) {
     await Promise.all([page.waitForEvent("load"), tapButton(page, "Reload")]);
   }
@@ -77,6 +74,31 @@ test.describe("with the service worker", () => {
     expect(
       await page.evaluate("navigator.serviceWorker.controller.scriptURL"),
     ).toContain("version=2");
+  });
+
+  test("an update is offered only on Projects", async ({ page }) => {
+    const prompt = page.getByText("Update ready");
+    await installUpdate(page);
+    await prompt.waitFor();
+
+    await createProject(page);
+    await expect(prompt).toBeHidden();
+
+    await navigateBack(page);
+    await expect(prompt).toBeVisible();
+  });
+
+  test("the update prompt does not cover the sidebar", async ({ page }) => {
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await installUpdate(page);
+    const promptCenter = await getCenter(page.getByText("Update ready"));
+
+    const textAtLeftEdge = await page.evaluate(
+      ({ y }) => document.elementFromPoint(20, y)?.textContent,
+      promptCenter,
+    );
+
+    expect(textAtLeftEdge).not.toContain("Update ready");
   });
 
   test("another tab reloads only when it accepts the update too", async ({

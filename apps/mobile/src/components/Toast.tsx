@@ -25,7 +25,7 @@ export function Toast({
     <View className="flex-row justify-center px-4">
       <View
         role="status"
-        className="bg-gray-12 min-h-12 max-w-[480px] shrink flex-row items-center gap-2 rounded-3xl px-5"
+        className="bg-gray-12 min-h-12 shrink flex-row items-center gap-2 rounded-3xl px-5"
         style={SHADOWS.floating}
       >
         {variant === "error" && (

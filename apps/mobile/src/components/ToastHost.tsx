@@ -12,6 +12,8 @@ const TOAST_ANIMATION = {
   enter: FadeIn.duration(150),
   exit: FadeOut.duration(150),
 };
+/** A toast takes touches across the positioner's whole width, also beside its pill. */
+const POSITIONER_STYLE = { maxWidth: 512, alignSelf: "center" } as const;
 
 export function ToastHost({
   prefersTop,
@@ -34,6 +36,7 @@ export function ToastHost({
       duration={TOAST_DURATION_MS}
       offset={isAtTop ? undefined : bottomOffset}
       gap={8}
+      positionerStyle={POSITIONER_STYLE}
       animation={TOAST_ANIMATION}
       swipeToDismissDirection="left"
       fullWindowOverlay={false}

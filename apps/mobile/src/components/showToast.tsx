@@ -3,17 +3,25 @@ import { toast } from "sonner-native";
 import { Toast, type ToastOptions } from "./Toast";
 
 interface ShowToastOptions extends ToastOptions {
-  /** Keeps the toast until the user closes it. */
-  isPersistent?: boolean;
+  /** When set, the toast has no timeout and gets a close button, which calls this. */
+  onClose?: () => void;
 }
 
-/** Shows `message` above every screen and overlay. Pressing the action also dismisses the toast. */
+/**
+ * Shows `message` above every screen and overlay, and returns a function that dismisses it.
+ * Pressing the action also dismisses the toast.
+ */
 export function showToast(
   message: string,
-  { variant, action, isPersistent }: ShowToastOptions = {},
-): void {
+  { variant, action, onClose }: ShowToastOptions = {},
+): () => void {
   function dismissToast(): void {
     toast.dismiss(toastId);
+  }
+
+  function closeToast(): void {
+    dismissToast();
+    onClose?.();
   }
 
   const dismissingAction = action && {
@@ -28,9 +36,10 @@ export function showToast(
       message={message}
       variant={variant}
       action={dismissingAction}
-      onClose={isPersistent ? dismissToast : undefined}
+      onClose={onClose && closeToast}
     />,
-    { duration: isPersistent ? Number.POSITIVE_INFINITY : undefined },
+    { duration: onClose ? Number.POSITIVE_INFINITY : undefined },
   );
   AccessibilityInfo.announceForAccessibility(message);
+  return dismissToast;
 }
