@@ -7,7 +7,12 @@ import {
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import type { PartInstance } from "@sheetwright/core/workshop/cutSheets";
 import type { CuttingRun } from "@sheetwright/core/workshop/cuttingRun";
-import { type ReactElement, useDeferredValue, useState } from "react";
+import {
+  type ReactElement,
+  startTransition,
+  useOptimistic,
+  useState,
+} from "react";
 import type { FigureFormat } from "@/features/diagram/arrangeSheetView";
 import { SheetTabs } from "@/features/diagram/components/SheetTabs";
 import { SheetView } from "@/features/diagram/components/SheetView";
@@ -39,15 +44,22 @@ export function ResultSheets({
   const [spoiledInstance, setSpoiledInstance] = useState<PartInstance | null>(
     null,
   );
-  // The tab responds first, and a quick second tap interrupts the drawing.
-  const shownSheetIndex = useDeferredValue(sheetIndex);
-  const layout = layouts.at(findLayoutIndex(layouts, shownSheetIndex));
+  const [tabIndex, setTabIndex] = useOptimistic(layoutIndex);
+  const layout = layouts.at(layoutIndex);
   if (!layout) return null;
 
   const instance =
     cuttingRun &&
     target?.part &&
-    findRecutCandidate(cuttingRun, shownSheetIndex, target.bounds);
+    findRecutCandidate(cuttingRun, sheetIndex, target.bounds);
+
+  /** The tab responds first, and a quick second tap interrupts the drawing. */
+  function selectTab(index: number): void {
+    startTransition(() => {
+      setTabIndex(index);
+      onSelectSheet(layouts[index].firstSheetIndex);
+    });
+  }
 
   function markAsSpoiled(partInstance: PartInstance): void {
     setTarget(null);
@@ -63,8 +75,8 @@ export function ResultSheets({
     <>
       <SheetTabs
         layouts={layouts}
-        selectedIndex={layoutIndex}
-        onSelect={(index) => onSelectSheet(layouts[index].firstSheetIndex)}
+        selectedIndex={tabIndex}
+        onSelect={selectTab}
       />
       <SheetView
         sheetBounds={layout.stock.bounds}
