@@ -37,6 +37,9 @@ jest.mock("react-native-reanimated/mock", () => {
     // The library's mock creates a new value on every render.
     useSharedValue: (initialValue) =>
       useState(reanimated.useSharedValue(initialValue))[0],
+    // The library's mock follows the shared values only in a render.
+    useAnimatedStyle: (getStyle) =>
+      new Proxy(getStyle(), { get: (_, name) => getStyle()[name] }),
   };
 });
 

@@ -19,6 +19,7 @@ import {
   getSaveButton,
   pressPart,
   renderLayoutEditor,
+  touchPart,
 } from "./test/layoutEditorSteps";
 
 jest.mock("expo-haptics", () => ({
@@ -32,6 +33,22 @@ const OVERLAPPING_POSITION = { x: 300, y: 100 };
 beforeEach(() => jest.mocked(notificationAsync).mockClear());
 
 describe("dragging", () => {
+  it("mounts a touched part without lifting it", async () => {
+    await renderLayoutEditor();
+
+    await touchPart(DOOR);
+
+    expect(screen.getByTestId("dragged-group")).not.toBeVisible();
+  });
+
+  it("lifts a part when the finger moves", async () => {
+    await renderLayoutEditor();
+
+    await dragPartWithoutDrop(DOOR, FREE_POSITION);
+
+    expect(screen.getByTestId("dragged-group")).toBeVisible();
+  });
+
   it("names a collision", async () => {
     await renderLayoutEditor();
 

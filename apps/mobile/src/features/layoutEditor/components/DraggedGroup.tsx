@@ -65,7 +65,7 @@ interface DraggedGroupProps {
   liveFrame: SharedValue<DragFrame | null>;
 }
 
-/** The group under the finger. Its normal and red drawings both exist, so the UI thread switches between them without a render. */
+/** The group under the finger, invisible until the drag starts. Its normal and red drawings both exist, so the UI thread switches between them without a render. */
 export function DraggedGroup({
   group,
   sheetView,
@@ -84,6 +84,7 @@ export function DraggedGroup({
       liveFrame.get()?.bounds ?? startBounds,
     );
     return {
+      opacity: liveFrame.get() ? 1 : 0,
       transform: [
         { translateX: x - MARGIN * scale },
         { translateY: y - MARGIN * scale },
@@ -99,7 +100,10 @@ export function DraggedGroup({
   }));
 
   return (
-    <Animated.View style={[styles.layer, size, positionStyle]}>
+    <Animated.View
+      testID="dragged-group"
+      style={[styles.layer, size, positionStyle]}
+    >
       <Animated.View style={[styles.layer, normalStyle]}>
         <Drawing
           primitives={[

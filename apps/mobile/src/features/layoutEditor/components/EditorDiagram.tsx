@@ -72,6 +72,8 @@ export function EditorDiagram({
     [sheet, sheetIndex, detachedGroups],
   );
   const marks = { ...feedback, detachedGroups, selectedGroup };
+  // Mounted at the touch, so that the UI thread lifts it without waiting for a render.
+  const draggedGroup = drag.touchedGroup ?? feedback.drag?.origin;
 
   function getView(zoom: Zoom): DiagramView {
     const viewport = { x: 0, y: 0, w: size.width, h: size.height };
@@ -111,9 +113,9 @@ export function EditorDiagram({
         </>
       )}
     >
-      {feedback.drag && (
+      {draggedGroup && (
         <DraggedGroup
-          group={feedback.drag.origin}
+          group={draggedGroup}
           sheetView={getView(controls.committedZoom)}
           unit={unit}
           liveFrame={drag.liveFrame}

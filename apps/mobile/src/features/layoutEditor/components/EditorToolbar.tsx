@@ -5,7 +5,7 @@ import { ArrowUUpLeftIcon } from "phosphor-react-native/src/icons/ArrowUUpLeft";
 import { ArrowUUpRightIcon } from "phosphor-react-native/src/icons/ArrowUUpRight";
 import { MagnetIcon } from "phosphor-react-native/src/icons/Magnet";
 import { SwapIcon } from "phosphor-react-native/src/icons/Swap";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { View } from "react-native";
 import { SHADOWS } from "@/lib/designTokens";
 import { playHaptic } from "@/lib/haptics";
@@ -26,6 +26,8 @@ export function EditorToolbar({
   const editor = useEditorContext();
   const { sheet, mode, undoStack, redoStack, dispatch } = editor;
   const group = editor.draft.selectedGroup;
+  // A lifted part and its notice render before the buttons that it enables.
+  const deferredGroup = useDeferredValue(group);
   const isSwapping = mode.kind === "swapping";
 
   function navigateHistory(type: "undo" | "redo"): void {
@@ -55,14 +57,14 @@ export function EditorToolbar({
       <ToolbarButton
         label="Rotate"
         icon={ArrowClockwiseIcon}
-        disabled={!group || !canRotateGroup(group, sheet.stock)}
+        disabled={!deferredGroup || !canRotateGroup(deferredGroup, sheet.stock)}
         onPress={() => group && dispatch({ type: "rotate", group })}
       />
       <ToolbarButton
         label="Swap"
         icon={SwapIcon}
         isActive={isSwapping}
-        disabled={!group && !isSwapping}
+        disabled={!deferredGroup && !isSwapping}
         onPress={() =>
           dispatch(group ? { type: "swap", group } : { type: "deselect" })
         }

@@ -8,8 +8,9 @@ import {
   type Drag,
   type DragFrame,
 } from "@sheetwright/core/layoutEditing/dragFrame";
+import type { PlacementGroup } from "@sheetwright/core/layoutEditing/placementGroup";
 import type { Point } from "@sheetwright/core/shapes/outline";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import { type SharedValue, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -25,11 +26,13 @@ interface DragGesture {
   gesture: PanGesture;
   /** Follows the finger on the UI thread, and keeps the last frame until the drop has rendered. */
   liveFrame: SharedValue<DragFrame | null>;
+  /** The group under a finger that may start a drag. */
+  touchedGroup: PlacementGroup | null;
 }
 
 /**
  * One finger moves the group under it, or pans from free space. React receives only the
- * start, each change of collisions and the drop.
+ * touch, the start, each change of collisions and the drop.
  */
 export function useDragGesture(
   { sheet: { stock, groups }, unit, dispatch }: LayoutEditor,
@@ -42,8 +45,14 @@ export function useDragGesture(
   );
   // A pan's own translation starts at activation, when the finger has already moved.
   const touchStart = useSharedValue<Point>({ x: 0, y: 0 });
+  const touchedIndex = useSharedValue<number | null>(null);
   const activeDrag = useSharedValue<Drag | null>(null);
   const liveFrame = useSharedValue<DragFrame | null>(null);
+  const [touchedGroup, setTouchedGroup] = useState<PlacementGroup | null>(null);
+
+  function reportTouch(groupIndex: number | null): void {
+    setTouchedGroup(groupIndex === null ? null : groups[groupIndex]);
+  }
 
   function startDrag(groupIndex: number): void {
     dispatch({ type: "startDrag", group: groups[groupIndex] });
@@ -82,19 +91,20 @@ export function useDragGesture(
     .minDistance(MIN_DRAG_DISTANCE)
     .onBegin(({ x, y }) => {
       "worklet";
+      const transform = applyZoom(fitTransform, liveZoom.get());
+      const groupIndex = findTargetIndex(groupBounds, transform, { x, y });
       touchStart.set({ x, y });
+      touchedIndex.set(groupIndex);
       activeDrag.set(null);
+      liveFrame.set(null);
+      scheduleOnRN(reportTouch, groupIndex);
     })
     .onStart((touch) => {
       "worklet";
-      const transform = applyZoom(fitTransform, liveZoom.get());
-      const groupIndex = findTargetIndex(
-        groupBounds,
-        transform,
-        touchStart.get(),
-      );
+      const groupIndex = touchedIndex.get();
       if (groupIndex === null) return;
 
+      const transform = applyZoom(fitTransform, liveZoom.get());
       const drag = {
         stock,
         unit,
@@ -123,7 +133,11 @@ export function useDragGesture(
           isCompleted ? frame.bounds : drag.startBounds,
         );
       else commitZoom();
+    })
+    .onFinalize(() => {
+      "worklet";
+      scheduleOnRN(reportTouch, null);
     });
 
-  return { gesture, liveFrame };
+  return { gesture, liveFrame, touchedGroup };
 }

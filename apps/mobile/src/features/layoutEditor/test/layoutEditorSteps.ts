@@ -63,21 +63,24 @@ export function dragPart(
   ]);
 }
 
+function callDragHandler(callbackName: string, position: Point) {
+  return act(async () => {
+    getByGestureTestId("diagram-drag").handlers[callbackName](
+      getTouch(position),
+    );
+    await jest.advanceTimersByTimeAsync(0);
+  });
+}
+
+export function touchPart(position: Point) {
+  return callDragHandler("onBegin", position);
+}
+
 /** Leaves the finger down, which `fireGestureHandler` cannot. */
 export async function dragPartWithoutDrop(start: Point, ...positions: Point[]) {
-  const events = [
-    ["onBegin", start],
-    ["onStart", start],
-    ...positions.map((position) => ["onChange", position] as const),
-  ] as const;
-  for (const [callbackName, position] of events) {
-    await act(async () => {
-      getByGestureTestId("diagram-drag").handlers[callbackName](
-        getTouch(position),
-      );
-      await jest.advanceTimersByTimeAsync(0);
-    });
-  }
+  await touchPart(start);
+  await callDragHandler("onStart", start);
+  for (const position of positions) await callDragHandler("onChange", position);
 }
 
 export function pressPart(gestureName: "tap" | "long-press", position: Point) {
