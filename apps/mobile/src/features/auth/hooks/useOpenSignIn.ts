@@ -1,4 +1,5 @@
 import { router } from "expo-router";
+import useLatestCallback from "use-latest-callback";
 import { useCurrentPath } from "@/features/auth/hooks/useCurrentPath";
 import {
   getSignInRoute,
@@ -8,6 +9,8 @@ import {
 /** Returns the function that opens Sign-in. `returnTo` defaults to the current screen. */
 export function useOpenSignIn(): (params?: SignInParams) => void {
   const currentPath = useCurrentPath();
-  return (params) =>
-    router.push(getSignInRoute({ returnTo: currentPath, ...params }));
+  // A new function would render every covered screen that holds it on each navigation.
+  return useLatestCallback((params?: SignInParams) =>
+    router.push(getSignInRoute({ returnTo: currentPath, ...params })),
+  );
 }

@@ -12,11 +12,14 @@ export function useQuota(): Quota {
   const store = useRecordStore();
   const engine = useSyncEngine();
   const { entitlement, deviceTime } = usePlan();
-  const outboxEntries = useStore(
+  const calculationEntries = useStore(
     store.state,
-    useShallow((state) => engine?.listOutboxEntries() ?? state.outbox),
+    useShallow((state) =>
+      (engine?.listOutboxEntries() ?? state.outbox).filter(
+        (entry) => listPendingCalculations([entry]).length > 0,
+      ),
+    ),
   );
-
   const trialRunId = useStore(store.state, (state) => state.trialRunId);
 
   return useMemo(
@@ -25,9 +28,9 @@ export function useQuota(): Quota {
         isGuest: store.userId === null,
         trialRunId,
         entitlement,
-        pendingCalculations: listPendingCalculations(outboxEntries),
+        pendingCalculations: listPendingCalculations(calculationEntries),
         deviceTime,
       }),
-    [store, trialRunId, entitlement, outboxEntries, deviceTime],
+    [store, trialRunId, entitlement, calculationEntries, deviceTime],
   );
 }

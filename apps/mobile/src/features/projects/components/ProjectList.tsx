@@ -5,7 +5,13 @@ import {
 } from "@sheetwright/core/projects/projectList";
 import type { Project } from "@sheetwright/core/records/project";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type Ref, useMemo, useState } from "react";
+import {
+  type ReactElement,
+  type Ref,
+  useDeferredValue,
+  useMemo,
+  useState,
+} from "react";
 import { View } from "react-native";
 import { FLOATING_ACTION_CLEARANCE } from "@/components/FloatingActionButton";
 import { GroupHeader } from "@/components/GroupHeader";
@@ -56,9 +62,11 @@ function CardGroupHeading({
 
 export function ProjectList({
   ref,
-  projects,
+  projects: latestProjects,
   sortKey,
 }: ProjectListProps): ReactElement {
+  // The search field, or the screen above that edits a project, responds before the list follows.
+  const projects = useDeferredValue(latestProjects);
   const now = useCurrentTime();
   const { columnCount, hasCards, horizontalPadding } = useProjectGrid();
   const Heading = hasCards ? CardGroupHeading : GroupHeader;

@@ -10,7 +10,7 @@ import type { ResolvedLayout } from "@sheetwright/core/runs/resolveLayouts";
 import { findLayoutIndex } from "@sheetwright/core/runs/resolveLayouts";
 import { computeRunFigures } from "@sheetwright/core/runs/runFigures";
 import { FileDashedIcon } from "phosphor-react-native/src/icons/FileDashed";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
@@ -54,7 +54,10 @@ function LoadedResult({
     [content, continuation],
   );
   const missingSheets = useMissingSheets(run.id, content);
-  const cuttingRun = useCuttingRun(project.id, run.id).data ?? undefined;
+  // On a phone Result stays active below Workshop, whose response to a cut must not wait for it.
+  const cuttingRun = useDeferredValue(
+    useCuttingRun(project.id, run.id).data ?? undefined,
+  );
   const linkedInstance = useLinkedInstance(content);
   const [sheetIndex, setSheetIndex] = useState(linkedInstance?.sheetIndex ?? 0);
   const [openList, setOpenList] = useState<LayoutListKind | null>(null);
