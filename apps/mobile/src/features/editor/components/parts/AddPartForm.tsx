@@ -49,11 +49,7 @@ export function AddPartForm({
     control: partForm.form.control,
     compute: hasPartText,
   });
-  const fieldTexts = useWatch({
-    control: partForm.form.control,
-    name: ["name", "lengthMm", "widthMm", "qty"],
-  });
-  usePastedRows(project.id, fieldTexts, onClose);
+  usePastedRows(project.id, partForm.form.control, onClose);
 
   async function savePart(draft: PartDraft): Promise<void> {
     // Clearing before the write keeps the digits that a fast typist enters during it.
