@@ -1,16 +1,22 @@
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import type { Point } from "@sheetwright/core/shapes/outline";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
 import {
   captureTouch,
   DOUBLE_TAP_INTERVAL_MS,
   DOUBLE_TAP_SLOP,
   resetTapShield,
-  useTapShieldStore,
+  tapShieldStore,
 } from "./tapShieldStore";
 
 /** Stops what bypasses the responder system: a browser's click, a text input's focus and gesture handlers. */
 function TapShield(): ReactElement | null {
-  const center = useTapShieldStore((state) => state.center);
+  const [center, setCenter] = useState<Point | null>(null);
+  // The store's hook renders synchronously, so the timer would restart the new screen's deferred render.
+  useEffect(
+    () => tapShieldStore.subscribe((state) => setCenter(state.center)),
+    [],
+  );
   useEffect(() => {
     if (!center) return;
     const timer = setTimeout(resetTapShield, DOUBLE_TAP_INTERVAL_MS);

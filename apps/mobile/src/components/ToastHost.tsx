@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { FadeIn, FadeOut } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -26,7 +26,7 @@ export function ToastHost({
     state.entries.some((entry) => entry.isOpen),
   );
   // At the bottom, a toast would cover an open sheet's controls.
-  const isAtTop = prefersTop || hasOpenOverlay;
+  const isAtTop = useDeferredValue(prefersTop || hasOpenOverlay);
   const bottomOffset =
     Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE;
 

@@ -1,7 +1,7 @@
 import type { Point } from "@sheetwright/core/shapes/outline";
 import { useLayoutEffect } from "react";
 import type { GestureResponderEvent } from "react-native";
-import { create } from "zustand";
+import { createStore } from "zustand";
 import { useOverlayStore } from "./overlay/overlayStore";
 
 /** Longer than the platforms' 300 ms, for a gloved hand. */
@@ -15,31 +15,31 @@ interface TapShieldState {
   center: Point | null;
 }
 
-export const useTapShieldStore = create<TapShieldState>(() => ({
+export const tapShieldStore = createStore<TapShieldState>(() => ({
   lastTouch: null,
   center: null,
 }));
 
 function activateTapShield(): void {
-  useTapShieldStore.setState(({ lastTouch }) => ({
+  tapShieldStore.setState(({ lastTouch }) => ({
     center: lastTouch && { ...lastTouch },
   }));
 }
 
 export function resetTapShield(): void {
-  useTapShieldStore.setState({ lastTouch: null, center: null });
+  tapShieldStore.setState({ lastTouch: null, center: null });
 }
 
 /** Returns whether the touch is shielded. Any other one ends the double tap and is recorded. */
 export function captureTouch({
   nativeEvent: { pageX: x, pageY: y },
 }: GestureResponderEvent): boolean {
-  const { center } = useTapShieldStore.getState();
+  const { center } = tapShieldStore.getState();
   const isShielded =
     center !== null &&
     Math.max(Math.abs(x - center.x), Math.abs(y - center.y)) <= DOUBLE_TAP_SLOP;
   if (!isShielded)
-    useTapShieldStore.setState({ lastTouch: { x, y }, center: null });
+    tapShieldStore.setState({ lastTouch: { x, y }, center: null });
   return isShielded;
 }
 

@@ -1,5 +1,5 @@
 import { Stack, useSegments } from "expo-router";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { AppProviders } from "@/components/AppProviders";
 import { useDependencies } from "@/dependencies";
 import { useAppearance } from "@/features/account/hooks/useAppearance";
@@ -16,7 +16,7 @@ export function RootNavigator(): ReactElement | null {
   // Plans is an overlay that opens Sign-in, a route below every overlay.
   const isSigningIn = useIsSigningIn();
   // At the bottom, a toast would cover the fence distance and part of the Cut button.
-  const isInWorkshop = useSegments().at(-1) === "workshop";
+  const isInWorkshop = useDeferredValue(useSegments().at(-1) === "workshop");
   useSessionRefresh();
   // Read during the splash screen, so that the first frame of Projects has its list.
   useProjectSort();
