@@ -48,6 +48,11 @@ function startTextScaling(fontScale: number): () => void {
     } while (scale >= minScale && element.scrollWidth > element.clientWidth);
   }
 
+  // The server's own pages follow the browser's default font size instead.
+  const rootStyle = document.documentElement.style;
+  if (listTextElements().length === 0)
+    rootStyle.setProperty("font-size", `${fontScale * 100}%`);
+
   const observer = new MutationObserver(() =>
     listTextElements().forEach(scaleText),
   );
@@ -56,6 +61,7 @@ function startTextScaling(fontScale: number): () => void {
 
   return () => {
     observer.disconnect();
+    rootStyle.removeProperty("font-size");
     for (const { style } of listTextElements())
       style.removeProperty("text-size-adjust");
   };

@@ -10,7 +10,7 @@ body {
   background: var(--background);
   color: var(--gray-12);
   font:
-    15px / 20px Inter,
+    0.9375rem / 1.25rem Inter,
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
@@ -22,20 +22,20 @@ main {
   gap: 16px;
 }
 h1 {
-  font-size: 26px;
+  font-size: 1.625rem;
   line-height: 1.15;
   letter-spacing: -0.028em;
 }
 h2 {
-  font-size: 17px;
+  font-size: 1.0625rem;
   font-weight: 600;
-  line-height: 22px;
+  line-height: 1.375rem;
   letter-spacing: -0.3px;
 }
 p {
   margin-top: 4px;
   color: var(--gray-10);
-  font-size: 13px;
+  font-size: 0.8125rem;
 }
 a {
   color: inherit;
@@ -53,7 +53,7 @@ svg {
   align-items: center;
   gap: 8px;
   height: 64px;
-  font-size: 17px;
+  font-size: 1.0625rem;
   font-weight: 600;
   letter-spacing: -0.3px;
 }
@@ -71,7 +71,7 @@ svg {
   border-radius: 6px;
   background: var(--infoSurface);
   color: var(--info);
-  font-size: 11px;
+  font-size: 0.6875rem;
   letter-spacing: 0;
   vertical-align: 2px;
 }
@@ -79,7 +79,7 @@ svg {
 .sheet {
   display: grid;
   gap: 14px 28px;
-  scroll-margin-top: 72px;
+  scroll-margin-top: 4.5rem;
 }
 .unplaced {
   padding: 12px 14px;
@@ -100,11 +100,11 @@ svg {
 }
 dt {
   color: var(--gray-10);
-  font-size: 12px;
-  line-height: 16px;
+  font-size: 0.75rem;
+  line-height: 1rem;
 }
 dd {
-  font-size: 17px;
+  font-size: 1.0625rem;
   font-weight: 600;
   line-height: 1.35;
   letter-spacing: -0.02em;
@@ -112,13 +112,14 @@ dd {
 dd small {
   margin-left: 2px;
   color: var(--gray-10);
-  font-size: 13px;
+  font-size: 0.8125rem;
   font-weight: 400;
 }
 
 .tabs {
   position: sticky;
   top: 0;
+  z-index: 1;
   display: flex;
   gap: 6px;
   margin: -8px -16px;
@@ -153,13 +154,13 @@ dd small {
 }
 .tabs span {
   color: var(--gray-10);
-  font-size: 12px;
-  line-height: 16px;
+  font-size: 0.75rem;
+  line-height: 1rem;
 }
 .tabs b {
   display: block;
   color: var(--gray-12);
-  font-size: 13px;
+  font-size: 0.8125rem;
   font-weight: 600;
   letter-spacing: -0.1px;
 }
@@ -168,7 +169,7 @@ dd small {
   grid-template-columns: 1fr auto 1fr;
   align-items: center;
   color: var(--gray-10);
-  font-size: 13px;
+  font-size: 0.8125rem;
 }
 .pager span:last-child {
   text-align: right;
@@ -183,7 +184,7 @@ dd small {
 .unavailable p {
   max-width: 300px;
   color: var(--gray-11);
-  font-size: 15px;
+  font-size: 0.9375rem;
 }
 
 @media (max-width: 359px) {
@@ -191,17 +192,17 @@ dd small {
     padding: 12px;
   }
   dd {
-    font-size: 15px;
+    font-size: 0.9375rem;
   }
   dt,
   dd small {
-    font-size: 11px;
+    font-size: 0.6875rem;
   }
 }
 
 @media (min-width: 700px) {
   h1 {
-    font-size: 32px;
+    font-size: 2rem;
   }
 }
 
@@ -211,7 +212,7 @@ dd small {
     align-items: center;
   }
   .summary dd {
-    font-size: 22px;
+    font-size: 1.375rem;
   }
   .sheet {
     grid-template: auto 1fr / 1fr 310px;

@@ -1,3 +1,6 @@
+.sheet {
+  container-type: inline-size;
+}
 .diagram {
   margin: 0 auto;
 }
@@ -11,7 +14,7 @@ figcaption {
   gap: 4px 12px;
   margin-top: 10px;
   color: var(--gray-10);
-  font-size: 11px;
+  font-size: 0.6875rem;
 }
 figcaption i {
   display: inline-block;
@@ -53,7 +56,7 @@ table {
   width: 100%;
   margin-top: 10px;
   border-collapse: collapse;
-  font-size: 14px;
+  font-size: 0.875rem;
 }
 th,
 td {
@@ -64,7 +67,7 @@ td {
 }
 th {
   color: var(--gray-10);
-  font-size: 12px;
+  font-size: 0.75rem;
   font-weight: 400;
 }
 td {
@@ -88,17 +91,30 @@ tr > :first-child {
   padding: 2px 4px;
   border-radius: 6px;
   color: var(--partText);
-  font-size: 12px;
+  font-size: 0.75rem;
   text-align: center;
 }
 
 @media (max-width: 359px) {
   table {
-    font-size: 12px;
+    font-size: 0.75rem;
   }
   th,
   td {
     padding-left: 8px;
+  }
+}
+
+/* With large text, a part's name takes a line of its own. */
+@container (max-width: 14rem) {
+  tr {
+    display: flex;
+    flex-wrap: wrap;
+    justify-content: space-between;
+  }
+  tr > :not(:first-child) {
+    padding: 0 0 6px;
+    border-top: 0;
   }
 }
 
