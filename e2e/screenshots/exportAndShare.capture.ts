@@ -2,7 +2,11 @@ import { signIn } from "../support/accountSteps";
 import { tapButton } from "../support/editorSteps";
 import { test } from "../support/fixtures";
 import { openSampleKitchen } from "../support/projectSteps";
-import { captureMainScreen, captureState } from "./support/capture";
+import {
+  captureMainScreen,
+  captureState,
+  captureWithLargeText,
+} from "./support/capture";
 
 test.use({ permissions: ["clipboard-read", "clipboard-write"] });
 
@@ -19,6 +23,8 @@ test("exports and the link", async ({ page, context, secondPage }) => {
     await page.evaluate(() => navigator.clipboard.readText()),
   );
   await captureMainScreen(secondPage, "shared-result", "Sample kitchen");
+  await secondPage.getByRole("table").first().scrollIntoViewIfNeeded();
+  await captureWithLargeText(secondPage, "shared-result-parts");
   await tapButton(page, "Revoke link");
   await tapButton(page, "Revoke");
   await captureState(page, "share-revoked", "Link no longer available");
@@ -32,7 +38,7 @@ test("exports and the link", async ({ page, context, secondPage }) => {
   await captureState(page, "share-offline", "need a connection");
   await page.keyboard.press("Escape");
   await tapButton(page, "Export");
-  await captureState(page, "export-watermark", /watermark/i);
+  await captureMainScreen(page, "export-watermark", /watermark/i);
   await tapButton(page, /^Part labels/);
   await captureMainScreen(page, "labels", "Label type");
 });

@@ -55,6 +55,15 @@ test("files with a problem", async ({ page }) => {
   }
 });
 
+test("a missing reader bundle", async ({ page }) => {
+  await page.route("**/readWorkbook-*.js", (route) =>
+    route.fulfill({ status: 404 }),
+  );
+  await page.reload();
+  await chooseCsvFile(page, HEADER + PART_ROWS);
+  await captureMainScreen(page, "import-reload", "Reload to import");
+});
+
 test("reading", async ({ page }) => {
   await page.evaluate(
     "Blob.prototype.arrayBuffer = () => new Promise(() => {}); null",

@@ -65,8 +65,8 @@ export async function captureState(
   return { light, dark };
 }
 
-/** Like `captureState`, and also with large text, on a small phone, in landscape and on a tablet. Ends on the phone. */
-export async function captureMainScreen(
+/** Like `captureState`, and also with large text. */
+export async function captureWithLargeText(
   page: Page,
   stateName: string,
   expectedText?: string | RegExp,
@@ -77,6 +77,15 @@ export async function captureMainScreen(
       saveScreenshot(page, `text-${fontScale}x/${stateName}`),
     );
   }
+}
+
+/** Like `captureWithLargeText`, and also on a small phone, in landscape and on a tablet. Ends on the phone. */
+export async function captureMainScreen(
+  page: Page,
+  stateName: string,
+  expectedText?: string | RegExp,
+): Promise<void> {
+  await captureWithLargeText(page, stateName, expectedText);
   for (const deviceName of ["small", "landscape", "tablet"] as const) {
     await emulateDevice(page, deviceName);
     await saveScreenshot(page, `${deviceName}/${stateName}`);

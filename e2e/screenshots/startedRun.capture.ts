@@ -1,0 +1,66 @@
+import type { Page } from "@playwright/test";
+import {
+  createShelfInputs,
+  createShelfRun,
+} from "@sheetwright/core/test/recutFactories";
+import { createKitchen } from "../../dev/server/teamProjects";
+import { tapButton } from "../support/editorSteps";
+import { test } from "../support/fixtures";
+import { markCut } from "../support/workshopSteps";
+import { captureMainScreen, captureWithLargeText } from "./support/capture";
+import { openResult } from "./support/seedSteps";
+
+/** Marks the first cut of a run of `sheetCount` sheets and taps Edit on its Result. */
+async function editStartedRun(page: Page, sheetCount: number): Promise<void> {
+  const inputs = createShelfInputs({ qty: sheetCount });
+  await openResult(page, inputs, createShelfRun(inputs));
+  await tapButton(page, "Workshop");
+  await markCut(page);
+  await tapButton(page, "Close");
+  await tapButton(page, "Edit");
+}
+
+test("editing the unstarted sheets", async ({ page }) => {
+  await editStartedRun(page, 3);
+  await captureMainScreen(page, "layout-editor-unstarted", "Uncut sheet 1");
+  await tapButton(page, "Move");
+  await tapButton(page, /Shelf/);
+  await tapButton(page, "Move further along the sheet");
+  await tapButton(page, "Done");
+  await captureMainScreen(
+    page,
+    "layout-editor-unstarted-changed",
+    "Ready to save",
+  );
+  await tapButton(page, "Save");
+  await captureMainScreen(page, "result-continuation", "The rest of run 1");
+  await tapButton(page, "Open run 1");
+  await captureMainScreen(page, "result-continued", "Continues in run");
+});
+
+test("editing when every sheet is started", async ({ page }) => {
+  await editStartedRun(page, 1);
+  await captureWithLargeText(page, "result-edit-copy", "Edit a copy");
+});
+
+test("a quote with a recut", async ({ page }) => {
+  await openResult(page, createKitchen());
+  await tapButton(page, "Workshop");
+  await markCut(page);
+  await tapButton(page, "Recut");
+  await page
+    .getByRole("button", { name: /^A Base side/ })
+    .first()
+    .tap();
+  await page.getByRole("radio", { name: /^New sheet/ }).tap();
+  await tapButton(page, "Start recut");
+  await tapButton(page, "Close");
+  await page.getByRole("heading", { name: "Cut 2" }).waitFor();
+  await tapButton(page, "Close");
+  await captureMainScreen(page, "result-with-recut", "1 recut");
+  await tapButton(page, "Quote");
+  await page
+    .getByText("Labour", { exact: true })
+    .evaluate((element) => element.scrollIntoView());
+  await captureMainScreen(page, "quote-recuts", "Recuts not charged");
+});
