@@ -51,8 +51,8 @@ export function JobPanel({
 
   return (
     <View
-      role={hasFigureColumn ? "complementary" : undefined}
-      aria-label={hasFigureColumn ? "Figures and actions" : undefined}
+      role="complementary"
+      aria-label="Figures and actions"
       className={clsx("border-gray-5 bg-card", PANEL_CLASSES[position])}
       style={
         position === "bottom"
