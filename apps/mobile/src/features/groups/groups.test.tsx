@@ -76,6 +76,17 @@ describe("a selection", () => {
     ]);
   });
 
+  it("asks before a backdrop press discards a change of banding", async () => {
+    const { user } = await selectFirstTwoParts();
+    await pressButton(user, "Banding");
+    await pressButton(user, /^Top/);
+    await user.press(screen.getByRole("radio", { name: /^Plain band/ }));
+
+    await pressButton(user, "Dismiss");
+
+    expect(screen.getByText("Discard your changes?")).toBeOnTheScreen();
+  });
+
   it("undoes a change of banding", async () => {
     const { user, readParts } = await selectFirstTwoParts();
     await pressButton(user, "Banding");

@@ -3,8 +3,7 @@ import type { BandEdges } from "@sheetwright/core/records/part";
 import { SquareHalfBottomIcon } from "phosphor-react-native/src/icons/SquareHalfBottom";
 import type { ReactElement } from "react";
 import { useState } from "react";
-import { BottomSheet } from "@/components/BottomSheet";
-import { Button } from "@/components/Button";
+import { FormSheet } from "@/components/FormSheet";
 import { EdgeBandList } from "@/features/bands/components/EdgeBandList";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
@@ -34,18 +33,13 @@ function BandingSheet({
   }
 
   return (
-    <BottomSheet
-      visible
+    <FormSheet
       title="Edge banding"
-      action={{ label: "Cancel", onPress: onClose }}
-      footer={
-        <Button
-          label={`Apply to ${formatInstanceCount(openedParts)}`}
-          disabled={!edgesByPart}
-          onPress={() =>
-            edgesByPart && runUserAction(() => saveBanding(edgesByPart))
-          }
-        />
+      hasUnsavedChanges={edgesByPart !== null}
+      submitLabel={`Apply to ${formatInstanceCount(openedParts)}`}
+      isSubmitDisabled={!edgesByPart}
+      onSubmit={() =>
+        edgesByPart && runUserAction(() => saveBanding(edgesByPart))
       }
       onClose={onClose}
     >
@@ -55,7 +49,7 @@ function BandingSheet({
         unit={inputs.project.unit}
         onChange={setEdgesByPart}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }
 
