@@ -1,4 +1,3 @@
-import { dequal } from "dequal";
 import { type LengthUnit, MM_PER_UNIT } from "../units/lengthUnit";
 import type { Workbook, WorksheetRow } from "./workbook";
 
@@ -115,11 +114,4 @@ export function replaceSideUnit(
 
 export function hasSizeColumns(columns: ColumnMapping): boolean {
   return columns.length !== undefined && columns.width !== undefined;
-}
-
-export function isSameSettings(
-  first: ImportSettings,
-  second: ImportSettings,
-): boolean {
-  return dequal(first, second);
 }

@@ -187,6 +187,18 @@ describe("File settings", () => {
     expect(await screen.findByText("3 rows · no headings")).toBeOnTheScreen();
   });
 
+  it("keeps the selected unit with another heading row", async () => {
+    const { user, readStoredInputs } = await renderPreview(
+      `${HEADER}\nRail;240;90;1`,
+    );
+    await changeSetting(user, "Length and width", "Centimetres");
+
+    await changeSetting(user, "Headings", "No headings");
+    await confirmImport(user);
+
+    expect((await readStoredInputs()).parts[1].lengthMm).toBe(2400);
+  });
+
   it("reads the selected worksheet", async () => {
     const { user } = await renderPreview(
       readFileSync(path.join(FIXTURES_DIRECTORY, "21-second-worksheet.xlsx")),

@@ -81,7 +81,9 @@ export function BandMatchesSheet({
                     title={label}
                     subtitle={description}
                     selected={value === sizeKind}
-                    onPress={() => draft.updateSettings({ sizeKind: value })}
+                    onPress={() =>
+                      draft.editSettings({ kind: "sizeKind", sizeKind: value })
+                    }
                   />
                 ))}
               </ListSection>

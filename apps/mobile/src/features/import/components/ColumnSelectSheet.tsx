@@ -1,4 +1,3 @@
-import { assignColumn } from "@sheetwright/core/import/assignColumn";
 import type { ImportField } from "@sheetwright/core/import/importSettings";
 import type { ReactElement } from "react";
 import { SelectSheet } from "@/components/SelectSheet";
@@ -19,7 +18,6 @@ export function ColumnSelectSheet({
   field,
   onClose,
 }: ColumnSelectSheetProps): ReactElement {
-  const { workbook, settings } = draft;
   const options = draft.columnProfiles
     .filter((column) => column.headingText !== "" || column.cells.length > 0)
     .map((column) => ({
@@ -33,16 +31,13 @@ export function ColumnSelectSheet({
       visible
       title={FIELD_LABELS[field]}
       options={[...options, { value: NO_COLUMN, label: "Not in this list" }]}
-      value={settings.columns[field] ?? NO_COLUMN}
+      value={draft.settings.columns[field] ?? NO_COLUMN}
       onChange={(index) =>
-        draft.updateSettings(
-          assignColumn(
-            workbook,
-            settings,
-            field,
-            index === NO_COLUMN ? undefined : index,
-          ),
-        )
+        draft.editSettings({
+          kind: "column",
+          field,
+          columnIndex: index === NO_COLUMN ? undefined : index,
+        })
       }
       onClose={onClose}
     />

@@ -1,4 +1,3 @@
-import { replaceSideUnit } from "@sheetwright/core/import/importSettings";
 import { HEADER_SEARCH_ROW_COUNT } from "@sheetwright/core/import/limits";
 import { formatCell, type Worksheet } from "@sheetwright/core/import/workbook";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
@@ -80,19 +79,15 @@ export function FileSettingsSheet({
           options={SOURCE_UNIT_OPTIONS}
           value={settings.units.length}
           className="flex-1"
-          onChange={(unit) =>
-            draft.updateSettings({
-              units: replaceSideUnit(settings, unit),
-            })
-          }
+          onChange={(unit) => draft.editSettings({ kind: "sideUnit", unit })}
         />
         <SelectField
           label="Thickness"
           options={SOURCE_UNIT_OPTIONS}
           value={settings.units.thickness}
           className="flex-1"
-          onChange={(thickness) =>
-            draft.updateSettings({ units: { ...settings.units, thickness } })
+          onChange={(unit) =>
+            draft.editSettings({ kind: "thicknessUnit", unit })
           }
         />
       </View>
@@ -102,7 +97,7 @@ export function FileSettingsSheet({
         options={SEPARATOR_OPTIONS}
         value={settings.decimalSeparator}
         onChange={(decimalSeparator) =>
-          draft.updateSettings({ decimalSeparator })
+          draft.editSettings({ kind: "decimalSeparator", decimalSeparator })
         }
       />
       {encoding !== null && (

@@ -49,7 +49,12 @@ function NumberReadings({ draft }: { draft: ImportDraft }): ReactElement {
           }
           variant="secondary"
           size="compact"
-          onPress={() => draft.updateSettings({ decimalSeparator: value })}
+          onPress={() =>
+            draft.editSettings({
+              kind: "decimalSeparator",
+              decimalSeparator: value,
+            })
+          }
         />
       ))}
     </View>

@@ -1,7 +1,4 @@
-import {
-  getHeaderRow,
-  replaceSideUnit,
-} from "@sheetwright/core/import/importSettings";
+import { getHeaderRow } from "@sheetwright/core/import/importSettings";
 import { isUnmatchedBand } from "@sheetwright/core/import/matchBands";
 import type { MaterialMatch } from "@sheetwright/core/import/matchMaterials";
 import { countInstances } from "@sheetwright/core/projects/countInstances";
@@ -134,11 +131,7 @@ export function SourceCard({
         {draft.unit === settings.units.length ? (
           <UnitSwitch
             value={draft.unit}
-            onChange={(unit) =>
-              draft.updateSettings({
-                units: replaceSideUnit(settings, unit),
-              })
-            }
+            onChange={(unit) => draft.editSettings({ kind: "sideUnit", unit })}
           />
         ) : (
           <SelectButton

@@ -8,9 +8,13 @@ import {
   ImportError,
 } from "@sheetwright/core/import/importError";
 import {
+  getDataRows,
   type ImportSettings,
-  isSameSettings,
 } from "@sheetwright/core/import/importSettings";
+import {
+  applySettingsEdits,
+  type SettingsEdit,
+} from "@sheetwright/core/import/settingsEdits";
 import type { Workbook } from "@sheetwright/core/import/workbook";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { useState } from "react";
@@ -24,8 +28,8 @@ export interface ImportTable {
   workbook: Workbook;
   settings: ImportSettings;
   hasEditedSettings: boolean;
-  updateSettings: (values: Partial<ImportSettings>) => void;
-  /** Returns false, and keeps the current table, when the other one is over the row limit. */
+  editSettings: (edit: SettingsEdit) => void;
+  /** Discards the edits. Returns false, and keeps the current table, when the other one is over the row limit. */
   selectWorksheet: (worksheetIndex: number) => boolean;
   selectHeaderRow: (headerRowIndex: number | null) => void;
   selectEncoding: (encoding: string) => void;
@@ -48,42 +52,49 @@ export function useImportTable(
   const [partList, setPartList] = useState(initialPartList);
   const { fileName, content, workbook, detectedSettings } = partList;
   const [settings, setSettings] = useState(detectedSettings);
-  const [hasEditedSettings, setHasEditedSettings] = useState(false);
+  const [edits, setEdits] = useState<SettingsEdit[]>([]);
 
-  function resetSettings(newSettings: ImportSettings): void {
-    setSettings(newSettings);
-    setHasEditedSettings(false);
+  function switchTable(
+    tableSettings: ImportSettings,
+    tableEdits: SettingsEdit[],
+  ): boolean {
+    if (hasTooManyRows(workbook, tableSettings)) {
+      showFailure("tooManyRows");
+      return false;
+    }
+    setSettings(applySettingsEdits(workbook, tableSettings, tableEdits));
+    setEdits(tableEdits);
+    return true;
   }
 
-  function switchTable(tableSettings: ImportSettings): boolean {
-    const isAllowed = !hasTooManyRows(workbook, tableSettings);
-    if (isAllowed) resetSettings(tableSettings);
-    else showFailure("tooManyRows");
-    return isAllowed;
-  }
-
-  /** The user's settings stay unless the encoding changes what is detected, as with Cyrillic headings. */
+  /** Another encoding can change what is detected, as with Cyrillic headings. The user's choices stay. */
   function replacePartList(newPartList: LoadedPartList): void {
+    const newWorkbook = newPartList.workbook;
+    const keepsHeaderRow =
+      settings.headerRowIndex !== detectedSettings.headerRowIndex &&
+      getDataRows(newWorkbook, settings).length > 0;
+    const tableSettings = keepsHeaderRow
+      ? detectTableSettings(newWorkbook, settings, projectUnit)
+      : newPartList.detectedSettings;
     setPartList(newPartList);
-    if (!isSameSettings(newPartList.detectedSettings, detectedSettings))
-      resetSettings(newPartList.detectedSettings);
+    setSettings(applySettingsEdits(newWorkbook, tableSettings, edits));
   }
 
   return {
     fileName,
     workbook,
     settings,
-    hasEditedSettings,
-    updateSettings(values) {
-      setSettings({ ...settings, ...values });
-      setHasEditedSettings(true);
+    hasEditedSettings: edits.length > 0,
+    editSettings(edit) {
+      setSettings(applySettingsEdits(workbook, settings, [edit]));
+      setEdits([...edits, edit]);
     },
     selectWorksheet: (worksheetIndex) =>
       switchTable(
         detectWorksheetSettings(workbook, worksheetIndex, projectUnit),
+        [],
       ),
     selectHeaderRow(headerRowIndex) {
-      if (headerRowIndex === settings.headerRowIndex) return;
       const { worksheetIndex } = settings;
       switchTable(
         detectTableSettings(
@@ -91,6 +102,7 @@ export function useImportTable(
           { worksheetIndex, headerRowIndex },
           projectUnit,
         ),
+        edits,
       );
     },
     selectEncoding(encoding) {
