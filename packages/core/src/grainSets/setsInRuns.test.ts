@@ -1,3 +1,4 @@
+import { createSetMembers } from "@sheetwright/solver/test/factories";
 import { validateLayout } from "@sheetwright/solver/validation/validateLayout";
 import { strFromU8 } from "fflate";
 import { describe, expect, it } from "vitest";
@@ -17,7 +18,7 @@ import { buildRecutContent } from "../recuts/recutContent";
 import { buildJob } from "../runs/buildJob";
 import { createExportSource, listTexts } from "../test/exportFactories";
 import { createProjectInputs } from "../test/factories";
-import { createFrontSet } from "../test/grainSetFactories";
+import { createFrontSet, createFronts } from "../test/grainSetFactories";
 import { createRunDriver } from "../test/recutFactories";
 import { createRunContent, createUnsavedRun } from "../test/runFactories";
 import { LIGHT_PALETTE } from "../theme/palette";
@@ -129,5 +130,28 @@ describe("a run with two copies of a set", () => {
     );
 
     expect(missingParts.map(({ qty }) => qty)).toEqual([2, 2, 2]);
+  });
+});
+
+describe("a set whose parts are on a started sheet", () => {
+  const fronts = createFronts();
+  const frontSet = createSetMembers(fronts);
+
+  function listMissingParts(cutParts) {
+    const keptSheets = buildCutSheets(createRunContent({ parts: cutParts }));
+    return matchKeptParts(createProjectInputs({ parts: frontSet }), keptSheets)
+      .missingParts;
+  }
+
+  it("is kept when they were cut as that set", () => {
+    expect(listMissingParts(frontSet)).toEqual([]);
+  });
+
+  it.each([
+    ["as separate parts", fronts],
+    ["in another order", createSetMembers([fronts[1], fronts[0], fronts[2]])],
+    ["in another direction", createSetMembers(fronts, "sideBySide")],
+  ])("is planned again when they were cut %s", (_, cutParts) => {
+    expect(listMissingParts(cutParts)).toEqual(frontSet);
   });
 });

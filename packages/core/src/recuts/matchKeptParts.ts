@@ -7,10 +7,13 @@ import { createMaterialMatcher } from "@sheetwright/solver/model/materialKey";
 import type { Stock } from "@sheetwright/solver/model/stock";
 import { canRotatePart } from "@sheetwright/solver/model/stock";
 import { dequal } from "dequal";
-import { createSizeResolver } from "../bands/partSizes";
+import { weakMapMemoize } from "reselect";
+import { buildCutOutline } from "../bands/cutOutline";
+import { createSizeResolver, isSameSize } from "../bands/partSizes";
 import type { ProjectInputs } from "../projects/projectInputs";
-import type { Part } from "../records/part";
+import { type Part, RECTANGLE_SHAPE_ID } from "../records/part";
 import type { SnapshotPart } from "../records/runContent";
+import { buildSnapshotPart } from "../runs/buildSnapshot";
 import type { CutSheet, PartInstance } from "../workshop/cutSheets";
 
 interface KeptInstance extends PartInstance {
@@ -25,30 +28,51 @@ interface PartMatch {
   unmatchedInstances: PartInstance[];
 }
 
-/** `part` must have its cut size. */
+const getCutOutline = weakMapMemoize(buildCutOutline);
+
+/** Moving a band changes the cut outline of a shape even when its size stays the same. */
+function hasSameOutline(first: SnapshotPart, second: SnapshotPart): boolean {
+  return (
+    isSameSize(first, second) &&
+    first.shapeId === second.shapeId &&
+    dequal(first.shapeParams, second.shapeParams) &&
+    (first.shapeId === RECTANGLE_SHAPE_ID ||
+      dequal(getCutOutline(first), getCutOutline(second)))
+  );
+}
+
+/** The grain runs through a set only if its members were cut in that order and direction. */
+function matchesSetPosition(
+  { part: { grainSet: cutSet } }: KeptInstance,
+  { grainSet }: SnapshotPart,
+): boolean {
+  return (
+    !grainSet ||
+    (cutSet?.direction === grainSet.direction &&
+      dequal(cutSet.positions, grainSet.positions))
+  );
+}
+
 function matchesPart(
   instance: KeptInstance,
-  part: Part,
+  part: SnapshotPart,
   materialKeys: string[],
 ): boolean {
   const { stock, rotated } = instance;
   return (
-    instance.part.lengthMm === part.lengthMm &&
-    instance.part.widthMm === part.widthMm &&
-    instance.part.shapeId === part.shapeId &&
-    dequal(instance.part.shapeParams, part.shapeParams) &&
+    hasSameOutline(instance.part, part) &&
+    matchesSetPosition(instance, part) &&
     materialKeys.includes(stock.materialKey) &&
     (!rotated || canRotatePart(part, stock))
   );
 }
 
-/** `part` must have its cut size. */
 function getLabelKey({
   groupName,
   name,
   lengthMm,
   widthMm,
-}: Part | SnapshotPart): string {
+}: SnapshotPart): string {
   return JSON.stringify([groupName, name, lengthMm, widthMm]);
 }
 
@@ -73,7 +97,7 @@ function assignInstances(
 
   return new Map(
     inputs.parts.map((part) => {
-      const cutPart = { ...part, ...resolveSizes(part).cutSize };
+      const cutPart = buildSnapshotPart(part, resolveSizes);
       const partInstances = [part.id, getLabelKey(cutPart)]
         .flatMap((key) => instancesByKey.get(key) ?? [])
         .filter(
