@@ -111,6 +111,8 @@ const continuationSchema = z.object({
   keptSheetIndices: z.array(sheetIndexSchema),
   /** The parts on those sheets that the project no longer has in that size, shape or material. */
   outdatedPartIds: z.array(idSchema),
+  /** The same for the runs before the parent, by run ID. */
+  earlierOutdatedPartIds: z.record(idSchema, z.array(idSchema)).optional(),
 });
 
 export const runContentSchema = z.object({

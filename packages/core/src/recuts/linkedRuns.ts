@@ -74,10 +74,11 @@ function listEarlierRuns(runs: readonly Run[], run: Run): Run[] {
     : [];
 }
 
-function listLaterRuns(runs: readonly Run[], run: Run): Run[] {
-  const continuation = findContinuation(runs, run.id);
+/** Returns the continuation of `runId`, then the continuation of that one, and so on. */
+export function listLaterRuns(runs: readonly Run[], runId: string): Run[] {
+  const continuation = findContinuation(runs, runId);
   return continuation
-    ? [continuation, ...listLaterRuns(runs, continuation)]
+    ? [continuation, ...listLaterRuns(runs, continuation.id)]
     : [];
 }
 
@@ -86,7 +87,7 @@ export function listLinkedRuns(runs: readonly Run[], run: Run): Run[] {
   return [
     ...listEarlierRuns(runs, run),
     run,
-    ...listLaterRuns(runs, run),
+    ...listLaterRuns(runs, run.id),
   ].flatMap((linkedRun) => [linkedRun, ...listRecuts(runs, linkedRun.id)]);
 }
 

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from "reselect";
 import {
   getCutMarkCollection,
   getRunCollection,
@@ -7,14 +8,12 @@ import {
 import { isLiveRecord } from "../records/recordMetadata";
 import type { RecordStore } from "../records/recordStore";
 import type { Run } from "../records/run";
-import type { RunContent } from "../records/runContent";
+import type { Continuation, RunContent } from "../records/runContent";
 import { applyContinuation, buildCutSheets } from "../workshop/cutSheets";
 import type { CuttingRun } from "../workshop/cuttingRun";
-import {
-  findCalculatedRun,
-  findContinuation,
-  listLinkedRuns,
-} from "./linkedRuns";
+import type { ContinuedRun } from "./continuedRun";
+import { findCalculatedRun, listLaterRuns, listLinkedRuns } from "./linkedRuns";
+import { mergeContinuations } from "./mergeContinuations";
 
 export interface StoredRun extends CuttingRun {
   summary: Run;
@@ -34,18 +33,28 @@ export interface RunGroup {
   releasedOffcutIds: ReadonlySet<string>;
 }
 
+type ContentReader = (runId: string) => Promise<RunContent | null>;
+
+async function loadContinuation(
+  runId: string,
+  liveRuns: readonly Run[],
+  readContent: ContentReader,
+): Promise<Continuation | undefined> {
+  const [continuation, ...laterContinuations] = await Promise.all(
+    listLaterRuns(liveRuns, runId).map(
+      async ({ id }) => (await readContent(id))?.continuation,
+    ),
+  );
+  return mergeContinuations(runId, continuation, laterContinuations);
+}
+
 async function loadStoredRun(
   store: RecordStore,
   projectId: string,
   summary: Run,
-  continuation: Run | undefined,
-): Promise<StoredRun | null> {
+  { content, continuation }: ContinuedRun,
+): Promise<StoredRun> {
   const runId = summary.id;
-  const content = await store.storage.readIntactRunContent(runId);
-  if (!content) return null;
-
-  const nextContent =
-    continuation && (await store.storage.readIntactRunContent(continuation.id));
   const marks = await store.loadRecords(getCutMarkCollection(runId));
   const progressRecords = await store.loadRecords(
     getRunProgressCollection(projectId),
@@ -57,16 +66,40 @@ async function loadStoredRun(
     summary,
     content,
     recut: content.recut,
-    sheets: applyContinuation(
-      buildCutSheets(content),
-      nextContent?.continuation,
-    ),
+    sheets: applyContinuation(buildCutSheets(content), continuation),
     marks: marks.filter(isLiveRecord),
     progress: progressRecords
       .filter(isLiveRecord)
       .find(({ id }) => id === runId),
     remnantsById: new Map(remnants.map((remnant) => [remnant.id, remnant])),
   };
+}
+
+/** Loads those of `summaries` whose content is on the device. It reads each content once. */
+export async function loadStoredRuns(
+  store: RecordStore,
+  projectId: string,
+  summaries: readonly Run[],
+  liveRuns: readonly Run[],
+): Promise<StoredRun[]> {
+  const readContent = weakMapMemoize((runId: string) =>
+    store.storage.readIntactRunContent(runId),
+  );
+  const storedRuns = await Promise.all(
+    summaries.map(async (summary) => {
+      const content = await readContent(summary.id);
+      const continuation = await loadContinuation(
+        summary.id,
+        liveRuns,
+        readContent,
+      );
+      return (
+        content &&
+        loadStoredRun(store, projectId, summary, { content, continuation })
+      );
+    }),
+  );
+  return storedRuns.filter((storedRun) => storedRun !== null);
 }
 
 /** A release precedes or accompanies the deletion of its recut, so a later deletion is a user's. */
@@ -99,24 +132,15 @@ export async function loadRunGroup(
   const summary = runs.find(({ id }) => id === runId);
   if (!summary) return null;
 
-  const storedRuns = await Promise.all(
-    listLinkedRuns(runs, summary).map((linkedRun) =>
-      loadStoredRun(
-        store,
-        projectId,
-        linkedRun,
-        findContinuation(runs, linkedRun.id),
-      ),
-    ),
-  );
-  const linkedRuns = storedRuns.filter((storedRun) => storedRun !== null);
+  const summaries = listLinkedRuns(runs, summary);
+  const linkedRuns = await loadStoredRuns(store, projectId, summaries, runs);
   const run = linkedRuns.find((linkedRun) => linkedRun.runId === runId);
   return run
     ? {
         run,
         linkedRuns,
         calculatedRun: findCalculatedRun(runs, summary),
-        isComplete: !storedRuns.includes(null),
+        isComplete: linkedRuns.length === summaries.length,
         releasedOffcutIds: await loadReleasedOffcutIds(store, allRuns, run),
       }
     : null;

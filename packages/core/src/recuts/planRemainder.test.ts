@@ -2,6 +2,8 @@ import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { listPendingCalculations } from "../plans/calculations";
 import { REMNANTS } from "../records/collections";
+import { NO_BAND_EDGES } from "../records/part";
+import { createBand } from "../test/factories";
 import { createRunDriver, createShelfInputs } from "../test/recutFactories";
 import { createRunContent, createUnsavedRun } from "../test/runFactories";
 import { createRemnant } from "../test/workshopFactories";
@@ -74,6 +76,45 @@ describe("planRemainder", () => {
     const remainder = await driver.planRemainder({ ...inputs, parts });
 
     expect(remainder?.inputs.parts).toMatchObject([{ qty: 2 }, { qty: 3 }]);
+  });
+
+  it.each([
+    ["a rectangle", {}, 2],
+    [
+      "an L shape",
+      { shapeId: 4, shapeParams: { legAMm: 200, legBMm: 150 } },
+      3,
+    ],
+  ])(
+    "plans the missing instances of %s after its band moved to the opposite edge",
+    async (_, shape, expectedQty) => {
+      const band = createBand({ thicknessMm: 2 });
+      const bandEdges = { ...NO_BAND_EDGES, left: band.id };
+      const inputs = {
+        ...createShelfInputs({ ...shape, qty: 3, bandEdges }),
+        bands: [band],
+      };
+      const driver = await createRunDriver({ inputs });
+      await driver.markFirstCut();
+
+      const remainder = await driver.planRemainder(
+        updatePart(inputs, { bandEdges: { ...NO_BAND_EDGES, right: band.id } }),
+      );
+
+      expect(remainder?.inputs.parts).toMatchObject([{ qty: expectedQty }]);
+    },
+  );
+
+  it("does not count an instance that the second continuation has flagged", async () => {
+    const { driver, inputs } = await createStartedRun();
+    const firstContinuation = await driver.splitRun();
+    const secondContinuation = await firstContinuation.saveContinuation(
+      updatePart(inputs, { lengthMm: 590 }),
+    );
+
+    const remainder = await secondContinuation.planRemainder(inputs);
+
+    expect(remainder?.inputs.parts).toMatchObject([{ qty: 3 }]);
   });
 
   it("plans nothing when the started sheets hold every part", async () => {
@@ -151,6 +192,17 @@ describe("a continuation", () => {
     const { driver, inputs } = await createStartedRun();
 
     await driver.saveContinuation(updatePart(inputs, { lengthMm: 590 }));
+
+    expect((await driver.loadRun()).sheets[0].instances).toMatchObject([
+      { isOutdated: true },
+    ]);
+  });
+
+  it("flags a resized part in the run before its parent", async () => {
+    const { driver, inputs } = await createStartedRun();
+    const parent = await driver.splitRun();
+
+    await parent.saveContinuation(updatePart(inputs, { lengthMm: 590 }));
 
     expect((await driver.loadRun()).sheets[0].instances).toMatchObject([
       { isOutdated: true },

@@ -10,6 +10,7 @@ import {
   isActiveSheet,
   type PartInstance,
 } from "../workshop/cutSheets";
+import type { CuttingRun } from "../workshop/cuttingRun";
 import type { RunGroup } from "./loadRunGroup";
 import { matchKeptParts } from "./matchKeptParts";
 import { getRemainingQty } from "./remainingStock";
@@ -40,14 +41,31 @@ export interface Remainder {
 
 /** Compares snapshot objects, because an earlier run can have a part of the same ID in another size. */
 function listOutdatedPartIds(
-  startedSheets: CutSheet[],
+  startedSheets: readonly CutSheet[],
   matchedInstances: PartInstance[],
 ): string[] {
   const parts = new Set(
-    startedSheets.flatMap(({ instances }) => instances.map(({ part }) => part)),
+    startedSheets
+      .flatMap(({ instances }) => instances)
+      .filter(({ isOutdated }) => !isOutdated)
+      .map(({ part }) => part),
   );
   for (const { part } of matchedInstances) parts.delete(part);
   return [...parts].map(({ id }) => id);
+}
+
+/** Returns undefined when no part of `earlierRuns` has become outdated. */
+function indexOutdatedPartIds(
+  earlierRuns: CuttingRun[],
+  matchedInstances: PartInstance[],
+): Continuation["earlierOutdatedPartIds"] {
+  const entries = earlierRuns
+    .map(
+      ({ runId, sheets }) =>
+        [runId, listOutdatedPartIds(sheets, matchedInstances)] as const,
+    )
+    .filter(([, partIds]) => partIds.length > 0);
+  return entries.length > 0 ? Object.fromEntries(entries) : undefined;
 }
 
 /** Returns null when no cutting has started or a linked run is missing. The group's run must have no continuation. */
@@ -98,6 +116,10 @@ export function planRemainder(
     continuation: {
       keptSheetIndices,
       outdatedPartIds: listOutdatedPartIds(startedSheets, matchedInstances),
+      earlierOutdatedPartIds: indexOutdatedPartIds(
+        linkedRuns.filter((linkedRun) => linkedRun !== run && !linkedRun.recut),
+        matchedInstances,
+      ),
     },
     changes: buildContinuationChanges(run, startedSheets, now),
   };

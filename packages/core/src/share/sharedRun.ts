@@ -79,11 +79,13 @@ export function buildSharedContent({
   snapshot,
   layouts,
   unplacedParts,
+  recut,
 }: RunContent): RunContent {
   return {
     solverVersion,
     snapshot: buildSharedSnapshot(snapshot),
     layouts,
     unplacedParts,
+    recut,
   };
 }

@@ -89,6 +89,20 @@ describe("a cut part that a later run has replaced", () => {
   });
 });
 
+it("shows a cut part that the second continuation has replaced as no longer needed", async () => {
+  const { storage, driver, inputs, resultUrl } = await createStartedRun({
+    lengthMm: 590,
+  });
+  await (await driver.splitRun()).saveContinuation(inputs);
+
+  await renderApp({
+    storage,
+    initialUrl: `${resultUrl}?partCode=A&instance=0`,
+  });
+
+  expect(await screen.findByText("A · No longer needed")).toBeOnTheScreen();
+});
+
 it("moves Workshop off a sheet that another tab has replaced", async () => {
   const { storage, driver, inputs, resultUrl } = await createStartedRun();
   const listeners = new Set();

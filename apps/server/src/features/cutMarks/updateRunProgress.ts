@@ -74,7 +74,10 @@ async function findKeptSheets(
   return new Map(
     rows.map(({ runId, content }) => [
       runId,
-      listKeptSheets({ content, continuation: continuations.get(runId) }),
+      listKeptSheets({
+        content,
+        continuation: continuations.get(runId)?.continuation,
+      }),
     ]),
   );
 }

@@ -4,14 +4,20 @@ import type { Executor } from "../../database/database";
 import { IS_RUN_CONTENT } from "./joinConditions";
 import { runContents, runs } from "./tables";
 
-/** Resolves to what its newest live continuation leaves of each continued run among `runIds`, by run ID. */
+interface NextRun {
+  id: string;
+  continuation: Continuation;
+}
+
+/** Resolves to the newest live continuation of each continued run among `runIds`, by run ID. */
 export async function findContinuations(
   executor: Executor,
   workspaceId: string,
   runIds: string[],
-): Promise<Map<string, Continuation>> {
+): Promise<Map<string, NextRun>> {
   const rows = await executor
     .selectDistinctOn([runs.parentRunId], {
+      id: runs.id,
       runId: runs.parentRunId,
       continuation: sql<Continuation | null>`${runContents.content} -> 'continuation'`,
     })
@@ -27,8 +33,23 @@ export async function findContinuations(
     )
     .orderBy(runs.parentRunId, desc(runs.number));
   return new Map(
-    rows.flatMap(({ runId, continuation }) =>
-      runId && continuation ? [[runId, continuation]] : [],
+    rows.flatMap(({ id, runId, continuation }) =>
+      runId && continuation ? [[runId, { id, continuation }]] : [],
     ),
   );
+}
+
+/** Resolves to the continuation of `runId`, then the continuation of that one, and so on. */
+export async function listLaterContinuations(
+  executor: Executor,
+  workspaceId: string,
+  runId: string,
+): Promise<Continuation[]> {
+  const nextRuns = await findContinuations(executor, workspaceId, [runId]);
+  const nextRun = nextRuns.get(runId);
+  if (!nextRun) return [];
+  return [
+    nextRun.continuation,
+    ...(await listLaterContinuations(executor, workspaceId, nextRun.id)),
+  ];
 }

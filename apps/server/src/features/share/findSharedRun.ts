@@ -1,3 +1,4 @@
+import { mergeContinuations } from "@sheetwright/core/recuts/mergeContinuations";
 import {
   buildSharedContent,
   type SharedRun,
@@ -5,7 +6,7 @@ import {
 import { and, eq, isNull } from "drizzle-orm";
 import type { Database } from "../../database/database";
 import { projects } from "../projects/tables";
-import { findContinuations } from "../runs/findContinuations";
+import { listLaterContinuations } from "../runs/findContinuations";
 import { IS_LIVE_RUN_PROJECT, IS_RUN_CONTENT } from "../runs/joinConditions";
 import { runContents, runs } from "../runs/tables";
 import { IS_LINKED_RUN } from "./service";
@@ -37,10 +38,14 @@ export async function findSharedRun(
   if (!row) return null;
 
   const { workspaceId, runId, content, ...run } = row;
-  const continuations = await findContinuations(database, workspaceId, [runId]);
+  const [continuation, ...laterContinuations] = await listLaterContinuations(
+    database,
+    workspaceId,
+    runId,
+  );
   return {
     ...run,
     content: buildSharedContent(content),
-    continuation: continuations.get(runId),
+    continuation: mergeContinuations(runId, continuation, laterContinuations),
   };
 }

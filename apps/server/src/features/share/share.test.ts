@@ -11,6 +11,7 @@ import {
   createProject,
   createProjectInputs,
 } from "@sheetwright/core/test/factories";
+import { createRunDriver } from "@sheetwright/core/test/recutFactories";
 import {
   createRunContent,
   createUnsavedRun,
@@ -186,18 +187,47 @@ describe("the share page", () => {
   );
 });
 
-it("leaves out the sheets that a later run has replaced", async () => {
-  const { user, run, link } = await shareRun(createGridContent(2, 2, 2));
-  const continuation = { keptSheetIndices: [1], outdatedPartIds: [] };
-  await user.uploadRun({
-    ...run,
-    id: randomUUID(),
-    kind: "continuation",
-    parentRunId: run.id,
-    content: { ...createRunContent(), continuation },
+describe("the page of a continued run", () => {
+  async function uploadContinuation(user, parent, values) {
+    const continuation = {
+      keptSheetIndices: [0],
+      outdatedPartIds: [],
+      ...values,
+    };
+    const run = {
+      ...parent,
+      id: randomUUID(),
+      kind: "continuation",
+      parentRunId: parent.id,
+      content: { ...createRunContent(), continuation },
+    };
+    await user.uploadRun(run);
+    return run;
+  }
+
+  it("leaves out the sheets that a later run has replaced", async () => {
+    const { user, run, link } = await shareRun(createGridContent(2, 2, 2));
+    await uploadContinuation(user, run, { keptSheetIndices: [1] });
+
+    const { html } = await fetchPage(link.url);
+
+    expect(html.match(/<h2>Sheet \d/g)).toEqual(["<h2>Sheet 2"]);
   });
 
-  const { html } = await fetchPage(link.url);
+  it("flags a part that the second continuation has replaced", async () => {
+    const { user, run, link } = await shareRun();
+    const continuation = await uploadContinuation(user, run, {});
+    await uploadContinuation(user, continuation, {
+      earlierOutdatedPartIds: { [run.id]: [run.content.snapshot.parts[0].id] },
+    });
 
-  expect(html.match(/<h2>Sheet \d/g)).toEqual(["<h2>Sheet 2"]);
+    expect((await fetchPage(link.url)).html).toContain("No longer needed");
+  });
+});
+
+it("names a recut's offcut as Result does", async () => {
+  const [{ content }] = await (await createRunDriver()).planRecut();
+  const { link } = await shareRun(content);
+
+  expect((await fetchPage(link.url)).html).toContain("<h2>Offcut</h2>");
 });
