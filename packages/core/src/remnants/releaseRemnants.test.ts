@@ -1,9 +1,12 @@
+import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
+import { buildUpdateChange } from "../records/changes";
 import { REMNANTS } from "../records/collections";
 import { isLiveRecord } from "../records/recordMetadata";
 import { createRunDriver, createShelfInputs } from "../test/recutFactories";
 import { createRunContent, createUnsavedRun } from "../test/runFactories";
 import { createRemnant } from "../test/workshopFactories";
+import { loadProjectClaimChanges } from "./reclaimRemnants";
 import { loadProjectReleaseChanges } from "./releaseRemnants";
 import { getRemnantStatus } from "./remnantStatus";
 
@@ -17,6 +20,16 @@ async function releaseRemnants({ store, projectId }) {
     .map(getRemnantStatus);
 }
 
+/** The run's first sheet is a library remnant. */
+function createRemnantRunDriver() {
+  const inputs = createShelfInputs({ qty: 3 });
+  const remnants = [createRemnant()];
+  const run = createUnsavedRun(inputs, {
+    content: createRunContent(inputs, { remnants }),
+  });
+  return createRunDriver({ inputs, run, remnants });
+}
+
 describe("loadProjectReleaseChanges", () => {
   it.each([
     ["another sheet", 1, "available"],
@@ -24,12 +37,7 @@ describe("loadProjectReleaseChanges", () => {
   ])(
     "with a mark on %s (index %i) leaves a claimed remnant %s",
     async (_, sheetIndex, expectedStatus) => {
-      const inputs = createShelfInputs({ qty: 3 });
-      const remnants = [createRemnant()];
-      const run = createUnsavedRun(inputs, {
-        content: createRunContent(inputs, { remnants }),
-      });
-      const driver = await createRunDriver({ inputs, run, remnants });
+      const driver = await createRemnantRunDriver();
       await driver.markFirstCut(sheetIndex);
 
       expect(await releaseRemnants(driver)).toEqual([expectedStatus]);
@@ -51,5 +59,54 @@ describe("loadProjectReleaseChanges", () => {
     await driver.saveRecut();
 
     expect(await releaseRemnants(driver)).toEqual([]);
+  });
+});
+
+describe("loadProjectClaimChanges", () => {
+  /** Resolves to all remnants after the claims. */
+  async function claimRemnants({ store, projectId }) {
+    await store.commitChanges(await loadProjectClaimChanges(store, projectId));
+    return store.loadRecords(REMNANTS);
+  }
+
+  it("returns a released remnant to its started run", async () => {
+    const driver = await createRemnantRunDriver();
+    await driver.markFirstCut(1);
+    await releaseRemnants(driver);
+
+    expect(await claimRemnants(driver)).toMatchObject([
+      { usedByRunId: driver.runId },
+    ]);
+  });
+
+  it("returns a released offcut to its recut", async () => {
+    const recut = await (await createRunDriver()).saveRecut();
+    await releaseRemnants(recut);
+
+    expect(await claimRemnants(recut)).toMatchObject([
+      { usedByRunId: recut.runId, deletedAt: null },
+    ]);
+  });
+
+  it("claims nothing for a draft", async () => {
+    expect(await claimRemnants(await createRemnantRunDriver())).toMatchObject([
+      { usedByRunId: null },
+    ]);
+  });
+
+  it.each([
+    ["used", { usedByRunId: randomUUID() }],
+    ["reserved", { usedByRunId: null, reservedProjectId: randomUUID() }],
+    ["deleted", { usedByRunId: null, deletedAt: new Date().toISOString() }],
+  ])("leaves a remnant that was %s after its release", async (_, values) => {
+    const driver = await createRemnantRunDriver();
+    await driver.markFirstCut(1);
+    await releaseRemnants(driver);
+    const [remnant] = await driver.store.loadRecords(REMNANTS);
+    await driver.store.commitChanges([
+      buildUpdateChange(REMNANTS, remnant, values),
+    ]);
+
+    expect(await claimRemnants(driver)).toMatchObject([values]);
   });
 });

@@ -64,13 +64,20 @@ export function listClaimableRemnants(run: CuttingRun): RunRemnant[] {
   );
 }
 
+export function buildClaimChange(
+  run: CuttingRun,
+  { remnant, sheetIndex }: RunRemnant,
+): RecordChange {
+  return buildUpdateChange(REMNANTS, remnant, {
+    usedByProjectId: run.projectId,
+    usedByRunId: run.runId,
+    usedSheetIndex: sheetIndex,
+  });
+}
+
 export function buildClaimChanges(run: CuttingRun): RecordChange[] {
-  return listClaimableRemnants(run).map(({ remnant, sheetIndex }) =>
-    buildUpdateChange(REMNANTS, remnant, {
-      usedByProjectId: run.projectId,
-      usedByRunId: run.runId,
-      usedSheetIndex: sheetIndex,
-    }),
+  return listClaimableRemnants(run).map((runRemnant) =>
+    buildClaimChange(run, runRemnant),
   );
 }
 

@@ -6,6 +6,7 @@ import {
 import { PROJECTS } from "@sheetwright/core/records/collections";
 import type { Project } from "@sheetwright/core/records/project";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
+import { loadProjectClaimChanges } from "@sheetwright/core/remnants/reclaimRemnants";
 import { loadProjectReleaseChanges } from "@sheetwright/core/remnants/releaseRemnants";
 
 export function renameProject(
@@ -28,9 +29,12 @@ export async function deleteProject(
   ]);
 }
 
-export function restoreProject(
+export async function restoreProject(
   store: RecordStore,
   projectId: string,
 ): Promise<void> {
-  return store.commitChanges([buildRestoreChange(PROJECTS, projectId)]);
+  await store.commitChanges([
+    buildRestoreChange(PROJECTS, projectId),
+    ...(await loadProjectClaimChanges(store, projectId)),
+  ]);
 }
