@@ -161,3 +161,15 @@ test("Scan label opens the part in front of the camera", async ({ page }) => {
 
   await expect(page.getByRole("dialog", { name: partTitle })).toBeVisible();
 });
+
+test("the Export sheet stays open on rotation", async ({ page }) => {
+  await startAsGuest(page);
+  await openSampleKitchen(page);
+  await tapButton(page, "Export");
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  // Result has no Share button in landscape.
+  await page.getByText("Share", { exact: true }).waitFor({ state: "detached" });
+
+  await expect(page.getByRole("dialog")).toBeVisible();
+});
