@@ -4,9 +4,11 @@ import { listPendingCalculations } from "../plans/calculations";
 import { REMNANTS } from "../records/collections";
 import { NO_BAND_EDGES } from "../records/part";
 import { createBand } from "../test/factories";
-import { createRunDriver, createShelfInputs } from "../test/recutFactories";
-import { createRunContent, createUnsavedRun } from "../test/runFactories";
-import { createRemnant } from "../test/workshopFactories";
+import {
+  createRemnantRunDriver,
+  createRunDriver,
+  createShelfInputs,
+} from "../test/recutFactories";
 import { isActiveSheet } from "../workshop/cutSheets";
 import { getRunStatus } from "../workshop/runStatus";
 
@@ -134,6 +136,15 @@ describe("planRemainder", () => {
     ]);
   });
 
+  it("subtracts no started sheet from a stock whose material has changed", async () => {
+    const { driver, inputs } = await createStartedRun({ qty: 3 });
+    const sheets = [{ ...inputs.sheets[0], material: "Oak" }];
+
+    const remainder = await driver.planRemainder({ ...inputs, sheets });
+
+    expect(remainder?.inputs.sheets).toMatchObject([{ qty: 3 }]);
+  });
+
   it("keeps an uncut sheet whose offcut a recut needs", async () => {
     const { driver, inputs } = await createStartedRun();
     await driver.saveRecut();
@@ -226,11 +237,7 @@ describe("a continuation", () => {
 
   it("releases the remnant of a replaced sheet", async () => {
     const inputs = createShelfInputs({ qty: 3 });
-    const remnants = [createRemnant()];
-    const run = createUnsavedRun(inputs, {
-      content: createRunContent(inputs, { remnants }),
-    });
-    const driver = await createRunDriver({ inputs, run, remnants });
+    const driver = await createRemnantRunDriver(inputs);
     await driver.markFirstCut(1);
 
     await driver.saveContinuation(inputs);

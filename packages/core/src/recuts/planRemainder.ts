@@ -13,7 +13,7 @@ import {
 import type { CuttingRun } from "../workshop/cuttingRun";
 import type { RunGroup } from "./loadRunGroup";
 import { matchKeptParts } from "./matchKeptParts";
-import { getRemainingQty } from "./remainingStock";
+import { getPlannedRemnantIds, getRemainingQty } from "./remainingStock";
 import {
   buildContinuationChanges,
   hasCuttingStarted,
@@ -90,6 +90,7 @@ export function planRemainder(
     inputs,
     keptSheets,
   );
+  const plannedRemnantIds = getPlannedRemnantIds(keptRuns);
   const releasedRemnants = listUnstartedRemnants(run, startedSheets);
 
   return {
@@ -108,7 +109,11 @@ export function planRemainder(
           ? { ...remnant, ...NO_CLAIM }
           : remnant,
       )
-      .filter((remnant) => canUseRemnant(remnant, run.projectId)),
+      .filter(
+        (remnant) =>
+          canUseRemnant(remnant, run.projectId) &&
+          !plannedRemnantIds.has(remnant.id),
+      ),
     keptSheets,
     keptInstanceCount: matchedInstances.length,
     missingInstanceCount: countInstances(missingParts),

@@ -7,7 +7,11 @@ import { getDoneFlags, indexDoneCuts } from "../workshop/cutProgress";
 import type { CutSheet } from "../workshop/cutSheets";
 import type { RunGroup, StoredRun } from "./loadRunGroup";
 import type { RecutStock } from "./recutContent";
-import { getRemainingQty, listConsumingRuns } from "./remainingStock";
+import {
+  getPlannedRemnantIds,
+  getRemainingQty,
+  listConsumingRuns,
+} from "./remainingStock";
 
 interface SizedStock extends RecutStock {
   areaMm2: number;
@@ -130,7 +134,10 @@ export function listRecutSources(group: RunGroup): RecutSource[][] {
   const remnants = listRemnantSources(group.run).filter(
     ({ record }) => !offcutIds.has(record.id),
   );
+  const plannedIds = getPlannedRemnantIds(group.linkedRuns);
   return [offcuts, remnants, listSheetSources(group)].map((sources) =>
-    sources.sort(compareSources),
+    sources
+      .filter(({ remnant }) => !remnant || !plannedIds.has(remnant.id))
+      .sort(compareSources),
   );
 }

@@ -1,19 +1,37 @@
 import type { JobSheet } from "@sheetwright/solver/model/job";
+import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
+import type { Stock } from "@sheetwright/solver/model/stock";
 import { isActiveSheet } from "../workshop/cutSheets";
 import type { CuttingRun } from "../workshop/cuttingRun";
 import type { RunGroup } from "./loadRunGroup";
 
+/** Returns one entry for each physical sheet that `runs` cut. */
+function listPlannedStock(runs: readonly CuttingRun[]): Stock[] {
+  return runs
+    .flatMap(({ sheets }) => sheets)
+    .filter(isActiveSheet)
+    .map(({ layout }) => layout.stock);
+}
+
+/** Returns the remnants that `runs` cut. A draft among them has not claimed its own. */
+export function getPlannedRemnantIds(runs: readonly CuttingRun[]): Set<string> {
+  return new Set(
+    listPlannedStock(runs).flatMap(({ remnantId }) => remnantId ?? []),
+  );
+}
+
 /** Returns the quantity of a stock sheet that `runs` leave; null when it is unlimited. */
 export function getRemainingQty(
-  { id, qty }: JobSheet,
+  stockSheet: JobSheet,
   runs: readonly CuttingRun[],
 ): number | null {
+  const { id, qty } = stockSheet;
   if (qty === null) return null;
-  const usedSheets = runs
-    .flatMap(({ sheets }) => sheets)
-    .filter(
-      (sheet) => isActiveSheet(sheet) && sheet.layout.stockSheetId === id,
-    );
+  // An edit of the stock sheet can have changed its material since.
+  const materialKey = getMaterialKey(stockSheet);
+  const usedSheets = listPlannedStock(runs).filter(
+    (stock) => stock.stockSheetId === id && stock.materialKey === materialKey,
+  );
   return Math.max(0, qty - usedSheets.length);
 }
 

@@ -8,6 +8,7 @@ import { listReleasableRemnants } from "../remnants/runRemnants";
 import { countCuts, indexDoneCuts } from "../workshop/cutProgress";
 import type { CutSheet } from "../workshop/cutSheets";
 import type { CuttingRun } from "../workshop/cuttingRun";
+import { buildStartChanges } from "../workshop/workshopChanges";
 
 /** Returns false for a run that was stopped, which keeps its marks. */
 export function hasCuttingStarted({ progress, marks }: CuttingRun): boolean {
@@ -43,7 +44,11 @@ export function buildContinuationChanges(
   const releases = listUnstartedRemnants(run, startedSheets).map((remnant) =>
     buildUpdateChange(REMNANTS, remnant, NO_CLAIM),
   );
-  if (!run.progress) return releases;
+  // Workshop skips a continued draft, so one that keeps sheets must start.
+  if (!run.progress)
+    return startedSheets.length > 0
+      ? [...buildStartChanges({ ...run, sheets: startedSheets }), ...releases]
+      : releases;
 
   const collection = getRunProgressCollection(run.projectId);
   const cutCount = countCuts(startedSheets);

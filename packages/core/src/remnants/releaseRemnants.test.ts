@@ -3,8 +3,11 @@ import { describe, expect, it } from "vitest";
 import { buildUpdateChange } from "../records/changes";
 import { REMNANTS } from "../records/collections";
 import { isLiveRecord } from "../records/recordMetadata";
-import { createRunDriver, createShelfInputs } from "../test/recutFactories";
-import { createRunContent, createUnsavedRun } from "../test/runFactories";
+import {
+  createRemnantRunDriver,
+  createRunDriver,
+  createShelfInputs,
+} from "../test/recutFactories";
 import { createRemnant } from "../test/workshopFactories";
 import { loadProjectClaimChanges } from "./reclaimRemnants";
 import { loadProjectReleaseChanges } from "./releaseRemnants";
@@ -18,16 +21,6 @@ async function releaseRemnants({ store, projectId }) {
   return (await store.loadRecords(REMNANTS))
     .filter(isLiveRecord)
     .map(getRemnantStatus);
-}
-
-/** The run's first sheet is a library remnant. */
-function createRemnantRunDriver() {
-  const inputs = createShelfInputs({ qty: 3 });
-  const remnants = [createRemnant()];
-  const run = createUnsavedRun(inputs, {
-    content: createRunContent(inputs, { remnants }),
-  });
-  return createRunDriver({ inputs, run, remnants });
 }
 
 describe("loadProjectReleaseChanges", () => {

@@ -26,7 +26,8 @@ import {
   createSheet,
   openRecordStore,
 } from "./factories";
-import { createUnsavedRun } from "./runFactories";
+import { createRunContent, createUnsavedRun } from "./runFactories";
+import { createRemnant } from "./workshopFactories";
 
 /** Returns two 600 × 400 parts and untrimmed 1300 × 400 sheets. */
 export function createShelfInputs(part = {}, sheet = {}): ProjectInputs {
@@ -164,4 +165,13 @@ export async function createRunDriver({
   ]);
   await saveRun(recordStore, run);
   return new RunDriver(recordStore, run.projectId, run.id);
+}
+
+/** The first sheet of the driver's run is a library remnant. */
+export function createRemnantRunDriver(inputs = createShelfInputs({ qty: 3 })) {
+  const remnants = [createRemnant()];
+  const run = createUnsavedRun(inputs, {
+    content: createRunContent(inputs, { remnants }),
+  });
+  return createRunDriver({ inputs, run, remnants });
 }
