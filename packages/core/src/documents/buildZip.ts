@@ -1,17 +1,7 @@
-import { sumBy } from "@sheetwright/solver/collections";
 import { Zip, ZipDeflate } from "fflate";
+import { concatenateBytes } from "./concatenateBytes";
 import type { ExportFile } from "./exportFile";
 import type { Resumable } from "./resumable";
-
-function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(sumBy(chunks, ({ length }) => length));
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
-}
 
 /** Returns a ZIP archive of `files`. It is not compressed, because that is slow without a JIT. */
 export function* buildZip(files: readonly ExportFile[]): Resumable<Uint8Array> {

@@ -1,4 +1,4 @@
-import { strToU8, unzipSync, zipSync } from "fflate";
+import { strToU8, unzipSync, Zip, ZipPassThrough, zipSync } from "fflate";
 import { describe, expect, it } from "vitest";
 import XLSX from "xlsx/dist/xlsx.mini.min";
 import { runToCompletion } from "../documents/resumable";
@@ -61,6 +61,11 @@ describe("refusals", () => {
       "oversizedArchive",
       () => understateSize(createOversizedArchive()),
     ],
+    [
+      "an entry whose size differs from the directory's",
+      "damaged",
+      () => understateSize(createWorkbook(1)),
+    ],
     ["a truncated workbook", "damaged", () => createWorkbook(1).slice(0, 2000)],
     [
       "an encrypted workbook",
@@ -98,6 +103,19 @@ describe("readWorkbook", () => {
     expect(importContent(createContent(MAX_ROW_COUNT)).parts).toHaveLength(
       MAX_ROW_COUNT,
     );
+  });
+
+  it("reads a workbook whose entries have their sizes after their data", () => {
+    const chunks = [];
+    const archive = new Zip((_error, chunk) => chunks.push(chunk));
+    for (const [name, bytes] of Object.entries(unzipSync(createWorkbook(1)))) {
+      const entry = new ZipPassThrough(name);
+      archive.add(entry);
+      entry.push(bytes, true);
+    }
+    archive.end();
+
+    expect(importContent(Buffer.concat(chunks)).sizes).toEqual([ROW]);
   });
 
   it("reads the rows after a long gap in a worksheet", () => {

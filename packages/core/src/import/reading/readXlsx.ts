@@ -16,12 +16,12 @@ import {
   type Worksheet,
   type WorksheetRow,
 } from "../workbook";
-import { checkArchive } from "./checkArchive";
+import { inflateArchive } from "./inflateArchive";
 
 /** Enough to see that a worksheet is over the row limit without parsing all of it. */
 const FIRST_PASS_ROW_COUNT = MAX_ROW_COUNT + 4 * HEADER_SEARCH_ROW_COUNT;
-/** The share of the reading time that checking the archive takes. */
-const CHECK_PROGRESS = 0.2;
+/** The share of the reading time that inflating the archive takes. */
+const INFLATE_PROGRESS = 0.4;
 
 /** Takes a number's stored value: a fraction format displays 12.4375 as `12 4/9`. */
 function convertCell(cell: CellObject | undefined): Cell {
@@ -73,16 +73,20 @@ function parseWorksheets(
   }));
 }
 
-/** `XLSX.read` cannot pause, so parsing the worksheets is one step. */
+/** `XLSX.read` cannot pause, so it receives an inflated archive and only parses. */
 export function* readXlsx(bytes: Uint8Array): Resumable<Worksheet[]> {
   try {
-    yield* scaleProgress(checkArchive(bytes), 0, CHECK_PROGRESS);
-    const worksheets = parseWorksheets(bytes, FIRST_PASS_ROW_COUNT);
+    const archive = yield* scaleProgress(
+      inflateArchive(bytes),
+      0,
+      INFLATE_PROGRESS,
+    );
+    const worksheets = parseWorksheets(archive, FIRST_PASS_ROW_COUNT);
     // Blank rows can push a list that is within the limit past the first pass.
     const isIncomplete = worksheets.some(
       ({ rows, isTruncated }) => isTruncated && !exceedsRowLimit(rows),
     );
-    return isIncomplete ? parseWorksheets(bytes) : worksheets;
+    return isIncomplete ? parseWorksheets(archive) : worksheets;
   } catch (cause) {
     throw cause instanceof ImportError
       ? cause
