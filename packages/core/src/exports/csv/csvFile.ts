@@ -1,3 +1,4 @@
+import { memoize } from "es-toolkit/function/memoize";
 import { strToU8 } from "fflate";
 import Papa from "papaparse";
 import { type ExportFile, formatFileName } from "../../documents/exportFile";
@@ -23,19 +24,23 @@ const BYTE_ORDER_MARK = "\ufeff";
 /** Papa Parse's own pattern misses multi-line formulas and the full-width signs. */
 const FORMULA_PATTERN = /^[=+\-@＝＋－＠\t\r\n]/;
 
-/** Returns one line per row, with a cell for each of `headings` and then `extraCells`. */
-function formatLines(
-  rows: readonly CsvRow[],
-  headings: readonly string[],
-  extraCells: CsvRow,
-): string {
-  if (rows.length === 0) return "";
-  const fullRows = rows.map((row) =>
-    headings
-      .map((_, index): CsvRow[number] => row[index] ?? null)
-      .concat(extraCells),
-  );
-  return `${Papa.unparse(fullRows, { escapeFormulae: FORMULA_PATTERN })}\r\n`;
+function escapeText(text: string): string {
+  return Papa.unparse([[text]], { escapeFormulae: FORMULA_PATTERN });
+}
+
+/** Returns a function that formats a row as a line of `columnCount` cells, followed by `extraCells`. */
+function createLineFormatter(
+  columnCount: number,
+): (row: CsvRow, extraCells: CsvRow) => string {
+  // Escaping is slow without a JIT. Numbers need none, and most texts repeat.
+  const escapeTextOnce = memoize(escapeText);
+  const emptyRow: CsvRow = new Array(columnCount).fill(null);
+  return (row, extraCells) => {
+    const cells = row
+      .concat(emptyRow.slice(row.length), extraCells)
+      .map((cell) => (typeof cell === "string" ? escapeTextOnce(cell) : cell));
+    return `${cells.join(",")}\r\n`;
+  };
 }
 
 export function* buildCsvFile(
@@ -44,13 +49,13 @@ export function* buildCsvFile(
 ): Resumable<ExportFile> {
   const { hasWatermark } = source;
   const { headings, rowGroups } = TABLE_FACTORIES[kind](source);
-  const header = formatLines(
-    [headings],
-    headings,
-    hasWatermark ? ["Made with"] : [],
-  );
+  const formatLine = createLineFormatter(headings.length);
+  const header = formatLine(headings, hasWatermark ? ["Made with"] : []);
+  const watermarkCells = hasWatermark ? [WATERMARK_TEXT] : [];
   const lines = yield* mapResumably(rowGroups, (listRows) =>
-    formatLines(listRows(), headings, hasWatermark ? [WATERMARK_TEXT] : []),
+    listRows()
+      .map((row) => formatLine(row, watermarkCells))
+      .join(""),
   );
   return {
     name: formatFileName(formatExportTitle(source, kind), "csv"),
