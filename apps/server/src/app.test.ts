@@ -13,6 +13,12 @@ describe("requests", () => {
     expect((await server.createClient().get("/health")).status).toBe(200);
   });
 
+  it("forbids the caching of a JSON response", async () => {
+    const { headers } = await server.createClient().get("/auth/providers");
+
+    expect(headers.get("Cache-Control")).toBe("no-store");
+  });
+
   it("answers an unknown path in the error format", async () => {
     expect((await server.createClient().get("/unknown")).errorCode).toBe(
       "not_found",

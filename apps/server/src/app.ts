@@ -27,6 +27,7 @@ import {
 import { workspaceRoutes } from "./features/workspaces/routes";
 import { limitBodySize } from "./http/bodyLimit";
 import { handleError, handleNotFound } from "./http/errorHandlers";
+import { preventJsonCaching } from "./http/preventJsonCaching";
 import { logRequest } from "./http/requestLog";
 import { createRouter, type Router } from "./http/router";
 import { setJsonLength } from "./http/setJsonLength";
@@ -70,7 +71,7 @@ export function createApp(dependencies: ServerDependencies): Router {
   );
   // The website's files are compressed by the build, so they come before `compress`.
   if (WEB_DIRECTORY) app.route("/", createWebsiteFileRoutes(WEB_DIRECTORY));
-  app.use(compress(), setJsonLength);
+  app.use(compress(), preventJsonCaching, setJsonLength);
   app.on(["POST", "PUT", "PATCH"], "*", limitBodySize);
   for (const router of FEATURE_ROUTERS) app.route("/", router);
   app.notFound(
