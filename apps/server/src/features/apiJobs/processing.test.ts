@@ -47,6 +47,26 @@ describe("a completed job", () => {
     });
   });
 
+  it("prices the band by its metres to two decimals, as the app does", async () => {
+    const fetchOutput = await completeJob({
+      bandPricePerM: 10,
+      parts: [
+        {
+          id: "door",
+          lengthMm: 704,
+          widthMm: 400,
+          qty: 1,
+          bandEdges: { top: true },
+        },
+      ],
+    });
+
+    expect(await (await fetchOutput("result")).json()).toMatchObject({
+      bandLengthMm: 704,
+      totalCost: 7,
+    });
+  });
+
   it("has a result with the caller's IDs", async () => {
     const result = await fetchDoorResult();
 
