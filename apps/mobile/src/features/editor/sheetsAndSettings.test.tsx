@@ -83,7 +83,7 @@ describe("sheet form", () => {
   it("restores a deleted sheet with Undo", async () => {
     const { user } = await openSheetForm();
     await pressButton(user, "Delete");
-    await screen.findByText("Start with a sheet");
+    await screen.findByText("1 material needs a sheet");
 
     await pressButton(user, "Undo");
 
