@@ -42,7 +42,8 @@ async function changeLength(
 
 async function disconnectDevice(page: Page): Promise<void> {
   await page.context().setOffline(true);
-  await page.waitForFunction("!navigator.onLine");
+  // Not `waitForFunction`: it polls a string with `eval`, which the content security policy forbids.
+  await expect.poll(() => page.evaluate("navigator.onLine")).toBe(false);
 }
 
 /** Resolves when the server has answered a request to `urlPattern`, by default a pull. */
@@ -57,7 +58,7 @@ async function reconnectDevice(
   ]);
 }
 
-/** Waits for the push itself, because the first answered pull can have started before the edit. */
+/** Waits for the push itself, because the first answered pull can be the retry of one that started before the edit. */
 function pushOfflineEdit(page: Page): Promise<void> {
   return reconnectDevice(page, /\/projects$/);
 }

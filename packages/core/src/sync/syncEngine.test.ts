@@ -1,3 +1,4 @@
+import { once } from "es-toolkit/function/once";
 import { beforeEach, describe, expect, it, vi } from "vitest";
 import { loadProjectInputs } from "../projects/loadProjectInputs";
 import { buildDeleteChange } from "../records/changes";
@@ -31,6 +32,18 @@ describe("SyncEngine", () => {
   it("syncs soon after an edit", async () => {
     const device = await createSyncedDevice();
     await editFirstPart(device, { qty: 9 });
+    await vi.advanceTimersByTimeAsync(500);
+    expect(device.engine.countUnsyncedChanges()).toBe(0);
+  });
+
+  it("syncs soon after an edit made during a pull", async () => {
+    const device = await createSyncedDevice();
+    const editOnce = once(() => editFirstPart(device, { qty: 9 }));
+    device.server.setHandler("GET /changes", async ({ query }) => {
+      await editOnce();
+      return { body: device.workspace.getFeedPage(query.cursor, query.limit) };
+    });
+    await device.engine.syncNow();
     await vi.advanceTimersByTimeAsync(500);
     expect(device.engine.countUnsyncedChanges()).toBe(0);
   });
