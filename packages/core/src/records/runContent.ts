@@ -2,7 +2,7 @@ import { EDGES, MAX_INSTANCE_COUNT } from "@sheetwright/solver/model/job";
 import { z } from "zod";
 import { bandValuesSchema } from "./band";
 import { sheetIndexSchema } from "./cutMark";
-import { currencySchema, idSchema } from "./fields";
+import { createLimitedTextSchema, currencySchema, idSchema } from "./fields";
 import { partValuesSchema } from "./part";
 import { projectValuesSchema } from "./project";
 import { stockSheetValuesSchema } from "./stockSheet";
@@ -93,7 +93,7 @@ const recutSchema = z.object({
   /** The part's `qty` in that run. */
   qty: countSchema,
   /** Its grain-matched set and its position there, if it is in one. */
-  setLabel: z.string().max(MAX_SET_LABEL_LENGTH).optional(),
+  setLabel: createLimitedTextSchema(MAX_SET_LABEL_LENGTH).optional(),
   /** Null when the recut takes a library remnant or a new sheet. */
   offcut: z
     .object({
