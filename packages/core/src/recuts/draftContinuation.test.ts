@@ -4,8 +4,12 @@ import {
   createRemnantRunDriver,
   createShelfInputs,
 } from "../test/recutFactories";
+import { buildCutSheets } from "../workshop/cutSheets";
 import { getRunStatus } from "../workshop/runStatus";
-import { buildCancelChanges } from "../workshop/workshopChanges";
+import {
+  buildCancelChanges,
+  buildStartChanges,
+} from "../workshop/workshopChanges";
 
 /** Returns a started run and its unstarted continuation, whose first sheet is an unclaimed remnant. */
 async function createJob() {
@@ -64,5 +68,36 @@ describe("a draft continuation that is continued after an offcut of its remnant 
     const remainder = await nextRun.planRemainder(inputs);
 
     expect(remainder?.remnants.map(({ id }) => id)).not.toContain(remnantId);
+  });
+});
+
+describe("a remnant that an offline device claimed for a replaced sheet", () => {
+  async function createClaimedJob() {
+    const job = await createJob();
+    const run = await job.parent.loadRun();
+    await job.parent.store.commitChanges(
+      buildStartChanges({ ...run, sheets: buildCutSheets(run.content) }),
+    );
+    return job;
+  }
+
+  it("is released when its run is stopped", async () => {
+    const { parent, remnantId } = await createClaimedJob();
+
+    await parent.store.commitChanges(
+      buildCancelChanges(await parent.loadRun(), new Date()),
+    );
+
+    const { remnantsById } = await parent.loadRun();
+    expect(remnantsById.get(remnantId)?.usedByRunId).toBeNull();
+  });
+
+  it("is released by the next continuation", async () => {
+    const { inputs, continuation, remnantId } = await createClaimedJob();
+
+    await continuation.saveContinuation(inputs);
+
+    const { remnantsById } = await continuation.loadRun();
+    expect(remnantsById.get(remnantId)?.usedByRunId).toBeNull();
   });
 });

@@ -1,5 +1,7 @@
 import { countInstances } from "../projects/countInstances";
 import type { ProjectInputs } from "../projects/projectInputs";
+import { buildUpdateChange } from "../records/changes";
+import { REMNANTS } from "../records/collections";
 import type { RecordChange } from "../records/operation";
 import type { Remnant } from "../records/remnant";
 import type { Run } from "../records/run";
@@ -68,6 +70,25 @@ function indexOutdatedPartIds(
   return entries.length > 0 ? Object.fromEntries(entries) : undefined;
 }
 
+/** Returns the library's remnants as they are after the release of `releasedRemnants`, without those that `keptRuns` cut. */
+function listUsableRemnants(
+  { projectId, remnantsById }: CuttingRun,
+  keptRuns: CuttingRun[],
+  releasedRemnants: Remnant[],
+): Remnant[] {
+  const plannedIds = getPlannedRemnantIds(keptRuns);
+  return [...remnantsById.values()]
+    .map((remnant) =>
+      releasedRemnants.includes(remnant)
+        ? { ...remnant, ...NO_CLAIM }
+        : remnant,
+    )
+    .filter(
+      (remnant) =>
+        canUseRemnant(remnant, projectId) && !plannedIds.has(remnant.id),
+    );
+}
+
 /** Returns null when no cutting has started or a linked run is missing. The group's run must have no continuation. */
 export function planRemainder(
   { run, linkedRuns, isComplete }: RunGroup,
@@ -79,20 +100,20 @@ export function planRemainder(
   if (!hasStarted || !isComplete) return null;
 
   const startedSheets = listStartedSheets(run);
-  const keptSheetIndices = startedSheets.map(({ sheetIndex }) => sheetIndex);
-  const keptRuns = linkedRuns.map((linkedRun) =>
-    linkedRun === run ? { ...run, sheets: startedSheets } : linkedRun,
+  const otherRuns = linkedRuns.filter((linkedRun) => linkedRun !== run);
+  const earlierRuns = otherRuns.filter(({ recut }) => !recut);
+  const keptRuns = [...otherRuns, { ...run, sheets: startedSheets }];
+  const earlierSheets = earlierRuns.flatMap(({ sheets }) =>
+    sheets.filter(isActiveSheet),
   );
-  const keptSheets = keptRuns
-    .filter(({ recut }) => !recut)
-    .flatMap(({ sheets }) => sheets.filter(isActiveSheet));
+  const keptSheets = [...earlierSheets, ...startedSheets];
   const { missingParts, matchedInstances, unmatchedInstances } = matchKeptParts(
     inputs,
     keptSheets,
   );
-  const plannedRemnantIds = getPlannedRemnantIds(keptRuns);
-  const releasedRemnants = listUnstartedRemnants(run, startedSheets);
-
+  const replacedRemnants = earlierRuns.flatMap((earlierRun) =>
+    listUnstartedRemnants(earlierRun, earlierSheets),
+  );
   return {
     parentRun: run.summary,
     inputs: {
@@ -103,29 +124,27 @@ export function planRemainder(
         qty: getRemainingQty(sheet, keptRuns),
       })),
     },
-    remnants: [...run.remnantsById.values()]
-      .map((remnant) =>
-        releasedRemnants.includes(remnant)
-          ? { ...remnant, ...NO_CLAIM }
-          : remnant,
-      )
-      .filter(
-        (remnant) =>
-          canUseRemnant(remnant, run.projectId) &&
-          !plannedRemnantIds.has(remnant.id),
-      ),
+    remnants: listUsableRemnants(run, keptRuns, [
+      ...listUnstartedRemnants(run, startedSheets),
+      ...replacedRemnants,
+    ]),
     keptSheets,
     keptInstanceCount: matchedInstances.length,
     missingInstanceCount: countInstances(missingParts),
     unmatchedInstances,
     continuation: {
-      keptSheetIndices,
+      keptSheetIndices: startedSheets.map(({ sheetIndex }) => sheetIndex),
       outdatedPartIds: listOutdatedPartIds(startedSheets, matchedInstances),
       earlierOutdatedPartIds: indexOutdatedPartIds(
-        linkedRuns.filter((linkedRun) => linkedRun !== run && !linkedRun.recut),
+        earlierRuns,
         matchedInstances,
       ),
     },
-    changes: buildContinuationChanges(run, startedSheets, now),
+    changes: [
+      ...buildContinuationChanges(run, startedSheets, now),
+      ...replacedRemnants.map((remnant) =>
+        buildUpdateChange(REMNANTS, remnant, NO_CLAIM),
+      ),
+    ],
   };
 }

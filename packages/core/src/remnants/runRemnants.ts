@@ -5,7 +5,7 @@ import { REMNANTS } from "../records/collections";
 import type { RecordChange } from "../records/operation";
 import { isLiveRecord } from "../records/recordMetadata";
 import type { Remnant } from "../records/remnant";
-import { isActiveSheet } from "../workshop/cutSheets";
+import { type CutSheet, isActiveSheet } from "../workshop/cutSheets";
 import type { CuttingRun } from "../workshop/cuttingRun";
 import { canUseRemnant, NO_CLAIM } from "./remnantStatus";
 
@@ -46,15 +46,21 @@ function findProblem(
 }
 
 /** Leaves out a remnant whose record has not reached this device. */
+function listSheetRemnants(
+  run: CuttingRun,
+  sheets: readonly CutSheet[],
+): RunRemnant[] {
+  return sheets.flatMap(({ sheetIndex, layout: { remnantId, stock } }) => {
+    const remnant = remnantId && run.remnantsById.get(remnantId);
+    return remnant
+      ? { remnant, sheetIndex, problem: findProblem(run, remnant, stock) }
+      : [];
+  });
+}
+
+/** Returns the remnants of the sheets that no continuation has replaced. */
 export function listRunRemnants(run: CuttingRun): RunRemnant[] {
-  return run.sheets
-    .filter(isActiveSheet)
-    .flatMap(({ sheetIndex, layout: { remnantId, stock } }) => {
-      const remnant = remnantId && run.remnantsById.get(remnantId);
-      return remnant
-        ? { remnant, sheetIndex, problem: findProblem(run, remnant, stock) }
-        : [];
-    });
+  return listSheetRemnants(run, run.sheets.filter(isActiveSheet));
 }
 
 /** Returns the remnants of `run` that are still in stock. */
@@ -86,7 +92,8 @@ export function listReleasableRemnants(run: CuttingRun): RunRemnant[] {
   const markedSheetIndices = new Set(
     run.marks.map(({ sheetIndex }) => sheetIndex),
   );
-  return listRunRemnants(run).filter(
+  // A device that has not received the continuation can claim for a replaced sheet.
+  return listSheetRemnants(run, run.sheets).filter(
     ({ remnant, sheetIndex }) =>
       remnant.usedByRunId === run.runId && !markedSheetIndices.has(sheetIndex),
   );
