@@ -33,7 +33,7 @@ export const runValuesSchema = deletableSchema.extend({
   wasteAreaMm2: figureSchema,
   cutLengthMm: figureSchema,
   bandLengthMm: figureSchema,
-  /** Sheets plus unrounded band lengths, for the REST API; null when nothing has a price. Screens use `computeRunCosts`. */
+  /** Sheets plus unrounded band lengths; null when nothing has a price. Screens and the REST API use `computeRunCosts`. */
   totalCost: figureSchema.nullable(),
   /** The currency of `totalCost` and `unitPrices`. */
   currency: currencySchema,
