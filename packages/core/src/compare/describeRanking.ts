@@ -20,10 +20,8 @@ const COST_MISMATCH_TEXTS: Record<CostMismatch, string> = {
 function describeRankingWarning({ runs, costMismatch }: Ranking): string {
   if (costMismatch && runs.some((run) => run.totalCost !== null))
     return ` ${COST_MISMATCH_TEXTS[costMismatch]}, so the runs are ranked by waste.`;
-  const hasSameInputs = runs.every(
-    (run) => run.inputsHash === runs[0].inputsHash,
-  );
-  return hasSameInputs ? "" : " The project changed between runs.";
+  const isProjectUnchanged = runs.every((run) => hasSameInputs(run, runs[0]));
+  return isProjectUnchanged ? "" : " The project changed between runs.";
 }
 
 /** Compares with the next run that is worse in the primary metric or, without one, in cut length. */

@@ -7,7 +7,7 @@ import {
 } from "../projects/sampleKitchen";
 import type { FieldValues, OutboxEntry } from "../records/operation";
 import type { RunSnapshot } from "../records/runContent";
-import { serializeInputs } from "../runs/hashInputs";
+import { hasSameInputs, serializeInputs } from "../runs/hashInputs";
 import { type Feature, hasFeature, listRequiredFeatures } from "./features";
 import type { Plan } from "./products";
 import type { PendingCalculation, Quota } from "./quota";
@@ -34,7 +34,10 @@ export function isDerivedRun({ kind, originalRunId }: FieldValues): boolean {
 export function isChargedRun(values: FieldValues): boolean {
   const isSample =
     values.kind === "computed" &&
-    values.inputsHash === SAMPLE_KITCHEN_INPUTS_HASH;
+    hasSameInputs(
+      { inputsHash: String(values.inputsHash) },
+      { inputsHash: SAMPLE_KITCHEN_INPUTS_HASH },
+    );
   return !isSample && !isDerivedRun(values);
 }
 

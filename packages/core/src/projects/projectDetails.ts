@@ -24,7 +24,7 @@ import { type ProjectInputs, sortLiveRecords } from "./projectInputs";
 export interface ProjectDetails extends ProjectInputs {
   runs: Run[];
   latestRun: Run | undefined;
-  /** A run whose `inputsHash` differs from this is out of date. */
+  /** A run is up to date if `hasSameInputs` matches it with this. */
   inputsHash: string;
 }
 

@@ -1,5 +1,6 @@
 import type { Run } from "../records/run";
 import { sortRuns } from "../runs/findLatestRun";
+import { hasSameInputs } from "../runs/hashInputs";
 
 /** Returns whether `run` holds only some of the project's parts and leaves the others to its parent. */
 export function isPartialRun({ kind }: Pick<Run, "kind">): boolean {
@@ -102,7 +103,7 @@ export function isRunOutOfDate(
   { runs, inputsHash }: { runs: readonly Run[]; inputsHash: string },
 ): boolean {
   return (
-    run.inputsHash !== inputsHash &&
+    !hasSameInputs(run, { inputsHash }) &&
     run.kind !== "recut" &&
     !hasSuccessor(runs, run)
   );

@@ -5,7 +5,7 @@ import {
   createProjectInputs,
   createSheet,
 } from "../test/factories";
-import { hashInputs } from "./hashInputs";
+import { hashInputs, hasSameInputs } from "./hashInputs";
 
 describe("hashInputs", () => {
   const baselineHash = hashInputs(createProjectInputs());
@@ -32,5 +32,32 @@ describe("hashInputs", () => {
     expect(
       hashInputs(createProjectInputs({ parts: [createPart({ bandEdges })] })),
     ).toBe(baselineHash);
+  });
+});
+
+describe("hasSameInputs", () => {
+  const createHashedInputs = (overrides) => ({
+    inputsHash: hashInputs(createProjectInputs(overrides)),
+  });
+  const hashPartName = (name) =>
+    createHashedInputs({ parts: [createPart({ name })] });
+  const hashMaterial = (material) =>
+    createHashedInputs({ sheets: [createSheet({ material })] });
+  /** Stored by version 1.2 for a part named "Stůl". */
+  const storedRun = { inputsHash: "1k123zb" };
+
+  it.each([
+    ["part names", hashPartName],
+    ["materials", hashMaterial],
+  ])("distinguishes %s with equal low bytes", (_description, hashText) => {
+    expect(hasSameInputs(hashText("Stol"), hashText("Stůl"))).toBe(false);
+  });
+
+  it("matches a stored run without the wide digest to its inputs", () => {
+    expect(hasSameInputs(storedRun, hashPartName("Stůl"))).toBe(true);
+  });
+
+  it("does not match that run to other inputs", () => {
+    expect(hasSameInputs(storedRun, hashPartName("Židle"))).toBe(false);
   });
 });

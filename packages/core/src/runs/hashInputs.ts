@@ -97,22 +97,46 @@ export function serializeInputs({
   ]);
 }
 
+/** `hashText` reads only the low byte of each character, so it cannot tell "Stol" from "Stůl". */
+interface TextDigests {
+  lowBytes: string;
+  /** Empty for a text without wide characters. */
+  wideText: string;
+}
+
+const WIDE_CHARACTER_PATTERN = /[\u0100-\uffff]/;
+const WIDE_DIGEST_LENGTH = 8;
+
+function digestText(text: string): TextDigests {
+  return {
+    lowBytes: hashText(text),
+    wideText: WIDE_CHARACTER_PATTERN.test(text)
+      ? hashText(encodeURI(text))
+      : "",
+  };
+}
+
 /** Unchanged records keep their identity, so an edit hashes only the edited parts. */
-const getPartHasher = weakMapMemoize((bands: RunInputs["bands"]) => {
+const getPartDigester = weakMapMemoize((bands: RunInputs["bands"]) => {
   const getBand = createBandLookup(bands);
-  return weakMapMemoize((part: PartInputs): string =>
-    hashText(JSON.stringify(listPartInputs(part, getBand))),
+  return weakMapMemoize(
+    (part: PartInputs): TextDigests =>
+      digestText(JSON.stringify(listPartInputs(part, getBand))),
   );
 });
 
-const hashParts = weakMapMemoize(
-  (parts: PartInputs[], bands: RunInputs["bands"]): string => {
-    const hashPart = getPartHasher(bands);
-    return hashText(parts.map((part) => hashPart(part)).join());
+const digestParts = weakMapMemoize(
+  (parts: PartInputs[], bands: RunInputs["bands"]): TextDigests => {
+    const digestPart = getPartDigester(bands);
+    const digests = parts.map((part) => digestPart(part));
+    return {
+      lowBytes: hashText(digests.map(({ lowBytes }) => lowBytes).join()),
+      wideText: hashText(digests.map(({ wideText }) => wideText).join()),
+    };
   },
 );
 
-/** Returns a hash of the values that `serializeInputs` covers. */
+/** Returns a hash of the values that `serializeInputs` covers. Compare it with `hasSameInputs`. */
 export function hashInputs({
   project,
   sheets,
@@ -120,5 +144,24 @@ export function hashInputs({
   bands,
 }: ProjectInputValues & Pick<RunInputs, "bands">): string {
   const otherInputs = serializeInputs({ ...project, sheets, parts: [], bands });
-  return hashText(otherInputs + hashParts(parts, bands));
+  const { lowBytes, wideText } = digestParts(parts, bands);
+  return (
+    hashText(otherInputs + lowBytes) +
+    hashText(encodeURI(otherInputs) + wideText).padStart(
+      WIDE_DIGEST_LENGTH,
+      "0",
+    )
+  );
+}
+
+/** The hash of a run that was stored before version 1.3 lacks the wide digest. */
+export function hasSameInputs(
+  { inputsHash: first }: { inputsHash: string },
+  { inputsHash: second }: { inputsHash: string },
+): boolean {
+  return (
+    first === second ||
+    first === second.slice(0, -WIDE_DIGEST_LENGTH) ||
+    second === first.slice(0, -WIDE_DIGEST_LENGTH)
+  );
 }

@@ -1,6 +1,6 @@
 import type { ProjectInputs } from "../projects/projectInputs";
 import type { Run } from "../records/run";
-import { hashInputs } from "./hashInputs";
+import { hashInputs, hasSameInputs } from "./hashInputs";
 
 /**
  * Returns whether a calculation of `inputs` must be at least as good as `run`: the inputs are
@@ -12,8 +12,9 @@ export function isBaselineRun(
 ): boolean {
   const { project } = inputs;
   const cutType = project.cutType === "nested" ? run.cutType : project.cutType;
-  return (
-    hashInputs({ ...inputs, project: { ...project, cutType } }) ===
-    run.inputsHash
-  );
+  const inputsHash = hashInputs({
+    ...inputs,
+    project: { ...project, cutType },
+  });
+  return hasSameInputs(run, { inputsHash });
 }

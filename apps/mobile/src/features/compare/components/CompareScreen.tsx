@@ -9,6 +9,7 @@ import {
   listVersions,
 } from "@sheetwright/core/recuts/linkedRuns";
 import { sortRuns } from "@sheetwright/core/runs/findLatestRun";
+import { hasSameInputs } from "@sheetwright/core/runs/hashInputs";
 import { Redirect } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { BackButton } from "@/components/BackButton";
@@ -51,8 +52,7 @@ function RunComparison({
 
   const pricedRuns = usePricedRuns(runs);
   const comparedRuns = sortRuns(pricedRuns).filter(
-    (run) =>
-      !options.requiresSameInputs || run.inputsHash === sourceRun.inputsHash,
+    (run) => !options.requiresSameInputs || hasSameInputs(run, sourceRun),
   );
   const ranking = rankRuns(comparedRuns, metrics);
   const defaultRun =

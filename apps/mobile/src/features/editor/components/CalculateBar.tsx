@@ -1,6 +1,7 @@
 import type { ProjectCheck } from "@sheetwright/core/checks/checkProject";
 import { describeShortage } from "@sheetwright/core/checks/describeProblems";
 import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
+import { hasSameInputs } from "@sheetwright/core/runs/hashInputs";
 import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
 import { type ReactElement, useState } from "react";
 import { BottomActionBar } from "@/components/BottomActionBar";
@@ -26,10 +27,10 @@ export function CalculateBar({
   isCalculating,
   onShowBlocker,
 }: CalculateBarProps): ReactElement {
-  const { project, latestRun, inputsHash } = details;
+  const { project, latestRun } = details;
   // Beside an up-to-date Result, the main action is Workshop.
   const isSecondaryAction =
-    useWindowLayout().isLarge && latestRun?.inputsHash === inputsHash;
+    useWindowLayout().isLarge && latestRun && hasSameInputs(latestRun, details);
   const { decision, requireCalculation } = useCalculationGate(details);
   const request = useCalculateRequest(project.id, check);
   const conflicts = useProjectConflicts(project.id);

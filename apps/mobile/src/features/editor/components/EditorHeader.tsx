@@ -1,6 +1,7 @@
 import type { ProjectCheck } from "@sheetwright/core/checks/checkProject";
 import { formatInstanceCount } from "@sheetwright/core/editor/describePart";
 import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
+import { hasSameInputs } from "@sheetwright/core/runs/hashInputs";
 import {
   formatCount,
   formatInteger,
@@ -47,7 +48,7 @@ function formatSubtitle(
   { instanceCount, groups }: ProjectCheck,
 ): string {
   const partCount = formatCount(instanceCount, "part");
-  if (latestRun && latestRun.inputsHash !== inputsHash) {
+  if (latestRun && !hasSameInputs(latestRun, { inputsHash })) {
     return `${partCount} · changed since run ${latestRun.number}`;
   }
   return groups.length === 0

@@ -1,5 +1,6 @@
 import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
+import { hasSameInputs } from "@sheetwright/core/runs/hashInputs";
 import { type Href, router } from "expo-router";
 import { createSampleProject } from "@/features/projects/actions/createProject";
 import {
@@ -18,7 +19,7 @@ export function openProject(
   if (
     !getWindowLayout().isLarge &&
     details?.latestRun &&
-    details.latestRun.inputsHash === details.inputsHash
+    hasSameInputs(details.latestRun, details)
   ) {
     router.push(getResultRoute(projectId, details.latestRun.id));
   }

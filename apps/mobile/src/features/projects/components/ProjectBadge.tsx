@@ -1,5 +1,6 @@
 import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import { listLinkedRuns } from "@sheetwright/core/recuts/linkedRuns";
+import { hasSameInputs } from "@sheetwright/core/runs/hashInputs";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { LightningSlashIcon } from "phosphor-react-native/src/icons/LightningSlash";
 import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
@@ -25,10 +26,10 @@ export function ProjectBadge({
     );
   if (!details) return null;
 
-  const { latestRun, inputsHash } = details;
+  const { latestRun } = details;
   if (!latestRun)
     return <Badge icon={LightningSlashIcon} label="Not calculated" />;
-  if (latestRun.inputsHash !== inputsHash) {
+  if (!hasSameInputs(latestRun, details)) {
     return (
       <Badge
         tone="warning"
