@@ -141,6 +141,28 @@ describe("changeMaterialBasis", () => {
     ).toEqual(quote);
   });
 
+  it.each([
+    ["mm", "in"],
+    ["in", "cm"],
+  ])(
+    "restores the sheet price after the project changed from %s to %s",
+    (oldUnit, newUnit) => {
+      const source = createQuoteSource({
+        project: createProject({ unit: oldUnit }),
+      });
+      const quote = changeMaterialBasis(createUsdQuote(source), source, "area");
+      const project = { ...source.project, unit: newUnit };
+
+      const { lines } = changeMaterialBasis(
+        quote,
+        { ...source, project },
+        "sheets",
+      );
+
+      expect(lines[0].unitCostMinor).toBe(5_000);
+    },
+  );
+
   it("converts an edited sheet price", () => {
     const source = createQuoteSource({
       sheets: [createSheet({ lengthMm: 2000, widthMm: 1000 })],

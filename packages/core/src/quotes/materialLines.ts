@@ -20,7 +20,27 @@ interface MaterialCharge {
   sheetsPerUnit: number;
 }
 
-export type PricingOptions = Pick<QuoteContent, "materialBasis" | "currency">;
+export interface PricingOptions
+  extends Pick<QuoteContent, "materialBasis" | "currency"> {
+  /** Undefined for a new quote. */
+  lines?: QuoteLine[];
+}
+
+const UNIT_AREAS_MM2 = {
+  squareMetre: TOTAL_UNITS.mm.lengthMm ** 2,
+  squareFoot: TOTAL_UNITS.in.lengthMm ** 2,
+};
+
+/** A quote keeps the area unit of its `lines` when the project's unit changes, because their costs are per that unit. */
+function getAreaUnit(
+  { project }: QuoteSource,
+  lines: QuoteLine[] = [],
+): keyof typeof UNIT_AREAS_MM2 {
+  const lineUnit = lines
+    .map(({ unit }) => unit)
+    .find((unit) => unit === "squareMetre" || unit === "squareFoot");
+  return lineUnit ?? (project.unit === "in" ? "squareFoot" : "squareMetre");
+}
 
 function countSheets(layouts: ResolvedLayout[]): number {
   return sumBy(layouts, ({ count }) => count);
@@ -53,11 +73,11 @@ function describeMaterial(
 function buildCharge(
   layouts: PricedLayout[],
   source: QuoteSource,
-  { materialBasis, currency }: PricingOptions,
+  { materialBasis, currency, lines }: PricingOptions,
 ): MaterialCharge {
   const [{ stock, pricingSheet: sheet }] = layouts;
-  const areaUnit = source.project.unit === "in" ? "squareFoot" : "squareMetre";
-  const unitAreaMm2 = TOTAL_UNITS[source.project.unit].lengthMm ** 2;
+  const areaUnit = getAreaUnit(source, lines);
+  const unitAreaMm2 = UNIT_AREAS_MM2[areaUnit];
   const areaMm2 = sumFigure(
     layouts,
     materialBasis === "area" ? "partAreaMm2" : "sheetAreaMm2",

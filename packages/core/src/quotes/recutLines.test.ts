@@ -2,6 +2,7 @@ import { describe, expect, it } from "vitest";
 import { NO_BAND_EDGES } from "../records/part";
 import { createRunDriver, createShelfInputs } from "../test/recutFactories";
 import { createQuote } from "./createQuote";
+import { changeMaterialBasis } from "./materialLines";
 import { upsertLine } from "./quoteForms";
 import { buildQuoteSource } from "./quoteSource";
 import { listUnchargedRecutLines, repriceRecutLines } from "./recutLines";
@@ -76,4 +77,19 @@ describe("repriceRecutLines", () => {
       expect(lines.at(-1).unitCostMinor).toBe(expectedCostMinor);
     },
   );
+
+  it("removes the part's area after the project's unit has changed", async () => {
+    const { source, quote } = await quoteRecutJob();
+    const areaQuote = changeMaterialBasis(quote, source, "area");
+    const [line] = listUnchargedRecutLines(areaQuote, source);
+    const project = { ...source.project, unit: "in" };
+
+    const { lines } = repriceRecutLines(
+      upsertLine(quote, line),
+      { ...source, project },
+      areaQuote,
+    );
+
+    expect(lines.at(-1).unitCostMinor).toBe(120);
+  });
 });
