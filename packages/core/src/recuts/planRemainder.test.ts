@@ -145,6 +145,19 @@ describe("planRemainder", () => {
     expect(remainder?.inputs.sheets).toMatchObject([{ qty: 3 }]);
   });
 
+  it("subtracts the started sheets from their own row in a copy of the project", async () => {
+    const { driver, inputs } = await createStartedRun({ qty: 3, sortIndex: 0 });
+    const sheets = [0, 1].map((sortIndex) => ({
+      ...inputs.sheets[0],
+      id: randomUUID(),
+      sortIndex,
+    }));
+
+    const remainder = await driver.planRemainder({ ...inputs, sheets });
+
+    expect(remainder?.inputs.sheets).toMatchObject([{ qty: 2 }, { qty: 3 }]);
+  });
+
   it("keeps an uncut sheet whose offcut a recut needs", async () => {
     const { driver, inputs } = await createStartedRun();
     await driver.saveRecut();

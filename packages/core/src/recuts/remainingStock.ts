@@ -1,9 +1,13 @@
-import type { JobSheet } from "@sheetwright/solver/model/job";
+import { sumBy } from "@sheetwright/solver/collections";
 import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
 import type { Stock } from "@sheetwright/solver/model/stock";
+import { isSameSheet } from "../materials/library";
+import type { RunSnapshot } from "../records/runContent";
 import { isActiveSheet } from "../workshop/cutSheets";
 import type { CuttingRun } from "../workshop/cuttingRun";
-import type { RunGroup } from "./loadRunGroup";
+import type { RunGroup, StoredRun } from "./loadRunGroup";
+
+type SnapshotSheet = RunSnapshot["sheets"][number];
 
 /** Returns one entry for each physical sheet that `runs` cut. */
 function listPlannedStock(runs: readonly CuttingRun[]): Stock[] {
@@ -20,19 +24,32 @@ export function getPlannedRemnantIds(runs: readonly CuttingRun[]): Set<string> {
   );
 }
 
+/** An edit can change a row's material, and a copied project has new IDs for its rows. */
+function isSameStock(first: SnapshotSheet, second: SnapshotSheet): boolean {
+  return first.id === second.id
+    ? getMaterialKey(first) === getMaterialKey(second)
+    : first.sortIndex === second.sortIndex && isSameSheet(first, second);
+}
+
+function countUsedSheets(stockSheet: SnapshotSheet, run: StoredRun): number {
+  const matches = run.content.snapshot.sheets.filter((sheet) =>
+    isSameStock(sheet, stockSheet),
+  );
+  // Two devices can add equal rows with the same `sortIndex`.
+  const match = matches.find(({ id }) => id === stockSheet.id) ?? matches.at(0);
+  return listPlannedStock([run]).filter(
+    ({ stockSheetId }) => stockSheetId === match?.id,
+  ).length;
+}
+
 /** Returns the quantity of a stock sheet that `runs` leave; null when it is unlimited. */
 export function getRemainingQty(
-  stockSheet: JobSheet,
-  runs: readonly CuttingRun[],
+  stockSheet: SnapshotSheet,
+  runs: readonly StoredRun[],
 ): number | null {
-  const { id, qty } = stockSheet;
-  if (qty === null) return null;
-  // An edit of the stock sheet can have changed its material since.
-  const materialKey = getMaterialKey(stockSheet);
-  const usedSheets = listPlannedStock(runs).filter(
-    (stock) => stock.stockSheetId === id && stock.materialKey === materialKey,
-  );
-  return Math.max(0, qty - usedSheets.length);
+  if (stockSheet.qty === null) return null;
+  const usedCount = sumBy(runs, (run) => countUsedSheets(stockSheet, run));
+  return Math.max(0, stockSheet.qty - usedCount);
 }
 
 /** Returns the runs that take their sheets from the stock in `run`'s snapshot. */
@@ -40,7 +57,7 @@ export function listConsumingRuns({
   run,
   linkedRuns,
   calculatedRun,
-}: RunGroup): CuttingRun[] {
+}: RunGroup): StoredRun[] {
   // A continuation's snapshot already excludes the sheets of the runs that it continues, and of the recuts before its calculation.
   return linkedRuns.filter(
     ({ summary, recut }) =>
@@ -50,9 +67,9 @@ export function listConsumingRuns({
 
 /** Returns `sheets`, the stock of `group.run`, without those that its job's recuts have taken since. */
 export function deductRecutSheets(
-  sheets: readonly JobSheet[],
+  sheets: readonly SnapshotSheet[],
   group: RunGroup,
-): JobSheet[] {
+): SnapshotSheet[] {
   const recuts = listConsumingRuns(group).filter(
     (run) => run.recut && run !== group.run,
   );

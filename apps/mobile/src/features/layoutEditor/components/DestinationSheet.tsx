@@ -63,7 +63,7 @@ function DestinationRow({
 }
 
 export function DestinationSheet({
-  source: { project, run },
+  source: { project, run, content },
   ...props
 }: DestinationSheetProps & { source: LoadedRun }): ReactElement {
   const {
@@ -73,7 +73,7 @@ export function DestinationSheet({
   } = props;
   const { data: runGroup } = useRunGroup(project.id, run.id);
   const sheets = runGroup
-    ? deductRecutSheets(job.sheets, runGroup)
+    ? deductRecutSheets(content.snapshot.sheets, runGroup)
     : job.sheets;
   const destinations = listDestinations({ ...job, sheets }, draft.sheets, {
     sheetIndex: draft.sheetIndex,
