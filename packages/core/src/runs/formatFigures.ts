@@ -1,4 +1,5 @@
-import { formatInteger } from "../units/formatQuantities";
+import type { Run } from "../records/run";
+import { formatCount, formatInteger } from "../units/formatQuantities";
 import { type LengthUnit, MM_PER_UNIT } from "../units/lengthUnit";
 import { roundHalfUp } from "../units/money";
 import type { ResolvedLayout } from "./resolveLayouts";
@@ -64,6 +65,14 @@ export function formatMeasure({ value, unit }: Measure): string {
 export function formatYield(yieldPct: number): string {
   const { value, unit } = getYieldMeasure(yieldPct);
   return value + unit;
+}
+
+/** Formats a run's sheet count. That of a continuation adds to the sheets of earlier runs: `2 more sheets`. */
+export function formatSheetsUsed({ kind, sheetsUsed }: Run): string {
+  return formatCount(
+    sheetsUsed,
+    kind === "continuation" ? "more sheet" : "sheet",
+  );
 }
 
 /** Names the physical sheets of `layout`: `Sheet 1`, `Sheets 2–4`, `Remnant` or `Offcut`. */

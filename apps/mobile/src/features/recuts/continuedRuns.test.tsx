@@ -1,4 +1,5 @@
 import { createSingleTabCoordinator } from "@sheetwright/core/storage/tabCoordinator";
+import { createAccount } from "@sheetwright/core/test/accountFactories";
 import { openRecordStore } from "@sheetwright/core/test/factories";
 import {
   createShelfInputs,
@@ -101,6 +102,23 @@ it("shows a cut part that the second continuation has replaced as no longer need
   });
 
   expect(await screen.findByText("A · No longer needed")).toBeOnTheScreen();
+});
+
+it.each([
+  ["its sheets in the project's row", () => "/", /· 2 more sheets$/],
+  ["its yield in the project's row", () => "/", "run 2 yield"],
+  ["its sheets in the editor", (id) => `/projects/${id}`, /^2 more sheets ·/],
+])("labels a continuation as partial with %s", async (_, getUrl, text) => {
+  const { storage, driver } = await createStartedRun();
+  await driver.splitRun();
+
+  await renderApp({
+    storage,
+    account: createAccount({ productId: "pro_monthly" }),
+    initialUrl: getUrl(driver.projectId),
+  });
+
+  expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
 it("moves Workshop off a sheet that another tab has replaced", async () => {

@@ -5,8 +5,10 @@ import {
   isChargedRun,
 } from "@sheetwright/core/plans/calculations";
 import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
-import { formatYield } from "@sheetwright/core/runs/formatFigures";
-import { formatCount } from "@sheetwright/core/units/formatQuantities";
+import {
+  formatSheetsUsed,
+  formatYield,
+} from "@sheetwright/core/runs/formatFigures";
 import { clsx } from "clsx";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
@@ -93,7 +95,7 @@ function ReadyStatus({
   return (
     <StatusText
       title={`View run ${latestRun.number}`}
-      hint={`${formatCount(latestRun.sheetsUsed, "sheet")} · ${formatYield(latestRun.yieldPct)}`}
+      hint={`${formatSheetsUsed(latestRun)} · ${formatYield(latestRun.yieldPct)}`}
       hasChevron
     />
   );

@@ -1,7 +1,10 @@
 import { countInstances } from "@sheetwright/core/projects/countInstances";
 import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import type { Project } from "@sheetwright/core/records/project";
-import { formatYield } from "@sheetwright/core/runs/formatFigures";
+import {
+  formatSheetsUsed,
+  formatYield,
+} from "@sheetwright/core/runs/formatFigures";
 import { formatDay } from "@sheetwright/core/text/formatDate";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { clsx } from "clsx";
@@ -37,7 +40,7 @@ function describeProject(
   now: Date,
 ): string {
   if (latestRun) {
-    return `${formatDay(latestRun.createdAt, now)} · ${formatCount(latestRun.sheetsUsed, "sheet")}`;
+    return `${formatDay(latestRun.createdAt, now)} · ${formatSheetsUsed(latestRun)}`;
   }
   const instanceCount = countInstances(parts);
   const partSummary =
@@ -108,7 +111,9 @@ export const ProjectRow = memoWithHandler(
                     {formatYield(latestRun.yieldPct)}
                   </Text>
                   <Text variant="caption" className="text-gray-10">
-                    yield
+                    {latestRun.kind === "continuation"
+                      ? `run ${latestRun.number} yield`
+                      : "yield"}
                   </Text>
                 </View>
               )}
