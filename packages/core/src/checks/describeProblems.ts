@@ -95,3 +95,14 @@ export function describeShortage(
 ): string {
   return `You need at least ${formatCount(missingSheetCount, "more sheet")} of ${formatMaterial(material, unit)}.`;
 }
+
+/** The warning that precedes a calculation. */
+export function describeShortages(
+  groups: readonly MaterialGroup[],
+  unit: LengthUnit,
+): string {
+  const shortages = groups
+    .filter(({ missingSheetCount }) => missingSheetCount > 0)
+    .map((group) => describeShortage(group, unit));
+  return `${shortages.join(" ")} Some parts will be left out of the layout.`;
+}

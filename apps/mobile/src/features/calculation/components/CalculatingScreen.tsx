@@ -1,17 +1,10 @@
-import {
-  type CalculationBlocker,
-  checkProject,
-} from "@sheetwright/core/checks/checkProject";
-import { describeBlocker } from "@sheetwright/core/checks/describeProblems";
+import { checkProject } from "@sheetwright/core/checks/checkProject";
 import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import type { Remnant } from "@sheetwright/core/records/remnant";
 import { formatCount } from "@sheetwright/core/units/formatQuantities";
 import { router } from "expo-router";
-import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import { type ReactElement, useState } from "react";
 import { BackButton } from "@/components/BackButton";
-import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { CalculationGuard } from "@/features/plans/components/CalculationGuard";
@@ -20,35 +13,14 @@ import {
   RemainderChoice,
 } from "@/features/recuts/components/RemainderChoice";
 import { useRemainder } from "@/features/recuts/hooks/useRemainder";
-import { useUsableRemnants } from "@/features/remnants/hooks/useUsableRemnants";
+import { useProjectRemnants } from "@/features/remnants/hooks/useProjectRemnants";
 import { ProjectFallbackScreen } from "@/features/sync/components/ProjectFallbackScreen";
 import { getEditorRoute } from "@/lib/projectRoutes";
 import { useWindowLayout } from "@/lib/windowLayout";
 import { useProjectDetails } from "@/records/useProjectDetails";
+import { BlockedState } from "./BlockedState";
 import { CalculationBody } from "./CalculationBody";
-
-function BlockedState({
-  projectId,
-  blocker,
-}: {
-  projectId: string;
-  blocker: CalculationBlocker;
-}): ReactElement {
-  const { title, hint } = describeBlocker(blocker);
-  return (
-    <EmptyState
-      icon={WarningIcon}
-      tone="warning"
-      title={title}
-      message={`${hint}.`}
-    >
-      <Button
-        label="Open the project"
-        onPress={() => router.dismissTo(getEditorRoute(projectId))}
-      />
-    </EmptyState>
-  );
-}
+import { RemainingStockGuard } from "./RemainingStockGuard";
 
 function ProjectCalculation({
   initialDetails,
@@ -61,9 +33,9 @@ function ProjectCalculation({
 }): ReactElement {
   // Later changes to the project, such as the new run itself, must not restart the search.
   const [details] = useState(initialDetails);
-  const [{ blocker, instanceCount }] = useState(() =>
-    checkProject(details, initialRemnants),
-  );
+  const [remnants] = useState(initialRemnants);
+  const [projectCheck] = useState(() => checkProject(details, remnants));
+  const { blocker, instanceCount } = projectCheck;
   const { isLarge } = useWindowLayout();
   const { id, name } = details.project;
   const remainder = useRemainder(details, sourceRunId);
@@ -95,12 +67,19 @@ function ProjectCalculation({
           {isChoosingScope ? (
             <RemainderChoice remainder={remainder} onSelect={setScope} />
           ) : (
-            <CalculationBody
-              key={restartCount}
-              details={details}
+            <RemainingStockGuard
+              inputs={details}
+              remnants={remnants}
+              projectCheck={projectCheck}
               remainder={selectedRemainder}
-              onRestart={() => setRestartCount(restartCount + 1)}
-            />
+            >
+              <CalculationBody
+                key={restartCount}
+                details={details}
+                remainder={selectedRemainder}
+                onRestart={() => setRestartCount(restartCount + 1)}
+              />
+            </RemainingStockGuard>
           )}
         </CalculationGuard>
       )}
@@ -116,7 +95,7 @@ export function CalculatingScreen({
   sourceRunId?: string;
 }): ReactElement {
   const query = useProjectDetails(projectId);
-  const remnants = useUsableRemnants(projectId);
+  const remnants = useProjectRemnants(projectId);
   if (!query.data) return <ProjectFallbackScreen query={query} />;
   if (!remnants.data) return <ProjectFallbackScreen query={remnants} />;
   return (

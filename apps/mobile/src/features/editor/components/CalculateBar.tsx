@@ -1,5 +1,5 @@
 import type { ProjectCheck } from "@sheetwright/core/checks/checkProject";
-import { describeShortage } from "@sheetwright/core/checks/describeProblems";
+import { describeShortages } from "@sheetwright/core/checks/describeProblems";
 import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import { hasSameInputs } from "@sheetwright/core/runs/hashInputs";
 import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
@@ -35,9 +35,6 @@ export function CalculateBar({
   const request = useCalculateRequest(project.id, check);
   const conflicts = useProjectConflicts(project.id);
   const [isConfirmingConflicts, setIsConfirmingConflicts] = useState(false);
-  const shortageMessages = request.shortages.map((group) =>
-    describeShortage(group, project.unit),
-  );
 
   function continueCalculation(): void {
     if (conflicts.length > 0) setIsConfirmingConflicts(true);
@@ -73,10 +70,7 @@ export function CalculateBar({
       <ConfirmDialog
         visible={request.isConfirmingShortage}
         title="Not enough sheets"
-        message={[
-          ...shortageMessages,
-          "Some parts will be left out of the layout.",
-        ].join(" ")}
+        message={describeShortages(check.groups, project.unit)}
         confirmLabel="Calculate anyway"
         onConfirm={request.confirmShortage}
         onClose={request.cancelRequest}

@@ -7,7 +7,7 @@ import { View } from "react-native";
 import { Screen } from "@/components/Screen";
 import { SelectionBar } from "@/features/groups/components/selection/SelectionBar";
 import { usePartSelection } from "@/features/groups/hooks/usePartSelection";
-import { useUsableRemnants } from "@/features/remnants/hooks/useUsableRemnants";
+import { useProjectRemnants } from "@/features/remnants/hooks/useProjectRemnants";
 import type { EditorForm } from "../editorForm";
 import { type EditorTab, useEditorState } from "../editorState";
 import { CalculateBar } from "./CalculateBar";
@@ -32,7 +32,7 @@ export function ProjectEditor({
     updateState({ selectedPartIds: ids }),
   );
   const partListRef = useRef<FlashListRef<PartListItem>>(null);
-  const { data: remnants } = useUsableRemnants(details.project.id);
+  const { data: remnants } = useProjectRemnants(details.project.id);
   const check = useMemo(
     () => checkProject(details, remnants),
     [details, remnants],

@@ -1,14 +1,9 @@
-import type {
-  MaterialGroup,
-  ProjectCheck,
-} from "@sheetwright/core/checks/checkProject";
+import type { ProjectCheck } from "@sheetwright/core/checks/checkProject";
 import { useState } from "react";
 import { openFromEditor } from "@/features/projects/actions/openProject";
 import { getCalculatingRoute } from "@/lib/projectRoutes";
 
 interface CalculateRequest {
-  /** The materials whose stock is certain to run out. */
-  shortages: MaterialGroup[];
   isConfirmingShortage: boolean;
   requestCalculation: () => void;
   confirmShortage: () => void;
@@ -21,7 +16,7 @@ export function useCalculateRequest(
   check: ProjectCheck,
 ): CalculateRequest {
   const [isConfirmingShortage, setIsConfirmingShortage] = useState(false);
-  const shortages = check.groups.filter((group) => group.missingSheetCount > 0);
+  const hasShortage = check.groups.some((group) => group.missingSheetCount > 0);
 
   function startCalculation(): void {
     setIsConfirmingShortage(false);
@@ -29,12 +24,10 @@ export function useCalculateRequest(
   }
 
   return {
-    shortages,
     isConfirmingShortage,
-    requestCalculation:
-      shortages.length > 0
-        ? () => setIsConfirmingShortage(true)
-        : startCalculation,
+    requestCalculation: hasShortage
+      ? () => setIsConfirmingShortage(true)
+      : startCalculation,
     confirmShortage: startCalculation,
     cancelRequest: () => setIsConfirmingShortage(false),
   };

@@ -19,7 +19,7 @@ import { ListSection } from "@/components/ListSection";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { SelectRow } from "@/components/SelectRow";
 import type { SelectOption } from "@/components/types";
-import { useUsableRemnants } from "@/features/remnants/hooks/useUsableRemnants";
+import { useProjectRemnants } from "@/features/remnants/hooks/useProjectRemnants";
 import { closeAfterWrite } from "@/lib/closeAfterWrite";
 import { runUserAction } from "@/lib/runUserAction";
 import { useRecordStore } from "@/records/recordStoreContext";
@@ -54,7 +54,7 @@ export function GrainSetForm({
 }: GrainSetFormProps): ReactElement {
   const store = useRecordStore();
   const { project } = inputs;
-  const { data: remnants } = useUsableRemnants(project.id);
+  const { data: remnants } = useProjectRemnants(project.id);
   const [openedDraft] = useState(() => createSetDraft(inputs.parts, parts));
   const [draft, setDraft] = useState(openedDraft);
   const set = convertDraftToSet(draft);

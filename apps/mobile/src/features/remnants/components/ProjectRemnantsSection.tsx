@@ -1,5 +1,6 @@
 import type { ProjectInputs } from "@sheetwright/core/projects/projectInputs";
 import { sumAreasMm2 } from "@sheetwright/core/remnants/groupRemnants";
+import { isRemnantInStock } from "@sheetwright/core/remnants/remnantStatus";
 import {
   formatMeasure,
   getAreaMeasure,
@@ -11,17 +12,18 @@ import { ExcludeSquareIcon } from "phosphor-react-native/src/icons/ExcludeSquare
 import type { ReactElement } from "react";
 import { ListRow } from "@/components/ListRow";
 import { ListSection } from "@/components/ListSection";
-import { useUsableRemnants } from "../hooks/useUsableRemnants";
+import { useProjectRemnants } from "../hooks/useProjectRemnants";
 
 /** The editor's summary of the remnants that match a project's sheets. */
 export function ProjectRemnantsSection({
   project,
   sheets,
 }: Pick<ProjectInputs, "project" | "sheets">): ReactElement {
-  const { data: usableRemnants = [] } = useUsableRemnants(project.id);
+  const { data: projectRemnants = [] } = useProjectRemnants(project.id);
   const materialKeys = new Set(sheets.map(getMaterialKey));
-  const remnants = usableRemnants.filter((remnant) =>
-    materialKeys.has(getMaterialKey(remnant)),
+  const remnants = projectRemnants.filter(
+    (remnant) =>
+      isRemnantInStock(remnant) && materialKeys.has(getMaterialKey(remnant)),
   );
   const area = formatMeasure(
     getAreaMeasure(sumAreasMm2(remnants), project.unit),
