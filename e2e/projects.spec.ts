@@ -74,3 +74,23 @@ test("the calculated sample reopens on its Result", async ({ page }) => {
 
   await expect(page).toHaveURL(resultUrl);
 });
+
+test("a tap beside a toast reaches what lies under it", async ({ page }) => {
+  await createProject(page, "Wardrobe");
+  await navigateBack(page);
+  await selectProjectOption(page, "Wardrobe", "Delete");
+  await tapButton(page, "Open menu");
+  const menu = page.getByRole("dialog", { name: "Menu" });
+  await expect(menu).toBeVisible();
+  const toast = page.getByRole("status").filter({ hasText: "Project deleted" });
+  // A trial tap waits until the toast has moved to the top.
+  await toast.tap({ trial: true });
+  const { x, y } = await toast.evaluate((element) => ({
+    x: window.innerWidth - 10,
+    y: element.getBoundingClientRect().top + element.clientHeight / 2,
+  }));
+
+  await page.touchscreen.tap(x, y);
+
+  await expect(menu).toBeHidden();
+});

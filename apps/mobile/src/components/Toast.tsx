@@ -22,54 +22,52 @@ export function Toast({
   const colors = useThemeColors();
 
   return (
-    <View className="flex-row justify-center px-4">
-      <View
-        role="status"
-        className="bg-gray-12 min-h-12 shrink flex-row items-center gap-2 rounded-3xl px-5"
-        style={SHADOWS.floating}
+    <View
+      role="status"
+      className="bg-gray-12 min-h-12 flex-row items-center gap-2 rounded-3xl px-5"
+      style={SHADOWS.floating}
+    >
+      {variant === "error" && (
+        <View>
+          <WarningCircleIcon
+            size={20}
+            weight="fill"
+            color={colors.errorSurface}
+          />
+        </View>
+      )}
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+        weight="medium"
+        className="text-gray-1 shrink py-2.5"
       >
-        {variant === "error" && (
-          <View>
-            <WarningCircleIcon
-              size={20}
-              weight="fill"
-              color={colors.errorSurface}
-            />
-          </View>
-        )}
-        <Text
-          variant="label"
-          maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
-          weight="medium"
-          className="text-gray-1 shrink py-2.5"
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          onPress={action.onPress}
+          className="-mr-3 min-h-11 justify-center rounded-full px-3"
         >
-          {message}
-        </Text>
-        {action && (
-          <Touchable
-            onPress={action.onPress}
-            className="-mr-3 min-h-11 justify-center rounded-full px-3"
+          <Text
+            variant="label"
+            maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+            weight="bold"
+            className="text-accent-5"
           >
-            <Text
-              variant="label"
-              maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
-              weight="bold"
-              className="text-accent-5"
-            >
-              {action.label}
-            </Text>
-          </Touchable>
-        )}
-        {onClose && (
-          <Touchable
-            aria-label="Not now"
-            onPress={onClose}
-            className="-mr-4 h-11 w-11 items-center justify-center rounded-full"
-          >
-            <XIcon size={16} weight="bold" color={colors.gray[1]} />
-          </Touchable>
-        )}
-      </View>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+      {onClose && (
+        <Touchable
+          aria-label="Not now"
+          onPress={onClose}
+          className="-mr-4 h-11 w-11 items-center justify-center rounded-full"
+        >
+          <XIcon size={16} weight="bold" color={colors.gray[1]} />
+        </Touchable>
+      )}
     </View>
   );
 }

@@ -12,8 +12,21 @@ const TOAST_ANIMATION = {
   enter: FadeIn.duration(150),
   exit: FadeOut.duration(150),
 };
-/** A toast takes touches across the positioner's whole width, also beside its pill. */
 const POSITIONER_STYLE = { maxWidth: 512, alignSelf: "center" } as const;
+/**
+ * The Toaster wraps each toast's container in a full-width view that receives touches and takes no props.
+ * An absolute container leaves that view with a height of 0, so only the visible pill receives touches.
+ */
+const CONTAINER_STYLE = {
+  position: "absolute",
+  alignSelf: "center",
+  width: "auto",
+  maxWidth: "92%",
+} as const;
+const TOP_OPTIONS = { toastContainerStyle: { ...CONTAINER_STYLE, top: 0 } };
+const BOTTOM_OPTIONS = {
+  toastContainerStyle: { ...CONTAINER_STYLE, bottom: 0 },
+};
 
 export function ToastHost({
   prefersTop,
@@ -37,6 +50,7 @@ export function ToastHost({
       offset={isAtTop ? undefined : bottomOffset}
       gap={8}
       positionerStyle={POSITIONER_STYLE}
+      toastOptions={isAtTop ? TOP_OPTIONS : BOTTOM_OPTIONS}
       animation={TOAST_ANIMATION}
       swipeToDismissDirection="left"
       fullWindowOverlay={false}
