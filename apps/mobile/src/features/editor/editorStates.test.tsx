@@ -5,7 +5,7 @@ import {
   createSheet,
 } from "@sheetwright/core/test/factories";
 import { createUnsavedRun } from "@sheetwright/core/test/runFactories";
-import { screen, waitFor } from "@testing-library/react-native";
+import { renderHook, screen, waitFor } from "@testing-library/react-native";
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -14,6 +14,7 @@ import { createProjectStorage } from "@/test/createProjectStorage";
 import { addPart, pressButton, pressKeys } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { advanceTime } from "@/test/screenSteps";
+import { useHasSizeColumn } from "./hooks/useHasSizeColumn";
 import { renderEditor } from "./test/renderEditor";
 
 function getCalculateButton() {
@@ -214,6 +215,27 @@ it("renders only the visible rows of 5,000 parts", async () => {
   await renderEditor({ parts });
 
   expect(screen.getAllByLabelText(/^Part [A-Z]+,/).length).toBeLessThan(50);
+});
+
+describe("the size column of a part list", () => {
+  const shortSizePart = createPart({ lengthMm: 1828.8, widthMm: 285.75 });
+  const longSizePart = createPart({ lengthMm: 873.125, widthMm: 271.4625 });
+
+  it("exists when every size fits", () => {
+    const parts = [shortSizePart];
+
+    const { result } = renderHook(() => useHasSizeColumn(parts, "in"));
+
+    expect(result.current).toBe(true);
+  });
+
+  it("is omitted in every row when one size is too long", () => {
+    const parts = [shortSizePart, longSizePart];
+
+    const { result } = renderHook(() => useHasSizeColumn(parts, "in"));
+
+    expect(result.current).toBe(false);
+  });
 });
 
 it("offers a retry when the project cannot be read", async () => {

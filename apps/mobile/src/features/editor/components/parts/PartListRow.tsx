@@ -41,6 +41,7 @@ interface PartListRowProps<Problem> {
   sheets: StockSheet[];
   part: Part;
   resolveSizes: SizeResolver;
+  hasSizeColumn: boolean;
   context: string;
   problem: Problem;
   /** Undefined unless parts are being selected. */
@@ -143,6 +144,7 @@ export const PartListRow = memo(function PartListRow(
             unit={unit}
             problem={problem}
             sizes={props.resolveSizes(part)}
+            hasSizeColumn={props.hasSizeColumn}
             context={context}
             isSelected={isSelected}
             onPress={isSwiped ? undefined : handlePress}

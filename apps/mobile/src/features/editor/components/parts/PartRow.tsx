@@ -8,7 +8,6 @@ import {
   describePartOptions,
 } from "@sheetwright/core/editor/describePart";
 import { type Part, RECTANGLE_SHAPE_ID } from "@sheetwright/core/records/part";
-import { formatLengthValue } from "@sheetwright/core/units/formatLength";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { clsx } from "clsx";
 import { WarningCircleIcon } from "phosphor-react-native/src/icons/WarningCircle";
@@ -20,19 +19,16 @@ import { Touchable } from "@/components/Touchable";
 import { usePartHover } from "@/features/diagram/hooks/usePartHover";
 import { SelectionMark } from "@/features/groups/components/selection/SelectionMark";
 import { ProBadge } from "@/features/plans/components/ProBadge";
-import { usePaneDimensions } from "@/lib/paneDimensions";
 import { useThemeColors } from "@/lib/theme";
 import { PartSizeText } from "./PartSizeText";
-
-/** The width that a row needs, at the default text size, apart from the characters of its size. */
-const ROW_BASE_WIDTH = 288;
-const SIZE_CHARACTER_WIDTH = 8;
 
 interface PartRowProps {
   part: Part;
   unit: LengthUnit;
   problem: PartProblem | undefined;
   sizes: PartSizes;
+  /** When false, the size is under the name. */
+  hasSizeColumn: boolean;
   /** The part's group or material, shown before its options; empty for none. */
   context: string;
   /** When defined, the row is a checkbox. */
@@ -41,21 +37,12 @@ interface PartRowProps {
   onLongPress: () => void;
 }
 
-/** In a narrower window the size moves under the name. */
-function estimateRowWidth(
-  { lengthMm, widthMm }: Part,
-  unit: LengthUnit,
-): number {
-  const sizeText =
-    formatLengthValue(lengthMm, unit) + formatLengthValue(widthMm, unit);
-  return ROW_BASE_WIDTH + sizeText.length * SIZE_CHARACTER_WIDTH;
-}
-
 export function PartRow({
   part,
   unit,
   problem,
   sizes,
+  hasSizeColumn,
   context,
   isSelected,
   onPress,
@@ -63,8 +50,6 @@ export function PartRow({
 }: PartRowProps): ReactElement {
   const colors = useThemeColors();
   const hoverProps = usePartHover(part.id);
-  const { width, fontScale } = usePaneDimensions();
-  const hasSizeColumn = width / fontScale >= estimateRowWidth(part, unit);
   const status = problem
     ? PART_PROBLEM_LABELS[problem.kind]
     : [context, describePartOptions(part)].filter(Boolean).join(" · ");

@@ -23,6 +23,7 @@ import { SectionHeader } from "@/features/groups/components/SectionHeader";
 import type { PartSelection } from "@/features/groups/hooks/usePartSelection";
 import type { PartGrouping } from "@/features/groups/types";
 import type { EditorForm } from "../../editorForm";
+import { useHasSizeColumn } from "../../hooks/useHasSizeColumn";
 import { MaterialNotice } from "./MaterialNotice";
 import { NoPartsState } from "./NoPartsState";
 import { PartListRow } from "./PartListRow";
@@ -54,6 +55,7 @@ export function PartsTab({
     () => createSizeResolver({ sheets, bands }),
     [sheets, bands],
   );
+  const hasSizeColumn = useHasSizeColumn(parts, project.unit);
   const memberships = useMemo(() => describeMemberships(parts), [parts]);
   const items = useMemo(
     () =>
@@ -116,6 +118,7 @@ export function PartsTab({
             sheets={sheets}
             part={item.part}
             resolveSizes={resolveSizes}
+            hasSizeColumn={hasSizeColumn}
             context={[memberships.get(item.part.id), getContext(item.part)]
               .filter(Boolean)
               .join(" · ")}
