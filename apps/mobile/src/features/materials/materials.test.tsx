@@ -5,7 +5,7 @@ import {
   createSheet,
   openRecordStore,
 } from "@sheetwright/core/test/factories";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import {
   enterNumber,
@@ -78,6 +78,19 @@ describe("Materials", () => {
 });
 
 describe("the Sheets tab", () => {
+  it("keeps the picker's height in a shorter category", async () => {
+    const { user } = await renderWithLibrary(EDITOR_URL);
+    await selectTab(user, "Sheets");
+    await pressButton(user, "Materials");
+    fireEvent(screen.getByTestId("presets"), "layout", {
+      nativeEvent: { layout: { height: 540 } },
+    });
+
+    await pressButton(user, "Glass");
+
+    expect(screen.getByTestId("presets")).toHaveStyle({ minHeight: 540 });
+  });
+
   it("adds a library sheet with its price in one press", async () => {
     const { user } = await renderWithLibrary(EDITOR_URL);
     await selectTab(user, "Sheets");

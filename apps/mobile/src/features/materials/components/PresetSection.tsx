@@ -9,7 +9,7 @@ import {
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
 import { type ReactElement, useState } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import { Chip } from "@/components/Chip";
 import { ListSection } from "@/components/ListSection";
 import { SheetOptionRow } from "./SheetOptionRow";
@@ -34,40 +34,48 @@ export function PresetSection({
     unit === "in" ? "in" : "mm",
   );
   const isMetric = presetUnit === "mm";
+  // A shorter category would shrink the bottom sheet and move the chips from under the finger.
+  const [minHeight, setMinHeight] = useState(0);
 
   return (
-    <ListSection
-      title="Common sizes"
-      footer={footer}
-      action={{
-        label: isMetric ? "Show imperial" : "Show metric",
-        onPress: () => setPresetUnit(isMetric ? "in" : "mm"),
-      }}
+    <View
+      testID="presets"
+      style={{ minHeight }}
+      onLayout={(event) => setMinHeight(event.nativeEvent.layout.height)}
     >
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-1 px-1.5 py-2"
+      <ListSection
+        title="Common sizes"
+        footer={footer}
+        action={{
+          label: isMetric ? "Show imperial" : "Show metric",
+          onPress: () => setPresetUnit(isMetric ? "in" : "mm"),
+        }}
       >
-        {PRESET_CATEGORIES.map((name) => (
-          <Chip
-            key={name}
-            label={name}
-            selected={name === category}
-            onPress={() => setCategory(name)}
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerClassName="gap-1 px-1.5 py-2"
+        >
+          {PRESET_CATEGORIES.map((name) => (
+            <Chip
+              key={name}
+              label={name}
+              selected={name === category}
+              onPress={() => setCategory(name)}
+            />
+          ))}
+        </ScrollView>
+        {listPresets(category, presetUnit).map((sheet) => (
+          <SheetOptionRow
+            key={`${getMaterialKey(sheet)}|${sheet.lengthMm}|${sheet.widthMm}`}
+            sheet={sheet}
+            unit={presetUnit}
+            isAdded={addedSheets.some((added) => isSameSheet(added, sheet))}
+            onSelect={onSelect}
           />
         ))}
-      </ScrollView>
-      {listPresets(category, presetUnit).map((sheet) => (
-        <SheetOptionRow
-          key={`${getMaterialKey(sheet)}|${sheet.lengthMm}|${sheet.widthMm}`}
-          sheet={sheet}
-          unit={presetUnit}
-          isAdded={addedSheets.some((added) => isSameSheet(added, sheet))}
-          onSelect={onSelect}
-        />
-      ))}
-    </ListSection>
+      </ListSection>
+    </View>
   );
 }
