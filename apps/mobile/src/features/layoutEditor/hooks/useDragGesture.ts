@@ -45,7 +45,6 @@ export function useDragGesture(
   );
   // A pan's own translation starts at activation, when the finger has already moved.
   const touchStart = useSharedValue<Point>({ x: 0, y: 0 });
-  const touchedIndex = useSharedValue<number | null>(null);
   const activeDrag = useSharedValue<Drag | null>(null);
   const liveFrame = useSharedValue<DragFrame | null>(null);
   const [touchedGroup, setTouchedGroup] = useState<PlacementGroup | null>(null);
@@ -55,11 +54,18 @@ export function useDragGesture(
   }
 
   function startDrag(groupIndex: number): void {
+    reportTouch(groupIndex);
     dispatch({ type: "startDrag", group: groups[groupIndex] });
   }
 
   function reportPosition(type: "previewDrag" | "drop", position: Point): void {
     dispatch({ type, position });
+  }
+
+  function findTouchedIndex(): number | null {
+    "worklet";
+    const transform = applyZoom(fitTransform, liveZoom.get());
+    return findTargetIndex(groupBounds, transform, touchStart.get());
   }
 
   function updateFrame(
@@ -91,17 +97,15 @@ export function useDragGesture(
     .minDistance(MIN_DRAG_DISTANCE)
     .onBegin(({ x, y }) => {
       "worklet";
-      const transform = applyZoom(fitTransform, liveZoom.get());
-      const groupIndex = findTargetIndex(groupBounds, transform, { x, y });
       touchStart.set({ x, y });
-      touchedIndex.set(groupIndex);
       activeDrag.set(null);
       liveFrame.set(null);
-      scheduleOnRN(reportTouch, groupIndex);
+      scheduleOnRN(reportTouch, findTouchedIndex());
     })
     .onStart((touch) => {
       "worklet";
-      const groupIndex = touchedIndex.get();
+      // An edit since onBegin, such as a long press that completes a swap, reorders the groups.
+      const groupIndex = findTouchedIndex();
       if (groupIndex === null) return;
 
       const transform = applyZoom(fitTransform, liveZoom.get());

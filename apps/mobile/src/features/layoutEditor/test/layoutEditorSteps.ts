@@ -76,10 +76,14 @@ export function touchPart(position: Point) {
   return callDragHandler("onBegin", position);
 }
 
+export function liftTouchedPart(position: Point) {
+  return callDragHandler("onStart", position);
+}
+
 /** Leaves the finger down, which `fireGestureHandler` cannot. */
 export async function dragPartWithoutDrop(start: Point, ...positions: Point[]) {
   await touchPart(start);
-  await callDragHandler("onStart", start);
+  await liftTouchedPart(start);
   for (const position of positions) await callDragHandler("onChange", position);
 }
 
