@@ -23,7 +23,7 @@ export function getLayoutEditorRoute(
   projectId: string,
   runId: string,
   sheetIndex: number,
-  scope?: "unstarted",
+  scope?: "unstarted" | "copy",
 ): Href {
   const query = `?sheetIndex=${sheetIndex}${scope ? `&scope=${scope}` : ""}`;
   return `/projects/${projectId}/runs/${runId}/edit${query}`;

@@ -11,7 +11,10 @@ import type { CuttingRun } from "../workshop/cuttingRun";
 import { buildStartChanges } from "../workshop/workshopChanges";
 
 /** Returns false for a run that was stopped, which keeps its marks. */
-export function hasCuttingStarted({ progress, marks }: CuttingRun): boolean {
+export function hasCuttingStarted({
+  progress,
+  marks,
+}: Pick<CuttingRun, "progress" | "marks">): boolean {
   return progress !== undefined && marks.length > 0;
 }
 

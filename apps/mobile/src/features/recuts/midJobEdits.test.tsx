@@ -1,9 +1,16 @@
+import {
+  getCutMarkCollection,
+  getRunProgressCollection,
+} from "@sheetwright/core/records/collections";
+import { createMetadata } from "@sheetwright/core/test/factories";
+import { createCutMarks } from "@sheetwright/core/test/workshopFactories";
 import { buildMarkChanges } from "@sheetwright/core/workshop/workshopChanges";
 import { screen } from "@testing-library/react-native";
+import { createServerRun } from "@/features/workshop/test/workshopSteps";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { waitForResult } from "@/test/resultSteps";
-import { selectOption } from "@/test/screenSteps";
+import { advanceTime, selectOption } from "@/test/screenSteps";
 import { createStartedRun } from "./test/createStartedRun";
 
 describe("editing in the middle of a job", () => {
@@ -16,12 +23,16 @@ describe("editing in the middle of a job", () => {
     return app;
   }
 
-  async function saveMovedPart(user) {
-    await pressButton(user, "Edit");
+  async function movePart(user) {
     await pressButton(user, "Move");
-    await pressButton(user, /Shelf/);
+    await user.press(screen.getAllByRole("button", { name: /Shelf/ }).at(-1));
     await pressButton(user, "Move further along the sheet");
     await pressButton(user, "Done");
+  }
+
+  async function saveMovedPart(user) {
+    await pressButton(user, "Edit");
+    await movePart(user);
     await pressButton(user, "Save");
     await screen.findByText("Edited by hand");
   }
@@ -62,6 +73,53 @@ describe("editing in the middle of a job", () => {
       await pressButton(user, "Edit a copy");
 
       expect(await screen.findByText("Sheet 1 of 3")).toBeOnTheScreen();
+    });
+
+    it("saves the copy without a second confirmation", async () => {
+      const { user } = await pressEdit();
+      await pressButton(user, "Edit a copy");
+      await movePart(user);
+
+      await pressButton(user, "Save");
+
+      expect(await screen.findByText("Edited by hand")).toBeOnTheScreen();
+    });
+  });
+
+  describe("when a teammate starts cutting during the edit", () => {
+    async function saveAfterTeammateCut() {
+      const { server, account, workspace, run } = await createServerRun();
+      const { user } = await renderApp({
+        server,
+        account,
+        initialUrl: `/projects/${run.projectId}/runs/${run.id}`,
+      });
+      await pressButton(user, "Edit");
+      await movePart(user);
+      workspace.setRecord(getRunProgressCollection(run.projectId), {
+        ...createMetadata(),
+        id: run.id,
+        cutCount: 7,
+        doneCutCount: 1,
+      });
+      workspace.setRecord(getCutMarkCollection(run.id), createCutMarks(1)[0]);
+      await advanceTime(3000);
+      await pressButton(user, "Save");
+      return user;
+    }
+
+    it("asks before saving", async () => {
+      await saveAfterTeammateCut();
+
+      expect(await screen.findByText("Cutting has started")).toBeOnTheScreen();
+    });
+
+    it("saves a copy on confirmation", async () => {
+      const user = await saveAfterTeammateCut();
+
+      await pressButton(user, "Save a copy");
+
+      expect(await screen.findByText("Edited by hand")).toBeOnTheScreen();
     });
   });
 

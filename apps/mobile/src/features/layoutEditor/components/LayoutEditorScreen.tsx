@@ -2,6 +2,7 @@ import { formatInteger } from "@sheetwright/core/units/formatQuantities";
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/Button";
+import { ConfirmDialog } from "@/components/ConfirmDialog";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { Text } from "@/components/Text";
@@ -24,11 +25,13 @@ export function LayoutEditorScreen(source: EditorSource): ReactElement {
   const { project, run, content, initialSheetIndex } = source;
   const editor = useLayoutEditor(content, project.unit, initialSheetIndex ?? 0);
   const { draft, mode, draftProblems, hasChanges } = editor;
-  const { isSaving, discardDialog, saveLayout, saveAsNested } = useSaveLayout(
-    source,
-    draft.sheets,
-    hasChanges,
-  );
+  const {
+    isSaving,
+    discardDialog,
+    copyConfirmation,
+    saveLayout,
+    saveAsNested,
+  } = useSaveLayout(source, draft.sheets, hasChanges);
   const [isSnapEnabled, setIsSnapEnabled] = useState(true);
   const [overlay, setOverlay] = useState<"move" | "sawingOptions" | null>(null);
   const hasKeptSheets = source.keptSheetIndices !== undefined;
@@ -109,6 +112,16 @@ export function LayoutEditorScreen(source: EditorSource): ReactElement {
             editor={editor}
             onSaveAsNested={saveAsNested}
             onClose={() => setOverlay(null)}
+          />
+        )}
+        {copyConfirmation && (
+          <ConfirmDialog
+            visible
+            title="Cutting has started"
+            message={`Someone is cutting run ${run.number}, which keeps its marks and labels. Your edit becomes a copy with no cuts marked.`}
+            confirmLabel="Save a copy"
+            cancelLabel="Keep editing"
+            {...copyConfirmation}
           />
         )}
         {discardDialog}

@@ -30,7 +30,9 @@ export function EditAction({
 
   function editCopy(): void {
     setIsConfirming(false);
-    router.navigate(getLayoutEditorRoute(project.id, run.id, sheetIndex));
+    router.navigate(
+      getLayoutEditorRoute(project.id, run.id, sheetIndex, "copy"),
+    );
   }
 
   return (

@@ -2,8 +2,13 @@ import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
 import { useSyncEngine } from "@/records/useSyncEngine";
 
-/** Syncs every few seconds while the calling screen is focused. */
-export function useFastSync(): void {
+/** Syncs every few seconds while the calling screen is focused and `isEnabled`. */
+export function useFastSync(isEnabled = true): void {
   const engine = useSyncEngine();
-  useFocusEffect(useCallback(() => engine?.startFastPolling(), [engine]));
+  useFocusEffect(
+    useCallback(
+      () => (isEnabled ? engine?.startFastPolling() : undefined),
+      [engine, isEnabled],
+    ),
+  );
 }

@@ -11,11 +11,15 @@ export default function LayoutEditorRoute(): ReactElement {
   const { scope, ...params } = useLocalSearchParams<
     RunParams & { scope?: string }
   >();
-  const Editor =
-    scope === "unstarted" ? UnstartedSheetsEditor : LayoutEditorScreen;
   return (
     <RunLoader {...params}>
-      {(loadedRun) => <Editor {...loadedRun} />}
+      {(loadedRun) =>
+        scope === "unstarted" ? (
+          <UnstartedSheetsEditor {...loadedRun} />
+        ) : (
+          <LayoutEditorScreen {...loadedRun} isCopy={scope === "copy"} />
+        )
+      }
     </RunLoader>
   );
 }
