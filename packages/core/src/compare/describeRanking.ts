@@ -1,4 +1,5 @@
 import { isPartialRun } from "../recuts/linkedRuns";
+import { hasSameInputs } from "../runs/hashInputs";
 import { formatCount } from "../units/formatQuantities";
 import type { CostMismatch } from "./findCostMismatch";
 import { formatGap, type Metrics } from "./metrics";
