@@ -44,13 +44,13 @@ describe("dragging", () => {
 
   it("lifts the part that a swap has put under the finger", async () => {
     await renderLayoutEditor();
-    await pressPart("long-press", SHELF);
-    await touchPart(DOOR);
     await pressPart("long-press", DOOR);
+    await touchPart(SHELF);
+    await pressPart("long-press", SHELF);
 
-    await liftTouchedPart(DOOR);
+    await liftTouchedPart(SHELF);
 
-    expect(screen.getByText("Moving Shelf")).toBeOnTheScreen();
+    expect(screen.getByText("Moving Door")).toBeOnTheScreen();
   });
 
   it("names a collision", async () => {
