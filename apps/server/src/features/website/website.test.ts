@@ -60,7 +60,7 @@ describe("the website", () => {
     ["/", "no-cache"],
     ["/service-worker.js", "no-cache"],
     [BUNDLE_PATH, expect.stringContaining("immutable")],
-    ["/_expo/static/index-old.js", null],
+    ["/_expo/static/index-old.js", "no-store"],
   ])("sets the Cache-Control of %s", async (path, expected) => {
     expect((await fetchPath(path)).headers.get("Cache-Control")).toEqual(
       expected,
