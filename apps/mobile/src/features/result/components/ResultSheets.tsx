@@ -69,6 +69,8 @@ export function ResultSheets({
   function selectTarget(nextTarget: DiagramTarget): void {
     playHaptic("selection");
     setTarget(nextTarget);
+    // Overrides a tab whose sheet is still being drawn.
+    onSelectSheet(sheetIndex);
   }
 
   return (
