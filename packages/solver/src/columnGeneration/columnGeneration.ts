@@ -57,10 +57,12 @@ export class ColumnGeneration {
   constructor(private readonly context: SearchContext) {
     this.warmStart = createWarmStart(context);
     this.mixSelector = new StockMixSelector(context);
-    this.pool = new ColumnPool(
+    const poolSize = Math.min(
+      CONFIG.maxPoolSize,
       CONFIG.minPoolSize +
         CONFIG.poolSizePerPartType * context.problem.partTypes.length,
     );
+    this.pool = new ColumnPool(poolSize, this.warmStart.duals);
   }
 
   /** Never ends. */
@@ -78,6 +80,7 @@ export class ColumnGeneration {
       );
       const costEstimate = master.estimateCost();
       this.warmStart = master;
+      this.pool.duals = master.duals;
       yield* this.roundSolution(plan, master, effort);
       for (let count = 0; count < effort * CONFIG.partialDiveCount; count++)
         yield* this.tryCheaperMix(master, costEstimate, effort);
@@ -97,7 +100,10 @@ export class ColumnGeneration {
     return generateColumns(
       this.context,
       plan,
-      { columns: [...columns, ...incumbentColumns], duals },
+      this.pool.extendWarmStart({
+        columns: [...columns, ...incumbentColumns],
+        duals,
+      }),
       roundCount,
       effort,
     );
@@ -115,7 +121,7 @@ export class ColumnGeneration {
       plan,
       master,
       effort,
-      ({ columns }) => this.pool.addColumns(columns, this.warmStart.duals),
+      this.pool,
     );
     context.incumbent.offerPlan(packings);
     yield* reduceCost(context, this.mixSelector, packings, {
@@ -128,11 +134,12 @@ export class ColumnGeneration {
   private selectKeptSheets(): Packing[] {
     const { incumbent, random } = this.context;
     const { duals } = this.warmStart;
+    const noise = CONFIG.replacementNoisePerWaste * incumbent.wasteShare;
     const sortedPackings = sortDescending(
       incumbent.packings,
       (packing) =>
         sumBy(packing.listParts(), ({ index }) => duals[index]) *
-          random.sampleNoise(CONFIG.replacementNoise) -
+          random.sampleNoise(noise) -
         packing.stockType.relativeCost,
     );
     const replacedCount =
@@ -163,12 +170,7 @@ export class ColumnGeneration {
     if (!mix) return;
 
     const packings = isCoverLikely(context)
-      ? yield* findCover(
-          context,
-          rootMaster,
-          this.pool.listBestColumns(rootMaster.duals),
-          mix,
-        )
+      ? yield* findCover(context, rootMaster, this.pool.columns, mix)
       : null;
     if (packings) context.incumbent.offerPlan(packings);
     else

@@ -9,14 +9,15 @@ function createColumn(partCount) {
 
 describe("ColumnPool", () => {
   it("keeps the columns of lowest reduced cost", () => {
-    const pool = new ColumnPool(2);
-    pool.addColumns([1, 5, 2, 4, 3].map(createColumn), DUALS);
-    expect(pool.listBestColumns(DUALS)).toEqual([5, 4].map(createColumn));
+    const pool = new ColumnPool(2, DUALS);
+    pool.addColumns([1, 5, 2].map(createColumn));
+    pool.addColumns([4, 3].map(createColumn));
+    expect(pool.columns).toEqual([5, 4].map(createColumn));
   });
 
   it("keeps one column per hash", () => {
-    const pool = new ColumnPool(2);
-    pool.addColumns([1, 1].map(createColumn), DUALS);
-    expect(pool.listBestColumns(DUALS)).toHaveLength(1);
+    const pool = new ColumnPool(2, DUALS);
+    pool.addColumns([1, 1].map(createColumn));
+    expect(pool.columns).toHaveLength(1);
   });
 });

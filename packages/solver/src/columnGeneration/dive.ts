@@ -7,6 +7,7 @@ import { SEARCH_CONFIG } from "../search/config";
 import type { Random } from "../search/random";
 import type { SearchContext } from "../search/searchContext";
 import type { Steps } from "../search/steps";
+import type { ColumnPool } from "./columnPool";
 import { generateColumns } from "./generateColumns";
 import type { MasterProblem } from "./masterProblem";
 import type { PatternColumn } from "./patternColumn";
@@ -43,19 +44,19 @@ function fixColumns(
 
 /**
  * Rounds `rootMaster`, the relaxation of `plan`, to a complete plan by fixing sheets
- * in `plan` and solving for the rest. Visits the master problem of each level.
+ * in `plan` and solving for the rest. Each level reads and extends `pool`.
  */
 export function* diveToPlan(
   context: SearchContext,
   plan: PartialPlan,
   rootMaster: MasterProblem,
   effort: number,
-  visitMaster: (master: MasterProblem) => void,
+  pool: ColumnPool,
 ): Steps<Packing[]> {
   const sheetArea = getMaxStockArea(context.problem);
   let master = rootMaster;
   while (master.columns.length > 0) {
-    visitMaster(master);
+    pool.addColumns(master.columns);
     const fixedCount = Math.round(
       (CONFIG.fixedShare * plan.getOpenArea()) / sheetArea,
     );
@@ -64,7 +65,7 @@ export function* diveToPlan(
     master = yield* generateColumns(
       context,
       plan,
-      master,
+      pool.extendWarmStart(master),
       CONFIG.roundsPerLevel,
       effort,
     );

@@ -9,6 +9,7 @@ import {
   runSteps,
 } from "../test/searchFactories";
 import { createWarmStart } from "./columnGeneration";
+import { ColumnPool } from "./columnPool";
 import { diveToPlan } from "./dive";
 import { findCover } from "./findCover";
 import { generateColumns } from "./generateColumns";
@@ -43,7 +44,8 @@ describe("generateColumns", () => {
 describe("diveToPlan", () => {
   it("rounds the relaxation to the optimal plan", () => {
     const { context, plan, master } = solveRelaxation(STRIPS);
-    const packings = runSteps(diveToPlan(context, plan, master, 1, () => {}));
+    const pool = new ColumnPool(50, master.duals);
+    const packings = runSteps(diveToPlan(context, plan, master, 1, pool));
     expect(packings).toHaveLength(9);
   });
 });

@@ -73,12 +73,14 @@ export function* generateColumns(
   roundCount: number,
   effort: number,
 ): Steps<MasterProblem> {
-  const { temperaturePerWaste, coolingExponent } = SEARCH_CONFIG.masterProblem;
+  const { temperaturePerWaste, coolingExponent, minOpenShare } =
+    SEARCH_CONFIG.masterProblem;
   const temperature =
     (temperaturePerWaste * context.incumbent.wasteShare) /
     effort ** coolingExponent;
   const master = new MasterProblem(plan, warmStart.duals.slice(), temperature);
   for (const { packing, bias } of warmStart.columns) {
+    if (plan.getOpenShare(packing) < minOpenShare) continue;
     master.addPacking(packing, bias);
     yield;
   }

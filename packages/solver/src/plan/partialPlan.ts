@@ -38,6 +38,14 @@ export class PartialPlan {
     );
   }
 
+  /** Returns the share of the part area of `packing` whose part types have open demand. */
+  getOpenShare(packing: Packing): number {
+    const openArea = sumBy(packing.listParts(), ({ index, area }) =>
+      this.demands[index] > 0 ? area : 0,
+    );
+    return openArea / packing.partArea;
+  }
+
   listAvailableStockTypes(): StockType[] {
     return this.problem.stockTypes.filter(
       ({ index }) => this.supplies[index] > 0,

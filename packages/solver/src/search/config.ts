@@ -117,20 +117,22 @@ export const SEARCH_CONFIG = {
     /** Of scarce stock, for its first dual. */
     expectedFillRatio: 0.85,
     /** Ruin and recreate on the emptiest sheets after a dive. */
-    repairMoveCount: 2000,
-    repairSheetCount: 10,
+    repairMoveCount: 5000,
+    repairSheetCount: 8,
     /** Dives that replace only the worst sheets of the incumbent, per full dive. */
     partialDiveCount: 12,
     /** Times the waste share: the sheets by which a relaxation may exceed the cost of a partial dive's mix. */
     tolerancePerWaste: 0.4,
-    partialEffortShare: 0.4,
+    partialEffortShare: 0.55,
     partialRoundCount: 12,
     minReplacedSheetCount: 4,
     maxReplacedSheetCount: 12,
-    replacementNoise: 0.01,
+    /** Times the waste share: the noise on the value by which the worst sheets are selected. */
+    replacementNoisePerWaste: 0.06,
     /** Columns kept from all levels of all dives. */
     minPoolSize: 30,
     poolSizePerPartType: 4,
+    maxPoolSize: 3000,
   },
   masterProblem: {
     /** The temperature is the reduced cost, in sheets, that divides a level by e. It falls with waste and effort. */
@@ -150,6 +152,8 @@ export const SEARCH_CONFIG = {
     minLogWeight: -2,
     /** Caps the logarithm of demand over coverage in one step. */
     maxShortfall: 1.5,
+    /** A column of a warm start is skipped when less of its part area is still in demand. */
+    minOpenShare: 0.75,
     minColumnCount: 100,
     columnsPerRow: 2,
     pruningFactor: 1.3,
