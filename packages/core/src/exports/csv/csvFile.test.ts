@@ -137,6 +137,26 @@ describe("the placements", () => {
       rows.map((row) => [row.Sheet, row.Copy, row["X (mm)"]].join()),
     ).toEqual(["1,1,10", "1,2,614", "2,3,10", "2,4,614"]);
   });
+
+  it("give the set label of a recut its own column", () => {
+    const recut = {
+      runId: "parent",
+      sheetIndex: 0,
+      instance: 0,
+      qty: 1,
+      setLabel: "Set A · 1 of 3",
+      offcut: null,
+    };
+    const source = createExportSource({
+      content: { ...createStripContent(), recut },
+      hasWatermark: true,
+    });
+
+    expect(readRows(source, "placements")[0]).toMatchObject({
+      "Matched set": recut.setLabel,
+      "Made with": expect.stringContaining("Sheetwright"),
+    });
+  });
 });
 
 describe("the cuts", () => {

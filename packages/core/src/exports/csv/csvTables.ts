@@ -169,7 +169,10 @@ export function createPlacementsTable(source: ExportSource): CsvTable {
   const { unit } = source;
   const content = getKeptContent(source);
   const partColumns = createPartColumns(content.snapshot.parts, unit);
-  const hasSets = describeMemberships(content.snapshot.parts).size > 0;
+  // A recut's part is in no set, but keeps the label of the spoiled instance.
+  const hasSetLabels =
+    describeMemberships(content.snapshot.parts).size > 0 ||
+    Boolean(source.content.recut?.setLabel);
 
   function listPlacedRows({
     sheetIndex,
@@ -205,7 +208,7 @@ export function createPlacementsTable(source: ExportSource): CsvTable {
       "Material",
       ...formatLengthHeadings(["Thickness", "X", "Y"], unit),
       "Rotated",
-      ...listOptionalCell(hasSets && SET_HEADING),
+      ...listOptionalCell(hasSetLabels && SET_HEADING),
     ],
     rowGroups: [
       ...listKeptSheets(source).map((sheet) => () => listPlacedRows(sheet)),
