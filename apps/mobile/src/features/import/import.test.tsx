@@ -1,16 +1,15 @@
-import { readFileSync } from "node:fs";
-import path from "node:path";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getStringAsync } from "expo-clipboard";
 import { pressButton, pressKeys, selectTab } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { selectOption, suppressNextWarning } from "@/test/screenSteps";
 import {
+  changeSetting,
   confirmImport,
   createFilePicker,
-  FIXTURES_DIRECTORY,
   HEADER,
   PART_LIST,
+  readFixture,
   renderPreview,
   renderProject,
 } from "./test/importSteps";
@@ -128,9 +127,7 @@ describe("preview", () => {
   });
 
   it("finds the part list in a workbook", async () => {
-    await renderPreview(
-      readFileSync(path.join(FIXTURES_DIRECTORY, "21-second-worksheet.xlsx")),
-    );
+    await renderPreview(readFixture("21-second-worksheet.xlsx"));
 
     expect(await screen.findByText("Folding counter")).toBeOnTheScreen();
   });
@@ -147,13 +144,6 @@ describe("preview", () => {
 });
 
 describe("File settings", () => {
-  async function changeSetting(user, settingName, optionName) {
-    await pressButton(user, /^File settings/);
-    await pressButton(user, new RegExp(`^${settingName}`));
-    await selectOption(user, new RegExp(`^${optionName}`));
-    await pressButton(user, "Done");
-  }
-
   it.each([
     [
       "Length and width",
@@ -201,7 +191,7 @@ describe("File settings", () => {
 
   it("reads the selected worksheet", async () => {
     const { user } = await renderPreview(
-      readFileSync(path.join(FIXTURES_DIRECTORY, "21-second-worksheet.xlsx")),
+      readFixture("21-second-worksheet.xlsx"),
     );
 
     await changeSetting(user, "Worksheet", "Job");

@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import path from "node:path";
 import { loadProjectInputs } from "@sheetwright/core/projects/loadProjectInputs";
 import {
@@ -8,14 +9,18 @@ import { screen } from "@testing-library/react-native";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
-import { advanceTime, type User } from "@/test/screenSteps";
+import { advanceTime, selectOption, type User } from "@/test/screenSteps";
 
-export const FIXTURES_DIRECTORY = path.join(
+const FIXTURES_DIRECTORY = path.join(
   path.dirname(require.resolve("@sheetwright/core/import/readWorkbook")),
   "fixtures",
 );
 export const HEADER = "Name;Length;Width;Qty";
 export const PART_LIST = `${HEADER}\nDoor;716;396;3\nFiller;tbc;60;2`;
+
+export function readFixture(fileName: string) {
+  return readFileSync(path.join(FIXTURES_DIRECTORY, fileName));
+}
 
 export function createFilePicker(content: string | Buffer) {
   const bytes = new Uint8Array(Buffer.from(content));
@@ -52,6 +57,17 @@ export async function renderPreview(content?: string | Buffer) {
   // Runs the timers of the reader's slices and of the list's first layout.
   await advanceTime(100);
   return app;
+}
+
+export async function changeSetting(
+  user: User,
+  settingName: string,
+  optionName: string,
+) {
+  await pressButton(user, /^File settings/);
+  await pressButton(user, new RegExp(`^${settingName}`));
+  await selectOption(user, new RegExp(`^${optionName}`));
+  await pressButton(user, "Done");
 }
 
 export async function confirmImport(user: User) {
