@@ -1,6 +1,7 @@
 import { describe, expect, it } from "vitest";
 import { NO_BAND_EDGES } from "../records/part";
 import { createRunDriver, createShelfInputs } from "../test/recutFactories";
+import { createRemnant } from "../test/workshopFactories";
 import { createQuote } from "./createQuote";
 import { changeMaterialBasis } from "./materialLines";
 import { upsertLine } from "./quoteForms";
@@ -8,13 +9,13 @@ import { buildQuoteSource } from "./quoteSource";
 import { listUnchargedRecutLines, repriceRecutLines } from "./recutLines";
 
 /** Recuts a 600 × 400 shelf with 1.20 of band. By default it takes an offcut of a sheet at 100 per m². */
-async function quoteRecutJob(sheet = {}) {
+async function quoteRecutJob(sheet = {}, remnants = []) {
   const inputs = createShelfInputs(
     { bandEdges: { ...NO_BAND_EDGES, top: "project" } },
     { pricePerSheet: 52, ...sheet },
   );
   inputs.project.bandPricePerM = 2;
-  const driver = await createRunDriver({ inputs });
+  const driver = await createRunDriver({ inputs, remnants });
   const recut = await driver.saveRecut();
 
   async function loadSource() {
@@ -77,6 +78,23 @@ describe("repriceRecutLines", () => {
       expect(lines.at(-1).unitCostMinor).toBe(expectedCostMinor);
     },
   );
+
+  it("reprices a library remnant after the project's unit has changed", async () => {
+    const { source, quote, line } = await quoteRecutJob(
+      { lengthMm: 700, pricePerSheet: 28 },
+      [createRemnant()],
+    );
+    const inchSource = {
+      ...source,
+      project: { ...source.project, unit: "in" },
+    };
+    const sheetQuote = upsertLine(quote, line);
+    const areaQuote = changeMaterialBasis(sheetQuote, inchSource, "area");
+
+    const { lines } = repriceRecutLines(areaQuote, inchSource, sheetQuote);
+
+    expect(lines.at(-1).unitCostMinor).toBe(2_517);
+  });
 
   it("removes the part's area after the project's unit has changed", async () => {
     const { source, quote } = await quoteRecutJob();

@@ -4,6 +4,7 @@ import type { QuoteContent, QuoteLine } from "../records/quote";
 import { getOriginalRunId } from "../recuts/linkedRuns";
 import type { StoredRun } from "../recuts/loadRunGroup";
 import { formatSize } from "../units/formatLength";
+import { LENGTH_UNITS } from "../units/lengthUnit";
 import { buildBandLines } from "./createQuote";
 import { buildMaterialLines, type PricingOptions } from "./materialLines";
 import { computeLineCost, isPriceMissing } from "./pricing";
@@ -61,16 +62,23 @@ export function repriceRecutLines(
   source: QuoteSource,
   oldOptions: PricingOptions,
 ): QuoteContent {
-  const oldLines = buildRecutLines(source, oldOptions);
+  // A price is rounded per m² or per ft², and the project's unit may have changed since a recut was charged.
+  const oldLines = LENGTH_UNITS.flatMap((unit) =>
+    buildRecutLines(
+      { ...source, project: { ...source.project, unit } },
+      oldOptions,
+    ),
+  );
   const newLines = buildRecutLines(source, quote);
   const lines = quote.lines.map((line) => {
-    const index = oldLines.findIndex(
+    const newLine = newLines.find(({ id }) => id === line.id);
+    const hasComputedCost = oldLines.some(
       ({ id, unitCostMinor }) =>
         id === line.id && unitCostMinor === line.unitCostMinor,
     );
-    return index === -1
-      ? line
-      : { ...line, unitCostMinor: newLines[index].unitCostMinor };
+    return newLine && hasComputedCost
+      ? { ...line, unitCostMinor: newLine.unitCostMinor }
+      : line;
   });
   return { ...quote, lines };
 }
