@@ -2,7 +2,7 @@ import { describe, expect, it } from "vitest";
 import { NO_BAND_EDGES } from "../records/part";
 import { createRunDriver, createShelfInputs } from "../test/recutFactories";
 import { createQuote } from "./createQuote";
-import { buildQuoteSource } from "./quoteSource";
+import { buildQuoteSource, findOtherCurrency } from "./quoteSource";
 
 /** Cuts and recuts one of three banded shelves, then plans five on sheets that hold two each. */
 async function quoteContinuation(sheetChanges = {}) {
@@ -23,6 +23,29 @@ async function quoteContinuation(sheetChanges = {}) {
   const source = buildQuoteSource(inputs.project, runId, content, group);
   return createQuote(source, { currency: "USD" }, "Q-1").lines;
 }
+
+describe("findOtherCurrency", () => {
+  it.each([
+    ["finds that of a started sheet with its old price", 1250, "USD"],
+    ["ignores that of a started sheet with a current price", 1300, undefined],
+  ])("%s", async (_, lengthMm, expectedCurrency) => {
+    const inputs = createShelfInputs();
+    const driver = await createRunDriver({ inputs });
+    await driver.markFirstCut();
+    const continuation = await driver.saveContinuation({
+      ...inputs,
+      sheets: [{ ...inputs.sheets[0], lengthMm }],
+    });
+    const group = await continuation.loadGroup();
+    const { runId, content } = group.run;
+    content.snapshot.currency = "EUR";
+    content.projectSnapshot.currency = "EUR";
+
+    const source = buildQuoteSource(inputs.project, runId, content, group);
+
+    expect(findOtherCurrency(source, "EUR")).toBe(expectedCurrency);
+  });
+});
 
 describe("the quote of a continuation", () => {
   it.each([

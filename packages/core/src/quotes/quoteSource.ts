@@ -13,6 +13,8 @@ import { isActiveSheet } from "../workshop/cutSheets";
 export interface PricedLayout extends ResolvedLayout {
   /** The sheet whose price applies. */
   pricingSheet: JobSheet;
+  /** The currency of that price. */
+  currency: string;
 }
 
 /** The job that a quote prices. */
@@ -47,10 +49,15 @@ function listEarlierLayouts({ run, linkedRuns }: RunGroup): PricedLayout[] {
     .flatMap(({ sheets, content }, runIndex) =>
       sheets.filter(isActiveSheet).map(({ layout }) => {
         const oldSheet = findPricingSheet(content.snapshot, layout.stock);
-        const pricingSheet = run.content.snapshot.sheets.find((sheet) =>
+        const currentSheet = run.content.snapshot.sheets.find((sheet) =>
           isSameSheet(sheet, oldSheet),
-        ) ?? { ...oldSheet, id: `${oldSheet.id}-${runIndex}` };
-        return { ...layout, count: 1, pricingSheet };
+        );
+        const pricingSheet = currentSheet ?? {
+          ...oldSheet,
+          id: `${oldSheet.id}-${runIndex}`,
+        };
+        const { currency } = (currentSheet ? run.content : content).snapshot;
+        return { ...layout, count: 1, pricingSheet, currency };
       }),
     );
 }
@@ -81,10 +88,25 @@ export function buildQuoteSource(
       ...resolveLayouts(content).map((layout) => ({
         ...layout,
         pricingSheet: findPricingSheet(snapshot, layout.stock),
+        currency: snapshot.currency,
       })),
     ],
     recuts: group?.linkedRuns.filter(({ recut }) => recut) ?? [],
   };
+}
+
+/** Returns a currency other than `quoteCurrency` in which one of the job's prices was stored. */
+export function findOtherCurrency(
+  { snapshot, layouts, recuts }: QuoteSource,
+  quoteCurrency: string,
+): string | undefined {
+  return [
+    snapshot,
+    ...layouts,
+    ...recuts.map(({ content }) => content.snapshot),
+  ]
+    .map(({ currency }) => currency)
+    .find((currency) => currency !== quoteCurrency);
 }
 
 export function sumFigure(

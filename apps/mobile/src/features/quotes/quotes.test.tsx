@@ -9,6 +9,7 @@ import {
 import { createQuoteContent } from "@sheetwright/core/test/quoteFactories";
 import { fireEvent, screen } from "@testing-library/react-native";
 import { printToFileAsync } from "expo-print";
+import { updateWorkspaceSettings } from "@/records/workspaceSettings";
 import {
   readSharedFile,
   setUpDeviceExporter,
@@ -98,6 +99,19 @@ describe("pricing a quote", () => {
     expect(
       await screen.findByRole("button", { name: "Preview PDF" }),
     ).toBeEnabled();
+  });
+
+  it("warns that the run was priced in another currency", async () => {
+    const { restartApp, quoteUrl, storage } = await renderQuote();
+    await updateWorkspaceSettings(await openRecordStore(storage), {
+      currency: "EUR",
+    });
+
+    await restartApp(quoteUrl);
+
+    expect(
+      await screen.findByText("Priced in USD, quoted in EUR"),
+    ).toBeOnTheScreen();
   });
 
   it("starts with the tax rate from Account", async () => {

@@ -1,3 +1,4 @@
+import { findOtherCurrency } from "@sheetwright/core/quotes/quoteSource";
 import { quoteContentSchema } from "@sheetwright/core/records/quote";
 import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
@@ -11,7 +12,8 @@ import { MarginSection } from "./MarginSection";
 import { RecutsSection } from "./RecutsSection";
 
 export function QuoteForm({ editor }: { editor: QuoteEditor }): ReactElement {
-  const { quote, draftError, updateQuote } = editor;
+  const { quote, source, draftError, updateQuote } = editor;
+  const otherCurrency = findOtherCurrency(source, quote.currency);
 
   function getFieldProps(name: "customer" | "notes"): Partial<TextFieldProps> {
     return {
@@ -29,6 +31,13 @@ export function QuoteForm({ editor }: { editor: QuoteEditor }): ReactElement {
           tone="error"
           title="Couldn’t keep this draft"
           message={describeError(draftError)}
+        />
+      )}
+      {otherCurrency && (
+        <Banner
+          tone="warning"
+          title={`Priced in ${otherCurrency}, quoted in ${quote.currency}`}
+          message="Prices are not converted. Check each line before you send this quote."
         />
       )}
       <TextField
