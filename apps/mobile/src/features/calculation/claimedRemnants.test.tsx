@@ -14,6 +14,7 @@ import { createProjectStorage } from "@/test/createProjectStorage";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { waitForResult } from "@/test/resultSteps";
+import { advanceTime } from "@/test/screenSteps";
 
 const SHORT_SHEET_INPUTS = createShelfInputs({ qty: 2 }, { lengthMm: 500 });
 const ONE_SHEET_INPUTS = createShelfInputs({ qty: 4 }, { qty: 1 });
@@ -59,6 +60,20 @@ describe.each([
 
     expect(await screen.findByText(problemTitle)).toBeOnTheScreen();
   });
+});
+
+it("shows no blocker in the editor while the remnants load", async () => {
+  const storage = await createProjectStorage([SHORT_SHEET_INPUTS]);
+  const { user } = await renderApp({ storage });
+  await screen.findByText("Not calculated");
+  const { getItem } = storage;
+  storage.getItem = (key) =>
+    key.includes("remnant") ? new Promise(() => {}) : getItem(key);
+
+  await user.press(screen.getByText(SHORT_SHEET_INPUTS.project.name));
+  await advanceTime(100);
+
+  expect(screen.queryByText("1 part does not fit")).not.toBeOnTheScreen();
 });
 
 it("recalculates everything after the shortage is confirmed", async () => {

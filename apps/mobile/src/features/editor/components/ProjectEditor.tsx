@@ -1,4 +1,5 @@
 import { checkProject } from "@sheetwright/core/checks/checkProject";
+import { hasStockProblem } from "@sheetwright/core/checks/hasStockProblem";
 import type { PartListItem } from "@sheetwright/core/editor/buildPartList";
 import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import type { FlashListRef } from "@shopify/flash-list";
@@ -8,6 +9,7 @@ import { Screen } from "@/components/Screen";
 import { SelectionBar } from "@/features/groups/components/selection/SelectionBar";
 import { usePartSelection } from "@/features/groups/hooks/usePartSelection";
 import { useProjectRemnants } from "@/features/remnants/hooks/useProjectRemnants";
+import { ProjectFallbackScreen } from "@/features/sync/components/ProjectFallbackScreen";
 import type { EditorForm } from "../editorForm";
 import { type EditorTab, useEditorState } from "../editorState";
 import { CalculateBar } from "./CalculateBar";
@@ -32,11 +34,13 @@ export function ProjectEditor({
     updateState({ selectedPartIds: ids }),
   );
   const partListRef = useRef<FlashListRef<PartListItem>>(null);
-  const { data: remnants } = useProjectRemnants(details.project.id);
+  const remnantQuery = useProjectRemnants(details.project.id);
+  const remnants = remnantQuery.data;
   const check = useMemo(
     () => checkProject(details, remnants),
     [details, remnants],
   );
+  const isLoadingRemnants = !remnants && !remnantQuery.error;
 
   function showBlocker(): void {
     const kind = check.blocker?.kind;
@@ -58,6 +62,10 @@ export function ProjectEditor({
   function startPartEntry(): void {
     updateState({ tab: "parts", openForm: { type: "addPart" } });
   }
+
+  // The remnants may solve the problem, so it is not shown without them.
+  if (isLoadingRemnants && hasStockProblem(check))
+    return <ProjectFallbackScreen query={remnantQuery} />;
 
   return (
     <Screen>
