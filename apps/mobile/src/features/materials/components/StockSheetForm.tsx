@@ -3,7 +3,7 @@ import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
 import { CheckIcon } from "phosphor-react-native/src/icons/Check";
 import { PlusIcon } from "phosphor-react-native/src/icons/Plus";
 import { StackIcon } from "phosphor-react-native/src/icons/Stack";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useController } from "react-hook-form";
 import { Button } from "@/components/Button";
 import { DimensionFieldRow } from "@/components/DimensionFieldRow";
@@ -42,11 +42,13 @@ interface StockSheetFormProps {
 export function StockSheetForm({
   subject = "sheet",
   draft,
-  unit,
+  unit: latestUnit,
   onSave,
   recordActions,
   onClose,
 }: StockSheetFormProps): ReactElement {
+  // The texts stay in the unit that the form opened with, even if sync changes it.
+  const [unit] = useState(latestUnit);
   const controller = useSheetForm({
     draft,
     unit,

@@ -43,11 +43,13 @@ interface RemnantFormProps {
 
 export function RemnantForm({
   remnant,
-  unit,
+  unit: latestUnit,
   onAdded,
   onClose,
 }: RemnantFormProps): ReactElement {
   const store = useRecordStore();
+  // The texts stay in the unit that the form opened with, even if sync changes it.
+  const [unit] = useState(latestUnit);
   // Materials match on the exact thickness, which `unit` may be unable to show.
   const [thicknessMm, setThicknessMm] = useState(remnant?.thicknessMm);
   const form = useForm({

@@ -21,6 +21,7 @@ import { playHaptic } from "@/lib/haptics";
 import { useRecordStore } from "@/records/recordStoreContext";
 import { addPart } from "../../actions/partActions";
 import { usePartForm } from "../../hooks/usePartForm";
+import { usePartFormInputs } from "../../hooks/usePartFormInputs";
 import { PartFields } from "./PartFields";
 
 const BADGE_ANIMATION = FadeIn.duration(150);
@@ -32,9 +33,10 @@ interface AddPartFormProps {
 
 /** Adds one part after another: each Add keeps the options and returns to the length. */
 export function AddPartForm({
-  inputs,
+  inputs: latestInputs,
   onClose,
 }: AddPartFormProps): ReactElement {
+  const inputs = usePartFormInputs(latestInputs);
   const { project, parts } = inputs;
   const store = useRecordStore();
   const [confirmation, setConfirmation] = useState<string | null>(null);

@@ -14,6 +14,7 @@ import {
   updatePart,
 } from "../../actions/partActions";
 import { usePartForm } from "../../hooks/usePartForm";
+import { usePartFormInputs } from "../../hooks/usePartFormInputs";
 import { PartFields } from "./PartFields";
 
 interface EditPartFormProps {
@@ -23,10 +24,11 @@ interface EditPartFormProps {
 }
 
 export function EditPartForm({
-  inputs,
+  inputs: latestInputs,
   part,
   onClose,
 }: EditPartFormProps): ReactElement {
+  const inputs = usePartFormInputs(latestInputs);
   const { project } = inputs;
   const store = useRecordStore();
   const partForm = usePartForm({
