@@ -1,4 +1,3 @@
-import { createSingleTabCoordinator } from "@sheetwright/core/storage/tabCoordinator";
 import { createAccount } from "@sheetwright/core/test/accountFactories";
 import { openRecordStore } from "@sheetwright/core/test/factories";
 import {
@@ -10,8 +9,9 @@ import {
   buildMarkChanges,
   buildUnmarkChanges,
 } from "@sheetwright/core/workshop/workshopChanges";
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { createProjectStorage } from "@/test/createProjectStorage";
+import { createTabs } from "@/test/createTabs";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { advanceTime } from "@/test/screenSteps";
@@ -121,16 +121,38 @@ it.each([
   expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
+describe("Result of a run whose sheets are cut", () => {
+  async function createCutRun() {
+    const job = await createStartedRun();
+    await job.driver.markFirstCut(1);
+    await job.driver.markFirstCut(2);
+    return job;
+  }
+
+  it("says that it is completed", async () => {
+    const { storage, resultUrl } = await createCutRun();
+
+    await renderApp({ storage, initialUrl: resultUrl });
+
+    await screen.findByLabelText("Totals");
+    expect(await screen.findByText("Completed")).toBeOnTheScreen();
+  });
+
+  it("does not say so while a recut is open", async () => {
+    const { storage, driver, resultUrl } = await createCutRun();
+    await driver.saveRecut();
+
+    await renderApp({ storage, initialUrl: resultUrl });
+
+    await screen.findByText("1 recut");
+    await advanceTime(100);
+    expect(screen.queryByText("Completed")).not.toBeOnTheScreen();
+  });
+});
+
 it("moves Workshop off a sheet that another tab has replaced", async () => {
   const { storage, driver, inputs, resultUrl } = await createStartedRun();
-  const listeners = new Set();
-  const tabs = {
-    ...createSingleTabCoordinator(),
-    subscribeToChanges(_, listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
-  };
+  const { tabs, notifyTabs } = createTabs();
   await renderApp({
     storage,
     initialUrl: `${resultUrl}/workshop`,
@@ -139,9 +161,7 @@ it("moves Workshop off a sheet that another tab has replaced", async () => {
   await screen.findByText("Sheet 2 of 3");
 
   await driver.saveContinuation(inputs);
-  await act(async () => {
-    for (const listener of listeners) listener();
-  });
+  await notifyTabs();
 
   expect(await screen.findByText("Sheet 1 of 3")).toBeOnTheScreen();
 });

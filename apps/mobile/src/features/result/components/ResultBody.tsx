@@ -21,13 +21,14 @@ import { DiagramScreenBody } from "@/features/diagram/components/DiagramScreenBo
 import { useLinkedInstance } from "@/features/labels/hooks/useLinkedInstance";
 import { useContinuation } from "@/features/runs/hooks/useContinuation";
 import { useCuttingRun } from "@/features/runs/hooks/useCuttingRun";
+import { useIsJobCompleted } from "@/features/runs/hooks/useIsJobCompleted";
 import { useMissingSheets } from "@/features/runs/hooks/useMissingSheets";
 import { useRecalculate } from "@/features/runs/hooks/useRecalculate";
 import { describeError } from "@/lib/describeError";
 import { useRunContent } from "@/records/useRunContent";
-import { FewestSheetsBadge } from "./FewestSheetsBadge";
 import { type LayoutListKind, LayoutListSheet } from "./LayoutListSheet";
 import { ResultActions } from "./ResultActions";
+import { ResultBadge } from "./ResultBadge";
 import { ResultSheets } from "./ResultSheets";
 import { ResultSummary } from "./ResultSummary";
 import { SheetFigures } from "./SheetFigures";
@@ -35,6 +36,14 @@ import { SheetFigures } from "./SheetFigures";
 interface ResultBodyProps {
   details: ProjectDetails;
   run: Run;
+}
+
+function getBadgeLabel(
+  isCompleted: boolean,
+  isProvenMinimal: boolean,
+): string | null {
+  if (isCompleted) return "Completed";
+  return isProvenMinimal ? "Fewest sheets possible" : null;
 }
 
 function LoadedResult({
@@ -77,6 +86,8 @@ function LoadedResult({
   };
   const isProvenMinimal =
     run.isSheetCountMinimal && figures.unplacedCount === 0;
+  const isCompleted = useIsJobCompleted(details, run);
+  const badgeLabel = getBadgeLabel(isCompleted, isProvenMinimal);
 
   function renderFigures(
     shownLayout: ResolvedLayout,
@@ -101,7 +112,7 @@ function LoadedResult({
       panel={<ResultSummary result={result} />}
       renderFigures={(format) => layout && renderFigures(layout, format)}
       actions={<ResultActions result={result} sheetIndex={sheetIndex} />}
-      panelBadge={isProvenMinimal && <FewestSheetsBadge />}
+      panelBadge={badgeLabel && <ResultBadge label={badgeLabel} />}
     >
       <ResultSheets
         layouts={layouts}

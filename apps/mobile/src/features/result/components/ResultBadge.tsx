@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Text } from "@/components/Text";
 import { useThemeColors } from "@/lib/theme";
 
-export function FewestSheetsBadge(): ReactElement {
+export function ResultBadge({ label }: { label: string }): ReactElement {
   const { success } = useThemeColors();
 
   return (
@@ -16,7 +16,7 @@ export function FewestSheetsBadge(): ReactElement {
         maxFontSizeMultiplier={1.4}
         className="text-success"
       >
-        Fewest sheets possible
+        {label}
       </Text>
     </View>
   );
