@@ -4,10 +4,10 @@ import type {
   PlannedSolution,
   Solution,
 } from "@sheetwright/solver/model/solution";
-import { validateLayoutInSteps } from "@sheetwright/solver/validation/validateLayout";
 import { type Resumable, runToCompletion } from "../documents/resumable";
 import type { RunContent, RunSnapshot } from "../records/runContent";
 import { buildJob } from "./buildJob";
+import { findViolation } from "./findViolation";
 
 /** Increase when the same placements would get different cuts or offcuts. */
 export const SOLVER_VERSION = 1;
@@ -19,15 +19,11 @@ export function* assertValidLayoutInSteps(
   job: CuttingJob,
   solution: Pick<Solution, LayoutKey>,
 ): Resumable<void> {
-  let stepCount = 0;
-  for (const [violation] of validateLayoutInSteps(job, solution)) {
-    if (violation) {
-      throw new RangeError(
-        `solution is not a valid layout of job: ${JSON.stringify(violation)}`,
-      );
-    }
-    stepCount += 1;
-    yield stepCount / (solution.patterns.length + 1);
+  const violation = yield* findViolation(job, solution);
+  if (violation) {
+    throw new RangeError(
+      `solution is not a valid layout of job: ${JSON.stringify(violation)}`,
+    );
   }
 }
 

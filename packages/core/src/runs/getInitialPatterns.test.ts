@@ -1,4 +1,5 @@
 import { describe, expect, it } from "vitest";
+import { runToCompletion } from "../documents/resumable";
 import { createRunContent } from "../test/runFactories";
 import { buildJob } from "./buildJob";
 import { getInitialPatterns } from "./getInitialPatterns";
@@ -8,13 +9,15 @@ describe("getInitialPatterns", () => {
     const content = createRunContent();
 
     expect(
-      getInitialPatterns(buildJob(content.snapshot), content),
+      runToCompletion(getInitialPatterns(buildJob(content.snapshot), content)),
     ).toMatchObject([{ placements: content.layouts[0].placements }]);
   });
 
   it("returns nothing when equal parts have new IDs", () => {
     const job = buildJob(createRunContent().snapshot);
 
-    expect(getInitialPatterns(job, createRunContent())).toBeUndefined();
+    expect(
+      runToCompletion(getInitialPatterns(job, createRunContent())),
+    ).toBeUndefined();
   });
 });

@@ -1,17 +1,18 @@
 import type { CuttingJob } from "@sheetwright/solver/model/job";
 import type { Pattern } from "@sheetwright/solver/model/layout";
-import { validateLayout } from "@sheetwright/solver/validation/validateLayout";
+import type { Resumable } from "../documents/resumable";
 import type { RunContent } from "../records/runContent";
+import { findViolation } from "./findViolation";
 
 /**
  * Returns the patterns of an earlier run as the start of a search, or undefined when they
  * do not solve `job`. An equal `inputsHash` does not ensure that: it leaves out record IDs
  * and the remnant library.
  */
-export function getInitialPatterns(
+export function* getInitialPatterns(
   job: CuttingJob,
   { layouts, unplacedParts }: RunContent,
-): Pattern[] | undefined {
+): Resumable<Pattern[] | undefined> {
   const patterns = layouts.map(
     ({ stockSheetId, remnantId, count, placements }) => ({
       stockSheetId,
@@ -20,7 +21,6 @@ export function getInitialPatterns(
       placements,
     }),
   );
-  return validateLayout(job, { patterns, unplacedParts }).length === 0
-    ? patterns
-    : undefined;
+  const violation = yield* findViolation(job, { patterns, unplacedParts });
+  return violation ? undefined : patterns;
 }

@@ -81,7 +81,7 @@ export async function solveProject(
       seed: (details.latestRun?.number ?? 0) + 1,
       timeLimitMs: DEFAULT_TIME_LIMIT_MS,
       initialPatterns: previousContent
-        ? getInitialPatterns(job, previousContent)
+        ? await runInSlices(getInitialPatterns(job, previousContent))
         : undefined,
     },
     {
