@@ -138,6 +138,19 @@ describe("Result of a run whose sheets are cut", () => {
     expect(await screen.findByText("Completed")).toBeOnTheScreen();
   });
 
+  it("says so when a draft between its runs was recalculated", async () => {
+    const { storage, driver, inputs, resultUrl } = await createStartedRun({
+      qty: 2,
+    });
+    const draftDriver = await driver.saveContinuation(inputs);
+    await (await draftDriver.saveContinuation(inputs)).markFirstCut();
+
+    await renderApp({ storage, initialUrl: resultUrl });
+
+    await screen.findByLabelText("Totals");
+    expect(await screen.findByText("Completed")).toBeOnTheScreen();
+  });
+
   it("does not say so while a recut is open", async () => {
     const { storage, driver, resultUrl } = await createCutRun();
     await driver.saveRecut();

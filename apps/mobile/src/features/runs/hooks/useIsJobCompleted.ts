@@ -1,6 +1,9 @@
 import type { ProjectDetails } from "@sheetwright/core/projects/projectDetails";
 import type { Run } from "@sheetwright/core/records/run";
-import { listLinkedRuns } from "@sheetwright/core/recuts/linkedRuns";
+import {
+  findContinuation,
+  listLinkedRuns,
+} from "@sheetwright/core/recuts/linkedRuns";
 import { useRunStatuses } from "./useRunStatuses";
 
 /** Returns whether `run` and its linked runs, recuts included, are all completed. */
@@ -8,9 +11,14 @@ export function useIsJobCompleted(
   { project, runs }: ProjectDetails,
   run: Run,
 ): boolean {
-  const statuses = useRunStatuses(
-    project.id,
-    listLinkedRuns(runs, run).map(({ id }) => id),
+  const runIds = listLinkedRuns(runs, run).map(({ id }) => id);
+  const statuses = useRunStatuses(project.id, runIds);
+  if (!statuses) return false;
+
+  // A continued draft keeps no sheet, so it has no cut to complete.
+  return statuses.every((status, index) =>
+    status === "draft"
+      ? findContinuation(runs, runIds[index]) !== undefined
+      : status === "completed",
   );
-  return statuses?.every((status) => status === "completed") ?? false;
 }
