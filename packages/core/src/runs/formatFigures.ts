@@ -67,12 +67,10 @@ export function formatYield(yieldPct: number): string {
   return value + unit;
 }
 
-/** Formats a run's sheet count. That of a continuation adds to the sheets of earlier runs: `2 more sheets`. */
+/** Formats a run's sheet count. That of a continuation adds to the sheets of earlier runs: `+2 sheets`. */
 export function formatSheetsUsed({ kind, sheetsUsed }: Run): string {
-  return formatCount(
-    sheetsUsed,
-    kind === "continuation" ? "more sheet" : "sheet",
-  );
+  const prefix = kind === "continuation" ? "+" : "";
+  return prefix + formatCount(sheetsUsed, "sheet");
 }
 
 /** Names the physical sheets of `layout`: `Sheet 1`, `Sheets 2–4`, `Remnant` or `Offcut`. */

@@ -105,9 +105,9 @@ it("shows a cut part that the second continuation has replaced as no longer need
 });
 
 it.each([
-  ["its sheets in the project's row", () => "/", /· 2 more sheets$/],
+  ["its sheets in the project's row", () => "/", /· \+2 sheets$/],
   ["its yield in the project's row", () => "/", "run 2 yield"],
-  ["its sheets in the editor", (id) => `/projects/${id}`, /^2 more sheets ·/],
+  ["its sheets in the editor", (id) => `/projects/${id}`, /^\+2 sheets ·/],
 ])("labels a continuation as partial with %s", async (_, getUrl, text) => {
   const { storage, driver } = await createStartedRun();
   await driver.splitRun();
