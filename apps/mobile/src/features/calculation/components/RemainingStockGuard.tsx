@@ -8,10 +8,12 @@ import type { Remnant } from "@sheetwright/core/records/remnant";
 import type { Remainder } from "@sheetwright/core/recuts/planRemainder";
 import { isRemnantInStock } from "@sheetwright/core/remnants/remnantStatus";
 import { sumBy } from "@sheetwright/solver/collections";
+import { router } from "expo-router";
 import { WarningIcon } from "phosphor-react-native/src/icons/Warning";
 import { type ReactElement, useState } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
+import { getEditorRoute } from "@/lib/projectRoutes";
 import { BlockedState } from "./BlockedState";
 
 interface CalculationStock {
@@ -56,7 +58,7 @@ export function RemainingStockGuard({
       <BlockedState
         projectId={project.id}
         blocker={check.blocker}
-        message="Only a remnant that this project has already taken has room. Add a larger sheet, or stop cutting the run that took it."
+        message="Only a remnant that is already in use has room. Add a larger sheet, or stop cutting the run that took it."
       />
     );
   }
@@ -69,7 +71,12 @@ export function RemainingStockGuard({
       message={describeShortages(check.groups, project.unit)}
     >
       <Button
+        label="Open the project"
+        onPress={() => router.dismissTo(getEditorRoute(project.id))}
+      />
+      <Button
         label="Calculate anyway"
+        variant="secondary"
         onPress={() => setIsConfirmingShortage(false)}
       />
     </EmptyState>
