@@ -24,6 +24,17 @@ test("the form and its PDF", async ({ page }) => {
   await captureState(page, "quote-creating-pdf");
 });
 
+test("after a change of currency", async ({ page }) => {
+  await openResult(page, createKitchen());
+  const quoteUrl = `${page.url()}/quote`;
+  await page.goto("/account");
+  await tapButton(page, /^Currency/);
+  await page.getByText("Euro", { exact: true }).tap();
+  await page.getByRole("button", { name: /^Currency.*EUR/ }).waitFor();
+  await page.goto(quoteUrl);
+  await captureState(page, "quote-other-currency", "Priced in GBP");
+});
+
 test("missing prices", async ({ page }) => {
   const inputs = createLargeProject();
   inputs.sheets[0].pricePerSheet = null;

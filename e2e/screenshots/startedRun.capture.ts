@@ -4,9 +4,12 @@ import {
   createShelfRun,
 } from "@sheetwright/core/test/recutFactories";
 import { createKitchen } from "../../dev/server/teamProjects";
-import { tapButton } from "../support/editorSteps";
+import { addPart, tapButton } from "../support/editorSteps";
 import { test } from "../support/fixtures";
-import { markCut } from "../support/workshopSteps";
+import { signInAsPro } from "../support/planSteps";
+import { navigateBack } from "../support/projectSteps";
+import { waitForResult } from "../support/resultSteps";
+import { calculateShelves, markCut } from "../support/workshopSteps";
 import { captureMainScreen, captureWithLargeText } from "./support/capture";
 import { openResult } from "./support/seedSteps";
 
@@ -36,6 +39,23 @@ test("editing the unstarted sheets", async ({ page }) => {
   await captureMainScreen(page, "result-continuation", "The rest of run 1");
   await tapButton(page, "Open run 1");
   await captureMainScreen(page, "result-continued", "Continues in run");
+  await page.goto("/");
+  await captureMainScreen(page, "projects-continuation", "+2 sheets");
+});
+
+test("the editor after recalculating the rest", async ({ page }) => {
+  await signInAsPro(page);
+  await calculateShelves(page);
+  await tapButton(page, "Workshop");
+  await markCut(page);
+  await tapButton(page, "Close");
+  await navigateBack(page);
+  await addPart(page, { length: "2000", width: "900", qty: "12" });
+  await tapButton(page, "Calculate");
+  await tapButton(page, "Recalculate the rest");
+  await waitForResult(page);
+  await navigateBack(page);
+  await captureMainScreen(page, "editor-continuation", "+12 sheets ·");
 });
 
 test("editing when every sheet is started", async ({ page }) => {

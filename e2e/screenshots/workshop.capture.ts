@@ -59,6 +59,8 @@ test("the end of a sheet and of the job", async ({ page }) => {
   await captureState(page, "workshop-next-sheet");
   await finishSheet(page);
   await captureState(page, "workshop-job-finished", "Job finished");
+  await tapButton(page, "Close");
+  await captureState(page, "result-completed", "Completed");
 });
 
 test("with a teammate", async ({ page, secondPage }) => {
