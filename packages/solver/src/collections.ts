@@ -33,6 +33,11 @@ export function sortDescending<Item>(
     .map(({ item }) => item);
 }
 
+/** Returns a copy without the spare capacity that `push` allocates. */
+export function trimCapacity<Item>(items: readonly Item[]): Item[] {
+  return items.slice();
+}
+
 export function countItems<Item>(items: readonly Item[]): Map<Item, number> {
   const counts = new Map<Item, number>();
   for (const item of items) counts.set(item, (counts.get(item) ?? 0) + 1);

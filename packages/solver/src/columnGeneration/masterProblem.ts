@@ -1,5 +1,6 @@
 import { sumBy } from "../collections";
 import type { Packing } from "../packing/packing";
+import { TreePacking } from "../packing/treePacking";
 import type { PartialPlan } from "../plan/partialPlan";
 import type { StockType } from "../problem/problem";
 import { SEARCH_CONFIG } from "../search/config";
@@ -71,6 +72,11 @@ export class MasterProblem {
     } else if (packing.listParts().length > 0) {
       this.hashes.add(hash);
       this.columns.push(column);
+      if (
+        packing instanceof TreePacking &&
+        this.columns.length > CONFIG.maxUnserializedColumnCount
+      )
+        packing.serializeTree();
     }
   }
 

@@ -1,3 +1,4 @@
+import { trimCapacity } from "../collections";
 import { hashInteger, type Packing } from "../packing/packing";
 import type { StockType } from "../problem/problem";
 
@@ -57,8 +58,8 @@ export function createColumn(
     packing,
     hash,
     cost,
-    rows,
-    coefficients,
+    rows: trimCapacity(rows),
+    coefficients: trimCapacity(coefficients),
     maxCopyCount,
     level: 0,
     bias,

@@ -1,8 +1,9 @@
+import { trimCapacity } from "../collections";
 import { isAllowedFootprint } from "../problem/allowedFootprints";
 import type { Footprint, PartType, StockType } from "../problem/problem";
 import { SEARCH_CONFIG } from "../search/config";
 import type { Random } from "../search/random";
-import { type CutTree, HORIZONTAL, NO_NODE } from "./cutTree";
+import { CutTree, HORIZONTAL, NO_NODE, type SerializedTree } from "./cutTree";
 import { findInfeasibleNode } from "./findInfeasibleNode";
 import { type DraftPacking, hashInteger, type PlacedPart } from "./packing";
 import { insertIntoSlot, type TreeSlot, TreeSlotList } from "./treeSlot";
@@ -22,19 +23,18 @@ export type SlotRule = (
 
 /** A packing that edge-to-edge cuts can produce. It always meets the constraints of its stock type. */
 export class TreePacking implements DraftPacking {
-  private readonly slots: TreeSlotList;
+  /** Created on first use, because most columns never list their slots. */
+  private slots: TreeSlotList | null = null;
   private areSlotsCurrent = false;
   private cachedParts: readonly PartType[] | null = null;
 
   private constructor(
     public stockType: StockType,
     private readonly addSlots: SlotRule,
-    readonly tree: CutTree,
+    private storedTree: CutTree | SerializedTree,
     public partArea: number,
     public partHash: number,
-  ) {
-    this.slots = new TreeSlotList(stockType);
-  }
+  ) {}
 
   /** Drops the parts of `tree` that break the constraints of `stockType`. */
   static fromTree(
@@ -54,7 +54,20 @@ export class TreePacking implements DraftPacking {
     return packing;
   }
 
+  get tree(): CutTree {
+    if (this.storedTree instanceof CutTree) return this.storedTree;
+    this.storedTree = CutTree.deserialize(this.storedTree);
+    return this.storedTree;
+  }
+
+  /** Saves memory until the next access to `tree`. */
+  serializeTree(): void {
+    if (this.storedTree instanceof CutTree)
+      this.storedTree = this.storedTree.serialize();
+  }
+
   getSlots(): TreeSlotList {
+    this.slots ??= new TreeSlotList(this.stockType);
     const { slots, tree, stockType } = this;
     if (this.areSlotsCurrent) return slots;
     slots.clear(stockType);
@@ -86,8 +99,8 @@ export class TreePacking implements DraftPacking {
     const parts: PartType[] = [];
     if (tree.root !== NO_NODE)
       collectParts(tree, tree.root, stockType.footprints.partTypes, parts);
-    this.cachedParts = parts;
-    return parts;
+    this.cachedParts = trimCapacity(parts);
+    return this.cachedParts;
   }
 
   listPlacedParts(): PlacedPart[] {
@@ -98,7 +111,9 @@ export class TreePacking implements DraftPacking {
     return new TreePacking(
       stockType,
       this.addSlots,
-      this.tree.clone(),
+      this.storedTree instanceof CutTree
+        ? this.storedTree.clone()
+        : CutTree.deserialize(this.storedTree),
       this.partArea,
       this.partHash,
     );

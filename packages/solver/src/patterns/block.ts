@@ -144,7 +144,8 @@ export function convertToPacking(
 ): Packing {
   const tree = new CutTree();
   tree.attachNode(NO_NODE, buildNode(tree, block));
-  return createPacking(stockType, cutType, tree);
+  // The clone has no spare capacity, which a column would retain.
+  return createPacking(stockType, cutType, tree.clone());
 }
 
 function releaseParts(block: Block, availableCounts: Int32Array): void {

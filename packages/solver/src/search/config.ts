@@ -157,6 +157,8 @@ export const SEARCH_CONFIG = {
     minColumnCount: 100,
     columnsPerRow: 2,
     pruningFactor: 1.3,
+    /** Further columns serialize their cut trees, which saves memory and costs time. */
+    maxUnserializedColumnCount: 1000,
   },
   pricing: {
     minAttemptCount: 4,
