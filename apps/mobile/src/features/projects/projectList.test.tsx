@@ -9,6 +9,7 @@ import { screen } from "@testing-library/react-native";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
+import { advanceTime } from "@/test/screenSteps";
 
 function createNamedProjects(names: string[]) {
   return names.map((name) =>
@@ -105,6 +106,35 @@ describe("opening a project", () => {
     await pressButton(user, "Back");
 
     expect(getPathname()).toBe(`/projects/${run.projectId}`);
+  });
+
+  it("does not mount the editor while Result opens", async () => {
+    await openCalculatedProject();
+
+    expect(
+      screen.queryByText("Add part", { includeHiddenElements: true }),
+    ).toBeNull();
+  });
+
+  it("mounts the editor for the back gesture after Result has opened", async () => {
+    await openCalculatedProject();
+
+    await advanceTime(1000);
+
+    expect(
+      screen.getByText("Add part", { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  });
+
+  it("does not render Result again when another screen covers it", async () => {
+    const { user } = await openCalculatedProject();
+    await advanceTime(1000);
+    const totals = screen.getByLabelText("Totals");
+    const initialProps = totals.props;
+
+    await pressButton(user, "Compare");
+
+    expect(totals.props === initialProps).toBe(true);
   });
 
   it("opens the editor when the project has changed since its run", async () => {
