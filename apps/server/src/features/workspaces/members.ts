@@ -1,6 +1,6 @@
 import type { Role } from "@sheetwright/core/api/fields";
 import type { Member } from "@sheetwright/core/api/teams";
-import { and, eq } from "drizzle-orm";
+import { and, eq, type SQL } from "drizzle-orm";
 import type { Database, Executor, Transaction } from "../../database/database";
 import type { ServerDependencies } from "../../dependencies";
 import { ApiError } from "../../http/apiError";
@@ -76,35 +76,26 @@ async function replaceOwnWorkspace(
     await createOwnWorkspace(transaction, { id: userId, displayName }, now);
 }
 
+async function cancelInvitations(
+  transaction: Transaction,
+  workspaceId: string,
+  condition: SQL,
+): Promise<void> {
+  await transaction
+    .delete(invitations)
+    .where(and(eq(invitations.workspaceId, workspaceId), condition));
+}
+
 /** A former admin could otherwise regain the role through an invitation sent to a second address. */
-export async function cancelSentInvitations(
+export function cancelSentInvitations(
   transaction: Transaction,
   { workspaceId, userId }: MemberKey,
 ): Promise<void> {
-  await transaction
-    .delete(invitations)
-    .where(
-      and(
-        eq(invitations.workspaceId, workspaceId),
-        eq(invitations.invitedBy, userId),
-      ),
-    );
-}
-
-/** A member who joined through another invitation could otherwise return through the one to their own address. */
-async function cancelReceivedInvitation(
-  transaction: Transaction,
-  workspaceId: string,
-  { email }: Member,
-): Promise<void> {
-  await transaction
-    .delete(invitations)
-    .where(
-      and(
-        eq(invitations.workspaceId, workspaceId),
-        eq(invitations.email, email),
-      ),
-    );
+  return cancelInvitations(
+    transaction,
+    workspaceId,
+    eq(invitations.invitedBy, userId),
+  );
 }
 
 export function changeMemberRole(
@@ -147,7 +138,12 @@ export function removeMember(
       .where(matchOwner(memberships, target));
     await requireRemainingAdmin(transaction, workspaceId);
     await cancelSentInvitations(transaction, target);
-    await cancelReceivedInvitation(transaction, workspaceId, member);
+    // A member who joined through another invitation could otherwise return through the one to their own address.
+    await cancelInvitations(
+      transaction,
+      workspaceId,
+      eq(invitations.email, member.email),
+    );
     await replaceOwnWorkspace(
       transaction,
       workspaceId,
