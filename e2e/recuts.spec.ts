@@ -2,13 +2,14 @@ import { expect } from "@playwright/test";
 import { signIn } from "./support/accountSteps";
 import { addPart, tapButton } from "./support/editorSteps";
 import { test } from "./support/fixtures";
-import { navigateBack, startAsGuest } from "./support/projectSteps";
+import { startAsGuest } from "./support/projectSteps";
 import { getDiagram, waitForResult } from "./support/resultSteps";
 import {
   calculateShelves,
   finishSheet,
   getProgress,
   markCut,
+  startCuttingShelves,
 } from "./support/workshopSteps";
 
 test("a guest without quota recuts a part offline and returns to the same cut", async ({
@@ -35,11 +36,7 @@ test("recalculating the rest plans only an added part and keeps the marks", asyn
   page,
 }) => {
   await signIn(page);
-  await calculateShelves(page);
-  await tapButton(page, "Workshop");
-  await markCut(page);
-  await tapButton(page, "Close");
-  await navigateBack(page);
+  await startCuttingShelves(page);
   await addPart(page, { length: "900", width: "300", qty: "1" });
 
   await tapButton(page, "Calculate");

@@ -9,7 +9,7 @@ import { test } from "../support/fixtures";
 import { signInAsPro } from "../support/planSteps";
 import { navigateBack } from "../support/projectSteps";
 import { waitForResult } from "../support/resultSteps";
-import { calculateShelves, markCut } from "../support/workshopSteps";
+import { markCut, startCuttingShelves } from "../support/workshopSteps";
 import { captureMainScreen, captureWithLargeText } from "./support/capture";
 import { openResult } from "./support/seedSteps";
 
@@ -45,11 +45,7 @@ test("editing the unstarted sheets", async ({ page }) => {
 
 test("the editor after recalculating the rest", async ({ page }) => {
   await signInAsPro(page);
-  await calculateShelves(page);
-  await tapButton(page, "Workshop");
-  await markCut(page);
-  await tapButton(page, "Close");
-  await navigateBack(page);
+  await startCuttingShelves(page);
   await addPart(page, { length: "2000", width: "900", qty: "12" });
   await tapButton(page, "Calculate");
   await tapButton(page, "Recalculate the rest");

@@ -1,6 +1,6 @@
 import type { Locator, Page } from "@playwright/test";
 import { addPart, addSheet, tapButton } from "./editorSteps";
-import { createProject } from "./projectSteps";
+import { createProject, navigateBack } from "./projectSteps";
 import { calculateLayout } from "./resultSteps";
 
 /** Workshop ignores a press for this long after each press. */
@@ -30,4 +30,13 @@ export async function finishSheet(page: Page): Promise<void> {
     await getProgress(page, 0).getAttribute("aria-valuemax"),
   );
   for (let index = 0; index < cutCount; index++) await markCut(page);
+}
+
+/** Starts on Projects, marks the first cut of the shelves and ends in their editor. */
+export async function startCuttingShelves(page: Page): Promise<void> {
+  await calculateShelves(page);
+  await tapButton(page, "Workshop");
+  await markCut(page);
+  await tapButton(page, "Close");
+  await navigateBack(page);
 }
