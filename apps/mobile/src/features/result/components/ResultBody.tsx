@@ -10,7 +10,7 @@ import type { ResolvedLayout } from "@sheetwright/core/runs/resolveLayouts";
 import { findLayoutIndex } from "@sheetwright/core/runs/resolveLayouts";
 import { computeRunFigures } from "@sheetwright/core/runs/runFigures";
 import { FileDashedIcon } from "phosphor-react-native/src/icons/FileDashed";
-import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { Button } from "@/components/Button";
 import { EmptyState } from "@/components/EmptyState";
 import { ErrorState } from "@/components/ErrorState";
@@ -20,12 +20,12 @@ import type { FigureFormat } from "@/features/diagram/arrangeSheetView";
 import { DiagramScreenBody } from "@/features/diagram/components/DiagramScreenBody";
 import { useLinkedInstance } from "@/features/labels/hooks/useLinkedInstance";
 import { useContinuation } from "@/features/runs/hooks/useContinuation";
-import { useCuttingRun } from "@/features/runs/hooks/useCuttingRun";
 import { useIsJobCompleted } from "@/features/runs/hooks/useIsJobCompleted";
 import { useMissingSheets } from "@/features/runs/hooks/useMissingSheets";
 import { useRecalculate } from "@/features/runs/hooks/useRecalculate";
 import { describeError } from "@/lib/describeError";
 import { useRunContent } from "@/records/useRunContent";
+import { useResultCuttingRun } from "../hooks/useResultCuttingRun";
 import { type LayoutListKind, LayoutListSheet } from "./LayoutListSheet";
 import { ResultActions } from "./ResultActions";
 import { ResultBadge } from "./ResultBadge";
@@ -63,10 +63,7 @@ function LoadedResult({
     [content, continuation],
   );
   const missingSheets = useMissingSheets(run.id, content);
-  // On a phone Result stays active below Workshop, whose response to a cut must not wait for it.
-  const cuttingRun = useDeferredValue(
-    useCuttingRun(project.id, run.id).data ?? undefined,
-  );
+  const cuttingRun = useResultCuttingRun(project.id, run.id);
   const linkedInstance = useLinkedInstance(content);
   const [sheetIndex, setSheetIndex] = useState(linkedInstance?.sheetIndex ?? 0);
   const [openList, setOpenList] = useState<LayoutListKind | null>(null);
