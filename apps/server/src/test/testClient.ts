@@ -48,7 +48,9 @@ export class TestClient {
       },
       body: JSON.stringify(requestBody),
     });
-    const body = JSON.parse((await response.text()) || "null");
+    const text = await response.text();
+    const isJson = response.headers.get("Content-Type") === "application/json";
+    const body = isJson ? JSON.parse(text) : null;
     const errorCode = response.ok
       ? null
       : errorResponseSchema.parse(body).error.code;
