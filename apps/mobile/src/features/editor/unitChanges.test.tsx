@@ -20,11 +20,13 @@ import { renderApp } from "@/test/renderApp";
 import { advanceTime } from "@/test/screenSteps";
 
 it.each([
-  ["Add part", "Parts", getPartCollection],
-  ["Add sheet", "Sheets", getSheetCollection],
+  ["Add part", "Parts", "Add part", "Add", getPartCollection],
+  ["Edit part", "Parts", /^Part A,/, "Save", getPartCollection],
+  ["Add sheet", "Sheets", "Add sheet", "Add", getSheetCollection],
+  ["Edit sheet", "Sheets", /2440 × 1220/, "Save", getSheetCollection],
 ])(
   "keeps the unit of %s when the project's unit changes elsewhere",
-  async (formName, tabName, getCollection) => {
+  async (_, tabName, buttonName, submitKey, getCollection) => {
     const inputs = createProjectInputs();
     const storage = await createProjectStorage([inputs]);
     const { tabs, notifyTabs } = createTabs();
@@ -34,7 +36,7 @@ it.each([
       dependencies: { tabs },
     });
     await selectTab(user, tabName);
-    await pressButton(user, formName);
+    await pressButton(user, buttonName);
     await enterNumber(user, "Width", "310");
     await enterNumber(user, "Length", "720");
 
@@ -43,7 +45,7 @@ it.each([
       buildUpdateChange(PROJECTS, inputs.project, { unit: "cm" }),
     ]);
     await notifyTabs();
-    await pressKeys(user, ["Add"]);
+    await pressKeys(user, [submitKey]);
     await advanceTime(100);
 
     const store = await openRecordStore(storage);

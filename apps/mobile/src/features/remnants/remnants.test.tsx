@@ -1,5 +1,6 @@
 import { buildCreateChange } from "@sheetwright/core/records/changes";
 import { REMNANTS } from "@sheetwright/core/records/collections";
+import { createAccount } from "@sheetwright/core/test/accountFactories";
 import {
   createPart,
   createProjectInputs,
@@ -12,7 +13,8 @@ import {
   createStripContent,
 } from "@sheetwright/core/test/workshopFactories";
 import { getShortCode } from "@sheetwright/core/text/shortCode";
-import { screen } from "@testing-library/react-native";
+import { focusManager } from "@tanstack/react-query";
+import { act, screen } from "@testing-library/react-native";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import {
   pressButton,
@@ -22,7 +24,7 @@ import {
 } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
 import { renderResult, waitForResult } from "@/test/resultSteps";
-import { selectOption } from "@/test/screenSteps";
+import { advanceTime, selectOption } from "@/test/screenSteps";
 
 const LIBRARY_URL = "/remnants?unit=mm";
 const inputs = createProjectInputs();
@@ -53,6 +55,26 @@ describe("the remnant library", () => {
     expect(
       await screen.findByText("1 matching remnant · 0.40 m²"),
     ).toBeOnTheScreen();
+  });
+
+  it("keeps the unit of an open form when the default unit changes elsewhere", async () => {
+    const { user, server } = await renderApp({
+      initialUrl: "/remnants",
+      account: createAccount(),
+    });
+    await pressButton(user, "Add remnant");
+    await pressKeys(user, [..."800", "Next", ..."500"]);
+
+    server.account = {
+      ...server.account,
+      user: { ...server.account.user, defaultUnit: "cm" },
+    };
+    act(() => focusManager.setFocused(false));
+    act(() => focusManager.setFocused(true));
+    await advanceTime(100);
+    await pressKeys(user, ["Add"]);
+
+    expect(await screen.findByText("80 × 50 cm")).toBeOnTheScreen();
   });
 
   it("names a missing size", async () => {
