@@ -20,7 +20,7 @@ const NOTICE = "This remnant was deleted";
 /** Keeps a deferred `CuttingRun` at its first value, as on a busy phone. `act` would flush it at once. */
 function stallDeferredRun() {
   const { useDeferredValue } = React;
-  let firstRun;
+  let firstRun = null;
   jest.spyOn(React, "useDeferredValue").mockImplementation((value) => {
     const deferredValue = useDeferredValue(value);
     if (!deferredValue?.remnantsById) return deferredValue;
