@@ -10,6 +10,7 @@ import {
 import type { RecordChange } from "../records/operation";
 import {
   buildClaimChanges,
+  buildClaimRenewalChanges,
   buildReleaseChanges,
 } from "../remnants/runRemnants";
 import {
@@ -63,6 +64,7 @@ function buildStepMarkChanges(
       .map((cutOrder) =>
         buildCreateChange(collection, createId(), { sheetIndex, cutOrder }),
       ),
+    ...buildClaimRenewalChanges(run, sheetIndex),
   ];
 }
 

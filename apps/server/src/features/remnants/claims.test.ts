@@ -1,5 +1,6 @@
 import { buildDeleteChange } from "@sheetwright/core/records/changes";
 import { PROJECTS } from "@sheetwright/core/records/collections";
+import { loadProjectReleaseChanges } from "@sheetwright/core/remnants/releaseRemnants";
 import { listRunRemnants } from "@sheetwright/core/remnants/runRemnants";
 import { describe, expect, it } from "vitest";
 import { createCuttingTeam, syncInOrder } from "../../test/cuttingDevices";
@@ -81,15 +82,31 @@ describe("cancelling a run", () => {
       { usedByRunId: run.id },
     ]);
   });
+});
 
-  it("does not release a remnant that a teammate has cut meanwhile", async () => {
-    const { admin, maya, tom, run } = await createCuttingTeam(server);
+describe.each([
+  ["cancelling its run", ({ maya, run }) => maya.cancelRun(run)],
+  [
+    "deleting its project",
+    async ({ maya: { store }, project }) =>
+      store.commitChanges([
+        ...(await loadProjectReleaseChanges(store, project.id, new Date())),
+        buildDeleteChange(PROJECTS, project, new Date()),
+      ]),
+  ],
+])("a remnant that Tom cuts while Maya is %s", (_, releaseRemnant) => {
+  it.each([
+    ["tom", "maya"],
+    ["maya", "tom"],
+  ])("stays used when %s syncs before %s", async (first, second) => {
+    const team = await createCuttingTeam(server);
+    const { admin, maya, tom, run } = team;
     await maya.startRun(run);
     await syncInOrder(maya, tom);
     await tom.markFirstCut(run);
+    await releaseRemnant(team);
 
-    await maya.cancelRun(run);
-    await syncInOrder(tom, maya);
+    await syncInOrder(team[first], team[second]);
 
     expect(await admin.pullRecords("remnant")).toMatchObject([
       { usedByRunId: run.id },
