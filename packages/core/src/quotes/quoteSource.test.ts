@@ -1,8 +1,16 @@
+import { randomUUID } from "node:crypto";
 import { describe, expect, it } from "vitest";
 import { NO_BAND_EDGES } from "../records/part";
 import { createRunDriver, createShelfInputs } from "../test/recutFactories";
 import { createQuote } from "./createQuote";
 import { buildQuoteSource, findOtherCurrency } from "./quoteSource";
+
+async function listQuoteLines(driver, { project }) {
+  const group = await driver.loadGroup();
+  const { runId, content } = group.run;
+  const source = buildQuoteSource(project, runId, content, group);
+  return createQuote(source, { currency: "USD" }, "Q-1").lines;
+}
 
 /** Cuts and recuts one of three banded shelves, then plans five on sheets that hold two each. */
 async function quoteContinuation(sheetChanges = {}) {
@@ -18,10 +26,7 @@ async function quoteContinuation(sheetChanges = {}) {
     parts: [{ ...inputs.parts[0], qty: 5 }],
     sheets: [{ ...inputs.sheets[0], ...sheetChanges }],
   });
-  const group = await continuation.loadGroup();
-  const { runId, content } = group.run;
-  const source = buildQuoteSource(inputs.project, runId, content, group);
-  return createQuote(source, { currency: "USD" }, "Q-1").lines;
+  return listQuoteLines(continuation, inputs);
 }
 
 describe("findOtherCurrency", () => {
@@ -66,6 +71,30 @@ describe("the quote of a continuation", () => {
         .filter(({ kind }) => kind === "material")
         .map(({ qty, unitCostMinor }) => [qty, unitCostMinor]),
     ).toEqual(expected);
+  });
+
+  it("charges a started sheet at its own price when a cheaper row has the same size", async () => {
+    const inputs = createShelfInputs({ qty: 3 }, { pricePerSheet: 40 });
+    const driver = await createRunDriver({ inputs });
+    await driver.markFirstCut();
+    const [sheet] = inputs.sheets;
+    const ownStock = {
+      ...sheet,
+      id: randomUUID(),
+      sortIndex: -1,
+      qty: 1,
+      pricePerSheet: 10,
+    };
+    const continuation = await driver.saveContinuation({
+      ...inputs,
+      sheets: [ownStock, sheet],
+    });
+
+    expect(await listQuoteLines(continuation, inputs)).toMatchObject([
+      { kind: "material", qty: 1, unitCostMinor: 4000 },
+      { kind: "material", qty: 1, unitCostMinor: 1000 },
+      { kind: "labour" },
+    ]);
   });
 
   it("charges the band of every part", async () => {

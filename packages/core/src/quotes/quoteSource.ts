@@ -4,8 +4,13 @@ import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
 import type { Stock } from "@sheetwright/solver/model/stock";
 import { isSameSheet } from "../materials/library";
 import type { Project } from "../records/project";
-import type { RunContent, RunSnapshot } from "../records/runContent";
+import type {
+  RunContent,
+  RunSnapshot,
+  SnapshotSheet,
+} from "../records/runContent";
 import type { RunGroup, StoredRun } from "../recuts/loadRunGroup";
+import { findSameStock } from "../recuts/remainingStock";
 import { type ResolvedLayout, resolveLayouts } from "../runs/resolveLayouts";
 import { computeSheetFigures, type SheetFigures } from "../runs/runFigures";
 import { isActiveSheet } from "../workshop/cutSheets";
@@ -29,7 +34,10 @@ export interface QuoteSource {
 }
 
 /** A remnant takes the first priced sheet of its material. */
-function findPricingSheet({ sheets }: RunSnapshot, stock: Stock): JobSheet {
+function findPricingSheet(
+  { sheets }: RunSnapshot,
+  stock: Stock,
+): SnapshotSheet {
   const candidates = sheets.filter((sheet) =>
     stock.remnantId
       ? getMaterialKey(sheet) === stock.materialKey
@@ -41,6 +49,15 @@ function findPricingSheet({ sheets }: RunSnapshot, stock: Stock): JobSheet {
   );
 }
 
+/** Several rows can have the material and size of `oldSheet` at different prices, so its own row comes first. */
+function findCurrentSheet(
+  { sheets }: RunSnapshot,
+  oldSheet: SnapshotSheet,
+): SnapshotSheet | undefined {
+  const candidates = sheets.filter((sheet) => isSameSheet(sheet, oldSheet));
+  return findSameStock(candidates, oldSheet) ?? candidates.at(0);
+}
+
 /** Returns the started sheets of the runs that the group's run continues, at its prices where it still has them. */
 function listEarlierLayouts({ run, linkedRuns }: RunGroup): PricedLayout[] {
   return linkedRuns
@@ -49,9 +66,7 @@ function listEarlierLayouts({ run, linkedRuns }: RunGroup): PricedLayout[] {
     .flatMap(({ sheets, content }, runIndex) =>
       sheets.filter(isActiveSheet).map(({ layout }) => {
         const oldSheet = findPricingSheet(content.snapshot, layout.stock);
-        const currentSheet = run.content.snapshot.sheets.find((sheet) =>
-          isSameSheet(sheet, oldSheet),
-        );
+        const currentSheet = findCurrentSheet(run.content.snapshot, oldSheet);
         const pricingSheet = currentSheet ?? {
           ...oldSheet,
           id: `${oldSheet.id}-${runIndex}`,

@@ -129,6 +129,7 @@ export const runContentSchema = z.object({
 
 export type RunContent = z.infer<typeof runContentSchema>;
 export type RunSnapshot = RunContent["snapshot"];
+export type SnapshotSheet = z.infer<typeof snapshotSheetSchema>;
 export type SnapshotPart = z.infer<typeof snapshotPartSchema>;
 export type SnapshotBand = z.infer<typeof snapshotBandSchema>;
 export type Recut = z.infer<typeof recutSchema>;

@@ -2,12 +2,10 @@ import { sumBy } from "@sheetwright/solver/collections";
 import { getMaterialKey } from "@sheetwright/solver/model/materialKey";
 import type { Stock } from "@sheetwright/solver/model/stock";
 import { isSameSheet } from "../materials/library";
-import type { RunSnapshot } from "../records/runContent";
+import type { SnapshotSheet } from "../records/runContent";
 import { isActiveSheet } from "../workshop/cutSheets";
 import type { CuttingRun } from "../workshop/cuttingRun";
 import type { RunGroup, StoredRun } from "./loadRunGroup";
-
-type SnapshotSheet = RunSnapshot["sheets"][number];
 
 /** Returns one entry for each physical sheet that `runs` cut. */
 function listPlannedStock(runs: readonly CuttingRun[]): Stock[] {
@@ -31,12 +29,18 @@ function isSameStock(first: SnapshotSheet, second: SnapshotSheet): boolean {
     : first.sortIndex === second.sortIndex && isSameSheet(first, second);
 }
 
-function countUsedSheets(stockSheet: SnapshotSheet, run: StoredRun): number {
-  const matches = run.content.snapshot.sheets.filter((sheet) =>
-    isSameStock(sheet, stockSheet),
-  );
+/** Returns the row of `sheets` that is `stockSheet` at another time. */
+export function findSameStock(
+  sheets: readonly SnapshotSheet[],
+  stockSheet: SnapshotSheet,
+): SnapshotSheet | undefined {
+  const matches = sheets.filter((sheet) => isSameStock(sheet, stockSheet));
   // Two devices can add equal rows with the same `sortIndex`.
-  const match = matches.find(({ id }) => id === stockSheet.id) ?? matches.at(0);
+  return matches.find(({ id }) => id === stockSheet.id) ?? matches.at(0);
+}
+
+function countUsedSheets(stockSheet: SnapshotSheet, run: StoredRun): number {
+  const match = findSameStock(run.content.snapshot.sheets, stockSheet);
   return listPlannedStock([run]).filter(
     ({ stockSheetId }) => stockSheetId === match?.id,
   ).length;
