@@ -2,10 +2,10 @@ import { pick } from "es-toolkit/object/pick";
 import { describe, expect, it } from "vitest";
 import { getFieldGroup } from "../records/changes";
 import { ENTITIES } from "../records/entities";
-import { createProjectInputs } from "../test/factories";
+import { createProjectInputs, openRecordStore } from "../test/factories";
 import { createConflict } from "../test/syncFactories";
 import { describeFieldGroup } from "./conflictFields";
-import { buildRestoreChanges, describeConflict } from "./conflicts";
+import { describeConflict, loadRestoreChanges } from "./conflicts";
 
 const FORMAT = { unit: "cm", currency: "USD" };
 const inputs = createProjectInputs();
@@ -65,16 +65,20 @@ describe("describeFieldGroup", () => {
   );
 });
 
-describe("buildRestoreChanges", () => {
-  it("undeletes the record of a deletion conflict", () => {
+describe("loadRestoreChanges", () => {
+  it("undeletes the record of a deletion conflict", async () => {
     const conflict = createConflict(inputs, {
       kind: "deletion",
       replacedValues: { deletedAt: null },
     });
-    const [change] = buildRestoreChanges(conflict, {
-      ...part,
-      deletedAt: part.createdAt,
-    });
+    const [change] = await loadRestoreChanges(
+      await openRecordStore(),
+      conflict,
+      {
+        ...part,
+        deletedAt: part.createdAt,
+      },
+    );
     expect(change).toMatchObject({
       entityId: part.id,
       parentId: inputs.project.id,

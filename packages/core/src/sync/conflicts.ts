@@ -6,7 +6,9 @@ import { SYNC_CONFLICTS } from "../records/collections";
 import type { Collection, EntityRecord } from "../records/entities";
 import { getParentType } from "../records/hierarchy";
 import type { FieldValues, RecordChange } from "../records/operation";
+import type { RecordStore } from "../records/recordStore";
 import type { SyncConflict } from "../records/syncConflict";
+import { loadProjectClaimChanges } from "../remnants/reclaimRemnants";
 import { formatMaterial } from "../units/formatMaterial";
 import { describeFieldGroup, type ValueFormat } from "./conflictFields";
 
@@ -70,17 +72,21 @@ export function buildKeepChanges(conflict: SyncConflict): RecordChange[] {
   return [buildDeleteChange(SYNC_CONFLICTS, conflict, new Date())];
 }
 
-/** Returns the changes that resolve `conflict` and write the replaced values back to `record`. */
-export function buildRestoreChanges(
+/** Resolves to the changes that resolve `conflict` and write the replaced values back to `record`. */
+export async function loadRestoreChanges(
+  store: RecordStore,
   conflict: SyncConflict,
   record: EntityRecord,
-): RecordChange[] {
+): Promise<RecordChange[]> {
+  const restoresProject =
+    conflict.kind === "deletion" && conflict.entityType === "project";
   return [
     buildUpdateChange(
       getConflictCollection(conflict),
       record,
       conflict.replacedValues,
     ),
+    ...(restoresProject ? await loadProjectClaimChanges(store, record.id) : []),
     ...buildKeepChanges(conflict),
   ];
 }

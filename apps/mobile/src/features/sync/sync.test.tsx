@@ -1,5 +1,6 @@
 import {
   PROJECTS,
+  REMNANTS,
   SYNC_CONFLICTS,
 } from "@sheetwright/core/records/collections";
 import { saveRun } from "@sheetwright/core/runs/saveRun";
@@ -11,14 +12,21 @@ import {
   createProject,
   createProjectInputs,
 } from "@sheetwright/core/test/factories";
+import { createRunDriver } from "@sheetwright/core/test/recutFactories";
 import { createUnsavedRun } from "@sheetwright/core/test/runFactories";
 import {
   createConflict,
   createSyncedDevice,
   editFirstPart,
 } from "@sheetwright/core/test/syncFactories";
+import {
+  createRemnant,
+  createRemnantContent,
+} from "@sheetwright/core/test/workshopFactories";
+import { buildStartChanges } from "@sheetwright/core/workshop/workshopChanges";
 import { focusManager } from "@tanstack/react-query";
 import { act, screen } from "@testing-library/react-native";
+import { deleteProject } from "@/features/projects/actions/updateProject";
 import { createProjectStorage } from "@/test/createProjectStorage";
 import { pressButton } from "@/test/editorSteps";
 import { renderApp } from "@/test/renderApp";
@@ -193,6 +201,41 @@ describe("a conflict", () => {
       await screen.findByRole("button", { name: expectedPartName }),
     ).toBeOnTheScreen();
     expect(screen.queryByText("1 conflicting edit")).not.toBeOnTheScreen();
+  });
+
+  it("returns its remnants to a started project that it restores", async () => {
+    const device = await createSyncedDevice();
+    const { store, inputs, workspace } = device;
+    const remnant = createRemnant();
+    const content = createRemnantContent(remnant);
+    const run = createUnsavedRun(inputs, { content });
+    const driver = await createRunDriver({
+      inputs,
+      run,
+      remnants: [remnant],
+      store,
+    });
+    await store.commitChanges(buildStartChanges(await driver.loadRun()));
+    await deleteProject(store, inputs.project);
+    await device.engine.syncNow();
+    workspace.setRecord(
+      SYNC_CONFLICTS,
+      createConflict(inputs, {
+        kind: "deletion",
+        entityType: "project",
+        entityId: inputs.project.id,
+        replacedValues: { deletedAt: null },
+      }),
+    );
+    const { user } = await renderDevice(device);
+    await pressButton(user, "Review");
+
+    await pressButton(user, "Restore Edited");
+
+    await store.reloadState();
+    expect(await store.loadRecords(REMNANTS)).toMatchObject([
+      { usedByRunId: run.id },
+    ]);
   });
 
   it("makes Calculate ask first", async () => {

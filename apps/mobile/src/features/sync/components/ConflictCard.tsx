@@ -3,9 +3,9 @@ import type { RecordChange } from "@sheetwright/core/records/operation";
 import type { SyncConflict } from "@sheetwright/core/records/syncConflict";
 import {
   buildKeepChanges,
-  buildRestoreChanges,
   describeConflict,
   getConflictCollection,
+  loadRestoreChanges,
 } from "@sheetwright/core/sync/conflicts";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -42,8 +42,10 @@ export function ConflictCard({
     bands,
   });
 
-  function commitChanges(changes: RecordChange[]): void {
-    void runUserAction(() => store.commitChanges(changes));
+  function commitChanges(
+    changes: RecordChange[] | Promise<RecordChange[]>,
+  ): void {
+    void runUserAction(async () => store.commitChanges(await changes));
   }
 
   return (
@@ -66,7 +68,9 @@ export function ConflictCard({
       <ConflictVersionRow
         text={description.replacedText}
         authorId={conflict.replacedBy}
-        onSelect={() => commitChanges(buildRestoreChanges(conflict, record))}
+        onSelect={() =>
+          commitChanges(loadRestoreChanges(store, conflict, record))
+        }
       />
     </Card>
   );
