@@ -30,6 +30,8 @@ test("after a change of currency", async ({ page }) => {
   await page.goto("/account");
   await tapButton(page, /^Currency/);
   await page.getByText("Euro", { exact: true }).tap();
+  await captureState(page, "currency-changed", "Prices are now in EUR");
+  await tapButton(page, "OK");
   await page.getByRole("button", { name: /^Currency.*EUR/ }).waitFor();
   await page.goto(quoteUrl);
   await captureState(page, "quote-other-currency", "Priced in GBP");

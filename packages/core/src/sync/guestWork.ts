@@ -1,12 +1,16 @@
 import { isRunUpload } from "../api/sync";
 import { listPendingCalculations } from "../plans/calculations";
 import { listRestorableProjects } from "../projects/deletedProjects";
-import { PROJECTS } from "../records/collections";
+import { PROJECTS, WORKSPACE_SETTINGS } from "../records/collections";
 import type { SyncOperation } from "../records/operation";
 import { isLiveRecord } from "../records/recordMetadata";
 import { RecordStore } from "../records/recordStore";
 import { GUEST_NAMESPACE } from "./namespaces";
-import { listOperations, removeOperations } from "./outboxOperations";
+import {
+  listOperations,
+  removeOperations,
+  replaceOperations,
+} from "./outboxOperations";
 import { findProjectId, loadAncestors } from "./projectOwnership";
 import type { SyncDevice } from "./syncSession";
 
@@ -59,6 +63,25 @@ export async function purgeExpiredGuestProjects(
 }
 
 /**
+ * Merges the guest's changes of currency into the creation of the settings, which a workspace
+ * that has settings ignores. As updates they would put all of its prices in another currency.
+ */
+async function mergeCurrencyChanges(store: RecordStore): Promise<void> {
+  const currency = (await store.loadRecords(WORKSPACE_SETTINGS)).at(
+    0,
+  )?.currency;
+  await replaceOperations(store, (operation) => {
+    const { entityType, previousValues, changedValues } = operation;
+    if (entityType !== "workspaceSettings" || !changedValues.currency)
+      return operation;
+    if (previousValues !== null) return null;
+    return changedValues.currency === currency
+      ? operation
+      : { ...operation, changedValues: { ...changedValues, currency } };
+  });
+}
+
+/**
  * Moves the guest's outbox and run contents to `namespace`, with the same IDs. It must complete
  * before that workspace syncs. Repeating it after a crash completes the move and adds nothing.
  */
@@ -71,7 +94,9 @@ export async function adoptGuestWork(
   );
   if (guestKeys.length === 0) return;
 
-  await recordTrialRun(await openGuestStore(device));
+  const guestStore = await openGuestStore(device);
+  await recordTrialRun(guestStore);
+  await mergeCurrencyChanges(guestStore);
   await device.tabs.runExclusive(GUEST_NAMESPACE, () =>
     device.tabs.runExclusive(namespace, () =>
       device.documents.moveDocuments(`${GUEST_NAMESPACE}/`, `${namespace}/`),

@@ -8,21 +8,22 @@ export function listOperations(
 }
 
 /**
- * Removes the operations for which `shouldRemove` is true from the outbox, oldest first. Entries
- * are immutable, so a new entry with the same sequence number takes an entry's other operations.
+ * Replaces each operation of the outbox, oldest first, with the result of `mapOperation`; null removes
+ * it. Entries are immutable, so a new entry with the same sequence number replaces a changed one.
  */
-export async function removeOperations(
+export async function replaceOperations(
   store: RecordStore,
-  shouldRemove: (operation: SyncOperation) => boolean,
+  mapOperation: (operation: SyncOperation) => SyncOperation | null,
 ): Promise<void> {
-  if (!listOperations(store.state.getState().outbox).some(shouldRemove)) return;
+  const isChanged = ({ operations }: OutboxEntry): boolean =>
+    operations.some((operation) => mapOperation(operation) !== operation);
+  if (!store.state.getState().outbox.some(isChanged)) return;
 
   await store.updateStorage(async (storage, { outbox }) => {
-    for (const entry of outbox) {
-      const operations = entry.operations.filter(
-        (operation) => !shouldRemove(operation),
-      );
-      if (operations.length === entry.operations.length) continue;
+    for (const entry of outbox.filter(isChanged)) {
+      const operations = entry.operations
+        .map(mapOperation)
+        .filter((operation) => operation !== null);
       if (operations.length > 0) {
         await storage.outbox.writeEntry({
           ...entry,
@@ -33,4 +34,13 @@ export async function removeOperations(
       await storage.outbox.removeEntry(entry);
     }
   });
+}
+
+export function removeOperations(
+  store: RecordStore,
+  shouldRemove: (operation: SyncOperation) => boolean,
+): Promise<void> {
+  return replaceOperations(store, (operation) =>
+    shouldRemove(operation) ? null : operation,
+  );
 }

@@ -1,10 +1,16 @@
 import { uniq } from "es-toolkit/array/uniq";
 import { buildCreateChange } from "../records/changes";
-import { BANDS, MATERIALS, REMNANTS } from "../records/collections";
+import {
+  BANDS,
+  MATERIALS,
+  REMNANTS,
+  WORKSPACE_SETTINGS,
+} from "../records/collections";
 import type { Collection } from "../records/entities";
 import type { RecordChange, SyncOperation } from "../records/operation";
 import { isLiveRecord } from "../records/recordMetadata";
 import type { RecordStore } from "../records/recordStore";
+import { buildCreateSettingsChange } from "../records/settingsChanges";
 import type { DocumentStore } from "../storage/documentStore";
 import { ignoreCorruption } from "../storage/storageError";
 import {
@@ -113,7 +119,14 @@ export async function copyUnsyncedWork(
 ): Promise<void> {
   await source.store.reloadState();
   const { libraryChanges, localCopies } = await loadRemovedWorkspace(source);
-  await target.commitChanges(libraryChanges);
+  const settings = await source.store
+    .loadRecords(WORKSPACE_SETTINGS)
+    .catch(ignoreCorruption);
+  await target.commitChanges([
+    // A workspace without a currency takes that of the copied prices.
+    ...(settings ?? []).map(buildCreateSettingsChange),
+    ...libraryChanges,
+  ]);
   await documents.moveDocuments(
     getQuoteDraftPrefix(source.store.namespace),
     getQuoteDraftPrefix(target.namespace),

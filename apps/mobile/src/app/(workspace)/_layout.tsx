@@ -1,6 +1,7 @@
 import { isActiveSession } from "@sheetwright/core/session/session";
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
+import { CurrencyChangeDialog } from "@/features/account/components/CurrencyChangeDialog";
 import { ForcedSignIn } from "@/features/auth/components/ForcedSignIn";
 import { SignInRedirect } from "@/features/auth/components/SignInRedirect";
 import { useScreenStore } from "@/features/auth/hooks/useScreenStore";
@@ -55,6 +56,7 @@ export default function WorkspaceLayout(): ReactElement | null {
         />
       </Stack>
       <RemovedWorkspaceDialog />
+      <CurrencyChangeDialog />
       {session?.kind === "expired" && <ForcedSignIn />}
     </RecordStoreContext>
   );

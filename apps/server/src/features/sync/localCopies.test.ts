@@ -8,6 +8,7 @@ import {
   PROJECTS,
   REMNANTS,
 } from "@sheetwright/core/records/collections";
+import { buildCreateSettingsChange } from "@sheetwright/core/records/settingsChanges";
 import { saveRun } from "@sheetwright/core/runs/saveRun";
 import { saveFailureAsCopy } from "@sheetwright/core/sync/failures";
 import { createQuoteContent } from "@sheetwright/core/test/quoteFactories";
@@ -37,6 +38,9 @@ async function createUnsyncedWork(user) {
   const { engine, store, storage } = await openSyncDevice(connection, {
     workspaceId,
   });
+  await store.commitChanges([
+    buildCreateSettingsChange({ currency: "GBP", paperSize: "a4" }),
+  ]);
   const inputs = await commitProject(store);
   const runs = [createUnsavedRun(inputs), createUnsavedRun(inputs)];
   await saveRun(store, runs[0]);
@@ -110,6 +114,7 @@ describe.each([
   it.each([
     ["run", [{ number: 1 }, { number: 2 }]],
     ["cutMark", [{ cutOrder: 1 }]],
+    ["workspaceSettings", [{ currency: "GBP" }]],
     ["quote", [{ customer: "Anna Harlow" }]],
     ["remnant", [{ location: "Rack 2" }]],
   ])("brings each %s to the server", async (entityType, expectedRecords) => {

@@ -1,7 +1,14 @@
 import { saveQuote } from "@sheetwright/core/quotes/quoteDrafts";
-import { buildCreateChange } from "@sheetwright/core/records/changes";
-import { BANDS } from "@sheetwright/core/records/collections";
+import {
+  buildCreateChange,
+  buildUpdateChange,
+} from "@sheetwright/core/records/changes";
+import {
+  BANDS,
+  WORKSPACE_SETTINGS,
+} from "@sheetwright/core/records/collections";
 import { NO_BAND_EDGES } from "@sheetwright/core/records/part";
+import { buildCreateSettingsChange } from "@sheetwright/core/records/settingsChanges";
 import { createBand, openRecordStore } from "@sheetwright/core/test/factories";
 import { createMemoryKeyValueStore } from "@sheetwright/core/test/memoryKeyValueStore";
 import { createQuoteContent } from "@sheetwright/core/test/quoteFactories";
@@ -50,17 +57,21 @@ async function createGuestJob() {
   return storage;
 }
 
+async function adoptAndSync(user: TestUser, storage) {
+  const account = await user.getAccount();
+  const { engine } = await openSyncDevice(
+    { baseUrl: server.url, token: user.token, account },
+    { storage },
+  );
+  await engine.syncNow();
+  engine.stopSyncing();
+}
+
 describe("a guest who signs in during a job", () => {
   let user: TestUser;
   beforeAll(async () => {
     user = await server.signIn();
-    const account = await user.getAccount();
-    const { engine } = await openSyncDevice(
-      { baseUrl: server.url, token: user.token, account },
-      { storage: await createGuestJob() },
-    );
-    await engine.syncNow();
-    engine.stopSyncing();
+    await adoptAndSync(user, await createGuestJob());
   });
 
   it.each([
@@ -93,6 +104,38 @@ describe("a guest who signs in during a job", () => {
 
   it("uses none of the monthly quota", async () => {
     expect((await user.getEntitlement()).monthlyCalcCount).toBe(0);
+  });
+});
+
+describe("a guest who changed the currency from USD to EUR", () => {
+  const createDollarSettings = buildCreateSettingsChange({
+    currency: "USD",
+    paperSize: "letter",
+  });
+
+  async function signInGuest(user: TestUser) {
+    const storage = createMemoryKeyValueStore();
+    const store = await openRecordStore(storage);
+    await store.commitChanges([createDollarSettings]);
+    const [settings] = await store.loadRecords(WORKSPACE_SETTINGS);
+    await store.commitChanges([
+      buildUpdateChange(WORKSPACE_SETTINGS, settings, { currency: "EUR" }),
+    ]);
+    await adoptAndSync(user, storage);
+    return user.pullRecords("workspaceSettings");
+  }
+
+  it("brings it to a new account", async () => {
+    expect(await signInGuest(await server.signIn())).toMatchObject([
+      { currency: "EUR" },
+    ]);
+  });
+
+  it("leaves the prices of an existing account in USD", async () => {
+    const user = await server.signIn();
+    await user.pushChanges([createDollarSettings]);
+
+    expect(await signInGuest(user)).toMatchObject([{ currency: "USD" }]);
   });
 });
 

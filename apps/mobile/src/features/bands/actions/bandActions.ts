@@ -8,6 +8,7 @@ import { BANDS } from "@sheetwright/core/records/collections";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import { runUserAction } from "@/lib/runUserAction";
 import { deleteWithUndo } from "@/records/deleteWithUndo";
+import { commitWithSettings } from "@/records/workspaceSettings";
 
 // Each action shows its own failure and resolves to whether it was saved.
 
@@ -17,7 +18,7 @@ export function addBand(
   bandId: string = store.createId(),
 ): Promise<boolean> {
   return runUserAction(() =>
-    store.commitChanges([buildCreateChange(BANDS, bandId, draft)]),
+    commitWithSettings(store, [buildCreateChange(BANDS, bandId, draft)]),
   );
 }
 

@@ -11,6 +11,7 @@ import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import { showToast } from "@/components/showToast";
 import { runUserAction } from "@/lib/runUserAction";
 import { deleteWithUndo } from "@/records/deleteWithUndo";
+import { commitWithSettings } from "@/records/workspaceSettings";
 
 // Each action shows its own failure and resolves to whether it was saved.
 
@@ -19,7 +20,7 @@ export function addMaterial(
   draft: SheetDraft,
 ): Promise<boolean> {
   return runUserAction(() =>
-    store.commitChanges([
+    commitWithSettings(store, [
       buildCreateChange(MATERIALS, store.createId(), draft),
     ]),
   );

@@ -11,18 +11,15 @@ import type { Project } from "@sheetwright/core/records/project";
 import { isLiveRecord } from "@sheetwright/core/records/recordMetadata";
 import type { RecordStore } from "@sheetwright/core/records/recordStore";
 import type { LengthUnit } from "@sheetwright/core/units/lengthUnit";
-import { buildMissingSettingsChanges } from "@/records/workspaceSettings";
+import { commitWithSettings } from "@/records/workspaceSettings";
 
-/** Commits the `changes` that create the project `projectId`. The first project fixes the workspace's currency. */
+/** Commits the `changes` that create the project `projectId`. */
 export async function commitNewProject(
   store: RecordStore,
   projectId: string,
-  changes: readonly RecordChange[],
+  changes: RecordChange[],
 ): Promise<void> {
-  await store.commitChanges([
-    ...(await buildMissingSettingsChanges(store)),
-    ...changes,
-  ]);
+  await commitWithSettings(store, changes);
   // The editor then opens without a loading state.
   await store.preloadCollections(listDetailCollections(projectId));
 }
