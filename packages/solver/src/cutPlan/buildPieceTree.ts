@@ -1,23 +1,21 @@
-import {
-  type Axis,
-  type Box,
-  getCrossAxis,
-  type Interval,
-} from "../geometry/box";
+import { type Axis, type Box, getCrossAxis } from "../geometry/box";
 import type { SheetGeometry } from "../geometry/sheetGeometry";
 import { avoidThinStrips } from "./avoidThinStrips";
+import {
+  type BlockGroup,
+  extractGroupBlocks,
+  indexGroup,
+  splitGroup,
+} from "./blockGroup";
 import type { Block, SortedBlocks } from "./blocks";
 import { createPiece, type Piece, splitPiece } from "./pieceTree";
 import { hasGap } from "./sheetPlan";
-import {
-  findStrips,
-  mergeAlignedStrips,
-  partitionBlocks,
-  type Strip,
-} from "./strips";
+import { findStrips, mergeAlignedStrips, type Strip } from "./strips";
 
 const TRIM_STAGE = 0;
 const TRIM_AXIS_ORDER = ["y", "x"] as const;
+/** A layout with fewer stages does not repay the block trees. */
+const FIRST_TREE_STAGE = 4;
 
 interface SplitStrategy {
   /** The axis that the cuts of stage 1 divide. */
@@ -33,13 +31,10 @@ type PieceTreeResult =
   /** `blocks` lie on one piece that the strategy cannot cut any further. */
   | { root: null; hasMergedStrips: boolean; blocks: readonly Block[] };
 
-/** A piece that holds `blocks` and whose next cuts divide `axis`. */
+/** A piece that holds `group` and whose next cuts divide `axis`. */
 interface PendingPiece {
   piece: Piece;
-  /** Sorted on `axis`. */
-  blocks: readonly Block[];
-  /** `blocks` sorted on the cross axis, so that no stage has to sort. */
-  crossBlocks: readonly Block[];
+  group: BlockGroup;
   axis: Axis;
   stage: number;
 }
@@ -61,30 +56,24 @@ function cutTrim(root: Piece, usableBox: Box): Piece {
 
 /** Cuts `piece` at both ends of every strip and returns the strips' pieces. */
 function cutStrips(
-  { piece, crossBlocks, axis, stage }: PendingPiece,
+  { piece, axis, stage }: PendingPiece,
   strips: readonly Strip[],
-): PendingPiece[] {
-  const nextBlocks = partitionBlocks(crossBlocks, strips, axis);
-  const nextAxis = getCrossAxis(axis);
+): Piece[] {
+  const stripPieces: Piece[] = [];
   let remainder = piece;
-  return strips.map(({ start, end, blocks }, index) => {
+  for (const { start, end } of strips) {
     if (hasGap(remainder.box[axis].start, start)) {
       remainder = splitPiece(remainder, axis, start, stage).after;
     }
-    let stripPiece = remainder;
     if (hasGap(end, remainder.box[axis].end)) {
-      const split = splitPiece(remainder, axis, end, stage);
-      stripPiece = split.before;
-      remainder = split.after;
+      const { before, after } = splitPiece(remainder, axis, end, stage);
+      stripPieces.push(before);
+      remainder = after;
+    } else {
+      stripPieces.push(remainder);
     }
-    return {
-      piece: stripPiece,
-      blocks: nextBlocks[index],
-      crossBlocks: blocks,
-      axis: nextAxis,
-      stage: stage + 1,
-    };
-  });
+  }
+  return stripPieces;
 }
 
 function planStrips(
@@ -93,20 +82,25 @@ function planStrips(
   { minPieceSize }: SheetGeometry,
   { mergesStrips }: SplitStrategy,
 ): Strip[] {
-  const strips = mergesStrips
-    ? mergeAlignedStrips(tightStrips, piece.box[getCrossAxis(axis)])
-    : tightStrips;
+  const strips =
+    mergesStrips && tightStrips.length > 1
+      ? mergeAlignedStrips(tightStrips, piece.box[getCrossAxis(axis)])
+      : tightStrips;
   return minPieceSize > 0
     ? avoidThinStrips(strips, axis, piece.box[axis], minPieceSize)
     : strips;
 }
 
-function fillsInterval(inner: Interval, outer: Interval): boolean {
-  return !hasGap(outer.start, inner.start) && !hasGap(inner.end, outer.end);
-}
-
-function fillsPiece({ box }: Block, piece: Piece): boolean {
-  return fillsInterval(box.x, piece.box.x) && fillsInterval(box.y, piece.box.y);
+/** Returns whether `group` is a single block that fills `piece`. */
+function isPieceFinished({ piece, group }: PendingPiece): boolean {
+  if (group.blocks.length !== 1 || group.longestStrip) return false;
+  const { x, y } = group.blocks[0].box;
+  return !(
+    hasGap(piece.box.x.start, x.start) ||
+    hasGap(x.end, piece.box.x.end) ||
+    hasGap(piece.box.y.start, y.start) ||
+    hasGap(y.end, piece.box.y.end)
+  );
 }
 
 /** Frees the disjoint `blocks` with edge-to-edge cuts, alternating the axis at each stage. */
@@ -117,33 +111,50 @@ export function buildPieceTree(
 ): PieceTreeResult {
   const root = createPiece(sheet.sheetBox);
   const usablePiece = cutTrim(root, sheet.usableBox);
-  const axis = strategy.firstAxis;
+  const { firstAxis } = strategy;
   const stack: PendingPiece[] = [
     {
       piece: usablePiece,
-      blocks: blocks[axis],
-      crossBlocks: blocks[getCrossAxis(axis)],
-      axis,
+      group: {
+        blocks: blocks[firstAxis],
+        crossBlocks: blocks[getCrossAxis(firstAxis)],
+        longestStrip: null,
+      },
+      axis: firstAxis,
       stage: 1,
     },
   ];
+  // `avoidThinStrips` reads every block of a strip, so it cannot work on trees.
+  const firstTreeStage = sheet.minPieceSize > 0 ? Infinity : FIRST_TREE_STAGE;
 
   let hasMergedStrips = false;
   for (let pending = stack.pop(); pending; pending = stack.pop()) {
-    const { piece } = pending;
-    if (pending.blocks.length === 1 && fillsPiece(pending.blocks[0], piece)) {
-      piece.placementIndex = pending.blocks[0].placementIndex;
+    const { piece, axis, stage } = pending;
+    if (isPieceFinished(pending)) {
+      piece.placementIndex = pending.group.blocks[0].placementIndex;
       continue;
     }
 
-    const tightStrips = findStrips(pending.blocks, pending.axis);
+    const group =
+      stage < firstTreeStage ? pending.group : indexGroup(pending.group, axis);
+    const tightStrips = findStrips(group.blocks, axis);
     const strips = planStrips(pending, tightStrips, sheet, strategy);
     hasMergedStrips ||= strips.length < tightStrips.length;
     const stripPieces = cutStrips(pending, strips);
-    if (!piece.split || pending.stage > strategy.maxStage) {
-      return { root: null, hasMergedStrips, blocks: pending.blocks };
+    if (!piece.split || stage > strategy.maxStage) {
+      return { root: null, hasMergedStrips, blocks: extractGroupBlocks(group) };
     }
-    for (const stripPiece of stripPieces) stack.push(stripPiece);
+
+    const stripGroups = splitGroup(group, strips, axis);
+    const nextAxis = getCrossAxis(axis);
+    for (let index = 0; index < strips.length; index++) {
+      stack.push({
+        piece: stripPieces[index],
+        group: stripGroups[index],
+        axis: nextAxis,
+        stage: stage + 1,
+      });
+    }
   }
   return { root, hasMergedStrips };
 }

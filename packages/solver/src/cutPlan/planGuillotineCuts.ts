@@ -7,7 +7,7 @@ import {
 } from "../geometry/box";
 import type { SheetGeometry } from "../geometry/sheetGeometry";
 import {
-  type Block,
+  addOffcutBlock,
   createPartBlocks,
   type SortedBlocks,
   sortBlocks,
@@ -91,18 +91,12 @@ function listPieceTrees(
 
 function findBestTree(
   sheet: SheetGeometry,
-  blocks: readonly Block[],
+  blocks: SortedBlocks,
   { firstAxes, maxStage }: StageLimits,
 ): RankedTree | null {
-  const sortedBlocks = sortBlocks(blocks);
   let bestTree: RankedTree | null = null;
   for (const firstAxis of firstAxes) {
-    for (const root of listPieceTrees(
-      sheet,
-      sortedBlocks,
-      firstAxis,
-      maxStage,
-    )) {
+    for (const root of listPieceTrees(sheet, blocks, firstAxis, maxStage)) {
       const tree = rankTree(root, sheet);
       if (!bestTree || compareTrees(tree, bestTree) < 0) bestTree = tree;
     }
@@ -134,7 +128,7 @@ export function planGuillotineCuts(
   partBoxes: readonly Box[],
   limits: StageLimits,
 ): SheetPlan | null {
-  const partBlocks = createPartBlocks(partBoxes);
+  const partBlocks = sortBlocks(createPartBlocks(partBoxes));
   const baseTree = findBestTree(sheet, partBlocks, limits);
   if (!baseTree) return null;
 
@@ -145,11 +139,7 @@ export function planGuillotineCuts(
     )
     .slice(0, MAX_OFFCUT_CANDIDATE_COUNT);
   for (const box of candidates) {
-    const tree = findBestTree(
-      sheet,
-      [...partBlocks, { box, placementIndex: null }],
-      limits,
-    );
+    const tree = findBestTree(sheet, addOffcutBlock(partBlocks, box), limits);
     if (tree) return convertTreeToPlan(tree, sheet.kerf);
   }
   return convertTreeToPlan(baseTree, sheet.kerf);

@@ -1,10 +1,8 @@
+import { sortDescending } from "../collections";
 import type { Box } from "../geometry/box";
-import { convertMmToUnits } from "../geometry/fixedPoint";
+import { convertMmToUnits, convertUnitsToMm } from "../geometry/fixedPoint";
 import { findFreeBoxes } from "../geometry/freeBoxes";
-import {
-  convertBoxToRectangle,
-  type SheetGeometry,
-} from "../geometry/sheetGeometry";
+import type { SheetGeometry } from "../geometry/sheetGeometry";
 import { subtractObstacle } from "../geometry/subtractObstacle";
 import type { Rectangle } from "../model/layout";
 
@@ -12,12 +10,15 @@ import type { Rectangle } from "../model/layout";
 export const MIN_REUSABLE_OFFCUT_MM = 100;
 
 /** Returns the area of `offcut` in mm², or 0 when it is too small to keep. */
-export function getReusableArea({ w, h }: Rectangle): number {
+export function getReusableArea({ w, h }: Pick<Rectangle, "w" | "h">): number {
   return Math.min(w, h) >= MIN_REUSABLE_OFFCUT_MM ? w * h : 0;
 }
 
-export function getReusableBoxArea(box: Box, kerf: number): number {
-  return getReusableArea(convertBoxToRectangle(box, kerf));
+export function getReusableBoxArea({ x, y }: Box, kerf: number): number {
+  return getReusableArea({
+    w: convertUnitsToMm(x.end - x.start - kerf),
+    h: convertUnitsToMm(y.end - y.start - kerf),
+  });
 }
 
 function getMinPaddedSide(kerf: number): number {
@@ -25,10 +26,7 @@ function getMinPaddedSide(kerf: number): number {
 }
 
 function sortByDescendingArea(boxes: Box[], kerf: number): Box[] {
-  return boxes.sort(
-    (first, second) =>
-      getReusableBoxArea(second, kerf) - getReusableBoxArea(first, kerf),
-  );
+  return sortDescending(boxes, (box) => getReusableBoxArea(box, kerf));
 }
 
 /** Returns the maximal reusable regions that hold no part, largest first. They can overlap. */

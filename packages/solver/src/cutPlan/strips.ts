@@ -51,7 +51,6 @@ export function partitionBlocks(
   strips: readonly Strip[],
   axis: Axis,
 ): (readonly Block[])[] {
-  if (strips.length === 1) return [blocks];
   if (strips.length === blocks.length)
     return strips.map((strip) => strip.blocks);
   const groups = strips.map((): Block[] => []);
@@ -87,7 +86,6 @@ export function mergeAlignedStrips(
   strips: Strip[],
   crossInterval: Interval,
 ): Strip[] {
-  if (strips.length === 1) return strips;
   const mergedStrips: Strip[] = [];
   for (const strip of strips) {
     const previous = mergedStrips.at(-1);

@@ -38,17 +38,17 @@ export function findIntersections(boxes: readonly Box[]): [number, number][] {
     if (pairs.length >= MAX_INTERSECTION_COUNT) break;
 
     const startIndex = searchFrontier(frontier, entry.box.y.start);
+    const intersecting: IndexedBox[] = [];
     let endIndex = startIndex;
-    while (
-      endIndex < frontier.length &&
-      frontier[endIndex].box.y.start < entry.box.y.end
-    )
-      endIndex++;
+    for (; endIndex < frontier.length; endIndex++) {
+      const other = frontier[endIndex];
+      if (other.box.y.start >= entry.box.y.end) break;
+      if (intersectsBox(other.box, entry.box)) intersecting.push(other);
+    }
+    for (const other of overflow) {
+      if (intersectsBox(other.box, entry.box)) intersecting.push(other);
+    }
 
-    const intersecting = frontier
-      .slice(startIndex, endIndex)
-      .concat(overflow)
-      .filter((other) => intersectsBox(other.box, entry.box));
     for (const { index } of intersecting) {
       pairs.push([Math.min(index, entry.index), Math.max(index, entry.index)]);
     }

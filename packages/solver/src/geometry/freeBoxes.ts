@@ -32,7 +32,8 @@ function listBoxesAbove(
     let { level } = skyline[index];
     // Each box is wider than the one before it and starts at a later y.
     while (end - level >= minSide) {
-      while (skyline[leftIndex - 1].level <= level) leftIndex--;
+      while (leftIndex > previousIndex && skyline[leftIndex - 1].level <= level)
+        leftIndex--;
       // The boxes that span `previousIndex` are already listed.
       if (leftIndex <= previousIndex) break;
       while (skyline[rightIndex + 1].level <= level) rightIndex++;

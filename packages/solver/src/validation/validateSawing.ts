@@ -1,4 +1,8 @@
-import { type Block, createPartBlocks, sortBlocks } from "../cutPlan/blocks";
+import {
+  createPartBlocks,
+  type SortedBlocks,
+  sortBlocks,
+} from "../cutPlan/blocks";
 import { buildPieceTree } from "../cutPlan/buildPieceTree";
 import { NO_STAGE_LIMITS, type StageLimits } from "../cutPlan/stageLimits";
 import { AXES, type Box } from "../geometry/box";
@@ -8,14 +12,12 @@ import type { SheetViolation } from "./layoutViolation";
 /** Returns the indices of a group of parts that no cuts within `limits` free, or null when all come free. */
 function findUncuttableParts(
   sheet: SheetGeometry,
-  partBoxes: readonly Box[],
+  blocks: SortedBlocks,
   { firstAxes, maxStage }: StageLimits,
 ): number[] | null {
-  const blocks = createPartBlocks(partBoxes);
-  const sortedBlocks = sortBlocks(blocks);
-  let smallestGroup: readonly Block[] = blocks;
+  let smallestGroup = blocks.x;
   for (const firstAxis of AXES.filter((axis) => firstAxes.includes(axis))) {
-    const result = buildPieceTree(sheet, sortedBlocks, {
+    const result = buildPieceTree(sheet, blocks, {
       firstAxis,
       maxStage,
       mergesStrips: false,
@@ -35,8 +37,16 @@ export function validateSawing(
   partBoxes: readonly Box[],
   limits: StageLimits,
 ): SheetViolation[] {
-  const uncuttableIndices = findUncuttableParts(sheet, partBoxes, limits);
+  const blocks = sortBlocks(createPartBlocks(partBoxes));
+  const uncuttableIndices = findUncuttableParts(sheet, blocks, limits);
   if (!uncuttableIndices) return [];
+
+  const hasConstraints =
+    sheet.minPieceSize > 0 ||
+    limits.maxStage < Infinity ||
+    limits.firstAxes.length < AXES.length;
+  if (!hasConstraints)
+    return [{ kind: "notGuillotine", placementIndices: uncuttableIndices }];
 
   const sheetWithoutBreakOff = { ...sheet, minPieceSize: 0 };
   const limitsWithoutFirstCut = {
@@ -51,7 +61,7 @@ export function validateSawing(
   for (const [kind, relaxedSheet, relaxedLimits] of relaxations) {
     const placementIndices = findUncuttableParts(
       relaxedSheet,
-      partBoxes,
+      blocks,
       relaxedLimits,
     );
     if (placementIndices) return [{ kind, placementIndices }];
