@@ -99,24 +99,6 @@ export function listReleasableRemnants(run: CuttingRun): RunRemnant[] {
   );
 }
 
-/**
- * Repeats the claim on the remnant of a sheet that has no mark yet. Commit it after the first
- * mark: the server accepts a teammate's release until that arrives.
- */
-export function buildClaimRenewalChanges(
-  run: CuttingRun,
-  sheetIndex: number,
-): RecordChange[] {
-  return listReleasableRemnants(run)
-    .filter((runRemnant) => runRemnant.sheetIndex === sheetIndex)
-    .map((runRemnant) =>
-      buildClaimChange(run, {
-        ...runRemnant,
-        remnant: { ...runRemnant.remnant, ...NO_CLAIM },
-      }),
-    );
-}
-
 export function buildReleaseChanges(run: CuttingRun): RecordChange[] {
   return listReleasableRemnants(run).map(({ remnant }) =>
     buildUpdateChange(REMNANTS, remnant, NO_CLAIM),

@@ -10,7 +10,6 @@ import {
 import type { RecordChange } from "../records/operation";
 import {
   buildClaimChanges,
-  buildClaimRenewalChanges,
   buildReleaseChanges,
 } from "../remnants/runRemnants";
 import {
@@ -64,7 +63,6 @@ function buildStepMarkChanges(
       .map((cutOrder) =>
         buildCreateChange(collection, createId(), { sheetIndex, cutOrder }),
       ),
-    ...buildClaimRenewalChanges(run, sheetIndex),
   ];
 }
 

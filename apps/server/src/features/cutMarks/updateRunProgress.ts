@@ -27,7 +27,7 @@ export function listAffectedRunIds(changedRecords: StoredRecord[]): string[] {
 }
 
 /** A cut that several members marked counts once. */
-function listSheetProgress(
+export function listSheetProgress(
   transaction: Transaction,
   workspaceId: string,
   runIds: string[],

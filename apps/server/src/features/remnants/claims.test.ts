@@ -114,6 +114,42 @@ describe.each([
   });
 });
 
+describe("a remnant that the losing run has cut", () => {
+  it.each([
+    ["tom", "maya"],
+    ["maya", "tom"],
+  ])(
+    "passes to it when the winner is cancelled and %s syncs before %s",
+    async (first, second) => {
+      const team = await startBothRuns();
+      const { admin, maya, tom, run, otherRun } = team;
+      await syncInOrder(maya, tom);
+      await tom.markFirstCut(otherRun);
+      await maya.cancelRun(run);
+
+      await syncInOrder(team[first], team[second]);
+
+      expect(await admin.pullRecords("remnant")).toMatchObject([
+        { usedByRunId: otherRun.id },
+      ]);
+    },
+  );
+
+  it("is free when that cut was undone", async () => {
+    const { admin, maya, tom, run, otherRun } = await startBothRuns();
+    await tom.markFirstCut(otherRun);
+    await syncInOrder(maya, tom);
+    await tom.undoFirstCut(otherRun);
+    await maya.cancelRun(run);
+
+    await syncInOrder(tom, maya);
+
+    expect(await admin.pullRecords("remnant")).toMatchObject([
+      { usedByRunId: null },
+    ]);
+  });
+});
+
 describe("the purge of a project", () => {
   it("removes its marks and progress and keeps the remnant", async () => {
     const { admin, maya, project, run } = await createCuttingTeam(server);

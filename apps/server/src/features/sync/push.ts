@@ -7,6 +7,7 @@ import {
   listAffectedRunIds,
   updateRunProgress,
 } from "../cutMarks/updateRunProgress";
+import { claimCutRemnants } from "../remnants/claimCutRemnants";
 import { findCutRemnantIds, omitLostClaim } from "../remnants/claims";
 import { lockWorkspace, requireMember } from "../workspaces/access";
 import { applyOperation, type PushContext } from "./applyOperation";
@@ -92,6 +93,7 @@ export async function applyOperations(
     workspaceId,
     listAffectedRunIds(changedRecords),
   );
+  await claimCutRemnants(transaction, context, operations, changedRecords);
   await writeResults(transaction, workspaceId, newResults);
   return {
     results: operationIds.flatMap((id) => resultsById.get(id) ?? []),
