@@ -11,6 +11,7 @@ import {
 } from "../test/recutFactories";
 import { isActiveSheet } from "../workshop/cutSheets";
 import { getRunStatus } from "../workshop/runStatus";
+import { saveRecut } from "./saveRecut";
 
 /** Returns a run of three sheets with one part each, of which the first is cut. */
 async function createStartedRun(sheet = {}) {
@@ -268,5 +269,45 @@ describe("a continuation", () => {
     expect(
       listPendingCalculations(driver.store.state.getState().outbox),
     ).toHaveLength(2);
+  });
+});
+
+describe("the recut of a part after a continuation", () => {
+  async function listRecutsAfter(values, prepareRecut) {
+    const { driver, inputs } = await createStartedRun();
+    const recut = await driver.saveRecut();
+    await prepareRecut?.(recut);
+    const continuation = await driver.saveContinuation(
+      updatePart(inputs, values),
+    );
+    const { linkedRuns } = await continuation.loadGroup();
+    return linkedRuns.filter(({ recut }) => recut);
+  }
+
+  it("is cancelled when the part's size has changed", async () => {
+    expect(await listRecutsAfter({ lengthMm: 590 })).toEqual([]);
+  });
+
+  it("stays when the part is still needed", async () => {
+    expect(await listRecutsAfter({ qty: 5 })).toHaveLength(1);
+  });
+
+  it("stays when it is already cut", async () => {
+    expect(
+      await listRecutsAfter({ lengthMm: 590 }, (recut) => recut.markFirstCut()),
+    ).toHaveLength(1);
+  });
+
+  it("leaves its sheet to the continuation when it is cancelled", async () => {
+    const { driver, inputs } = await createStartedRun({ qty: 4 });
+    const options = await driver.planRecut();
+    const newSheet = options.find(({ source }) => source.kind === "sheet");
+    await saveRecut(driver.store, await driver.loadRun(), newSheet);
+
+    const remainder = await driver.planRemainder(
+      updatePart(inputs, { lengthMm: 590 }),
+    );
+
+    expect(remainder?.inputs.sheets).toMatchObject([{ qty: 3 }]);
   });
 });

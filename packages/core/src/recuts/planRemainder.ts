@@ -1,7 +1,7 @@
 import { countInstances } from "../projects/countInstances";
 import type { ProjectInputs } from "../projects/projectInputs";
-import { buildUpdateChange } from "../records/changes";
-import { REMNANTS } from "../records/collections";
+import { buildDeleteChange, buildUpdateChange } from "../records/changes";
+import { getRunCollection, REMNANTS } from "../records/collections";
 import type { RecordChange } from "../records/operation";
 import type { Remnant } from "../records/remnant";
 import type { Run } from "../records/run";
@@ -13,9 +13,10 @@ import {
   type PartInstance,
 } from "../workshop/cutSheets";
 import type { CuttingRun } from "../workshop/cuttingRun";
-import type { RunGroup } from "./loadRunGroup";
+import type { RunGroup, StoredRun } from "./loadRunGroup";
 import { matchKeptParts } from "./matchKeptParts";
 import { getPlannedRemnantIds, getRemainingQty } from "./remainingStock";
+import { buildRecutCancelChanges } from "./saveRecut";
 import {
   buildContinuationChanges,
   hasCuttingStarted,
@@ -37,7 +38,7 @@ export interface Remainder {
   /** The instances on `keptSheets` that the project no longer needs. */
   unmatchedInstances: PartInstance[];
   continuation: Continuation;
-  /** Commit these with the new run. They release the replaced sheets. */
+  /** Commit these with the new run. They release the replaced sheets and cancel the outdated recuts. */
   changes: RecordChange[];
 }
 
@@ -68,6 +69,21 @@ function indexOutdatedPartIds(
     )
     .filter(([, partIds]) => partIds.length > 0);
   return entries.length > 0 ? Object.fromEntries(entries) : undefined;
+}
+
+/** Returns whether `run` is an unstarted recut of a part that the project no longer needs as it was cut. */
+function isOutdatedRecut(
+  run: StoredRun,
+  linkedRuns: StoredRun[],
+  matchedInstances: PartInstance[],
+): boolean {
+  const parent = linkedRuns.find(({ runId }) => runId === run.recut?.runId);
+  if (!parent || listStartedSheets(run).length > 0) return false;
+  const [part] = run.content.snapshot.parts;
+  return listOutdatedPartIds(
+    listStartedSheets(parent),
+    matchedInstances,
+  ).includes(part.id);
 }
 
 /** Returns the library's remnants as they are after the release of `releasedRemnants`, without those that `keptRuns` cut. */
@@ -102,7 +118,6 @@ export function planRemainder(
   const startedSheets = listStartedSheets(run);
   const otherRuns = linkedRuns.filter((linkedRun) => linkedRun !== run);
   const earlierRuns = otherRuns.filter(({ recut }) => !recut);
-  const keptRuns = [...otherRuns, { ...run, sheets: startedSheets }];
   const earlierSheets = earlierRuns.flatMap(({ sheets }) =>
     sheets.filter(isActiveSheet),
   );
@@ -111,6 +126,13 @@ export function planRemainder(
     inputs,
     keptSheets,
   );
+  const outdatedRecuts = otherRuns.filter((otherRun) =>
+    isOutdatedRecut(otherRun, linkedRuns, matchedInstances),
+  );
+  const keptRuns = [
+    ...otherRuns.filter((otherRun) => !outdatedRecuts.includes(otherRun)),
+    { ...run, sheets: startedSheets },
+  ];
   const replacedRemnants = earlierRuns.flatMap((earlierRun) =>
     listUnstartedRemnants(earlierRun, earlierSheets),
   );
@@ -145,6 +167,10 @@ export function planRemainder(
       ...replacedRemnants.map((remnant) =>
         buildUpdateChange(REMNANTS, remnant, NO_CLAIM),
       ),
+      ...outdatedRecuts.flatMap((recut) => [
+        ...buildRecutCancelChanges(recut, now),
+        buildDeleteChange(getRunCollection(run.projectId), recut.summary, now),
+      ]),
     ],
   };
 }

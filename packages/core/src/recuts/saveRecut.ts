@@ -77,7 +77,10 @@ export async function saveRecut(
 }
 
 /** Deletes the progress of the recut `run`, then releases its piece unless that has a mark. */
-function buildRecutCancelChanges(run: CuttingRun, now: Date): RecordChange[] {
+export function buildRecutCancelChanges(
+  run: CuttingRun,
+  now: Date,
+): RecordChange[] {
   const { projectId, progress, recut } = run;
   const releases = listReleasableRemnants(run).flatMap(({ remnant }) =>
     buildUnclaimChanges(remnant, recut, now),
