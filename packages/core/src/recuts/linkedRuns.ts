@@ -1,6 +1,6 @@
 import type { Run } from "../records/run";
-import { sortRuns } from "../runs/findLatestRun";
 import { hasSameInputs } from "../runs/hashInputs";
+import { sortRuns } from "../runs/sortRuns";
 
 /** Returns whether `run` holds only some of the project's parts and leaves the others to its parent. */
 export function isPartialRun({ kind }: Pick<Run, "kind">): boolean {
@@ -44,7 +44,13 @@ export function findReplacement(
     run.kind === "recut"
       ? listVersions(liveRuns, run).at(0)
       : findContinuation(liveRuns, run.parentRunId);
-  return currentRun?.id === run.id ? undefined : currentRun;
+  if (currentRun?.id !== run.id) return currentRun;
+
+  // A continuation is replaced together with the run that it continues.
+  const parent = liveRuns.find(({ id }) => id === run.parentRunId);
+  return parent && run.kind === "continuation"
+    ? findReplacement(liveRuns, parent)
+    : undefined;
 }
 
 /** Returns the current version of each recut of `runId`, oldest first. */

@@ -8,7 +8,7 @@ import type { RecordChange } from "../records/operation";
 import { isLiveRecord } from "../records/recordMetadata";
 import type { RecordStore } from "../records/recordStore";
 import { loadStoredRuns, type StoredRun } from "../recuts/loadRunGroup";
-import { sortRuns } from "../runs/findLatestRun";
+import { sortRuns } from "../runs/sortRuns";
 import { ignoreCorruption } from "../storage/storageError";
 import { buildClaimChange, listRunRemnants } from "./runRemnants";
 

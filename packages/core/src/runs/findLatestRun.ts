@@ -1,15 +1,10 @@
 import type { Run } from "../records/run";
+import { findReplacement } from "../recuts/linkedRuns";
+import { sortRuns } from "./sortRuns";
 
-/** Sorts by number. An unsynced run can share a number; the newer one comes last. */
-export function sortRuns(runs: readonly Run[]): Run[] {
-  return [...runs].sort(
-    (first, second) =>
-      first.number - second.number ||
-      first.createdAt.localeCompare(second.createdAt),
-  );
-}
-
-/** Ignores recuts, which contain one part instead of the project. */
+/** Ignores replaced runs, and recuts, which contain one part instead of the project. */
 export function findLatestRun(runs: readonly Run[]): Run | undefined {
-  return sortRuns(runs.filter(({ kind }) => kind !== "recut")).at(-1);
+  return sortRuns(runs)
+    .reverse()
+    .find((run) => run.kind !== "recut" && !findReplacement(runs, run));
 }

@@ -4,7 +4,7 @@ import type { RecordChange } from "../records/operation";
 import type { RecordStore } from "../records/recordStore";
 import type { Run } from "../records/run";
 import type { RunContent } from "../records/runContent";
-import { sortRuns } from "./findLatestRun";
+import { sortRuns } from "./sortRuns";
 import { summarizeRun } from "./summarizeRun";
 
 /** A finished run that is not stored yet. */

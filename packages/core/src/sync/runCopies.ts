@@ -13,7 +13,7 @@ import type { RecordStore } from "../records/recordStore";
 import type { Run } from "../records/run";
 import type { RunContent } from "../records/runContent";
 import type { RunProgress } from "../records/runProgress";
-import { sortRuns } from "../runs/findLatestRun";
+import { sortRuns } from "../runs/sortRuns";
 
 /** A run with the live records that belong to it. */
 export interface RunCopy {

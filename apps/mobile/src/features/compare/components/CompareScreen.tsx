@@ -8,8 +8,8 @@ import {
   isPartialRun,
   listVersions,
 } from "@sheetwright/core/recuts/linkedRuns";
-import { sortRuns } from "@sheetwright/core/runs/findLatestRun";
 import { hasSameInputs } from "@sheetwright/core/runs/hashInputs";
+import { sortRuns } from "@sheetwright/core/runs/sortRuns";
 import { Redirect } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { BackButton } from "@/components/BackButton";
