@@ -11,8 +11,9 @@ import { getShapeName } from "../shapes/catalog";
 import { getBandedEdges } from "../shapes/edgeLengths";
 import { formatLength } from "../units/formatLength";
 import { formatMaterial } from "../units/formatMaterial";
-import { formatInteger, formatMoney } from "../units/formatQuantities";
+import { formatInteger } from "../units/formatQuantities";
 import type { LengthUnit } from "../units/lengthUnit";
+import { formatBandPrice } from "../units/money";
 
 export interface ValueFormat {
   unit: LengthUnit;
@@ -41,7 +42,7 @@ function formatSwitch(isOn: boolean): string {
 }
 
 function formatPrice(price: number | null, { currency }: ValueFormat): string {
-  return price === null ? "No price" : formatMoney(price, currency);
+  return price === null ? "No price" : formatBandPrice(price, currency);
 }
 
 function formatTrim(

@@ -46,6 +46,15 @@ describe("describeFieldGroup", () => {
     });
   });
 
+  it.each(["pricePerM", "bandPricePerM"])(
+    "shows the fraction of a cent in %s",
+    (fieldName) => {
+      expect(describeFieldGroup({ [fieldName]: 0.125 }, FORMAT).text).toBe(
+        "$0.125",
+      );
+    },
+  );
+
   it.each([
     ["project", inputs.project, ["deletedAt", "isSample"]],
     ["stockSheet", inputs.sheets[0], ["deletedAt"]],
