@@ -1,6 +1,5 @@
 import { sumBy } from "../collections";
 import type { Packing } from "../packing/packing";
-import { TreePacking } from "../packing/treePacking";
 import type { PartialPlan } from "../plan/partialPlan";
 import type { StockType } from "../problem/problem";
 import { SEARCH_CONFIG } from "../search/config";
@@ -72,11 +71,6 @@ export class MasterProblem {
     } else if (packing.listParts().length > 0) {
       this.hashes.add(hash);
       this.columns.push(column);
-      if (
-        packing instanceof TreePacking &&
-        this.columns.length > CONFIG.maxUnserializedColumnCount
-      )
-        packing.serializeTree();
     }
   }
 
@@ -97,8 +91,10 @@ export class MasterProblem {
       yield;
     }
     this.updateBiases();
-    const keptCount =
-      CONFIG.minColumnCount + CONFIG.columnsPerRow * this.activeRows.length;
+    const keptCount = Math.min(
+      CONFIG.maxColumnCount,
+      CONFIG.minColumnCount + CONFIG.columnsPerRow * this.activeRows.length,
+    );
     if (this.columns.length > CONFIG.pruningFactor * keptCount) {
       this.columns.sort((first, second) => second.level - first.level);
       for (const { hash } of this.columns.splice(keptCount))

@@ -28,14 +28,6 @@ const ROW = -1;
 const COLUMN = -2;
 const UNUSED = -3;
 
-/** A `CutTree` in half the memory, with its fields outside the JavaScript heap. */
-export interface SerializedTree {
-  readonly fields: Int32Array;
-  readonly root: number;
-  readonly firstUnusedNode: number;
-  readonly minPieceSize: number;
-}
-
 /**
  * A guillotine cut tree. Leaves are parts; rows and columns alternate by depth
  * and have at least two children, in no particular order. A node stores its tight
@@ -47,24 +39,6 @@ export class CutTree {
   private fields: number[] = [];
   private firstUnusedNode = NO_NODE;
   private minPieceSize = 0;
-
-  static deserialize(source: SerializedTree): CutTree {
-    const tree = new CutTree();
-    for (const field of source.fields) tree.fields.push(field);
-    tree.root = source.root;
-    tree.firstUnusedNode = source.firstUnusedNode;
-    tree.minPieceSize = source.minPieceSize;
-    return tree;
-  }
-
-  serialize(): SerializedTree {
-    return {
-      fields: new Int32Array(this.fields),
-      root: this.root,
-      firstUnusedNode: this.firstUnusedNode,
-      minPieceSize: this.minPieceSize,
-    };
-  }
 
   getSize(node: number, dimension: Dimension): number {
     return this.fields[node + dimension];

@@ -1,4 +1,4 @@
-import { assert, describe, expect, it } from "vitest";
+import { describe, expect, it } from "vitest";
 import { sumBy } from "../collections";
 import { CUT_TYPES } from "../model/job";
 import { exportPatterns } from "../plan/exportPatterns";
@@ -10,7 +10,6 @@ import { validateLayout } from "../validation/validateLayout";
 import { findBestFit, getWastePenalty } from "./bestFit";
 import { convertToNested, convertToTree } from "./convertPacking";
 import { createPacking } from "./createPacking";
-import { TreePacking } from "./treePacking";
 
 /** Returns the states of one sheet under random removals and insertions. */
 function samplePackings({ problem, random }) {
@@ -57,21 +56,6 @@ describe.each(CUT_TYPES)("a %s packing under random edits", (cutType) => {
       expect(packing.partArea).toBe(
         sumBy(packing.listParts(), ({ area }) => area),
       );
-    }
-  });
-});
-
-describe("a packing with a serialized tree", () => {
-  it.each([
-    ["itself", (packing) => packing],
-    ["its draft", (packing) => packing.createDraft()],
-  ])("restores the same tree in %s", (_description, selectPacking) => {
-    const context = createSearchContext(createCabinetJob());
-    for (const packing of samplePackings(context)) {
-      assert(packing instanceof TreePacking);
-      const expectedTree = packing.tree;
-      packing.serializeTree();
-      expect(selectPacking(packing).tree).toEqual(expectedTree);
     }
   });
 });

@@ -3,7 +3,7 @@ import { isAllowedFootprint } from "../problem/allowedFootprints";
 import type { Footprint, PartType, StockType } from "../problem/problem";
 import { SEARCH_CONFIG } from "../search/config";
 import type { Random } from "../search/random";
-import { CutTree, HORIZONTAL, NO_NODE, type SerializedTree } from "./cutTree";
+import { type CutTree, HORIZONTAL, NO_NODE } from "./cutTree";
 import { findInfeasibleNode } from "./findInfeasibleNode";
 import { type DraftPacking, hashInteger, type PlacedPart } from "./packing";
 import { insertIntoSlot, type TreeSlot, TreeSlotList } from "./treeSlot";
@@ -31,7 +31,7 @@ export class TreePacking implements DraftPacking {
   private constructor(
     public stockType: StockType,
     private readonly addSlots: SlotRule,
-    private storedTree: CutTree | SerializedTree,
+    readonly tree: CutTree,
     public partArea: number,
     public partHash: number,
   ) {}
@@ -52,18 +52,6 @@ export class TreePacking implements DraftPacking {
       );
     }
     return packing;
-  }
-
-  get tree(): CutTree {
-    if (this.storedTree instanceof CutTree) return this.storedTree;
-    this.storedTree = CutTree.deserialize(this.storedTree);
-    return this.storedTree;
-  }
-
-  /** Saves memory until the next access to `tree`. */
-  serializeTree(): void {
-    if (this.storedTree instanceof CutTree)
-      this.storedTree = this.storedTree.serialize();
   }
 
   getSlots(): TreeSlotList {
@@ -111,9 +99,7 @@ export class TreePacking implements DraftPacking {
     return new TreePacking(
       stockType,
       this.addSlots,
-      this.storedTree instanceof CutTree
-        ? this.storedTree.clone()
-        : CutTree.deserialize(this.storedTree),
+      this.tree.clone(),
       this.partArea,
       this.partHash,
     );

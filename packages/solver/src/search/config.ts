@@ -132,7 +132,7 @@ export const SEARCH_CONFIG = {
     /** Columns kept from all levels of all dives. */
     minPoolSize: 30,
     poolSizePerPartType: 4,
-    maxPoolSize: 3000,
+    maxPoolSize: 500,
   },
   masterProblem: {
     /** The temperature is the reduced cost, in sheets, that divides a level by e. It falls with waste and effort. */
@@ -156,9 +156,9 @@ export const SEARCH_CONFIG = {
     minOpenShare: 0.75,
     minColumnCount: 100,
     columnsPerRow: 2,
+    /** Bounds the memory of a job with thousands of part types, and the time of each of its steps. */
+    maxColumnCount: 1500,
     pruningFactor: 1.3,
-    /** Further columns serialize their cut trees, which saves memory and costs time. */
-    maxUnserializedColumnCount: 1000,
   },
   pricing: {
     minAttemptCount: 4,
@@ -176,7 +176,7 @@ export const SEARCH_CONFIG = {
     /** Holes sampled per round. Each also contributes its block. */
     minHoleCount: 300,
     holesPerPartType: 16,
-    maxHoleCount: 6000,
+    maxHoleCount: 3000,
     /** A column loses the parts whose value per area is below a random share of its own, up to this one. */
     maxDroppedValueShare: 0.8,
     /** Per hole and dimension. */
