@@ -53,11 +53,13 @@ class JobSolver implements Solver {
     private readonly job: CuttingJob,
     options: SolverOptions,
   ) {
+    const startTimeMs = Date.now();
     this.budget = new Budget(options);
     this.searches = buildProblems(job).map(
       (problem) => new MaterialSearch(job, problem, this.budget, options.seed),
     );
     this.steps = this.searchMaterials(options.initialPatterns);
+    this.budget.elapsedMs = Date.now() - startTimeMs;
   }
 
   runSlice(sliceMs: number): SolverProgress {
@@ -104,6 +106,7 @@ class JobSolver implements Solver {
     for (const search of this.searches)
       yield* search.buildFirstPlan(validPatterns);
     this.hasSolution = true;
+    this.budget.reserveResultTime();
 
     const queue = this.searches.map((search) => search.improvePlan());
     for (

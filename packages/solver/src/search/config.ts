@@ -1,5 +1,12 @@
 /** Every tunable parameter of the search. A move is one ruin and one recreate or refill. */
 export const SEARCH_CONFIG = {
+  budget: {
+    /** The time for exporting a plan and planning its cuts, over the time until the first plan. */
+    resultTimePerFirstPlanTime: 3,
+    /** This much of it may pass the time limit, so that an ordinary job searches for the whole limit. */
+    allowedOverrunMs: 200,
+  },
+
   schedule: {
     /** Value correction improves fastest at first, so it starts alone. */
     valueCorrectionLead: 10_000,
