@@ -3,7 +3,11 @@ import type { Packing } from "../packing/packing";
 import { PartialPlan } from "../plan/partialPlan";
 import { getRelativeCost } from "../plan/planScore";
 import { listSheetTypes } from "../problem/problem";
-import { reduceCost } from "../ruinRecreate/reduceCost";
+import {
+  fitIntoMix,
+  reduceCost,
+  type SearchLimits,
+} from "../ruinRecreate/reduceCost";
 import { type StockMix, StockMixSelector } from "../ruinRecreate/stockMix";
 import { SEARCH_CONFIG } from "../search/config";
 import type { SearchContext } from "../search/searchContext";
@@ -13,6 +17,7 @@ import { diveToPlan } from "./dive";
 import { findCover, isCoverLikely } from "./findCover";
 import { generateColumns, type WarmStart } from "./generateColumns";
 import type { MasterProblem } from "./masterProblem";
+import { RelaxedMix } from "./relaxedMix";
 
 const CONFIG = SEARCH_CONFIG.columnGeneration;
 
@@ -45,12 +50,25 @@ export function createWarmStart({
   };
 }
 
+function getRepairLimits(effort: number): SearchLimits {
+  return {
+    moveCount: effort * CONFIG.repairMoveCount,
+    maxSheetCount: CONFIG.repairSheetCount,
+  };
+}
+
+function sumPartAreas(packings: readonly Packing[]): number {
+  return sumBy(packings, ({ partArea }) => partArea);
+}
+
 /** Solves the linear relaxation with growing effort and rounds each solution to a plan. */
 export class ColumnGeneration {
   /** The relative cost of the relaxation, per full dive. It is added after the partial dives that follow. */
   readonly costEstimates: number[] = [];
   private readonly mixSelector: StockMixSelector;
   private readonly pool: ColumnPool;
+  /** Per mix, the fullest sheets that a partial dive has reached. They may lack parts, so the incumbent cannot keep them. */
+  private readonly fullestSheetsByMix = new Map<string, Packing[]>();
   /** The last relaxation of the whole demand. */
   private warmStart: WarmStart;
 
@@ -81,9 +99,15 @@ export class ColumnGeneration {
       const costEstimate = master.estimateCost();
       this.warmStart = master;
       this.pool.duals = master.duals;
-      yield* this.roundSolution(plan, master, effort);
+      const packings = yield* this.roundSolution(plan, master, effort);
+      yield* reduceCost(
+        this.context,
+        this.mixSelector,
+        packings,
+        getRepairLimits(effort),
+      );
       for (let count = 0; count < effort * CONFIG.partialDiveCount; count++)
-        yield* this.tryCheaperMix(master, costEstimate, effort);
+        yield* this.tryCheaperMix(master, effort);
       this.costEstimates.push(costEstimate);
     }
   }
@@ -109,12 +133,12 @@ export class ColumnGeneration {
     );
   }
 
-  /** Dives from `master`, the relaxation of `plan`, and repairs the result by ruin and recreate. */
+  /** Dives from `master`, the relaxation of `plan`, and offers the result to the incumbent. */
   private *roundSolution(
     plan: PartialPlan,
     master: MasterProblem,
     effort: number,
-  ): Steps {
+  ): Steps<Packing[]> {
     const { context } = this;
     const packings = yield* diveToPlan(
       context,
@@ -124,30 +148,46 @@ export class ColumnGeneration {
       this.pool,
     );
     context.incumbent.offerPlan(packings);
-    yield* reduceCost(context, this.mixSelector, packings, {
-      moveCount: effort * CONFIG.repairMoveCount,
-      maxSheetCount: CONFIG.repairSheetCount,
-    });
+    return packings;
   }
 
-  /** Returns the incumbent's sheets without a random number of those with the highest reduced cost. */
-  private selectKeptSheets(): Packing[] {
+  /** Returns `packings` without the `replacedCount` sheets of the highest reduced cost. */
+  private dropWorstSheets(
+    packings: readonly Packing[],
+    replacedCount: number,
+  ): Packing[] {
     const { incumbent, random } = this.context;
     const { duals } = this.warmStart;
     const noise = CONFIG.replacementNoisePerWaste * incumbent.wasteShare;
-    const sortedPackings = sortDescending(
-      incumbent.packings,
+    return sortDescending(
+      packings,
       (packing) =>
         sumBy(packing.listParts(), ({ index }) => duals[index]) *
           random.sampleNoise(noise) -
         packing.stockType.relativeCost,
-    );
-    const replacedCount =
+    ).slice(0, -replacedCount);
+  }
+
+  /** Returns the sheets from which a partial dive within `mix` starts. */
+  private createPartialPlan(mix: StockMix): PartialPlan {
+    const { problem, incumbent, random } = this.context;
+    const plan = new PartialPlan(problem);
+    let packings = incumbent.packings;
+    let replacedCount =
       CONFIG.minReplacedSheetCount +
       random.sampleIndex(
         CONFIG.maxReplacedSheetCount - CONFIG.minReplacedSheetCount + 1,
       );
-    return sortedPackings.slice(0, -replacedCount);
+    // With one sheet size the relaxation already minimizes the sheet count, and the incumbent has the fullest sheets.
+    if (listSheetTypes(problem).length > 1) {
+      plan.supplies.set(mix);
+      const fullestSheets = this.fullestSheetsByMix.get(mix.join());
+      if (fullestSheets) packings = fullestSheets;
+      else replacedCount = CONFIG.newMixReplacedSheetCount;
+    }
+    for (const packing of this.dropWorstSheets(packings, replacedCount))
+      plan.addCopies(packing, 1);
+    return plan;
   }
 
   /** Returns by how much the estimate of a relaxation may exceed the relative cost of a feasible plan. */
@@ -155,16 +195,14 @@ export class ColumnGeneration {
     return CONFIG.tolerancePerWaste * this.context.incumbent.wasteShare;
   }
 
-  /** Selects a cheaper stock mix that `costEstimate` allows, and tries a cover and then a partial dive within it. */
-  private *tryCheaperMix(
-    rootMaster: MasterProblem,
-    costEstimate: number,
-    effort: number,
-  ): Steps {
+  /** Selects a cheaper stock mix that `rootMaster` allows, and tries a cover and then a partial dive within it. */
+  private *tryCheaperMix(rootMaster: MasterProblem, effort: number): Steps {
     const { context } = this;
+    const relaxedMix = new RelaxedMix(context.problem, rootMaster);
     const mix = this.mixSelector.selectCheaperMix(
-      context.incumbent.packings,
-      costEstimate - this.getTolerance(),
+      relaxedMix.roundedMix,
+      (candidate) =>
+        relaxedMix.estimateSurplus(candidate) + this.getTolerance(),
     );
     yield;
     if (!mix) return;
@@ -179,18 +217,25 @@ export class ColumnGeneration {
 
   /** A partial dive. It ends early when its relaxation costs more than `mix`. */
   private *replaceWorstSheets(mix: StockMix, effort: number): Steps {
-    const { problem } = this.context;
-    const plan = new PartialPlan(problem);
-    // With one sheet size the relaxation already minimizes the sheet count.
-    if (listSheetTypes(problem).length > 1) plan.supplies.set(mix);
-    for (const packing of this.selectKeptSheets()) plan.addCopies(packing, 1);
+    const plan = this.createPartialPlan(mix);
     const master = yield* this.solveRelaxation(
       plan,
       CONFIG.partialRoundCount,
       effort,
     );
     const planEstimate = getRelativeCost(plan.packings) + master.estimateCost();
-    if (planEstimate - this.getTolerance() <= this.mixSelector.getMixCost(mix))
-      yield* this.roundSolution(plan, master, effort);
+    if (planEstimate - this.getTolerance() > this.mixSelector.getMixCost(mix))
+      return;
+
+    const packings = yield* this.roundSolution(plan, master, effort);
+    const mixSheets = yield* fitIntoMix(
+      this.context,
+      packings,
+      mix,
+      getRepairLimits(effort),
+    );
+    const fullestSheets = this.fullestSheetsByMix.get(mix.join()) ?? [];
+    if (sumPartAreas(mixSheets) >= sumPartAreas(fullestSheets))
+      this.fullestSheetsByMix.set(mix.join(), mixSheets);
   }
 }

@@ -1,18 +1,14 @@
 import { describe, expect, it } from "vitest";
 import { sumBy } from "../collections";
 import { getFreeArea } from "../packing/packing";
-import { completePlan } from "../patterns/packSequentially";
-import { PartialPlan } from "../plan/partialPlan";
 import {
-  createSearchContext,
   createSquareJob,
   runSteps,
+  solveRelaxation,
 } from "../test/searchFactories";
-import { createWarmStart } from "./columnGeneration";
 import { ColumnPool } from "./columnPool";
 import { diveToPlan } from "./dive";
 import { findCover } from "./findCover";
-import { generateColumns } from "./generateColumns";
 
 /** Full-length strips that fill 9 sheets exactly. Packing the widest first takes 11. */
 const STRIPS = [
@@ -22,28 +18,17 @@ const STRIPS = [
   [1000, 230, 12],
 ];
 
-function solveRelaxation(parts) {
-  const context = createSearchContext(createSquareJob(parts));
-  context.incumbent.offerPlan(runSteps(completePlan(context, [], 0)));
-  const plan = new PartialPlan(context.problem);
-  const master = runSteps(
-    generateColumns(context, plan, createWarmStart(context), 100, 1),
-  );
-  return { context, plan, master };
-}
-
 describe("generateColumns", () => {
   it("estimates the fractional number of sheets", () => {
-    expect(solveRelaxation([[400, 400, 10]]).master.estimateCost()).toBeCloseTo(
-      2.5,
-      1,
-    );
+    expect(
+      solveRelaxation(createSquareJob([[400, 400, 10]])).master.estimateCost(),
+    ).toBeCloseTo(2.5, 1);
   });
 });
 
 describe("diveToPlan", () => {
   it("rounds the relaxation to the optimal plan", () => {
-    const { context, plan, master } = solveRelaxation(STRIPS);
+    const { context, plan, master } = solveRelaxation(createSquareJob(STRIPS));
     const pool = new ColumnPool(50, master.duals);
     const packings = runSteps(diveToPlan(context, plan, master, 1, pool));
     expect(packings).toHaveLength(9);
@@ -52,7 +37,7 @@ describe("diveToPlan", () => {
 
 describe("findCover", () => {
   function coverWithSheets(parts, sheetCount) {
-    const { context, master } = solveRelaxation(parts);
+    const { context, master } = solveRelaxation(createSquareJob(parts));
     return runSteps(findCover(context, master, master.columns, [sheetCount]));
   }
 

@@ -14,7 +14,7 @@ import { type StockMix, StockMixSelector } from "./stockMix";
 
 const CONFIG = SEARCH_CONFIG.ruinRecreate;
 
-interface SearchLimits {
+export interface SearchLimits {
   moveCount: number;
   /** Only this many of the emptiest sheets change. */
   maxSheetCount: number;
@@ -55,21 +55,17 @@ function listPendingParts(
   );
 }
 
-/** Tries to turn `packings` into a plan that leaves less unplaced or costs less than the incumbent. */
-export function* reduceCost(
+/**
+ * Moves as much of `packings` as possible onto the sheets of `mix` and returns
+ * those sheets. Offers them to the incumbent, with more sheets for the remaining parts.
+ */
+export function* fitIntoMix(
   context: SearchContext,
-  selector: StockMixSelector,
   packings: readonly Packing[],
+  mix: StockMix,
   limits: SearchLimits,
-): Steps {
+): Steps<Packing[]> {
   const { problem, incumbent, random } = context;
-  const mix =
-    incumbent.score.unplacedArea > 0
-      ? selector.getCurrentMix(packings)
-      : selector.selectCheaperMix(packings);
-  yield;
-  if (!mix) return;
-
   const sheets = sortDescending(
     applyMix(problem, packings, mix),
     (packing) =>
@@ -80,7 +76,7 @@ export function* reduceCost(
     ...editedSheets.splice(limits.maxSheetCount),
     ...sheets.filter((sheet) => !isEditable(sheet)),
   ];
-  if (editedSheets.length === 0) return;
+  if (editedSheets.length === 0) return fixedSheets;
 
   const assignment = {
     packings: context.isNestingEnabled
@@ -93,13 +89,26 @@ export function* reduceCost(
     assignment,
     limits.moveCount,
   );
+  const mixSheets = [...fixedSheets, ...result.packings];
   incumbent.offerPlan(
-    yield* completePlan(
-      context,
-      [...fixedSheets, ...result.packings],
-      CONFIG.completionEffort,
-    ),
+    yield* completePlan(context, mixSheets, CONFIG.completionEffort),
   );
+  return mixSheets;
+}
+
+/** Tries to turn `packings` into a plan that leaves less unplaced or costs less than the incumbent. */
+export function* reduceCost(
+  context: SearchContext,
+  selector: StockMixSelector,
+  packings: readonly Packing[],
+  limits: SearchLimits,
+): Steps {
+  const mix =
+    context.incumbent.score.unplacedArea > 0
+      ? selector.getCurrentMix(packings)
+      : selector.selectMixByArea(packings);
+  yield;
+  if (mix) yield* fitIntoMix(context, packings, mix, limits);
 }
 
 /** Ruin and recreate from the incumbent, in runs that grow while they fail. Never ends. */

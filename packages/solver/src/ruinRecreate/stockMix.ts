@@ -39,28 +39,35 @@ export class StockMixSelector {
   }
 
   /** Returns a cheaper mix near that of `packings` with much spare area, or null when no sample has spare area. */
-  selectCheaperMix(
-    packings: readonly Packing[],
-    minRelativeCost = 0,
-  ): StockMix | null {
+  selectMixByArea(packings: readonly Packing[]): StockMix | null {
     const partArea = sumBy(packings, (packing) => packing.partArea);
-    const currentMix = this.getCurrentMix(packings);
+    return this.selectCheaperMix(this.getCurrentMix(packings), (mix) =>
+      compareTotals(
+        sumBy(
+          this.context.problem.stockTypes,
+          ({ index, area }) => mix[index] * area,
+        ),
+        partArea,
+      ),
+    );
+  }
+
+  /** Returns a cheaper mix near `baseMix` with a high surplus, or null when that of every sample is negative. */
+  selectCheaperMix(
+    baseMix: StockMix,
+    getSurplus: (mix: StockMix) => number,
+  ): StockMix | null {
     const sampleCount = this.sheetTypes.length > 1 ? CONFIG.sampleCount : 1;
     let bestMix: StockMix | null = null;
     let bestPriority = 0;
     for (let sample = 0; sample < sampleCount; sample++) {
-      const mix = this.sampleCheaperMix(currentMix);
-      if (this.getMixCost(mix) < minRelativeCost) continue;
-      const area = sumBy(
-        this.context.problem.stockTypes,
-        (stockType) => mix[stockType.index] * stockType.area,
-      );
+      const mix = this.sampleCheaperMix(baseMix);
       const droppedCount = sumBy(this.sheetTypes, ({ index }) =>
-        Math.max(0, currentMix[index] - mix[index]),
+        Math.max(0, baseMix[index] - mix[index]),
       );
       const priority =
-        compareTotals(area, partArea) /
-        (1 + this.getAttemptCount(mix)) /
+        getSurplus(mix) /
+        (1 + this.getAttemptCount(mix)) ** CONFIG.attemptExponent /
         (1 + CONFIG.droppedSheetPenalty * droppedCount);
       if (priority >= bestPriority) {
         bestMix = mix;
@@ -77,9 +84,9 @@ export class StockMixSelector {
   }
 
   /** Removes random sheets, then adds random sheets while the mix stays cheaper than the incumbent. */
-  private sampleCheaperMix(currentMix: StockMix): StockMix {
+  private sampleCheaperMix(baseMix: StockMix): StockMix {
     const { random, incumbent } = this.context;
-    const mix = [...currentMix];
+    const mix = [...baseMix];
     let cost = sumBy(
       this.sheetTypes,
       (stockType) => mix[stockType.index] * stockType.cost,

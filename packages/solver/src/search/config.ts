@@ -134,6 +134,8 @@ export const SEARCH_CONFIG = {
     partialRoundCount: 12,
     minReplacedSheetCount: 4,
     maxReplacedSheetCount: 12,
+    /** In the first partial dive within a mix of several sheet sizes. */
+    newMixReplacedSheetCount: 24,
     /** Times the waste share: the noise on the value by which the worst sheets are selected. */
     replacementNoisePerWaste: 0.06,
     /** Columns kept from all levels of all dives. */
@@ -239,6 +241,10 @@ export const SEARCH_CONFIG = {
     maxRemovedSheetCount: 8,
     maxAddedSheetCount: 24,
     droppedSheetPenalty: 0.8,
+    /** A lower exponent repeats the most promising mixes more often. */
+    attemptExponent: 0.4,
+    /** The share of its cost that a stock type is expected to lose when the relaxation has no column for it. */
+    defaultLossShare: 0.05,
   },
 
   remnantFilling: {

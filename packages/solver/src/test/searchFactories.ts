@@ -1,5 +1,9 @@
+import { createWarmStart } from "../columnGeneration/columnGeneration";
+import { generateColumns } from "../columnGeneration/generateColumns";
 import type { CuttingJob, JobPart, JobSheet } from "../model/job";
+import { completePlan } from "../patterns/packSequentially";
 import { Incumbent } from "../plan/incumbent";
+import { PartialPlan } from "../plan/partialPlan";
 import { buildProblems } from "../problem/buildProblems";
 import { Random } from "../search/random";
 import type { SearchContext } from "../search/searchContext";
@@ -70,4 +74,15 @@ export function runSteps<Result>(steps: Steps<Result>): Result {
   let step = steps.next();
   while (!step.done) step = steps.next();
   return step.value;
+}
+
+/** Solves the linear relaxation of the job's first material. */
+export function solveRelaxation(job: CuttingJob) {
+  const context = createSearchContext(job);
+  context.incumbent.offerPlan(runSteps(completePlan(context, [], 0)));
+  const plan = new PartialPlan(context.problem);
+  const master = runSteps(
+    generateColumns(context, plan, createWarmStart(context), 100, 1),
+  );
+  return { context, plan, master };
 }
