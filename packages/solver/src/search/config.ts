@@ -25,11 +25,12 @@ export const SEARCH_CONFIG = {
     remnantShare: 0.25,
     offcutShare: 0.4,
     /** The search ends after the smaller of these counts passes without a saving. */
-    stalledIterationsPerInstance: 8000,
+    stalledIterationsPerInstance: 4000,
     maxStalledIterations: 1_000_000,
     /** It also ends when the relaxation rules out a saving by this many sheets, divided by the dive count. */
-    relaxationMargin: 0.6,
-    minDiveCount: 3,
+    relaxationMargin: 0.15,
+    /** The relaxation's last change is expected to repeat for this many dives. */
+    extrapolatedDiveCount: 2,
     /** Move counts shrink for jobs with fewer parts, and for sheets with more. */
     typicalPartCount: 30,
   },

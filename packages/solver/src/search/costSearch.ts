@@ -30,19 +30,21 @@ function getTargetCost({ problem, incumbent }: SearchContext): number | null {
   return getRelativeCost(incumbent.packings) - sheetTypes[0].relativeCost;
 }
 
-/** Returns whether the relaxation costs more than a plan with one sheet less, by a margin that falls with each dive. */
+/**
+ * Returns whether the relaxation will stay above the cost of a plan with one sheet less.
+ * It extrapolates the last change of the estimate, and requires a margin that falls with each dive.
+ */
 function isSavingUnlikely(
   context: SearchContext,
   costEstimates: readonly number[],
 ): boolean {
   const targetCost = getTargetCost(context);
   const diveCount = costEstimates.length;
-  return (
-    targetCost !== null &&
-    diveCount >= CONFIG.minDiveCount &&
-    Math.min(...costEstimates.slice(-2)) >
-      targetCost + CONFIG.relaxationMargin / diveCount
-  );
+  if (targetCost === null || diveCount < 2) return false;
+  const [previous, last] = costEstimates.slice(-2);
+  const finalEstimate =
+    last - CONFIG.extrapolatedDiveCount * Math.abs(previous - last);
+  return finalEstimate > targetCost + CONFIG.relaxationMargin / diveCount;
 }
 
 interface Turn {
