@@ -101,3 +101,25 @@ test("a double tap on Workshop marks no cut", async ({ page }) => {
 
   await expect(getProgress(page, 0)).toBeVisible();
 });
+
+test("the toast of a failed mark appears below Workshop's header", async ({
+  page,
+}) => {
+  await startAsGuest(page);
+  await calculateShelves(page);
+  await tapButton(page, "Workshop");
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException("The storage is full", "QuotaExceededError");
+    };
+  });
+
+  await tapButton(page, "Cut");
+
+  const toast = page.getByRole("status").filter({ hasText: "not saved" });
+  const toastBox = await toast.boundingBox();
+  const closeBox = await page
+    .getByRole("button", { name: "Close" })
+    .boundingBox();
+  expect(toastBox.y).toBeGreaterThanOrEqual(closeBox.y + closeBox.height);
+});

@@ -20,7 +20,7 @@ interface AppProvidersProps {
   appearance?: Appearance;
   /** Hides the open sheets and dialogs, which keep their state. */
   hidesOverlays?: boolean;
-  showsToastsAtTop?: boolean;
+  showsToastsBelowHeader?: boolean;
   children: ReactNode;
 }
 
@@ -28,7 +28,7 @@ interface AppProvidersProps {
 export function AppProviders({
   appearance = "system",
   hidesOverlays = false,
-  showsToastsAtTop = false,
+  showsToastsBelowHeader = false,
   children,
 }: AppProvidersProps): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
@@ -49,7 +49,7 @@ export function AppProviders({
               <OverlayHost hidesOverlays={hidesOverlays}>
                 {children}
               </OverlayHost>
-              <ToastHost prefersTop={showsToastsAtTop} />
+              <ToastHost isBelowHeader={showsToastsBelowHeader} />
             </TapShieldHost>
           </ThemeProvider>
         </KeyboardProvider>

@@ -8,6 +8,8 @@ import { useOverlayStore } from "./overlay/overlayStore";
 const TOAST_DURATION_MS = 4000;
 /** Clears a BottomActionBar or a FloatingActionButton. */
 const BOTTOM_CLEARANCE = 88;
+/** Clears Workshop's header, whose buttons are 56 points high. */
+const HEADER_CLEARANCE = 76;
 const TOAST_ANIMATION = {
   enter: FadeIn.duration(150),
   exit: FadeOut.duration(150),
@@ -29,9 +31,9 @@ const BOTTOM_OPTIONS = {
 };
 
 export function ToastHost({
-  prefersTop,
+  isBelowHeader,
 }: {
-  prefersTop: boolean;
+  isBelowHeader: boolean;
 }): ReactElement {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
@@ -39,7 +41,11 @@ export function ToastHost({
     state.entries.some((entry) => entry.isOpen),
   );
   // At the bottom, a toast would cover an open sheet's controls.
-  const isAtTop = useDeferredValue(prefersTop || hasOpenOverlay);
+  const isAtTop = useDeferredValue(isBelowHeader || hasOpenOverlay);
+  const topOffset =
+    isBelowHeader && !hasOpenOverlay
+      ? insets.top + HEADER_CLEARANCE
+      : undefined;
   const bottomOffset =
     Math.max(insets.bottom, keyboardHeight) + BOTTOM_CLEARANCE;
 
@@ -47,7 +53,7 @@ export function ToastHost({
     <Toaster
       position={isAtTop ? "top-center" : "bottom-center"}
       duration={TOAST_DURATION_MS}
-      offset={isAtTop ? undefined : bottomOffset}
+      offset={isAtTop ? topOffset : bottomOffset}
       gap={8}
       positionerStyle={POSITIONER_STYLE}
       toastOptions={isAtTop ? TOP_OPTIONS : BOTTOM_OPTIONS}

@@ -28,7 +28,7 @@ export function RootNavigator(): ReactElement | null {
     <AppProviders
       appearance={appearance ?? "system"}
       hidesOverlays={isSigningIn}
-      showsToastsAtTop={isInWorkshop}
+      showsToastsBelowHeader={isInWorkshop}
     >
       <PageTitle />
       <UpdatePrompt />
