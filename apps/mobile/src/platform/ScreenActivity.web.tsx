@@ -1,5 +1,11 @@
 import { useIsFocused } from "expo-router";
-import { Activity, type PropsWithChildren, type ReactNode } from "react";
+import {
+  Activity,
+  type PropsWithChildren,
+  type ReactNode,
+  useLayoutEffect,
+  useState,
+} from "react";
 
 /**
  * Suspends the effects of a covered screen and keeps its state. Such a screen has `display: none`,
@@ -7,7 +13,15 @@ import { Activity, type PropsWithChildren, type ReactNode } from "react";
  */
 export function ScreenActivity({ children }: PropsWithChildren): ReactNode {
   const isFocused = useIsFocused();
-  return (
-    <Activity mode={isFocused ? "visible" : "hidden"}>{children}</Activity>
-  );
+  const [isActive, setIsActive] = useState(isFocused);
+  if (isFocused && !isActive) setIsActive(true);
+
+  useLayoutEffect(() => {
+    if (isFocused) return;
+    // This update renders after the next screen's first frame, and is queued before that frame's `onLayout` events.
+    const frameId = requestAnimationFrame(() => setIsActive(false));
+    return () => cancelAnimationFrame(frameId);
+  }, [isFocused]);
+
+  return <Activity mode={isActive ? "visible" : "hidden"}>{children}</Activity>;
 }
