@@ -36,7 +36,10 @@ const paramsSchema = z
   .catch({});
 
 /** A project opens Remnants with its `unit`, and that screen has Back instead of the drawer. */
-export function isTopLevelRoute({ name, params }: WorkspaceRoute): boolean {
+export function isTopLevelRoute({
+  name,
+  params = {},
+}: WorkspaceRoute): boolean {
   return SECTION_ROUTE_NAMES.includes(name) && !paramsSchema.parse(params).unit;
 }
 

@@ -2,6 +2,7 @@ import type { Rectangle } from "@sheetwright/solver/model/layout";
 import { clsx } from "clsx";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
+import { DeferredMount } from "@/components/DeferredMount";
 import { MeasuredView, type Size } from "@/components/MeasuredView";
 import { useWindowLayout } from "@/lib/windowLayout";
 import { arrangeSheetView, type FigureFormat } from "../arrangeSheetView";
@@ -45,12 +46,14 @@ function ArrangedSheet({
         style={figures}
         className={clsx("pl-2.5", FIGURE_PADDING_CLASSES[figureFormat])}
       >
-        <ScrollView
-          alwaysBounceVertical={false}
-          contentContainerClassName="grow justify-between gap-2.5"
-        >
-          {renderFigures(figureFormat)}
-        </ScrollView>
+        <DeferredMount>
+          <ScrollView
+            alwaysBounceVertical={false}
+            contentContainerClassName="grow justify-between gap-2.5"
+          >
+            {renderFigures(figureFormat)}
+          </ScrollView>
+        </DeferredMount>
       </View>
     </View>
   );

@@ -13,6 +13,7 @@ import {
   GestureDetector,
 } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
+import { DeferredMount } from "@/components/DeferredMount";
 import { IconButton } from "@/components/IconButton";
 import { hasMousePointer } from "@/platform/pointer";
 import { useWheelZoom } from "../hooks/useWheelZoom";
@@ -63,43 +64,42 @@ export function ZoomViewport({
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
   const isZoomed = committedZoom.scale > 1;
-  // Most of a diagram's nodes are detailed labels, so the screen's first frame has only codes.
-  const labels = useDeferredValue<DiagramOptions["labels"]>(
-    "detailed",
-    "codes",
-  );
+  // Most of a diagram's nodes are labels, so they follow the screen's first frame.
+  const labels = useDeferredValue<DiagramOptions["labels"]>("detailed", "none");
 
   return (
     <View ref={viewRef}>
-      <GestureDetector gesture={gesture}>
-        <View
-          accessible
-          role="img"
-          collapsable={false}
-          className="overflow-hidden"
-          style={{ ...limits.viewport, borderRadius: isZoomed ? 12 : 0 }}
-          {...accessibilityProps}
-        >
-          <Animated.View style={[styles.layer, liveStyle]}>
-            {renderDrawing(FIT_ZOOM, isZoomed ? "none" : labels)}
-            {isZoomed && (
-              <View
-                className="bg-background"
-                style={StyleSheet.flatten([
-                  styles.layer,
-                  getInverseStyle(committedZoom),
-                ])}
-              >
-                {renderDrawing(committedZoom, "detailed")}
-              </View>
-            )}
-          </Animated.View>
-          {children}
+      <View
+        accessible
+        role="img"
+        className="overflow-hidden"
+        style={{ ...limits.viewport, borderRadius: isZoomed ? 12 : 0 }}
+        {...accessibilityProps}
+      >
+        <Animated.View style={[styles.layer, liveStyle]}>
+          {renderDrawing(FIT_ZOOM, isZoomed ? "none" : labels)}
           {isZoomed && (
-            <View className="border-gray-6 pointer-events-none absolute inset-0 rounded-xl border" />
+            <View
+              className="bg-background"
+              style={StyleSheet.flatten([
+                styles.layer,
+                getInverseStyle(committedZoom),
+              ])}
+            >
+              {renderDrawing(committedZoom, "detailed")}
+            </View>
           )}
-        </View>
-      </GestureDetector>
+        </Animated.View>
+        {children}
+        {isZoomed && (
+          <View className="border-gray-6 pointer-events-none absolute inset-0 rounded-xl border" />
+        )}
+        <DeferredMount>
+          <GestureDetector gesture={gesture}>
+            <View collapsable={false} className="absolute inset-0" />
+          </GestureDetector>
+        </DeferredMount>
+      </View>
       {hasMousePointer() && <ZoomButtons controls={controls} />}
       {isZoomed && (
         <IconButton

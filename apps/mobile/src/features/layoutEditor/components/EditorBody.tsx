@@ -2,6 +2,7 @@ import { clamp } from "es-toolkit/math/clamp";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { DeferredMount } from "@/components/DeferredMount";
 import { FontScaleLimit } from "@/components/FontScaleLimit";
 import { useHasSidePanel } from "@/features/diagram/hooks/useHasSidePanel";
 import { CONTROL_MAX_FONT_SCALE } from "@/lib/designTokens";
@@ -55,12 +56,14 @@ export function EditorBody({
       >
         {hasSidePanel && tabs}
         <View style={hasSidePanel ? { flex: 1 } : { height: noticeHeight }}>
-          <ScrollView
-            alwaysBounceVertical={false}
-            contentContainerClassName="grow justify-end px-4"
-          >
-            <FontScaleLimit>{notice}</FontScaleLimit>
-          </ScrollView>
+          <DeferredMount>
+            <ScrollView
+              alwaysBounceVertical={false}
+              contentContainerClassName="grow justify-end px-4"
+            >
+              <FontScaleLimit>{notice}</FontScaleLimit>
+            </ScrollView>
+          </DeferredMount>
         </View>
         <View className="px-4">{toolbar}</View>
       </View>

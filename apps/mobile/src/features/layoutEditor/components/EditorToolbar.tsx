@@ -7,6 +7,7 @@ import { MagnetIcon } from "phosphor-react-native/src/icons/Magnet";
 import { SwapIcon } from "phosphor-react-native/src/icons/Swap";
 import { type ReactElement, useDeferredValue } from "react";
 import { View } from "react-native";
+import { DeferredMount } from "@/components/DeferredMount";
 import { SHADOWS } from "@/lib/designTokens";
 import { playHaptic } from "@/lib/haptics";
 import { useEditorContext } from "../layoutEditorContext";
@@ -39,51 +40,55 @@ export function EditorToolbar({
     <View
       role="toolbar"
       aria-label="Layout tools"
-      className="border-gray-5 bg-card w-full max-w-[360px] flex-row self-center rounded-full border px-2"
+      className="border-gray-5 bg-card min-h-[54px] w-full max-w-[360px] flex-row self-center rounded-full border px-2"
       style={SHADOWS.floating}
     >
-      <ToolbarButton
-        label="Undo"
-        icon={ArrowUUpLeftIcon}
-        disabled={undoStack.length === 0}
-        onPress={() => navigateHistory("undo")}
-      />
-      <ToolbarButton
-        label="Redo"
-        icon={ArrowUUpRightIcon}
-        disabled={redoStack.length === 0}
-        onPress={() => navigateHistory("redo")}
-      />
-      <ToolbarButton
-        label="Rotate"
-        icon={ArrowClockwiseIcon}
-        disabled={!deferredGroup || !canRotateGroup(deferredGroup, sheet.stock)}
-        onPress={() => group && dispatch({ type: "rotate", group })}
-      />
-      <ToolbarButton
-        label="Swap"
-        icon={SwapIcon}
-        isActive={isSwapping}
-        disabled={!deferredGroup && !isSwapping}
-        onPress={() =>
-          dispatch(group ? { type: "swap", group } : { type: "deselect" })
-        }
-      />
-      <ToolbarButton
-        label="Move"
-        icon={ArrowsOutCardinalIcon}
-        disabled={sheet.groups.length === 0}
-        onPress={onMove}
-      />
-      <ToolbarButton
-        label="Snap"
-        icon={MagnetIcon}
-        isActive={isSnapEnabled}
-        onPress={() => {
-          playHaptic("selection");
-          onToggleSnap();
-        }}
-      />
+      <DeferredMount>
+        <ToolbarButton
+          label="Undo"
+          icon={ArrowUUpLeftIcon}
+          disabled={undoStack.length === 0}
+          onPress={() => navigateHistory("undo")}
+        />
+        <ToolbarButton
+          label="Redo"
+          icon={ArrowUUpRightIcon}
+          disabled={redoStack.length === 0}
+          onPress={() => navigateHistory("redo")}
+        />
+        <ToolbarButton
+          label="Rotate"
+          icon={ArrowClockwiseIcon}
+          disabled={
+            !deferredGroup || !canRotateGroup(deferredGroup, sheet.stock)
+          }
+          onPress={() => group && dispatch({ type: "rotate", group })}
+        />
+        <ToolbarButton
+          label="Swap"
+          icon={SwapIcon}
+          isActive={isSwapping}
+          disabled={!deferredGroup && !isSwapping}
+          onPress={() =>
+            dispatch(group ? { type: "swap", group } : { type: "deselect" })
+          }
+        />
+        <ToolbarButton
+          label="Move"
+          icon={ArrowsOutCardinalIcon}
+          disabled={sheet.groups.length === 0}
+          onPress={onMove}
+        />
+        <ToolbarButton
+          label="Snap"
+          icon={MagnetIcon}
+          isActive={isSnapEnabled}
+          onPress={() => {
+            playHaptic("selection");
+            onToggleSnap();
+          }}
+        />
+      </DeferredMount>
     </View>
   );
 }

@@ -7,6 +7,7 @@ import {
 import { clsx } from "clsx";
 import type { ReactElement, ReactNode } from "react";
 import { ScrollView, View } from "react-native";
+import { DeferredMount } from "@/components/DeferredMount";
 import { Text } from "@/components/Text";
 import { RecutButton } from "@/features/recuts/components/RecutButton";
 import {
@@ -48,7 +49,7 @@ function FactList({ children }: { children: ReactNode }): ReactElement {
       alwaysBounceVertical={false}
       contentContainerClassName="grow justify-between gap-1"
     >
-      {children}
+      <DeferredMount>{children}</DeferredMount>
     </ScrollView>
   );
 }

@@ -50,23 +50,25 @@ export function PartFields({
 
   return (
     <>
-      <View className="flex-row gap-2">
-        <FormTextField
-          control={form.control}
-          name="name"
-          label="Name"
-          placeholder="Optional"
-          className="flex-1"
-          {...keypad.textFieldProps}
-        />
-        <SelectField
-          label="Material"
-          placeholder={sheets.length === 0 ? "No sheets yet" : "Choose"}
-          disabled={sheets.length === 0}
-          value={material ? getMaterialKey(material) : null}
-          className="shrink grow-[1.52] basis-2"
-          {...getMaterialSelectProps(sheets, project.unit, updateValues)}
-        />
+      <View className="min-h-[60px] flex-row gap-2">
+        <DeferredMount>
+          <FormTextField
+            control={form.control}
+            name="name"
+            label="Name"
+            placeholder="Optional"
+            className="flex-1"
+            {...keypad.textFieldProps}
+          />
+          <SelectField
+            label="Material"
+            placeholder={sheets.length === 0 ? "No sheets yet" : "Choose"}
+            disabled={sheets.length === 0}
+            value={material ? getMaterialKey(material) : null}
+            className="shrink grow-[1.52] basis-2"
+            {...getMaterialSelectProps(sheets, project.unit, updateValues)}
+          />
+        </DeferredMount>
       </View>
       <DimensionFieldRow
         keypad={keypad}
@@ -93,22 +95,24 @@ export function PartFields({
         inputs={inputs}
         onChangeIsCutSize={(isCutSize) => updateValues({ isCutSize })}
       />
-      <View className="flex-row gap-2">
-        <View className="max-w-[52%]">
-          <GroupChip
-            value={values.groupName}
-            parts={parts}
-            onChange={(groupName) => updateValues({ groupName })}
-          />
-        </View>
-        <View className="shrink">
-          <BandChip
-            value={values.bandEdges}
-            bands={bands}
-            unit={project.unit}
-            onChange={(bandEdges) => updateValues({ bandEdges })}
-          />
-        </View>
+      <View className="min-h-9 flex-row gap-2">
+        <DeferredMount>
+          <View className="max-w-[52%]">
+            <GroupChip
+              value={values.groupName}
+              parts={parts}
+              onChange={(groupName) => updateValues({ groupName })}
+            />
+          </View>
+          <View className="shrink">
+            <BandChip
+              value={values.bandEdges}
+              bands={bands}
+              unit={project.unit}
+              onChange={(bandEdges) => updateValues({ bandEdges })}
+            />
+          </View>
+        </DeferredMount>
       </View>
     </>
   );
