@@ -2,7 +2,6 @@ import { sortDescending, sumBy } from "../collections";
 import type { Packing } from "../packing/packing";
 import { completePlan } from "../patterns/packSequentially";
 import type { PartialPlan } from "../plan/partialPlan";
-import { getMaxStockArea } from "../problem/problem";
 import { SEARCH_CONFIG } from "../search/config";
 import type { Random } from "../search/random";
 import type { SearchContext } from "../search/searchContext";
@@ -53,15 +52,12 @@ export function* diveToPlan(
   effort: number,
   pool: ColumnPool,
 ): Steps<Packing[]> {
-  const sheetArea = getMaxStockArea(context.problem);
   let master = rootMaster;
   while (master.columns.length > 0) {
     pool.addColumns(master.columns);
-    const fixedCount = Math.round(
-      (CONFIG.fixedShare * plan.getOpenArea()) / sheetArea,
-    );
+    const fixedCount = Math.round(CONFIG.fixedShare * plan.getOpenSheetCount());
     fixColumns(plan, master.columns, Math.max(1, fixedCount), context.random);
-    if (plan.getOpenArea() < CONFIG.greedySheetCount * sheetArea) break;
+    if (plan.getOpenSheetCount() < CONFIG.greedySheetCount) break;
     master = yield* generateColumns(
       context,
       plan,

@@ -33,17 +33,27 @@ export class MasterProblem {
   private readonly meanPartDual: number;
   private readonly activeRows: number[];
   private readonly partRowCount: number;
+  /** The number of columns that pruning keeps. */
+  private readonly capacity: number;
 
   /** `duals` has one entry per row, is the starting point and is updated in place. */
   constructor(
-    { demands, supplies }: PartialPlan,
+    plan: PartialPlan,
     readonly duals: Float64Array,
     private readonly temperature: number,
   ) {
+    const { demands, supplies } = plan;
     this.limits = new Float64Array([...demands, ...supplies]);
     this.coverage = new Float64Array(this.limits.length);
     this.activeRows = [...this.limits.keys()].filter(
       (row) => this.limits[row] > 0 && this.limits[row] < Infinity,
+    );
+    this.capacity = Math.min(
+      CONFIG.minColumnCount + CONFIG.columnsPerRow * this.activeRows.length,
+      Math.max(
+        CONFIG.maxColumnCount,
+        Math.ceil(CONFIG.columnsPerOpenSheet * plan.getOpenSheetCount()),
+      ),
     );
     this.partRowCount = demands.length;
     this.velocities = new Float64Array(this.limits.length);
@@ -91,13 +101,9 @@ export class MasterProblem {
       yield;
     }
     this.updateBiases();
-    const keptCount = Math.min(
-      CONFIG.maxColumnCount,
-      CONFIG.minColumnCount + CONFIG.columnsPerRow * this.activeRows.length,
-    );
-    if (this.columns.length > CONFIG.pruningFactor * keptCount) {
+    if (this.columns.length > CONFIG.pruningFactor * this.capacity) {
       this.columns.sort((first, second) => second.level - first.level);
-      for (const { hash } of this.columns.splice(keptCount))
+      for (const { hash } of this.columns.splice(this.capacity))
         this.hashes.delete(hash);
     }
   }

@@ -1,6 +1,11 @@
 import { countItems, sumBy } from "../collections";
 import type { Packing } from "../packing/packing";
-import type { PartType, Problem, StockType } from "../problem/problem";
+import {
+  getMaxStockArea,
+  type PartType,
+  type Problem,
+  type StockType,
+} from "../problem/problem";
 
 /** A plan under construction, with the demand and the supply that remain. */
 export class PartialPlan {
@@ -31,11 +36,13 @@ export class PartialPlan {
     );
   }
 
-  getOpenArea(): number {
-    return sumBy(
+  /** Returns the open part area in sheets of the largest size. */
+  getOpenSheetCount(): number {
+    const openArea = sumBy(
       this.problem.partTypes,
       ({ index, area }) => this.demands[index] * area,
     );
+    return openArea / getMaxStockArea(this.problem);
   }
 
   /** Returns the share of the part area of `packing` whose part types have open demand. */

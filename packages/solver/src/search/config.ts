@@ -167,7 +167,9 @@ export const SEARCH_CONFIG = {
     minColumnCount: 100,
     columnsPerRow: 2,
     /** Bounds the memory of a job with thousands of part types, and the time of each of its steps. */
-    maxColumnCount: 1500,
+    maxColumnCount: 1200,
+    /** Raises that maximum, because a solution needs more columns than sheets. */
+    columnsPerOpenSheet: 2,
     pruningFactor: 1.3,
   },
   pricing: {
