@@ -1,4 +1,4 @@
-import type { z } from "zod";
+import { z } from "zod";
 import { sheetIndexSchema } from "./cutMark";
 import { idSchema, optionalNameSchema } from "./fields";
 import { materialValuesSchema } from "./material";
@@ -20,6 +20,8 @@ export const remnantValuesSchema = materialValuesSchema
     /** Null, like `sourceRunId`, for a piece that was added manually. */
     sourceProjectId: idSchema.nullable(),
     sourceRunId: idSchema.nullable(),
+    /** False while only a recut has added the offcut. Unset for a manual piece, and up to version 1.3. */
+    isKeptByUser: z.boolean().nullish(),
     /** Other projects do not use a reserved remnant. */
     reservedProjectId: idSchema.nullable(),
     /** The three `used` fields are the claim of a started run. They change together. */

@@ -7,7 +7,7 @@ import {
 import type { RecordChange } from "../records/operation";
 import { isLiveRecord } from "../records/recordMetadata";
 import type { RecordStore } from "../records/recordStore";
-import { buildKeepChanges } from "../remnants/keptOffcuts";
+import { buildAddOffcutChange } from "../remnants/keptOffcuts";
 import { buildUnclaimChanges } from "../remnants/releaseRemnants";
 import { NO_CLAIM } from "../remnants/remnantStatus";
 import { listReleasableRemnants } from "../remnants/runRemnants";
@@ -38,7 +38,7 @@ function buildSourceChanges(
     },
   };
   return source.kind === "offcut" && !source.offcut.isKept
-    ? [...buildKeepChanges(source.run, [source.offcut]), claim]
+    ? [buildAddOffcutChange(source.run, source.offcut), claim]
     : [claim];
 }
 

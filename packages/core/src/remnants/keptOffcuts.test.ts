@@ -53,6 +53,9 @@ describe("a keepable offcut", () => {
       offcuts,
     );
 
-    expect(change.changedValues).toEqual({ deletedAt: null });
+    expect(change.changedValues).toEqual({
+      deletedAt: null,
+      isKeptByUser: true,
+    });
   });
 });

@@ -64,14 +64,29 @@ export function listKeepableOffcuts(
   );
 }
 
-/** Adds `offcuts` to the library. One that was kept and then deleted is restored. */
+/** Creates the remnant of `offcut`, or restores it if it was deleted. It does not count as kept by a user. */
+export function buildAddOffcutChange(
+  run: CuttingRun,
+  { remnantId, values }: SheetOffcut,
+): RecordChange {
+  return run.remnantsById.has(remnantId)
+    ? buildRestoreChange(REMNANTS, remnantId)
+    : buildCreateChange(REMNANTS, remnantId, {
+        ...values,
+        isKeptByUser: false,
+      });
+}
+
+/** Adds `offcuts` to the library, where they stay when a recut on them is cancelled. */
 export function buildKeepChanges(
   run: CuttingRun,
   offcuts: SheetOffcut[],
 ): RecordChange[] {
-  return offcuts.map(({ remnantId, values }) =>
-    run.remnantsById.has(remnantId)
-      ? buildRestoreChange(REMNANTS, remnantId)
-      : buildCreateChange(REMNANTS, remnantId, values),
-  );
+  return offcuts.map((offcut) => {
+    const change = buildAddOffcutChange(run, offcut);
+    return {
+      ...change,
+      changedValues: { ...change.changedValues, isKeptByUser: true },
+    };
+  });
 }

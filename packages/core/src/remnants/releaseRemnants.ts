@@ -14,7 +14,8 @@ export function buildUnclaimChanges(
   now: Date,
 ): RecordChange[] {
   const release = buildUpdateChange(REMNANTS, remnant, NO_CLAIM);
-  if (!recut?.offcut || recut.offcut.wasKept) return [release];
+  if (!recut?.offcut || recut.offcut.wasKept || remnant.isKeptByUser)
+    return [release];
   return [
     release,
     buildDeleteChange(REMNANTS, { ...remnant, ...NO_CLAIM }, now),

@@ -1,4 +1,11 @@
-import { check, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  check,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 import { createPanelColumns, grain, hasValidSize } from "../materials/tables";
 import {
   buildRecordConstraints,
@@ -15,6 +22,7 @@ export const remnants = pgTable(
     location: text().notNull(),
     sourceProjectId: uuid(),
     sourceRunId: uuid(),
+    isKeptByUser: boolean(),
     reservedProjectId: uuid(),
     usedByProjectId: uuid(),
     usedByRunId: uuid(),

@@ -9,6 +9,7 @@ import {
 } from "../cutMarks/updateRunProgress";
 import { claimCutRemnants } from "../remnants/claimCutRemnants";
 import { findCutRemnantIds, omitLostClaim } from "../remnants/claims";
+import { mergeOffcutOperation } from "../remnants/sharedOffcuts";
 import { lockWorkspace, requireMember } from "../workspaces/access";
 import { applyOperation, type PushContext } from "./applyOperation";
 import { buildConflictRecords } from "./conflictRecords";
@@ -70,7 +71,10 @@ export async function applyOperations(
     if (resultsById.has(operation.operationId)) continue;
     const attempt = attemptOperation(
       workingSet,
-      omitLostClaim(operation, workingSet, cutRemnantIds),
+      mergeOffcutOperation(
+        omitLostClaim(operation, workingSet, cutRemnantIds),
+        workingSet,
+      ),
       context,
     );
     resultsById.set(operation.operationId, attempt.result);

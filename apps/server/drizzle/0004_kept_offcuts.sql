@@ -1,0 +1,1 @@
+ALTER TABLE "remnants" ADD COLUMN "is_kept_by_user" boolean;
