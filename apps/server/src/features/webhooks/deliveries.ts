@@ -96,7 +96,8 @@ export async function attemptDelivery(
         ? !isSuccessStatus(status)
         : status === GONE_STATUS,
     })
-    .where(eq(webhooks.id, id));
+    // The outcome says nothing about a URL that was saved during the attempt.
+    .where(and(eq(webhooks.id, id), eq(webhooks.url, url)));
   return status;
 }
 

@@ -1,3 +1,4 @@
+import { eq } from "drizzle-orm";
 import { Webhook } from "standardwebhooks";
 import { describe, expect, it } from "vitest";
 import { QUEUES } from "../../database/jobQueue";
@@ -6,6 +7,7 @@ import { LOOPBACK_POLICY } from "../../test/loopbackPolicy";
 import { setUpTestServer } from "../../test/testServer";
 import { startWebhookReceiver } from "../../test/webhookReceiver";
 import { processFailedJob } from "../apiJobs/processJob";
+import { attemptDelivery } from "./deliveries";
 import { webhooks } from "./tables";
 
 describe("with a policy that allows loopback", () => {
@@ -135,6 +137,27 @@ describe("with a policy that allows loopback", () => {
         expect((await getWebhook()).isDisabled).toBe(expected);
       },
     );
+
+    it("stays enabled when its old URL answers 410 after the change", async () => {
+      const { user, webhook, receiver, getWebhook } = await createSubscriber({
+        statuses: [410],
+      });
+      const [oldRow] = await server.dependencies.database
+        .select()
+        .from(webhooks)
+        .where(eq(webhooks.id, webhook.id));
+      await user.put(`/webhooks/${webhook.id}`, {
+        url: `${receiver.url}/new`,
+        events: oldRow.events,
+      });
+
+      await attemptDelivery(server.dependencies, oldRow, {
+        id: "msg_1",
+        body: "{}",
+      });
+
+      expect((await getWebhook()).isDisabled).toBe(false);
+    });
 
     it("loses its last status when its URL changes", async () => {
       const { user, webhook, receiver, sendTest, getWebhook } =
