@@ -57,7 +57,9 @@ async function listLosingRunIds(
       .filter(({ previousValues }) => previousValues?.usedByRunId)
       .map(({ entityId }) => entityId),
   );
-  const remnants = changedRecords.filter(({ id }) => releasedIds.has(id));
+  const remnants = changedRecords.filter(
+    ({ id, values }) => releasedIds.has(id) && values.usedByRunId === null,
+  );
   if (remnants.length === 0) return [];
 
   // No index leads from a remnant to its runs. Only runs with a later mark can have cut it.
