@@ -98,6 +98,17 @@ export function listLinkedRuns(runs: readonly Run[], run: Run): Run[] {
   ].flatMap((linkedRun) => [linkedRun, ...listRecuts(runs, linkedRun.id)]);
 }
 
+/** Returns the other live versions of the recuts among `linkedRuns`. */
+export function listReplacedRecuts(
+  liveRuns: readonly Run[],
+  linkedRuns: readonly Run[],
+): Run[] {
+  return linkedRuns
+    .filter(({ kind }) => kind === "recut")
+    .flatMap((recut) => listVersions(liveRuns, recut))
+    .filter((version) => !linkedRuns.includes(version));
+}
+
 /** Returns whether a later run continues or replaces `run`. */
 export function hasSuccessor(runs: readonly Run[], run: Run): boolean {
   return Boolean(findContinuation(runs, run.id) ?? findReplacement(runs, run));

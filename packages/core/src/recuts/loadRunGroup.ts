@@ -12,7 +12,12 @@ import type { Continuation, RunContent } from "../records/runContent";
 import { applyContinuation, buildCutSheets } from "../workshop/cutSheets";
 import type { CuttingRun } from "../workshop/cuttingRun";
 import type { ContinuedRun } from "./continuedRun";
-import { findCalculatedRun, listLaterRuns, listLinkedRuns } from "./linkedRuns";
+import {
+  findCalculatedRun,
+  listLaterRuns,
+  listLinkedRuns,
+  listReplacedRecuts,
+} from "./linkedRuns";
 import { mergeContinuations } from "./mergeContinuations";
 
 export interface StoredRun extends CuttingRun {
@@ -25,6 +30,8 @@ export interface RunGroup {
   run: StoredRun;
   /** Includes `run`. */
   linkedRuns: StoredRun[];
+  /** The live versions of its recuts that a concurrent edit has replaced. */
+  replacedRecuts: StoredRun[];
   /** The result of `findCalculatedRun` for `run`. */
   calculatedRun: Run;
   /** False when `linkedRuns` lacks a run whose content is not on this device. */
@@ -139,6 +146,12 @@ export async function loadRunGroup(
     ? {
         run,
         linkedRuns,
+        replacedRecuts: await loadStoredRuns(
+          store,
+          projectId,
+          listReplacedRecuts(runs, summaries),
+          runs,
+        ),
         calculatedRun: findCalculatedRun(runs, summary),
         isComplete: linkedRuns.length === summaries.length,
         releasedOffcutIds: await loadReleasedOffcutIds(store, allRuns, run),

@@ -107,7 +107,7 @@ function listUsableRemnants(
 
 /** Returns null when no cutting has started or a linked run is missing. The group's run must have no continuation. */
 export function planRemainder(
-  { run, linkedRuns, isComplete }: RunGroup,
+  { run, linkedRuns, replacedRecuts, isComplete }: RunGroup,
   inputs: ProjectInputs,
   now: Date,
 ): Remainder | null {
@@ -126,7 +126,8 @@ export function planRemainder(
     inputs,
     keptSheets,
   );
-  const outdatedRecuts = otherRuns.filter((otherRun) =>
+  // A replaced version that stayed would become the current one.
+  const outdatedRecuts = [...otherRuns, ...replacedRecuts].filter((otherRun) =>
     isOutdatedRecut(otherRun, linkedRuns, matchedInstances),
   );
   const keptRuns = [

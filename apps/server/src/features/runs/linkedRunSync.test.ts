@@ -73,12 +73,13 @@ describe("syncing linked runs", () => {
     }
 
     async function editOnBothDevices() {
-      const { user, maya, tom, mayaRecut, tomRecut } = await shareRecut();
+      const { user, inputs, maya, tom, mayaRecut, tomRecut } =
+        await shareRecut();
       const mayaEdit = await mayaRecut.saveEdit();
       const tomEdit = await tomRecut.saveEdit();
       await syncInOrder(maya, tom, maya);
       await waitForContent(maya, tomEdit.runId);
-      return { user, maya, mayaEdit };
+      return { user, inputs, maya, mayaEdit };
     }
 
     async function listRecutIds({ driver }) {
@@ -121,6 +122,16 @@ describe("syncing linked runs", () => {
       const lastEdit = await mayaEdit.saveEdit();
 
       expect(await listRecutIds(maya)).toEqual([lastEdit.runId]);
+    });
+
+    it("is cancelled with both offline edits when its part changes", async () => {
+      const { inputs, maya } = await editOnBothDevices();
+      await maya.driver.markFirstCut();
+      const parts = inputs.parts.map((part) => ({ ...part, lengthMm: 590 }));
+
+      await maya.driver.saveContinuation({ ...inputs, parts });
+
+      expect(await listRecutIds(maya)).toEqual([]);
     });
 
     it("is cancelled with both offline edits", async () => {
