@@ -7,6 +7,7 @@ import {
   listTexts,
 } from "../../test/exportFactories";
 import { createPart, createProject, createSheet } from "../../test/factories";
+import { createRunDriver, createShelfInputs } from "../../test/recutFactories";
 import { createRunContent } from "../../test/runFactories";
 import { createStripContent } from "../../test/workshopFactories";
 import { getShortCode } from "../../text/shortCode";
@@ -113,4 +114,35 @@ describe("buildCuttingReport", () => {
       });
     },
   );
+});
+
+describe("the footer's totals", () => {
+  function readSummaryText({ content }) {
+    return listPageTexts({ content, workspaceName: null })[0].join("|");
+  }
+
+  it("are the whole job's for a calculated run", async () => {
+    const driver = await createRunDriver();
+
+    expect(readSummaryText(await driver.loadRun())).toContain(
+      "Whole job: 2 sheets",
+    );
+  });
+
+  it("are the rest of the job's for a continuation", async () => {
+    const inputs = createShelfInputs();
+    const driver = await createRunDriver({ inputs });
+    await driver.markFirstCut();
+    const continuation = await driver.saveContinuation(inputs);
+
+    expect(readSummaryText(await continuation.loadRun())).toContain(
+      "Rest of the job: 1 sheet",
+    );
+  });
+
+  it("are the recut's for a recut", async () => {
+    const recut = await (await createRunDriver()).saveRecut();
+
+    expect(readSummaryText(await recut.loadRun())).toContain("Recut: 1 sheet");
+  });
 });

@@ -27,10 +27,14 @@ import { buildContentsPages, buildSummaryPages } from "./summaryPages";
 /** The summary draws a thumbnail of each layout, which takes this share of the time. */
 const SUMMARY_PROGRESS = 0.15;
 
-function describeJob(
-  figures: RunFigures,
-  { workspaceName, continuation }: ExportSource,
-): string {
+function describeScope({ content, continuation }: ExportSource): string {
+  if (continuation) return "Started sheets only";
+  if (content.recut) return "Recut";
+  return content.continuation ? "Rest of the job" : "Whole job";
+}
+
+function describeJob(figures: RunFigures, source: ExportSource): string {
+  const { workspaceName } = source;
   const totals = [
     formatCount(figures.sheetsUsed, "sheet"),
     formatCount(figures.partCount, "part"),
@@ -41,7 +45,7 @@ function describeJob(
   ]
     .filter(Boolean)
     .join(", ");
-  const scope = continuation ? "Started sheets only" : "Whole job";
+  const scope = describeScope(source);
   return workspaceName === null
     ? `${scope}: ${totals}`
     : `${workspaceName} · ${scope.toLowerCase()}: ${totals}`;
