@@ -212,3 +212,12 @@ it.each(["Kidney", "Circle: Q=5 mm", "Circle: finished 0 x 0 mm"])(
     ).toEqual(["unreadShapes"]);
   },
 );
+
+it.each(["=A1", "-Side", "＋Shelf"])(
+  "removes the apostrophe that an export puts before the name %j",
+  (name) => {
+    expect(importContent(`${HEADER}\n'${name};720;560;1`).parts[0].name).toBe(
+      name,
+    );
+  },
+);

@@ -1,3 +1,4 @@
+import { unescapeFormula } from "../exports/csv/formulaEscape";
 import { MAX_NAME_LENGTH } from "../records/fields";
 import { hasSizeHeadings, isStockTitle } from "./detection/findHeaderRow";
 import {
@@ -39,13 +40,9 @@ export interface ImportRow extends RowOptions, RowSet {
   issue: RowIssue | null;
 }
 
-/** The apostrophe with which CSV exporters keep text from running as a formula. */
-const FORMULA_ESCAPE_PATTERN = /^'(?=[=+\-@])/;
-
 /** Truncates a name to the limit and removes control characters and unpaired surrogates. */
 function parseName(cell: Cell): string {
-  return formatCell(cell)
-    .replace(FORMULA_ESCAPE_PATTERN, "")
+  return unescapeFormula(formatCell(cell))
     .slice(0, MAX_NAME_LENGTH)
     .replace(/[\p{Cc}\p{Cs}]/gu, "")
     .trim();

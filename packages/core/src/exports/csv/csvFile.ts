@@ -1,6 +1,5 @@
 import { memoize } from "es-toolkit/function/memoize";
 import { strToU8 } from "fflate";
-import Papa from "papaparse";
 import { type ExportFile, formatFileName } from "../../documents/exportFile";
 import { mapResumably, type Resumable } from "../../documents/resumable";
 import { WATERMARK_TEXT } from "../../documents/watermark";
@@ -11,6 +10,7 @@ import {
   createPartsTable,
   createPlacementsTable,
 } from "./csvTables";
+import { escapeText } from "./formulaEscape";
 
 const TABLE_FACTORIES = {
   parts: createPartsTable,
@@ -21,12 +21,6 @@ export type CsvKind = keyof typeof TABLE_FACTORIES;
 
 /** Without it, Excel reads UTF-8 in the system's legacy encoding. */
 const BYTE_ORDER_MARK = "\ufeff";
-/** Papa Parse's own pattern misses multi-line formulas and the full-width signs. */
-const FORMULA_PATTERN = /^[=+\-@＝＋－＠\t\r\n]/;
-
-function escapeText(text: string): string {
-  return Papa.unparse([[text]], { escapeFormulae: FORMULA_PATTERN });
-}
 
 /** Returns a function that formats a row as a line of `columnCount` cells, followed by `extraCells`. */
 function createLineFormatter(
