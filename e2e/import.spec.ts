@@ -16,6 +16,18 @@ async function copyRows(page: Page) {
   );
 }
 
+async function importLongList(page: Page) {
+  const text = `Name,Length,Width,Qty${"\nDoor,716,396,1".repeat(5_000)}`;
+  await tapButton(page, "Import a part list");
+  await chooseFile(page, {
+    name: "Hotel.csv",
+    mimeType: "text/csv",
+    buffer: Buffer.from(text),
+  });
+  await tapButton(page, "Add 5,000 parts");
+  await expect(getPartRow(page, "A")).toBeVisible();
+}
+
 test.use({ permissions: ["clipboard-read", "clipboard-write"] });
 
 test.beforeEach(({ page }) => startAsGuest(page));
@@ -70,16 +82,19 @@ test("rows pasted into the part form open Import", async ({ page }) => {
 test("the Parts tab renders only the visible rows of 5,000", async ({
   page,
 }) => {
-  const text = `Name,Length,Width,Qty${"\nDoor,716,396,1".repeat(5_000)}`;
-  await tapButton(page, "Import a part list");
-  await chooseFile(page, {
-    name: "Hotel.csv",
-    mimeType: "text/csv",
-    buffer: Buffer.from(text),
-  });
+  await importLongList(page);
 
-  await tapButton(page, "Add 5,000 parts");
-
-  await expect(getPartRow(page, "A")).toBeVisible();
   expect(await getPartRow(page, "[A-Z]+").count()).toBeLessThan(100);
+});
+
+test("a covered Parts tab renders no further rows", async ({ page }) => {
+  await importLongList(page);
+
+  await tapButton(page, "Import");
+
+  // A trial tap waits until the covering screen has settled.
+  await page
+    .getByRole("button", { name: "Choose a file" })
+    .tap({ trial: true });
+  expect(await page.getByLabel(/^Part [A-Z]+,/).count()).toBeLessThan(100);
 });
