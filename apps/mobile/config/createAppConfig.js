@@ -34,7 +34,7 @@ function createAppConfig(projectRoot) {
     name: "Sheetwright",
     slug: "sheetwright",
     description: "Plan the cuts, price the job and follow it at the saw.",
-    version: "1.3.0",
+    version: "1.4.0",
     scheme: "sheetwright",
     platforms: ["ios", "android", "web"],
     orientation: "default",
