@@ -49,7 +49,8 @@ function StepDrawing({
   width,
   height,
   zoom,
-}: StepProps & Size & { zoom: Zoom }): ReactElement {
+  hasText,
+}: StepProps & Size & { zoom: Zoom; hasText: boolean }): ReactElement {
   const palette = useThemeColors();
   const primitives = useMemo(() => {
     const viewport = { x: 0, y: 0, w: width, h: height };
@@ -60,7 +61,13 @@ function StepDrawing({
     );
   }, [sheet, stepIndex, doneFlags, unit, width, height, zoom, palette]);
 
-  return <Drawing primitives={primitives} width={width} height={height} />;
+  const visiblePrimitives = hasText
+    ? primitives
+    : primitives.filter(({ kind }) => kind !== "text");
+
+  return (
+    <Drawing primitives={visiblePrimitives} width={width} height={height} />
+  );
 }
 
 /** One step's drawing with Result's zoom gestures. A tap selects a part that is already cut. */
@@ -90,9 +97,9 @@ export function ZoomableStep({
       controls={controls}
       gesture={gesture}
       aria-label={label}
-      renderDrawing={(zoom) => (
+      renderDrawing={(zoom, labels) => (
         <CrossFade contentKey={label} durationMs={CROSS_FADE_MS}>
-          <StepDrawing {...props} zoom={zoom} />
+          <StepDrawing {...props} zoom={zoom} hasText={labels !== "none"} />
         </CrossFade>
       )}
     />
