@@ -63,7 +63,7 @@ export function createSlowProject(
 ): ProjectInputs {
   return createProjectInputs({
     sheets: [createSheet({ qty: sheetQty })],
-    parts: Array.from({ length: 300 }, (_, sortIndex) =>
+    parts: Array.from({ length: 1_000 }, (_, sortIndex) =>
       createPart({
         code: formatPartCode(sortIndex),
         lengthMm: 300 + ((sortIndex * 137) % 1100),
